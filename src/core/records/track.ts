@@ -1,0 +1,14 @@
+import * as v from 'valibot';
+import { IdSchema, NameSchema, ranged } from './ranges';
+import { PRESSURE_KINDS, WeatherSchema } from './weather';
+
+export const TrackSchema = v.object({
+  id: IdSchema,
+  name: NameSchema,
+  lengthM: v.nullable(ranged('lengthM')),
+  altitudeM: v.nullable(ranged('altitudeM')),
+  /** From typed readings only: a station's sea-level figure says nothing of the team's barometer. */
+  pressureKind: v.nullable(v.picklist(PRESSURE_KINDS)),
+  lastWeather: v.nullable(WeatherSchema),
+});
+export type Track = v.InferOutput<typeof TrackSchema>;

@@ -1,0 +1,30 @@
+/** Every screen and its parameters. Parameters are text, so that each route is also a link. */
+export type RouteParams = {
+  home: Record<never, string>;
+  /** Creates a setup, or edits the one named. */
+  wizard: { setupId?: string; kartId?: string };
+  setup: { setupId: string };
+  adapt: { setupId: string };
+  /** `setupIds` is comma-separated. */
+  compare: { setupIds?: string };
+  parts: Record<never, string>;
+  preferences: Record<never, string>;
+  help: Record<never, string>;
+  helpTopic: { topic: string };
+};
+
+export type RouteName = keyof RouteParams;
+export type Route = { [Name in RouteName]: { name: Name; params: RouteParams[Name] } }[RouteName];
+
+/** A page joins the stack, a modal covers it, and a sheet rises over a screen that stays in view. */
+export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
+  home: 'page',
+  wizard: 'modal',
+  setup: 'page',
+  adapt: 'modal',
+  compare: 'page',
+  parts: 'page',
+  preferences: 'page',
+  help: 'page',
+  helpTopic: 'sheet',
+};
