@@ -1,0 +1,25 @@
+import type { AirReading } from '../records/weather';
+
+export const STANDARD_PRESSURE_HPA = 1013.25;
+
+/** The altimeter-setting relation of the ICAO standard atmosphere, valid below 11 km. */
+const EXPONENT = 0.190263;
+const PER_METRE = 8.417286e-5;
+
+export function localFromSeaLevel(seaLevelHpa: number, altitudeM: number): number {
+  return (seaLevelHpa ** EXPONENT - PER_METRE * altitudeM) ** (1 / EXPONENT);
+}
+
+export function seaLevelFromLocal(localHpa: number, altitudeM: number): number {
+  return localFromSeaLevel(localHpa, -altitudeM);
+}
+
+export type PressureReading = Pick<AirReading, 'pressureHpa' | 'pressureKind' | 'altitudeM'>;
+
+export function localPressureOf({ pressureHpa, pressureKind, altitudeM }: PressureReading): number {
+  return pressureKind === 'local' ? pressureHpa : localFromSeaLevel(pressureHpa, altitudeM);
+}
+
+export function seaLevelPressureOf({ pressureHpa, pressureKind, altitudeM }: PressureReading): number {
+  return pressureKind === 'seaLevel' ? pressureHpa : seaLevelFromLocal(pressureHpa, altitudeM);
+}

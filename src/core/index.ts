@@ -1,0 +1,2 @@
+export { computeAir } from './air/density';
+export { idealMainJet } from './mixture/richness';
