@@ -28,3 +28,12 @@ export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
   help: 'page',
   helpTopic: 'sheet',
 };
+
+type NeedsParams = { [Name in RouteName]: Record<never, string> extends RouteParams[Name] ? never : Name };
+
+/** What a link must carry to open each screen that cannot do without. */
+export const REQUIRED_PARAMS: { [Name in NeedsParams[RouteName]]: readonly (keyof RouteParams[Name])[] } = {
+  setup: ['setupId'],
+  adapt: ['setupId'],
+  helpTopic: ['topic'],
+};

@@ -1,0 +1,7 @@
+/** A version 4 UUID. Hermes has no `crypto`, and an id only has to be unique, not secret. */
+export function newId(): string {
+  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (place) => {
+    const digit = Math.floor(Math.random() * 16);
+    return (place === 'x' ? digit : 8 + (digit % 4)).toString(16);
+  });
+}

@@ -1,0 +1,134 @@
+import { BackHandler, Linking, Platform } from 'react-native';
+import { type Layout, Navigation, OptionsModalPresentationStyle } from 'react-native-navigation';
+import { useStore } from 'zustand';
+import { PRESENTATION } from '../../core/routes';
+import { sharing } from '../sharing';
+import {
+  countKept,
+  type Entry,
+  HOME,
+  type NavigationDriver,
+  navigator,
+  openPath,
+  setStack,
+  stack,
+  topOf,
+} from './stack';
+
+const FRAME = 'Frame';
+
+/** What the native side shows. Empty while it has no root. */
+let shown: readonly Entry[] = [];
+let commands = Promise.resolve();
+
+const isSheet = (entry: Entry) => PRESENTATION[entry.route.name] === 'sheet';
+
+/** A sheet has no stack to push on, so a page opened from one is a modal too. */
+const isModal = (entry: Entry, below: Entry) => PRESENTATION[entry.route.name] !== 'page' || isSheet(below);
+
+const component = (entry: Entry) => ({ id: entry.id, name: FRAME, passProps: { entry } });
+
+const stackOf = (entry: Entry): Layout => ({ stack: { children: [{ component: component(entry) }] } });
+
+function sheetOf(entry: Entry): Layout {
+  const fade = (from: number, to: number) => ({ alpha: { from, to, duration: 150 } });
+  return {
+    component: {
+      ...component(entry),
+      options: {
+        modalPresentationStyle: OptionsModalPresentationStyle.overCurrentContext,
+        layout: { backgroundColor: 'transparent', componentBackgroundColor: 'transparent' },
+        animations: { showModal: { enter: fade(0, 1) }, dismissModal: { exit: fade(1, 0) } },
+      },
+    },
+  };
+}
+
+/** Sends one command towards the wanted stack. False when there is nothing to do. */
+async function step(): Promise<boolean> {
+  const kept = countKept(shown);
+  const leavingModal = shown
+    .slice(kept)
+    .filter((entry, index) => isModal(entry, shown[kept + index - 1] ?? HOME))
+    .at(-1);
+  const next = stack.getState()[kept];
+  const below = topOf(shown);
+
+  if (leavingModal) {
+    shown = shown.slice(0, shown.indexOf(leavingModal));
+    await Navigation.dismissModal(leavingModal.id);
+  } else if (kept < shown.length) {
+    shown = shown.slice(0, kept);
+    await Navigation.popTo(topOf(shown).id);
+  } else if (next) {
+    shown = [...shown, next];
+    if (next === HOME) await Navigation.setRoot({ root: stackOf(HOME) });
+    else if (isModal(next, below)) await Navigation.showModal(isSheet(next) ? sheetOf(next) : stackOf(next));
+    else await Navigation.push(below.id, { component: component(next) });
+  } else {
+    return false;
+  }
+  return true;
+}
+
+/** One command at a time: iOS drops a transition that starts during another. */
+function catchUp(): void {
+  commands = commands
+    .then(step)
+    .then((moved) => (moved ? catchUp() : undefined))
+    .catch((error) => console.error('Navigation failed', error));
+}
+
+function openLink(url: string | null): void {
+  if (url?.startsWith(sharing.linkBase())) openPath(url.slice(sharing.linkBase().length));
+}
+
+export const driver: NavigationDriver = {
+  start(Frame, ready) {
+    Navigation.registerComponent(FRAME, () => ({ entry }: { entry: Entry }) => {
+      const isTop = useStore(stack, (entries) => topOf(entries).id === entry.id);
+      return <Frame route={entry.route} isTop={isTop} />;
+    });
+
+    // Android sends this again whenever it has rebuilt the activity under a running app.
+    let stopFollowing: (() => void) | undefined;
+    Navigation.events().registerAppLaunchedListener(async () => {
+      const [url] = await Promise.all([Linking.getInitialURL(), ready]);
+      shown = [];
+      openLink(url);
+      stopFollowing?.();
+      stopFollowing = stack.subscribe(catchUp);
+      catchUp();
+    });
+
+    // The swipe from the edge on iOS is the one way to close a screen that does not pass through the stack.
+    Navigation.events().registerScreenPoppedListener(({ componentId }) => {
+      if (topOf(shown).id !== componentId) return;
+      shown = shown.slice(0, -1);
+      setStack(stack.getState().filter(({ id }) => id !== componentId));
+    });
+
+    Linking.addEventListener('url', ({ url }) => openLink(url));
+
+    BackHandler.addEventListener('hardwareBackPress', () => {
+      if (topOf(stack.getState()) === HOME) return false;
+      navigator.back();
+      return true;
+    });
+  },
+
+  setSurround({ dark, ground }) {
+    const bars = {
+      statusBar: { style: dark ? 'light' : 'dark', backgroundColor: 'transparent', drawBehind: true },
+      ...(Platform.OS === 'android' && { navigationBar: { backgroundColor: ground } }),
+    } as const;
+    const layout = { backgroundColor: ground, componentBackgroundColor: ground };
+    Navigation.setDefaultOptions({
+      ...bars,
+      layout,
+      topBar: { visible: false },
+      modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
+    });
+    for (const entry of shown) Navigation.mergeOptions(entry.id, isSheet(entry) ? bars : { ...bars, layout });
+  },
+};
