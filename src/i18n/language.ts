@@ -1,0 +1,38 @@
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { LANGUAGES, type Language } from '../core/records/preferences';
+import * as english from './locales/en';
+import type { Strings } from './strings';
+
+const LOADERS: Partial<Record<Language, () => Promise<Strings>>> = {};
+
+/** The language that a tag such as `pt-BR` is written in, if the app speaks it. */
+export const languageOf = (tag: string) => LANGUAGES.find((language) => language === tag.split('-')[0]);
+
+/** Makes English available at once. */
+export function startI18n(): void {
+  i18next.use(initReactI18next).init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en: { translation: { ...english } } },
+    initAsync: false,
+    // Strings go into text nodes, never markup, and users' text inside them is never read as a placeholder.
+    interpolation: { escapeValue: false, skipOnVariables: true },
+  });
+}
+
+let latest: Language = 'en';
+
+/**
+ * Switches to the chosen language or, with none chosen, the device's. The device's region is kept for
+ * numbers and dates when it goes with that language.
+ */
+export async function setLanguage(chosen: Language | null, deviceTags: readonly string[]): Promise<void> {
+  const language = chosen ?? deviceTags.map(languageOf).find(Boolean) ?? 'en';
+  latest = language;
+  const strings = await LOADERS[language]?.();
+  if (latest !== language) return;
+  if (strings) i18next.addResourceBundle(language, 'translation', { ...strings });
+  await i18next.changeLanguage(deviceTags.find((tag) => languageOf(tag) === language) ?? language);
+}

@@ -1,0 +1,39 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SPACE } from './theme';
+
+type Props = ViewProps & { gap?: keyof typeof SPACE | 'none'; grow?: boolean };
+
+const gapOf = (gap: NonNullable<Props['gap']>) => ({ gap: gap === 'none' ? 0 : SPACE[gap] });
+
+/** Children one above another. `grow` takes the rest of an `Inline`. */
+export function Stack({ gap = 'm', grow, style, ...rest }: Props) {
+  return <View {...rest} style={[gapOf(gap), grow && styles.grow, style]} />;
+}
+
+/** Children side by side. */
+export function Inline({ gap = 's', grow, wrap, style, ...rest }: Props & { wrap?: boolean }) {
+  return (
+    <View {...rest} style={[styles.inline, gapOf(gap), grow && styles.grow, wrap && styles.wrap, style]} />
+  );
+}
+
+/** Equal columns, which wrap when each would be narrower than `minWidth`. */
+export function Columns({ minWidth = 130, children }: { minWidth?: number; children: ReactNode }) {
+  return (
+    <View style={styles.columns}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.column, { flexBasis: minWidth }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1, minWidth: 0 },
+  wrap: { flexWrap: 'wrap' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  column: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+});

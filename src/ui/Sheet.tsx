@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { RADIUS, SPACE, themedStyles, useWide } from './theme';
+
+export type SheetProps = {
+  title: string;
+  closeLabel: string;
+  onClose: () => void;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  notice?: ReactNode;
+  testID?: string;
+  children: ReactNode;
+};
+
+/** A sheet over a scrim, filling its parent. A route shown as a sheet draws this. */
+export function SheetFrame({
+  title,
+  closeLabel,
+  onClose,
+  actions,
+  footer,
+  notice,
+  testID,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top + SPACE.xl }]}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View testID={testID} style={[styles.sheet, wide && styles.floating, { paddingBottom: insets.bottom }]}>
+        <View style={styles.header}>
+          <Text variant="title" role="heading" aria-level={1} numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          {actions}
+          <IconButton icon="close" label={closeLabel} onPress={onClose} testID="close-sheet" />
+        </View>
+        <ScrollView
+          tabIndex={0}
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+        {notice}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A sheet that belongs to a screen, such as a menu or a question. It shows while it is mounted. */
+export function Sheet(props: SheetProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <SheetFrame {...props} />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colours.scrim },
+  middle: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    flexShrink: 1,
+    backgroundColor: colours.ground,
+    borderTopLeftRadius: 2 * RADIUS,
+    borderTopRightRadius: 2 * RADIUS,
+    borderTopWidth: 4,
+    borderColor: colours.accent,
+    overflow: 'hidden',
+  },
+  floating: { borderRadius: 2 * RADIUS, marginBottom: SPACE.xl },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.m, paddingRight: SPACE.xs },
+  title: { flex: 1, paddingVertical: SPACE.s },
+  scroll: { flexGrow: 0, outlineOffset: -3 },
+  content: { paddingHorizontal: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.l, gap: SPACE.l },
+  footer: { padding: SPACE.m, gap: SPACE.s, borderTopWidth: 1, borderColor: colours.hairline },
+}));

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { COMPACT_CONTROL, RADIUS, SPACE, themedStyles } from './theme';
+
+type Props = {
+  text: string;
+  failure: boolean;
+  action?: { label: string; onPress: () => void; testID: string };
+  closeLabel: string;
+  onClose: () => void;
+};
+
+export function Toast({ text, failure, action, closeLabel, onClose }: Props) {
+  const styles = useStyles();
+  return (
+    <View
+      role={failure ? 'alert' : 'status'}
+      aria-live="polite"
+      testID="notice"
+      style={[styles.toast, failure && styles.failure]}
+    >
+      <Text variant="smallStrong" tone="ground" style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Tap onPress={action.onPress} testID={action.testID} style={styles.action}>
+          <Text variant="smallStrong" tone="onAccent">
+            {action.label}
+          </Text>
+        </Tap>
+      )}
+      <Tap aria-label={closeLabel} onPress={onClose} testID="dismiss-notice" style={styles.close}>
+        <Icon name="close" tone="ground" size={20} />
+      </Tap>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACE.m,
+    marginVertical: SPACE.s,
+    paddingLeft: SPACE.m,
+    paddingVertical: 6,
+    borderRadius: RADIUS,
+    backgroundColor: colours.ink,
+  },
+  failure: { backgroundColor: colours.lean },
+  text: { flex: 1, paddingRight: SPACE.s },
+  action: {
+    minHeight: COMPACT_CONTROL,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS,
+    backgroundColor: colours.accent,
+  },
+  close: { width: COMPACT_CONTROL, height: COMPACT_CONTROL, alignItems: 'center', justifyContent: 'center' },
+}));

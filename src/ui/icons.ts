@@ -1,0 +1,87 @@
+// One import an icon: Metro would bundle the whole set from the index.
+
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Copy from 'lucide-react-native/icons/copy';
+import Diff from 'lucide-react-native/icons/diff';
+import Download from 'lucide-react-native/icons/download';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Info from 'lucide-react-native/icons/info';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Star from 'lucide-react-native/icons/star';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Table from 'lucide-react-native/icons/table';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Upload from 'lucide-react-native/icons/upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import Wrench from 'lucide-react-native/icons/wrench';
+import X from 'lucide-react-native/icons/x';
+
+export const ICONS = {
+  add: Plus,
+  air: Thermometer,
+  back: ArrowLeft,
+  board: Flag,
+  chart: Table,
+  check: Check,
+  chevron: ChevronRight,
+  clock: Clock,
+  close: X,
+  collapse: ChevronUp,
+  compare: ChartSpline,
+  download: Download,
+  duplicate: Copy,
+  edit: Pencil,
+  expand: ChevronDown,
+  filter: ListFilter,
+  guide: Stethoscope,
+  help: CircleQuestionMark,
+  hide: EyeOff,
+  info: Info,
+  location: LocateFixed,
+  more: EllipsisVertical,
+  next: ArrowRight,
+  offline: WifiOff,
+  parts: Wrench,
+  paste: ClipboardPaste,
+  rain: CloudRain,
+  recommend: Gauge,
+  reference: Star,
+  remove: Trash,
+  search: Search,
+  settings: Settings,
+  share: Share2,
+  show: Eye,
+  sign: Diff,
+  subtract: Minus,
+  track: MapPin,
+  undo: Undo2,
+  upload: Upload,
+  warning: TriangleAlert,
+};
+
+export type IconName = keyof typeof ICONS;
