@@ -1,4 +1,5 @@
 import { airDensityOf } from '../air/density';
+import { baselineTune, type Model } from '../model';
 import type { Fuel, Law, Tune } from '../records/tune';
 
 /**
@@ -28,4 +29,21 @@ export function idealMainJet(
   law: Law = 'venturi',
 ): number {
   return source.mainJet / Math.sqrt(conditionsRatio(source, now, law));
+}
+
+/** The mixture at full throttle, where 1 is the engine's baseline and more is richer. */
+export function richnessIndex(tune: Tune, model: Model): number {
+  const baseline = baselineTune(tune, model);
+  return (
+    (tune.mainJet / baseline.mainJet) ** 2 *
+    conditionsRatio(conditionsOf(baseline), conditionsOf(tune), model.law)
+  );
+}
+
+/** A ratio as a difference in %, richer positive. */
+export const percentOf = (ratio: number): number => (ratio - 1) * 100;
+
+/** How much richer than the reference a tune runs at full throttle, in %. */
+export function richnessDelta(tune: Tune, reference: Tune, model: Model): number {
+  return percentOf(richnessIndex(tune, model) / richnessIndex(reference, model));
 }

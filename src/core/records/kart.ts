@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { IdSchema, InstantSchema, NameSchema, NoteTextSchema, ranged, whole } from './ranges';
-import { EngineSchema, TuneSchema } from './tune';
+import { EngineSchema, LAWS, TuneSchema } from './tune';
 
 /** What is in the carburetor, and the air in which it went in. */
 export const FittingSchema = v.object({ tune: TuneSchema, at: InstantSchema });
@@ -9,6 +9,9 @@ export type Fitting = v.InferOutput<typeof FittingSchema>;
 /** A learned full-throttle richness index that the user has accepted. */
 export const TargetSchema = v.object({
   richness: v.pipe(v.number(), v.minValue(0.1), v.maxValue(10)),
+  /** An index means something only under its law; the last run's air carries it to the other law. */
+  law: v.picklist(LAWS),
+  lastRun: TuneSchema,
   acceptedAt: InstantSchema,
 });
 export type Target = v.InferOutput<typeof TargetSchema>;

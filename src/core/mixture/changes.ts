@@ -1,0 +1,82 @@
+import { airDensityOf } from '../air/density';
+import type { Model } from '../model';
+import { JETTING_FIELDS } from '../records/origin';
+import type { Change } from '../records/setup';
+import type { Band, Tune } from '../records/tune';
+import { bandDeltas, type PerBand } from './curve';
+import { richnessDelta } from './richness';
+
+const TUNE_FIELDS = [
+  'engineId',
+  'evo',
+  'restrictor',
+  'fuelDensity',
+  'oilPercent',
+  ...JETTING_FIELDS,
+] as const;
+const AIR_FIELDS = ['temperatureC', 'humidityPct', 'pressureHpa', 'pressureKind', 'altitudeM'] as const;
+
+/** `airDensity` stands for the whole reading when either side is a bare density. */
+export const LOGGED_FIELDS = [...TUNE_FIELDS, ...AIR_FIELDS, 'airDensity'] as const;
+export type LoggedField = (typeof LOGGED_FIELDS)[number];
+
+export type ChangeEntry = Omit<Change, 'id' | 'setupId' | 'at'> & { field: LoggedField };
+
+type Value = string | number | boolean | null;
+type Step = { field: LoggedField; oldValue: Value; newValue: Value; apply(tune: Tune): Tune };
+
+function airSteps({ weather: before }: Tune, { weather: after }: Tune): Step[] {
+  if (before.kind === 'measured' && after.kind === 'measured') {
+    return AIR_FIELDS.map((field) => ({
+      field,
+      oldValue: before[field],
+      newValue: after[field],
+      apply: (tune) => ({ ...tune, weather: { ...tune.weather, [field]: after[field] } }),
+    }));
+  }
+  const [oldValue, newValue] = [airDensityOf(before), airDensityOf(after)];
+  return [{ field: 'airDensity', oldValue, newValue, apply: (tune) => ({ ...tune, weather: after }) }];
+}
+
+/** Air and fuel move every band alike, give or take rounding; those are told at full throttle. */
+function bandMovedMost(deltas: PerBand): Band {
+  const beats = (band: Band, best: Band) => Math.abs(deltas[band]) > Math.abs(deltas[best]) + 1e-9;
+  const upper = beats('mid', 'high') ? 'mid' : 'high';
+  return beats('low', upper) ? 'low' : upper;
+}
+
+/** One log entry for each edited field. They are applied in turn, so each shows its own effect. */
+export function changesBetween(
+  before: Tune,
+  after: Tune,
+  reference: Tune | null,
+  model: Model,
+): ChangeEntry[] {
+  const tuneSteps = TUNE_FIELDS.map(
+    (field): Step => ({
+      field,
+      oldValue: before[field],
+      newValue: after[field],
+      apply: (tune) => ({ ...tune, [field]: after[field] }),
+    }),
+  );
+  const entries: ChangeEntry[] = [];
+  let current = before;
+  for (const { field, oldValue, newValue, apply } of [...tuneSteps, ...airSteps(before, after)]) {
+    if (oldValue === newValue) continue;
+    const next = apply(current);
+    const deltas = bandDeltas(next, current, model);
+    const band = bandMovedMost(deltas);
+    entries.push({
+      field,
+      oldValue: String(oldValue ?? ''),
+      newValue: String(newValue ?? ''),
+      richnessDelta: deltas[band],
+      band,
+      referenceDeltaBefore: reference && richnessDelta(current, reference, model),
+      referenceDeltaAfter: reference && richnessDelta(next, reference, model),
+    });
+    current = next;
+  }
+  return entries;
+}

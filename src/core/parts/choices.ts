@@ -1,0 +1,40 @@
+import type { Model, Stock } from '../model';
+import type { PartKind, RuleLists } from '../records/parts';
+import type { Engine } from '../records/tune';
+import { type RuledPart, ruleListsOf } from './legality';
+import { canonicalPartName } from './names';
+
+const stockOf = ({ engineId }: Engine, model: Model): Stock => model.stock[model.presets[engineId].family];
+
+const atHand = (listed: Stock[PartKind]) => [...listed.keys()].filter((name) => listed.get(name));
+
+/** Floats are not stocked, so any float counts as at hand. */
+export function isAvailable(
+  engine: Engine,
+  part: PartKind | RuledPart,
+  value: string | number,
+  model: Model,
+): boolean {
+  return part === 'floatWeight' || stockOf(engine, model)[part].get(canonicalPartName(value)) !== false;
+}
+
+/** Smallest first. */
+export function availableMainJets(engine: Engine, model: Model): number[] {
+  return atHand(stockOf(engine, model).mainJet)
+    .map(Number)
+    .sort((a, b) => a - b);
+}
+
+/** What pickers offer and recommendations choose from: the parts that are both legal and at hand. */
+export function offeredParts(engine: Engine, model: Model): RuleLists {
+  const legal = ruleListsOf(engine, model);
+  const stock = stockOf(engine, model);
+  const offered = <Value extends string | number>(part: PartKind, allowed: Value[], stocked: Value[]) =>
+    allowed.length === 0 ? stocked : allowed.filter((value) => isAvailable(engine, part, value, model));
+  return {
+    needle: offered('needle', legal.needle, atHand(stock.needle)),
+    atomizer: offered('atomizer', legal.atomizer, atHand(stock.atomizer)),
+    idleJet: offered('idleJet', legal.idleJet, atHand(stock.idleJet).map(Number)),
+    floatWeight: legal.floatWeight,
+  };
+}

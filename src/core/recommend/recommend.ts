@@ -1,0 +1,160 @@
+import { airDensityOf } from '../air/density';
+import { bandDeltas, type PerBand } from '../mixture/curve';
+import { unknownParts } from '../mixture/needle';
+import { percentOf, richnessDelta } from '../mixture/richness';
+import { type LeanWarning, leanWarnings } from '../mixture/warnings';
+import { baselineOf, MODEL_VERSION, type Model, type PresetStatus } from '../model';
+import { availableMainJets } from '../parts/choices';
+import { JETTING_FIELDS, type JettingField, type Origin, type Snapshot } from '../records/origin';
+import { jettingOf } from '../records/pick';
+import type { Fuel, Jetting, Tune } from '../records/tune';
+import type { Weather } from '../records/weather';
+import { chooseMainJet, type JetLimits, type MainJetChoice } from './mainJet';
+import { type Remaining, remainingDifferences } from './remedies';
+import { type Replacement, replacementsBetween, withinGrooves, withUsableParts } from './replace';
+import type { Source } from './source';
+import { type Split, splitChange } from './split';
+import { chooseAirScrew, chooseClip } from './trim';
+
+export type Request = Fuel & {
+  /** From `chooseSource` or `adaptSource`. It decides the engine. */
+  source: Source;
+  weather: Weather;
+  /** What is in the carburetor, with the air in which it went in. Its jet counts as at hand. */
+  fitted?: Tune | null;
+  /** The real jet's richness index will be above this. */
+  minRichness?: number | null;
+};
+
+export type PartChange = { part: JettingField; from: string | number; to: string | number };
+
+/** The parts to fit and how they will run. Percentages are against the source, richer positive. */
+export type Advice = {
+  jetting: Jetting;
+  /** The jetting in today's air and fuel: what to save, draw or record as fitted. */
+  tune: Tune;
+  origin: Origin;
+  /** Against what is fitted, or else the named setup. With no `mainJet` entry, the jet can be left. */
+  changes: PartChange[];
+  replacements: Replacement[];
+  deltas: PerBand;
+  remaining: Remaining[];
+  warnings: LeanWarning[];
+  unknownParts: ('needle' | 'atomizer')[];
+};
+
+export type Recommendation = {
+  source: Source;
+  mainJet: MainJetChoice;
+  /** Null when no jet at hand is safe; `mainJet.jetToGet` then names one. */
+  advice: Advice | null;
+  /** What is fitted, or else the named setup, run unchanged in today's air. */
+  ifLeft: { tune: Tune; deltas: PerBand; warnings: LeanWarning[]; airMovedPct: number };
+  split: Split;
+  /** Set when the answer rests on a baseline, directly or through the setup being adapted. */
+  presetStatus: PresetStatus | null;
+  /** An Evo jet is 40% lean in the older carburetor, so the user must name theirs to accept a baseline. */
+  confirmCarburetor: boolean;
+};
+
+/** The tune that a part is carried on from: where the user last edited it, or else the snapshot. */
+function anchorOf(part: JettingField, { edits, tune }: Snapshot): Tune {
+  return edits.find(({ parts }) => parts.includes(part))?.tune ?? tune;
+}
+
+function inToday(tune: Tune, { weather, fuelDensity, oilPercent }: Request): Tune {
+  return { ...tune, weather, fuelDensity, oilPercent };
+}
+
+function jetLimits({ source, fitted, minRichness }: Request, model: Model): JetLimits {
+  const jets = availableMainJets(source.tune, model);
+  const withFitted = fitted && !jets.includes(fitted.mainJet);
+  return {
+    jets: withFitted ? [...jets, fitted.mainJet].sort((a, b) => a - b) : jets,
+    minRichness: minRichness ?? 0,
+  };
+}
+
+/** Every part of one tune, carried to today's air. */
+function carry(from: Tune, request: Request, limits: JetLimits, model: Model): Tune {
+  const usable = inToday(withUsableParts(from, model), request);
+  const { chosen, ideal } = chooseMainJet(from, usable, limits, model);
+  const today = { ...usable, mainJet: chosen?.jet ?? ideal };
+  return {
+    ...today,
+    clip: chooseClip(from, today, model),
+    airScrewTurns: chooseAirScrew(from, today, model),
+  };
+}
+
+/** Each part is what its own anchor gives, so an edit to one part never moves another. */
+function carryEachPart(request: Request, limits: JetLimits, model: Model): { wanted: Tune; given: Tune } {
+  const { tune, edits } = request.source.snapshot;
+  let wanted = tune;
+  let given = carry(tune, request, limits, model);
+  for (const edit of edits) {
+    const carried = carry(edit.tune, request, limits, model);
+    for (const part of edit.parts) {
+      wanted = { ...wanted, [part]: edit.tune[part] };
+      given = { ...given, [part]: carried[part] };
+    }
+  }
+  return { wanted, given: withinGrooves(given, model) };
+}
+
+/** Against the mixture that the user last chose: the main jet's anchor at full throttle, the latest edit below. */
+function deltasFromSource(tune: Tune, snapshot: Snapshot, model: Model): PerBand {
+  return {
+    ...bandDeltas(tune, snapshot.edits.at(-1)?.tune ?? snapshot.tune, model),
+    high: richnessDelta(tune, anchorOf('mainJet', snapshot), model),
+  };
+}
+
+function advise(request: Request, current: Tune, limits: JetLimits, model: Model): Advice {
+  const { snapshot } = request.source;
+  const { wanted, given: tune } = carryEachPart(request, limits, model);
+  const jetting = jettingOf(tune);
+  const deltas = deltasFromSource(tune, snapshot, model);
+  return {
+    jetting,
+    tune,
+    origin: { ...snapshot, recommended: jetting, law: model.law, modelVersion: MODEL_VERSION },
+    changes: JETTING_FIELDS.filter((part) => current[part] !== tune[part]).map((part) => ({
+      part,
+      from: current[part],
+      to: tune[part],
+    })),
+    replacements: replacementsBetween(wanted, tune, model),
+    deltas,
+    remaining: remainingDifferences(deltas, jetting, model),
+    warnings: leanWarnings(tune, snapshot, model),
+    unknownParts: unknownParts(jetting, model),
+  };
+}
+
+/** The one answer that the wizard, adapting, the board and the jet chart all show. */
+export function recommend(request: Request, model: Model): Recommendation {
+  const { source } = request;
+  const { snapshot } = source;
+  const limits = jetLimits(request, model);
+  const anchor = anchorOf('mainJet', snapshot);
+  const anchorToday = inToday(anchor, request);
+  const mainJet = chooseMainJet(anchor, anchorToday, limits, model);
+  const current = request.fitted ?? source.tune;
+  const left = inToday(current, request);
+
+  return {
+    source,
+    mainJet,
+    advice: mainJet.chosen && advise(request, current, limits, model),
+    ifLeft: {
+      tune: left,
+      deltas: deltasFromSource(left, snapshot, model),
+      warnings: leanWarnings(left, snapshot, model),
+      airMovedPct: percentOf(airDensityOf(request.weather) / airDensityOf(current.weather)),
+    },
+    split: splitChange(anchor, anchorToday, model.law),
+    presetStatus: snapshot.kind === 'baseline' ? baselineOf(snapshot.tune, model).status : null,
+    confirmCarburetor: source.kind === 'baseline' && model.presets[source.tune.engineId].evo !== null,
+  };
+}
