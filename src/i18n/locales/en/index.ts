@@ -1,2 +1,3 @@
 export { common } from './common';
 export { terms } from './terms';
+export { input } from './input';

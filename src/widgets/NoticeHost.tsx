@@ -1,0 +1,42 @@
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { dismissNotice, useNotices } from '../state/notices';
+import { Toast } from '../ui/Toast';
+
+/** Long enough to read in a hurry. A failure, or an offer to undo, stays until it is dismissed or replaced. */
+const SHOWN_MS = 5000;
+
+/** Screens under a sheet stay mounted, so only the host that mounted last shows the notice. */
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** `Page`, `SheetPage` and `Dialog` each hold one. */
+export function NoticeHost() {
+  const { t } = useTranslation();
+  const id = useId();
+  const onTop = useHosts(({ ids }) => ids.at(-1) === id);
+  const notice = useNotices((state) => (onTop ? state.notice : null));
+
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
+  useEffect(() => {
+    if (!notice || notice.undo || notice.tone === 'error') return;
+    const timer = setTimeout(() => dismissNotice(notice.id), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice) return null;
+  const { message, undo } = notice;
+  return (
+    <Toast
+      text={'text' in message ? message.text : t(`data.notice.${message.code}`)}
+      failure={notice.tone === 'error'}
+      action={undo && { label: t('common.undo'), onPress: undo, testID: 'undo' }}
+      closeLabel={t('common.close')}
+      onClose={() => dismissNotice(notice.id)}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import type { HelpTopic } from '../i18n/help/topic';
+import { services } from '../state/services';
+import { IconButton } from '../ui/Button';
+import { Screen, type ScreenProps } from '../ui/Screen';
+import { Sheet, SheetFrame, type SheetProps } from '../ui/Sheet';
+import { NoticeHost } from './NoticeHost';
+
+const goBack = () => services().navigator.back();
+
+export function HelpButton({ topic }: { topic: HelpTopic }) {
+  const { t } = useTranslation();
+  const open = () => services().navigator.open('helpTopic', { topic });
+  return <IconButton icon="help" label={t('common.help')} onPress={open} testID="open-help" />;
+}
+
+type PageProps = Omit<ScreenProps, 'leading' | 'notice'> & {
+  help?: HelpTopic;
+  /** A page goes `back`, a modal has `close`, and home has `none`. */
+  exit?: 'back' | 'close' | 'none';
+  onExit?: () => void;
+};
+
+/** What every page and modal is drawn in: its way out, its help, and the place where notices show. */
+export function Page({ help, exit = 'back', onExit = goBack, actions, ...screen }: PageProps) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      {...screen}
+      leading={exit !== 'none' && <IconButton icon={exit} label={t(`common.${exit}`)} onPress={onExit} testID="close-screen" />}
+      actions={
+        <>
+          {help && <HelpButton topic={help} />}
+          {actions}
+        </>
+      }
+      notice={<NoticeHost />}
+    />
+  );
+}
+
+type SheetContent = Omit<SheetProps, 'closeLabel' | 'notice' | 'onClose'>;
+
+/** What a route that is presented as a sheet is drawn in. */
+export function SheetPage({ help, ...sheet }: SheetContent & { help?: HelpTopic }) {
+  const { t } = useTranslation();
+  return (
+    <SheetFrame
+      actions={help && <HelpButton topic={help} />}
+      {...sheet}
+      closeLabel={t('common.close')}
+      onClose={goBack}
+      notice={<NoticeHost />}
+    />
+  );
+}
+
+/** A sheet inside a screen, shown while it is mounted. A failed save shows in it, not under it. */
+export function Dialog(sheet: SheetContent & { onClose: () => void }) {
+  const { t } = useTranslation();
+  return <Sheet {...sheet} closeLabel={t('common.close')} notice={<NoticeHost />} />;
+}

@@ -1,0 +1,37 @@
+import type { PerBand } from '../../core/mixture/curve';
+import { useTranslation } from 'react-i18next';
+import { BANDS } from '../../core/records/tune';
+import { mixtureSide } from '../../i18n/format';
+import { Inline, Stack } from '../../ui/Layout';
+import { Text, type TextVariant } from '../../ui/Text';
+import { useFormat } from '../useFormat';
+
+type Props = { pct: number | null; variant?: TextVariant; centred?: boolean; testID?: string };
+
+/** A richness difference in its colour and with its word; a dash when there is nothing to compare with. */
+export function Delta({ pct, variant = 'strong', ...rest }: Props) {
+  const format = useFormat();
+  const side = pct === null ? 'same' : mixtureSide(pct);
+  return (
+    <Text {...rest} variant={variant} tone={side === 'same' ? 'quiet' : side}>
+      {pct === null ? '—' : format.mixture(pct)}
+    </Text>
+  );
+}
+
+/** The difference in each throttle band. Test ids are `delta-low`, `delta-mid` and `delta-high`. */
+export function BandDeltas({ deltas }: { deltas: PerBand | null }) {
+  const { t } = useTranslation();
+  return (
+    <Inline gap="xs">
+      {BANDS.map((band) => (
+        <Stack key={band} gap="none" grow accessible>
+          <Text variant="label" tone="quiet" centred>
+            {t(`terms.band.${band}`)}
+          </Text>
+          <Delta pct={deltas?.[band] ?? null} centred testID={`delta-${band}`} />
+        </Stack>
+      ))}
+    </Inline>
+  );
+}

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BAND_RANGES, mixtureCurve } from '../../core/mixture/curve';
+import type { Model } from '../../core/model';
+import { BANDS, type Tune } from '../../core/records/tune';
+import { useModel } from '../../state/model';
+import { CHART_INSET, LineChart, type Point } from '../../ui/chart/LineChart';
+import { LineSample, type Pen } from '../../ui/chart/lines';
+import { Inline, Stack } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { useFormat } from '../useFormat';
+
+export type Curve = { key: string; name: string; tune: Tune; pen: Pen; tag?: string };
+
+const MID_BAND = [{ axis: 'x', ...BAND_RANGES.mid }] as const;
+const THROTTLE_MARKS = [0, 25, 50, 75, 100];
+const READOUT_STEP_PCT = 5;
+
+/** While one curve is being edited, the others are not worked out again. */
+const drawn = new WeakMap<Tune, { model: Model; points: Point[] }>();
+
+function pointsOf(tune: Tune, model: Model): Point[] {
+  const known = drawn.get(tune);
+  if (known?.model === model) return known.points;
+  const points = mixtureCurve(tune, model).map(({ throttlePct, richness }) => ({ x: throttlePct, y: richness }));
+  drawn.set(tune, { model, points });
+  return points;
+}
+
+const richnessAt = (points: readonly Point[], throttlePct: number) => points.find(({ x }) => x === throttlePct)?.y ?? Number.NaN;
+
+type Props = {
+  curves: readonly Curve[];
+  height?: number;
+  /** Only the lines, for a preview above a form. */
+  bare?: boolean;
+};
+
+/** Richness against throttle. Touching it reads out every line at that opening. */
+export function MixtureGraph({ curves, height = 190, bare }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const model = useModel();
+  const [probe, setProbe] = useState<number | null>(null);
+  const lines = curves.map((curve) => ({ ...curve, points: pointsOf(curve.tune, model), testID: 'graph-line' }));
+  const index = (points: readonly Point[], throttlePct: number) => format.number(richnessAt(points, throttlePct), 2);
+  const inWords = lines.map(({ name, points }) =>
+    t('mixture.lineInWords', { name, closed: index(points, 0), half: index(points, 50), full: index(points, 100) }),
+  );
+
+  const chart = (
+    <LineChart
+      label={[t('mixture.graphInWords'), ...inWords].join(' ')}
+      lines={lines}
+      zones={MID_BAND}
+      xDomain={[0, 100]}
+      xTicks={THROTTLE_MARKS.map((at) => ({ at, text: format.percent(at, 0) }))}
+      minSpan={0.12}
+      formatY={(value) => format.number(value, 2)}
+      height={height}
+      probe={probe}
+      onProbe={bare ? undefined : (x) => setProbe(Math.round(x / READOUT_STEP_PCT) * READOUT_STEP_PCT)}
+    />
+  );
+  if (bare) return chart;
+
+  return (
+    <Stack gap="xs">
+      {chart}
+      <View style={styles.bands}>
+        {BANDS.map((band) => (
+          <Text key={band} variant="smallStrong" tone="quiet" centred style={[styles.band, { flex: BAND_RANGES[band].to - BAND_RANGES[band].from }]}>
+            {t(`mixture.governs.${band}`)}
+          </Text>
+        ))}
+      </View>
+      {probe !== null && (
+        <Inline wrap gap="m" testID="graph-readout" style={styles.readout}>
+          <Text variant="smallStrong">{t('mixture.atThrottle', { throttle: format.percent(probe, 0) })}</Text>
+          {lines.map(({ key, pen, tag, points }) => (
+            <Inline key={key} gap="xs">
+              <LineSample pen={pen} tag={tag} />
+              <Text variant="small">{format.number(richnessAt(points, probe), 3)}</Text>
+            </Inline>
+          ))}
+        </Inline>
+      )}
+      <Text variant="small" tone="quiet" centred testID="graph-law">
+        {t('mixture.caption', { law: t(`terms.law.${model.law}`) })}
+      </Text>
+    </Stack>
+  );
+}
+
+/** Names the lines, where no list of rows does. */
+export function Legend({ curves }: { curves: readonly Curve[] }) {
+  return (
+    <Inline gap="m" style={styles.legend}>
+      {curves.map(({ key, name, pen, tag }) => (
+        <Inline key={key} gap="xs" style={styles.entry}>
+          <LineSample pen={pen} tag={tag} />
+          <Text variant="small" numberOfLines={1}>
+            {name}
+          </Text>
+        </Inline>
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  bands: { flexDirection: 'row', marginLeft: CHART_INSET.left, marginRight: CHART_INSET.right },
+  band: { fontSize: 13, lineHeight: 15 },
+  readout: { justifyContent: 'center', rowGap: 0 },
+  legend: { justifyContent: 'center' },
+  entry: { flexShrink: 1 },
+});

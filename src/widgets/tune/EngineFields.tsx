@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { PRESETS } from '../../catalog/presets';
+import { ENGINE_IDS, type Engine, type EngineId, FAMILIES, type Family } from '../../core/records/tune';
+import { Choice } from '../../ui/Choice';
+import { carburetorName } from './names';
+
+const modelsOf = (family: Family) => ENGINE_IDS.filter((id) => PRESETS[id].family === family);
+
+/** Brand, then model, then whatever that model needs. */
+export function EngineFields({ engine, onChange }: { engine: Engine; onChange: (engine: Engine) => void }) {
+  const { t } = useTranslation();
+  const { engineId, evo, restrictor } = engine;
+  const preset = PRESETS[engineId];
+
+  function choose(next: EngineId | undefined) {
+    if (!next || next === engineId) return;
+    onChange({ engineId: next, evo: PRESETS[next].evo !== null && (evo || !preset.evo), restrictor: null });
+  }
+
+  return (
+    <>
+      <Choice
+        label={t('terms.field.family')}
+        testID="family"
+        options={FAMILIES.map((value) => ({ value, label: t(`terms.family.${value}`) }))}
+        value={preset.family}
+        onChange={(family) => family !== preset.family && choose(modelsOf(family)[0])}
+        minWidth={130}
+      />
+      <Choice
+        label={t('tune.model')}
+        testID="engineId"
+        options={modelsOf(preset.family).map((value) => ({ value, label: PRESETS[value].name }))}
+        value={engineId}
+        onChange={choose}
+        minWidth={112}
+      />
+      {preset.restrictors.length > 0 && (
+        <Choice
+          label={t('terms.field.restrictor')}
+          testID="restrictor"
+          options={preset.restrictors.map((value) => ({ value, label: t(`terms.restrictor.${value}`) }))}
+          value={restrictor}
+          onChange={(value) => onChange({ engineId, evo, restrictor: value })}
+          error={restrictor ? undefined : t('tune.restrictorNeeded')}
+          minWidth={130}
+        />
+      )}
+      {preset.evo && (
+        <Choice
+          label={t('terms.field.evo')}
+          testID="evo"
+          options={[true, false].map((value) => ({ value, label: carburetorName(value, t) }))}
+          value={evo}
+          onChange={(value) => onChange({ engineId, evo: value, restrictor })}
+          hint={t('tune.carburetorHint')}
+          minWidth={130}
+        />
+      )}
+    </>
+  );
+}

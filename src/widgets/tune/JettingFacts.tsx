@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import type { JettingField } from '../../core/records/origin';
+import type { Jetting } from '../../core/records/tune';
+import { Facts } from '../../ui/Facts';
+import { useFormat } from '../useFormat';
+import { partText } from './names';
+
+const BESIDE_MAIN_JET: readonly JettingField[] = ['needle', 'clip', 'airScrewTurns', 'atomizer', 'idleJet', 'floatWeight'];
+
+/** Every part but the main jet, which has its plate. */
+export function JettingFacts({ jetting }: { jetting: Jetting }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Facts
+      columns={3}
+      facts={BESIDE_MAIN_JET.map((part) => ({
+        label: t(`terms.field.${part}`),
+        value: partText(part, jetting[part], format, t),
+        testID: `fact-${part}`,
+      }))}
+    />
+  );
+}

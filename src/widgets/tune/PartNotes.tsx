@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { unknownParts } from '../../core/mixture/needle';
+import { isLegal, RULED_PARTS, type RuledPart, ruleListsOf } from '../../core/parts/legality';
+import type { Engine } from '../../core/records/tune';
+import type { JettingDraft } from '../../core/tuneDraft';
+import { useModel } from '../../state/model';
+import { Banner } from '../../ui/Banner';
+import { useFormat } from '../useFormat';
+import { partText } from './names';
+
+type Props = { setup: Engine & JettingDraft; parts?: readonly RuledPart[] };
+
+/** Says which parts are outside the rules, and which the curve has no dimensions for. */
+export function PartNotes({ setup, parts = RULED_PARTS }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const model = useModel();
+  const unknown: readonly RuledPart[] = unknownParts(setup, model);
+  return parts.flatMap((part) => {
+    const value = setup[part];
+    if (!value) return [];
+    const words = { part: t(`terms.field.${part}`), value: partText(part, value, format, t) };
+    const legal = ruleListsOf(setup, model)[part].map((entry) => partText(part, entry, format, t));
+    return [
+      !isLegal(setup, part, value, model) && (
+        <Banner
+          key={`${part}-illegal`}
+          tone="caution"
+          testID="not-legal"
+          title={t('tune.notLegal')}
+          text={t('tune.notLegalDetail', { ...words, legal: legal.join(', ') })}
+        />
+      ),
+      unknown.includes(part) && <Banner key={`${part}-unknown`} testID="unknown-part" text={t('tune.unknownPart', words)} />,
+    ];
+  });
+}

@@ -1,0 +1,26 @@
+import type { TFunction } from 'i18next';
+import { PRESETS } from '../../catalog/presets';
+import type { JettingField } from '../../core/records/origin';
+import type { Engine, EngineId, Jetting } from '../../core/records/tune';
+import type { Format } from '../../i18n/format';
+
+/** "Rotax Senior Max" */
+export const modelName = (engineId: EngineId) => `${PRESETS[engineId].brand} ${PRESETS[engineId].name}`;
+
+/** "Senior Max Evo", or "Aprilia RS 125". */
+export function engineName({ engineId, evo }: Pick<Engine, 'engineId' | 'evo'>, t: TFunction): string {
+  const preset = PRESETS[engineId];
+  return preset.evo ? t(evo ? 'tune.evoEngine' : 'tune.nonEvoEngine', { name: preset.name }) : modelName(engineId);
+}
+
+export const carburetorName = (evo: boolean, t: TFunction) => t(evo ? 'terms.carburetor.evo' : 'terms.carburetor.nonEvo');
+
+/** One part's value as it is shown: "K57", "4.0 g", "1.75 turns". */
+export function partText(part: JettingField, value: string | number, format: Format, t: TFunction): string {
+  if (part === 'needle' || part === 'atomizer' || typeof value === 'string') return String(value);
+  const shown = format.quantity(part, value);
+  return part === 'airScrewTurns' ? t('tune.turns', { count: value, turns: shown }) : shown;
+}
+
+/** "K57 clip 3" */
+export const needleText = ({ needle, clip }: Pick<Jetting, 'needle' | 'clip'>, t: TFunction) => t('tune.needleAndClip', { needle, clip });
