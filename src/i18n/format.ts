@@ -4,7 +4,12 @@ import { fieldText } from '../core/typing/readField';
 import { type Quantity, roundTo, shownValue, unitOf } from '../core/units/quantities';
 
 /** Trailing zeros stay on these, as tuners read them to a fixed number of places. */
-const FIXED_PLACES: readonly Quantity[] = ['airDensity', 'fuelDensity', 'relativeAirDensityPct', 'floatWeight'];
+const FIXED_PLACES: readonly Quantity[] = [
+  'airDensity',
+  'fuelDensity',
+  'relativeAirDensityPct',
+  'floatWeight',
+];
 
 const MINUTE_MS = 60_000;
 
@@ -24,7 +29,11 @@ export function createFormat(locale: string, units: UnitSystem, t: TFunction) {
     const key = `${places} ${fewest} ${useGrouping}`;
     const formatter =
       formatters.get(key) ??
-      new Intl.NumberFormat(locale, { maximumFractionDigits: places, minimumFractionDigits: fewest, useGrouping });
+      new Intl.NumberFormat(locale, {
+        maximumFractionDigits: places,
+        minimumFractionDigits: fewest,
+        useGrouping,
+      });
     formatters.set(key, formatter);
     return formatter.format(roundTo(value, places)).replace('-', '−');
   }
@@ -32,14 +41,19 @@ export function createFormat(locale: string, units: UnitSystem, t: TFunction) {
   const decimalMark = number(1.5, 1).charAt(1);
   const withUnit = (text: string, symbol: string) =>
     !symbol ? text : symbol === '%' ? `${text}%` : `${text}\u00a0${symbol}`;
-  const signed = (value: number, places = 0) => (roundTo(value, places) > 0 ? '+' : '') + number(value, places);
+  const signed = (value: number, places = 0) =>
+    (roundTo(value, places) > 0 ? '+' : '') + number(value, places);
   const percent = (value: number, places = 1) => `${number(value, places)}%`;
 
   /** A stored value in the user's unit, without the unit. */
   function bare(field: Quantity, value: number): string {
     if (field === 'lapTimeS') return fieldText(field, value, units, decimalMark);
     const { id, decimals } = unitOf(field, units);
-    return number(shownValue(field, value, units), decimals, FIXED_PLACES.includes(field) || id === 'inHg' ? decimals : 0);
+    return number(
+      shownValue(field, value, units),
+      decimals,
+      FIXED_PLACES.includes(field) || id === 'inHg' ? decimals : 0,
+    );
   }
 
   return {
@@ -70,7 +84,9 @@ export function createFormat(locale: string, units: UnitSystem, t: TFunction) {
       if (minutes < 1) return t('common.age.now');
       if (minutes < 120) return t('common.age.minutes', { count: minutes });
       const hours = Math.floor(minutes / 60);
-      return hours < 48 ? t('common.age.hours', { count: hours }) : t('common.age.days', { count: Math.floor(hours / 24) });
+      return hours < 48
+        ? t('common.age.hours', { count: hours })
+        : t('common.age.days', { count: Math.floor(hours / 24) });
     },
   };
 }

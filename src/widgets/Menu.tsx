@@ -3,7 +3,14 @@ import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { Dialog } from './Page';
 
-export type MenuItem = { label: string; detail?: string; icon?: IconName; danger?: boolean; testID: string; onPress: () => void };
+export type MenuItem = {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  danger?: boolean;
+  testID: string;
+  onPress: () => void;
+};
 
 type Props = { title: string; items: readonly (MenuItem | false)[]; onClose: () => void };
 

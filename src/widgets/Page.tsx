@@ -27,7 +27,11 @@ export function Page({ help, exit = 'back', onExit = goBack, actions, ...screen 
   return (
     <Screen
       {...screen}
-      leading={exit !== 'none' && <IconButton icon={exit} label={t(`common.${exit}`)} onPress={onExit} testID="close-screen" />}
+      leading={
+        exit !== 'none' && (
+          <IconButton icon={exit} label={t(`common.${exit}`)} onPress={onExit} testID="close-screen" />
+        )
+      }
       actions={
         <>
           {help && <HelpButton topic={help} />}

@@ -1,7 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FieldReading, fieldText, type Offer, readField, toggleSign } from '../core/typing/readField';
-import { clampToRange, isWhole, QUANTITY_RANGES, type Quantity, stepValue, unitOf } from '../core/units/quantities';
+import {
+  clampToRange,
+  isWhole,
+  QUANTITY_RANGES,
+  type Quantity,
+  stepValue,
+  unitOf,
+} from '../core/units/quantities';
 import { UNITS } from '../core/units/units';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Layout';
@@ -77,7 +84,8 @@ export function QuantityField(props: Props) {
   }
 
   function stepKey(direction: 1 | -1) {
-    const step = props.step ?? ((from: number) => stepValue(field, clampToRange(field, from), direction, units));
+    const step =
+      props.step ?? ((from: number) => stepValue(field, clampToRange(field, from), direction, units));
     const next = known ? step(value, direction) : start;
     return {
       label: t(direction === 1 ? 'input.increase' : 'input.decrease', { label }),
@@ -111,13 +119,22 @@ export function QuantityField(props: Props) {
         inputMode={NEEDS_COLON.includes(field) ? 'text' : isWhole(field) ? 'numeric' : 'decimal'}
         down={stepKey(-1)}
         up={stepKey(1)}
-        sign={min < 0 ? { label: t('input.sign', { label }), onPress: () => type(toggleSign(text)) } : undefined}
+        sign={
+          min < 0 ? { label: t('input.sign', { label }), onPress: () => type(toggleSign(text)) } : undefined
+        }
         error={problem()}
         hint={hint}
         testID={testID}
         autoFocus={autoFocus}
       />
-      {offer && <Button compact label={offerLabel(offer)} onPress={() => set(offer.value)} testID={`${testID}-offer`} />}
+      {offer && (
+        <Button
+          compact
+          label={offerLabel(offer)}
+          onPress={() => set(offer.value)}
+          testID={`${testID}-offer`}
+        />
+      )}
     </Stack>
   );
 }

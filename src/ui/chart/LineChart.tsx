@@ -33,7 +33,19 @@ type Props = {
 export const CHART_INSET = { left: 36, right: 20, top: 8, bottom: 20 };
 
 export function LineChart(props: Props) {
-  const { label, lines, marks = [], zones = [], xDomain, xTicks, minSpan, formatY, height, probe, onProbe } = props;
+  const {
+    label,
+    lines,
+    marks = [],
+    zones = [],
+    xDomain,
+    xTicks,
+    minSpan,
+    formatY,
+    height,
+    probe,
+    onProbe,
+  } = props;
   const colours = useColours();
   const [width, setWidth] = useState(300);
   const [left, right] = [CHART_INSET.left, width - CHART_INSET.right];
@@ -45,8 +57,16 @@ export function LineChart(props: Props) {
   const margin = Math.max((minSpan - (high - low)) / 2, (high - low) * 0.1);
   const x = scaleLinear(xDomain, [left, right]).clamp(true);
   const y = scaleLinear([low - margin, high + margin], [bottom, top]);
-  const path = line<Point>((point) => x(point.x), (point) => y(point.y)).digits(1);
-  const tagHeights = spread(lines.map(({ points }) => y(points.at(-1)?.y ?? low)), 13, top + 4, bottom);
+  const path = line<Point>(
+    (point) => x(point.x),
+    (point) => y(point.y),
+  ).digits(1);
+  const tagHeights = spread(
+    lines.map(({ points }) => y(points.at(-1)?.y ?? low)),
+    13,
+    top + 4,
+    bottom,
+  );
   const lettering = { fontFamily: FONTS.bold, fontSize: 12, fill: colours.quiet };
   const touch = (event: GestureResponderEvent) => onProbe?.(x.invert(event.nativeEvent.locationX));
 
@@ -90,7 +110,13 @@ export function LineChart(props: Props) {
           ))}
           {lines.map(({ key, points, pen, tag, testID }, index) => (
             <Fragment key={key}>
-              <Path d={path(points) ?? ''} fill="none" strokeLinejoin="round" testID={testID} {...strokeOf(pen, colours)} />
+              <Path
+                d={path(points) ?? ''}
+                fill="none"
+                strokeLinejoin="round"
+                testID={testID}
+                {...strokeOf(pen, colours)}
+              />
               {tag && (
                 <SvgText x={right + 5} y={(tagHeights[index] ?? 0) + 4} {...lettering} fill={colours.ink}>
                   {tag}
@@ -100,13 +126,28 @@ export function LineChart(props: Props) {
           ))}
           {marks.map(({ key, colour, tag, hollow, ...at }) => (
             <Fragment key={key}>
-              <Circle cx={x(at.x)} cy={y(at.y)} r={9} stroke={colour} strokeWidth={2} fill={hollow ? colours.panel : colour} />
-              <SvgText x={x(at.x)} y={y(at.y) + 4} textAnchor="middle" {...lettering} fill={hollow ? colour : colours.panel}>
+              <Circle
+                cx={x(at.x)}
+                cy={y(at.y)}
+                r={9}
+                stroke={colour}
+                strokeWidth={2}
+                fill={hollow ? colours.panel : colour}
+              />
+              <SvgText
+                x={x(at.x)}
+                y={y(at.y) + 4}
+                textAnchor="middle"
+                {...lettering}
+                fill={hollow ? colour : colours.panel}
+              >
                 {tag}
               </SvgText>
             </Fragment>
           ))}
-          {probe != null && <Line x1={x(probe)} x2={x(probe)} y1={top} y2={bottom} stroke={colours.ink} strokeWidth={1.5} />}
+          {probe != null && (
+            <Line x1={x(probe)} x2={x(probe)} y1={top} y2={bottom} stroke={colours.ink} strokeWidth={1.5} />
+          )}
         </Svg>
       </View>
     </View>

@@ -12,7 +12,11 @@ export const PEN_COUNT = DASHES.length;
 
 export function strokeOf(pen: Pen, colours: Colours) {
   if (pen === 'bold') return { stroke: colours.ink, strokeWidth: 5 };
-  return { stroke: colours.series[pen % PEN_COUNT], strokeWidth: 2.5, strokeDasharray: DASHES[pen % PEN_COUNT] };
+  return {
+    stroke: colours.series[pen % PEN_COUNT],
+    strokeWidth: 2.5,
+    strokeDasharray: DASHES[pen % PEN_COUNT],
+  };
 }
 
 /** A piece of a graph's line with its letter, to show which row it belongs to. */

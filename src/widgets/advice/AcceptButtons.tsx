@@ -40,7 +40,10 @@ export function AcceptButtons({ recommendation, withCarburetor, onAccept, disabl
           return (
             <Button
               key={String(evo)}
-              label={t('advice.carburetorJet', { carburetor: carburetorName(evo, t), jet: advice?.jetting.mainJet ?? '—' })}
+              label={t('advice.carburetorJet', {
+                carburetor: carburetorName(evo, t),
+                jet: advice?.jetting.mainJet ?? '—',
+              })}
               disabled={disabled || !advice}
               onPress={() => advice && onAccept(advice)}
               testID={`confirm-evo-${evo}`}

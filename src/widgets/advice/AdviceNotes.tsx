@@ -14,7 +14,13 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
   const ideal = format.number(mainJet.ideal, 1);
   return (
     <>
-      {mainJet.outOfRange && <Banner tone="caution" testID="ideal-out-of-range" text={t('advice.outOfRange', { ideal, ...RANGES.mainJet })} />}
+      {mainJet.outOfRange && (
+        <Banner
+          tone="caution"
+          testID="ideal-out-of-range"
+          text={t('advice.outOfRange', { ideal, ...RANGES.mainJet })}
+        />
+      )}
       {mainJet.jetToGet !== null && (
         <Banner
           tone={advice ? 'caution' : 'lean'}
@@ -29,7 +35,10 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
           key={band}
           tone={deltaPct < 0 ? 'caution' : 'info'}
           testID={`remaining-${band}`}
-          text={t(`advice.remains.${band}`, { mixture: format.mixture(deltaPct), remedy: t(`advice.remedy.${remedy}`) })}
+          text={t(`advice.remains.${band}`, {
+            mixture: format.mixture(deltaPct),
+            remedy: t(`advice.remedy.${remedy}`),
+          })}
         />
       ))}
       {advice?.replacements.map(({ part, reason, from, to, missing }) => (
@@ -45,14 +54,19 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
         />
       ))}
       {advice?.unknownParts.map((part) => (
-        <Banner key={part} text={t('tune.unknownPart', { part: t(`terms.field.${part}`), value: advice.jetting[part] })} />
+        <Banner
+          key={part}
+          text={t('tune.unknownPart', { part: t(`terms.field.${part}`), value: advice.jetting[part] })}
+        />
       ))}
       {presetStatus && (
         <Banner
           tone="caution"
           testID="starting-point"
           title={t(`advice.preset.${presetStatus}`)}
-          text={[t('advice.startingPoint'), source.passedOver && t(`advice.passedOver.${source.passedOver}`)].filter(Boolean).join(' ')}
+          text={[t('advice.startingPoint'), source.passedOver && t(`advice.passedOver.${source.passedOver}`)]
+            .filter(Boolean)
+            .join(' ')}
         />
       )}
     </>

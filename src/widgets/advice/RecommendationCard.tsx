@@ -36,7 +36,8 @@ export function Answer({ recommendation }: Props) {
         {advice && source.kind !== 'baseline' && <PartChanges changes={advice.changes} />}
         {source.kind !== 'baseline' && (
           <Text variant="small" testID="if-left">
-            {t('advice.ifLeft', { jet: ifLeft.tune.mainJet })} <Delta pct={ifLeft.deltas.high} variant="smallStrong" />
+            {t('advice.ifLeft', { jet: ifLeft.tune.mainJet })}{' '}
+            <Delta pct={ifLeft.deltas.high} variant="smallStrong" />
           </Text>
         )}
         <Text variant="small" tone="quiet" testID="advice-source">
@@ -59,7 +60,12 @@ export function AdviceDetails({ recommendation }: Props) {
         <Inline gap="xs">
           {(['leaner', 'chosen', 'richer'] as const).map((place) => (
             <Stack key={place} gap="none" grow accessible>
-              <Text variant="bigFigure" tone={place === 'chosen' ? 'ink' : 'quiet'} centred testID={`jet-${place}`}>
+              <Text
+                variant="bigFigure"
+                tone={place === 'chosen' ? 'ink' : 'quiet'}
+                centred
+                testID={`jet-${place}`}
+              >
                 {mainJet[place]?.jet ?? '—'}
               </Text>
               <Delta pct={mainJet[place]?.deltaPct ?? null} variant="smallStrong" centred />

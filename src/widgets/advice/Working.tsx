@@ -6,7 +6,17 @@ import { Divider } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../useFormat';
 
-function Line({ label, value, strong, testID }: { label: string; value: string; strong?: boolean; testID: string }) {
+function Line({
+  label,
+  value,
+  strong,
+  testID,
+}: {
+  label: string;
+  value: string;
+  strong?: boolean;
+  testID: string;
+}) {
   return (
     <Inline accessible>
       <Stack grow>
@@ -32,9 +42,19 @@ export function Working({ split }: { split: Split }) {
   });
   return (
     <Stack gap="xs" testID="working">
-      <Line strong label={t('advice.sourceJet')} value={format.number(split.fromJet, 1)} testID="working-from" />
+      <Line
+        strong
+        label={t('advice.sourceJet')}
+        value={format.number(split.fromJet, 1)}
+        testID="working-from"
+      />
       {shares.map(({ cause, shown }) => (
-        <Line key={cause} label={t(`advice.cause.${cause}`)} value={format.signed(shown, 1)} testID={`working-${cause}`} />
+        <Line
+          key={cause}
+          label={t(`advice.cause.${cause}`)}
+          value={format.signed(shown, 1)}
+          testID={`working-${cause}`}
+        />
       ))}
       <Divider />
       <Line strong label={t('advice.idealJet')} value={format.number(total, 1)} testID="working-ideal" />

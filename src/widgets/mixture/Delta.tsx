@@ -1,5 +1,5 @@
-import type { PerBand } from '../../core/mixture/curve';
 import { useTranslation } from 'react-i18next';
+import type { PerBand } from '../../core/mixture/curve';
 import { BANDS } from '../../core/records/tune';
 import { mixtureSide } from '../../i18n/format';
 import { Inline, Stack } from '../../ui/Layout';

@@ -23,12 +23,16 @@ const drawn = new WeakMap<Tune, { model: Model; points: Point[] }>();
 function pointsOf(tune: Tune, model: Model): Point[] {
   const known = drawn.get(tune);
   if (known?.model === model) return known.points;
-  const points = mixtureCurve(tune, model).map(({ throttlePct, richness }) => ({ x: throttlePct, y: richness }));
+  const points = mixtureCurve(tune, model).map(({ throttlePct, richness }) => ({
+    x: throttlePct,
+    y: richness,
+  }));
   drawn.set(tune, { model, points });
   return points;
 }
 
-const richnessAt = (points: readonly Point[], throttlePct: number) => points.find(({ x }) => x === throttlePct)?.y ?? Number.NaN;
+const richnessAt = (points: readonly Point[], throttlePct: number) =>
+  points.find(({ x }) => x === throttlePct)?.y ?? Number.NaN;
 
 type Props = {
   curves: readonly Curve[];
@@ -43,10 +47,20 @@ export function MixtureGraph({ curves, height = 190, bare }: Props) {
   const format = useFormat();
   const model = useModel();
   const [probe, setProbe] = useState<number | null>(null);
-  const lines = curves.map((curve) => ({ ...curve, points: pointsOf(curve.tune, model), testID: 'graph-line' }));
-  const index = (points: readonly Point[], throttlePct: number) => format.number(richnessAt(points, throttlePct), 2);
+  const lines = curves.map((curve) => ({
+    ...curve,
+    points: pointsOf(curve.tune, model),
+    testID: 'graph-line',
+  }));
+  const index = (points: readonly Point[], throttlePct: number) =>
+    format.number(richnessAt(points, throttlePct), 2);
   const inWords = lines.map(({ name, points }) =>
-    t('mixture.lineInWords', { name, closed: index(points, 0), half: index(points, 50), full: index(points, 100) }),
+    t('mixture.lineInWords', {
+      name,
+      closed: index(points, 0),
+      half: index(points, 50),
+      full: index(points, 100),
+    }),
   );
 
   const chart = (
@@ -70,7 +84,13 @@ export function MixtureGraph({ curves, height = 190, bare }: Props) {
       {chart}
       <View style={styles.bands}>
         {BANDS.map((band) => (
-          <Text key={band} variant="smallStrong" tone="quiet" centred style={[styles.band, { flex: BAND_RANGES[band].to - BAND_RANGES[band].from }]}>
+          <Text
+            key={band}
+            variant="smallStrong"
+            tone="quiet"
+            centred
+            style={[styles.band, { flex: BAND_RANGES[band].to - BAND_RANGES[band].from }]}
+          >
             {t(`mixture.governs.${band}`)}
           </Text>
         ))}

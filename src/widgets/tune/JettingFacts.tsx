@@ -5,7 +5,14 @@ import { Facts } from '../../ui/Facts';
 import { useFormat } from '../useFormat';
 import { partText } from './names';
 
-const BESIDE_MAIN_JET: readonly JettingField[] = ['needle', 'clip', 'airScrewTurns', 'atomizer', 'idleJet', 'floatWeight'];
+const BESIDE_MAIN_JET: readonly JettingField[] = [
+  'needle',
+  'clip',
+  'airScrewTurns',
+  'atomizer',
+  'idleJet',
+  'floatWeight',
+];
 
 /** Every part but the main jet, which has its plate. */
 export function JettingFacts({ jetting }: { jetting: Jetting }) {

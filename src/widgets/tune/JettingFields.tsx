@@ -11,7 +11,10 @@ import { QuantityField } from '../QuantityField';
 import { PartNotes } from './PartNotes';
 import { PartPicker } from './PartPicker';
 
-const CLIPS = Array.from({ length: RANGES.clip.max }, (_, index) => ({ value: index + 1, label: String(index + 1) }));
+const CLIPS = Array.from({ length: RANGES.clip.max }, (_, index) => ({
+  value: index + 1,
+  label: String(index + 1),
+}));
 
 /** Steps to the next size in a list. */
 const through = (sizes: readonly number[]) => (value: number, direction: 1 | -1) =>
@@ -46,7 +49,12 @@ export function JettingFields({ setup, onChange }: Props) {
   }
 
   const picker = (part: 'needle' | 'atomizer') => (
-    <PartPicker part={part} offered={offered[part]} value={setup[part]} onChange={(next) => onChange({ [part]: next })} />
+    <PartPicker
+      part={part}
+      offered={offered[part]}
+      value={setup[part]}
+      onChange={(next) => onChange({ [part]: next })}
+    />
   );
 
   return (

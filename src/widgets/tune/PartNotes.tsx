@@ -31,7 +31,9 @@ export function PartNotes({ setup, parts = RULED_PARTS }: Props) {
           text={t('tune.notLegalDetail', { ...words, legal: legal.join(', ') })}
         />
       ),
-      unknown.includes(part) && <Banner key={`${part}-unknown`} testID="unknown-part" text={t('tune.unknownPart', words)} />,
+      unknown.includes(part) && (
+        <Banner key={`${part}-unknown`} testID="unknown-part" text={t('tune.unknownPart', words)} />
+      ),
     ];
   });
 }

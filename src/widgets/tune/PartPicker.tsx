@@ -9,7 +9,12 @@ import { TextField } from '../../ui/TextField';
 /** No part can have this name, as part names are upper case. */
 const OTHER = 'other';
 
-type Props = { part: 'needle' | 'atomizer'; offered: readonly string[]; value: string; onChange: (value: string) => void };
+type Props = {
+  part: 'needle' | 'atomizer';
+  offered: readonly string[];
+  value: string;
+  onChange: (value: string) => void;
+};
 
 /** The legal parts at hand, and "Other…" for any name. */
 export function PartPicker({ part, offered, value, onChange }: Props) {
@@ -21,7 +26,10 @@ export function PartPicker({ part, offered, value, onChange }: Props) {
       <Choice
         label={t(`terms.field.${part}`)}
         testID={part}
-        options={[...offered.map((name) => ({ value: name, label: name })), { value: OTHER, label: t('tune.other') }]}
+        options={[
+          ...offered.map((name) => ({ value: name, label: name })),
+          { value: OTHER, label: t('tune.other') },
+        ]}
         value={other ? OTHER : value}
         onChange={(choice) => {
           setTyping(choice === OTHER);

@@ -10,10 +10,13 @@ export const modelName = (engineId: EngineId) => `${PRESETS[engineId].brand} ${P
 /** "Senior Max Evo", or "Aprilia RS 125". */
 export function engineName({ engineId, evo }: Pick<Engine, 'engineId' | 'evo'>, t: TFunction): string {
   const preset = PRESETS[engineId];
-  return preset.evo ? t(evo ? 'tune.evoEngine' : 'tune.nonEvoEngine', { name: preset.name }) : modelName(engineId);
+  return preset.evo
+    ? t(evo ? 'tune.evoEngine' : 'tune.nonEvoEngine', { name: preset.name })
+    : modelName(engineId);
 }
 
-export const carburetorName = (evo: boolean, t: TFunction) => t(evo ? 'terms.carburetor.evo' : 'terms.carburetor.nonEvo');
+export const carburetorName = (evo: boolean, t: TFunction) =>
+  t(evo ? 'terms.carburetor.evo' : 'terms.carburetor.nonEvo');
 
 /** One part's value as it is shown: "K57", "4.0 g", "1.75 turns". */
 export function partText(part: JettingField, value: string | number, format: Format, t: TFunction): string {
@@ -23,4 +26,5 @@ export function partText(part: JettingField, value: string | number, format: For
 }
 
 /** "K57 clip 3" */
-export const needleText = ({ needle, clip }: Pick<Jetting, 'needle' | 'clip'>, t: TFunction) => t('tune.needleAndClip', { needle, clip });
+export const needleText = ({ needle, clip }: Pick<Jetting, 'needle' | 'clip'>, t: TFunction) =>
+  t('tune.needleAndClip', { needle, clip });

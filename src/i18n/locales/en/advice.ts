@@ -16,7 +16,14 @@ export const advice = {
   working: 'The working · {{law}} law',
   sourceJet: 'Source’s jet',
   idealJet: 'Ideal jet',
-  cause: { temperature: 'Temperature', pressure: 'Pressure', humidity: 'Humidity', air: 'Air density', fuel: 'Fuel', oil: 'Oil' },
+  cause: {
+    temperature: 'Temperature',
+    pressure: 'Pressure',
+    humidity: 'Humidity',
+    air: 'Air density',
+    fuel: 'Fuel',
+    oil: 'Oil',
+  },
   outOfRange: 'The ideal jet, {{ideal}}, is outside the sizes that the app covers ({{min}}–{{max}}).',
   get: 'Get a {{jet}}',
   noSafeJet: 'Every main jet that you have is too lean for this air.',
@@ -41,7 +48,10 @@ export const advice = {
     unavailable: '{{part}}: {{from}} is marked as unavailable, so this uses {{to}}.',
     missing: '{{part}}: this needs {{to}}, which is marked as unavailable.',
   },
-  preset: { estimate: 'An estimate, on the rich side', weak: 'A rough guess: little is known of this engine' },
+  preset: {
+    estimate: 'An estimate, on the rich side',
+    weak: 'A rough guess: little is known of this engine',
+  },
   startingPoint: 'Starting point: confirm on the plug, then save it as your reference.',
   passedOver: {
     noReference: 'You have no reference yet.',

@@ -1,3 +1,6 @@
+export { advice } from './advice';
 export { common } from './common';
-export { terms } from './terms';
 export { input } from './input';
+export { mixture } from './mixture';
+export { terms } from './terms';
+export { tune } from './tune';
