@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { canonicalPartName } from '../parts/names';
 import { ranged, whole } from './ranges';
 import { FAMILIES, PartNameSchema } from './tune';
 
@@ -12,6 +13,10 @@ export const PartSchema = v.object({
   available: v.boolean(),
 });
 export type Part = v.InferOutput<typeof PartSchema>;
+
+/** Two entries with the same key are the same part. */
+export const partKey = ({ family, kind, value }: Omit<Part, 'available'>) =>
+  `${family} ${kind} ${canonicalPartName(value)}`;
 
 const RuleListsSchema = v.object({
   needle: v.array(PartNameSchema),

@@ -39,7 +39,7 @@ export const ranged = (field: RangedField) =>
 
 export const whole = (field: RangedField) => v.pipe(ranged(field), v.integer());
 
-export const IdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(64));
+export const IdSchema = v.pipe(v.string(), v.regex(/^[\w.:-]{1,64}$/));
 
 /** An instant as `Date.toISOString` writes it, so text order is time order. */
 export const InstantSchema = v.pipe(v.string(), v.isoTimestamp());

@@ -12,3 +12,6 @@ export const TrackSchema = v.object({
   lastWeather: v.nullable(WeatherSchema),
 });
 export type Track = v.InferOutput<typeof TrackSchema>;
+
+/** Two names with the same key are the same track or kart. */
+export const nameKey = (name: string) => name.trim().replace(/\s+/g, ' ').normalize().toLowerCase();

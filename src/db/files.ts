@@ -1,0 +1,34 @@
+import type { Database } from '../core/ports/sql';
+import { schemaVersion } from './migrations';
+
+/**
+ * A damaged file is never written to, renamed or removed. A restore goes into the next file of the series
+ * instead, and the last file that holds anything is the one in use.
+ */
+export const fileName = (generation: number) =>
+  generation === 1 ? 'carb-tuner.db' : `carb-tuner-${generation}.db`;
+
+/** SQLite's own words for a broken file, or a record that is no longer JSON. */
+export const isDamage = (error: unknown) =>
+  error instanceof SyntaxError || /malformed|not a database|corrupt|NOTADB/i.test(String(error));
+
+type Open = (name: string) => Promise<Database>;
+
+async function holdsAnything(open: Open, generation: number): Promise<boolean> {
+  let db: Database | undefined;
+  try {
+    db = await open(fileName(generation));
+    return (await schemaVersion(db)) > 0;
+  } catch (error) {
+    if (isDamage(error)) return true;
+    throw error;
+  } finally {
+    await db?.close();
+  }
+}
+
+export async function generationInUse(open: Open): Promise<number> {
+  let generation = 1;
+  while (await holdsAnything(open, generation + 1)) generation++;
+  return generation;
+}

@@ -1,0 +1,108 @@
+import type { Sql } from '../core/ports/sql';
+import type { Setup } from '../core/records/setup';
+import type { EngineId } from '../core/records/tune';
+import { confirmedOrigin } from '../core/recommend/source';
+import { readSettings } from './settings';
+import { columnsOf, fromRow, type Row, requireRecord, selectRecords, updateRecord } from './records';
+import { CHANGES, KARTS, NOTES, SETUPS } from './tables';
+
+export type SetupFilter = {
+  /** Each word must start a word of the name, track, kart, engine or main jet. */
+  search?: string;
+  kartId?: string | null;
+  engineId?: EngineId | null;
+  evo?: boolean;
+  trackId?: string | null;
+  visibleOnly?: boolean;
+};
+
+/** `next` is passed back to get the following page, and is null on the last. */
+export type SetupPage = { setups: Setup[]; next: string | null };
+
+/** Quoted, so that nothing the user types is read as FTS5's own syntax. */
+function searchExpression(search: string): string {
+  const words = search.replaceAll('\0', ' ').split(/[\s"]+/);
+  return words.flatMap((word) => (word ? `"${word}"*` : [])).join(' ');
+}
+
+/** Newest first. Each page is read from an index, so its cost does not grow with the table. */
+export async function listSetups(
+  sql: Sql,
+  filter: SetupFilter,
+  limit: number,
+  after: string | null = null,
+): Promise<SetupPage> {
+  const search = searchExpression(filter.search ?? '');
+  const source = search ? 'setupSearch CROSS JOIN setups ON position = setupSearch.rowid' : 'setups';
+  const order = search ? 'setupSearch.rowid' : 'position';
+
+  const conditions = [filter.visibleOnly ? 'hidden = 0' : 'TRUE'];
+  if (filter.evo !== undefined) conditions.push(`data ->> 'evo' = ${Number(filter.evo)}`);
+  const params: string[] = [];
+  const narrow = (condition: string, value: string | null | undefined) => {
+    if (!value) return;
+    conditions.push(condition);
+    params.push(value);
+  };
+  narrow('setupSearch MATCH ?', search);
+  narrow('kartId = ?', filter.kartId);
+  narrow('engineId = ?', filter.engineId);
+  narrow('trackId = ?', filter.trackId);
+  // A position is too large for a JavaScript number, so it travels as text.
+  narrow(`${order} < CAST(? AS INTEGER)`, after);
+
+  const rows = await sql.run<Row & { cursor: string }>(
+    `SELECT CAST(position AS TEXT) AS cursor, ${columnsOf(SETUPS)} FROM ${source}
+     WHERE ${conditions.join(' AND ')} ORDER BY ${order} DESC LIMIT ${limit + 1}`,
+    params,
+  );
+  const page = rows.slice(0, limit);
+  return {
+    setups: page.map(({ cursor: _, ...row }) => fromRow<Setup>(row)),
+    next: rows.length > limit ? (page.at(-1)?.cursor ?? null) : null,
+  };
+}
+
+export async function newestSetup(sql: Sql, filter: SetupFilter = {}): Promise<Setup | null> {
+  return (await listSetups(sql, filter, 1)).setups[0] ?? null;
+}
+
+/** The engines that have a setup, found by hopping along the index. */
+export async function enginesInUse(sql: Sql, engineIds: readonly EngineId[]): Promise<EngineId[]> {
+  const rows = await sql.run<{ value: EngineId }>(
+    'SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM setups WHERE engineId = value)',
+    [JSON.stringify(engineIds)],
+  );
+  return rows.map((row) => row.value);
+}
+
+export async function findReference(sql: Sql): Promise<Setup | null> {
+  return (await selectRecords(sql, SETUPS, 'WHERE isReference = 1'))[0] ?? null;
+}
+
+/** A reference or known-good setup becomes its own source: later edits are judged against it as it is now. */
+async function confirm(sql: Sql, id: string, fields: Partial<Setup>): Promise<void> {
+  const { preferences } = await readSettings(sql);
+  const origin = confirmedOrigin(await requireRecord(sql, SETUPS, id), preferences.law);
+  await updateRecord(sql, SETUPS, id, { ...fields, origin });
+}
+
+/** Null leaves no reference. */
+export async function markReference(sql: Sql, id: string | null): Promise<void> {
+  const current = await findReference(sql);
+  if (current) await updateRecord(sql, SETUPS, current.id, { isReference: false });
+  if (id) await confirm(sql, id, { isReference: true, hidden: false });
+}
+
+export async function markKnownGood(sql: Sql, kartId: string, setupId: string): Promise<void> {
+  await confirm(sql, setupId, { kartId });
+  await updateRecord(sql, KARTS, kartId, { knownGoodSetupId: setupId });
+}
+
+/** Newest first. */
+export const listNotes = (sql: Sql, setupId: string) =>
+  selectRecords(sql, NOTES, 'WHERE setupId = ? ORDER BY createdAt DESC, rowid DESC', [setupId]);
+
+/** Newest edit first, and the fields of one edit in the order they were logged. */
+export const listChanges = (sql: Sql, setupId: string) =>
+  selectRecords(sql, CHANGES, 'WHERE setupId = ? ORDER BY at DESC, rowid', [setupId]);

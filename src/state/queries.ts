@@ -1,0 +1,69 @@
+import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { ENGINE_IDS, type EngineId } from '../core/records/tune';
+import { latestAir } from '../db/latestAir';
+import { findRecord, findRecords } from '../db/records';
+import {
+  enginesInUse,
+  listChanges,
+  listNotes,
+  listSetups,
+  newestSetup,
+  type SetupFilter,
+  type SetupPage,
+} from '../db/setups';
+import { SETUPS } from '../db/tables';
+import { queryClient, useDatabaseQuery } from './queryClient';
+import { services } from './services';
+
+export type { SetupFilter };
+
+const PAGE_SIZE = 20;
+
+const flatten = (data: InfiniteData<SetupPage>) => data.pages.flatMap((page) => page.setups);
+
+/** `data` is every setup loaded so far, newest first. It stays in view while a new filter's first page loads. */
+export function useSetupList(filter: SetupFilter = {}) {
+  return useInfiniteQuery(
+    {
+      queryKey: ['setupList', filter],
+      queryFn: ({ pageParam }) => listSetups(services().db, filter, PAGE_SIZE, pageParam),
+      initialPageParam: '',
+      getNextPageParam: (page) => page.next,
+      select: flatten,
+      placeholderData: keepPreviousData,
+    },
+    queryClient,
+  );
+}
+
+/** The newest setups that are not hidden. `more` says that others were left out. */
+export const useGraphSetups = (filter: SetupFilter, limit: number) =>
+  useDatabaseQuery(
+    ['graphSetups', filter, limit],
+    async (sql) => {
+      const { setups, next } = await listSetups(sql, { ...filter, visibleOnly: true }, limit);
+      return { setups, more: next !== null };
+    },
+    { keepPrevious: true },
+  );
+
+/** `data` is null when there is no such setup, or no id. */
+export const useSetup = (id: string | null | undefined) =>
+  useDatabaseQuery(['setup', id], async (sql) => (id ? findRecord(sql, SETUPS, id) : null));
+
+export const useSetupsById = (ids: readonly string[]) =>
+  useDatabaseQuery(['setupsById', ids], (sql) => findRecords(sql, SETUPS, ids), { keepPrevious: true });
+
+export const useNotes = (setupId: string) =>
+  useDatabaseQuery(['notes', setupId], (sql) => listNotes(sql, setupId));
+
+export const useChanges = (setupId: string) =>
+  useDatabaseQuery(['changes', setupId], (sql) => listChanges(sql, setupId));
+
+/** The newest setup, of one engine if that is given. For a form's starting values. */
+export const loadLastSetup = (filter: { engineId?: EngineId; evo?: boolean } = {}) =>
+  newestSetup(services().db, filter);
+
+export const useLatestAir = () => useDatabaseQuery(['latestAir'], latestAir);
+
+export const useEnginesInUse = () => useDatabaseQuery(['enginesInUse'], (sql) => enginesInUse(sql, ENGINE_IDS));

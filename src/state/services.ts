@@ -1,0 +1,32 @@
+import type { Files, Location, Network, Sharing } from '../core/ports/device';
+import type { Navigator } from '../core/ports/navigator';
+import type { Database, OpenDatabase } from '../core/ports/sql';
+import type { StationSource } from '../core/ports/stations';
+
+export type Services = {
+  navigator: Navigator;
+  location: Location;
+  network: Network;
+  files: Files;
+  sharing: Sharing;
+  stations: StationSource;
+  openDatabase: OpenDatabase;
+  db: Database;
+  now(): Date;
+  newId(): string;
+};
+
+let current: Services | undefined;
+
+export function setServices(next: Services): void {
+  current = next;
+}
+
+/** The ports that start-up has wired in. */
+export function services(): Services {
+  if (!current) throw new Error('services() was called before start()');
+  return current;
+}
+
+/** The time, as records store it. */
+export const timestamp = () => services().now().toISOString();

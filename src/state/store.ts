@@ -1,0 +1,37 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import * as v from 'valibot';
+import { create } from 'zustand';
+import type { Sql } from '../core/ports/sql';
+import type { Kart } from '../core/records/kart';
+import { type Settings, SettingsSchema } from '../core/records/settings';
+import type { Setup } from '../core/records/setup';
+import type { Track } from '../core/records/track';
+import { listKarts } from '../db/karts';
+import { readSettings } from '../db/settings';
+import { findReference } from '../db/setups';
+import { listTracks } from '../db/tracks';
+
+/** Everything that is small and wanted at once. It is a copy of the database, which only `write` changes. */
+export type Store = Settings & { reference: Setup | null; tracks: Track[]; karts: Kart[] };
+
+export const useStore = create<Store>(() => ({
+  ...v.parse(SettingsSchema, {}),
+  reference: null,
+  tracks: [],
+  karts: [],
+}));
+
+export async function readStore(sql: Sql): Promise<Store> {
+  const [settings, reference, tracks, karts] = await Promise.all([
+    readSettings(sql),
+    findReference(sql),
+    listTracks(sql),
+    listKarts(sql),
+  ]);
+  return { ...settings, reference, tracks, karts };
+}
+
+/** What has not changed keeps its identity, so only the components that show a change draw again. */
+export function showStore(next: Store): void {
+  useStore.setState((current) => replaceEqualDeep(current, next), true);
+}
