@@ -1,9 +1,9 @@
 import type { Sql } from '../core/ports/sql';
+import { confirmedOrigin } from '../core/recommend/source';
 import type { Setup } from '../core/records/setup';
 import type { EngineId } from '../core/records/tune';
-import { confirmedOrigin } from '../core/recommend/source';
-import { readSettings } from './settings';
 import { columnsOf, fromRow, type Row, requireRecord, selectRecords, updateRecord } from './records';
+import { readSettings } from './settings';
 import { CHANGES, KARTS, NOTES, SETUPS } from './tables';
 
 export type SetupFilter = {

@@ -66,4 +66,5 @@ export const loadLastSetup = (filter: { engineId?: EngineId; evo?: boolean } = {
 
 export const useLatestAir = () => useDatabaseQuery(['latestAir'], latestAir);
 
-export const useEnginesInUse = () => useDatabaseQuery(['enginesInUse'], (sql) => enginesInUse(sql, ENGINE_IDS));
+export const useEnginesInUse = () =>
+  useDatabaseQuery(['enginesInUse'], (sql) => enginesInUse(sql, ENGINE_IDS));

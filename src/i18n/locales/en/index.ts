@@ -1,5 +1,6 @@
 export { advice } from './advice';
 export { common } from './common';
+export { data } from './data';
 export { input } from './input';
 export { mixture } from './mixture';
 export { terms } from './terms';
