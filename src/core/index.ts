@@ -1,2 +1,3 @@
 export { computeAir } from './air/density';
 export { idealMainJet } from './mixture/richness';
+export { readMetar } from './weather/metar';

@@ -24,6 +24,9 @@ const provenance = {
   caveats: v.array(v.picklist(['stale', 'sample', 'distant'])),
 };
 
+export const ProvenanceSchema = v.object(provenance);
+export type Provenance = v.InferOutput<typeof ProvenanceSchema>;
+
 export const WeatherSchema = v.variant('kind', [
   v.object({ kind: v.literal('measured'), ...AirReadingSchema.entries, ...provenance }),
   /** A pit meter's relative air density or density altitude, with nothing else known. */
