@@ -76,9 +76,9 @@ function jetLimits({ source, fitted, minRichness }: Request, model: Model): JetL
 }
 
 /** Every part of one tune, carried to today's air. */
-function carry(from: Tune, request: Request, limits: JetLimits, model: Model): Tune {
+function carry(from: Tune, request: Request, model: Model): Tune {
   const usable = inToday(withUsableParts(from, model), request);
-  const { chosen, ideal } = chooseMainJet(from, usable, limits, model);
+  const { chosen, ideal } = chooseMainJet(from, usable, jetLimits(request, model), model);
   const today = { ...usable, mainJet: chosen?.jet ?? ideal };
   return {
     ...today,
@@ -88,12 +88,12 @@ function carry(from: Tune, request: Request, limits: JetLimits, model: Model): T
 }
 
 /** Each part is what its own anchor gives, so an edit to one part never moves another. */
-function carryEachPart(request: Request, limits: JetLimits, model: Model): { wanted: Tune; given: Tune } {
+function carryEachPart(request: Request, model: Model): { wanted: Tune; given: Tune } {
   const { tune, edits } = request.source.snapshot;
   let wanted = tune;
-  let given = carry(tune, request, limits, model);
+  let given = carry(tune, request, model);
   for (const edit of edits) {
-    const carried = carry(edit.tune, request, limits, model);
+    const carried = carry(edit.tune, request, model);
     for (const part of edit.parts) {
       wanted = { ...wanted, [part]: edit.tune[part] };
       given = { ...given, [part]: carried[part] };
@@ -110,9 +110,9 @@ function deltasFromSource(tune: Tune, snapshot: Snapshot, model: Model): PerBand
   };
 }
 
-function advise(request: Request, current: Tune, limits: JetLimits, model: Model): Advice {
+function advise(request: Request, current: Tune, model: Model): Advice {
   const { snapshot } = request.source;
-  const { wanted, given: tune } = carryEachPart(request, limits, model);
+  const { wanted, given: tune } = carryEachPart(request, model);
   const jetting = jettingOf(tune);
   const deltas = deltasFromSource(tune, snapshot, model);
   return {
@@ -132,28 +132,32 @@ function advise(request: Request, current: Tune, limits: JetLimits, model: Model
   };
 }
 
+/** The main jet of `recommend` alone, for callers that search over many kinds of air. */
+export function recommendMainJet(request: Request, model: Model): MainJetChoice {
+  const anchor = anchorOf('mainJet', request.source.snapshot);
+  return chooseMainJet(anchor, inToday(anchor, request), jetLimits(request, model), model);
+}
+
 /** The one answer that the wizard, adapting, the board and the jet chart all show. */
 export function recommend(request: Request, model: Model): Recommendation {
   const { source } = request;
   const { snapshot } = source;
-  const limits = jetLimits(request, model);
   const anchor = anchorOf('mainJet', snapshot);
-  const anchorToday = inToday(anchor, request);
-  const mainJet = chooseMainJet(anchor, anchorToday, limits, model);
+  const mainJet = recommendMainJet(request, model);
   const current = request.fitted ?? source.tune;
   const left = inToday(current, request);
 
   return {
     source,
     mainJet,
-    advice: mainJet.chosen && advise(request, current, limits, model),
+    advice: mainJet.chosen && advise(request, current, model),
     ifLeft: {
       tune: left,
       deltas: deltasFromSource(left, snapshot, model),
       warnings: leanWarnings(left, snapshot, model),
       airMovedPct: percentOf(airDensityOf(request.weather) / airDensityOf(current.weather)),
     },
-    split: splitChange(anchor, anchorToday, model.law),
+    split: splitChange(anchor, inToday(anchor, request), model.law),
     presetStatus: snapshot.kind === 'baseline' ? baselineOf(snapshot.tune, model).status : null,
     confirmCarburetor: source.kind === 'baseline' && model.presets[source.tune.engineId].evo !== null,
   };
