@@ -1,0 +1,95 @@
+import { PLUG_COLOURS, VERDICTS } from '../records/kart';
+import { ENGINE_IDS, type EngineId, RESTRICTORS, type Restrictor } from '../records/tune';
+import { PRESSURE_KINDS, type PressureKind } from '../records/weather';
+import { dictionary, fold } from './words';
+
+// What the words in a logbook's cells mean, in the app's six languages (model-translated).
+
+export const PRESSURE_KIND_WORDS: Record<PressureKind, string> = {
+  local:
+    'local, station, absolute, abs, actual, uncorrected, QFE, absoluta, locale, assoluta, lokal, lokaler, absolut, absoluter, absolue',
+  seaLevel:
+    'sea level, QNH, SLP, MSLP, MSL, altimeter setting, altimeter, forecast, al nivel del mar, nivel del mar, livello del mare, Meereshöhe, niveau de la mer, nível do mar',
+};
+export const pressureKindOf = dictionary(PRESSURE_KINDS, PRESSURE_KIND_WORDS);
+
+export const verdictOf = dictionary(VERDICTS, {
+  lean: 'too lean, pobre, magra, magro, mager, zu mager, pauvre, trop pauvre',
+  right:
+    'ok, good, spot on, perfect, correct, bien, correcta, correcto, giusta, giusto, buona, richtig, gut, passt, bon, bonne, certa, correta, boa',
+  rich: 'too rich, rica, rico, gorda, grassa, grasso, ricca, fett, zu fett, riche, trop riche',
+});
+
+const YES = 'yes, y, true, 1, x, sí, verdadero, vero, ja, j, wahr, oui, vrai, sim, verdadeiro';
+const NO = 'no, n, false, 0, falso, nein, falsch, non, faux, não';
+
+export const WETNESS = ['dry', 'wet'] as const;
+export const wetnessOf = dictionary(WETNESS, {
+  dry: `${NO}, sunny, seco, seca, asciutto, asciutta, trocken, sec, sèche`,
+  wet: `${YES}, rain, damp, mojado, lluvia, bagnato, bagnata, pioggia, nass, Regen, mouillé, pluie, molhado, chuva`,
+});
+
+export const GENERATIONS = ['evo', 'nonEvo'] as const;
+export type Generation = (typeof GENERATIONS)[number];
+const yesOrNo = dictionary(GENERATIONS, { evo: YES, nonEvo: NO });
+
+/** From an engine's name, or a carburetor's: the Evo has the VHSB 34 XS, and the older engine the QD or QS. */
+export function generationIn(text: string): Generation | undefined {
+  const words = fold(text);
+  if (/\b(?:(?:non?|not|pre|nicht|kein|vor|ohne|nao|sin|senza|sans|sem) ?evo|qd|qs)\b/.test(words))
+    return 'nonEvo';
+  return /\b(?:evo|xs)\b/.test(words) ? 'evo' : undefined;
+}
+
+export const generationOf = (cell: string) => yesOrNo(cell) ?? generationIn(cell);
+
+export const plugColourOf = dictionary(PLUG_COLOURS, {
+  white: 'blanca, blanco, bianca, bianco, weiß, blanche, blanc, branca',
+  tan: 'light brown, biscuit, café con leche, nocciola, rehbraun, hellbraun, café au lait, bege',
+  brown: 'dark brown, marrón, marrone, braun, dunkelbraun, brune, brun, castanha, marrom',
+  black: 'sooty, negra, nera, schwarz, noire, preta',
+  oily: 'aceitosa, oleosa, ölig, verölt, huileuse',
+});
+
+/** As an export writes them. */
+export const RESTRICTOR_NAMES: Record<Restrictor, string> = {
+  exhaust20: 'exhaust 20 mm',
+  exhaust22: 'exhaust 22 mm',
+  intake19: 'intake 19 mm with exhaust',
+  exhaust18: 'exhaust 18 mm',
+  throttleStop: 'throttle stop',
+  exhaust18AndThrottleStop: 'exhaust 18 mm and throttle stop',
+};
+export const restrictorOf = dictionary(RESTRICTORS, RESTRICTOR_NAMES);
+
+/** Each engine's name in an export, and the words that tell it from the others. */
+export const ENGINE_NAMES: Record<EngineId, { name: string; telltale: RegExp }> = {
+  'rotax-senior': { name: 'Rotax Senior Max', telltale: /\b(?:senior|sr|snr)(?:max)?\b/ },
+  'rotax-junior': { name: 'Rotax Junior Max', telltale: /\b(?:junior|jr|jnr)(?:max)?\b/ },
+  'rotax-mini': { name: 'Rotax Mini Max', telltale: /\bmini(?:max)?\b/ },
+  'rotax-micro': { name: 'Rotax Micro Max', telltale: /\bmicro(?:max)?\b/ },
+  'rotax-dd2': { name: 'Rotax DD2', telltale: /\bdd ?2\b/ },
+  'rotax-supermax': { name: 'Rotax Supermax', telltale: /\bsuper ?max\b/ },
+  'aprilia-rs125': { name: 'Aprilia RS 125', telltale: /\brs ?125\b/ },
+  'aprilia-rotax122': { name: 'Aprilia Rotax 122', telltale: /\b(?:rotax|aprilia) ?122\b/ },
+  'aprilia-rotax123': { name: 'Aprilia Rotax 123', telltale: /\b(?:rotax|aprilia) ?123\b/ },
+};
+
+/** Words that leave an engine's name as it is. Any other may make it another maker's: "X30 Senior", "Mini Rok". */
+const HARMLESS =
+  /\b(?:rotax|aprilia|max|fr|125|fr125|rmc|masters?|(?:non?|not|pre|nicht|nao)? ?evo|xs|qd|qs|vhsb|34|\d{4,})\b/g;
+
+/** The one engine that the text names and nothing else, if there is one. */
+export function engineIn(text: string): EngineId | undefined {
+  const words = fold(text);
+  return ENGINE_IDS.find((id) => {
+    const rest = words.replace(ENGINE_NAMES[id].telltale, ' ');
+    return rest !== words && rest.replace(HARMLESS, '').trim() === '';
+  });
+}
+
+/** A row that a spreadsheet works out from the others. */
+export const namesSummary = dictionary(['total'], {
+  total:
+    'totals, grand total, subtotal, sum, average, avg, mean, totale, promedio, media, Summe, Gesamt, Mittelwert, Durchschnitt, moyenne',
+});

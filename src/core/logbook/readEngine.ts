@@ -1,0 +1,55 @@
+import type { Model } from '../model';
+import { ENGINE_IDS, type Engine } from '../records/tune';
+import { oneLine } from './cells';
+import { engineIn, GENERATIONS, generationIn, generationOf, restrictorOf } from './meanings';
+import type { RowReader } from './rowReader';
+
+const ENGINE_OPTIONS = [...ENGINE_IDS, 'skip'] as const;
+
+/**
+ * The row's engine: from its cells, else from its kart if the app knows that, else by asking.
+ * Each kart is asked about by itself, since two that are both "Senior" can have different carburetors.
+ */
+export function readEngine(row: RowReader, kartName: string, kart: Engine | undefined, model: Model) {
+  const text = oneLine(row.peek('engine'));
+  const subject = [kartName, text].filter(Boolean).join(' · ');
+  const named = engineIn(text);
+  // A serial number, or a name that had to be asked about, says more than the engine does and goes to the note.
+  if (named && !/\d{4}/.test(text)) row.take('engine');
+
+  const kartsOwn = text ? undefined : kart?.engineId;
+  const engineId = named ?? kartsOwn ?? row.ask({ kind: 'engine', subject, options: ENGINE_OPTIONS });
+  if (engineId === 'skip') row.problems.push({ code: 'skippedEngine', cell: subject });
+  if (!engineId || engineId === 'skip') return undefined;
+  const preset = model.presets[engineId];
+  const sameKart = kart?.engineId === engineId ? kart : undefined;
+
+  const [inName, inColumn] = [generationIn(text), generationOf(row.peek('evo'))];
+  const contradicts = Boolean(inName && inColumn && inName !== inColumn);
+  if (inColumn && !contradicts) row.take('evo');
+  const stated = contradicts ? undefined : (inName ?? inColumn);
+  const kartsGeneration = sameKart && !contradicts && (sameKart.evo ? 'evo' : 'nonEvo');
+  const generation = preset.evo
+    ? (stated ?? (kartsGeneration || row.ask({ kind: 'evo', subject, options: GENERATIONS })))
+    : 'nonEvo';
+
+  const options = preset.restrictors;
+  const written = oneLine(row.peek('restrictor'));
+  const statedRestrictor = options.find((option) => option === restrictorOf(written));
+  if (statedRestrictor) row.take('restrictor');
+  const restrictor =
+    options.length === 0
+      ? null
+      : (statedRestrictor ??
+        (written ? undefined : sameKart?.restrictor) ??
+        row.ask({ kind: 'restrictor', subject: [subject, written].filter(Boolean).join(' · '), options }));
+
+  if (!generation || restrictor === undefined) return undefined;
+  const engine: Engine = { engineId, evo: generation === 'evo', restrictor };
+  if (kart && (kart.engineId !== engineId || kart.evo !== engine.evo)) {
+    row.problems.push({ code: 'kartHasOtherEngine', cell: kartName });
+  } else if (sameKart && (!named || (preset.evo && !stated) || (restrictor && !written))) {
+    row.fills.push({ from: 'kart', value: kartName });
+  }
+  return engine;
+}

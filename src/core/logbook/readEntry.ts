@@ -1,0 +1,161 @@
+import { fingerprint } from '../fingerprint';
+import { groovesOf } from '../mixture/needle';
+import { baselineTune, type Model } from '../model';
+import { canonicalPartName } from '../parts/names';
+import { type Kart, VERDICTS } from '../records/kart';
+import { manualSetup } from '../records/manualSetup';
+import { TEXT_LIMITS } from '../records/ranges';
+import { nameKey, type Track } from '../records/track';
+import type { Engine, Tune } from '../records/tune';
+import type { Weather } from '../records/weather';
+import { oneLine } from './cells';
+import { isTimeOfDay, readDate, writeDate } from './dates';
+import type { Entry } from './entry';
+import { fillId } from './findings';
+import { plugColourOf, verdictOf, WETNESS, wetnessOf } from './meanings';
+import { readEngine } from './readEngine';
+import { readWeather } from './readWeather';
+import type { RowReader } from './rowReader';
+
+/** What the app has already. Karts and tracks are keyed by `nameKey`. */
+export type Known = { model: Model; karts: Map<string, Kart>; tracks: Map<string, Track>; now: string };
+
+/** What a row takes from those above it. */
+export type Reading = {
+  /** The last date met: logbooks often give it only on a day's first row. */
+  dateCell: string;
+  /** How many rows so far had each content, so that two alike are two records and stay so on a second import. */
+  seen: Map<string, number>;
+  index: number;
+};
+
+const VERDICT_OPTIONS = [...VERDICTS, 'none'] as const;
+
+/** Null where the file gives none. */
+function readInstant(row: RowReader, reading: Reading): number | null | undefined {
+  const own = row.take('date');
+  const cell = own || reading.dateCell;
+  if (!own) row.fills.push({ from: cell ? 'rowAbove' : 'today' });
+  if (!cell) return null;
+  const time = isTimeOfDay(row.peek('time')) ? row.take('time') : '';
+  const options = row.sheet.dateOrders;
+  const disagree = options.length > 1 && new Set(options.map((order) => readDate(cell, order))).size > 1;
+  const order = disagree
+    ? row.ask({ kind: 'dateOrder', subject: '', example: cell, options })
+    : (options[0] ?? 'dayFirst');
+  const instant = order && readDate(cell, order, time);
+  if (instant === null) row.problems.push({ code: 'notADate', field: 'date', cell });
+  return instant ?? undefined;
+}
+
+function readPart(row: RowReader, field: 'needle' | 'atomizer', usual: string): string {
+  const written = row.peek(field) && canonicalPartName(row.text(field, TEXT_LIMITS.part));
+  if (written) return written;
+  const value = canonicalPartName(row.sheet.answers[fillId(field)] ?? '') || usual;
+  row.fills.push({ from: 'default', field, value });
+  return value;
+}
+
+/** Reads on without an engine or air, so that all of a row's problems and questions show at once. */
+function readTune(row: RowReader, engine: Engine | undefined, weather: Weather | undefined, model: Model) {
+  const mainJet = row.required('mainJet');
+  const written = {
+    fuelDensity: row.number('fuelDensity'),
+    oilPercent: row.number('oilPercent'),
+    idleJet: row.number('idleJet'),
+    clip: row.number('clip'),
+    airScrewTurns: row.number('airScrewTurns'),
+    floatWeight: row.number('floatWeight'),
+  };
+  if (!engine || !weather || mainJet === undefined) return undefined;
+  const usual = baselineTune(engine, model);
+  const orUsual = (field: keyof typeof written) => written[field] ?? row.fill(field, usual[field]);
+  const tune: Tune = {
+    ...engine,
+    mainJet,
+    needle: readPart(row, 'needle', usual.needle),
+    clip: orUsual('clip'),
+    atomizer: readPart(row, 'atomizer', usual.atomizer),
+    idleJet: orUsual('idleJet'),
+    airScrewTurns: orUsual('airScrewTurns'),
+    floatWeight: orUsual('floatWeight'),
+    fuelDensity: orUsual('fuelDensity'),
+    oilPercent: orUsual('oilPercent'),
+    weather,
+  };
+  if (tune.clip > groovesOf(tune.needle, model))
+    row.problems.push({ code: 'noSuchGroove', cell: tune.needle });
+  return tune;
+}
+
+/** What only a run records, or null where the row has no verdict and so is a setup. */
+function readRun(row: RowReader) {
+  const word = oneLine(row.peek('verdict'));
+  const understood = word ? verdictOf(word) : 'none';
+  const verdict = understood ?? row.ask({ kind: 'verdict', subject: word, options: VERDICT_OPTIONS });
+  if (!verdict || verdict === 'none') return null;
+  if (understood) row.take('verdict');
+
+  const condition = oneLine(row.peek('wet'));
+  const wetness = condition ? wetnessOf(condition) : 'dry';
+  if (wetness) row.take('wet');
+  const plugColour = plugColourOf(row.peek('plugColour')) ?? null;
+  if (plugColour) row.take('plugColour');
+  return {
+    verdict,
+    wet: (wetness ?? row.ask({ kind: 'wet', subject: condition, options: WETNESS })) === 'wet',
+    plugColour,
+    peakRpm: row.optional('peakRpm'),
+    exhaustTempC: row.optional('exhaustTempC'),
+    waterTempC: row.optional('waterTempC'),
+  };
+}
+
+/** An id made from what the row says, so that importing it again finds it already there. */
+function idOf(content: unknown, { seen }: Reading): string {
+  const hash = fingerprint(JSON.stringify(content));
+  const count = (seen.get(hash) ?? 0) + 1;
+  seen.set(hash, count);
+  return `csv-${hash}-${count}`;
+}
+
+/** A team's row as a run, if it has a verdict and a kart, or else as a setup. */
+export function readEntry(row: RowReader, known: Known, reading: Reading): Entry | undefined {
+  const instant = readInstant(row, reading);
+  const [kartName, trackName] = [row.text('kart'), row.text('track')];
+  const knownTrack = known.tracks.get(nameKey(trackName));
+  const engine = readEngine(row, kartName, known.karts.get(nameKey(kartName)), known.model);
+  const observedAt = typeof instant === 'number' ? new Date(instant).toISOString() : null;
+  const weather = readWeather(row, { name: trackName, altitudeM: knownTrack?.altitudeM ?? null }, observedAt);
+  const tune = readTune(row, engine, weather, known.model);
+  const run = kartName ? readRun(row) : null;
+  const name = run ? '' : row.text('name');
+  const lap = { lapTimeS: row.optional('lapTimeS'), maxSpeedKmh: row.optional('maxSpeedKmh') };
+  const lengthM = trackName ? row.optional('lengthM') : null;
+  const note = row.note();
+  if (!engine || !tune || instant === undefined || row.waiting || row.problems.length > 0) return undefined;
+
+  // The date counts as written, so the id holds when the device changes time zone.
+  const day = instant === null ? null : writeDate(instant);
+  const values = { ...tune, weather: { ...tune.weather, observedAt: day } };
+  const id = idOf([values, nameKey(kartName), nameKey(trackName), name, run, lap, note], reading);
+  // A millisecond for each row keeps the rows of one day in the file's order.
+  const at = new Date((instant ?? Date.parse(known.now)) + (reading.index % 60_000)).toISOString();
+  const idFor = (kind: string, text: string) => `csv-${kind}-${fingerprint(nameKey(text))}`;
+  const altitudeM = tune.weather.kind === 'measured' ? tune.weather.altitudeM : null;
+  const track = trackName
+    ? { id: idFor('track', trackName), name: trackName, lengthM, altitudeM, pressureKind: null }
+    : null;
+  const kart = kartName
+    ? { id: idFor('kart', kartName), name: kartName, ...engine, createdAt: known.now }
+    : null;
+  const trackId = track?.id ?? null;
+  if (run && kart)
+    return { run: { id, kartId: kart.id, trackId, at, tune, ...run, ...lap, note }, track, kart };
+  return {
+    setup: { ...manualSetup(id, at), name, ...tune, ...lap, trackId, kartId: kart?.id ?? null },
+    notes: note ? [{ id: `${id}-note`, setupId: id, text: note, createdAt: at }] : [],
+    track,
+    kart,
+  };
+}
