@@ -1,1 +1,3 @@
 export * from './basics';
+export * from './setups';
+export * from './tools';

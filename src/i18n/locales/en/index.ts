@@ -1,6 +1,8 @@
 export { advice } from './advice';
+export { chart } from './chart';
 export { common } from './common';
 export { data } from './data';
+export { guide } from './guide';
 export { input } from './input';
 export { mixture } from './mixture';
 export { terms } from './terms';
