@@ -11,6 +11,9 @@ export type RouteParams = {
   preferences: Record<never, string>;
   help: Record<never, string>;
   helpTopic: { topic: string };
+  symptoms: Record<never, string>;
+  /** Of a setup or a kart; with neither, of the reference. */
+  jetChart: { setupId?: string; kartId?: string };
 };
 
 export type RouteName = keyof RouteParams;
@@ -27,6 +30,8 @@ export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
   preferences: 'page',
   help: 'page',
   helpTopic: 'sheet',
+  symptoms: 'page',
+  jetChart: 'page',
 };
 
 type NeedsParams = { [Name in RouteName]: Record<never, string> extends RouteParams[Name] ? never : Name };

@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { loadHelp } from '../i18n/help/load';
+import type { Help } from '../i18n/help/topic';
+import { languageOf } from '../i18n/language';
+import { queryClient } from '../state/queryClient';
+
+/** The help texts in the current language, which load on first use. Undefined until then. */
+export function useHelp(): Help | undefined {
+  const language = languageOf(useTranslation().i18n.language) ?? 'en';
+  const queryFn = () => loadHelp(language);
+  return useQuery({ queryKey: ['help', language], queryFn, throwOnError: true }, queryClient).data;
+}
