@@ -1,4 +1,5 @@
 import type { Database } from '../core/ports/sql';
+import { isDamage } from './damage';
 import { schemaVersion } from './migrations';
 
 /**
@@ -7,10 +8,6 @@ import { schemaVersion } from './migrations';
  */
 export const fileName = (generation: number) =>
   generation === 1 ? 'carb-tuner.db' : `carb-tuner-${generation}.db`;
-
-/** SQLite's own words for a broken file, or a record that is no longer JSON. */
-export const isDamage = (error: unknown) =>
-  error instanceof SyntaxError || /malformed|not a database|corrupt|NOTADB/i.test(String(error));
 
 type Open = (name: string) => Promise<Database>;
 

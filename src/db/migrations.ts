@@ -11,8 +11,10 @@ export async function schemaVersion(sql: Sql): Promise<number> {
   return row?.user_version ?? 0;
 }
 
-/** Brings the database up to date in one transaction, so a failure at any step changes nothing. */
-export async function migrate(db: Database, migrations = MIGRATIONS): Promise<void> {
+type Options = { migrations?: typeof MIGRATIONS; fill?: (sql: Sql) => Promise<void> };
+
+/** Brings the database up to date, and runs `fill`, in one transaction: a failure anywhere changes nothing. */
+export async function migrate(db: Database, { migrations = MIGRATIONS, fill }: Options = {}): Promise<void> {
   const version = await schemaVersion(db);
   if (version > migrations.length) throw new NewerDatabaseError(`Database version ${version}`);
 
@@ -24,5 +26,6 @@ export async function migrate(db: Database, migrations = MIGRATIONS): Promise<vo
   await db.transaction(async (sql) => {
     for (const statement of migrations.slice(version).flat()) await sql.run(statement);
     await sql.run(`PRAGMA user_version = ${migrations.length}`);
+    await fill?.(sql);
   });
 }

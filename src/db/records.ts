@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Sql, SqlValue } from '../core/ports/sql';
+import { parseStored } from './damage';
 import type { Stored, Table } from './tables';
 
 /** Rows a statement. Each statement is a round trip to SQLite's thread, which costs more than a row. */
@@ -17,7 +18,7 @@ const plainColumns = (table: Table) => ['id', ...table.links.map((link) => link.
 export const columnsOf = (table: Table) => [...plainColumns(table), 'data'].join(', ');
 
 export function fromRow<Item>({ data, ...columns }: Row): Item {
-  return { ...JSON.parse(data), ...columns };
+  return { ...parseStored(data), ...columns };
 }
 
 /** Everything is checked on its way in, so the database holds nothing that a restore would refuse. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Sql } from '../core/ports/sql';
 import { type Settings, SettingsSchema } from '../core/records/settings';
+import { DamagedDataError, parseStored } from './damage';
 import { IN_LIST } from './records';
 
 /** One document, stored whole under a key. */
@@ -11,7 +12,7 @@ async function readDocuments(sql: Sql, keys: readonly string[]): Promise<Record<
     `SELECT key, data FROM settings WHERE key ${IN_LIST}`,
     [JSON.stringify(keys)],
   );
-  return Object.fromEntries(rows.map(({ key, data }) => [key, JSON.parse(data)]));
+  return Object.fromEntries(rows.map(({ key, data }) => [key, parseStored(data)]));
 }
 
 /** Null removes the document. */
@@ -31,7 +32,9 @@ export function writeSetting<Value>(sql: Sql, { key, schema }: Setting<Value>, v
 }
 
 export async function readSettings(sql: Sql): Promise<Settings> {
-  return v.parse(SettingsSchema, await readDocuments(sql, Object.keys(SettingsSchema.entries)));
+  const result = v.safeParse(SettingsSchema, await readDocuments(sql, Object.keys(SettingsSchema.entries)));
+  if (!result.success) throw new DamagedDataError('The stored settings cannot be read');
+  return result.output;
 }
 
 export async function writeSettings(sql: Sql, settings: Partial<Settings>): Promise<void> {

@@ -13,6 +13,8 @@ export type NoticeCode =
   | 'partDeleted'
   | 'rulesReset'
   | 'backupSaved'
+  | 'backupFailed'
+  | 'backupTooLarge'
   | 'restored';
 
 /** A code, or text that the caller has already translated. */

@@ -1,9 +1,10 @@
-import type { Database } from '../core/ports/sql';
-import { fileName, generationInUse, isDamage } from '../db/files';
+import type { Database, Sql } from '../core/ports/sql';
+import { isDamage } from '../db/damage';
+import { fileName, generationInUse } from '../db/files';
 import { migrate, NewerDatabaseError } from '../db/migrations';
-import { useNotices } from './notices';
+import { postNotice, useNotices } from './notices';
 import { queryClient } from './queryClient';
-import { type Services, setServices } from './services';
+import { type Services, services, setServices } from './services';
 import { setDatabaseStatus } from './status';
 import { readStore, showStore } from './store';
 
@@ -13,10 +14,18 @@ export type Ports = Omit<Services, 'db'>;
 const notOpen = () => Promise.reject(new Error('The database is not open'));
 const NO_DATABASE: Database = { run: notOpen, transaction: notOpen, close: async () => {} };
 
-/** Puts an open, migrated database to use. */
-export async function adoptDatabase(ports: Ports, db: Database): Promise<void> {
-  showStore(await readStore(db));
-  setServices({ ...ports, db });
+const open = (name: string) => services().openDatabase(name, () => setDatabaseStatus({ state: 'waiting' }));
+
+async function putToUse(generation: number, fill?: (sql: Sql) => Promise<void>): Promise<void> {
+  const db = await open(fileName(generation));
+  try {
+    await migrate(db, { fill });
+    showStore(await readStore(db));
+  } catch (error) {
+    await db.close().catch(() => {});
+    throw error;
+  }
+  setServices({ ...services(), db });
   queryClient.clear();
   setDatabaseStatus({ state: 'ready' });
 }
@@ -26,16 +35,21 @@ export async function start(ports: Ports): Promise<void> {
   setServices({ ...ports, db: NO_DATABASE });
   setDatabaseStatus({ state: 'opening' });
   useNotices.setState({ notice: null });
-  const open = (name: string) => ports.openDatabase(name, () => setDatabaseStatus({ state: 'waiting' }));
-
-  let db = NO_DATABASE;
   try {
-    db = await open(fileName(await generationInUse(open)));
-    await migrate(db);
-    await adoptDatabase(ports, db);
+    await putToUse(await generationInUse(open));
   } catch (error) {
-    await db.close().catch(() => {});
     if (error instanceof NewerDatabaseError) setDatabaseStatus({ state: 'newer' });
     else setDatabaseStatus({ state: isDamage(error) ? 'damaged' : 'failed', detail: String(error) });
+  }
+}
+
+/** Leaves a damaged file as it is and carries on in a new one, which counts only once `fill` has succeeded. */
+export async function startInNewFile(fill?: (sql: Sql) => Promise<void>): Promise<boolean> {
+  try {
+    await putToUse((await generationInUse(open)) + 1, fill);
+    return true;
+  } catch {
+    postNotice({ code: 'saveFailed' }, { tone: 'error' });
+    return false;
   }
 }

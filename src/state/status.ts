@@ -1,5 +1,6 @@
 import { create } from 'zustand';
-import { isDamage } from '../db/files';
+import { isDamage } from '../db/damage';
+import { services } from './services';
 
 export type DatabaseStatus =
   | { state: 'opening' | 'ready' }
@@ -16,5 +17,12 @@ export const setDatabaseStatus = (status: DatabaseStatus) => useDatabaseStatus.s
 
 /** Damage deep in the file shows only when a query reaches it. From then on the file is left alone. */
 export function watchForDamage(error: unknown): void {
-  if (isDamage(error)) setDatabaseStatus({ state: 'damaged', detail: String(error) });
+  if (!isDamage(error)) return;
+  setDatabaseStatus({ state: 'damaged', detail: String(error) });
+  services()
+    .db.close()
+    .catch(() => {});
 }
+
+/** False once the browser has refused to protect the app's storage from being cleared. */
+export const useStorageKept = create<boolean>(() => true);

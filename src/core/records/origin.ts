@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { NameSchema } from './ranges';
+import { FiniteSchema, NameSchema } from './ranges';
 import { JettingSchema, LAWS, TuneSchema } from './tune';
 
 /** `confirmed` is a setup's own values as they stood when it was made the reference or known-good. */
@@ -29,6 +29,6 @@ export const OriginSchema = v.object({
   ...SnapshotSchema.entries,
   recommended: JettingSchema,
   law: v.picklist(LAWS),
-  modelVersion: v.number(),
+  modelVersion: FiniteSchema,
 });
 export type Origin = v.InferOutput<typeof OriginSchema>;

@@ -42,7 +42,14 @@ export const whole = (field: RangedField) => v.pipe(ranged(field), v.integer());
 export const IdSchema = v.pipe(v.string(), v.regex(/^[\w.:-]{1,64}$/));
 
 /** An instant as `Date.toISOString` writes it, so text order is time order. */
-export const InstantSchema = v.pipe(v.string(), v.isoTimestamp());
+export const InstantSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
+
+/** JSON has no infinity: it would be stored as null. */
+export const FiniteSchema = v.pipe(v.number(), v.finite());
 
 export const NameSchema = v.pipe(v.string(), v.maxLength(TEXT_LIMITS.name));
 

@@ -20,5 +20,7 @@ export const SettingsSchema = v.object({
   /** What is fitted when the board works for the reference. It holds only while `setupId` is the reference. */
   referenceFitting: v.nullish(v.object({ ...FittingSchema.entries, setupId: IdSchema }), null),
   lastBackupAt: v.nullish(InstantSchema, null),
+  /** When a restore set aside the data that was here. */
+  setAsideAt: v.nullish(InstantSchema, null),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { OriginSchema } from './origin';
-import { IdSchema, InstantSchema, NameSchema, NoteTextSchema, ranged } from './ranges';
+import { FiniteSchema, IdSchema, InstantSchema, NameSchema, NoteTextSchema, ranged } from './ranges';
 import { BANDS, TuneSchema } from './tune';
 
 export const SetupSchema = v.object({
@@ -38,10 +38,10 @@ export const ChangeSchema = v.object({
   oldValue: v.string(),
   newValue: v.string(),
   /** The setup after against before, in `band`, the band that moved most. */
-  richnessDelta: v.number(),
+  richnessDelta: FiniteSchema,
   band: v.picklist(BANDS),
-  referenceDeltaBefore: v.nullable(v.number()),
-  referenceDeltaAfter: v.nullable(v.number()),
+  referenceDeltaBefore: v.nullable(FiniteSchema),
+  referenceDeltaAfter: v.nullable(FiniteSchema),
   at: InstantSchema,
 });
 export type Change = v.InferOutput<typeof ChangeSchema>;

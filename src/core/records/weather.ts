@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { InstantSchema, NameSchema, ranged } from './ranges';
+import { FiniteSchema, InstantSchema, NameSchema, ranged } from './ranges';
 
 /** `local` is what a barometer at the track shows; `seaLevel` is what a forecast or a METAR gives. */
 export const PRESSURE_KINDS = ['local', 'seaLevel'] as const;
@@ -17,7 +17,7 @@ export type AirReading = v.InferOutput<typeof AirReadingSchema>;
 const provenance = {
   source: v.picklist(['manual', 'station', 'metar']),
   stationName: v.nullable(NameSchema),
-  stationDistanceKm: v.nullable(v.pipe(v.number(), v.minValue(0))),
+  stationDistanceKm: v.nullable(v.pipe(FiniteSchema, v.minValue(0))),
   /** When the air was measured: a report's time, or when the numbers were typed. */
   observedAt: v.nullable(InstantSchema),
   /** What was wrong with the reading when the user accepted it. Whatever uses it stays marked. */

@@ -1,0 +1,3 @@
+import type * as phone from './storage';
+
+export const keepStorage: typeof phone.keepStorage = () => navigator.storage.persist();

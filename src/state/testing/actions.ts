@@ -1,0 +1,65 @@
+import { DEFAULT_RULES } from '../../catalog/rules';
+import { dumpEverything } from '../../db/backup/dump';
+import type { Backup } from '../../db/backup/format';
+import { restoreBackup } from '../backup';
+import { discardDraft } from '../draft';
+import { addNote, deleteNote, editNote } from '../notes';
+import { deletePart, resetRules, saveParts, saveRules } from '../parts';
+import { services } from '../services';
+import { saveSettings, setPreferences } from '../settings';
+import { createSetup, deleteSetup, duplicateSetup, setHidden, setReference, updateSetup } from '../setups';
+import { deleteTrack, renameTrack } from '../tracks';
+import { AIR, TUNE } from './season';
+
+export const dump = () => services().db.transaction((sql) => dumpEverything(sql, AIR.observedAt));
+
+/** What an action is aimed at. `choice` picks among the records there are, and varies the values. */
+export async function aim(choice: number, backup: Backup) {
+  const now = await dump();
+  const pick = (list: { id: string }[]) => list[choice % list.length]?.id ?? 'gone';
+  return {
+    setup: pick(now.setups),
+    note: pick(now.notes),
+    track: pick(now.tracks),
+    kart: pick(now.karts),
+    run: pick(now.runs),
+    name: ['Lonato', 'genk', 'LE MANS'][choice % 3] ?? '',
+    tune: { ...TUNE, mainJet: 131 + (choice % 40), weather: { ...AIR, temperatureC: choice % 40 } },
+    backup,
+  };
+}
+
+type Aim = Awaited<ReturnType<typeof aim>>;
+
+const OWN_PART = { family: 'rotax', kind: 'needle', value: 'X99' } as const;
+const ALL_MARKS = { asReference: true, asKnownGood: true, fromDraft: true };
+
+/**
+ * Every user action that writes. Each is tried with a failure at every statement, and in random sequences.
+ * The result is truthy when the action succeeded.
+ */
+export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
+  'create a setup': (at) => createSetup({ ...at.tune, track: { name: at.name } }),
+  'create the reference': (at) => createSetup({ ...at.tune, kartId: at.kart, parentId: at.setup }, ALL_MARKS),
+  'edit a setup': (at) => updateSetup(at.setup, { ...at.tune, track: { name: at.name, lengthM: 1200 } }),
+  'take a setup off its kart': (at) => updateSetup(at.setup, { ...at.tune, kartId: null }),
+  'duplicate a setup': (at) => duplicateSetup(at.setup, at.name),
+  'set the reference': (at) => setReference(at.setup),
+  'clear the reference': () => setReference(null),
+  'hide a setup': (at) => setHidden(at.setup, true),
+  'delete a setup': (at) => deleteSetup(at.setup),
+  'add a note': (at) => addNote(at.setup, at.name),
+  'edit a note': (at) => editNote(at.note, at.name),
+  'delete a note': (at) => deleteNote(at.note),
+  'rename a track': (at) => renameTrack(at.track, 'le mans'),
+  'delete a track': (at) => deleteTrack(at.track),
+  'switch parts': () => saveParts([{ ...OWN_PART, available: false }]),
+  'delete a part': () => deletePart(OWN_PART),
+  'edit the rules': () => saveRules(DEFAULT_RULES),
+  'reset the rules': () => resetRules(),
+  'change a preference': () => setPreferences({ law: 'classic' }),
+  'forget the board air': () => saveSettings({ boardAir: null }),
+  'discard the draft': () => discardDraft(),
+  'merge a backup': (at) => restoreBackup(at.backup, 'merge'),
+  'replace with a backup': (at) => restoreBackup(at.backup, 'replace'),
+};
