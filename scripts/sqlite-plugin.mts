@@ -40,10 +40,12 @@ function patch(file: string, before: string, after: string): Plugin {
 
 /** Makes op-sqlite's browser build safe beside a second tab. The build fails if a patch no longer applies. */
 export function sqlitePlugin(): Plugin[] {
-  const guardWorker = () => patch('opsqlite-web.worker.js', OPEN_POOL, OPEN_POOL_SAFELY);
+  const guard = patch('opsqlite-web.worker.js', OPEN_POOL, OPEN_POOL_SAFELY);
+  // Each worker is a build of its own, and sqlite-wasm brings others, so only the page's build checks.
+  const inWorkers = () => [{ ...guard, buildEnd: undefined }];
   return [
-    { name: 'op-sqlite-worker', config: () => ({ worker: { plugins: () => [guardWorker()] } }) },
-    { ...guardWorker(), apply: 'serve' },
+    { name: 'op-sqlite-worker', config: () => ({ worker: { plugins: inWorkers } }) },
+    guard,
     // It takes the semicolon inside CREATE TRIGGER for a second statement, and warns on the console.
     patch('functions.web.js', 'ensureSingleStatement(query);', ''),
   ];

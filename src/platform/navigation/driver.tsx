@@ -1,4 +1,4 @@
-import { BackHandler, Linking, Platform } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { type Layout, Navigation, OptionsModalPresentationStyle } from 'react-native-navigation';
 import { useStore } from 'zustand';
 import { PRESENTATION } from '../../core/routes';
@@ -26,9 +26,20 @@ const isSheet = (entry: Entry) => PRESENTATION[entry.route.name] === 'sheet';
 /** A sheet has no stack to push on, so a page opened from one is a modal too. */
 const isModal = (entry: Entry, below: Entry) => PRESENTATION[entry.route.name] !== 'page' || isSheet(below);
 
-const component = (entry: Entry) => ({ id: entry.id, name: FRAME, passProps: { entry } });
+// Each screen draws its own header.
+const component = (entry: Entry) => ({
+  id: entry.id,
+  name: FRAME,
+  passProps: { entry },
+  options: { topBar: { visible: false } },
+});
 
-const stackOf = (entry: Entry): Layout => ({ stack: { children: [{ component: component(entry) }] } });
+const stackOf = (entry: Entry): Layout => ({
+  stack: {
+    children: [{ component: component(entry) }],
+    options: { modalPresentationStyle: OptionsModalPresentationStyle.fullScreen },
+  },
+});
 
 function sheetOf(entry: Entry): Layout {
   const fade = (from: number, to: number) => ({ alpha: { from, to, duration: 150 } });
@@ -84,10 +95,14 @@ function openLink(url: string | null): void {
 }
 
 export const driver: NavigationDriver = {
-  start(Frame, ready) {
+  start({ Providers, Frame }, ready) {
     Navigation.registerComponent(FRAME, () => ({ entry }: { entry: Entry }) => {
       const isTop = useStore(stack, (entries) => topOf(entries).id === entry.id);
-      return <Frame route={entry.route} isTop={isTop} />;
+      return (
+        <Providers>
+          <Frame route={entry.route} isTop={isTop} />
+        </Providers>
+      );
     });
 
     // Android sends this again whenever it has rebuilt the activity under a running app.
@@ -117,18 +132,17 @@ export const driver: NavigationDriver = {
     });
   },
 
-  setSurround({ dark, ground }) {
-    const bars = {
+  setSurround({ dark, ground, bars }) {
+    const system = {
       statusBar: { style: dark ? 'light' : 'dark', backgroundColor: 'transparent', drawBehind: true },
-      ...(Platform.OS === 'android' && { navigationBar: { backgroundColor: ground } }),
+      navigationBar: { backgroundColor: bars },
     } as const;
     const layout = { backgroundColor: ground, componentBackgroundColor: ground };
     Navigation.setDefaultOptions({
-      ...bars,
+      ...system,
       layout,
-      topBar: { visible: false },
-      modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
     });
-    for (const entry of shown) Navigation.mergeOptions(entry.id, isSheet(entry) ? bars : { ...bars, layout });
+    for (const entry of shown)
+      Navigation.mergeOptions(entry.id, isSheet(entry) ? system : { ...system, layout });
   },
 };

@@ -1,9 +1,9 @@
-import { type ComponentType, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
 import { PRESENTATION } from '../../core/routes';
-import { followHistory } from './history';
-import { type FrameProps, type NavigationDriver, navigator, stack, topOf } from './stack';
+import { followHistory } from './history.web';
+import { type NavigationDriver, navigator, stack, topOf, type Views } from './stack';
 
 function Layer({ isTop, isSheet, children }: { isTop: boolean; isSheet: boolean; children: ReactNode }) {
   const layer = useRef<HTMLDivElement>(null);
@@ -37,7 +37,7 @@ function Layer({ isTop, isSheet, children }: { isTop: boolean; isSheet: boolean;
 }
 
 /** The top page or modal, and the sheets over it. */
-function Layers({ Frame }: { Frame: ComponentType<FrameProps> }) {
+function Layers({ Frame }: Pick<Views, 'Frame'>) {
   const entries = useStore(stack);
   const sheets = entries.map(({ route }) => PRESENTATION[route.name] === 'sheet');
   return entries.slice(sheets.lastIndexOf(false)).map((entry, index) => {
@@ -51,18 +51,22 @@ function Layers({ Frame }: { Frame: ComponentType<FrameProps> }) {
 }
 
 export const driver: NavigationDriver = {
-  async start(Frame, ready) {
+  async start({ Providers, Frame }, ready) {
     followHistory();
     await ready;
-    createRoot(document.getElementById('root') ?? document.body).render(<Layers Frame={Frame} />);
+    createRoot(document.getElementById('root') ?? document.body).render(
+      <Providers>
+        <Layers Frame={Frame} />
+      </Providers>,
+    );
   },
 
-  setSurround({ language, dark, ground }) {
+  setSurround({ language, dark, ground, bars }) {
     const page = document.documentElement;
     page.lang = language;
     page.style.colorScheme = dark ? 'dark' : 'light';
     page.style.backgroundColor = ground;
     for (const meta of document.querySelectorAll('meta[name=theme-color]'))
-      meta.setAttribute('content', ground);
+      meta.setAttribute('content', bars);
   },
 };

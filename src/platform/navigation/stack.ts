@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { createStore } from 'zustand';
 import type { Navigator } from '../../core/ports/navigator';
 import { readRoutePath, routePath } from '../../core/routePath';
@@ -7,15 +7,19 @@ import { newId } from '../ids';
 
 export type Entry = { id: string; route: Route };
 
-export type FrameProps = { route: Route; isTop: boolean };
+export type Views = {
+  /** Goes around each React root: one in a browser, one a screen on a phone. */
+  Providers: ComponentType<{ children: ReactNode }>;
+  Frame: ComponentType<{ route: Route; isTop: boolean }>;
+};
 
 /** What the system draws around the app: its bars, and the ground behind a moving screen. */
-export type Surround = { language: string; dark: boolean; ground: string };
+export type Surround = { language: string; dark: boolean; ground: string; bars: string };
 
 /** Shows the stack on one platform, and feeds that platform's Back and links into it. */
 export type NavigationDriver = {
   /** Called as the app loads. Nothing is drawn until `ready` settles. */
-  start(Frame: ComponentType<FrameProps>, ready: Promise<unknown>): void;
+  start(views: Views, ready: Promise<unknown>): void;
   setSurround(surround: Surround): void;
 };
 

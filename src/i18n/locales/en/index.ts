@@ -5,5 +5,6 @@ export { data } from './data';
 export { guide } from './guide';
 export { input } from './input';
 export { mixture } from './mixture';
+export { start } from './start';
 export { terms } from './terms';
 export { tune } from './tune';

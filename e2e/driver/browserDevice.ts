@@ -1,0 +1,123 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import type { Device, SavedFile, Shown, TestFile } from './app';
+
+declare global {
+  var shownElements: Element[];
+}
+
+/** Runs in the page. */
+function describePage(): Shown {
+  globalThis.shownElements = [];
+  function describe(element: Element): Shown {
+    const is = (name: string) => element.getAttribute(`aria-${name}`) === 'true';
+    const camel = (name: string) => name.replace(/-(.)/g, (_, letter) => letter.toUpperCase());
+    const isField = element instanceof HTMLInputElement || element instanceof HTMLTextAreaElement;
+    return {
+      key: shownElements.push(element) - 1,
+      id: element.getAttribute('data-testid') ?? undefined,
+      label: element.getAttribute('aria-label') ?? undefined,
+      value: isField ? element.value : undefined,
+      disabled: is('disabled') || element.matches(':disabled, [readonly]'),
+      selected: ['selected', 'checked', 'pressed'].some(is) || element.matches(':has(> :checked)'),
+      props: Object.fromEntries([...element.attributes].map(({ name, value }) => [camel(name), value])),
+      inline: element.matches('span'),
+      children: [...element.childNodes].flatMap<Shown | string>((child) => {
+        if (child instanceof Text) return isField ? [] : child.data;
+        return child instanceof Element && !child.matches('[inert], script, noscript') ? describe(child) : [];
+      }),
+    };
+  }
+  return describe(document.body);
+}
+
+/** Runs in the page. */
+function shiftClock(offsetMs: number): void {
+  Date.now = () => Math.round(performance.timeOrigin + performance.now() + offsetMs);
+}
+
+/** Resolves once the service worker holds the whole app and answers this page's requests. */
+export async function installed(page: Page): Promise<void> {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+}
+
+export async function openBrowser(page: Page, site: string): Promise<Device> {
+  const context = page.context();
+  const devtools = await context.newCDPSession(page);
+  const clipboard = ['clipboard-read', 'clipboard-write'];
+  const urlOf = (link: string) => (link.includes('://') ? link : `${site}#/${link}`);
+  // A short wait, since the driver looks again and retries when a redraw has replaced the element.
+  const briefly = { timeout: 3000 };
+  let picked: TestFile | null = null;
+  let saved: SavedFile | undefined;
+
+  async function handleOf({ key }: Shown) {
+    return page.evaluateHandle((index) => shownElements[index] as Element, key);
+  }
+
+  async function open(link?: string) {
+    await page.goto(link === undefined ? site : urlOf(link));
+    await page.locator('.layer').first().waitFor();
+  }
+
+  page.on('filechooser', (chooser) =>
+    picked
+      ? chooser.setFiles({ name: picked.name, mimeType: '', buffer: Buffer.from(picked.content) })
+      : chooser.element().dispatchEvent('cancel'),
+  );
+  page.on('download', async (download) => {
+    saved = { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
+  });
+  await context.grantPermissions(clipboard);
+  await open();
+
+  return {
+    // As text, since Playwright's own copying of a deep tree is many times slower.
+    look: async () => JSON.parse(await page.evaluate(`JSON.stringify((${describePage})())`)),
+    press: async (element, kind) =>
+      (await handleOf(element)).click({ ...briefly, delay: kind === 'long' ? 800 : 0 }),
+    fill: async (element, text) => (await handleOf(element)).fill(text, briefly),
+    saved: () => saved,
+    shared: async () => (await page.evaluate(() => navigator.clipboard.readText())) || undefined,
+    controls: {
+      leaveField: () => page.evaluate(() => document.querySelector<HTMLElement>(':focus')?.blur()),
+      back: async () => void (await page.goBack()),
+      async restart(link) {
+        await page.goto('about:blank');
+        await open(link);
+      },
+      async reinstall() {
+        await page.goto('about:blank');
+        const origin = new URL(site).origin;
+        await devtools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+        await open();
+      },
+      openLink: async (link) => void (await page.goto(urlOf(link))),
+      async setLocation(position) {
+        await context.clearPermissions();
+        await context.grantPermissions(position === 'denied' ? clipboard : [...clipboard, 'geolocation']);
+        if (position === 'denied') return;
+        const { lat: latitude, lon: longitude, altitudeM } = position;
+        const altitude = altitudeM ?? undefined;
+        await devtools.send('Emulation.setGeolocationOverride', {
+          latitude,
+          longitude,
+          altitude,
+          accuracy: 5,
+        });
+      },
+      async setOffline(offline) {
+        await installed(page);
+        await context.setOffline(offline);
+      },
+      async setPickedFile(file) {
+        picked = file;
+      },
+      async setClock(isoTime) {
+        const offsetMs = Date.parse(isoTime) - Date.now();
+        await page.addInitScript(shiftClock, offsetMs);
+        await page.evaluate(shiftClock, offsetMs);
+      },
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { journey } from '../driver/journey';
+
+const EMPTY_HOME = 'No setups yet';
+
+journey('Back and links lead to the right screens', async (app) => {
+  await app.tap('open-preferences');
+  await app.count('units-metric', 1);
+  await app.back();
+  await app.sees(EMPTY_HOME);
+
+  await app.openLink('wizard');
+  await app.count('next', 1);
+  await app.back();
+  await app.sees(EMPTY_HOME);
+
+  await app.restart('preferences');
+  await app.count('units-metric', 1);
+  await app.tap('close-screen');
+  await app.sees(EMPTY_HOME);
+
+  await app.restart('setup?setupId=%');
+  await app.sees(EMPTY_HOME);
+});
+
+journey('a preference survives a restart, but not a fresh install', async (app) => {
+  await app.tap('open-preferences');
+  await app.tap('units-imperial');
+  await app.selected('units-imperial');
+
+  await app.restart('preferences');
+  await app.selected('units-imperial');
+
+  await app.reinstall();
+  await app.tap('open-preferences');
+  await app.selected('units-metric');
+});

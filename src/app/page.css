@@ -1,0 +1,74 @@
+/* The faces carry the names that the phones use, and claim every weight so that none is made bold twice. */
+@font-face {
+  font-family: Barlow-Medium;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url("@fontsource/barlow/files/barlow-latin-500-normal.woff2");
+}
+
+@font-face {
+  font-family: Barlow-Bold;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url("@fontsource/barlow/files/barlow-latin-700-normal.woff2");
+}
+
+@font-face {
+  font-family: BarlowCondensed-Bold;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url("@fontsource/barlow-condensed/files/barlow-condensed-latin-700-normal.woff2");
+}
+
+html {
+  color-scheme: light dark;
+  background-color: #eef0f2;
+  -webkit-tap-highlight-color: transparent;
+  /* Quick taps on a stepper must not zoom, and a pull on a list must not reload. */
+  touch-action: manipulation;
+  overscroll-behavior: none;
+}
+
+@media (prefers-color-scheme: dark) {
+  html {
+    background-color: #0b0d10;
+  }
+}
+
+body {
+  margin: 0;
+}
+
+.layer,
+.splash {
+  position: fixed;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+}
+
+/* Drawn inside the control, where no panel or scroller can clip it. */
+:focus-visible {
+  outline: 3px solid CanvasText;
+  outline-offset: -3px;
+}
+
+.layer:focus-visible {
+  outline: none;
+}
+
+.splash {
+  align-items: center;
+  justify-content: center;
+  font-family: sans-serif;
+}
+
+.splash h1 {
+  padding: 12px 24px 16px;
+  border-radius: 6px;
+  background: #ffd400;
+  color: #0e1116;
+  font:
+    44px BarlowCondensed-Bold,
+    sans-serif;
+}

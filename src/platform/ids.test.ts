@@ -1,0 +1,8 @@
+import { newId } from './ids';
+
+test('ids are distinct version 4 UUIDs', () => {
+  const ids = Array.from({ length: 5000 }, newId);
+  const uuid = /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/;
+  expect(ids.filter((id) => !uuid.test(id))).toEqual([]);
+  expect(new Set(ids).size).toBe(5000);
+});

@@ -1,0 +1,49 @@
+import type { TakeUpdate } from './updates';
+
+/** How long a start may be held up by a new build that is already on its way. */
+const DOWNLOAD_WAIT_MS = 3000;
+
+/**
+ * The service worker keeps one whole build. A new one downloads beside it and takes over only here, before
+ * anything is drawn and with no other tab open, so nobody is reloaded mid-form or loses a screen's script.
+ */
+export const takeUpdate: TakeUpdate = async (alone) => {
+  if (process.env.NODE_ENV !== 'production' || !('serviceWorker' in navigator)) return;
+  const workers = navigator.serviceWorker;
+  // A browser that forbids site data refuses both calls, and the start-up screen says so.
+  const registration = await workers.getRegistration().catch(() => undefined);
+  if (!registration?.active || new URL('./', location.href).href !== registration.scope) {
+    alone.then(() => workers.register('./sw.js')).then(lookWheneverShown, () => {});
+    return;
+  }
+
+  look(registration);
+  lookWheneverShown(registration);
+  if (!(await alone)) return;
+
+  const { installing } = registration;
+  if (installing) {
+    await new Promise((resume) => {
+      installing.addEventListener('statechange', resume);
+      setTimeout(resume, DOWNLOAD_WAIT_MS);
+    });
+  }
+  const { waiting } = registration;
+  if (!waiting) return;
+  await new Promise((resume) => {
+    waiting.addEventListener('statechange', resume);
+    waiting.postMessage({ type: 'SKIP_WAITING' });
+  });
+  location.reload();
+  await new Promise(() => {});
+};
+
+function look(registration: ServiceWorkerRegistration): void {
+  // No signal is the usual state of a paddock, not an error.
+  if (navigator.onLine) registration.update().catch(() => {});
+}
+
+/** An installed app can stay open for weeks without loading a page. */
+function lookWheneverShown(registration: ServiceWorkerRegistration): void {
+  document.addEventListener('visibilitychange', () => document.hidden || look(registration));
+}

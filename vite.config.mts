@@ -1,0 +1,76 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig, type Plugin } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { sqlitePlugin } from './scripts/sqlite-plugin.mts';
+
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+// react-native-web writes its styles into the page, and SQLite is WebAssembly.
+const POLICY = [
+  "default-src 'self'",
+  "script-src 'self' 'wasm-unsafe-eval'",
+  "style-src 'self' 'unsafe-inline'",
+  "img-src 'self' data:",
+  "object-src 'none'",
+  "base-uri 'none'",
+  "form-action 'none'",
+].join('; ');
+
+/** In the page itself, so that it holds on any static host. The development server needs inline scripts. */
+const contentSecurityPolicy: Plugin = {
+  name: 'content-security-policy',
+  apply: 'build',
+  transformIndexHtml: () => [
+    { tag: 'meta', attrs: { 'http-equiv': 'Content-Security-Policy', content: POLICY } },
+  ],
+};
+
+const installable = VitePWA({
+  // src/platform/updates.web.ts registers the worker, and chooses when a new one takes over.
+  injectRegister: false,
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,wasm,woff2,json,svg,png}'],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    // Routes live in the fragment, so every other path is the host's own business.
+    navigateFallback: null,
+    ignoreURLParametersMatching: [/./],
+  },
+  includeManifestIcons: false,
+  manifest: {
+    name: 'Carb Tuner',
+    short_name: 'Carb Tuner',
+    description: "Which jet to fit in today's air",
+    theme_color: '#FFFFFF',
+    background_color: '#EEF0F2',
+    icons: [
+      { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: 'icon-maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
+  },
+});
+
+export default defineConfig(({ mode }) => ({
+  base: './',
+  plugins: [react(), sqlitePlugin(), contentSecurityPolicy, installable],
+  define: { global: 'globalThis', __DEV__: mode !== 'production' },
+  resolve: {
+    extensions,
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      {
+        find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/,
+        replacement: '@sqlite.org/sqlite-wasm/sqlite3.wasm?url',
+      },
+    ],
+  },
+  optimizeDeps: {
+    entries: ['index.html'],
+    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+    rolldownOptions: { resolve: { extensions } },
+  },
+  worker: { format: 'es' },
+  build: { outDir: 'dist/web', assetsInlineLimit: 0, modulePreload: { polyfill: false } },
+}));
