@@ -5,6 +5,7 @@ export type RouteParams = {
   wizard: { setupId?: string; kartId?: string };
   setup: { setupId: string };
   adapt: { setupId: string };
+  weather: Record<never, string>;
   /** `setupIds` is comma-separated. */
   compare: { setupIds?: string };
   parts: Record<never, string>;
@@ -25,6 +26,7 @@ export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
   wizard: 'modal',
   setup: 'page',
   adapt: 'modal',
+  weather: 'sheet',
   compare: 'page',
   parts: 'page',
   preferences: 'page',

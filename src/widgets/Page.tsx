@@ -8,10 +8,10 @@ import { NoticeHost } from './NoticeHost';
 
 const goBack = () => services().navigator.back();
 
-export function HelpButton({ topic }: { topic: HelpTopic }) {
+export function HelpButton({ topic, testID = 'open-help' }: { topic: HelpTopic; testID?: string }) {
   const { t } = useTranslation();
   const open = () => services().navigator.open('helpTopic', { topic });
-  return <IconButton icon="help" label={t('common.help')} onPress={open} testID="open-help" />;
+  return <IconButton icon="help" label={t('common.help')} onPress={open} testID={testID} />;
 }
 
 type PageProps = Omit<ScreenProps, 'leading' | 'notice'> & {

@@ -18,10 +18,10 @@ export type AirMode = keyof typeof AIR_MODE_FIELDS;
 export type AirField = (typeof AIR_MODE_FIELDS)[AirMode][number];
 export const AIR_MODES = ['humidityPct', 'dewPointC', 'relativeAirDensityPct', 'densityAltitudeM'] as const;
 
-const value = v.nullable(v.pipe(v.number(), v.finite()));
+const value = v.fallback(v.nullable(v.pipe(v.number(), v.finite())), null);
 const kind = v.nullable(v.picklist(PRESSURE_KINDS));
 
-/** Metric. Null while a field is blank or cannot be read. */
+/** Metric. Null is blank. NaN is text that is no number, and is stored as blank. */
 const ValuesSchema = v.object({
   temperatureC: value,
   humidityPct: value,
@@ -158,3 +158,7 @@ export function pressureKindOf(draft: AirDraft): PressureKind | null {
   const nearSeaLevel = values.altitudeM !== null && values.altitudeM <= PRESSURE_KIND_MATTERS_ABOVE_M;
   return nearSeaLevel ? 'local' : draft.pressureKind;
 }
+
+/** Nothing but the altitude has been entered. */
+export const hasNoReading = ({ mode, values }: AirDraft) =>
+  AIR_MODE_FIELDS[mode].every((field) => field === 'altitudeM' || values[field] === null);

@@ -27,7 +27,7 @@ const HEADER = /\b([A-Z][A-Z\d]{3}) ([0-3]\d)([0-2]\d)([0-5]\d)Z?(?= |$)/g;
 /** What follows a real header, unlike the `NEXT 241200Z` of a remark. */
 const OPENS_REPORT = /^ (AUTO|COR|CC[A-Z]|NIL|RTD|\S*(KT|MPS|KMH)|\d{4}\/\d{4}|M?\d\d\/M?\d\d)( |$)/;
 const BODY_END = / (RMK|NOSIG|TEMPO|BECMG|INTER|FM\d{4,6})(?= |$)/;
-const TEMPERATURES = /^(M?\d\d|\/\/)\/(M?\d\d|\/\/|XX|M)?$/;
+const TEMPERATURES = /^(?=.*\d)(M?\d\d|\/\/)\/(M?\d\d|\/\/|XX|M)?$/;
 const REMARK_TEMPERATURES = / T([01]\d{3})([01]\d{3})?(?= |$)/;
 const PRESSURE = /^(?:Q(?:NH)?(\d{3,4}(?:\.\d)?)|A(\d\d)\.?(\d\d)|QNH(\d\d)(\d\d)INS)$/;
 
@@ -46,7 +46,7 @@ function reportsIn(text: string) {
     const before = text.slice(0, header.index);
     const rest = text.slice(header.index + header[0].length, headers[position + 1]?.index);
     const forecast = /\bTAF (AMD |COR )?$/.test(before) || /^ \d{4}\/\d{4}/.test(rest);
-    return { header, before, forecast, groups: rest.split(/=| TAF | METAR | SPECI /)[0] ?? '' };
+    return { header, before, forecast, groups: rest.split(/=| TAF /)[0] ?? '' };
   });
 }
 
@@ -76,7 +76,7 @@ function airOf(groups: string) {
   const [first, second] = body.flatMap((group, index) => (TEMPERATURES.test(group) ? [index] : []));
   // Two temperature groups mean two reports run together: only what touches the first is surely its own.
   const runTogether = first !== undefined && second !== undefined;
-  const candidates = runTogether ? body.slice(first + 1, first + 2) : body;
+  const candidates = runTogether ? body.slice(first + 1, first + 2) : body.slice(first);
   const [temperatureC = null, dewPointC = null] = temperaturesOf(
     body[first ?? -1],
     runTogether ? '' : groups,

@@ -1,12 +1,13 @@
 import type { Help, HelpTopic, Topic } from '../../i18n/help/topic';
 
-export const GROUPS = ['start', 'setups', 'raceDay', 'app'] as const;
+export const GROUPS = ['start', 'setups', 'air', 'raceDay', 'app'] as const;
 type Group = (typeof GROUPS)[number];
 
 /** In reading order. A topic that is listed nowhere goes at the end of the last group. */
 const LISTED: Record<Group, readonly HelpTopic[]> = {
   start: ['reference', 'graph', 'plug', 'presets', 'law'],
   setups: ['engine', 'carburetor', 'track', 'review', 'setup', 'adapt', 'compare'],
+  air: ['weather', 'pressureKinds', 'stations', 'metar'],
   raceDay: ['jetChart'],
   app: ['parts', 'preferences'],
 };

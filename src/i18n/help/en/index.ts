@@ -1,3 +1,4 @@
+export * from './air';
 export * from './basics';
 export * from './data';
 export * from './setups';

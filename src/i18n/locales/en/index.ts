@@ -1,5 +1,6 @@
 export { advice } from './advice';
 export { chart } from './chart';
+export { air } from './air';
 export { common } from './common';
 export { data } from './data';
 export { guide } from './guide';

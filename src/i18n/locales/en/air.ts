@@ -1,0 +1,126 @@
+export const air = {
+  nearestStation: 'Nearest station',
+  noConnection: 'No connection',
+  otherWays: 'Other ways',
+  meterShows: 'What your meter shows',
+  pickTrack: 'Choose a track',
+  atTrack: 'Track: {{name}}',
+  earlier: 'Use the air from {{age}}',
+  relativeHint: '100% is dry air at 15 °C and 1013.25 hPa. Use the same meter every time.',
+  densityAltitudeHint: 'Including humidity. Use the same meter every time.',
+  dewPointAbove: 'The dew point cannot be above the temperature.',
+  pressure: {
+    kindMissing: 'Choose which kind this pressure is.',
+    kindHint: 'Local is a barometer at the track. Sea level is a forecast or a phone app.',
+    atTrack: 'At this altitude that is {{pressure}} at the track.',
+    unusual: 'That is {{pressure}} at sea level, which is unusual. Check the pressure and the altitude.',
+    looksLike: {
+      local: '{{pressure}} looks like a barometer at the track, not a sea-level pressure.',
+      seaLevel: '{{pressure}} looks like a sea-level pressure, not what a barometer shows at {{altitude}}.',
+    },
+    useAs: { local: 'Use it as local pressure', seaLevel: 'Use it as sea-level pressure' },
+    keepAs: { local: 'It really is local', seaLevel: 'It really is sea level' },
+    outOfRange: 'At sea level that is {{pressure}}. It must be from {{min}} to {{max}}.',
+  },
+  metar: {
+    paste: 'Paste a METAR',
+    label: 'METAR',
+    hint: 'One airport report, such as LIPO 221450Z 15004KT 9999 29/13 Q1013',
+    use: 'Use this report',
+    lacks: {
+      temperatureC: 'The report has no temperature. Type it in.',
+      humidityPct: 'The report has no usable dew point. Type the humidity.',
+      pressureHpa: 'The report has no sea-level pressure (QNH). Type the pressure.',
+      altitudeM: 'A METAR has no altitude. Type the altitude of the track.',
+    },
+    refused: {
+      tooLong: 'This text is too long for a METAR. Paste one report.',
+      notAReport: 'This is not a METAR. A report starts with a station and a time, such as LIPO 221450Z.',
+      forecast: 'This is a forecast (TAF). Paste the METAR instead.',
+      severalReports: 'There is more than one report here. Paste only the one you want.',
+      noValues: 'This report has no temperature and no pressure. Try another station.',
+    },
+  },
+  import: {
+    action: 'Import observations',
+    busy: 'Importing…',
+    done: 'Stations imported: {{kept}}. Rows left out as unusable or repeated: {{dropped}}.',
+    failed: 'Nothing was imported',
+    refused: {
+      tooLarge: 'The file is over {{megabytes}} MB, packed or unpacked.',
+      tooManyRows: 'The file has more than {{rows}} rows.',
+      damaged: 'The file is cut short or damaged. Download it again.',
+      notObservations:
+        'This is not an observations file. Choose metars.cache.csv.gz from NOAA, as it was downloaded.',
+      noneUsable:
+        'No report in the file has a usable position, elevation, time, temperature, humidity and pressure.',
+      unreadable: 'The file could not be opened. Save it on this device and try again.',
+    },
+  },
+  values: {
+    localPressure: 'Local pressure',
+    dryAirDensity: 'Dry-air density',
+    summary: '{{temperature}} · {{humidity}} · {{pressure}} local',
+    densitySummary: '{{relative}} relative air density',
+  },
+  source: {
+    manual: 'Typed in',
+    meter: 'Typed in from a meter',
+    station: '{{name}}, {{distance}} away',
+    metar: 'METAR from {{name}}',
+    withAge: '{{source}} · {{age}}',
+  },
+  caveatTag: { stale: 'old reading', sample: 'sample data', distant: 'distant station' },
+  caveat: {
+    stale: 'This air was more than {{hours}} hours old when it was chosen.',
+    sample: 'This air is made-up sample data. Do not jet from it.',
+    distant: 'This air is from a station too far away to speak for the track.',
+  },
+  sheet: {
+    locating: 'Finding the nearest station…',
+    use: 'Use this air',
+    useAnyway: 'Use it anyway',
+    typeInstead: 'Type the air instead',
+    retry: 'Try again',
+    openSettings: 'Open settings',
+    denied: {
+      title: 'Location is not allowed',
+      text: 'Your position is needed to find a station, and it never leaves this device. Allow location in the settings of your phone or browser, or type the air in.',
+    },
+    unavailable: {
+      title: 'No position found',
+      text: 'Check that location is switched on, step outside and try again, or type the air in.',
+    },
+    noData: {
+      title: 'Weather data unavailable',
+      text: 'The station data could not be read. Import observations, or type the air in.',
+    },
+    caveat: {
+      distant: {
+        title: 'No nearby station',
+        text: '{{name}} is {{distance}} away. Beyond {{limit}} the air can be very different.',
+      },
+      stale: { title: 'Old report', text: 'It is from {{age}}. Air can move a jet size in {{hours}} hours.' },
+      sample: {
+        title: 'Sample data',
+        text: 'These values are made up. Import observations to get real ones.',
+      },
+    },
+    thisOneDistant: 'Distant station',
+    station: '{{distance}} away · elevation {{elevation}}',
+    reported: 'Reported {{age}} ({{time}})',
+    otherStation: '{{distance}} away · {{age}}',
+    otherStations: 'Other stations',
+    trackAltitude: 'Altitude of the track',
+    altitudeFrom: {
+      device: 'Phone: {{altitude}}',
+      form: 'Entered: {{altitude}}',
+      station: 'Station: {{altitude}}',
+    },
+    altitudeHint: {
+      seaLevel:
+        'The pressure is carried to this altitude. A phone can be tens of metres out, so correct it if you know better.',
+      local: 'This station gives its own local pressure, which is used as it stands.',
+    },
+  },
+} as const;

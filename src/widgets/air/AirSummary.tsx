@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import type { Weather } from '../../core/records/weather';
+import { Text } from '../../ui/Text';
+import { useFormat } from '../useFormat';
+import { airSummary } from './airText';
+
+export function AirSummary({ weather }: { weather: Weather }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="small" tone={weather.caveats.length > 0 ? 'caution' : 'quiet'} testID="air-summary">
+      {airSummary(weather, t, useFormat())}
+    </Text>
+  );
+}
