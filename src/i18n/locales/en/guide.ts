@@ -2,6 +2,7 @@ export const guide = {
   group: {
     start: 'Start here',
     setups: 'Setups',
+    air: 'The air',
     raceDay: 'Race day',
     app: 'The app and your data',
   },
