@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// The bundle of `npm run weather:refresh` takes the sample's place.
+config.resolver.sourceExts = ['refreshed.json', ...config.resolver.sourceExts];
+
+module.exports = config;

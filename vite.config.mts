@@ -55,9 +55,10 @@ const installable = VitePWA({
 export default defineConfig(({ mode }) => ({
   base: './',
   plugins: [react(), sqlitePlugin(), contentSecurityPolicy, installable],
-  define: { global: 'globalThis', __DEV__: mode !== 'production' },
+  define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
-    extensions,
+    // The bundle of `npm run weather:refresh` takes the sample's place, except in the browser tests' build.
+    extensions: mode === 'sample' ? extensions : ['.refreshed.json', ...extensions],
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
       {

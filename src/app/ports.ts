@@ -1,3 +1,4 @@
+import { BundledStationSource } from '../catalog/stations/BundledStationSource';
 import { openDatabase } from '../platform/database';
 import { files } from '../platform/files';
 import { newId } from '../platform/ids';
@@ -5,6 +6,7 @@ import { location } from '../platform/location';
 import { navigator } from '../platform/navigation/stack';
 import { network } from '../platform/network';
 import { sharing } from '../platform/sharing';
+import { importedObservations } from '../state/observations';
 import type { Ports } from '../state/start';
 
 export const ports: Ports = {
@@ -13,6 +15,7 @@ export const ports: Ports = {
   network,
   files,
   sharing,
+  stations: new BundledStationSource(importedObservations),
   openDatabase,
   now: () => new Date(Date.now()),
   newId,
