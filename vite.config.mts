@@ -73,5 +73,10 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: { resolve: { extensions } },
   },
   worker: { format: 'es' },
-  build: { outDir: 'dist/web', assetsInlineLimit: 0, modulePreload: { polyfill: false } },
+  build: {
+    outDir: 'dist/web',
+    license: { fileName: 'LICENSES.md' },
+    assetsInlineLimit: 0,
+    modulePreload: { polyfill: false },
+  },
 }));

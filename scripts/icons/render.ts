@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { chromium } from '@playwright/test';
-import { chromiumPath } from '../chromiumPath';
+import { chromiumPath } from '../../e2e/driver/chromium';
 
 const YELLOW = '#FFD400';
 const INK = '#0E1116';
@@ -56,7 +56,7 @@ function write(path: string, content: string | Buffer) {
 async function render() {
   write('public/icon.svg', rounded);
   write(`${ANDROID}/drawable/ic_launcher_foreground.xml`, adaptiveForeground);
-  const browser = await chromium.launch({ executablePath: chromiumPath() });
+  const browser = await chromium.launch({ executablePath: chromiumPath });
   try {
     const page = await browser.newPage();
     for (const [path, svg, pixels] of pictures) {
