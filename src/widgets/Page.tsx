@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { HelpTopic } from '../i18n/help/topic';
+import type { HelpTopic } from '../i18n/help/load';
 import { services } from '../state/services';
 import { IconButton } from '../ui/Button';
 import { Screen, type ScreenProps } from '../ui/Screen';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import type { Help } from '../i18n/help/load';
 import { loadHelp } from '../i18n/help/load';
-import type { Help } from '../i18n/help/topic';
 import { languageOf } from '../i18n/language';
 import { queryClient } from '../state/queryClient';
 

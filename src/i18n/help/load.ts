@@ -1,5 +1,10 @@
 import type { Language } from '../../core/records/preferences';
-import type { Help } from './topic';
+import type * as english from './en';
+import type { Topic } from './topic';
+
+export type HelpTopic = keyof typeof english;
+
+export type Help = Record<HelpTopic, Topic>;
 
 const LOADERS: Partial<Record<Language, () => Promise<Help>>> = {};
 

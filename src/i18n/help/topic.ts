@@ -1,0 +1,1 @@
+export type Topic = { title: string; sections: readonly { heading: string; text: string }[] };

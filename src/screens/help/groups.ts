@@ -1,4 +1,5 @@
-import type { Help, HelpTopic, Topic } from '../../i18n/help/topic';
+import type { Help, HelpTopic } from '../../i18n/help/load';
+import type { Topic } from '../../i18n/help/topic';
 
 export const GROUPS = ['start', 'setups', 'air', 'raceDay', 'app'] as const;
 type Group = (typeof GROUPS)[number];
