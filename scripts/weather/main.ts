@@ -1,12 +1,12 @@
 import { parseArgs } from 'node:util';
-import { fromFolder, fromNoaa } from './noaa';
+import { fromFolder, fromNoaa, NOAA_CACHE } from './noaa';
 import { refreshBundle } from './refresh';
 
 const BUNDLE = 'src/catalog/stations/snapshot.refreshed.json';
 
 async function main() {
   const { from } = parseArgs({ options: { from: { type: 'string' } } }).values;
-  const fetchFile = from === undefined ? fromNoaa() : fromFolder(from);
+  const fetchFile = from === undefined ? fromNoaa(NOAA_CACHE) : fromFolder(from);
   console.log(await refreshBundle(fetchFile, BUNDLE, new Date().toISOString()));
   console.log(`Wrote ${BUNDLE}. The next build uses it; delete it to go back to the sample.`);
 }

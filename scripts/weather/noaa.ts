@@ -32,13 +32,13 @@ async function bodyOf(response: Response): Promise<Uint8Array> {
 }
 
 export const fromNoaa =
-  (timeoutMs = 60_000): Fetcher =>
+  (address: string, timeoutMs = 60_000): Fetcher =>
   async (name) => {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
       // NOAA asks each client to name itself.
       const headers = { 'User-Agent': 'carb-tuner weather:refresh' };
-      return await bodyOf(await fetch(NOAA_CACHE + name, { headers, signal }));
+      return await bodyOf(await fetch(address + name, { headers, signal }));
     } catch (error) {
       throw signal.aborted ? new Error(`No answer within ${timeoutMs / 1000} s.`) : error;
     }

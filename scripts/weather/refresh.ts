@@ -71,7 +71,10 @@ export async function refreshBundle(fetchFile: Fetcher, target: string, now: str
   }
 
   const counts: Record<string, number | undefined> = dropped;
-  const newest = named.reduce((latest, { time }) => (time > latest ? time : latest), '');
+  const newest = named
+    .map(({ time }) => time)
+    .sort()
+    .at(-1);
   return [
     `Kept ${named.length} stations. The newest report is from ${newest}.`,
     ...Object.entries(DROPS).flatMap(([reason, why]) =>

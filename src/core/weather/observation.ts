@@ -9,12 +9,13 @@ const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:\.\d{1,9})?)? ?(Z|UT
 
 /** A time with no zone is refused, since a guess could make an old report look new. */
 function instantOf(text: string): string | null {
-  const [, date, time, seconds = ':00', zone = ''] = ISO_TIME.exec(text.trim()) ?? [];
+  const [, date, time, seconds = ':00', zone] = ISO_TIME.exec(text.trim()) ?? [];
+  if (!zone) return null;
   const offset = zone.replace('UTC', 'Z').replace(/(\d\d):?(\d\d)/, '$1:$2');
   const instant = new Date(`${date}T${time}${seconds.slice(0, 3)}${offset}`);
-  const exists =
-    !Number.isNaN(instant.getTime()) && new Date(`${date}T00:00:00Z`).toISOString().startsWith(`${date}`);
-  return exists ? instant.toISOString() : null;
+  // Engines roll 30 February over into March.
+  const dayExists = new Date(`${date}T00:00:00Z`).getUTCDate() === Number(date?.slice(-2));
+  return dayExists && !Number.isNaN(instant.getTime()) ? instant.toISOString() : null;
 }
 
 const degrees = (limit: number) => v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
