@@ -8,6 +8,9 @@ const UNCOMPILED = [
   'internmap',
   'lucide[^/]*',
   'uqr',
+  'rettime',
+  'until-async',
+  '@open-draft',
 ];
 
 module.exports = {

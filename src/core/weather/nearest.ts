@@ -24,13 +24,14 @@ export function nearestAmong<Place extends Point>(places: readonly Place[]) {
     const [x, y, z] = unitVector(from);
     const best: { place: Place; index: number; closeness: number }[] = [];
     let floor = -Infinity;
-    entries.forEach((entry) => {
+    for (const entry of entries) {
       const closeness = entry.x * x + entry.y * y + entry.z * z;
-      if (!(closeness > floor)) return;
-      best.push({ place: entry.place, index: entry.index, closeness });
-      best.sort((a, b) => b.closeness - a.closeness).splice(count + SPARE);
+      if (!(closeness > floor)) continue;
+      const rank = best.findIndex((other) => other.closeness < closeness);
+      best.splice(rank === -1 ? best.length : rank, 0, { place: entry.place, index: entry.index, closeness });
+      if (best.length > count + SPARE) best.pop();
       floor = best[count + SPARE - 1]?.closeness ?? -Infinity;
-    });
+    }
     const candidates = best.sort((a, b) => a.index - b.index).map(({ place }) => place);
     const ordered = orderByDistance(from, candidates);
     return candidates.sort((a, b) => ordered.indexOf(a) - ordered.indexOf(b)).slice(0, count);
