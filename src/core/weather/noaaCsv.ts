@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { numbersIn, plainText } from '../typing/numbers';
 import { roundTo } from '../units/quantities';
 import { UNITS } from '../units/units';
 import { reportedHumidity } from './dewPoint';
@@ -16,15 +17,21 @@ const COLUMNS = [
   'altim_in_hg',
 ] as const;
 
+const STATION_COLUMN = /station[_ ]id/i;
+
 /** NOAA's longest lines have about 400 characters. */
 const MAX_LINE_LENGTH = 10_000;
 
 const UNKNOWN = { degrees: -99.99, elevation: 9999, pressure: 0 };
 
-/** No column has thousands marks, so a comma is the decimal mark of a spreadsheet that saved the file again. */
+/**
+ * A spreadsheet that saves the file again writes numbers its own way. Only elevations reach the thousands and
+ * they are whole, so `1,684` is 1684 in that column and 1.684 in any other.
+ */
 function numberIn(cell = '', unknown?: number): number | null {
-  const value = Number(cell.replace(',', '.').replace('−', '-'));
-  return cell === '' || Number.isNaN(value) || value === unknown ? null : value;
+  const readings = numbersIn(plainText(cell));
+  const value = readings[unknown === UNKNOWN.elevation ? 0 : readings.length - 1];
+  return value === undefined || value === unknown ? null : value;
 }
 
 function recordOf([id = '', time, lat, lon, elevation, temperature, dewPoint, altimeter]: (
@@ -64,14 +71,14 @@ function checkLines(table: string): Refused | null {
  */
 export function noaaRecords(text: string): { ok: true; records: unknown[] } | Refused {
   const top = text.slice(0, MAX_LINE_LENGTH);
-  const headerLine = top.split(/[\r\n]/).find((line) => /station_id/i.test(line));
+  const headerLine = top.split(/[\r\n]/).find((line) => STATION_COLUMN.test(line));
   if (headerLine === undefined) return refuse('notObservations');
   const table = text.slice(top.indexOf(headerLine));
   const refused = checkLines(table);
   if (refused) return refused;
 
   const { data, meta } = Papa.parse<string[]>(headerLine);
-  const header = (data[0] ?? []).map((name) => name.trim().toLowerCase());
+  const header = (data[0] ?? []).map((name) => name.trim().toLowerCase().replace(/ /g, '_'));
   const positions = COLUMNS.map((name) => header.indexOf(name));
   if (positions.includes(-1)) return refuse('notObservations');
 
@@ -81,7 +88,7 @@ export function noaaRecords(text: string): { ok: true; records: unknown[] } | Re
     skipEmptyLines: 'greedy',
     step({ data: cells }) {
       const picked = positions.map((position) => cells[position]?.trim());
-      if (picked[0]?.toLowerCase() === COLUMNS[0]) return;
+      if (STATION_COLUMN.test(picked[0] ?? '')) return;
       const whole = !picked.includes(undefined) && !cells.slice(header.length).some((cell) => cell.trim());
       records.push(whole ? recordOf(picked) : null);
     },

@@ -67,6 +67,11 @@ test.each([
   });
 });
 
+test.each(['"1,684"', '1.684', '1 684', '1684.0'])('an elevation saved as %s is 1684 m', (elevation) => {
+  const [record] = read(noaaCsv([{ elevation, lat: '45.400' }])).observations;
+  expect(record).toMatchObject({ elevationM: 1684, lat: 45.4 });
+});
+
 test('a longitude of −99.99 is a place, where the latitude is known', () => {
   expect(read(noaaCsv([{ lon: -99.99 }])).observations).toHaveLength(1);
 });
