@@ -43,12 +43,11 @@ export function AirFacts({ weather, brief }: Props) {
     fact('relativeAirDensityPct', relativeFromDensity(density)),
     fact('densityAltitudeM', densityAltitudeFromDensity(density)),
   ];
-  if (brief || weather.kind === 'density') return <Facts columns={3} facts={densities} />;
+  if (brief || weather.kind === 'density') return <Facts facts={densities} />;
 
   const air = computeAir(weather);
   return (
     <Facts
-      columns={3}
       facts={[
         fact('temperatureC', weather.temperatureC),
         fact('humidityPct', weather.humidityPct),
