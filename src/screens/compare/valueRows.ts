@@ -1,0 +1,48 @@
+import type { TFunction } from 'i18next';
+import { airDensityOf } from '../../core/air/density';
+import { localPressureOf } from '../../core/air/pressure';
+import type { LoggedField } from '../../core/mixture/changes';
+import type { Tune } from '../../core/records/tune';
+import type { Format } from '../../i18n/format';
+import { valueText } from '../../widgets/tune/valueText';
+
+const FIELDS = [
+  'mainJet',
+  'needle',
+  'clip',
+  'airScrewTurns',
+  'atomizer',
+  'idleJet',
+  'floatWeight',
+  'airDensity',
+  'temperatureC',
+  'humidityPct',
+  'pressureHpa',
+  'altitudeM',
+  'fuelDensity',
+  'oilPercent',
+  'engineId',
+  'evo',
+  'restrictor',
+] as const satisfies LoggedField[];
+
+/** Pressures are all local, so that a forecast and a barometer can be compared. */
+function valuesOf(tune: Tune): Partial<Record<LoggedField, string | number | boolean | null>> {
+  const { weather } = tune;
+  return {
+    ...tune,
+    ...(weather.kind === 'measured' && { ...weather, pressureHpa: localPressureOf(weather) }),
+    evo: tune.engineId.startsWith('rotax') ? tune.evo : null,
+    airDensity: airDensityOf(weather),
+  };
+}
+
+/** A row for each value that any of the tunes has, with a cell for each tune. */
+export function valueRows(tunes: readonly Tune[], format: Format, t: TFunction) {
+  const values = tunes.map(valuesOf);
+  return FIELDS.filter((field) => values.some((own) => own[field] != null)).map((field) => ({
+    field,
+    label: field === 'pressureHpa' ? t('compare.localPressure') : t(`terms.field.${field}`),
+    cells: values.map((own) => valueText(field, String(own[field] ?? ''), format, t)),
+  }));
+}

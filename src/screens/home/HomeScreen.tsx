@@ -1,0 +1,108 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import type { Setup } from '../../core/records/setup';
+import { useGraphSetups, useSetupList } from '../../state/queries';
+import { services } from '../../state/services';
+import { useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
+import { Button, IconButton } from '../../ui/Button';
+import { PEN_COUNT } from '../../ui/chart/lines';
+import { Columns, Stack } from '../../ui/Layout';
+import { Message } from '../../ui/Message';
+import { useContentStyle } from '../../ui/Screen';
+import { SPACE, useWide } from '../../ui/theme';
+import { Page } from '../../widgets/Page';
+import { SetupMenu } from '../../widgets/setup/SetupMenu';
+import { setupCurves } from '../../widgets/setup/setupCurves';
+import { FilterBar } from './FilterBar';
+import { clearFilter, isFiltering, useHomeFilter } from './filter';
+import { HomeGraph } from './HomeGraph';
+import { SetupRow } from './SetupRow';
+import { Welcome } from './Welcome';
+
+const open = (name: 'compare' | 'help' | 'preferences' | 'wizard' | 'board') => () => services().navigator.open(name, {});
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const contentStyle = useContentStyle();
+  const filter = useHomeFilter();
+  const filtering = isFiltering(filter);
+  const reference = useStore((state) => state.reference);
+  const list = useSetupList(filter);
+  // One more than there are pens, since the reference may be among them.
+  const graphed = useGraphSetups(filter, PEN_COUNT + 1).data;
+  const [menuFor, setMenuFor] = useState<Setup | null>(null);
+
+  const rows = useMemo(() => {
+    const setups = list.data ?? [];
+    return reference && !filtering ? [reference, ...setups.filter(({ id }) => id !== reference.id)] : setups;
+  }, [list.data, reference, filtering]);
+  const curves = useMemo(() => setupCurves(reference?.hidden ? null : reference, graphed?.setups ?? [], t), [reference, graphed, t]);
+
+  const loaded = list.data !== undefined;
+  const empty = loaded && rows.length === 0 && !filtering && !list.isPlaceholderData;
+  const more = Boolean(graphed?.more || graphed?.setups.some(({ id }) => !curves.some(({ key }) => key === id)));
+  const graph = loaded && !empty && <HomeGraph curves={curves} more={more} filtering={filtering} />;
+
+  return (
+    <Page
+      title={t('home.title')}
+      exit="none"
+      testID="home"
+      scroll={empty}
+      aside={wide && graph}
+      actions={
+        <>
+          {!empty && <IconButton icon="compare" label={t('compare.title')} onPress={open('compare')} testID="open-compare" />}
+          <IconButton icon="help" label={t('common.help')} onPress={open('help')} testID="open-help" />
+          <IconButton icon="settings" label={t('preferences.title')} onPress={open('preferences')} testID="open-preferences" />
+        </>
+      }
+      footer={
+        <Columns>
+          <Button icon="board" label={t('home.board')} onPress={open('board')} testID="open-board" />
+          {loaded && !empty && <Button kind="primary" icon="add" label={t('home.new')} onPress={open('wizard')} testID="new-setup" />}
+        </Columns>
+      }
+    >
+      {list.isError && (
+        <Message icon="warning" title={t('home.failed')}>
+          <Button label={t('home.retry')} onPress={() => list.refetch()} />
+        </Message>
+      )}
+      {empty && <Welcome />}
+      {loaded && !empty && (
+        <FlatList
+          data={rows}
+          extraData={curves}
+          renderItem={({ item }) => {
+            const curve = curves.find(({ key }) => key === item.id);
+            return <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={setMenuFor} />;
+          }}
+          onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
+          initialNumToRender={6}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[contentStyle, styles.rows]}
+          ListHeaderComponent={
+            <Stack gap="s">
+              <FilterBar />
+              {!wide && !filter.search && graph}
+              {!reference && <Banner testID="no-reference" text={t('home.noReference')} />}
+            </Stack>
+          }
+          ListEmptyComponent={
+            <Message icon="search" title={t('home.noMatch')} testID="no-match">
+              <Button label={t('home.showAll')} onPress={clearFilter} testID="clear-filter" />
+            </Message>
+          }
+        />
+      )}
+      {menuFor && <SetupMenu setup={menuFor} onClose={() => setMenuFor(null)} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { gap: SPACE.s } });

@@ -1,0 +1,102 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { airDensityOf } from '../../core/air/density';
+import { richnessDelta } from '../../core/mixture/richness';
+import type { Setup } from '../../core/records/setup';
+import { useModel } from '../../state/model';
+import { services } from '../../state/services';
+import { useStore } from '../../state/store';
+import { IconButton } from '../../ui/Button';
+import { LineSample, type Pen } from '../../ui/chart/lines';
+import { Icon } from '../../ui/Icon';
+import { Inline, Stack } from '../../ui/Layout';
+import { Plate } from '../../ui/Plate';
+import { Tap } from '../../ui/Tap';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
+import { Delta } from '../../widgets/mixture/Delta';
+import { gravest } from '../../widgets/mixture/LeanWarnings';
+import { setupName } from '../../widgets/setup/setupName';
+import { useLeanWarnings } from '../../widgets/setup/useLeanWarnings';
+import { engineName, needleText } from '../../widgets/tune/names';
+import { useFormat } from '../../widgets/useFormat';
+
+type Props = { setup: Setup; pen?: Pen; tag?: string; onMenu: (setup: Setup) => void };
+
+function Flag({ tone, text }: { tone: 'lean' | 'caution'; text: string }) {
+  return (
+    <Inline gap="xs">
+      <Icon name="warning" tone={tone} size={16} />
+      <Text variant="smallStrong" tone={tone}>
+        {text}
+      </Text>
+    </Inline>
+  );
+}
+
+export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const model = useModel();
+  const reference = useStore((state) => state.reference);
+  const track = useStore((state) => state.tracks.find(({ id }) => id === setup.trackId)?.name);
+  const warning = gravest(useLeanWarnings(setup)?.warnings ?? []);
+  const name = setupName(setup, t);
+  const place = [setup.name ? engineName(setup, t) : format.dateTime(setup.createdAt), track];
+
+  return (
+    <View style={styles.row}>
+      <Tap
+        testID="setup-row"
+        onPress={() => services().navigator.open('setup', { setupId: setup.id })}
+        onLongPress={() => onMenu(setup)}
+        style={styles.content}
+      >
+        <Stack gap="xs" style={styles.lead}>
+          <Plate size="small" value={String(setup.mainJet)} plain={!setup.isReference} />
+          {pen !== undefined && <LineSample pen={pen} tag={tag} />}
+          {setup.hidden && <Icon name="hide" tone="quiet" size={18} />}
+        </Stack>
+        <Stack gap="none" grow>
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="small" tone="quiet" numberOfLines={1}>
+            {place.filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="small" tone="quiet">
+            {needleText(setup, t)} · {format.quantity('airDensity', airDensityOf(setup.weather))}
+          </Text>
+          <Inline wrap style={styles.status}>
+            {setup.isReference ? (
+              <Text variant="strong" testID="reference-mark">
+                {t('terms.reference')}
+              </Text>
+            ) : (
+              <Delta pct={reference && richnessDelta(setup, reference, model)} testID="setup-delta" />
+            )}
+            {setup.hidden && (
+              <Text variant="small" tone="quiet">
+                {t('home.hidden')}
+              </Text>
+            )}
+          </Inline>
+          {warning && warning.level !== 'note' && <Flag tone={warning.level === 'danger' ? 'lean' : 'caution'} text={t(`mixture.level.${warning.level}`)} />}
+          {setup.weather.caveats.map((caveat) => (
+            <Flag key={caveat} tone="caution" text={t(`home.caveat.${caveat}`)} />
+          ))}
+        </Stack>
+      </Tap>
+      <IconButton icon="more" label={t('common.moreFor', { name })} onPress={() => onMenu(setup)} testID="setup-menu" />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colours) => ({
+  row: { flexDirection: 'row', backgroundColor: colours.panel, borderRadius: RADIUS, borderWidth: 1, borderColor: colours.hairline },
+  content: { flex: 1, flexDirection: 'row', gap: SPACE.m, padding: SPACE.m, paddingRight: 0 },
+  lead: { alignItems: 'center' },
+  status: { rowGap: 0 },
+}));

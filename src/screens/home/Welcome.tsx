@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { services } from '../../state/services';
+import { Button } from '../../ui/Button';
+import { Message } from '../../ui/Message';
+
+export function Welcome() {
+  const { t } = useTranslation();
+  return (
+    <Message icon="recommend" title={t('home.empty')} text={t('home.whyReference')} testID="empty-state">
+      <Button kind="primary" icon="add" label={t('home.create')} onPress={() => services().navigator.open('wizard', {})} testID="new-setup" />
+      <Button icon="air" label={t('home.quickJet')} onPress={() => services().navigator.open('adapt', {})} testID="quick-jet" />
+    </Message>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CATALOGUE } from '../../catalog/parts';
+import { PRESETS } from '../../catalog/presets';
+import { PART_KINDS, type PartKind } from '../../core/records/parts';
+import { FAMILIES, type Family } from '../../core/records/tune';
+import { useModel } from '../../state/model';
+import { deletePart, saveParts } from '../../state/parts';
+import { useStore } from '../../state/store';
+import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/Choice';
+import { Inline, Stack } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { Page } from '../../widgets/Page';
+import { AddPart } from '../../widgets/tune/AddPart';
+import { PartCell } from './PartCell';
+import { Shortcuts } from './Shortcuts';
+
+export function PartsScreen() {
+  const { t } = useTranslation();
+  const engineId = useStore((state) => state.preferences.defaultEngineId ?? state.reference?.engineId);
+  const [family, setFamily] = useState<Family>(engineId ? PRESETS[engineId].family : 'rotax');
+  const [kind, setKind] = useState<PartKind>('mainJet');
+  const parts = [...useModel().stock[family][kind]].map(([value, available]) => ({ family, kind, value, available }));
+  const own = parts.filter(({ value }) => !CATALOGUE[kind].includes(value));
+
+  return (
+    <Page title={t('parts.title')} help="parts" testID="parts">
+      <Stack gap="s">
+        <Choice
+          hideLabel
+          compact
+          label={t('terms.field.family')}
+          testID="family"
+          options={FAMILIES.map((value) => ({ value, label: t(`terms.family.${value}`) }))}
+          value={family}
+          onChange={setFamily}
+          minWidth={130}
+        />
+        <Choice
+          hideLabel
+          compact
+          label={t('parts.kind')}
+          testID="kind"
+          options={PART_KINDS.map((value) => ({ value, label: t(`terms.field.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      </Stack>
+      <Stack gap="s">
+        <Text testID="parts-count">{t('parts.atHand', { have: parts.filter(({ available }) => available).length, total: parts.length })}</Text>
+        <Shortcuts mainJets={kind === 'mainJet'} keepOnly={(test) => saveParts(parts.map((part) => ({ ...part, available: test(part.value) })))} />
+      </Stack>
+      <Inline wrap gap="none" style={{ margin: -3 }}>
+        {parts.map((part) => (
+          <PartCell key={part.value} {...part} />
+        ))}
+      </Inline>
+      {kind !== 'mainJet' && (
+        <AddPart key={kind} kind={kind} testID="own-part" onAdd={(value) => saveParts([{ family, kind, value: String(value), available: true }])} />
+      )}
+      {own.map((part) => (
+        <Button key={part.value} compact icon="remove" label={t('parts.remove', { part: part.value })} onPress={() => deletePart(part)} testID={`remove-${part.value}`} />
+      ))}
+    </Page>
+  );
+}

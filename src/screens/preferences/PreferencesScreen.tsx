@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { PRESETS } from '../../catalog/presets';
+import { LANGUAGES, type Language, THEMES, UNIT_SYSTEMS } from '../../core/records/preferences';
+import { ENGINE_IDS, LAWS } from '../../core/records/tune';
+import { services } from '../../state/services';
+import { setPreferences } from '../../state/settings';
+import { useStore } from '../../state/store';
+import { Choice } from '../../ui/Choice';
+import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { Page } from '../../widgets/Page';
+
+/** Each in its own language, so that it can be found from any other. */
+const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español', it: 'Italiano', de: 'Deutsch', fr: 'Français', pt: 'Português' };
+
+const AUTO = 'auto';
+
+const open = (name: 'parts' | 'rules' | 'tracks') => () => services().navigator.open(name, {});
+
+export function PreferencesScreen() {
+  const { t } = useTranslation();
+  const preferences = useStore((state) => state.preferences);
+  return (
+    <Page title={t('preferences.title')} help="preferences" testID="preferences">
+      <Panel rows>
+        <Row icon="parts" label={t('parts.title')} detail={t('preferences.partsDetail')} onPress={open('parts')} testID="open-parts" />
+        <Row icon="board" label={t('parts.rulesTitle')} detail={t('preferences.rulesDetail')} onPress={open('rules')} testID="open-rules" />
+        <Row icon="track" label={t('preferences.tracks')} onPress={open('tracks')} testID="open-tracks" />
+      </Panel>
+      <Panel label={t('preferences.display')}>
+        <Choice
+          compact
+          label={t('preferences.units')}
+          testID="units"
+          options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`preferences.unitSystem.${value}`) }))}
+          value={preferences.units}
+          onChange={(units) => setPreferences({ units })}
+          minWidth={120}
+        />
+        <Choice
+          compact
+          label={t('preferences.theme')}
+          testID="theme"
+          options={THEMES.map((value) => ({ value, label: t(`preferences.themes.${value}`) }))}
+          value={preferences.theme}
+          onChange={(theme) => setPreferences({ theme })}
+          minWidth={80}
+        />
+        <Choice<Language | typeof AUTO>
+          compact
+          label={t('preferences.language')}
+          testID="language"
+          options={[...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })), { value: AUTO, label: t('preferences.deviceLanguage') }]}
+          value={preferences.language ?? AUTO}
+          onChange={(language) => setPreferences({ language: language === AUTO ? null : language })}
+          minWidth={100}
+        />
+      </Panel>
+      <Panel label={t('preferences.jetting')}>
+        <Choice
+          compact
+          label={t('preferences.law')}
+          testID="law"
+          options={LAWS.map((value) => ({ value, label: t(`terms.law.${value}`) }))}
+          value={preferences.law}
+          onChange={(law) => setPreferences({ law })}
+          hint={t(`preferences.lawHint.${preferences.law}`)}
+          minWidth={120}
+        />
+        <Choice<(typeof ENGINE_IDS)[number] | typeof AUTO>
+          compact
+          label={t('preferences.defaultEngine')}
+          testID="defaultEngineId"
+          options={[...ENGINE_IDS.map((value) => ({ value, label: PRESETS[value].name })), { value: AUTO, label: t('preferences.referenceEngine') }]}
+          value={preferences.defaultEngineId ?? AUTO}
+          onChange={(engineId) => setPreferences({ defaultEngineId: engineId === AUTO ? null : engineId })}
+          minWidth={100}
+        />
+      </Panel>
+      <Text variant="small" tone="quiet" centred>
+        {t('preferences.privacy')}
+      </Text>
+    </Page>
+  );
+}

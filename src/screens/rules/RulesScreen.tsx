@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { RULED_PARTS, type RuledPart } from '../../core/parts/legality';
+import { RulesSchema } from '../../core/records/parts';
+import { useModel } from '../../state/model';
+import { resetRules, saveRules } from '../../state/parts';
+import { useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { Choice } from '../../ui/Choice';
+import { Inline } from '../../ui/Layout';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { Page } from '../../widgets/Page';
+import { AddPart } from '../../widgets/tune/AddPart';
+import { carburetorName, partText } from '../../widgets/tune/names';
+import { useFormat } from '../../widgets/useFormat';
+
+export function RulesScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { rules } = useModel();
+  const edited = useStore((state) => state.rules !== null);
+  const [evo, setEvo] = useState(true);
+  const side = evo ? 'evo' : 'nonEvo';
+  const save = (part: RuledPart, values: (string | number)[]) =>
+    saveRules(v.parse(RulesSchema, { ...rules, [side]: { ...rules[side], [part]: [...new Set(values)] } }));
+
+  return (
+    <Page title={t('parts.rulesTitle')} help="parts" testID="rules">
+      <Banner text={t('parts.rulesNotice')} />
+      <Choice
+        hideLabel
+        label={t('terms.field.evo')}
+        testID="evo"
+        options={[true, false].map((value) => ({ value, label: carburetorName(value, t) }))}
+        value={evo}
+        onChange={setEvo}
+        minWidth={130}
+      />
+      {RULED_PARTS.map((part) => {
+        const values: (string | number)[] = rules[side][part];
+        return (
+          <Panel key={part} label={t(`terms.field.${part}`)}>
+            {values.length === 0 && <Text tone="quiet">{t('parts.free')}</Text>}
+            <Inline wrap>
+              {values.map((value) => (
+                <Chip
+                  key={value}
+                  compact
+                  selected
+                  icon="close"
+                  label={partText(part, value, format, t)}
+                  onPress={() => save(part, values.filter((other) => other !== value))}
+                  testID={`rule-${part}-${value}`}
+                />
+              ))}
+            </Inline>
+            <AddPart kind={part} testID={`rule-${part}`} onAdd={(value) => save(part, [...values, value])} />
+          </Panel>
+        );
+      })}
+      <Button icon="undo" label={t('parts.resetRules')} disabled={!edited} onPress={resetRules} testID="reset-rules" />
+    </Page>
+  );
+}

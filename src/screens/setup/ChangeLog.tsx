@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LOGGED_FIELDS } from '../../core/mixture/changes';
+import type { Change } from '../../core/records/setup';
+import { mixtureSide } from '../../i18n/format';
+import { useChanges } from '../../state/queries';
+import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/Layout';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { valueText } from '../../widgets/tune/valueText';
+import { useFormat } from '../../widgets/useFormat';
+
+const FIRST_SHOWN = 8;
+const MORE_SHOWN = 50;
+
+function Entry({ change }: { change: Change }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { richnessDelta, band, referenceDeltaBefore, referenceDeltaAfter } = change;
+  const field = LOGGED_FIELDS.find((logged) => logged === change.field);
+  const shown = (value: string) => (field ? valueText(field, value, format, t) : value);
+  const side = mixtureSide(richnessDelta);
+  return (
+    <Stack gap="none" accessible testID="change">
+      <Text variant="strong">
+        {t('advice.change', { part: field ? t(`terms.field.${field}`) : change.field, from: shown(change.oldValue), to: shown(change.newValue) })}
+      </Text>
+      <Text variant="smallStrong" tone={side === 'same' ? 'quiet' : side}>
+        {t(`setup.moved.${side}`, { delta: format.signedPercent(richnessDelta), band: t(`setup.inBand.${band}`) })}
+      </Text>
+      {referenceDeltaBefore !== null && referenceDeltaAfter !== null && (
+        <Text variant="small" tone="quiet">
+          {t('setup.toReference', { before: format.mixture(referenceDeltaBefore), after: format.mixture(referenceDeltaAfter) })}
+        </Text>
+      )}
+      <Text variant="small" tone="quiet">
+        {format.dateTime(change.at)}
+      </Text>
+    </Stack>
+  );
+}
+
+export function ChangeLog({ setupId }: { setupId: string }) {
+  const { t } = useTranslation();
+  const changes = useChanges(setupId).data;
+  const [count, setCount] = useState(FIRST_SHOWN);
+  return (
+    <Panel label={t('setup.changeLog')}>
+      {changes?.length === 0 && <Text tone="quiet">{t('setup.noChanges')}</Text>}
+      {changes?.slice(0, count).map((change) => (
+        <Entry key={change.id} change={change} />
+      ))}
+      {changes && changes.length > count && <Button compact label={t('setup.olderChanges')} onPress={() => setCount(count + MORE_SHOWN)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { richnessDelta, richnessIndex } from '../../core/mixture/richness';
+import type { Setup } from '../../core/records/setup';
+import { useModel } from '../../state/model';
+import { setReference } from '../../state/setups';
+import { useStore } from '../../state/store';
+import { Button } from '../../ui/Button';
+import { Inline, Stack } from '../../ui/Layout';
+import { Panel } from '../../ui/Panel';
+import { Plate } from '../../ui/Plate';
+import { Text } from '../../ui/Text';
+import { sourceName } from '../../widgets/advice/sourceName';
+import { Delta } from '../../widgets/mixture/Delta';
+import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
+import { useLeanWarnings } from '../../widgets/setup/useLeanWarnings';
+import { JettingFacts } from '../../widgets/tune/JettingFacts';
+import { engineName } from '../../widgets/tune/names';
+import { PartNotes } from '../../widgets/tune/PartNotes';
+import { useFormat } from '../../widgets/useFormat';
+
+/** The jetting, where it came from, and anything wrong with it. */
+export function Summary({ setup }: { setup: Setup }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const model = useModel();
+  const reference = useStore((state) => state.reference);
+  const lean = useLeanWarnings(setup);
+  const { origin, isReference } = setup;
+  const advised = setup.source === 'recommended' && origin && origin.kind !== 'confirmed';
+  return (
+    <Panel>
+      <Inline gap="m">
+        <Plate caption={t('terms.field.mainJet')} value={String(setup.mainJet)} testID="fact-mainJet" />
+        <Stack gap="xs" grow>
+          <Text variant="heading">{engineName(setup, t)}</Text>
+          {isReference && <Text variant="strong">{t('terms.reference')}</Text>}
+          {!isReference && (
+            <Text variant="small">
+              {t('setup.againstReference')} <Delta pct={reference && richnessDelta(setup, reference, model)} variant="smallStrong" />
+            </Text>
+          )}
+          <Text variant="small" tone="quiet">
+            {t('setup.index', { index: format.number(richnessIndex(setup, model), 3) })}
+          </Text>
+        </Stack>
+      </Inline>
+      {lean && <LeanWarnings {...lean} />}
+      {isReference && Boolean(lean?.warnings.length) && (
+        <Button compact label={t('setup.confirmAgain')} onPress={() => setReference(setup.id)} testID="confirm-reference" />
+      )}
+      <PartNotes setup={setup} />
+      <JettingFacts jetting={setup} />
+      <Text variant="small" tone="quiet" testID="setup-origin">
+        {advised
+          ? t('setup.recommendedOn', { date: format.date(setup.createdAt), source: sourceName(origin, t), law: t(`terms.law.${origin.law}`) })
+          : t('setup.savedOn', { date: format.date(setup.createdAt) })}
+      </Text>
+    </Panel>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { averageSpeedKmh } from '../../core/lap';
+import type { Engine, Fuel } from '../../core/records/tune';
+import type { Quantity } from '../../core/units/quantities';
+import { Facts } from '../../ui/Facts';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { engineName } from '../tune/names';
+import { useFormat } from '../useFormat';
+
+function useQuantityFact() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (field: Quantity, value: number | null) =>
+    value !== null && { label: t(`terms.field.${field}`), value: format.quantity(field, value), testID: `fact-${field}` };
+}
+
+export function EnginePanel({ setup }: { setup: Engine & Fuel }) {
+  const { t } = useTranslation();
+  const fact = useQuantityFact();
+  return (
+    <Panel label={t('setup.engineAndFuel')}>
+      <Facts
+        facts={[
+          { label: t('terms.field.engineId'), value: engineName(setup, t) },
+          setup.restrictor && { label: t('terms.field.restrictor'), value: t(`terms.restrictor.${setup.restrictor}`) },
+          fact('fuelDensity', setup.fuelDensity),
+          fact('oilPercent', setup.oilPercent),
+        ]}
+      />
+    </Panel>
+  );
+}
+
+type Lap = { name?: string; lengthM: number | null; lapTimeS: number | null; maxSpeedKmh: number | null };
+
+/** Nothing, for a setup with no track and no lap. */
+export function TrackPanel({ name, lengthM, lapTimeS, maxSpeedKmh }: Lap) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fact = useQuantityFact();
+  const facts = [
+    fact('lengthM', lengthM),
+    fact('lapTimeS', lapTimeS),
+    fact('maxSpeedKmh', maxSpeedKmh),
+    lengthM !== null &&
+      lapTimeS !== null && {
+        label: t('setup.averageSpeed'),
+        value: format.quantity('maxSpeedKmh', averageSpeedKmh(lengthM, lapTimeS)),
+        testID: 'fact-averageSpeed',
+      },
+  ];
+  const measured = facts.some(Boolean);
+  if (!name && !measured) return null;
+  return (
+    <Panel label={t('terms.field.track')}>
+      {name ? <Text variant="heading">{name}</Text> : null}
+      {measured && <Facts facts={facts} />}
+    </Panel>
+  );
+}
