@@ -51,6 +51,8 @@ export const useGraphSetups = (filter: SetupFilter, limit: number) =>
 export const useSetup = (id: string | null | undefined) =>
   useDatabaseQuery(['setup', id], async (sql) => (id ? findRecord(sql, SETUPS, id) : null));
 
+export const loadSetup = (id: string) => findRecord(services().db, SETUPS, id);
+
 export const useSetupsById = (ids: readonly string[]) =>
   useDatabaseQuery(['setupsById', ids], (sql) => findRecords(sql, SETUPS, ids), { keepPrevious: true });
 

@@ -36,7 +36,7 @@ export function CompareScreen({ setupIds }: RouteParams['compare']) {
   return (
     <Page
       title={t('compare.title')}
-      help="comparison"
+      help="compare"
       testID="compare"
       aside={
         first && (

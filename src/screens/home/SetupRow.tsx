@@ -16,24 +16,14 @@ import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
 import { Delta } from '../../widgets/mixture/Delta';
-import { gravest } from '../../widgets/mixture/LeanWarnings';
+import { LeanFlag } from '../../widgets/mixture/LeanFlag';
+import { Flag } from '../../ui/Flag';
 import { setupName } from '../../widgets/setup/setupName';
 import { useLeanWarnings } from '../../widgets/setup/useLeanWarnings';
 import { engineName, needleText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 
 type Props = { setup: Setup; pen?: Pen; tag?: string; onMenu: (setup: Setup) => void };
-
-function Flag({ tone, text }: { tone: 'lean' | 'caution'; text: string }) {
-  return (
-    <Inline gap="xs">
-      <Icon name="warning" tone={tone} size={16} />
-      <Text variant="smallStrong" tone={tone}>
-        {text}
-      </Text>
-    </Inline>
-  );
-}
 
 export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Props) {
   const { t } = useTranslation();
@@ -42,7 +32,7 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
   const model = useModel();
   const reference = useStore((state) => state.reference);
   const track = useStore((state) => state.tracks.find(({ id }) => id === setup.trackId)?.name);
-  const warning = gravest(useLeanWarnings(setup)?.warnings ?? []);
+  const lean = useLeanWarnings(setup);
   const name = setupName(setup, t);
   const place = [setup.name ? engineName(setup, t) : format.dateTime(setup.createdAt), track];
 
@@ -83,7 +73,7 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
               </Text>
             )}
           </Inline>
-          {warning && warning.level !== 'note' && <Flag tone={warning.level === 'danger' ? 'lean' : 'caution'} text={t(`mixture.level.${warning.level}`)} />}
+          <LeanFlag warnings={lean?.warnings} />
           {setup.weather.caveats.map((caveat) => (
             <Flag key={caveat} tone="caution" text={t(`home.caveat.${caveat}`)} />
           ))}

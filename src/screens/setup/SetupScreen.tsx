@@ -43,7 +43,7 @@ export function SetupScreen({ setupId }: RouteParams['setup']) {
   return (
     <Page
       title={setupName(setup, t)}
-      help="setupDetail"
+      help="setup"
       testID="setup"
       actions={<IconButton icon="more" label={t('common.more')} onPress={() => setMenuOpen(true)} testID="open-menu" />}
       aside={

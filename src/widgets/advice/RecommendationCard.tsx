@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Recommendation } from '../../core/recommend/recommend';
+import { ChangeOver } from '../ChangeOver';
+import type { Recommendation, Request } from '../../core/recommend/recommend';
 import { useModel } from '../../state/model';
 import { Inline, Stack } from '../../ui/Layout';
 import { Divider, Panel } from '../../ui/Panel';
@@ -87,14 +88,12 @@ export function AdviceDetails({ recommendation }: Props) {
   );
 }
 
-export function RecommendationCard({ recommendation }: Props) {
+export function RecommendationCard({ request, recommendation }: Props & { request: Request }) {
   return (
-    <>
-      <Panel testID="recommendation">
-        <Answer recommendation={recommendation} />
-        <AdviceNotes recommendation={recommendation} />
-      </Panel>
-      <AdviceDetails recommendation={recommendation} />
-    </>
+    <Panel testID="recommendation">
+      <Answer recommendation={recommendation} />
+      <AdviceNotes recommendation={recommendation} />
+      <ChangeOver request={request} />
+    </Panel>
   );
 }

@@ -7,6 +7,7 @@ export const advice = {
     baseline: 'baseline for {{name}}',
     confirmed: '“{{name}}” as you confirmed it',
   },
+  recommended: 'Recommended',
   from: 'Source: {{source}}',
   tracedBack: 'Worked from that setup’s own source, so nothing drifts: {{source}}.',
   ideal: 'Ideal {{ideal}}',

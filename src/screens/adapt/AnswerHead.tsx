@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import type { Recommendation } from '../../core/recommend/recommend';
+import { Flag } from '../../ui/Flag';
+import { Inline, Stack } from '../../ui/Layout';
+import { Plate } from '../../ui/Plate';
+import { Text } from '../../ui/Text';
+import { LeanFlag } from '../../widgets/mixture/LeanFlag';
+
+/** Holds the answer's place, so that the form does not jump when it arrives. */
+export function AwaitingAir({ name }: { name: string }) {
+  const { t } = useTranslation();
+  return (
+    <Inline gap="m">
+      <Plate plain caption={t('terms.field.mainJet')} value="—" />
+      <Stack gap="xs" grow>
+        <Text variant="heading" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {t('adapt.awaitingAir')}
+        </Text>
+      </Stack>
+    </Inline>
+  );
+}
+
+/** The gravest notes in a few words, since on a phone the notes themselves lie below the form. */
+export function AnswerFlags({ recommendation: { advice, mainJet, presetStatus } }: { recommendation: Recommendation }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <LeanFlag warnings={advice?.warnings} />
+      {mainJet.jetToGet !== null && <Flag tone={advice ? 'caution' : 'lean'} text={t('advice.get', { jet: mainJet.jetToGet })} />}
+      {presetStatus && <Flag tone="caution" text={t(`advice.preset.${presetStatus}`)} />}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { isSameEngine } from '../../core/records/pick';
+import { TEXT_LIMITS } from '../../core/records/ranges';
+import type { Setup } from '../../core/records/setup';
+import type { Tune } from '../../core/records/tune';
+import { useStore } from '../../state/store';
+import { Choice } from '../../ui/Choice';
+import { Inline, Stack } from '../../ui/Layout';
+import { Panel } from '../../ui/Panel';
+import { Plate } from '../../ui/Plate';
+import { CheckRow } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { AirValues } from '../../widgets/air/AirValues';
+import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
+import { EnginePanel, TrackPanel } from '../../widgets/setup/SetupFacts';
+import type { DraftForm } from '../../widgets/setup/useSetupDraft';
+import { JettingFacts } from '../../widgets/tune/JettingFacts';
+import { engineName } from '../../widgets/tune/names';
+import { PartNotes } from '../../widgets/tune/PartNotes';
+import { useDraftWarnings } from './useDraftWarnings';
+
+const NO_KART = 'none';
+
+type Props = { form: DraftForm; tune: Tune; saved: Setup | null };
+
+function Belonging({ form: { draft, update }, saved }: Omit<Props, 'tune'>) {
+  const { t } = useTranslation();
+  const karts = useStore((state) => state.karts).filter((kart) => isSameEngine(kart, draft));
+  const kart = karts.find(({ id }) => id === draft.kartId);
+  return (
+    <Stack gap="s">
+      <TextField
+        label={t('terms.field.name')}
+        placeholder={engineName(draft, t)}
+        value={draft.name}
+        onChange={(name) => update({ name })}
+        maxLength={TEXT_LIMITS.name}
+        testID="name"
+      />
+      {!saved?.isReference && (
+        <CheckRow flush label={t('wizard.asReference')} detail={t('wizard.asReferenceDetail')} value={draft.asReference} onChange={(asReference) => update({ asReference })} testID="as-reference" />
+      )}
+      {karts.length > 0 && (
+        <Choice
+          compact
+          label={t('terms.field.kart')}
+          testID="kartId"
+          options={[...karts.map(({ id, name }) => ({ value: id, label: name })), { value: NO_KART, label: t('common.none') }]}
+          value={kart?.id ?? NO_KART}
+          onChange={(value) => update({ kartId: value === NO_KART ? null : value })}
+        />
+      )}
+      {kart && kart.knownGoodSetupId !== saved?.id && (
+        <CheckRow flush label={t('wizard.asKnownGood', { kart: kart.name })} value={draft.asKnownGood} onChange={(asKnownGood) => update({ asKnownGood })} testID="as-known-good" />
+      )}
+    </Stack>
+  );
+}
+
+export function ReviewStep({ form, tune, saved }: Props) {
+  const { t } = useTranslation();
+  const { draft } = form;
+  const lean = useDraftWarnings(draft, tune, saved);
+  return (
+    <>
+      <Panel>
+        <Inline gap="m">
+          <Plate size="small" plain value={String(tune.mainJet)} testID="fact-mainJet" />
+          <Stack gap="none" grow>
+            <Text variant="heading">{engineName(tune, t)}</Text>
+            <Text variant="small" tone="quiet">
+              {t('wizard.twoWays')}
+            </Text>
+          </Stack>
+        </Inline>
+        {lean && <LeanWarnings {...lean} />}
+        <PartNotes setup={tune} />
+        <JettingFacts jetting={tune} />
+      </Panel>
+      <Belonging form={form} saved={saved} />
+      <Panel label={t('setup.air')}>
+        <AirValues weather={tune.weather} />
+      </Panel>
+      <EnginePanel setup={tune} />
+      <TrackPanel {...draft} name={draft.trackName.trim()} />
+    </>
+  );
+}

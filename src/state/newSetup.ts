@@ -1,0 +1,47 @@
+import type { Setup } from '../core/records/setup';
+import type { Track } from '../core/records/track';
+import { blankAirDraft } from '../core/airDraft/draft';
+import { baselineTune } from '../core/model';
+import type { Engine } from '../core/records/tune';
+import { engineOf, fuelAndPartsOf, type SetupDraft, trackFields, UNFILLED } from '../core/setupDraft';
+import { currentModel } from './model';
+import { loadLastSetup } from './queries';
+import { useStore } from './store';
+
+/** That engine's last fuel, oil and parts, or else its baseline's. */
+export async function startingValues(engine: Engine) {
+  const last = await loadLastSetup({ engineId: engine.engineId, evo: engine.evo });
+  return fuelAndPartsOf(last ?? baselineTune(engine, currentModel()));
+}
+
+/** The default engine, or else the reference's, with the carburetor that it last had. Evo at first. */
+async function startingEngine(): Promise<Engine> {
+  const { preferences, reference } = useStore.getState();
+  const engineId = preferences.defaultEngineId ?? reference?.engineId ?? (await loadLastSetup())?.engineId ?? 'rotax-senior';
+  const known = reference?.engineId === engineId ? reference : await loadLastSetup({ engineId });
+  return { engineId, evo: known?.evo ?? currentModel().presets[engineId].evo !== null, restrictor: null };
+}
+
+/** Only a track remembers the kind of pressure; without one the user is asked again. */
+export function placeOf({ weather }: Setup, track?: Track) {
+  if (track?.altitudeM != null) return track;
+  return weather.kind === 'measured' ? { altitudeM: weather.altitudeM, pressureKind: null } : null;
+}
+
+/** Where a new setup starts: the last place and parts, but never earlier air. */
+export async function newSetupDraft(kartId?: string): Promise<SetupDraft> {
+  const { karts, tracks } = useStore.getState();
+  const kart = karts.find(({ id }) => id === kartId);
+  const engine = kart ? engineOf(kart) : await startingEngine();
+  const last = await loadLastSetup();
+  const track = tracks.find(({ id }) => id === last?.trackId);
+  return {
+    ...UNFILLED,
+    ...engine,
+    ...(await startingValues(engine)),
+    ...trackFields(track),
+    kartId: kart?.id ?? null,
+    asKnownGood: kart?.knownGoodSetupId === null,
+    air: blankAirDraft(last && placeOf(last, track)),
+  };
+}

@@ -1,0 +1,20 @@
+import type { Advice } from '../../core/recommend/recommend';
+import { isSameEngine } from '../../core/records/pick';
+import type { Tune } from '../../core/records/tune';
+import type { SetupDraft } from '../../core/setupDraft';
+import type { SetupInput } from '../../state/setups';
+
+/** What to store for a draft: its own values, or the advice that the user accepted in their place. */
+export function setupInput(draft: SetupDraft, chosen: Tune | Advice): SetupInput {
+  const { name, kartId, lapTimeS, maxSpeedKmh, trackName, lengthM } = draft;
+  const { tune, origin } = 'tune' in chosen ? chosen : { tune: chosen, origin: draft.origin };
+  return {
+    ...tune,
+    ...(origin && { origin, source: 'recommended' }),
+    name,
+    kartId: isSameEngine(tune, draft) ? kartId : null,
+    lapTimeS,
+    maxSpeedKmh,
+    track: { name: trackName, lengthM },
+  };
+}
