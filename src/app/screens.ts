@@ -1,9 +1,19 @@
 import type { ComponentType } from 'react';
 import type { RouteName, RouteParams } from '../core/routes';
+import { HomeScreen } from '../screens/home/HomeScreen';
 
 /** Home comes with the first script. Every other screen is fetched when it is first needed. */
 export const SCREENS: { [Name in RouteName]?: () => Promise<ComponentType<RouteParams[Name]>> } = {
   weather: async () => (await import('../screens/weather/WeatherScreen')).WeatherScreen,
+  home: async () => HomeScreen,
+  wizard: async () => (await import('../screens/wizard/WizardScreen')).WizardScreen,
+  setup: async () => (await import('../screens/setup/SetupScreen')).SetupScreen,
+  adapt: async () => (await import('../screens/adapt/AdaptScreen')).AdaptScreen,
+  compare: async () => (await import('../screens/compare/CompareScreen')).CompareScreen,
+  parts: async () => (await import('../screens/parts/PartsScreen')).PartsScreen,
+  rules: async () => (await import('../screens/rules/RulesScreen')).RulesScreen,
+  tracks: async () => (await import('../screens/tracks/TracksScreen')).TracksScreen,
+  preferences: async () => (await import('../screens/preferences/PreferencesScreen')).PreferencesScreen,
   help: async () => (await import('../screens/help/HelpScreen')).HelpScreen,
   helpTopic: async () => (await import('../screens/helpTopic/HelpTopicScreen')).HelpTopicScreen,
   symptoms: async () => (await import('../screens/symptoms/SymptomsScreen')).SymptomsScreen,

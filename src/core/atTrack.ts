@@ -6,5 +6,9 @@ const SAME_PLACE_M = 100;
 
 /** Whether air was read at another height than this track's, so that saving it there would move the track. */
 export function isElsewhere(weather: Weather | null, track: Track | undefined): boolean {
-  return weather?.kind === 'measured' && track?.altitudeM != null && Math.abs(weather.altitudeM - track.altitudeM) > SAME_PLACE_M;
+  return (
+    weather?.kind === 'measured' &&
+    track?.altitudeM != null &&
+    Math.abs(weather.altitudeM - track.altitudeM) > SAME_PLACE_M
+  );
 }

@@ -4,11 +4,14 @@ export type RouteParams = {
   /** Creates a setup, or edits the one named. */
   wizard: { setupId?: string; kartId?: string };
   setup: { setupId: string };
-  adapt: { setupId: string };
+  /** With no setup, gives a starting jet for an engine. */
+  adapt: { setupId?: string };
   weather: Record<never, string>;
   /** `setupIds` is comma-separated. */
   compare: { setupIds?: string };
   parts: Record<never, string>;
+  rules: Record<never, string>;
+  tracks: Record<never, string>;
   preferences: Record<never, string>;
   help: Record<never, string>;
   helpTopic: { topic: string };
@@ -29,6 +32,8 @@ export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
   weather: 'sheet',
   compare: 'page',
   parts: 'page',
+  rules: 'page',
+  tracks: 'page',
   preferences: 'page',
   help: 'page',
   helpTopic: 'sheet',
@@ -41,6 +46,5 @@ type NeedsParams = { [Name in RouteName]: Record<never, string> extends RoutePar
 /** What a link must carry to open each screen that cannot do without. */
 export const REQUIRED_PARAMS: { [Name in NeedsParams[RouteName]]: readonly (keyof RouteParams[Name])[] } = {
   setup: ['setupId'],
-  adapt: ['setupId'],
   helpTopic: ['topic'],
 };

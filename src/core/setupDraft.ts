@@ -8,7 +8,14 @@ import { IdSchema } from './records/ranges';
 import { type Setup, SetupSchema } from './records/setup';
 import { type Track, TrackSchema } from './records/track';
 import { type Engine, EngineSchema, type Fuel, type Jetting, type Tune } from './records/tune';
-import { DraftNumberSchema, FuelDraftSchema, isEngineComplete, JettingDraftSchema, resolveFuel, resolveJetting } from './tuneDraft';
+import {
+  DraftNumberSchema,
+  FuelDraftSchema,
+  isEngineComplete,
+  JettingDraftSchema,
+  resolveFuel,
+  resolveJetting,
+} from './tuneDraft';
 
 export const STEPS = ['engine', 'carburetor', 'weather', 'track', 'review'] as const;
 export type Step = (typeof STEPS)[number];
@@ -37,9 +44,16 @@ export type SetupDraft = v.InferOutput<typeof SetupDraftSchema>;
 
 export const engineOf = ({ engineId, evo, restrictor }: Engine): Engine => ({ engineId, evo, restrictor });
 
-export const fuelAndPartsOf = (tune: Tune): Fuel & Jetting => ({ fuelDensity: tune.fuelDensity, oilPercent: tune.oilPercent, ...jettingOf(tune) });
+export const fuelAndPartsOf = (tune: Tune): Fuel & Jetting => ({
+  fuelDensity: tune.fuelDensity,
+  oilPercent: tune.oilPercent,
+  ...jettingOf(tune),
+});
 
-export const trackFields = (track?: Track) => ({ trackName: track?.name ?? '', lengthM: track?.lengthM ?? null });
+export const trackFields = (track?: Track) => ({
+  trackName: track?.name ?? '',
+  lengthM: track?.lengthM ?? null,
+});
 
 export const UNFILLED = {
   setupId: null,

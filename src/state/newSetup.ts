@@ -1,7 +1,7 @@
-import type { Setup } from '../core/records/setup';
-import type { Track } from '../core/records/track';
 import { blankAirDraft } from '../core/airDraft/draft';
 import { baselineTune } from '../core/model';
+import type { Setup } from '../core/records/setup';
+import type { Track } from '../core/records/track';
 import type { Engine } from '../core/records/tune';
 import { engineOf, fuelAndPartsOf, type SetupDraft, trackFields, UNFILLED } from '../core/setupDraft';
 import { currentModel } from './model';
@@ -17,7 +17,8 @@ export async function startingValues(engine: Engine) {
 /** The default engine, or else the reference's, with the carburetor that it last had. Evo at first. */
 async function startingEngine(): Promise<Engine> {
   const { preferences, reference } = useStore.getState();
-  const engineId = preferences.defaultEngineId ?? reference?.engineId ?? (await loadLastSetup())?.engineId ?? 'rotax-senior';
+  const engineId =
+    preferences.defaultEngineId ?? reference?.engineId ?? (await loadLastSetup())?.engineId ?? 'rotax-senior';
   const known = reference?.engineId === engineId ? reference : await loadLastSetup({ engineId });
   return { engineId, evo: known?.evo ?? currentModel().presets[engineId].evo !== null, restrictor: null };
 }

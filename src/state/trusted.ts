@@ -9,5 +9,8 @@ export function useTrusted(kartId: string | null | undefined): Trusted | null {
   const kart = useStore((state) => state.karts.find(({ id }) => id === kartId));
   const knownGood = useSetup(kart?.knownGoodSetupId ?? null).data;
   const waiting = Boolean(kart?.knownGoodSetupId) && knownGood === undefined;
-  return useMemo(() => (waiting ? null : { reference, kart, knownGood }), [waiting, reference, kart, knownGood]);
+  return useMemo(
+    () => (waiting ? null : { reference, kart, knownGood }),
+    [waiting, reference, kart, knownGood],
+  );
 }

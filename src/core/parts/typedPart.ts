@@ -3,7 +3,10 @@ import { readField } from '../typing/readField';
 import { canonicalPartName } from './names';
 
 /** A part as the user typed it for a list: a catalogue spelling, or a size. Null if it is neither. */
-export function readPart(kind: 'needle' | 'atomizer' | 'mainJet' | 'idleJet' | 'floatWeight', text: string): string | number | null {
+export function readPart(
+  kind: 'needle' | 'atomizer' | 'mainJet' | 'idleJet' | 'floatWeight',
+  text: string,
+): string | number | null {
   if (kind === 'needle' || kind === 'atomizer') {
     const name = canonicalPartName(text);
     return name && name.length <= TEXT_LIMITS.part ? name : null;

@@ -16,7 +16,10 @@ async function startOf(setupId?: string): Promise<Start | null> {
   const adapted = await loadSetup(setupId);
   if (!adapted) return null;
   const track = useStore.getState().tracks.find(({ id }) => id === adapted.trackId);
-  return { adapted, draft: { ...draftOfSetup(adapted, track), ...UNFILLED, air: blankAirDraft(placeOf(adapted, track)) } };
+  return {
+    adapted,
+    draft: { ...draftOfSetup(adapted, track), ...UNFILLED, air: blankAirDraft(placeOf(adapted, track)) },
+  };
 }
 
 /** Today's air in, a jet out: for one setup or, with none, for an engine. */

@@ -39,7 +39,8 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
   const save = (advice: Advice) =>
     run(async () => {
       const placed = isElsewhere(weather, track) ? { ...draft, ...trackFields() } : draft;
-      if (await createSetup({ ...setupInput(placed, advice), parentId: adapted?.id ?? null })) services().navigator.home();
+      if (await createSetup({ ...setupInput(placed, advice), parentId: adapted?.id ?? null }))
+        services().navigator.home();
     });
 
   const details = request && recommendation && (
@@ -63,20 +64,43 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
       aside={
         <>
           <Stack gap="xs">
-            {recommendation ? <Answer recommendation={recommendation} /> : <AwaitingAir name={adapted ? setupName(adapted, t) : engineName(draft, t)} />}
+            {recommendation ? (
+              <Answer recommendation={recommendation} />
+            ) : (
+              <AwaitingAir name={adapted ? setupName(adapted, t) : engineName(draft, t)} />
+            )}
             {recommendation && !wide && <AnswerFlags recommendation={recommendation} />}
           </Stack>
           {wide && details}
         </>
       }
-      footer={<AcceptButtons recommendation={recommendation} withCarburetor={withCarburetor} onAccept={save} disabled={busy} />}
+      footer={
+        <AcceptButtons
+          recommendation={recommendation}
+          withCarburetor={withCarburetor}
+          onAccept={save}
+          disabled={busy}
+        />
+      }
     >
       {!adapted && <EngineFields engine={draft} onChange={setEngine} />}
-      <AirForm draft={draft.air} onChange={(air) => update({ air })} trackId={track?.id ?? null} onTrack={(next) => setTrack(next ?? undefined)} />
+      <AirForm
+        draft={draft.air}
+        onChange={(air) => update({ air })}
+        trackId={track?.id ?? null}
+        onTrack={setTrack}
+      />
       {!wide && details}
       <Panel label={t('adapt.fuelAndName')}>
         <FuelFields fuel={draft} onChange={update} />
-        <TextField label={t('terms.field.name')} placeholder={engineName(draft, t)} value={draft.name} onChange={(name) => update({ name })} maxLength={TEXT_LIMITS.name} testID="name" />
+        <TextField
+          label={t('terms.field.name')}
+          placeholder={engineName(draft, t)}
+          value={draft.name}
+          onChange={(name) => update({ name })}
+          maxLength={TEXT_LIMITS.name}
+          testID="name"
+        />
       </Panel>
     </Page>
   );

@@ -25,12 +25,18 @@ export function AwaitingAir({ name }: { name: string }) {
 }
 
 /** The gravest notes in a few words, since on a phone the notes themselves lie below the form. */
-export function AnswerFlags({ recommendation: { advice, mainJet, presetStatus } }: { recommendation: Recommendation }) {
+export function AnswerFlags({
+  recommendation: { advice, mainJet, presetStatus },
+}: {
+  recommendation: Recommendation;
+}) {
   const { t } = useTranslation();
   return (
     <>
       <LeanFlag warnings={advice?.warnings} />
-      {mainJet.jetToGet !== null && <Flag tone={advice ? 'caution' : 'lean'} text={t('advice.get', { jet: mainJet.jetToGet })} />}
+      {mainJet.jetToGet !== null && (
+        <Flag tone={advice ? 'caution' : 'lean'} text={t('advice.get', { jet: mainJet.jetToGet })} />
+      )}
       {presetStatus && <Flag tone="caution" text={t(`advice.preset.${presetStatus}`)} />}
     </>
   );

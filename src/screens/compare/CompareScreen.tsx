@@ -45,7 +45,15 @@ export function CompareScreen({ setupIds }: RouteParams['compare']) {
           </Panel>
         )
       }
-      footer={<Button kind="primary" icon="check" label={t('compare.choose')} onPress={() => setChoosing(true)} testID="choose-setups" />}
+      footer={
+        <Button
+          kind="primary"
+          icon="check"
+          label={t('compare.choose')}
+          onPress={() => setChoosing(true)}
+          testID="choose-setups"
+        />
+      }
     >
       {first && others.length > 0 ? (
         <>

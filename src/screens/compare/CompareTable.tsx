@@ -33,11 +33,29 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
   const styles = useStyles();
   const format = useFormat();
   const model = useModel();
-  const deltas = curves.map(({ tune }, index) => (index === 0 ? null : bandDeltas(tune, curves[0].tune, model)));
-  const rows = valueRows(curves.map(({ tune }) => tune), format, t);
+  const deltas = curves.map(({ tune }, index) =>
+    index === 0 ? null : bandDeltas(tune, curves[0].tune, model),
+  );
+  const rows = valueRows(
+    curves.map(({ tune }) => tune),
+    format,
+    t,
+  );
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.frame} contentContainerStyle={styles.content} testID="compare-table">
-      <View style={{ flex: 1, width: curves.length * COLUMN_MIN_WIDTH, minWidth: curves.length * COLUMN_MIN_WIDTH }}>
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.frame}
+      contentContainerStyle={styles.content}
+      testID="compare-table"
+    >
+      <View
+        style={{
+          flex: 1,
+          width: curves.length * COLUMN_MIN_WIDTH,
+          minWidth: curves.length * COLUMN_MIN_WIDTH,
+        }}
+      >
         <View style={[styles.cells, styles.head]}>
           {curves.map(({ key, name, pen, tag }) => (
             <View key={key} style={styles.cell}>
@@ -60,7 +78,7 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
         {rows.map(({ field, label, cells }) => (
           <Line key={field} label={label}>
             {curves.map(({ key, name }, index) => {
-              const value = cells[index];
+              const value = cells[index] ?? '';
               const differs = value !== cells[0];
               return (
                 <View
@@ -70,7 +88,10 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
                   aria-label={t(differs ? 'compare.cellDiffers' : 'compare.cell', { name, label, value })}
                   style={[styles.cell, differs && styles.differs]}
                 >
-                  <Text variant={differs ? 'strong' : 'body'} testID={differs ? `differs-${field}` : undefined}>
+                  <Text
+                    variant={differs ? 'strong' : 'body'}
+                    testID={differs ? `differs-${field}` : undefined}
+                  >
                     {value}
                   </Text>
                 </View>
@@ -84,7 +105,13 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
 }
 
 const useStyles = themedStyles((colours) => ({
-  frame: { flexGrow: 0, backgroundColor: colours.panel, borderRadius: RADIUS, borderWidth: 1, borderColor: colours.hairline },
+  frame: {
+    flexGrow: 0,
+    backgroundColor: colours.panel,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colours.hairline,
+  },
   content: { flexGrow: 1 },
   head: { paddingVertical: SPACE.s },
   line: { borderTopWidth: 1, borderColor: colours.hairline, paddingVertical: SPACE.xs },

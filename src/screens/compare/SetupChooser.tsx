@@ -32,7 +32,14 @@ export function SetupChooser({ chosen, onChange, onClose }: Props) {
   );
   return (
     <Dialog title={t('compare.choose')} onClose={onClose} footer={footer}>
-      <TextField hideLabel label={t('home.search')} placeholder={t('home.search')} value={search} onChange={setSearch} testID="search" />
+      <TextField
+        hideLabel
+        label={t('home.search')}
+        placeholder={t('home.search')}
+        value={search}
+        onChange={setSearch}
+        testID="search"
+      />
       {setups?.length === 0 ? (
         <Text tone="quiet">{t('home.noMatch')}</Text>
       ) : (
@@ -43,7 +50,11 @@ export function SetupChooser({ chosen, onChange, onClose }: Props) {
               label={setupName(setup, t)}
               detail={[setup.mainJet, engineName(setup, t), format.date(setup.createdAt)].join(' · ')}
               value={chosen.includes(setup.id)}
-              onChange={(on) => onChange(on ? [...chosen, setup.id].slice(-PEN_COUNT) : chosen.filter((id) => id !== setup.id))}
+              onChange={(on) =>
+                onChange(
+                  on ? [...chosen, setup.id].slice(-PEN_COUNT) : chosen.filter((id) => id !== setup.id),
+                )
+              }
               testID="compare-option"
             />
           ))}

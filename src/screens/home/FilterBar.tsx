@@ -21,7 +21,11 @@ function useFacets() {
   const named = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
   return [
     { key: 'kartId', label: t('terms.field.kart'), options: karts.map(named) },
-    { key: 'engineId', label: t('terms.field.engineId'), options: engines.map((id) => named({ id, name: modelName(id) })) },
+    {
+      key: 'engineId',
+      label: t('terms.field.engineId'),
+      options: engines.map((id) => named({ id, name: modelName(id) })),
+    },
     { key: 'trackId', label: t('terms.field.track'), options: tracks.map(named) },
   ] as const;
 }
@@ -32,7 +36,9 @@ export function FilterBar() {
   const facets = useFacets();
   const [choosing, setChoosing] = useState(false);
   const close = () => setChoosing(false);
-  const active = facets.flatMap(({ key, options }) => options.filter(({ value }) => value === filter[key]).map(({ label }) => ({ key, label })));
+  const active = facets.flatMap(({ key, options }) =>
+    options.filter(({ value }) => value === filter[key]).map(({ label }) => ({ key, label })),
+  );
   return (
     <Stack gap="s">
       <Inline gap="xs">
@@ -48,17 +54,34 @@ export function FilterBar() {
             testID="search"
           />
         </Stack>
-        <IconButton icon="filter" label={t('home.filter')} onPress={() => setChoosing(true)} testID="open-filter" />
+        <IconButton
+          icon="filter"
+          label={t('home.filter')}
+          onPress={() => setChoosing(true)}
+          testID="open-filter"
+        />
       </Inline>
       {active.length > 0 && (
         <Inline wrap>
           {active.map(({ key, label }) => (
-            <Chip key={key} compact selected icon="close" label={label} onPress={() => useHomeFilter.setState({ [key]: null })} testID={`clear-${key}`} />
+            <Chip
+              key={key}
+              compact
+              selected
+              icon="close"
+              label={label}
+              onPress={() => useHomeFilter.setState({ [key]: null })}
+              testID={`clear-${key}`}
+            />
           ))}
         </Inline>
       )}
       {choosing && (
-        <Dialog title={t('home.filter')} onClose={close} footer={<Button kind="primary" label={t('common.done')} onPress={close} testID="confirm" />}>
+        <Dialog
+          title={t('home.filter')}
+          onClose={close}
+          footer={<Button kind="primary" label={t('common.done')} onPress={close} testID="confirm" />}
+        >
           {facets
             .filter(({ options }) => options.length > 0)
             .map(({ key, label, options }) => (

@@ -15,7 +15,8 @@ type Props = {
 export function HomeGraph({ curves, more, filtering }: Props) {
   const { t } = useTranslation();
   const wide = useWide();
-  const note = curves.length === 0 ? t('home.nothingDrawn') : more && t('home.someDrawn', { lines: curves.length });
+  const note =
+    curves.length === 0 ? t('home.nothingDrawn') : more && t('home.someDrawn', { lines: curves.length });
   return (
     <Panel>
       {filtering && <Legend curves={curves.filter(({ pen }) => pen === 'bold')} />}

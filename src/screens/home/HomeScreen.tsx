@@ -21,7 +21,8 @@ import { HomeGraph } from './HomeGraph';
 import { SetupRow } from './SetupRow';
 import { Welcome } from './Welcome';
 
-const open = (name: 'compare' | 'help' | 'preferences' | 'wizard' | 'board') => () => services().navigator.open(name, {});
+const open = (name: 'compare' | 'help' | 'preferences' | 'wizard' | 'board') => () =>
+  services().navigator.open(name, {});
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -39,11 +40,16 @@ export function HomeScreen() {
     const setups = list.data ?? [];
     return reference && !filtering ? [reference, ...setups.filter(({ id }) => id !== reference.id)] : setups;
   }, [list.data, reference, filtering]);
-  const curves = useMemo(() => setupCurves(reference?.hidden ? null : reference, graphed?.setups ?? [], t), [reference, graphed, t]);
+  const curves = useMemo(
+    () => setupCurves(reference?.hidden ? null : reference, graphed?.setups ?? [], t),
+    [reference, graphed, t],
+  );
 
   const loaded = list.data !== undefined;
   const empty = loaded && rows.length === 0 && !filtering && !list.isPlaceholderData;
-  const more = Boolean(graphed?.more || graphed?.setups.some(({ id }) => !curves.some(({ key }) => key === id)));
+  const more = Boolean(
+    graphed?.more || graphed?.setups.some(({ id }) => !curves.some(({ key }) => key === id)),
+  );
   const graph = loaded && !empty && <HomeGraph curves={curves} more={more} filtering={filtering} />;
 
   return (
@@ -55,15 +61,35 @@ export function HomeScreen() {
       aside={wide && graph}
       actions={
         <>
-          {!empty && <IconButton icon="compare" label={t('compare.title')} onPress={open('compare')} testID="open-compare" />}
+          {!empty && (
+            <IconButton
+              icon="compare"
+              label={t('compare.title')}
+              onPress={open('compare')}
+              testID="open-compare"
+            />
+          )}
           <IconButton icon="help" label={t('common.help')} onPress={open('help')} testID="open-help" />
-          <IconButton icon="settings" label={t('preferences.title')} onPress={open('preferences')} testID="open-preferences" />
+          <IconButton
+            icon="settings"
+            label={t('preferences.title')}
+            onPress={open('preferences')}
+            testID="open-preferences"
+          />
         </>
       }
       footer={
         <Columns>
           <Button icon="board" label={t('home.board')} onPress={open('board')} testID="open-board" />
-          {loaded && !empty && <Button kind="primary" icon="add" label={t('home.new')} onPress={open('wizard')} testID="new-setup" />}
+          {loaded && !empty && (
+            <Button
+              kind="primary"
+              icon="add"
+              label={t('home.new')}
+              onPress={open('wizard')}
+              testID="new-setup"
+            />
+          )}
         </Columns>
       }
     >

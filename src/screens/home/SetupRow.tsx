@@ -9,6 +9,7 @@ import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { IconButton } from '../../ui/Button';
 import { LineSample, type Pen } from '../../ui/chart/lines';
+import { Flag } from '../../ui/Flag';
 import { Icon } from '../../ui/Icon';
 import { Inline, Stack } from '../../ui/Layout';
 import { Plate } from '../../ui/Plate';
@@ -17,7 +18,6 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
 import { Delta } from '../../widgets/mixture/Delta';
 import { LeanFlag } from '../../widgets/mixture/LeanFlag';
-import { Flag } from '../../ui/Flag';
 import { setupName } from '../../widgets/setup/setupName';
 import { useLeanWarnings } from '../../widgets/setup/useLeanWarnings';
 import { engineName, needleText } from '../../widgets/tune/names';
@@ -79,13 +79,24 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
           ))}
         </Stack>
       </Tap>
-      <IconButton icon="more" label={t('common.moreFor', { name })} onPress={() => onMenu(setup)} testID="setup-menu" />
+      <IconButton
+        icon="more"
+        label={t('common.moreFor', { name })}
+        onPress={() => onMenu(setup)}
+        testID="setup-menu"
+      />
     </View>
   );
 });
 
 const useStyles = themedStyles((colours) => ({
-  row: { flexDirection: 'row', backgroundColor: colours.panel, borderRadius: RADIUS, borderWidth: 1, borderColor: colours.hairline },
+  row: {
+    flexDirection: 'row',
+    backgroundColor: colours.panel,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colours.hairline,
+  },
   content: { flex: 1, flexDirection: 'row', gap: SPACE.m, padding: SPACE.m, paddingRight: 0 },
   lead: { alignItems: 'center' },
   status: { rowGap: 0 },

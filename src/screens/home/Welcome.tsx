@@ -7,8 +7,19 @@ export function Welcome() {
   const { t } = useTranslation();
   return (
     <Message icon="recommend" title={t('home.empty')} text={t('home.whyReference')} testID="empty-state">
-      <Button kind="primary" icon="add" label={t('home.create')} onPress={() => services().navigator.open('wizard', {})} testID="new-setup" />
-      <Button icon="air" label={t('home.quickJet')} onPress={() => services().navigator.open('adapt', {})} testID="quick-jet" />
+      <Button
+        kind="primary"
+        icon="add"
+        label={t('home.create')}
+        onPress={() => services().navigator.open('wizard', {})}
+        testID="new-setup"
+      />
+      <Button
+        icon="air"
+        label={t('home.quickJet')}
+        onPress={() => services().navigator.open('adapt', {})}
+        testID="quick-jet"
+      />
     </Message>
   );
 }

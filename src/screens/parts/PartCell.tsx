@@ -19,7 +19,12 @@ export const PartCell = memo(function PartCell(part: Part) {
         testID={`part-${value}`}
         style={[styles.cell, available && styles.full]}
       >
-        <Text variant="figure" tone={available ? 'ink' : 'quiet'} numberOfLines={1} style={!available && styles.struck}>
+        <Text
+          variant="figure"
+          tone={available ? 'ink' : 'quiet'}
+          numberOfLines={1}
+          style={!available && styles.struck}
+        >
           {value}
         </Text>
       </Tap>
@@ -39,6 +44,11 @@ const useStyles = themedStyles((colours) => ({
     borderStyle: 'dashed',
     borderColor: colours.outline,
   },
-  full: { borderStyle: 'solid', borderColor: colours.ink, backgroundColor: colours.panel, borderBottomWidth: 4 },
+  full: {
+    borderStyle: 'solid',
+    borderColor: colours.ink,
+    backgroundColor: colours.panel,
+    borderBottomWidth: 4,
+  },
   struck: { textDecorationLine: 'line-through' },
 }));

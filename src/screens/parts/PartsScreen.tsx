@@ -21,7 +21,12 @@ export function PartsScreen() {
   const engineId = useStore((state) => state.preferences.defaultEngineId ?? state.reference?.engineId);
   const [family, setFamily] = useState<Family>(engineId ? PRESETS[engineId].family : 'rotax');
   const [kind, setKind] = useState<PartKind>('mainJet');
-  const parts = [...useModel().stock[family][kind]].map(([value, available]) => ({ family, kind, value, available }));
+  const parts = [...useModel().stock[family][kind]].map(([value, available]) => ({
+    family,
+    kind,
+    value,
+    available,
+  }));
   const own = parts.filter(({ value }) => !CATALOGUE[kind].includes(value));
 
   return (
@@ -48,8 +53,16 @@ export function PartsScreen() {
         />
       </Stack>
       <Stack gap="s">
-        <Text testID="parts-count">{t('parts.atHand', { have: parts.filter(({ available }) => available).length, total: parts.length })}</Text>
-        <Shortcuts mainJets={kind === 'mainJet'} keepOnly={(test) => saveParts(parts.map((part) => ({ ...part, available: test(part.value) })))} />
+        <Text testID="parts-count">
+          {t('parts.atHand', {
+            have: parts.filter(({ available }) => available).length,
+            total: parts.length,
+          })}
+        </Text>
+        <Shortcuts
+          mainJets={kind === 'mainJet'}
+          keepOnly={(test) => saveParts(parts.map((part) => ({ ...part, available: test(part.value) })))}
+        />
       </Stack>
       <Inline wrap gap="none" style={{ margin: -3 }}>
         {parts.map((part) => (
@@ -57,10 +70,22 @@ export function PartsScreen() {
         ))}
       </Inline>
       {kind !== 'mainJet' && (
-        <AddPart key={kind} kind={kind} testID="own-part" onAdd={(value) => saveParts([{ family, kind, value: String(value), available: true }])} />
+        <AddPart
+          key={kind}
+          kind={kind}
+          testID="own-part"
+          onAdd={(value) => saveParts([{ family, kind, value: String(value), available: true }])}
+        />
       )}
       {own.map((part) => (
-        <Button key={part.value} compact icon="remove" label={t('parts.remove', { part: part.value })} onPress={() => deletePart(part)} testID={`remove-${part.value}`} />
+        <Button
+          key={part.value}
+          compact
+          icon="remove"
+          label={t('parts.remove', { part: part.value })}
+          onPress={() => deletePart(part)}
+          testID={`remove-${part.value}`}
+        />
       ))}
     </Page>
   );

@@ -9,10 +9,18 @@ import { Choice } from '../../ui/Choice';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { BackupPanel } from '../../widgets/BackupPanel';
 import { Page } from '../../widgets/Page';
 
 /** Each in its own language, so that it can be found from any other. */
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español', it: 'Italiano', de: 'Deutsch', fr: 'Français', pt: 'Português' };
+const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  it: 'Italiano',
+  de: 'Deutsch',
+  fr: 'Français',
+  pt: 'Português',
+};
 
 const AUTO = 'auto';
 
@@ -24,8 +32,20 @@ export function PreferencesScreen() {
   return (
     <Page title={t('preferences.title')} help="preferences" testID="preferences">
       <Panel rows>
-        <Row icon="parts" label={t('parts.title')} detail={t('preferences.partsDetail')} onPress={open('parts')} testID="open-parts" />
-        <Row icon="board" label={t('parts.rulesTitle')} detail={t('preferences.rulesDetail')} onPress={open('rules')} testID="open-rules" />
+        <Row
+          icon="parts"
+          label={t('parts.title')}
+          detail={t('preferences.partsDetail')}
+          onPress={open('parts')}
+          testID="open-parts"
+        />
+        <Row
+          icon="board"
+          label={t('parts.rulesTitle')}
+          detail={t('preferences.rulesDetail')}
+          onPress={open('rules')}
+          testID="open-rules"
+        />
         <Row icon="track" label={t('preferences.tracks')} onPress={open('tracks')} testID="open-tracks" />
       </Panel>
       <Panel label={t('preferences.display')}>
@@ -51,7 +71,10 @@ export function PreferencesScreen() {
           compact
           label={t('preferences.language')}
           testID="language"
-          options={[...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })), { value: AUTO, label: t('preferences.deviceLanguage') }]}
+          options={[
+            ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+            { value: AUTO, label: t('preferences.deviceLanguage') },
+          ]}
           value={preferences.language ?? AUTO}
           onChange={(language) => setPreferences({ language: language === AUTO ? null : language })}
           minWidth={100}
@@ -72,12 +95,16 @@ export function PreferencesScreen() {
           compact
           label={t('preferences.defaultEngine')}
           testID="defaultEngineId"
-          options={[...ENGINE_IDS.map((value) => ({ value, label: PRESETS[value].name })), { value: AUTO, label: t('preferences.referenceEngine') }]}
+          options={[
+            ...ENGINE_IDS.map((value) => ({ value, label: PRESETS[value].name })),
+            { value: AUTO, label: t('preferences.referenceEngine') },
+          ]}
           value={preferences.defaultEngineId ?? AUTO}
           onChange={(engineId) => setPreferences({ defaultEngineId: engineId === AUTO ? null : engineId })}
           minWidth={100}
         />
       </Panel>
+      <BackupPanel />
       <Text variant="small" tone="quiet" centred>
         {t('preferences.privacy')}
       </Text>

@@ -53,7 +53,12 @@ export function RulesScreen() {
                   selected
                   icon="close"
                   label={partText(part, value, format, t)}
-                  onPress={() => save(part, values.filter((other) => other !== value))}
+                  onPress={() =>
+                    save(
+                      part,
+                      values.filter((other) => other !== value),
+                    )
+                  }
                   testID={`rule-${part}-${value}`}
                 />
               ))}
@@ -62,7 +67,13 @@ export function RulesScreen() {
           </Panel>
         );
       })}
-      <Button icon="undo" label={t('parts.resetRules')} disabled={!edited} onPress={resetRules} testID="reset-rules" />
+      <Button
+        icon="undo"
+        label={t('parts.resetRules')}
+        disabled={!edited}
+        onPress={resetRules}
+        testID="reset-rules"
+      />
     </Page>
   );
 }

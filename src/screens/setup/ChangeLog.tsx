@@ -24,14 +24,24 @@ function Entry({ change }: { change: Change }) {
   return (
     <Stack gap="none" accessible testID="change">
       <Text variant="strong">
-        {t('advice.change', { part: field ? t(`terms.field.${field}`) : change.field, from: shown(change.oldValue), to: shown(change.newValue) })}
+        {t('advice.change', {
+          part: field ? t(`terms.field.${field}`) : change.field,
+          from: shown(change.oldValue),
+          to: shown(change.newValue),
+        })}
       </Text>
       <Text variant="smallStrong" tone={side === 'same' ? 'quiet' : side}>
-        {t(`setup.moved.${side}`, { delta: format.signedPercent(richnessDelta), band: t(`setup.inBand.${band}`) })}
+        {t(`setup.moved.${side}`, {
+          delta: format.signedPercent(richnessDelta),
+          band: t(`setup.inBand.${band}`),
+        })}
       </Text>
       {referenceDeltaBefore !== null && referenceDeltaAfter !== null && (
         <Text variant="small" tone="quiet">
-          {t('setup.toReference', { before: format.mixture(referenceDeltaBefore), after: format.mixture(referenceDeltaAfter) })}
+          {t('setup.toReference', {
+            before: format.mixture(referenceDeltaBefore),
+            after: format.mixture(referenceDeltaAfter),
+          })}
         </Text>
       )}
       <Text variant="small" tone="quiet">
@@ -51,7 +61,9 @@ export function ChangeLog({ setupId }: { setupId: string }) {
       {changes?.slice(0, count).map((change) => (
         <Entry key={change.id} change={change} />
       ))}
-      {changes && changes.length > count && <Button compact label={t('setup.olderChanges')} onPress={() => setCount(count + MORE_SHOWN)} />}
+      {changes && changes.length > count && (
+        <Button compact label={t('setup.olderChanges')} onPress={() => setCount(count + MORE_SHOWN)} />
+      )}
     </Panel>
   );
 }

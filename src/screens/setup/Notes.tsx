@@ -56,7 +56,15 @@ function NoteEntry({ note }: { note: Note }) {
   const { t } = useTranslation();
   const format = useFormat();
   const editing = useUnsavedNote(note.id) !== undefined;
-  if (editing) return <NoteEditor id={note.id} label={t('setup.editNote')} save={(text) => editNote(note.id, text)} testID="note-edit" />;
+  if (editing)
+    return (
+      <NoteEditor
+        id={note.id}
+        label={t('setup.editNote')}
+        save={(text) => editNote(note.id, text)}
+        testID="note-edit"
+      />
+    );
   return (
     <Inline gap="none" style={{ alignItems: 'flex-start' }}>
       <Stack gap="none" grow>
@@ -65,8 +73,18 @@ function NoteEntry({ note }: { note: Note }) {
         </Text>
         <Text testID="note">{note.text}</Text>
       </Stack>
-      <IconButton icon="edit" label={t('setup.editNote')} onPress={() => setUnsavedNote(note.id, note.text)} testID="edit-note" />
-      <IconButton icon="remove" label={t('setup.deleteNote')} onPress={() => deleteNote(note.id)} testID="delete-note" />
+      <IconButton
+        icon="edit"
+        label={t('setup.editNote')}
+        onPress={() => setUnsavedNote(note.id, note.text)}
+        testID="edit-note"
+      />
+      <IconButton
+        icon="remove"
+        label={t('setup.deleteNote')}
+        onPress={() => deleteNote(note.id)}
+        testID="delete-note"
+      />
     </Inline>
   );
 }
@@ -76,7 +94,12 @@ export function Notes({ setupId }: { setupId: string }) {
   const notes = useNotes(setupId).data ?? [];
   return (
     <Panel label={t('setup.notes')}>
-      <NoteEditor id={setupId} label={t('setup.addNote')} save={(text) => addNote(setupId, text)} testID="note-new" />
+      <NoteEditor
+        id={setupId}
+        label={t('setup.addNote')}
+        save={(text) => addNote(setupId, text)}
+        testID="note-new"
+      />
       {notes.map((note) => (
         <NoteEntry key={note.id} note={note} />
       ))}

@@ -26,7 +26,10 @@ function Curves({ setup }: { setup: Setup }) {
   const named = (tune: Setup) => ({ name: setupName(tune, t), tune });
   return (
     <Panel>
-      <MixturePreview subject={setup.isReference ? null : named(setup)} against={reference && named(reference)} />
+      <MixturePreview
+        subject={setup.isReference ? null : named(setup)}
+        against={reference && named(reference)}
+      />
     </Panel>
   );
 }
@@ -45,7 +48,14 @@ export function SetupScreen({ setupId }: RouteParams['setup']) {
       title={setupName(setup, t)}
       help="setup"
       testID="setup"
-      actions={<IconButton icon="more" label={t('common.more')} onPress={() => setMenuOpen(true)} testID="open-menu" />}
+      actions={
+        <IconButton
+          icon="more"
+          label={t('common.more')}
+          onPress={() => setMenuOpen(true)}
+          testID="open-menu"
+        />
+      }
       aside={
         <>
           <Summary setup={setup} />
@@ -54,22 +64,61 @@ export function SetupScreen({ setupId }: RouteParams['setup']) {
       }
       footer={
         <Columns>
-          <Button icon="edit" label={t('common.edit')} onPress={() => navigator.open('wizard', { setupId })} testID="edit" />
-          <Button kind="primary" icon="air" label={t('adapt.title')} onPress={() => navigator.open('adapt', { setupId })} testID="adapt" />
+          <Button
+            icon="edit"
+            label={t('common.edit')}
+            onPress={() => navigator.open('wizard', { setupId })}
+            testID="edit"
+          />
+          <Button
+            kind="primary"
+            icon="air"
+            label={t('adapt.title')}
+            onPress={() => navigator.open('adapt', { setupId })}
+            testID="adapt"
+          />
         </Columns>
       }
     >
       <Panel rows>
-        <Row icon="chart" label={t('setup.jetChart')} onPress={() => navigator.open('jetChart', { setupId })} testID="open-jet-chart" />
-        <Row icon="compare" label={t('setup.compare')} onPress={() => navigator.open('compare', { setupIds: setupId })} testID="compare-setup" />
-        <Row icon="share" label={t('setup.share')} onPress={() => navigator.open('share', { setupId })} testID="share-setup" />
-        {kart && <Row icon="board" label={kart.name} detail={t('terms.field.kart')} onPress={() => navigator.open('kart', { kartId: kart.id })} testID="open-kart" />}
+        <Row
+          icon="chart"
+          label={t('setup.jetChart')}
+          onPress={() => navigator.open('jetChart', { setupId })}
+          testID="open-jet-chart"
+        />
+        <Row
+          icon="compare"
+          label={t('setup.compare')}
+          onPress={() => navigator.open('compare', { setupIds: setupId })}
+          testID="compare-setup"
+        />
+        <Row
+          icon="share"
+          label={t('setup.share')}
+          onPress={() => navigator.open('share', { setupId })}
+          testID="share-setup"
+        />
+        {kart && (
+          <Row
+            icon="board"
+            label={kart.name}
+            detail={t('terms.field.kart')}
+            onPress={() => navigator.open('kart', { kartId: kart.id })}
+            testID="open-kart"
+          />
+        )}
       </Panel>
       <Panel label={t('setup.air')}>
         <AirValues weather={setup.weather} />
       </Panel>
       <EnginePanel setup={setup} />
-      <TrackPanel name={track?.name} lengthM={track?.lengthM ?? null} lapTimeS={setup.lapTimeS} maxSpeedKmh={setup.maxSpeedKmh} />
+      <TrackPanel
+        name={track?.name}
+        lengthM={track?.lengthM ?? null}
+        lapTimeS={setup.lapTimeS}
+        maxSpeedKmh={setup.maxSpeedKmh}
+      />
       <Notes setupId={setupId} />
       <ChangeLog setupId={setupId} />
       {menuOpen && <SetupMenu setup={setup} onClose={() => setMenuOpen(false)} onDeleted={navigator.back} />}

@@ -36,7 +36,8 @@ export function Summary({ setup }: { setup: Setup }) {
           {isReference && <Text variant="strong">{t('terms.reference')}</Text>}
           {!isReference && (
             <Text variant="small">
-              {t('setup.againstReference')} <Delta pct={reference && richnessDelta(setup, reference, model)} variant="smallStrong" />
+              {t('setup.againstReference')}{' '}
+              <Delta pct={reference && richnessDelta(setup, reference, model)} variant="smallStrong" />
             </Text>
           )}
           <Text variant="small" tone="quiet">
@@ -46,13 +47,22 @@ export function Summary({ setup }: { setup: Setup }) {
       </Inline>
       {lean && <LeanWarnings {...lean} />}
       {isReference && Boolean(lean?.warnings.length) && (
-        <Button compact label={t('setup.confirmAgain')} onPress={() => setReference(setup.id)} testID="confirm-reference" />
+        <Button
+          compact
+          label={t('setup.confirmAgain')}
+          onPress={() => setReference(setup.id)}
+          testID="confirm-reference"
+        />
       )}
       <PartNotes setup={setup} />
       <JettingFacts jetting={setup} />
       <Text variant="small" tone="quiet" testID="setup-origin">
         {advised
-          ? t('setup.recommendedOn', { date: format.date(setup.createdAt), source: sourceName(origin, t), law: t(`terms.law.${origin.law}`) })
+          ? t('setup.recommendedOn', {
+              date: format.date(setup.createdAt),
+              source: sourceName(origin, t),
+              law: t(`terms.law.${origin.law}`),
+            })
           : t('setup.savedOn', { date: format.date(setup.createdAt) })}
       </Text>
     </Panel>

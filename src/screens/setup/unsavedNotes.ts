@@ -5,4 +5,5 @@ const useUnsavedNotes = create<Record<string, string | undefined>>(() => ({}));
 
 export const useUnsavedNote = (id: string) => useUnsavedNotes((texts) => texts[id]);
 
-export const setUnsavedNote = (id: string, text: string | undefined) => useUnsavedNotes.setState({ [id]: text });
+export const setUnsavedNote = (id: string, text: string | undefined) =>
+  useUnsavedNotes.setState({ [id]: text });

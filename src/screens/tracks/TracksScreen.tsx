@@ -23,12 +23,31 @@ function TrackDialog({ track, onClose }: { track: Track; onClose: () => void }) 
       onClose={onClose}
       footer={
         <Columns>
-          <Button kind="danger" icon="remove" label={t('common.delete')} onPress={() => closeAfter(deleteTrack(track.id))} testID="delete" />
-          <Button kind="primary" label={t('common.save')} disabled={!name.trim()} onPress={() => closeAfter(renameTrack(track.id, name))} testID="confirm" />
+          <Button
+            kind="danger"
+            icon="remove"
+            label={t('common.delete')}
+            onPress={() => closeAfter(deleteTrack(track.id))}
+            testID="delete"
+          />
+          <Button
+            kind="primary"
+            label={t('common.save')}
+            disabled={!name.trim()}
+            onPress={() => closeAfter(renameTrack(track.id, name))}
+            testID="confirm"
+          />
         </Columns>
       }
     >
-      <TextField label={t('terms.field.name')} hint={t('preferences.trackHint')} value={name} onChange={setName} maxLength={TEXT_LIMITS.name} testID="trackName" />
+      <TextField
+        label={t('terms.field.name')}
+        hint={t('preferences.trackHint')}
+        value={name}
+        onChange={setName}
+        maxLength={TEXT_LIMITS.name}
+        testID="trackName"
+      />
     </Dialog>
   );
 }
@@ -38,7 +57,8 @@ export function TracksScreen() {
   const format = useFormat();
   const tracks = useStore((state) => state.tracks);
   const [editing, setEditing] = useState<Track | null>(null);
-  const figure = (field: 'lengthM' | 'altitudeM', value: number | null) => (value === null ? [] : `${t(`terms.field.${field}`)} ${format.quantity(field, value)}`);
+  const figure = (field: 'lengthM' | 'altitudeM', value: number | null) =>
+    value === null ? [] : `${t(`terms.field.${field}`)} ${format.quantity(field, value)}`;
   return (
     <Page title={t('preferences.tracks')} help="track" testID="tracks">
       {tracks.length === 0 ? (
@@ -49,7 +69,9 @@ export function TracksScreen() {
             <Row
               key={track.id}
               label={track.name}
-              detail={[figure('lengthM', track.lengthM), figure('altitudeM', track.altitudeM)].flat().join(' · ')}
+              detail={[figure('lengthM', track.lengthM), figure('altitudeM', track.altitudeM)]
+                .flat()
+                .join(' · ')}
               onPress={() => setEditing(track)}
               testID="track-row"
             />

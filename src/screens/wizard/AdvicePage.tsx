@@ -11,18 +11,32 @@ import { useAdvice } from '../../widgets/advice/useAdvice';
 import { Page } from '../../widgets/Page';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 
-type Props = { form: DraftForm; saved: Setup | null; busy: boolean; onAccept: (advice: Advice) => void; onBack: () => void };
+type Props = {
+  form: DraftForm;
+  saved: Setup | null;
+  busy: boolean;
+  onAccept: (advice: Advice) => void;
+  onBack: () => void;
+};
 
 /** What "Recommend" leads to: the advice, to accept as it is or to edit first. */
 export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
   const { t } = useTranslation();
   // A recommended setup is worked out again from its own source, so that repeating this never drifts.
-  const again = saved?.source === 'recommended' && saved.origin?.kind !== 'baseline' && isSameEngine(saved, form.draft);
+  const again =
+    saved?.source === 'recommended' && saved.origin?.kind !== 'baseline' && isSameEngine(saved, form.draft);
   const { request, recommendation, withCarburetor } = useAdvice(form, again ? saved : null);
   const advice = recommendation?.advice;
 
   function edit() {
-    if (advice) form.update({ ...advice.jetting, origin: advice.origin, step: 'carburetor', asReference: false, asKnownGood: false });
+    if (advice)
+      form.update({
+        ...advice.jetting,
+        origin: advice.origin,
+        step: 'carburetor',
+        asReference: false,
+        asKnownGood: false,
+      });
     onBack();
   }
 
@@ -32,13 +46,35 @@ export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
       help="review"
       onExit={onBack}
       testID="advice"
-      aside={request && recommendation && <RecommendationCard request={request} recommendation={recommendation} />}
+      aside={
+        request && recommendation && <RecommendationCard request={request} recommendation={recommendation} />
+      }
       footer={
         <>
-          <AcceptButtons recommendation={recommendation} withCarburetor={withCarburetor} onAccept={onAccept} disabled={busy} />
+          <AcceptButtons
+            recommendation={recommendation}
+            withCarburetor={withCarburetor}
+            onAccept={onAccept}
+            disabled={busy}
+          />
           <Columns minWidth={100}>
-            <Button compact kind="quiet" icon="back" label={t('common.back')} onPress={onBack} testID="back" />
-            <Button compact kind="quiet" icon="edit" label={t('wizard.editFirst')} disabled={!advice} onPress={edit} testID="edit-advice" />
+            <Button
+              compact
+              kind="quiet"
+              icon="back"
+              label={t('common.back')}
+              onPress={onBack}
+              testID="back"
+            />
+            <Button
+              compact
+              kind="quiet"
+              icon="edit"
+              label={t('wizard.editFirst')}
+              disabled={!advice}
+              onPress={edit}
+              testID="edit-advice"
+            />
           </Columns>
         </>
       }

@@ -39,20 +39,36 @@ function Belonging({ form: { draft, update }, saved }: Omit<Props, 'tune'>) {
         testID="name"
       />
       {!saved?.isReference && (
-        <CheckRow flush label={t('wizard.asReference')} detail={t('wizard.asReferenceDetail')} value={draft.asReference} onChange={(asReference) => update({ asReference })} testID="as-reference" />
+        <CheckRow
+          flush
+          label={t('wizard.asReference')}
+          detail={t('wizard.asReferenceDetail')}
+          value={draft.asReference}
+          onChange={(asReference) => update({ asReference })}
+          testID="as-reference"
+        />
       )}
       {karts.length > 0 && (
         <Choice
           compact
           label={t('terms.field.kart')}
           testID="kartId"
-          options={[...karts.map(({ id, name }) => ({ value: id, label: name })), { value: NO_KART, label: t('common.none') }]}
+          options={[
+            ...karts.map(({ id, name }) => ({ value: id, label: name })),
+            { value: NO_KART, label: t('common.none') },
+          ]}
           value={kart?.id ?? NO_KART}
           onChange={(value) => update({ kartId: value === NO_KART ? null : value })}
         />
       )}
       {kart && kart.knownGoodSetupId !== saved?.id && (
-        <CheckRow flush label={t('wizard.asKnownGood', { kart: kart.name })} value={draft.asKnownGood} onChange={(asKnownGood) => update({ asKnownGood })} testID="as-known-good" />
+        <CheckRow
+          flush
+          label={t('wizard.asKnownGood', { kart: kart.name })}
+          value={draft.asKnownGood}
+          onChange={(asKnownGood) => update({ asKnownGood })}
+          testID="as-known-good"
+        />
       )}
     </Stack>
   );

@@ -6,7 +6,13 @@ import type { IconName } from '../../ui/icons';
 import { Tap } from '../../ui/Tap';
 import { COMPACT_CONTROL, SPACE, themedStyles } from '../../ui/theme';
 
-const STEP_ICONS: Record<Step, IconName> = { engine: 'recommend', carburetor: 'parts', weather: 'air', track: 'track', review: 'check' };
+const STEP_ICONS: Record<Step, IconName> = {
+  engine: 'recommend',
+  carburetor: 'parts',
+  weather: 'air',
+  track: 'track',
+  review: 'check',
+};
 
 type Props = { step: Step; blockedAt: Step | null; onGo: (step: Step) => void };
 
@@ -26,7 +32,12 @@ export function StepBar({ step: current, blockedAt, onGo }: Props) {
           disabled={index > reach}
           onPress={() => onGo(step)}
           testID={`step-${step}`}
-          style={[styles.step, index <= STEPS.indexOf(current) && styles.reached, step === current && styles.current, index > reach && styles.ahead]}
+          style={[
+            styles.step,
+            index <= STEPS.indexOf(current) && styles.reached,
+            step === current && styles.current,
+            index > reach && styles.ahead,
+          ]}
         >
           <Icon name={STEP_ICONS[step]} tone={step === current ? 'onAccent' : 'ink'} size={20} />
         </Tap>
@@ -37,7 +48,16 @@ export function StepBar({ step: current, blockedAt, onGo }: Props) {
 
 const useStyles = themedStyles((colours) => ({
   bar: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.m },
-  step: { flex: 1, height: COMPACT_CONTROL, alignItems: 'center', justifyContent: 'center', borderBottomWidth: 4, borderColor: colours.hairline, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
+  step: {
+    flex: 1,
+    height: COMPACT_CONTROL,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 4,
+    borderColor: colours.hairline,
+    borderTopLeftRadius: 4,
+    borderTopRightRadius: 4,
+  },
   reached: { borderColor: colours.ink },
   current: { backgroundColor: colours.accent },
   ahead: { opacity: 0.4 },

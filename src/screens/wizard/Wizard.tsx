@@ -60,7 +60,11 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
       const input = setupInput(draft, chosen);
       // Only jetting that the user has run can be known to be right.
       const own = chosen === tune;
-      const options = { fromDraft: true, asReference: own && draft.asReference, asKnownGood: own && draft.asKnownGood };
+      const options = {
+        fromDraft: true,
+        asReference: own && draft.asReference,
+        asKnownGood: own && draft.asKnownGood,
+      };
       if (await (saved ? updateSetup(saved.id, input, options) : createSetup(input, options))) {
         if (initial.kartId && !saved) navigator.back();
         else navigator.home();
@@ -69,7 +73,10 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
 
   const exit = () => (touched ? setLeaving(true) : navigator.back());
 
-  if (advising) return <AdvicePage form={form} saved={saved} busy={busy} onAccept={save} onBack={() => setAdvising(false)} />;
+  if (advising)
+    return (
+      <AdvicePage form={form} saved={saved} busy={busy} onAccept={save} onBack={() => setAdvising(false)} />
+    );
   return (
     <Page
       title={t(`wizard.step.${step}`)}
@@ -81,7 +88,16 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
       subheader={<StepBar step={step} blockedAt={form.blockedAt} onGo={go} />}
       aside={(wide || (step !== 'track' && step !== 'review')) && <LivePreview form={form} saved={saved} />}
       pinAside
-      footer={<WizardFooter form={form} busy={busy} onGo={go} onExit={exit} onSave={() => tune && save(tune)} onRecommend={() => setAdvising(true)} />}
+      footer={
+        <WizardFooter
+          form={form}
+          busy={busy}
+          onGo={go}
+          onExit={exit}
+          onSave={() => tune && save(tune)}
+          onRecommend={() => setAdvising(true)}
+        />
+      }
     >
       {onStartOver && step === initial.step && (
         <Banner text={t('wizard.resumed')} testID="draft-resumed">
@@ -99,7 +115,13 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
           onClose={() => setLeaving(false)}
           items={[
             { icon: 'clock', label: t('wizard.keep'), testID: 'keep-draft', onPress: navigator.back },
-            { icon: 'remove', danger: true, label: t('wizard.discard'), testID: 'discard', onPress: async () => (await discardDraft()) && navigator.back() },
+            {
+              icon: 'remove',
+              danger: true,
+              label: t('wizard.discard'),
+              testID: 'discard',
+              onPress: async () => (await discardDraft()) && navigator.back(),
+            },
           ]}
         />
       )}

@@ -22,7 +22,15 @@ type Opening = { fresh: Start | null; unfinished: Start | null };
 async function freshStart({ setupId, kartId }: RouteParams['wizard']): Promise<Start | null> {
   if (!setupId) return { draft: await newSetupDraft(kartId), saved: null };
   const saved = await loadSetup(setupId);
-  return saved && { saved, draft: draftOfSetup(saved, useStore.getState().tracks.find(({ id }) => id === saved.trackId)) };
+  return (
+    saved && {
+      saved,
+      draft: draftOfSetup(
+        saved,
+        useStore.getState().tracks.find(({ id }) => id === saved.trackId),
+      ),
+    }
+  );
 }
 
 async function unfinishedStart(): Promise<Start | null> {
@@ -51,12 +59,22 @@ export function WizardScreen({ setupId, kartId }: RouteParams['wizard']) {
   if (!unfinished) return <Wizard key="fresh" {...fresh} />;
 
   const startOver = async () => (await discardDraft()) && setOpening({ fresh, unfinished: null });
-  const sameWork = unfinished.draft.setupId === fresh.draft.setupId && (!kartId || unfinished.draft.kartId === kartId);
+  const sameWork =
+    unfinished.draft.setupId === fresh.draft.setupId && (!kartId || unfinished.draft.kartId === kartId);
   if (sameWork || resuming) return <Wizard key="unfinished" {...unfinished} onStartOver={startOver} />;
   return (
     <Page title={t('setup.title')} exit="close">
-      <Message icon="edit" title={t('wizard.unfinished')} text={t('wizard.unfinishedDetail', { name: setupName(unfinished.draft, t) })}>
-        <Button kind="primary" label={t('wizard.resume')} onPress={() => setResuming(true)} testID="resume-draft" />
+      <Message
+        icon="edit"
+        title={t('wizard.unfinished')}
+        text={t('wizard.unfinishedDetail', { name: setupName(unfinished.draft, t) })}
+      >
+        <Button
+          kind="primary"
+          label={t('wizard.resume')}
+          onPress={() => setResuming(true)}
+          testID="resume-draft"
+        />
         <Button kind="danger" label={t('wizard.discard')} onPress={startOver} testID="discard-draft" />
       </Message>
     </Page>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { averageSpeedKmh } from '../../core/lap';
-import { AirForm } from '../../widgets/air/AirForm';
 import { Text } from '../../ui/Text';
+import { AirForm } from '../../widgets/air/AirForm';
 import { QuantityField } from '../../widgets/QuantityField';
 import { TrackNameField } from '../../widgets/setup/TrackNameField';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
@@ -35,7 +35,14 @@ export function CarburetorStep({ form: { draft, update } }: Props) {
 }
 
 export function WeatherStep({ form: { draft, track, update, setTrack } }: Props) {
-  return <AirForm draft={draft.air} onChange={(air) => update({ air })} trackId={track?.id ?? null} onTrack={(next) => setTrack(next ?? undefined)} />;
+  return (
+    <AirForm
+      draft={draft.air}
+      onChange={(air) => update({ air })}
+      trackId={track?.id ?? null}
+      onTrack={setTrack}
+    />
+  );
 }
 
 export function TrackStep({ form }: Props) {
@@ -43,7 +50,10 @@ export function TrackStep({ form }: Props) {
   const format = useFormat();
   const { draft, complete, update } = form;
   const { lengthM, lapTimeS, maxSpeedKmh } = draft;
-  const average = complete.track && lengthM && lapTimeS ? format.quantity('maxSpeedKmh', averageSpeedKmh(lengthM, lapTimeS)) : null;
+  const average =
+    complete.track && lengthM && lapTimeS
+      ? format.quantity('maxSpeedKmh', averageSpeedKmh(lengthM, lapTimeS))
+      : null;
   return (
     <>
       <Text tone="quiet">{t('wizard.trackOptional')}</Text>
@@ -60,7 +70,11 @@ export function TrackStep({ form }: Props) {
         onChange={(value) => update({ lapTimeS: value })}
         hint={average ? t('wizard.average', { speed: average }) : t('wizard.lapHint')}
       />
-      <QuantityField field="maxSpeedKmh" value={maxSpeedKmh} onChange={(value) => update({ maxSpeedKmh: value })} />
+      <QuantityField
+        field="maxSpeedKmh"
+        value={maxSpeedKmh}
+        onChange={(value) => update({ maxSpeedKmh: value })}
+      />
     </>
   );
 }

@@ -10,7 +10,10 @@ export function AdviceCurve({ recommendation: { advice, source } }: { recommenda
   const { snapshot } = source;
   return (
     <Panel>
-      <MixturePreview subject={advice && { name: t('advice.recommended'), tune: advice.tune }} against={{ name: sourceName(snapshot, t), tune: snapshot.tune }} />
+      <MixturePreview
+        subject={advice && { name: t('advice.recommended'), tune: advice.tune }}
+        against={{ name: sourceName(snapshot, t), tune: snapshot.tune }}
+      />
     </Panel>
   );
 }

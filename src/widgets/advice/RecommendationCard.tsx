@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ChangeOver } from '../ChangeOver';
 import type { Recommendation, Request } from '../../core/recommend/recommend';
 import { useModel } from '../../state/model';
 import { Inline, Stack } from '../../ui/Layout';
 import { Divider, Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
+import { ChangeOver } from '../ChangeOver';
 import { Delta } from '../mixture/Delta';
 import { JettingFacts } from '../tune/JettingFacts';
 import { carburetorName } from '../tune/names';

@@ -15,7 +15,9 @@ export function useAdvice({ draft, weather, complete }: DraftForm, adapted: Setu
 
   function requestFor(evo: boolean): Request | null {
     if (!trusted || !fuel || !weather || !complete.engine) return null;
-    const source = adapted ? adaptSource(adapted, trusted) : chooseSource({ ...engineOf(draft), evo }, trusted, model);
+    const source = adapted
+      ? adaptSource(adapted, trusted)
+      : chooseSource({ ...engineOf(draft), evo }, trusted, model);
     return { source, weather, ...fuel };
   }
 

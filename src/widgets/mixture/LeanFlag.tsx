@@ -8,5 +8,11 @@ export function LeanFlag({ warnings = [] }: { warnings?: readonly LeanWarning[] 
   const { t } = useTranslation();
   const level = gravest(warnings)?.level;
   if (!level || level === 'note') return null;
-  return <Flag tone={level === 'danger' ? 'lean' : 'caution'} text={t(`mixture.level.${level}`)} testID={`flag-${level}`} />;
+  return (
+    <Flag
+      tone={level === 'danger' ? 'lean' : 'caution'}
+      text={t(`mixture.level.${level}`)}
+      testID={`flag-${level}`}
+    />
+  );
 }

@@ -10,7 +10,12 @@ export function MissingSetup({ loading }: { loading: boolean }) {
   return (
     <Page title={t('setup.title')}>
       {!loading && (
-        <Message icon="search" title={t('setup.missing')} text={t('setup.missingDetail')} testID="setup-missing">
+        <Message
+          icon="search"
+          title={t('setup.missing')}
+          text={t('setup.missingDetail')}
+          testID="setup-missing"
+        >
           <Button label={t('setup.toHome')} onPress={() => services().navigator.home()} />
         </Message>
       )}

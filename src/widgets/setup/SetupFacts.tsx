@@ -12,7 +12,11 @@ function useQuantityFact() {
   const { t } = useTranslation();
   const format = useFormat();
   return (field: Quantity, value: number | null) =>
-    value !== null && { label: t(`terms.field.${field}`), value: format.quantity(field, value), testID: `fact-${field}` };
+    value !== null && {
+      label: t(`terms.field.${field}`),
+      value: format.quantity(field, value),
+      testID: `fact-${field}`,
+    };
 }
 
 export function EnginePanel({ setup }: { setup: Engine & Fuel }) {
@@ -23,7 +27,10 @@ export function EnginePanel({ setup }: { setup: Engine & Fuel }) {
       <Facts
         facts={[
           { label: t('terms.field.engineId'), value: engineName(setup, t) },
-          setup.restrictor && { label: t('terms.field.restrictor'), value: t(`terms.restrictor.${setup.restrictor}`) },
+          setup.restrictor && {
+            label: t('terms.field.restrictor'),
+            value: t(`terms.restrictor.${setup.restrictor}`),
+          },
           fact('fuelDensity', setup.fuelDensity),
           fact('oilPercent', setup.oilPercent),
         ]}

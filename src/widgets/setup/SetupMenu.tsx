@@ -22,8 +22,18 @@ export function SetupMenu({ setup, onClose, onDeleted }: Props) {
           testID: isReference ? 'clear-reference' : 'set-reference',
           onPress: () => setReference(isReference ? null : id),
         },
-        { icon: 'edit', label: t('common.edit'), testID: 'menu-edit', onPress: () => services().navigator.open('wizard', { setupId: id }) },
-        { icon: 'duplicate', label: t('setup.duplicate'), testID: 'duplicate', onPress: () => duplicateSetup(id, t('setup.copyName', { name })) },
+        {
+          icon: 'edit',
+          label: t('common.edit'),
+          testID: 'menu-edit',
+          onPress: () => services().navigator.open('wizard', { setupId: id }),
+        },
+        {
+          icon: 'duplicate',
+          label: t('setup.duplicate'),
+          testID: 'duplicate',
+          onPress: () => duplicateSetup(id, t('setup.copyName', { name })),
+        },
         {
           icon: hidden ? 'show' : 'hide',
           label: t(hidden ? 'setup.show' : 'setup.hide'),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isElsewhere } from '../../core/atTrack';
 import { TEXT_LIMITS } from '../../core/records/ranges';
-import { trackKey } from '../../core/records/track';
+import { nameKey } from '../../core/records/track';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -18,23 +18,47 @@ export function TrackNameField({ form }: { form: DraftForm }) {
   const format = useFormat();
   const tracks = useStore((state) => state.tracks);
   const { draft, track, weather, update, setTrack } = form;
-  const matches = tracks.filter((other) => other !== track && trackKey(other.name).includes(trackKey(draft.trackName)));
+  const matches = tracks.filter(
+    (other) => other !== track && nameKey(other.name).includes(nameKey(draft.trackName)),
+  );
 
   // A known track's length goes with its name, so that it is not saved under another.
-  const rename = (trackName: string) => update({ trackName, ...(track && draft.lengthM === track.lengthM && { lengthM: null }) });
+  const rename = (trackName: string) =>
+    update({ trackName, ...(track && draft.lengthM === track.lengthM && { lengthM: null }) });
 
   return (
     <Stack gap="s">
-      <TextField label={t('wizard.trackName')} placeholder={t('common.optional')} value={draft.trackName} onChange={rename} maxLength={TEXT_LIMITS.name} testID="trackName" />
+      <TextField
+        label={t('wizard.trackName')}
+        placeholder={t('common.optional')}
+        value={draft.trackName}
+        onChange={rename}
+        maxLength={TEXT_LIMITS.name}
+        testID="trackName"
+      />
       {matches.length > 0 && (
         <Inline wrap>
           {matches.slice(0, SUGGESTED).map((match) => (
-            <Button key={match.id} compact icon="track" label={match.name} onPress={() => setTrack(match)} testID="track-suggestion" />
+            <Button
+              key={match.id}
+              compact
+              icon="track"
+              label={match.name}
+              onPress={() => setTrack(match)}
+              testID="track-suggestion"
+            />
           ))}
         </Inline>
       )}
       {track?.altitudeM != null && isElsewhere(weather, track) && (
-        <Banner tone="caution" testID="track-elsewhere" text={t('wizard.trackElsewhere', { name: track.name, altitude: format.quantity('altitudeM', track.altitudeM) })} />
+        <Banner
+          tone="caution"
+          testID="track-elsewhere"
+          text={t('wizard.trackElsewhere', {
+            name: track.name,
+            altitude: format.quantity('altitudeM', track.altitudeM),
+          })}
+        />
       )}
     </Stack>
   );

@@ -1,19 +1,21 @@
 import { useMemo, useState } from 'react';
 import type { Track } from '../../core/records/track';
+import { nameKey } from '../../core/records/track';
 import type { Engine } from '../../core/records/tune';
 import { resolveDraft, type SetupDraft, trackFields, withStartingValues } from '../../core/setupDraft';
 import { useModel } from '../../state/model';
 import { startingValues } from '../../state/newSetup';
 import { timestamp } from '../../state/services';
 import { useStore } from '../../state/store';
-import { trackKey } from '../../core/records/track';
 
 /** A setup as it is being filled in, with what it amounts to so far. */
 export function useSetupDraft(initial: SetupDraft) {
   const model = useModel();
   const [draft, setDraft] = useState(initial);
   const resolved = useMemo(() => resolveDraft(draft, model, timestamp()), [draft, model]);
-  const track = useStore((state) => state.tracks.find(({ name }) => trackKey(name) === trackKey(draft.trackName)));
+  const track = useStore((state) =>
+    state.tracks.find(({ name }) => nameKey(name) === nameKey(draft.trackName)),
+  );
   const update = (change: Partial<SetupDraft>) => setDraft((current) => ({ ...current, ...change }));
 
   async function setEngine(engine: Engine) {
@@ -24,7 +26,14 @@ export function useSetupDraft(initial: SetupDraft) {
     setDraft((current) => withStartingValues(current, before, after));
   }
 
-  return { draft, ...resolved, track, update, setEngine, setTrack: (next?: Track) => update(trackFields(next)) };
+  return {
+    draft,
+    ...resolved,
+    track,
+    update,
+    setEngine,
+    setTrack: (next?: Track) => update(trackFields(next)),
+  };
 }
 
 export type DraftForm = ReturnType<typeof useSetupDraft>;

@@ -24,7 +24,9 @@ export function AddPart({ kind, onAdd, testID }: Props) {
     if (value !== null && (await onAdd(value))) setText('');
   }
 
-  const error = named ? t('input.empty') : t(kind === 'idleJet' ? 'parts.wholeSize' : 'input.outOfRange', RANGES[kind]);
+  const error = named
+    ? t('input.empty')
+    : t(kind === 'idleJet' ? 'parts.wholeSize' : 'input.outOfRange', RANGES[kind]);
   return (
     <Field label={label} error={refused ? error : undefined} testID={testID}>
       <Inline>

@@ -3,10 +3,12 @@ export const home = {
   new: 'New setup',
   board: 'Team board',
   empty: 'No setups yet',
-  whyReference: 'Start with a setup that you know ran right: as your reference, it lets the app carry your own mixture into any air.',
+  whyReference:
+    'Start with a setup that you know ran right: as your reference, it lets the app carry your own mixture into any air.',
   create: 'Create a setup',
   quickJet: 'Just give me a starting jet',
-  noReference: 'No reference yet. Open the menu of a setup that ran right and make it the reference: advice then starts from it.',
+  noReference:
+    'No reference yet. Open the menu of a setup that ran right and make it the reference: advice then starts from it.',
   search: 'Search setups',
   filter: 'Filter',
   all: 'All',

@@ -11,11 +11,17 @@ export const parts = {
   to: 'Largest',
   usualOnly: 'Only sizes ending 0, 2, 5 or 8',
   keepRange: 'I have only these',
-  add: { needle: 'Add a needle', atomizer: 'Add an atomizer', idleJet: 'Add an idle jet', floatWeight: 'Add a float weight, in grams' },
+  add: {
+    needle: 'Add a needle',
+    atomizer: 'Add an atomizer',
+    idleJet: 'Add an idle jet',
+    floatWeight: 'Add a float weight, in grams',
+  },
   wholeSize: 'Enter a whole number from {{min}} to {{max}}.',
   remove: 'Remove {{part}} from the list',
   rulesTitle: 'Challenge rules',
-  rulesNotice: 'Rotax Max Challenge rules vary by year and country, and these lists are unverified: check them against your rulebook. Main jet, clip and air screw are free.',
+  rulesNotice:
+    'Rotax Max Challenge rules vary by year and country, and these lists are unverified: check them against your rulebook. Main jet, clip and air screw are free.',
   free: 'Free: any part is allowed.',
   resetRules: 'Reset the lists',
 } as const;

@@ -17,7 +17,8 @@ export const preferences = {
   law: 'Correction law',
   lawHint: {
     venturi: 'Matches a carburetor maker’s published table. Recommended.',
-    classic: 'The racers’ relative-air-density rule. It changes jets twice as fast, and runs lean in thin air.',
+    classic:
+      'The racers’ relative-air-density rule. It changes jets twice as fast, and runs lean in thin air.',
   },
   defaultEngine: 'Default engine',
   referenceEngine: 'Same as the reference',

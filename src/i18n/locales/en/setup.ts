@@ -29,7 +29,11 @@ export const setup = {
   changeLog: 'Change log',
   noChanges: 'Each edit will be listed here, with what it did to the mixture.',
   olderChanges: 'Show older changes',
-  moved: { rich: '{{delta}} richer {{band}}', lean: '{{delta}} leaner {{band}}', same: 'No effect on the mixture' },
+  moved: {
+    rich: '{{delta}} richer {{band}}',
+    lean: '{{delta}} leaner {{band}}',
+    same: 'No effect on the mixture',
+  },
   inBand: { low: 'in the low range', mid: 'in the mid range', high: 'at full throttle' },
   toReference: 'Against the reference: {{before}} → {{after}}',
 } as const;
