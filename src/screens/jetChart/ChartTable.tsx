@@ -1,0 +1,94 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Stack } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
+import type { CellText, ChartText } from './wording';
+
+/** Six columns have to share a phone's width, whatever the size of its text. */
+const MAX_SCALE = 1.15;
+
+function Heading({ text, role }: { text: string; role: 'columnheader' | 'rowheader' }) {
+  return (
+    <View role={role} style={useStyles().cell}>
+      <Text variant="smallStrong" tone="quiet" maxFontSizeMultiplier={MAX_SCALE}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function Cell({ jet, note, spoken, today, warns }: CellText) {
+  const styles = useStyles();
+  const signal = today ? 'onAccent' : warns ? 'lean' : undefined;
+  return (
+    <View
+      role="cell"
+      accessible
+      aria-label={spoken}
+      testID={today ? 'chart-today' : 'chart-cell'}
+      style={[styles.cell, warns && styles.warns, today && styles.today]}
+    >
+      <Text variant="figure" tone={signal} maxFontSizeMultiplier={MAX_SCALE}>
+        {jet}
+      </Text>
+      <Text
+        variant="small"
+        tone={signal ?? 'quiet'}
+        centred
+        maxFontSizeMultiplier={MAX_SCALE}
+        style={styles.note}
+      >
+        {note}
+      </Text>
+    </View>
+  );
+}
+
+export const ChartTable = memo(function ChartTable({ chart }: { chart: ChartText }) {
+  const styles = useStyles();
+  return (
+    <Stack gap="s">
+      <Text variant="label" tone="quiet" role="heading" aria-level={2}>
+        {chart.columnsTitle}
+      </Text>
+      <View role="table" aria-label={chart.columnsTitle} testID="jet-chart" style={styles.table}>
+        <View role="row" style={styles.headings}>
+          {[chart.rowsUnit, ...chart.columns].map((text) => (
+            <Heading key={text} text={text} role="columnheader" />
+          ))}
+        </View>
+        {chart.rows.map(({ label, cells }) => (
+          <View key={label} role="row" style={styles.row}>
+            <Heading text={label} role="rowheader" />
+            {cells.map((cell, column) => (
+              <Cell key={chart.columns[column]} {...cell} />
+            ))}
+          </View>
+        ))}
+      </View>
+    </Stack>
+  );
+});
+
+const useStyles = themedStyles((colours) => ({
+  table: {
+    backgroundColor: colours.panel,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colours.hairline,
+    overflow: 'hidden',
+  },
+  headings: { flexDirection: 'row', paddingVertical: SPACE.xs, backgroundColor: colours.sunken },
+  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.hairline },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  warns: { backgroundColor: colours.leanWash },
+  today: { backgroundColor: colours.accent, borderColor: colours.onAccent, borderRadius: RADIUS },
+  note: { fontSize: 13, lineHeight: 15, marginTop: -2 },
+}));

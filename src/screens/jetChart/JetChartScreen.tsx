@@ -1,0 +1,50 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Weather } from '../../core/records/weather';
+import type { RouteParams } from '../../core/routes';
+import { useLatestAir } from '../../state/queries';
+import { services } from '../../state/services';
+import { Button } from '../../ui/Button';
+import { Message } from '../../ui/Message';
+import { Page } from '../../widgets/Page';
+import { Chart } from './Chart';
+import { useChartSubject } from './useChartSubject';
+
+/** A reading from longer ago is no longer today's, and may be from another track. */
+const TODAY_MS = 12 * 3_600_000;
+
+export function JetChartScreen(params: RouteParams['jetChart']) {
+  const { t } = useTranslation();
+  const subject = useChartSubject(params);
+  const latest = useLatestAir();
+  const [typed, setTyped] = useState<Weather | null>(null);
+  const [entering, setEntering] = useState(false);
+
+  const recent =
+    latest.data && services().now().getTime() - Date.parse(latest.data.at) < TODAY_MS
+      ? latest.data.weather
+      : null;
+  const weather = [typed, recent, subject?.request.weather].find((reading) => reading?.kind === 'measured');
+  const request = useMemo(() => subject && weather && { ...subject.request, weather }, [subject, weather]);
+  const loading = subject === undefined || latest.isPending;
+  const enterAir = () => setEntering(true);
+
+  return (
+    <>
+      {subject && request && !loading ? (
+        <Chart name={subject.name} request={request} onEnterAir={enterAir} />
+      ) : (
+        <Page title={t('chart.title')} help="jetChart" testID="jet-chart-screen">
+          {subject === null && (
+            <Message icon="chart" title={t('chart.missing')} text={t('chart.missingDetail')} />
+          )}
+          {subject && !loading && (
+            <Message icon="air" title={t('chart.needsReading')} text={t('chart.needsReadingDetail')}>
+              <Button kind="primary" label={t('chart.changeAir')} onPress={enterAir} testID="enter-air" />
+            </Message>
+          )}
+        </Page>
+      )}
+    </>
+  );
+}
