@@ -74,7 +74,7 @@ const PayloadSchema = v.pipe(
 const CHECK_DIGITS = 8;
 const checkOf = (body: string) => fingerprint(body).slice(0, CHECK_DIGITS).toUpperCase();
 
-/** Capitals and digits only, which chat apps leave alone and a QR code packs tightly. Base32 has no 0, so 0 parts it. */
+/** Capitals and digits only, which chat apps leave alone. Base32 has no 0, so 0 parts it. */
 export function writeShareCode(setup: SharedSetup): string {
   const values = [...valuesOf(SETUP_ORDER, setup), ...valuesOf(WEATHER_ORDER, setup.weather)];
   const body = toBase32(utf8fromString(JSON.stringify(values)));

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { assignField, type Column, unitsFor } from '../../core/logbook/columns';
+import { FIELDS } from '../../core/logbook/fields';
+import type { Plan } from '../../core/logbook/plan';
+import type { Sheet } from '../../core/logbook/sheet';
+import { UNITS } from '../../core/units/units';
+import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/Choice';
+import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { Dialog } from '../../widgets/Page';
+import { excerpt, fieldName } from './wording';
+
+/** What is chosen most stands first. Only an export has exact values, and they are always recognised. */
+const OFFERED = [
+  ...(['note', 'ignore'] as const),
+  ...FIELDS.filter((field) => field !== 'note' && field !== 'ignore' && field !== 'record'),
+];
+
+type Props = { sheet: Sheet; plan: Plan; onChange: (columns: Column[]) => void };
+
+export function ColumnList({ sheet: { columns, rows }, plan, onChange }: Props) {
+  const { t } = useTranslation();
+  const [editing, setEditing] = useState<number | null>(null);
+  const exampleOf = (index: number) => excerpt(rows.find(({ cells }) => cells[index])?.cells[index]);
+  const nameOf = ({ header }: Column, index: number) =>
+    excerpt(header) || t('logbook.unnamedColumn', { number: index + 1 });
+
+  function meaningOf({ field }: Column, index: number): string {
+    const unit = UNITS[plan.units[index] ?? 'none'].symbol;
+    const name = fieldName(field, t);
+    const count = plan.noted[index] ?? 0;
+    const meaning = unit ? t('logbook.withUnit', { field: name, unit }) : name;
+    return count > 0 ? `${meaning}\n${t('logbook.noted', { count })}` : meaning;
+  }
+
+  const edited = editing === null ? undefined : columns[editing];
+  const close = () => setEditing(null);
+  return (
+    <>
+      <Panel rows label={t('logbook.columns')}>
+        {columns.map(
+          (column, index) =>
+            (column.header !== '' || exampleOf(index) !== '') && (
+              <Row
+                // biome-ignore lint/suspicious/noArrayIndexKey: a column is its position, and headers can repeat.
+                key={index}
+                label={nameOf(column, index)}
+                detail={meaningOf(column, index)}
+                onPress={() => setEditing(index)}
+                testID="column"
+              />
+            ),
+        )}
+      </Panel>
+      {editing !== null && edited && (
+        <Dialog
+          title={nameOf(edited, editing)}
+          onClose={close}
+          footer={<Button kind="primary" label={t('common.done')} onPress={close} testID="column-done" />}
+        >
+          {exampleOf(editing) ? (
+            <Text tone="quiet">{t('logbook.example', { example: exampleOf(editing) })}</Text>
+          ) : null}
+          {unitsFor(edited.field).length > 1 && (
+            <Choice
+              compact
+              label={t('logbook.unit')}
+              options={unitsFor(edited.field).map((value) => ({ value, label: UNITS[value].symbol }))}
+              value={edited.unit ?? plan.units[editing] ?? null}
+              onChange={(unit) => onChange(columns.map((column) => (column === edited ? { ...column, unit } : column)))}
+              testID="unit"
+            />
+          )}
+          <Choice
+            compact
+            label={t('logbook.readAs')}
+            options={OFFERED.map((value) => ({ value, label: fieldName(value, t) }))}
+            value={edited.field}
+            onChange={(field) => onChange(assignField(columns, editing, field))}
+            testID="field"
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { TFunction } from 'i18next';
+import { type Field, isNumberField } from '../../core/logbook/fields';
+import type { Fill, Problem } from '../../core/logbook/findings';
+import { QUANTITY_RANGES } from '../../core/units/quantities';
+import type { Format } from '../../i18n/format';
+
+export function fieldName(field: Field, t: TFunction): string {
+  switch (field) {
+    case 'date':
+    case 'time':
+    case 'verdict':
+    case 'wet':
+    case 'plugColour':
+    case 'note':
+    case 'record':
+    case 'ignore':
+      return t(`logbook.field.${field}`);
+    case 'engine':
+      return t('terms.field.engineId');
+    default:
+      return t(`terms.field.${field}`);
+  }
+}
+
+const LONGEST_EXCERPT = 40;
+
+/** A cell can be pages long. */
+export const excerpt = (cell = '') =>
+  cell.length > LONGEST_EXCERPT ? `${cell.slice(0, LONGEST_EXCERPT)}…` : cell;
+
+export function problemText(problem: Problem, format: Format, t: TFunction): string {
+  const field = 'field' in problem ? problem.field : undefined;
+  const range = field && isNumberField(field) ? { field, ...QUANTITY_RANGES[field] } : undefined;
+  return t(`logbook.problem.${problem.code}`, {
+    field: field && fieldName(field, t),
+    cell: 'cell' in problem ? excerpt(problem.cell) : '',
+    min: range && format.bare(range.field, range.min),
+    max: range && format.quantity(range.field, range.max),
+  });
+}
+
+export function fillText(fill: Fill, format: Format, t: TFunction): string {
+  if (fill.from !== 'default') return t(`logbook.fill.${fill.from}`, { value: 'value' in fill ? fill.value : '' });
+  return t('logbook.fill.default', {
+    field: t(`terms.field.${fill.field}`),
+    value: isPartFill(fill) ? fill.value : format.quantity(fill.field, fill.value),
+  });
+}
+
+export const isPartFill = (fill: Fill): fill is Extract<Fill, { field: 'needle' | 'atomizer' }> =>
+  fill.from === 'default' && typeof fill.value === 'string';

@@ -1,0 +1,115 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { leanWarnings } from '../../core/mixture/warnings';
+import { chooseSource } from '../../core/recommend/source';
+import { readShare, type SharedSetup } from '../../core/sharing/shareCode';
+import { useModel } from '../../state/model';
+import { postNotice } from '../../state/notices';
+import { useSetup } from '../../state/queries';
+import { services } from '../../state/services';
+import { saveSharedSetup, sharedSetupId } from '../../state/sharedSetups';
+import { useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Facts } from '../../ui/Facts';
+import { Panel } from '../../ui/Panel';
+import { TextField } from '../../ui/TextField';
+import { sourceName } from '../../widgets/advice/sourceName';
+import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
+import { MixturePreview } from '../../widgets/mixture/MixturePreview';
+import { Page } from '../../widgets/Page';
+import { conditionFacts, SharedHeading } from '../../widgets/SharedSetup';
+import { JettingFacts } from '../../widgets/tune/JettingFacts';
+import { PartNotes } from '../../widgets/tune/PartNotes';
+import { useBusy } from '../../widgets/useBusy';
+import { useFormat } from '../../widgets/useFormat';
+
+/** The setup is judged only by what the receiver trusts: their reference, or else the baseline. */
+function SharedPreview({ setup }: { setup: SharedSetup }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const model = useModel();
+  const reference = useStore((state) => state.reference);
+  const { snapshot: own } = useMemo(() => chooseSource(setup, { reference }, model), [setup, reference, model]);
+  return (
+    <>
+      <Panel testID="shared-setup">
+        <SharedHeading setup={setup} />
+        <JettingFacts jetting={setup} />
+      </Panel>
+      <LeanWarnings warnings={leanWarnings(setup, own, model)} against={own} />
+      <PartNotes setup={setup} />
+      <Panel>
+        <MixturePreview
+          subject={{ name: t('share.sharedSetup'), tune: setup }}
+          against={{ name: sourceName(own, t), tune: own.tune }}
+        />
+      </Panel>
+      <Banner text={t('share.caution')} />
+      <Panel label={t('share.fuelAndAir')}>
+        <Facts facts={conditionFacts(setup, format, t)} />
+      </Panel>
+    </>
+  );
+}
+
+export function ReceiveScreen({ code }: { code?: string }) {
+  const { t } = useTranslation();
+  const model = useModel();
+  const [pasted, setPasted] = useState<string | null>(null);
+  const text = pasted ?? code ?? '';
+  const reading = useMemo(() => readShare(text, model), [text, model]);
+  const id = reading.ok ? sharedSetupId(reading.code) : null;
+  const { data: saved, isPending } = useSetup(id);
+  const [busy, run] = useBusy();
+  const { navigator } = services();
+
+  async function save() {
+    if (!reading.ok || !id || !(await saveSharedSetup(id, reading.setup))) return;
+    postNotice({ text: t('share.saved') });
+    navigator.home();
+  }
+
+  return (
+    <Page
+      title={t('share.receive')}
+      help="sharing"
+      testID="receive-screen"
+      footer={
+        saved && !busy ? (
+          <Button
+            kind="primary"
+            label={t('share.openSaved')}
+            onPress={() => navigator.open('setup', { setupId: saved.id })}
+            testID="open-saved"
+          />
+        ) : (
+          <Button
+            kind="primary"
+            label={t('share.save')}
+            disabled={!reading.ok || isPending || busy}
+            onPress={() => run(save)}
+            testID="confirm"
+          />
+        )
+      }
+    >
+      {saved && !busy && <Banner tone="right" text={t('share.alreadySaved')} />}
+      {reading.ok ? (
+        <SharedPreview setup={reading.setup} />
+      ) : (
+        <TextField
+          multiline
+          label={t('share.paste')}
+          hint={t('share.pasteHint')}
+          error={text.trim() ? t(`share.refusal.${reading.reason}`) : undefined}
+          value={text}
+          onChange={setPasted}
+          autoCapitalize="none"
+          autoCorrect={false}
+          testID="shared-text"
+        />
+      )}
+    </Page>
+  );
+}

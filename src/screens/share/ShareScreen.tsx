@@ -1,0 +1,103 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { JETTING_FIELDS } from '../../core/records/origin';
+import { routePath } from '../../core/routePath';
+import { type SharedSetup, writeShareCode } from '../../core/sharing/shareCode';
+import type { Format } from '../../i18n/format';
+import { postNotice } from '../../state/notices';
+import { useSetup } from '../../state/queries';
+import { services } from '../../state/services';
+import { useStore } from '../../state/store';
+import { Button } from '../../ui/Button';
+import { Columns } from '../../ui/Layout';
+import { Message } from '../../ui/Message';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { Page } from '../../widgets/Page';
+import { conditionFacts, SharedHeading } from '../../widgets/SharedSetup';
+import { engineName, partText } from '../../widgets/tune/names';
+import { useFormat } from '../../widgets/useFormat';
+import { QR_CAPACITY, QrCode } from './QrCode';
+
+/** A message that is of use to someone without the app too. */
+function messageOf(setup: SharedSetup, link: string, format: Format, t: TFunction): string {
+  const facts = [
+    { label: t('terms.field.engineId'), value: engineName(setup, t) },
+    ...(setup.restrictor
+      ? [{ label: t('terms.field.restrictor'), value: t(`terms.restrictor.${setup.restrictor}`) }]
+      : []),
+    ...JETTING_FIELDS.map((part) => ({
+      label: t(`terms.field.${part}`),
+      value: partText(part, setup[part], format, t),
+    })),
+    ...conditionFacts(setup, format, t),
+  ];
+  return [
+    t('share.text.heading', { name: setup.name || engineName(setup, t) }),
+    ...facts.map(({ label, value }) => t('share.text.line', { label, value })),
+    '',
+    t('share.text.open'),
+    link,
+  ].join('\n');
+}
+
+export function ShareScreen({ setupId }: { setupId: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data: setup, isPending } = useSetup(setupId);
+  const track = useStore((state) => state.tracks.find(({ id }) => id === setup?.trackId));
+  const page = { title: t('share.title'), help: 'sharing', testID: 'share-screen' } as const;
+  if (!setup) return <Page {...page}>{!isPending && <Message icon="info" title={t('share.gone')} />}</Page>;
+
+  const { sharing } = services();
+  const shared = { ...setup, trackName: track?.name ?? '' };
+  const link = sharing.linkBase() + routePath('receive', { code: writeShareCode(shared) });
+
+  async function send(text: string) {
+    try {
+      if ((await sharing.shareText(text)) === 'copied') postNotice({ text: t('share.copied') });
+    } catch {
+      postNotice({ text: t('share.failed') }, { tone: 'error' });
+    }
+  }
+
+  return (
+    <Page
+      {...page}
+      footer={
+        <Columns>
+          <Button label={t('share.sendLink')} onPress={() => send(link)} testID="share-link" />
+          <Button
+            kind="primary"
+            icon="share"
+            label={t('share.sendText')}
+            onPress={() => send(messageOf(shared, link, format, t))}
+            testID="share-text"
+          />
+        </Columns>
+      }
+    >
+      <Panel>
+        <SharedHeading setup={shared} />
+        {link.length <= QR_CAPACITY && (
+          <>
+            <QrCode text={link} label={t('share.qr', { name: setup.name || engineName(setup, t) })} />
+            <Text variant="small" tone="quiet" centred>
+              {t('share.scan')}
+            </Text>
+          </>
+        )}
+      </Panel>
+      <TextField
+        label={t('share.link')}
+        hint={t('share.privacy')}
+        value={link}
+        onChange={() => {}}
+        showSoftInputOnFocus={false}
+        selectTextOnFocus
+        testID="link"
+      />
+    </Page>
+  );
+}

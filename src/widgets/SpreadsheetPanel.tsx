@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ExportOptions } from '../core/logbook/export';
+import { postNotice } from '../state/notices';
+import { pickLogbook } from '../state/pickedLogbook';
+import { services } from '../state/services';
+import { Button } from '../ui/Button';
+import { Choice } from '../ui/Choice';
+import { Columns } from '../ui/Layout';
+import { Divider, Panel } from '../ui/Panel';
+import { Text } from '../ui/Text';
+import { JobProgress } from './JobProgress';
+import { useFormat } from './useFormat';
+import { useJob } from './useJob';
+
+const TABLES = ['setups', 'runs'] as const;
+
+export function SpreadsheetPanel() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const job = useJob();
+  const [chosenMark, setMark] = useState<'point' | 'comma' | null>(null);
+  const mark = chosenMark ?? (format.decimalMark === ',' ? 'comma' : 'point');
+
+  async function startImport() {
+    try {
+      if (await pickLogbook()) services().navigator.open('importCsv', {});
+    } catch {
+      postNotice({ text: t('logbook.refusal.unreadable') }, { tone: 'error' });
+    }
+  }
+
+  async function startExport(table: ExportOptions['table']) {
+    const options: ExportOptions = { table, units: format.units, decimalMark: mark === 'comma' ? ',' : '.' };
+    try {
+      const outcome = await job.run(async (pace) => {
+        const { exportCsv } = await import('../state/logbookExport');
+        return exportCsv(options, pace);
+      });
+      if (outcome === 'saved' || outcome === 'empty') postNotice({ text: t(`logbook.export.${outcome}.${table}`) });
+    } catch {
+      postNotice({ text: t('logbook.export.failed') }, { tone: 'error' });
+    }
+  }
+
+  return (
+    <Panel label={t('logbook.panel')}>
+      <Text variant="small" tone="quiet">
+        {t('logbook.pitch')}
+      </Text>
+      <Button icon="upload" label={t('logbook.importFile')} onPress={startImport} testID="import-csv" />
+      <Divider />
+      <Choice
+        compact
+        label={t('logbook.export.mark')}
+        options={[
+          { value: 'point', label: t('logbook.export.point') },
+          { value: 'comma', label: t('logbook.export.comma') },
+        ]}
+        value={mark}
+        onChange={setMark}
+        testID="csv-mark"
+      />
+      {job.fraction ? (
+        <JobProgress label={t('logbook.export.working')} fraction={job.fraction} onCancel={job.cancel} />
+      ) : (
+        <Columns>
+          {TABLES.map((table) => (
+            <Button
+              key={table}
+              icon="download"
+              label={t(`logbook.export.${table}`)}
+              onPress={() => startExport(table)}
+              testID={`export-${table}`}
+            />
+          ))}
+        </Columns>
+      )}
+    </Panel>
+  );
+}
