@@ -1,3 +1,4 @@
+import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { start } from '../state/start';
 import type { DatabaseStatus } from '../state/status';
@@ -7,6 +8,8 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { ports } from './ports';
 
+const Damaged = lazy(() => import('./Damaged'));
+
 /** Shown in place of any screen while the database cannot be used. */
 export function NotReady({ status }: { status: DatabaseStatus }) {
   const { t } = useTranslation();
@@ -15,7 +18,20 @@ export function NotReady({ status }: { status: DatabaseStatus }) {
       {status.state === 'waiting' && (
         <Message icon="info" title={t('start.otherTab')} text={t('start.otherTabText')} testID="other-tab" />
       )}
-      {'detail' in status && (
+      {status.state === 'newer' && (
+        <Message
+          icon="info"
+          title={t('data.newer.title')}
+          text={t('data.newer.text')}
+          testID="newer-database"
+        />
+      )}
+      {status.state === 'damaged' && (
+        <Suspense>
+          <Damaged detail={status.detail} />
+        </Suspense>
+      )}
+      {status.state === 'failed' && (
         <Message
           icon="warning"
           title={t('start.noStorage')}

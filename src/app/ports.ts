@@ -6,6 +6,7 @@ import { location } from '../platform/location';
 import { navigator } from '../platform/navigation/stack';
 import { network } from '../platform/network';
 import { sharing } from '../platform/sharing';
+import { keepStorage } from '../platform/storage';
 import { importedObservations } from '../state/observations';
 import type { Ports } from '../state/start';
 
@@ -17,6 +18,7 @@ export const ports: Ports = {
   sharing,
   stations: new BundledStationSource(importedObservations),
   openDatabase,
+  keepStorage,
   now: () => new Date(Date.now()),
   newId,
 };

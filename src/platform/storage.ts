@@ -1,2 +1,2 @@
-/** Asks the system not to clear the app's data by itself, and says whether it agreed. A phone never does. */
+/** A phone clears an app's own files only when the user asks. */
 export const keepStorage = async (): Promise<boolean> => true;

@@ -11,6 +11,8 @@ export type Services = {
   sharing: Sharing;
   stations: StationSource;
   openDatabase: OpenDatabase;
+  /** Asks the system never to clear the app's data by itself, and says whether it agreed. */
+  keepStorage(): Promise<boolean>;
   db: Database;
   now(): Date;
   newId(): string;

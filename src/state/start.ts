@@ -5,7 +5,7 @@ import { migrate, NewerDatabaseError } from '../db/migrations';
 import { postNotice, useNotices } from './notices';
 import { queryClient } from './queryClient';
 import { type Services, services, setServices } from './services';
-import { setDatabaseStatus } from './status';
+import { setDatabaseStatus, useStorageKept } from './status';
 import { readStore, showStore } from './store';
 
 export type Ports = Omit<Services, 'db'>;
@@ -28,6 +28,11 @@ async function putToUse(generation: number, fill?: (sql: Sql) => Promise<void>):
   setServices({ ...services(), db });
   queryClient.clear();
   setDatabaseStatus({ state: 'ready' });
+  // Not awaited: Firefox puts the question to the user.
+  services()
+    .keepStorage()
+    .catch(() => false)
+    .then((kept) => useStorageKept.setState(kept, true));
 }
 
 /** Opens the database and fills the store. It never rejects: `useDatabaseStatus` says how it went. */

@@ -41,6 +41,7 @@ export async function startDevice(folder = ':memory:', idPrefix = 'id') {
 
   const ports: Ports = {
     openDatabase,
+    keepStorage: async () => true,
     now: () => {
       clock += 60_000;
       return new Date(clock);

@@ -86,4 +86,10 @@ export const data = {
       'The app opens empty. The damaged file stays on this device, but the app no longer tries to open it. You can still restore a backup later, in Preferences.',
     emptyConfirm: 'Start empty',
   },
+  crashed: {
+    title: 'This screen stopped working',
+    text: 'Everything you saved is safe. If it keeps happening, make a backup and report the line below.',
+    back: 'Go back',
+    preferences: 'Open Preferences',
+  },
 } as const;

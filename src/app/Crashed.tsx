@@ -1,0 +1,53 @@
+import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { postNotice } from '../state/notices';
+import { services } from '../state/services';
+import { Button } from '../ui/Button';
+import { Message } from '../ui/Message';
+import { Text } from '../ui/Text';
+import { Page } from '../widgets/Page';
+import { useBusy } from '../widgets/useBusy';
+
+const backUp = () =>
+  import('../state/backup').then(
+    ({ exportBackup }) => exportBackup(),
+    () => postNotice({ code: 'backupFailed' }, { tone: 'error' }),
+  );
+
+/** Takes the place of a screen that threw. The other screens and the database are unaffected. */
+export function Crashed({ error, resetErrorBoundary, isHome }: FallbackProps & { isHome: boolean }) {
+  const { t } = useTranslation();
+  const [busy, run] = useBusy();
+  const { navigator } = services();
+  return (
+    <Page title={t('common.appName')} exit={isHome ? 'none' : 'back'}>
+      <Message icon="warning" title={t('data.crashed.title')} text={t('data.crashed.text')} testID="crashed">
+        {!isHome && (
+          <Button
+            kind="primary"
+            label={t('data.crashed.back')}
+            onPress={() => navigator.back()}
+            testID="leave"
+          />
+        )}
+        <Button label={t('start.retry')} onPress={() => resetErrorBoundary()} testID="retry" />
+        <Button
+          icon="download"
+          label={t(busy ? 'data.backup.working' : 'data.backup.export')}
+          onPress={() => run(backUp)}
+          testID="export-backup"
+        />
+        {isHome && (
+          <Button
+            label={t('data.crashed.preferences')}
+            onPress={() => navigator.open('preferences', {})}
+            testID="open-preferences"
+          />
+        )}
+        <Text variant="small" tone="quiet" centred selectable>
+          {String(error)}
+        </Text>
+      </Message>
+    </Page>
+  );
+}
