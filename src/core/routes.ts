@@ -11,6 +11,10 @@ export type RouteParams = {
   compare: { setupIds?: string };
   parts: Record<never, string>;
   rules: Record<never, string>;
+  share: { setupId: string };
+  /** With no code, takes pasted text. */
+  receive: { code?: string };
+  importCsv: Record<never, string>;
   tracks: Record<never, string>;
   preferences: Record<never, string>;
   help: Record<never, string>;
@@ -33,6 +37,9 @@ export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
   compare: 'page',
   parts: 'page',
   rules: 'page',
+  share: 'page',
+  receive: 'page',
+  importCsv: 'modal',
   tracks: 'page',
   preferences: 'page',
   help: 'page',
@@ -46,5 +53,6 @@ type NeedsParams = { [Name in RouteName]: Record<never, string> extends RoutePar
 /** What a link must carry to open each screen that cannot do without. */
 export const REQUIRED_PARAMS: { [Name in NeedsParams[RouteName]]: readonly (keyof RouteParams[Name])[] } = {
   setup: ['setupId'],
+  share: ['setupId'],
   helpTopic: ['topic'],
 };

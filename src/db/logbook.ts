@@ -83,7 +83,9 @@ export async function insertImport(
   }
 
   const unused = (table: string, field: string) =>
-    ['setups', 'runs'].map((user) => `AND NOT EXISTS (SELECT 1 FROM ${user} WHERE ${field} = ${table}.id)`).join(' ');
+    ['setups', 'runs']
+      .map((user) => `AND NOT EXISTS (SELECT 1 FROM ${user} WHERE ${field} = ${table}.id)`)
+      .join(' ');
   const deletions = (
     [
       ['runs', ''],

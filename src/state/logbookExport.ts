@@ -4,7 +4,10 @@ import { eachEntryBatch } from '../db/logbook';
 import type { Pace } from './job';
 import { services } from './services';
 
-export async function exportCsv(options: ExportOptions, pace: Pace): Promise<'saved' | 'cancelled' | 'empty'> {
+export async function exportCsv(
+  options: ExportOptions,
+  pace: Pace,
+): Promise<'saved' | 'cancelled' | 'empty'> {
   const { db, files, now } = services();
   const parts = [csvHeader(options)];
   const count = await eachEntryBatch(db, options.table, async (entries, fraction) => {

@@ -21,7 +21,10 @@ export async function openLogbook(file: PickedFile, pace: Pace): Promise<SheetRe
 export async function previewImport(sheet: Sheet, answers: Answers, pace: Pace): Promise<Plan> {
   const ids = await entryIds(services().db);
   const { karts, tracks } = useStore.getState();
-  return runSteps(planImport(sheet, answers, { ids, karts, tracks, model: currentModel(), now: timestamp() }), pace);
+  return runSteps(
+    planImport(sheet, answers, { ids, karts, tracks, model: currentModel(), now: timestamp() }),
+    pace,
+  );
 }
 
 export const confirmImport = (records: NewRecords, message: NoticeMessage, pace: Pace) =>

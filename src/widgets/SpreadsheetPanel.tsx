@@ -37,7 +37,8 @@ export function SpreadsheetPanel() {
         const { exportCsv } = await import('../state/logbookExport');
         return exportCsv(options, pace);
       });
-      if (outcome === 'saved' || outcome === 'empty') postNotice({ text: t(`logbook.export.${outcome}.${table}`) });
+      if (outcome === 'saved' || outcome === 'empty')
+        postNotice({ text: t(`logbook.export.${outcome}.${table}`) });
     } catch {
       postNotice({ text: t('logbook.export.failed') }, { tone: 'error' });
     }

@@ -70,7 +70,9 @@ export function ColumnList({ sheet: { columns, rows }, plan, onChange }: Props) 
               label={t('logbook.unit')}
               options={unitsFor(edited.field).map((value) => ({ value, label: UNITS[value].symbol }))}
               value={edited.unit ?? plan.units[editing] ?? null}
-              onChange={(unit) => onChange(columns.map((column) => (column === edited ? { ...column, unit } : column)))}
+              onChange={(unit) =>
+                onChange(columns.map((column) => (column === edited ? { ...column, unit } : column)))
+              }
               testID="unit"
             />
           )}

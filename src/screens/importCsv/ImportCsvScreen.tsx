@@ -30,7 +30,11 @@ export function ImportCsvScreen() {
   if (file && reading?.ok) return <Preview name={file.name} sheet={reading.sheet} onFailure={fail} />;
   if (file && !reading) {
     const { back } = services().navigator;
-    return <ImportPage footer={<JobProgress label={t('logbook.reading')} fraction={fraction ?? 0} onCancel={back} />} />;
+    return (
+      <ImportPage
+        footer={<JobProgress label={t('logbook.reading')} fraction={fraction ?? 0} onCancel={back} />}
+      />
+    );
   }
   const refusal = reading?.ok === false ? reading.refusal : null;
   return (

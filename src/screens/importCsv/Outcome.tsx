@@ -28,7 +28,9 @@ export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; pla
   const { setups, runs, karts, tracks } = plan.records;
   const bad = plan.badRows.length;
   const lacking = plan.badRows[0]?.problems.flatMap((problem) =>
-    problem.code === 'missing' && !sheet.columns.some(({ field }) => field === problem.field) ? problem.field : [],
+    problem.code === 'missing' && !sheet.columns.some(({ field }) => field === problem.field)
+      ? problem.field
+      : [],
   );
   const remarks = [
     plan.waiting > 0 && t('logbook.waiting', { count: plan.waiting }),
@@ -45,7 +47,12 @@ export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; pla
         facts={[
           { label: t('logbook.count.setups'), value: format.number(setups.length), testID: 'new-setups' },
           { label: t('logbook.count.runs'), value: format.number(runs.length), testID: 'new-runs' },
-          { label: t('logbook.count.bad'), value: format.number(bad), tone: bad ? 'lean' : 'ink', testID: 'bad-rows' },
+          {
+            label: t('logbook.count.bad'),
+            value: format.number(bad),
+            tone: bad ? 'lean' : 'ink',
+            testID: 'bad-rows',
+          },
         ]}
       />
       {remarks.length > 0 && <Text variant="small">{remarks.join('\n')}</Text>}

@@ -32,7 +32,9 @@ const Details = memo(function Details({ name, sheet, plan, answers, onAnswer, on
   return (
     <>
       <Summary name={name} sheet={sheet} plan={plan} />
-      {plan.questions.length > 0 && <Questions questions={plan.questions} answers={answers} onAnswer={onAnswer} />}
+      {plan.questions.length > 0 && (
+        <Questions questions={plan.questions} answers={answers} onAnswer={onAnswer} />
+      )}
       {plan.badRows.length > 0 && <BadRows badRows={plan.badRows} />}
       <Fills fills={plan.fills} onAnswer={onAnswer} />
       {plan.samples.length > 0 && (
@@ -77,7 +79,9 @@ export function Preview({ name, sheet: asRead, onFailure }: Props) {
 
   function footer() {
     if (writing.fraction !== null) {
-      return <JobProgress label={t('logbook.writing')} fraction={writing.fraction} onCancel={writing.cancel} />;
+      return (
+        <JobProgress label={t('logbook.writing')} fraction={writing.fraction} onCancel={writing.cancel} />
+      );
     }
     if (!plan || checked) {
       return <JobProgress label={t('logbook.checking')} fraction={checked ?? 0} onCancel={navigator.back} />;

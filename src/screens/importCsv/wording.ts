@@ -40,7 +40,8 @@ export function problemText(problem: Problem, format: Format, t: TFunction): str
 }
 
 export function fillText(fill: Fill, format: Format, t: TFunction): string {
-  if (fill.from !== 'default') return t(`logbook.fill.${fill.from}`, { value: 'value' in fill ? fill.value : '' });
+  if (fill.from !== 'default')
+    return t(`logbook.fill.${fill.from}`, { value: 'value' in fill ? fill.value : '' });
   return t('logbook.fill.default', {
     field: t(`terms.field.${fill.field}`),
     value: isPartFill(fill) ? fill.value : format.quantity(fill.field, fill.value),

@@ -11,6 +11,7 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { BackupPanel } from '../../widgets/BackupPanel';
 import { Page } from '../../widgets/Page';
+import { SpreadsheetPanel } from '../../widgets/SpreadsheetPanel';
 
 /** Each in its own language, so that it can be found from any other. */
 const LANGUAGE_NAMES: Record<Language, string> = {
@@ -24,7 +25,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 
 const AUTO = 'auto';
 
-const open = (name: 'parts' | 'rules' | 'tracks') => () => services().navigator.open(name, {});
+const open = (name: 'parts' | 'rules' | 'tracks' | 'receive') => () => services().navigator.open(name, {});
 
 export function PreferencesScreen() {
   const { t } = useTranslation();
@@ -47,6 +48,7 @@ export function PreferencesScreen() {
           testID="open-rules"
         />
         <Row icon="track" label={t('preferences.tracks')} onPress={open('tracks')} testID="open-tracks" />
+        <Row icon="paste" label={t('preferences.receive')} onPress={open('receive')} testID="open-receive" />
       </Panel>
       <Panel label={t('preferences.display')}>
         <Choice
@@ -105,6 +107,7 @@ export function PreferencesScreen() {
         />
       </Panel>
       <BackupPanel />
+      <SpreadsheetPanel />
       <Text variant="small" tone="quiet" centred>
         {t('preferences.privacy')}
       </Text>

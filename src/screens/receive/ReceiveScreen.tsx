@@ -30,7 +30,10 @@ function SharedPreview({ setup }: { setup: SharedSetup }) {
   const format = useFormat();
   const model = useModel();
   const reference = useStore((state) => state.reference);
-  const { snapshot: own } = useMemo(() => chooseSource(setup, { reference }, model), [setup, reference, model]);
+  const { snapshot: own } = useMemo(
+    () => chooseSource(setup, { reference }, model),
+    [setup, reference, model],
+  );
   return (
     <>
       <Panel testID="shared-setup">

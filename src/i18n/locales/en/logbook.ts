@@ -25,7 +25,8 @@ export const logbook = {
     tooLarge: 'It is larger than {{megabytes}} MB. Split it into smaller files.',
     tooManyRows: 'It has more than {{rows}} rows. Split it into smaller files.',
     tooManyColumns: 'It has more than {{columns}} columns. Delete those that you do not need.',
-    workbook: 'It is a workbook. In your spreadsheet, use Save As with the type “CSV UTF-8”, and choose that file.',
+    workbook:
+      'It is a workbook. In your spreadsheet, use Save As with the type “CSV UTF-8”, and choose that file.',
     notUtf8:
       'Its text is not UTF-8, so accents and ° signs would be garbled. In your spreadsheet, use Save As with the type “CSV UTF-8”, and choose that file.',
     empty: 'It is empty, or has no column names. Its first row should name the columns, such as “Main jet”.',
