@@ -5,7 +5,7 @@ import { LANGUAGES, type Language } from '../core/records/preferences';
 import * as english from './locales/en';
 import type { Strings } from './strings';
 
-const LOADERS: Partial<Record<Language, () => Promise<Strings>>> = {};
+const LOADERS: Partial<Record<Language, () => Promise<Strings>>> = { es: () => import('./locales/es') };
 
 /** The language that a tag such as `pt-BR` is written in, if the app speaks it. */
 export const languageOf = (tag: string) => LANGUAGES.find((language) => language === tag.split('-')[0]);

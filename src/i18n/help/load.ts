@@ -6,6 +6,6 @@ export type HelpTopic = keyof typeof english;
 
 export type Help = Record<HelpTopic, Topic>;
 
-const LOADERS: Partial<Record<Language, () => Promise<Help>>> = {};
+const LOADERS: Partial<Record<Language, () => Promise<Help>>> = { es: () => import('./es') };
 
 export const loadHelp = (language: Language): Promise<Help> => LOADERS[language]?.() ?? import('./en');

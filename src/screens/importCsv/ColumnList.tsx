@@ -45,7 +45,6 @@ export function ColumnList({ sheet: { columns, rows }, plan, onChange }: Props) 
           (column, index) =>
             (column.header !== '' || exampleOf(index) !== '') && (
               <Row
-                // biome-ignore lint/suspicious/noArrayIndexKey: a column is its position, and headers can repeat.
                 key={index}
                 label={nameOf(column, index)}
                 detail={meaningOf(column, index)}

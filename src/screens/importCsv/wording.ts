@@ -32,10 +32,10 @@ export function problemText(problem: Problem, format: Format, t: TFunction): str
   const field = 'field' in problem ? problem.field : undefined;
   const range = field && isNumberField(field) ? { field, ...QUANTITY_RANGES[field] } : undefined;
   return t(`logbook.problem.${problem.code}`, {
-    field: field && fieldName(field, t),
+    field: field ? fieldName(field, t) : '',
     cell: 'cell' in problem ? excerpt(problem.cell) : '',
-    min: range && format.bare(range.field, range.min),
-    max: range && format.quantity(range.field, range.max),
+    min: range ? format.bare(range.field, range.min) : '',
+    max: range ? format.quantity(range.field, range.max) : '',
   });
 }
 

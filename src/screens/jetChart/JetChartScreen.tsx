@@ -7,6 +7,7 @@ import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Page } from '../../widgets/Page';
+import { AirPage } from './AirPage';
 import { Chart } from './Chart';
 import { useChartSubject } from './useChartSubject';
 
@@ -29,22 +30,24 @@ export function JetChartScreen(params: RouteParams['jetChart']) {
   const loading = subject === undefined || latest.isPending;
   const enterAir = () => setEntering(true);
 
+  function takeAir(next: Weather | null) {
+    setTyped(next ?? typed);
+    setEntering(false);
+  }
+
+  if (entering) return <AirPage shown={weather ?? undefined} onDone={takeAir} />;
+  if (subject && request && !loading)
+    return <Chart name={subject.name} request={request} onEnterAir={enterAir} />;
   return (
-    <>
-      {subject && request && !loading ? (
-        <Chart name={subject.name} request={request} onEnterAir={enterAir} />
-      ) : (
-        <Page title={t('chart.title')} help="jetChart" testID="jet-chart-screen">
-          {subject === null && (
-            <Message icon="chart" title={t('chart.missing')} text={t('chart.missingDetail')} />
-          )}
-          {subject && !loading && (
-            <Message icon="air" title={t('chart.needsReading')} text={t('chart.needsReadingDetail')}>
-              <Button kind="primary" label={t('chart.changeAir')} onPress={enterAir} testID="enter-air" />
-            </Message>
-          )}
-        </Page>
+    <Page title={t('chart.title')} help="jetChart" testID="jet-chart-screen">
+      {subject === null && (
+        <Message icon="chart" title={t('chart.missing')} text={t('chart.missingDetail')} />
       )}
-    </>
+      {subject && !loading && (
+        <Message icon="air" title={t('chart.needsReading')} text={t('chart.needsReadingDetail')}>
+          <Button kind="primary" label={t('chart.changeAir')} onPress={enterAir} testID="enter-air" />
+        </Message>
+      )}
+    </Page>
   );
 }

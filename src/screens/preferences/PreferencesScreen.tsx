@@ -17,10 +17,6 @@ import { SpreadsheetPanel } from '../../widgets/SpreadsheetPanel';
 const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   es: 'Español',
-  it: 'Italiano',
-  de: 'Deutsch',
-  fr: 'Français',
-  pt: 'Português',
 };
 
 const AUTO = 'auto';

@@ -6,7 +6,7 @@ export const preferences = {
   noTracks: 'No tracks yet',
   noTracksDetail: 'Name the track when you save a setup, and its altitude is remembered.',
   trackHint: 'Giving it another track’s name joins the two. Deleting it keeps its setups.',
-  receive: 'Receive a shared setup',
+  receive: 'Receive a setup',
   display: 'Display',
   units: 'Units',
   unitSystem: { metric: 'Metric', imperial: 'Imperial' },

@@ -1,0 +1,6 @@
+export * from './air';
+export * from './basics';
+export * from './data';
+export * from './logbook';
+export * from './setups';
+export * from './tools';

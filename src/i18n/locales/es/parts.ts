@@ -1,0 +1,27 @@
+export const parts = {
+  title: 'Piezas',
+  kind: 'Tipo de pieza',
+  atHand: 'Tienes {{have}} de {{total}}. Toca una para tacharla: los consejos solo usan lo que tienes.',
+  all: 'Todas',
+  none: 'Ninguna',
+  usual: 'En 0, 2, 5, 8',
+  range: 'Un intervalo…',
+  rangeTitle: 'Un intervalo de chiclés de alta',
+  from: 'El menor',
+  to: 'El mayor',
+  usualOnly: 'Solo medidas acabadas en 0, 2, 5 u 8',
+  keepRange: 'Solo tengo estos',
+  add: {
+    needle: 'Añadir una aguja',
+    atomizer: 'Añadir un pulverizador',
+    idleJet: 'Añadir un chiclé de baja',
+    floatWeight: 'Añadir un peso de flotador, en gramos',
+  },
+  wholeSize: 'Introduce un entero entre {{min}} y {{max}}.',
+  remove: 'Quitar {{part}} de la lista',
+  rulesTitle: 'Reglamento Challenge',
+  rulesNotice:
+    'El reglamento del Rotax Max Challenge cambia según el año y el país, y estas listas no están verificadas: compáralas con el tuyo. Chiclé de alta, clip y tornillo del aire son libres.',
+  free: 'Libre: se permite cualquier pieza.',
+  resetRules: 'Restablecer las listas',
+};

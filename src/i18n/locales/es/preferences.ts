@@ -1,0 +1,27 @@
+export const preferences = {
+  title: 'Preferencias',
+  partsDetail: 'Los chiclés y agujas de tu caja',
+  rulesDetail: 'Las piezas que permite tu campeonato',
+  tracks: 'Circuitos',
+  noTracks: 'Aún no hay circuitos',
+  noTracksDetail: 'Nombra el circuito al guardar un reglaje y se recordará su altitud.',
+  trackHint: 'Darle el nombre de otro circuito los une. Al eliminarlo se conservan sus reglajes.',
+  receive: 'Recibir un reglaje',
+  display: 'Pantalla',
+  units: 'Unidades',
+  unitSystem: { metric: 'Métricas', imperial: 'Imperiales' },
+  theme: 'Tema',
+  themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+  language: 'Idioma',
+  deviceLanguage: 'El del dispositivo',
+  jetting: 'Carburación',
+  law: 'Ley de corrección',
+  lawHint: {
+    venturi: 'Coincide con la tabla publicada por un fabricante de carburadores. Recomendada.',
+    classic:
+      'La regla de la densidad relativa del paddock. Cambia el chiclé el doble de rápido y va pobre con aire poco denso.',
+  },
+  defaultEngine: 'Motor por defecto',
+  referenceEngine: 'El de la referencia',
+  privacy: 'Todo se queda en este dispositivo. La app no recoge nada ni se conecta a la red.',
+};

@@ -1,0 +1,21 @@
+export const tune = {
+  model: 'Modelo',
+  evoEngine: '{{name}} Evo',
+  nonEvoEngine: '{{name}} no Evo',
+  restrictorNeeded: 'Elige el restrictor: los motores Mini y Micro llevan uno.',
+  carburetorHint: 'Las letras están grabadas en el carburador, tras «VHSB 34».',
+  oilHint: 'Un porcentaje, o una proporción como 50:1.',
+  clipHint: '1 es la ranura superior, la más pobre.',
+  airScrewHint: 'Vueltas desde cerrado. Menos es más rico.',
+  tooFewGrooves: 'Una {{needle}} solo tiene {{grooves}} ranuras.',
+  turns_one: '{{turns}} vuelta',
+  turns_other: '{{turns}} vueltas',
+  needleAndClip: '{{needle}} posición {{clip}}',
+  other: 'Otra…',
+  typePart: { needle: 'Nombre grabado en la aguja', atomizer: 'Nombre grabado en el pulverizador' },
+  unavailable: 'Esta medida figura como no disponible en Piezas.',
+  notLegal: 'No es legal en el Rotax Max Challenge',
+  notLegalDetail: '{{part}}: {{value}}. La lista permite {{legal}}.',
+  unknownPart:
+    '{{part}}: no se conocen las medidas de {{value}}, así que la curva muestra la pieza estándar.',
+};
