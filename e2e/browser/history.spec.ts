@@ -35,14 +35,14 @@ test('closing and opening screens faster than history can move ends in the right
   await app.tap('open-preferences');
   await app.count('close-screen', 1);
   await page.evaluate(async () => {
-    for (const id of ['close-screen', 'open-preferences', 'close-screen', 'new-setup']) {
+    for (const id of ['close-screen', 'open-preferences', 'close-screen', 'open-help']) {
       document.querySelector<HTMLElement>(`[data-testid=${id}]`)?.click();
       // Long enough for React to draw, but never for the browser to traverse.
       await Promise.resolve();
     }
   });
-  await expect(page).toHaveURL(/#\/wizard$/);
-  await app.count('next', 1);
+  await expect(page).toHaveURL(/#\/help$/);
+  await app.count('open-symptoms', 1);
   await page.goBack();
   await app.sees(EMPTY_HOME);
 });

@@ -82,7 +82,8 @@ for (const granted of [true, false]) {
     page,
   }) => {
     await page.addInitScript((answer) => {
-      navigator.storage.persist = async () => answer;
+      // The blank page that a restart passes through has no storage.
+      if (navigator.storage) navigator.storage.persist = async () => answer;
     }, granted);
     await app.restart('preferences');
     await app.sees('No backup made');

@@ -3,6 +3,7 @@ import { dumpEverything } from '../../db/backup/dump';
 import type { Backup } from '../../db/backup/format';
 import { restoreBackup } from '../backup';
 import { discardDraft } from '../draft';
+import { confirmImport, openLogbook, previewImport } from '../logbookImport';
 import { addNote, deleteNote, editNote } from '../notes';
 import { deletePart, resetRules, saveParts, saveRules } from '../parts';
 import { services } from '../services';
@@ -26,6 +27,7 @@ export async function aim(choice: number, backup: Backup) {
     name: ['Lonato', 'genk', 'LE MANS'][choice % 3] ?? '',
     tune: { ...TUNE, mainJet: 131 + (choice % 40), weather: { ...AIR, temperatureC: choice % 40 } },
     backup,
+    logbook: await logbookOf(120 + (choice % 40), 'Wackersdorf'),
   };
 }
 
@@ -33,6 +35,20 @@ type Aim = Awaited<ReturnType<typeof aim>>;
 
 const OWN_PART = { family: 'rotax', kind: 'needle', value: 'X99' } as const;
 const ALL_MARKS = { asReference: true, asKnownGood: true, fromDraft: true };
+
+const pace = async () => {};
+
+async function logbookOf(jet: number, track: string) {
+  const bytes = Buffer.from(
+    `Date,Engine,Track,Main jet,Temp °C,Humidity,Local pressure hPa,Altitude m,Notes\n2026-04-23,Senior Evo,${track},${jet},20,50,1004,40,Dry`,
+  );
+  const reading = await openLogbook(
+    { name: 'log.csv', sizeBytes: bytes.length, bytes: async () => bytes },
+    pace,
+  );
+  if (!reading.ok) throw new Error(reading.refusal.code);
+  return (await previewImport(reading.sheet, {}, pace)).records;
+}
 
 /**
  * Every user action that writes. Each is tried with a failure at every statement, and in random sequences.
@@ -60,6 +76,7 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
   'change a preference': () => setPreferences({ law: 'classic' }),
   'forget the board air': () => saveSettings({ boardAir: null }),
   'discard the draft': () => discardDraft(),
+  'import a logbook': (at) => confirmImport(at.logbook, { text: 'imported' }, pace),
   'merge a backup': (at) => restoreBackup(at.backup, 'merge'),
   'replace with a backup': (at) => restoreBackup(at.backup, 'replace'),
 };

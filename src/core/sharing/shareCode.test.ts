@@ -1,0 +1,31 @@
+import fc from 'fast-check';
+import { MODEL, SEEDED, tune } from '../fixtures/tunes';
+import { readShare, writeShareCode } from './shareCode';
+
+const setup = { ...tune(), name: 'Finale 🏁 <b>', trackName: 'Genk', lapTimeS: 52.3, maxSpeedKmh: null };
+const code = writeShareCode(setup);
+
+test('a setup comes back from a message that has wrapped and quoted its link', () => {
+  const message = `Try this\n> carbtuner://receive?code=${code.slice(0, 50)}\n> ${code.slice(50)} ok?`;
+  expect(readShare(message, MODEL)).toMatchObject({ ok: true, setup });
+});
+
+test('a changed link is refused, or still gives the setup that was sent', () => {
+  fc.assert(
+    fc.property(fc.nat(code.length), fc.nat(5), fc.string({ maxLength: 3 }), (at, cut, put) => {
+      const reading = readShare(code.slice(0, at) + put + code.slice(at + cut), MODEL);
+      if (reading.ok) expect(reading.setup).toMatchObject(setup);
+      else expect(['noCode', 'damaged', 'newer']).toContain(reading.reason);
+    }),
+    SEEDED,
+  );
+});
+
+test.each([
+  ['tooLong', code + ' '.repeat(100_000)],
+  ['several', `${code} and ${writeShareCode({ ...setup, mainJet: 140 })}`],
+  ['newer', code.replace('CARB1', 'CARB2')],
+  ['noCode', 'See you on Sunday'],
+])('a text is refused as %s', (reason, text) => {
+  expect(readShare(text, MODEL)).toEqual({ ok: false, reason });
+});
