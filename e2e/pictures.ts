@@ -10,6 +10,8 @@ async function main(): Promise<void> {
   const { url, close } = await serve(BUILT_APP);
   const browser = await chromium.launch({ executablePath: chromiumPath });
   const context = await browser.newContext({ viewport: { width: 390, height: 844 }, locale: 'en-GB' });
+  // tsx wraps named functions in this helper, and the driver sends one into the page.
+  await context.addInitScript('globalThis.__name = (fn) => fn');
   const page = await context.newPage();
   const app = appOn(await openBrowser(page, url));
   const shot = async (waitFor: string) => {

@@ -14,10 +14,14 @@ export async function reviewFromWeatherStep(app: App, air = MILD_AIR) {
   await app.count('recommend', 1);
 }
 
-/** From home and back: a Senior Evo, typed by hand, in mild air. */
-export async function createSetup(app: App, name: string, { mainJet = '125', reference = false } = {}) {
+/** From home and back: an Evo engine, typed by hand, in mild air. */
+export async function createSetup(
+  app: App,
+  name: string,
+  { mainJet = '125', reference = false, engine = ['engineId-rotax-senior'] } = {},
+) {
   await app.tap('new-setup');
-  await app.tap('engineId-rotax-senior');
+  for (const choice of engine) await app.tap(choice);
   await app.selected('evo-true');
   await app.tap('next');
   await app.type('mainJet', mainJet);

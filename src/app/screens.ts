@@ -6,6 +6,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 export const SCREENS: { [Name in RouteName]?: () => Promise<ComponentType<RouteParams[Name]>> } = {
   weather: async () => (await import('../screens/weather/WeatherScreen')).WeatherScreen,
   home: async () => HomeScreen,
+  board: async () => (await import('../screens/board/BoardScreen')).BoardScreen,
+  kart: async () => (await import('../screens/kart/KartScreen')).KartScreen,
   wizard: async () => (await import('../screens/wizard/WizardScreen')).WizardScreen,
   setup: async () => (await import('../screens/setup/SetupScreen')).SetupScreen,
   adapt: async () => (await import('../screens/adapt/AdaptScreen')).AdaptScreen,

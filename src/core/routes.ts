@@ -11,6 +11,8 @@ export type RouteParams = {
   compare: { setupIds?: string };
   parts: Record<never, string>;
   rules: Record<never, string>;
+  board: Record<never, string>;
+  kart: { kartId: string };
   share: { setupId: string };
   /** With no code, takes pasted text. */
   receive: { code?: string };
@@ -37,6 +39,8 @@ export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
   compare: 'page',
   parts: 'page',
   rules: 'page',
+  board: 'page',
+  kart: 'page',
   share: 'page',
   receive: 'page',
   importCsv: 'modal',
@@ -53,6 +57,7 @@ type NeedsParams = { [Name in RouteName]: Record<never, string> extends RoutePar
 /** What a link must carry to open each screen that cannot do without. */
 export const REQUIRED_PARAMS: { [Name in NeedsParams[RouteName]]: readonly (keyof RouteParams[Name])[] } = {
   setup: ['setupId'],
+  kart: ['kartId'],
   share: ['setupId'],
   helpTopic: ['topic'],
 };

@@ -9,7 +9,7 @@ const LISTED: Record<Group, readonly HelpTopic[]> = {
   start: ['reference', 'graph', 'plug', 'presets', 'law'],
   setups: ['engine', 'carburetor', 'track', 'review', 'setup', 'adapt', 'compare'],
   air: ['weather', 'pressureKinds', 'stations', 'metar'],
-  raceDay: ['jetChart'],
+  raceDay: ['board', 'jetChart'],
   app: ['parts', 'preferences'],
 };
 

@@ -4,6 +4,7 @@ import { adaptSource, chooseSource } from '../../core/recommend/source';
 import type { RouteParams } from '../../core/routes';
 import { useModel } from '../../state/model';
 import { useSetup } from '../../state/queries';
+import { useMinRichness } from '../../state/runs';
 import { useStore } from '../../state/store';
 
 /** Whose chart it is, and the request for its own air. */
@@ -16,9 +17,10 @@ export function useChartSubject({ setupId, kartId }: RouteParams['jetChart']): S
   const setup = useSetup(setupId ?? (kartId ? null : reference?.id)).data;
   const kart = useStore((state) => state.karts.find(({ id }) => id === (kartId ?? setup?.kartId)));
   const knownGood = useSetup(kart?.knownGoodSetupId).data;
+  const minRichness = useMinRichness(kart);
 
   return useMemo(() => {
-    if (setup === undefined || knownGood === undefined) return undefined;
+    if (setup === undefined || knownGood === undefined || minRichness === undefined) return undefined;
     const trusted = { reference, kart, knownGood };
     const source = setup ? adaptSource(setup, trusted) : kart && chooseSource(kart, trusted, model);
     if (!source) return null;
@@ -26,7 +28,7 @@ export function useChartSubject({ setupId, kartId }: RouteParams['jetChart']): S
     const { weather, fuelDensity, oilPercent } = fitted ?? source.tune;
     return {
       name: (setup ?? kart)?.name ?? '',
-      request: { source, fitted, weather, fuelDensity, oilPercent },
+      request: { source, fitted, weather, fuelDensity, oilPercent, minRichness },
     };
-  }, [setup, kart, knownGood, reference, model]);
+  }, [setup, kart, knownGood, reference, minRichness, model]);
 }

@@ -3,12 +3,15 @@ import { dumpEverything } from '../../db/backup/dump';
 import type { Backup } from '../../db/backup/format';
 import { restoreBackup } from '../backup';
 import { discardDraft } from '../draft';
+import { createKart, deleteKart, recordFitted, renameKart, saveBoardAir, setTarget } from '../karts';
 import { confirmImport, openLogbook, previewImport } from '../logbookImport';
 import { addNote, deleteNote, editNote } from '../notes';
 import { deletePart, resetRules, saveParts, saveRules } from '../parts';
+import { deleteRun, logRun, updateRun } from '../runs';
 import { services } from '../services';
 import { saveSettings, setPreferences } from '../settings';
 import { createSetup, deleteSetup, duplicateSetup, setHidden, setReference, updateSetup } from '../setups';
+import { saveSharedSetup } from '../sharedSetups';
 import { deleteTrack, renameTrack } from '../tracks';
 import { AIR, TUNE } from './season';
 
@@ -33,6 +36,7 @@ export async function aim(choice: number, backup: Backup) {
 
 type Aim = Awaited<ReturnType<typeof aim>>;
 
+const SAID = { text: 'done' };
 const OWN_PART = { family: 'rotax', kind: 'needle', value: 'X99' } as const;
 const ALL_MARKS = { asReference: true, asKnownGood: true, fromDraft: true };
 
@@ -77,6 +81,25 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
   'forget the board air': () => saveSettings({ boardAir: null }),
   'discard the draft': () => discardDraft(),
   'import a logbook': (at) => confirmImport(at.logbook, { text: 'imported' }, pace),
+  'add a kart': (at) => createKart(at.name, at.tune, null),
+  'rename a kart': (at) => renameKart(at.kart, at.name),
+  'delete a kart': (at) => deleteKart(at.kart, SAID),
+  'accept a target': (at) =>
+    setTarget(at.kart, { richness: 0.9, law: 'venturi', lastRun: at.tune, acceptedAt: AIR.observedAt }, SAID),
+  'record what is fitted': (at) => recordFitted([{ kartId: at.kart, tune: at.tune }]),
+  'enter the board air': (at) => saveBoardAir(at.tune.weather, at.track),
+  'log a run': (at) =>
+    logRun({ kartId: at.kart, trackId: at.track, tune: at.tune, verdict: 'lean', wet: false }, SAID),
+  'correct a run': (at) => updateRun(at.run, { note: at.name }),
+  'delete a run': (at) => deleteRun(at.run, SAID),
+  'save a shared setup': (at) =>
+    saveSharedSetup(services().newId(), {
+      ...at.tune,
+      name: '',
+      trackName: at.name,
+      lapTimeS: null,
+      maxSpeedKmh: null,
+    }),
   'merge a backup': (at) => restoreBackup(at.backup, 'merge'),
   'replace with a backup': (at) => restoreBackup(at.backup, 'replace'),
 };

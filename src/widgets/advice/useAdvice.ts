@@ -4,6 +4,7 @@ import type { Setup } from '../../core/records/setup';
 import { engineOf } from '../../core/setupDraft';
 import { resolveFuel } from '../../core/tuneDraft';
 import { useModel } from '../../state/model';
+import { useMinRichness } from '../../state/runs';
 import { useTrusted } from '../../state/trusted';
 import type { DraftForm } from '../setup/useSetupDraft';
 
@@ -11,14 +12,15 @@ import type { DraftForm } from '../setup/useSetupDraft';
 export function useAdvice({ draft, weather, complete }: DraftForm, adapted: Setup | null) {
   const model = useModel();
   const trusted = useTrusted(draft.kartId);
+  const minRichness = useMinRichness(trusted?.kart);
   const fuel = resolveFuel(draft);
 
   function requestFor(evo: boolean): Request | null {
-    if (!trusted || !fuel || !weather || !complete.engine) return null;
+    if (!trusted || minRichness === undefined || !fuel || !weather || !complete.engine) return null;
     const source = adapted
       ? adaptSource(adapted, trusted)
       : chooseSource({ ...engineOf(draft), evo }, trusted, model);
-    return { source, weather, ...fuel };
+    return { source, weather, ...fuel, minRichness: evo === draft.evo ? minRichness : null };
   }
 
   function withCarburetor(evo: boolean) {

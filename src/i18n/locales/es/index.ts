@@ -1,6 +1,7 @@
 export { adapt } from './adapt';
 export { advice } from './advice';
 export { air } from './air';
+export { board } from './board';
 export { chart } from './chart';
 export { common } from './common';
 export { compare } from './compare';

@@ -1,0 +1,130 @@
+import { expect, journey } from '../driver/journey';
+import { typeFields } from '../steps/air';
+import { createSetup, rowOf, THIN_AIR } from '../steps/setups';
+
+const KARTS = [
+  { name: 'Mini 7', mainJet: '118', engine: ['engineId-rotax-mini', 'restrictor-exhaust22'] },
+  { name: 'Junior 14', mainJet: '130', engine: ['engineId-rotax-junior'] },
+  { name: 'Senior 21', mainJet: '125', engine: ['engineId-rotax-senior'] },
+];
+const cardOf = (name) => ({ id: 'board-card', having: name });
+const on = (name, id) => ({ id, within: cardOf(name) });
+
+async function answers(app, expected) {
+  for (const [nth, words] of expected.entries())
+    await app.sees(new RegExp(words, 'i'), { id: 'board-answer', nth });
+}
+
+async function addKart(app, { name, mainJet, engine }) {
+  await createSetup(app, `${name} good`, { mainJet, engine });
+  await app.tap('open-board');
+  await app.tap('add-kart');
+  await app.type('name', name);
+  for (const choice of engine) await app.tap(choice);
+  await app.tap({ id: 'known-good', having: name });
+  await app.tap('confirm');
+  await app.count({ id: 'open-kart', having: name }, 1);
+  await app.back();
+}
+
+// Each jet is the known-good one times (ρ / 1.1986)^¼, to the nearest whole number.
+journey('a race weekend with a Mini, a Junior and a Senior', async (app) => {
+  for (const kart of KARTS) await addKart(app, kart);
+
+  // A cold morning, ρ 1.3122: one tap and three fields.
+  await app.tap('open-board');
+  await typeFields(app, { temperatureC: '0', humidityPct: '50', pressureHpa: '1030' });
+  await answers(app, ['Fit 121', 'Fit 133', 'Fit 128']);
+  await app.sees('+9.5%', on('Senior', 'air-moved'));
+  await app.sees('4.4% lean', on('Senior', 'if-left'));
+  await app.tap('fitted-all');
+  await answers(app, ['Leave 121', 'Leave 133', 'Leave 128']);
+
+  // A hot afternoon, ρ 1.1173.
+  await typeFields(app, { temperatureC: '35', humidityPct: '80', pressureHpa: '1005' });
+  await answers(app, ['Fit 116', 'Fit 128', 'Fit 123']);
+  await app.tap('fitted-all');
+  await answers(app, ['Leave 116']);
+
+  // Rain: a wet verdict changes nothing, and a dry lean one is never returned to.
+  await app.tap('wet');
+  await app.tap(on('Junior', 'verdict-lean'));
+  await app.sees('Junior 14: run logged');
+  await app.tap('wet');
+  await app.tap(on('Senior', 'verdict-lean'));
+  await answers(app, ['Leave 116', 'Leave 128', 'Fit 124']);
+
+  // A track at 1,600 m, ρ 0.9722.
+  await typeFields(app, { temperatureC: '25', humidityPct: '25', pressureHpa: '1013', altitudeM: '1600' });
+  await app.tap('pressureKind-seaLevel');
+  await answers(app, ['Fit 112', 'Fit 123', 'Fit 119']);
+  await app.restart();
+  await app.count('setup-row', 3);
+});
+
+journey('runs are corrected, and teach a target that can be undone', async (app) => {
+  await addKart(app, KARTS[2]);
+  await app.tap('open-board');
+  await typeFields(app, { temperatureC: '20', humidityPct: '50', pressureHpa: '1013' });
+  await answers(app, ['Leave 125']);
+  await app.tap('verdict-right');
+  await app.sees('run logged');
+  await app.tap('open-kart');
+  await app.tap('run-row');
+  await app.tap('verdict-rich');
+  await app.type('lapTimeS', '1:02.35');
+  await app.tap('confirm');
+  await app.sees(/Rich · 125.*1:02.35/, 'run-row');
+  await app.tap('accept-target');
+  await app.tap('undo');
+  await app.sees('Undone');
+  await app.count('drop-target', 0);
+  await app.tap('accept-target');
+  await app.count('drop-target', 1);
+  await app.back();
+  // 122 would be 4.7% leaner than the last run, and a step is at most 3.5%.
+  await answers(app, ['Fit 123']);
+  await app.sees('learned target', cardOf('Senior'));
+});
+
+journey(
+  'with no karts the board answers for the reference, in imperial too, and marks old air',
+  async (app) => {
+    await createSetup(app, 'Known good', { reference: true });
+    await app.tap('open-preferences');
+    await app.tap('units-imperial');
+    await app.selected('units-imperial');
+    await app.back();
+    await app.tap('open-board');
+    await typeFields(app, { temperatureC: '32', humidityPct: '50', pressureHpa: '30.42' });
+    await app.tap('fitted');
+    await answers(app, ['Leave 128']);
+    await app.count('old-air', 0);
+    await app.back();
+    await app.setClock(new Date(Date.now() + 5 * 3_600_000).toISOString());
+    await app.tap('open-board');
+    await app.count('old-air', 1);
+  },
+);
+
+journey(
+  'the jet chart takes today’s air and gives a pit card; help leads to the symptom guide',
+  async (app) => {
+    await createSetup(app, '<b>Spring');
+    await app.tap(rowOf('Spring'));
+    await app.tap('open-jet-chart');
+    await app.sees('125 holds', 'change-over');
+    await app.tap({ text: 'Enter today’s air' });
+    await typeFields(app, THIN_AIR);
+    await app.tap('confirm');
+    await app.sees('120 holds', 'change-over');
+    await app.tap({ text: 'Share the pit card' });
+    const { text } = await app.savedFile();
+    expect(text).toContain('Spring');
+    expect(text).not.toContain('<b>Spring');
+    await app.restart();
+    await app.tap('open-help');
+    await app.tap('open-symptoms');
+    await app.sees('Where does it misbehave?');
+  },
+);

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isSameEngine } from '../../core/records/pick';
+import { TEXT_LIMITS } from '../../core/records/ranges';
+import type { Engine } from '../../core/records/tune';
+import { isEngineComplete } from '../../core/tuneDraft';
+import { createKart } from '../../state/karts';
+import { useModel } from '../../state/model';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/TextField';
+import { KnownGoodChoice } from '../../widgets/KnownGoodChoice';
+import { Dialog } from '../../widgets/Page';
+import { EngineFields } from '../../widgets/tune/EngineFields';
+import { engineName } from '../../widgets/tune/names';
+import { useBusy } from '../../widgets/useBusy';
+
+export function AddKart({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const model = useModel();
+  const [name, setName] = useState('');
+  const [engine, setEngine] = useState<Engine>({ engineId: 'rotax-senior', evo: true, restrictor: null });
+  const [knownGood, setKnownGood] = useState<(Engine & { id: string }) | null>(null);
+  const [busy, run] = useBusy();
+  const setupId = knownGood && isSameEngine(knownGood, engine) ? knownGood.id : null;
+  const add = () =>
+    run(async () => (await createKart(name.trim() || engineName(engine, t), engine, setupId)) && onClose());
+  return (
+    <Dialog
+      title={t('board.addKart')}
+      onClose={onClose}
+      footer={
+        <Button
+          kind="primary"
+          label={t('common.add')}
+          disabled={busy || !isEngineComplete(engine, model)}
+          onPress={add}
+          testID="confirm"
+        />
+      }
+    >
+      <TextField
+        label={t('terms.field.name')}
+        placeholder={engineName(engine, t)}
+        value={name}
+        onChange={setName}
+        maxLength={TEXT_LIMITS.name}
+        testID="name"
+      />
+      <EngineFields engine={engine} onChange={setEngine} />
+      <KnownGoodChoice engine={engine} value={setupId} onChange={setKnownGood} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { richnessFloor } from '../../core/learning/floor';
+import { type Recommendation, type Request, recommend } from '../../core/recommend/recommend';
+import { chooseSource } from '../../core/recommend/source';
+import type { Kart } from '../../core/records/kart';
+import { isSameEngine } from '../../core/records/pick';
+import type { Weather } from '../../core/records/weather';
+import type { Fit } from '../../state/karts';
+import { useModel } from '../../state/model';
+import { useKartHistories } from '../../state/runs';
+import { useStore } from '../../state/store';
+
+export type Entry = {
+  id: string;
+  name: string;
+  /** Null for the reference, on a board with no karts. */
+  kart: Kart | null;
+  request: Request;
+  recommendation: Recommendation;
+  /** False when only a baseline is known, which says nothing of what is in the carburetor. */
+  knowsFitted: boolean;
+  leave: boolean;
+  /** What tapping Fitted records. Null when there is nothing to change. */
+  fit: Fit | null;
+};
+
+/** The answer for each kart in this air. */
+export function useEntries(weather: Weather | null): Entry[] {
+  const model = useModel();
+  const karts = useStore((state) => state.karts);
+  const reference = useStore((state) => state.reference);
+  const referenceFitting = useStore((state) => state.referenceFitting);
+  const histories = useKartHistories();
+
+  return useMemo(() => {
+    if (!weather || !histories) return [];
+    const subjects = karts.length === 0 && reference ? [reference] : karts;
+    return subjects.flatMap((subject) => {
+      const kart = 'fitted' in subject ? subject : null;
+      const history = histories.find(({ kartId }) => kartId === kart?.id);
+      if (kart && !history) return [];
+      const source = chooseSource(subject, { reference, kart, knownGood: history?.knownGood }, model);
+      const fitting = kart ? kart.fitted : referenceFitting?.setupId === subject.id ? referenceFitting : null;
+      const fitted = fitting && isSameEngine(fitting.tune, subject) ? fitting.tune : null;
+      const { fuelDensity, oilPercent } = fitted ?? source.tune;
+      const minRichness = richnessFloor(history?.runs ?? [], Boolean(kart?.target), model);
+      const request = { source, fitted, weather, fuelDensity, oilPercent, minRichness };
+      const recommendation = recommend(request, model);
+      const { advice } = recommendation;
+      // Another engine's reference or a baseline is not what this kart has in it.
+      const knowsFitted = Boolean(fitted || history?.knownGood || !kart);
+      const leave = knowsFitted && advice !== null && !advice.changes.some(({ part }) => part === 'mainJet');
+      const owner = kart ? { kartId: kart.id } : { setupId: subject.id };
+      const fit =
+        advice && (!knowsFitted || advice.changes.length > 0) ? { ...owner, tune: advice.tune } : null;
+      return { id: subject.id, name: subject.name, kart, request, recommendation, knowsFitted, leave, fit };
+    });
+  }, [weather, histories, karts, reference, referenceFitting, model]);
+}

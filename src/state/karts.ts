@@ -1,0 +1,59 @@
+import { isElsewhere } from '../core/atTrack';
+import type { Kart } from '../core/records/kart';
+import type { Engine, Tune } from '../core/records/tune';
+import type { Weather } from '../core/records/weather';
+import { engineOf } from '../core/setupDraft';
+import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
+import { removeRecords } from '../db/remove';
+import { writeSettings } from '../db/settings';
+import { markKnownGood } from '../db/setups';
+import { KARTS, TRACKS } from '../db/tables';
+import { rememberReading } from '../db/tracks';
+import type { NoticeMessage } from './notices';
+import { services, timestamp } from './services';
+import { write, writeUndoable } from './write';
+
+export const createKart = (name: string, engine: Engine, knownGoodSetupId: string | null) =>
+  write(async (sql) => {
+    const id = services().newId();
+    const blank = { knownGoodSetupId: null, fitted: null, target: null, createdAt: timestamp() };
+    await insertRecords(sql, KARTS, [{ id, name: name.trim(), ...engineOf(engine), ...blank }]);
+    if (knownGoodSetupId) await markKnownGood(sql, id, knownGoodSetupId);
+  });
+
+export const renameKart = (id: string, name: string) =>
+  write((sql) => updateRecord(sql, KARTS, id, { name: name.trim() }));
+
+export const setKnownGood = (id: string, setupId: string) => write((sql) => markKnownGood(sql, id, setupId));
+
+/** Its runs go with it; its setups stay. */
+export const deleteKart = (id: string, message: NoticeMessage) =>
+  writeUndoable(message, (sql) => removeRecords(sql, KARTS, [id]));
+
+export const setTarget = (id: string, target: Kart['target'], message: NoticeMessage) =>
+  writeUndoable(message, async (sql) => {
+    const before = await requireRecord(sql, KARTS, id);
+    await updateRecord(sql, KARTS, id, { target });
+    return (later) => updateRecord(later, KARTS, id, { target: before.target });
+  });
+
+/** The parts of a kart or, on a board with no karts, of the reference. */
+export type Fit = { tune: Tune } & ({ kartId: string } | { setupId: string });
+
+export const recordFitted = (fits: readonly Fit[]) =>
+  write(async (sql) => {
+    const at = timestamp();
+    for (const fit of fits) {
+      if ('kartId' in fit) await updateRecord(sql, KARTS, fit.kartId, { fitted: { tune: fit.tune, at } });
+      else await writeSettings(sql, { referenceFitting: { ...fit, at } });
+    }
+  });
+
+/** Air from another height than the track's is not that track's. */
+export const saveBoardAir = (weather: Weather, trackId: string | null) =>
+  write(async (sql) => {
+    const track = trackId ? await findRecord(sql, TRACKS, trackId) : null;
+    const here = track && !isElsewhere(weather, track) ? track.id : null;
+    await writeSettings(sql, { boardAir: { weather, trackId: here, at: timestamp() } });
+    if (here) await rememberReading(sql, here, weather);
+  });

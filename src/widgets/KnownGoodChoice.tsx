@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { isSameEngine } from '../core/records/pick';
+import type { Setup } from '../core/records/setup';
+import type { Engine } from '../core/records/tune';
+import { useSetupList } from '../state/queries';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { Field } from '../ui/Field';
+import { Inline } from '../ui/Layout';
+import { setupName } from './setup/setupName';
+
+type Props = { engine: Engine; kartId?: string; value: string | null; onChange: (setup: Setup) => void };
+
+/** The setups of this engine that no other kart has. */
+export function KnownGoodChoice({ engine, kartId, value, onChange }: Props) {
+  const { t } = useTranslation();
+  const list = useSetupList({ engineId: engine.engineId, evo: engine.evo });
+  const setups =
+    list.data?.filter((setup) => isSameEngine(setup, engine) && (!setup.kartId || setup.kartId === kartId)) ??
+    [];
+  return (
+    <Field label={t('board.knownGood')} hint={value ? undefined : t('board.noKnownGood')}>
+      <Inline wrap>
+        {setups.map((setup) => (
+          <Chip
+            key={setup.id}
+            compact
+            label={`${setupName(setup, t)} · ${setup.mainJet}`}
+            selected={setup.id === value}
+            onPress={() => onChange(setup)}
+            testID="known-good"
+          />
+        ))}
+        {list.hasNextPage && (
+          <Button compact label={t('compare.older')} onPress={() => list.fetchNextPage()} />
+        )}
+      </Inline>
+    </Field>
+  );
+}
