@@ -59,6 +59,7 @@ test('in 2,000 simulated seasons, six runs find the optimum without running lean
   }
   process.stdout.write(`Simulated seasons: ${JSON.stringify(tally)}\n`);
   expect(tally.found / SEASONS).toBeGreaterThanOrEqual(0.95);
+  expect(tally.jetFound / SEASONS).toBeGreaterThanOrEqual(0.95);
   expect(tally.lean / tally.advised).toBeLessThan(0.01);
   expect(tally.leanestStep).toBeGreaterThan(0.9649);
 }, 180_000);

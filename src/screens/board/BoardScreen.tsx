@@ -18,11 +18,20 @@ import { useWide } from '../../ui/theme';
 import { AirForm } from '../../widgets/air/AirForm';
 import { AirSummary } from '../../widgets/air/AirSummary';
 import { Page } from '../../widgets/Page';
+import { engineName } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 import { AddKart } from './AddKart';
 import { EntryPlate, KartCard } from './KartCard';
 import { useBoardAir } from './useBoardAir';
 import { type Entry, useEntries } from './useEntries';
+
+/** Whether the jet alone would mislead: other parts change, it is only an estimate, or it carries a warning. */
+const hasMoreToSay = ({ recommendation: { advice, presetStatus, mainJet } }: Entry) =>
+  !advice ||
+  presetStatus !== null ||
+  mainJet.jetToGet !== null ||
+  advice.warnings.some(({ level }) => level !== 'note') ||
+  advice.changes.some(({ part }) => part !== 'mainJet');
 
 /** Every answer at a glance, and the air that they are for. It stays in view while the air is typed. */
 function Glance({ entries, weather }: { entries: readonly Entry[]; weather: Weather | null }) {
@@ -38,8 +47,9 @@ function Glance({ entries, weather }: { entries: readonly Entry[]; weather: Weat
             <Stack key={entry.id} gap="none" accessible testID="board-answer" style={{ width: 100 }}>
               <EntryPlate entry={entry} size="small" />
               <Text variant="smallStrong" numberOfLines={1} centred>
-                {entry.name}
+                {entry.name || engineName(entry.recommendation.source.tune, t)}
               </Text>
+              {hasMoreToSay(entry) && <Flag tone="caution" text={t('board.seeCard')} />}
             </Stack>
           ))}
         </Inline>

@@ -12,6 +12,8 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
   const format = useFormat();
   const { source, mainJet, advice, presetStatus } = recommendation;
   const ideal = format.number(mainJet.ideal, 1);
+  // A lean low band is told below, with its remedy.
+  const grave = advice?.warnings.filter(({ level }) => level !== 'note') ?? [];
   return (
     <>
       {mainJet.outOfRange && (
@@ -29,7 +31,7 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
           text={t(advice ? 'advice.onlyRichJets' : 'advice.noSafeJet')}
         />
       )}
-      {advice && <LeanWarnings warnings={advice.warnings} against={source.snapshot} />}
+      {advice && <LeanWarnings warnings={grave} against={source.snapshot} />}
       {advice?.remaining.map(({ band, deltaPct, remedy }) => (
         <Banner
           key={band}

@@ -1,6 +1,7 @@
 export const board = {
   fit: 'Fit',
   leave: 'Leave',
+  seeCard: 'See card',
   fitted: 'Fitted',
   fittedIn: 'Fitted in {{carburetor}}',
   allFitted: 'All fitted',

@@ -1,6 +1,7 @@
 export const board = {
   fit: 'Monta',
   leave: 'Deja',
+  seeCard: 'Ver ficha',
   fitted: 'Montado',
   fittedIn: 'Montado en {{carburetor}}',
   allFitted: 'Todo montado',
