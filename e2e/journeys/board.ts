@@ -1,6 +1,6 @@
 import { expect, journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
-import { createSetup, rowOf, THIN_AIR } from '../steps/setups';
+import { createSetup, reviewFromWeatherStep, rowOf, THIN_AIR } from '../steps/setups';
 
 const KARTS = [
   { name: 'Mini 7', mainJet: '118', engine: ['engineId-rotax-mini', 'restrictor-exhaust22'] },
@@ -114,17 +114,52 @@ journey(
     await app.tap(rowOf('Spring'));
     await app.tap('open-jet-chart');
     await app.sees('125 holds', 'change-over');
-    await app.tap({ text: 'Enter today’s air' });
+    await app.tap('enter-air');
     await typeFields(app, THIN_AIR);
     await app.tap('confirm');
     await app.sees('120 holds', 'change-over');
-    await app.tap({ text: 'Share the pit card' });
+    await app.sees('120', 'jets-to-pack');
+    await app.tap('share-pit-card');
     const { text } = await app.savedFile();
     expect(text).toContain('Spring');
     expect(text).not.toContain('<b>Spring');
     await app.restart();
     await app.tap('open-help');
     await app.tap('open-symptoms');
-    await app.sees('Where does it misbehave?');
+    await app.tap('place-low');
+    await app.tap('symptom-rich');
+    await app.sees('Low circuit', 'diagnosis');
+    await app.sees('power valve', 'other-causes');
+    await app.sees('lean', 'delta-low');
   },
 );
+
+journey('board, chart and wizard agree for a kart, and home filters by it', async (app) => {
+  await createSetup(app, 'No kart', { mainJet: '140', reference: true });
+  await addKart(app, KARTS[2]);
+  await app.tap('open-board');
+  await typeFields(app, THIN_AIR);
+  await answers(app, ['Fit 120']);
+  await app.sees('Clip 3 → 1', 'board-card');
+  await app.tap('open-kart');
+  await app.tap('open-jet-chart');
+  await app.sees('120 clip 1', 'chart-today');
+  await app.back();
+  await app.tap('new-kart-setup');
+  await app.tap('step-weather');
+  await reviewFromWeatherStep(app, THIN_AIR);
+  await app.tap('recommend');
+  await app.sees('120', 'recommended-main-jet');
+  await app.sees('Clip 3 → 1', 'recommendation');
+  await app.tap('confirm');
+  await app.count('new-kart-setup', 1);
+
+  await app.restart();
+  await app.count('setup-row', 3);
+  await app.tap('open-filter');
+  await app.tap({ text: 'Senior 21' });
+  await app.tap('confirm');
+  await app.count('setup-row', 2);
+  await app.tap('clear-kartId');
+  await app.count('setup-row', 3);
+});
