@@ -84,6 +84,7 @@ journey('a deleted reference comes back with its note and its log', async (app) 
   await app.back();
   await app.longPress(heat);
   await app.tap('delete');
+  await app.sees('Setup deleted', 'notice');
   await app.count('setup-row', 2);
   await app.tap('undo');
   await app.count('setup-row', 3);

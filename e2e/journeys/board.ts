@@ -76,6 +76,7 @@ journey('runs are corrected, and teach a target that can be undone', async (app)
   await app.tap('confirm');
   await app.sees(/Rich · 125.*1:02.35/, 'run-row');
   await app.tap('accept-target');
+  await app.sees('Advice now follows the target', 'notice');
   await app.tap('undo');
   await app.sees('Undone');
   await app.count('drop-target', 0);
