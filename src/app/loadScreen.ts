@@ -9,7 +9,7 @@ export const loadedScreens: Screens<RouteName> = {};
 
 export async function loadScreen<Name extends RouteName>(name: Name): Promise<void> {
   const screens: Screens<Name> = loadedScreens;
-  screens[name] = await SCREENS[name]?.();
+  screens[name] = await SCREENS[name]();
 }
 
 /** Leaves the first screen time to run its queries and draw. */

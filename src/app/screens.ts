@@ -3,11 +3,12 @@ import type { RouteName, RouteParams } from '../core/routes';
 import { HomeScreen } from '../screens/home/HomeScreen';
 
 /** Home comes with the first script. Every other screen is fetched when it is first needed. */
-export const SCREENS: { [Name in RouteName]?: () => Promise<ComponentType<RouteParams[Name]>> } = {
+export const SCREENS: { [Name in RouteName]: () => Promise<ComponentType<RouteParams[Name]>> } = {
   weather: async () => (await import('../screens/weather/WeatherScreen')).WeatherScreen,
   home: async () => HomeScreen,
   board: async () => (await import('../screens/board/BoardScreen')).BoardScreen,
   kart: async () => (await import('../screens/kart/KartScreen')).KartScreen,
+  run: async () => (await import('../screens/run/RunScreen')).RunScreen,
   wizard: async () => (await import('../screens/wizard/WizardScreen')).WizardScreen,
   setup: async () => (await import('../screens/setup/SetupScreen')).SetupScreen,
   adapt: async () => (await import('../screens/adapt/AdaptScreen')).AdaptScreen,

@@ -13,6 +13,7 @@ export type RouteParams = {
   rules: Record<never, string>;
   board: Record<never, string>;
   kart: { kartId: string };
+  run: { runId: string };
   share: { setupId: string };
   /** With no code, takes pasted text. */
   receive: { code?: string };
@@ -41,6 +42,7 @@ export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
   rules: 'page',
   board: 'page',
   kart: 'page',
+  run: 'modal',
   share: 'page',
   receive: 'page',
   importCsv: 'modal',
@@ -58,6 +60,7 @@ type NeedsParams = { [Name in RouteName]: Record<never, string> extends RoutePar
 export const REQUIRED_PARAMS: { [Name in NeedsParams[RouteName]]: readonly (keyof RouteParams[Name])[] } = {
   setup: ['setupId'],
   kart: ['kartId'],
+  run: ['runId'],
   share: ['setupId'],
   helpTopic: ['topic'],
 };

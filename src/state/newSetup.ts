@@ -1,17 +1,27 @@
 import { blankAirDraft } from '../core/airDraft/draft';
 import { baselineTune } from '../core/model';
+import { engineRequest } from '../core/recommend/standing';
+import type { Kart } from '../core/records/kart';
 import type { Setup } from '../core/records/setup';
 import type { Track } from '../core/records/track';
 import type { Engine } from '../core/records/tune';
 import { engineOf, fuelAndPartsOf, type SetupDraft, trackFields, UNFILLED } from '../core/setupDraft';
 import { currentModel } from './model';
-import { loadLastSetup } from './queries';
+import { loadLastSetup, loadSetup } from './queries';
 import { useStore } from './store';
 
 /** That engine's last fuel, oil and parts, or else its baseline's. */
 export async function startingValues(engine: Engine) {
   const last = await loadLastSetup({ engineId: engine.engineId, evo: engine.evo });
   return fuelAndPartsOf(last ?? baselineTune(engine, currentModel()));
+}
+
+/** The fuel and parts that the board takes the kart to have. */
+async function valuesInKart(kart: Kart) {
+  const knownGood = kart.knownGoodSetupId ? await loadSetup(kart.knownGoodSetupId) : null;
+  const known = { reference: useStore.getState().reference, kart, knownGood, runs: [] };
+  const { fitted, source } = engineRequest(kart, known, currentModel());
+  return fuelAndPartsOf(fitted ?? source.tune);
 }
 
 /** The default engine, or else the reference's, with the carburetor that it last had. Evo at first. */
@@ -39,7 +49,7 @@ export async function newSetupDraft(kartId?: string): Promise<SetupDraft> {
   return {
     ...UNFILLED,
     ...engine,
-    ...(await startingValues(engine)),
+    ...(kart ? await valuesInKart(kart) : await startingValues(engine)),
     ...trackFields(track),
     kartId: kart?.id ?? null,
     asKnownGood: kart?.knownGoodSetupId === null,

@@ -1,10 +1,8 @@
-import { richnessFloor } from '../core/learning/floor';
-import type { Kart, Run } from '../core/records/kart';
+import type { Run } from '../core/records/kart';
 import { listKarts, listRuns } from '../db/karts';
 import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
 import { removeRecords } from '../db/remove';
 import { KARTS, RUNS, SETUPS, TRACKS } from '../db/tables';
-import { useModel } from './model';
 import type { NoticeMessage } from './notices';
 import { useDatabaseQuery } from './queryClient';
 import { services, timestamp } from './services';
@@ -17,12 +15,8 @@ export const RECENT_RUNS = 100;
 export const useRuns = (kartId: string | undefined, limit = RECENT_RUNS) =>
   useDatabaseQuery(['runs', kartId, limit], async (sql) => (kartId ? listRuns(sql, kartId, limit) : [])).data;
 
-/** What a kart's verdicts allow `recommend` to go down to. Undefined until they are read. */
-export function useMinRichness(kart: Kart | null | undefined): number | null | undefined {
-  const model = useModel();
-  const runs = useRuns(kart?.id);
-  return kart ? runs && richnessFloor(runs, kart.target !== null, model) : null;
-}
+/** Null when there is no such run. */
+export const useRun = (id: string) => useDatabaseQuery(['run', id], (sql) => findRecord(sql, RUNS, id)).data;
 
 const NO_DETAILS = {
   lapTimeS: null,

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import type { Trusted } from '../core/recommend/source';
+import type { Known } from '../core/recommend/standing';
 import { useSetup } from './queries';
+import { useRuns } from './runs';
 import { useStore } from './store';
 
 /** What advice for a setup of this kart, or of none, may rest on. Null until the known-good setup is read. */
@@ -13,4 +15,14 @@ export function useTrusted(kartId: string | null | undefined): Trusted | null {
     () => (waiting ? null : { reference, kart, knownGood }),
     [waiting, reference, kart, knownGood],
   );
+}
+
+/** That, and the kart's runs. Null until all of it is read. */
+export function useKnown(kartId: string | null | undefined): Known | null {
+  const trusted = useTrusted(kartId);
+  const runs = useRuns(trusted?.kart?.id);
+  return useMemo(() => {
+    if (!trusted || (trusted.kart && !runs)) return null;
+    return { ...trusted, runs: runs ?? [] };
+  }, [trusted, runs]);
 }

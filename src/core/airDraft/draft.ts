@@ -64,6 +64,13 @@ type Place = Pick<Track, 'altitudeM' | 'pressureKind'>;
 const chosenKind = ({ altitudeM, pressureKind }: Place) =>
   altitudeM !== null && altitudeM > PRESSURE_KIND_MATTERS_ABOVE_M ? pressureKind : null;
 
+/** Where a reading was taken. A station's kind of pressure says nothing of the team's barometer. */
+export function placeOfReading(weather: Weather | undefined): Place | null {
+  if (weather?.kind !== 'measured') return null;
+  const { altitudeM, source, pressureKind } = weather;
+  return { altitudeM, pressureKind: source === 'manual' ? pressureKind : null };
+}
+
 /** An empty form, or one with a track's altitude and pressure kind. */
 export function blankAirDraft(place?: Place | null): AirDraft {
   const blank: AirDraft = {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Recommendation } from '../../core/recommend/recommend';
+import { restsOnSample } from '../../core/recommend/standing';
 import { Flag } from '../../ui/Flag';
 import { Inline, Stack } from '../../ui/Layout';
 import { Plate } from '../../ui/Plate';
@@ -26,7 +27,7 @@ export function AwaitingAir({ name }: { name: string }) {
 
 /** The gravest notes in a few words, since on a phone the notes themselves lie below the form. */
 export function AnswerFlags({
-  recommendation: { advice, mainJet, presetStatus },
+  recommendation: { advice, mainJet, presetStatus, source },
 }: {
   recommendation: Recommendation;
 }) {
@@ -34,6 +35,7 @@ export function AnswerFlags({
   return (
     <>
       <LeanFlag warnings={advice?.warnings} />
+      {restsOnSample(source) && <Flag tone="caution" text={t('advice.restsOnSample')} />}
       {mainJet.jetToGet !== null && (
         <Flag tone={advice ? 'caution' : 'lean'} text={t('advice.get', { jet: mainJet.jetToGet })} />
       )}

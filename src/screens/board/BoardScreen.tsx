@@ -1,70 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import type { Weather } from '../../core/records/weather';
-import { isStale } from '../../core/weather/age';
 import { recordFitted } from '../../state/karts';
 import { useLatestAir } from '../../state/queries';
-import { services, timestamp } from '../../state/services';
+import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
-import { Flag } from '../../ui/Flag';
-import { Columns, Inline, Stack } from '../../ui/Layout';
+import { Columns } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
 import { CheckRow, Row } from '../../ui/Row';
-import { Text } from '../../ui/Text';
 import { useWide } from '../../ui/theme';
 import { AirForm } from '../../widgets/air/AirForm';
-import { AirSummary } from '../../widgets/air/AirSummary';
-import { Page } from '../../widgets/Page';
-import { engineName } from '../../widgets/tune/names';
-import { useFormat } from '../../widgets/useFormat';
+import { Dialog, Page } from '../../widgets/Page';
 import { AddKart } from './AddKart';
-import { EntryPlate, KartCard } from './KartCard';
+import { Glance } from './Glance';
+import { KartCard } from './KartCard';
 import { useBoardAir } from './useBoardAir';
-import { type Entry, useEntries } from './useEntries';
-
-/** Whether the jet alone would mislead: other parts change, it is only an estimate, or it carries a warning. */
-const hasMoreToSay = ({ recommendation: { advice, presetStatus, mainJet } }: Entry) =>
-  !advice ||
-  presetStatus !== null ||
-  mainJet.jetToGet !== null ||
-  advice.warnings.some(({ level }) => level !== 'note') ||
-  advice.changes.some(({ part }) => part !== 'mainJet');
-
-/** Every answer at a glance, and the air that they are for. It stays in view while the air is typed. */
-function Glance({ entries, weather }: { entries: readonly Entry[]; weather: Weather | null }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  if (!weather) return <Text tone="quiet">{t('board.enterAir')}</Text>;
-  const { observedAt } = weather;
-  return (
-    <Stack gap="xs">
-      <ScrollView horizontal tabIndex={0}>
-        <Inline style={{ alignItems: 'flex-start' }}>
-          {entries.map((entry) => (
-            <Stack key={entry.id} gap="none" accessible testID="board-answer" style={{ width: 100 }}>
-              <EntryPlate entry={entry} size="small" />
-              <Text variant="smallStrong" numberOfLines={1} centred>
-                {entry.name || engineName(entry.recommendation.source.tune, t)}
-              </Text>
-              {hasMoreToSay(entry) && <Flag tone="caution" text={t('board.seeCard')} />}
-            </Stack>
-          ))}
-        </Inline>
-      </ScrollView>
-      <AirSummary weather={weather} />
-      {observedAt && isStale(observedAt, timestamp()) && (
-        <Flag
-          tone="lean"
-          text={t('board.oldAir', { age: format.age(observedAt, timestamp()) })}
-          testID="old-air"
-        />
-      )}
-    </Stack>
-  );
-}
+import { useEntries } from './useEntries';
 
 function Board({ latest }: { latest: Weather | undefined }) {
   const { t } = useTranslation();
@@ -75,12 +28,32 @@ function Board({ latest }: { latest: Weather | undefined }) {
   const hasSubject = useStore((state) => state.reference !== null) || karts.length > 0;
   const [adding, setAdding] = useState(false);
   const [wet, setWet] = useState(false);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const opened = entries.find(({ id }) => id === openId);
+  // With no fresh air there is nothing to do but type it.
+  const [wantsAir] = useState(hasSubject && (!air.weather || air.weather.caveats.includes('stale')));
   // A baseline is fitted one kart at a time, by naming its carburetor.
   const fits = entries.flatMap(({ fit, recommendation }) =>
     fit && !recommendation.confirmCarburetor ? fit : [],
   );
   const form = (
-    <AirForm draft={air.draft} onChange={air.setDraft} trackId={air.trackId} onTrack={air.setTrack} />
+    <AirForm
+      autoFocus={wantsAir}
+      draft={air.draft}
+      onChange={air.setDraft}
+      trackId={air.trackId}
+      onTrack={air.setTrack}
+    />
+  );
+  const wetRow = karts.length > 0 && (
+    <CheckRow
+      flush
+      label={t('board.wet')}
+      detail={t('board.wetDetail')}
+      value={wet}
+      onChange={setWet}
+      testID="wet"
+    />
   );
 
   return (
@@ -92,7 +65,7 @@ function Board({ latest }: { latest: Weather | undefined }) {
       aside={
         hasSubject && (
           <>
-            <Glance entries={entries} weather={air.weather} />
+            <Glance entries={entries} weather={air.weather} onOpen={setOpenId} />
             {wide && form}
           </>
         )
@@ -115,16 +88,7 @@ function Board({ latest }: { latest: Weather | undefined }) {
     >
       {!hasSubject && <Message icon="board" title={t('board.empty')} text={t('board.emptyDetail')} />}
       {hasSubject && !wide && form}
-      {karts.length > 0 && air.weather && (
-        <CheckRow
-          flush
-          label={t('board.wet')}
-          detail={t('board.wetDetail')}
-          value={wet}
-          onChange={setWet}
-          testID="wet"
-        />
-      )}
+      {air.weather && wetRow}
       {entries.map((entry) => (
         <KartCard key={entry.id} entry={entry} wet={wet} />
       ))}
@@ -139,6 +103,12 @@ function Board({ latest }: { latest: Weather | undefined }) {
             />
           ))}
         </Panel>
+      )}
+      {opened && (
+        <Dialog title={t('home.board')} onClose={() => setOpenId(null)} testID="opened-card">
+          <KartCard entry={opened} wet={wet} onDone={() => setOpenId(null)} />
+          {wetRow}
+        </Dialog>
       )}
       {adding && <AddKart onClose={() => setAdding(false)} />}
     </Page>

@@ -35,7 +35,14 @@ export function EntryPlate({ entry, size }: { entry: Entry; size: 'small' | 'lar
   );
 }
 
-export function KartCard({ entry, wet }: { entry: Entry; wet: boolean }) {
+type Props = {
+  entry: Entry;
+  wet: boolean;
+  /** Called when a run is logged or the kart is opened, for a card that is shown in a sheet. */
+  onDone?: () => void;
+};
+
+export function KartCard({ entry, wet, onDone }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const trackId = useStore((state) => state.boardAir?.trackId ?? null);
@@ -46,12 +53,15 @@ export function KartCard({ entry, wet }: { entry: Entry; wet: boolean }) {
   const name = entry.name || engineName(source.tune, t);
 
   const judge = (kartId: string, verdict: Verdict) =>
-    run(() =>
-      logRun(
-        { kartId, trackId, tune: ifLeft.tune, verdict, wet },
-        { text: t('board.logged', { name, verdict: t(`terms.verdict.${verdict}`) }) },
-      ),
-    );
+    run(async () => {
+      const text = t('board.logged', { name, verdict: t(`terms.verdict.${verdict}`) });
+      if (await logRun({ kartId, trackId, tune: ifLeft.tune, verdict, wet }, { text })) onDone?.();
+    });
+
+  function openKart(kartId: string) {
+    onDone?.();
+    services().navigator.open('kart', { kartId });
+  }
 
   return (
     <Panel testID="board-card">
@@ -66,7 +76,7 @@ export function KartCard({ entry, wet }: { entry: Entry; wet: boolean }) {
           <IconButton
             icon="chevron"
             label={t('board.openKart', { name })}
-            onPress={() => services().navigator.open('kart', { kartId: kart.id })}
+            onPress={() => openKart(kart.id)}
             testID="open-kart"
           />
         )}

@@ -1,26 +1,31 @@
-import { useState } from 'react';
-import { type AirDraft, blankAirDraft, hasNoReading } from '../../core/airDraft/draft';
+import { useEffect, useMemo, useState } from 'react';
+import { type AirDraft, blankAirDraft, hasNoReading, placeOfReading } from '../../core/airDraft/draft';
 import { resolveAir } from '../../core/airDraft/resolve';
 import type { Track } from '../../core/records/track';
 import type { Weather } from '../../core/records/weather';
+import { aged } from '../../core/weather/age';
 import { saveBoardAir } from '../../state/karts';
 import { timestamp } from '../../state/services';
 import { useStore } from '../../state/store';
 
-/** Where the last reading was taken. A station's kind of pressure says nothing of the team's barometer. */
-const placeOf = (weather: Weather | undefined) =>
-  weather?.kind === 'measured'
-    ? {
-        altitudeM: weather.altitudeM,
-        pressureKind: weather.source === 'manual' ? weather.pressureKind : null,
-      }
-    : null;
+const CLOCK_TICK_MS = 60_000;
+
+/** The board may lie open all day, so its reading is marked as old when it becomes so. */
+function useAged(weather: Weather | null): Weather | null {
+  const [, setTick] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setTick((tick) => tick + 1), CLOCK_TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  const turned = weather !== null && aged(weather, timestamp()) !== weather;
+  return useMemo(() => (turned ? aged(weather, timestamp()) : weather), [weather, turned]);
+}
 
 /** The board's last reading holds until a new one is begun; a half-typed one gives no answers. */
 export function useBoardAir(latest: Weather | undefined) {
   const stored = useStore((state) => state.boardAir);
   const [typed, setTyped] = useState<{ draft: AirDraft; weather: Weather | null }>(() => ({
-    draft: blankAirDraft(placeOf(latest)),
+    draft: blankAirDraft(placeOfReading(latest)),
     weather: null,
   }));
   const [trackId, setTrackId] = useState(stored?.trackId ?? null);
@@ -39,7 +44,7 @@ export function useBoardAir(latest: Weather | undefined) {
 
   return {
     draft: typed.draft,
-    weather: typed.weather ?? earlier?.weather ?? null,
+    weather: useAged(typed.weather ?? earlier?.weather ?? null),
     trackId,
     setDraft,
     setTrack,

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
-import { richnessFloor } from '../../core/learning/floor';
 import { type Recommendation, type Request, recommend } from '../../core/recommend/recommend';
-import { chooseSource } from '../../core/recommend/source';
+import { engineRequest } from '../../core/recommend/standing';
 import type { Kart } from '../../core/records/kart';
 import { isSameEngine } from '../../core/records/pick';
 import type { Weather } from '../../core/records/weather';
@@ -39,12 +38,10 @@ export function useEntries(weather: Weather | null): Entry[] {
       const kart = 'fitted' in subject ? subject : null;
       const history = histories.find(({ kartId }) => kartId === kart?.id);
       if (kart && !history) return [];
-      const source = chooseSource(subject, { reference, kart, knownGood: history?.knownGood }, model);
-      const fitting = kart ? kart.fitted : referenceFitting?.setupId === subject.id ? referenceFitting : null;
-      const fitted = fitting && isSameEngine(fitting.tune, subject) ? fitting.tune : null;
-      const { fuelDensity, oilPercent } = fitted ?? source.tune;
-      const minRichness = richnessFloor(history?.runs ?? [], Boolean(kart?.target), model);
-      const request = { source, fitted, weather, fuelDensity, oilPercent, minRichness };
+      const standing = engineRequest(subject, { reference, kart, runs: [], ...history }, model);
+      const inReference = referenceFitting?.setupId === subject.id ? referenceFitting.tune : null;
+      const fitted = inReference && isSameEngine(inReference, subject) ? inReference : standing.fitted;
+      const request = { ...standing, fitted, weather };
       const recommendation = recommend(request, model);
       const { advice } = recommendation;
       // Another engine's reference or a baseline is not what this kart has in it.

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { blankAirDraft } from '../../core/airDraft/draft';
+import { blankAirDraft, placeOfReading } from '../../core/airDraft/draft';
 import { resolveAir } from '../../core/airDraft/resolve';
 import type { Weather } from '../../core/records/weather';
 import { timestamp } from '../../state/services';
@@ -13,13 +13,7 @@ type Props = { shown: Weather | undefined; onDone: (weather: Weather | null) => 
 /** Takes today's air for the chart. A page and not a dialog, so that the station sheet can rise over it. */
 export function AirPage({ shown, onDone }: Props) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState(() =>
-    blankAirDraft(
-      shown?.kind === 'measured'
-        ? { ...shown, pressureKind: shown.source === 'manual' ? shown.pressureKind : null }
-        : null,
-    ),
-  );
+  const [draft, setDraft] = useState(() => blankAirDraft(placeOfReading(shown)));
   const air = resolveAir(draft, timestamp());
   const weather = air.ok && air.weather.kind === 'measured' ? air.weather : null;
   return (
@@ -38,7 +32,7 @@ export function AirPage({ shown, onDone }: Props) {
         />
       }
     >
-      <AirForm draft={draft} onChange={setDraft} />
+      <AirForm autoFocus draft={draft} onChange={setDraft} />
     </Page>
   );
 }

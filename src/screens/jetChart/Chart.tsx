@@ -52,7 +52,7 @@ export function Chart({ name, request, onEnterAir }: Props) {
     const today = recommend(request, model);
     return {
       table: chartText(chart, request.weather, format, t),
-      warnings: warningTexts(chart, today, t),
+      warnings: warningTexts(chart, request.weather, today, t),
       parts: today.advice?.tune ?? request.source.tune,
     };
   }, [request, axis, format, model, t]);
@@ -111,7 +111,7 @@ export function Chart({ name, request, onEnterAir }: Props) {
         <Button compact icon="air" label={t('chart.changeAir')} onPress={onEnterAir} testID="enter-air" />
       </Panel>
       {warnings.map((text) => (
-        <Banner key={text} tone="caution" text={text} />
+        <Banner key={text} tone="caution" text={text} testID="chart-warning" />
       ))}
       <Choice
         label={t('chart.against')}

@@ -2,8 +2,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Weather } from '../../core/records/weather';
 import type { RouteParams } from '../../core/routes';
+import { aged } from '../../core/weather/age';
 import { useLatestAir } from '../../state/queries';
-import { services } from '../../state/services';
+import { services, timestamp } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Page } from '../../widgets/Page';
@@ -26,7 +27,10 @@ export function JetChartScreen(params: RouteParams['jetChart']) {
       ? latest.data.weather
       : null;
   const weather = [typed, recent, subject?.request.weather].find((reading) => reading?.kind === 'measured');
-  const request = useMemo(() => subject && weather && { ...subject.request, weather }, [subject, weather]);
+  const request = useMemo(
+    () => subject && weather && { ...subject.request, weather: aged(weather, timestamp()) },
+    [subject, weather],
+  );
   const loading = subject === undefined || latest.isPending;
   const enterAir = () => setEntering(true);
 

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import type { Request } from '../../core/recommend/recommend';
-import { adaptSource, chooseSource } from '../../core/recommend/source';
+import { engineRequest, setupRequest } from '../../core/recommend/standing';
 import type { RouteParams } from '../../core/routes';
 import { useModel } from '../../state/model';
 import { useSetup } from '../../state/queries';
-import { useMinRichness } from '../../state/runs';
 import { useStore } from '../../state/store';
+import { useKnown } from '../../state/trusted';
 
 /** Whose chart it is, and the request for its own air. */
 export type Subject = { name: string; request: Request };
@@ -13,22 +13,13 @@ export type Subject = { name: string; request: Request };
 /** Undefined while loading, and null when there is no such setup or kart. */
 export function useChartSubject({ setupId, kartId }: RouteParams['jetChart']): Subject | null | undefined {
   const model = useModel();
-  const reference = useStore((state) => state.reference);
-  const setup = useSetup(setupId ?? (kartId ? null : reference?.id)).data;
-  const kart = useStore((state) => state.karts.find(({ id }) => id === (kartId ?? setup?.kartId)));
-  const knownGood = useSetup(kart?.knownGoodSetupId).data;
-  const minRichness = useMinRichness(kart);
+  const referenceId = useStore((state) => state.reference?.id);
+  const setup = useSetup(setupId ?? (kartId ? null : referenceId)).data;
+  const known = useKnown(kartId ?? setup?.kartId);
 
   return useMemo(() => {
-    if (setup === undefined || knownGood === undefined || minRichness === undefined) return undefined;
-    const trusted = { reference, kart, knownGood };
-    const source = setup ? adaptSource(setup, trusted) : kart && chooseSource(kart, trusted, model);
-    if (!source) return null;
-    const fitted = setup ? null : kart?.fitted?.tune;
-    const { weather, fuelDensity, oilPercent } = fitted ?? source.tune;
-    return {
-      name: (setup ?? kart)?.name ?? '',
-      request: { source, fitted, weather, fuelDensity, oilPercent, minRichness },
-    };
-  }, [setup, kart, knownGood, reference, minRichness, model]);
+    if (setup === undefined || !known) return undefined;
+    if (setup) return { name: setup.name, request: setupRequest(setup, known, model) };
+    return known.kart ? { name: known.kart.name, request: engineRequest(known.kart, known, model) } : null;
+  }, [setup, known, model]);
 }

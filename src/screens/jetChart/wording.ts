@@ -2,9 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ChartCell, JetChart, MeasuredRequest, MeasuredWeather } from '../../core/chart/jetChart';
 import type { PackList } from '../../core/chart/packList';
 import type { Recommendation } from '../../core/recommend/recommend';
+import { restsOnSample } from '../../core/recommend/standing';
 import type { Law } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';
 import { sourceName } from '../../widgets/advice/sourceName';
+import { caveatTags } from '../../widgets/air/airText';
 
 export type CellText = { jet: string; note: string; spoken: string; today: boolean; warns: boolean };
 
@@ -62,6 +64,11 @@ export function markedText(weather: MeasuredWeather, format: Format, t: TFunctio
     : t('chart.marked', values);
 }
 
+/** Every cell holds for its own air, so only the marked one is in doubt. */
+function doubtText(today: MeasuredWeather, t: TFunction): string | false {
+  return today.caveats.length > 0 && t('chart.doubtfulAir', { marks: caveatTags(today, t).join(', ') });
+}
+
 /** What the figures rest on. */
 export function basisText(request: MeasuredRequest, law: Law, format: Format, t: TFunction): string[] {
   return [
@@ -98,9 +105,16 @@ export function packText(
 }
 
 /** What must be known before any cell is followed. */
-export function warningTexts(chart: JetChart, today: Recommendation, t: TFunction): string[] {
+export function warningTexts(
+  chart: JetChart,
+  air: MeasuredWeather,
+  today: Recommendation,
+  t: TFunction,
+): string[] {
   const swaps = today.advice?.replacements ?? [];
   return [
+    restsOnSample(today.source) && t('advice.restsOnSample'),
+    doubtText(air, t),
     today.presetStatus && t('advice.startingPoint'),
     chart.rows.some(({ cells }) => cells.some((cell) => cell.lean)) && t('chart.leanCells'),
     swaps.length > 0 &&

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { chooseSource } from '../../core/recommend/source';
-import type { Kart, Run } from '../../core/records/kart';
+import { engineRequest } from '../../core/recommend/standing';
+import type { Kart } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { RouteParams } from '../../core/routes';
 import { deleteKart, renameKart, setKnownGood } from '../../state/karts';
 import { useModel } from '../../state/model';
-import { RECENT_RUNS, useRuns } from '../../state/runs';
 import { services } from '../../state/services';
-import { useTrusted } from '../../state/trusted';
+import { useKnown } from '../../state/trusted';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
@@ -17,48 +16,9 @@ import { TextField } from '../../ui/TextField';
 import { KnownGoodChoice } from '../../widgets/KnownGoodChoice';
 import { Page } from '../../widgets/Page';
 import { engineName, needleText } from '../../widgets/tune/names';
-import { useFormat } from '../../widgets/useFormat';
 import { FittedDialog } from './FittedDialog';
 import { Learning } from './Learning';
-import { RunDialog } from './RunDialog';
-
-const RUNS_A_PAGE = 10;
-
-function RunList({ kartId }: { kartId: string }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [count, setCount] = useState(RUNS_A_PAGE);
-  const [editing, setEditing] = useState<Run | null>(null);
-  const runs = useRuns(kartId, Math.max(RECENT_RUNS, count + 1)) ?? [];
-  return (
-    <>
-      {runs.length > 0 && (
-        <Panel rows label={t('data.list.runs')}>
-          {runs.slice(0, count).map((run) => (
-            <Row
-              key={run.id}
-              tone={run.verdict}
-              label={`${t(`terms.verdict.${run.verdict}`)} · ${run.tune.mainJet}`}
-              detail={[
-                format.dateTime(run.at),
-                run.wet && t('logbook.answer.wet'),
-                run.lapTimeS && format.quantity('lapTimeS', run.lapTimeS),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() => setEditing(run)}
-              testID="run-row"
-            />
-          ))}
-          {runs.length > count && (
-            <Row label={t('board.olderRuns')} onPress={() => setCount(count + RUNS_A_PAGE)} />
-          )}
-        </Panel>
-      )}
-      {editing && <RunDialog run={editing} onClose={() => setEditing(null)} />}
-    </>
-  );
-}
+import { RunList } from './RunList';
 
 function Name({ kart }: { kart: Kart }) {
   const { t } = useTranslation();
@@ -81,26 +41,26 @@ function Name({ kart }: { kart: Kart }) {
 export function KartScreen({ kartId }: RouteParams['kart']) {
   const { t } = useTranslation();
   const model = useModel();
-  const trusted = useTrusted(kartId);
-  const runs = useRuns(kartId);
+  const known = useKnown(kartId);
   const [correcting, setCorrecting] = useState(false);
-  const kart = trusted?.kart;
+  const kart = known?.kart;
   const { navigator } = services();
   if (!kart)
     return (
       <Page title={t('terms.field.kart')}>
-        {trusted && <Message icon="search" title={t('board.kartGone')} />}
+        {known && <Message icon="search" title={t('board.kartGone')} />}
       </Page>
     );
 
-  const known = kart.fitted?.tune ?? trusted.knownGood;
+  const { fitted, source } = engineRequest(kart, known, model);
+  const inKart = fitted ?? known.knownGood;
   return (
-    <Page title={kart.name} help="board" testID="kart" aside={runs && <Learning kart={kart} runs={runs} />}>
+    <Page title={kart.name} help="board" testID="kart" aside={<Learning kart={kart} runs={known.runs} />}>
       <Panel rows>
         <Row
           icon="parts"
           label={t('board.inIt')}
-          detail={known ? `${known.mainJet} · ${needleText(known, t)}` : '—'}
+          detail={inKart ? `${inKart.mainJet} · ${needleText(inKart, t)}` : '—'}
           onPress={() => setCorrecting(true)}
           testID="correct-fitted"
         />
@@ -135,11 +95,7 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
         testID="delete-kart"
       />
       {correcting && (
-        <FittedDialog
-          kartId={kartId}
-          tune={known ?? chooseSource(kart, trusted, model).tune}
-          onClose={() => setCorrecting(false)}
-        />
+        <FittedDialog kartId={kartId} tune={fitted ?? source.tune} onClose={() => setCorrecting(false)} />
       )}
     </Page>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Recommendation } from '../../core/recommend/recommend';
+import { restsOnSample } from '../../core/recommend/standing';
 import { RANGES } from '../../core/records/ranges';
 import { Banner } from '../../ui/Banner';
 import { LeanWarnings } from '../mixture/LeanWarnings';
@@ -16,6 +17,9 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
   const grave = advice?.warnings.filter(({ level }) => level !== 'note') ?? [];
   return (
     <>
+      {restsOnSample(source) && (
+        <Banner tone="caution" testID="rests-on-sample" text={t('advice.restsOnSample')} />
+      )}
       {mainJet.outOfRange && (
         <Banner
           tone="caution"

@@ -30,6 +30,8 @@ type Props = {
   onTrack?: (track: Track) => void;
   /** Shows each blank field as an error, once the user has tried to go on. */
   showMissing?: boolean;
+  /** Starts in the temperature field, which saves a tap where typing the air is all there is to do. */
+  autoFocus?: boolean;
 };
 
 /** Where a stepper starts in a blank field. */
@@ -48,7 +50,7 @@ function pressureStart(draft: AirDraft): number {
 }
 
 /** Today's air, from wherever the tuner has it. `resolveAir` turns its draft into a `Weather`. */
-export function AirForm({ draft, onChange, trackId, onTrack, showMissing }: Props) {
+export function AirForm({ draft, onChange, trackId, onTrack, showMissing, autoFocus }: Props) {
   const { t } = useTranslation();
   const track = useStore((state) => state.tracks.find(({ id }) => id === trackId));
   const resolved = resolveAir(draft, timestamp());
@@ -76,6 +78,7 @@ export function AirForm({ draft, onChange, trackId, onTrack, showMissing }: Prop
       required={showMissing}
       error={errorOf(field)}
       hint={hint}
+      autoFocus={autoFocus && field === 'temperatureC'}
     />
   );
 

@@ -4,6 +4,9 @@ import { localPressureOf } from '../../core/air/pressure';
 import type { Weather } from '../../core/records/weather';
 import type { Format } from '../../i18n/format';
 
+export const caveatTags = ({ caveats }: Weather, t: TFunction) =>
+  caveats.map((caveat) => t(`air.caveatTag.${caveat}`));
+
 /** The air in one line, with whatever it is marked with: "20 °C · 50% · 1013 hPa local · old reading". */
 export function airSummary(weather: Weather, t: TFunction, format: Format): string {
   const values =
@@ -16,7 +19,7 @@ export function airSummary(weather: Weather, t: TFunction, format: Format): stri
           humidity: format.quantity('humidityPct', weather.humidityPct),
           pressure: format.quantity('pressureHpa', localPressureOf(weather)),
         });
-  return [values, ...weather.caveats.map((caveat) => t(`air.caveatTag.${caveat}`))].join(' · ');
+  return [values, ...caveatTags(weather, t)].join(' · ');
 }
 
 /** Where the air came from and when: "Brescia, 27 km away · 20 minutes ago". */

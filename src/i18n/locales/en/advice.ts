@@ -63,4 +63,5 @@ export const advice = {
   accept: 'Save with {{jet}}',
   nameCarburetor: 'To save, tap the carburetor that you have',
   carburetorJet: '{{carburetor}}: {{jet}}',
+  restsOnSample: 'This rests on made-up sample data. Do not jet from it.',
 } as const;

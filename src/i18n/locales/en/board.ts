@@ -39,4 +39,7 @@ export const board = {
   kartDeleted: 'Kart deleted',
   kartGone: 'This kart has been deleted',
   plug: { white: 'White', tan: 'Tan', brown: 'Brown', black: 'Black', oily: 'Oily' },
+  run: 'Run',
+  when: 'Date and time',
+  badTime: 'Type a time that has passed, year first: {{example}}',
 } as const;

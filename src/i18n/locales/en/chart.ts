@@ -40,4 +40,5 @@ export const chart = {
   share: 'Share the pit card',
   fileName: 'Pit card {{name}}',
   shareFailed: 'The pit card could not be saved. Try again.',
+  doubtfulAir: 'The marked cell may not be today’s air: {{marks}}.',
 } as const;

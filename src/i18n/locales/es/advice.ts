@@ -60,4 +60,5 @@ export const advice = {
   accept: 'Guardar con {{jet}}',
   nameCarburetor: 'Para guardar, toca el carburador que llevas',
   carburetorJet: '{{carburetor}}: {{jet}}',
+  restsOnSample: 'Esto parte de datos de ejemplo inventados. No carbures con ello.',
 };

@@ -39,4 +39,7 @@ export const board = {
   kartDeleted: 'Kart eliminado',
   kartGone: 'Este kart se ha eliminado',
   plug: { white: 'Blanco', tan: 'Canela', brown: 'Marrón', black: 'Negro', oily: 'Aceitoso' },
+  run: 'Tanda',
+  when: 'Fecha y hora',
+  badTime: 'Escribe una hora ya pasada, con el año delante: {{example}}',
 };

@@ -40,4 +40,5 @@ export const chart = {
   share: 'Compartir la ficha de box',
   fileName: 'Ficha de box {{name}}',
   shareFailed: 'No se pudo guardar la ficha. Reinténtalo.',
+  doubtfulAir: 'La casilla marcada puede no ser el aire de hoy: {{marks}}.',
 };

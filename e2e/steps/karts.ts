@@ -1,0 +1,26 @@
+import { createSetup } from './setups';
+
+export const KARTS = [
+  { name: 'Mini 7', mainJet: '118', engine: ['engineId-rotax-mini', 'restrictor-exhaust22'] },
+  { name: 'Junior 14', mainJet: '130', engine: ['engineId-rotax-junior'] },
+  { name: 'Senior 21', mainJet: '125', engine: ['engineId-rotax-senior'] },
+];
+export const cardOf = (name) => ({ id: 'board-card', having: name });
+export const on = (name, id) => ({ id, within: cardOf(name) });
+
+export async function answers(app, expected) {
+  for (const [nth, words] of expected.entries())
+    await app.sees(new RegExp(words, 'i'), { id: 'board-answer', nth });
+}
+
+export async function addKart(app, { name, mainJet, engine }) {
+  await createSetup(app, `${name} good`, { mainJet, engine });
+  await app.tap('open-board');
+  await app.tap('add-kart');
+  await app.type('name', name);
+  for (const choice of engine) await app.tap(choice);
+  await app.tap({ id: 'known-good', having: name });
+  await app.tap('confirm');
+  await app.count({ id: 'open-kart', having: name }, 1);
+  await app.back();
+}

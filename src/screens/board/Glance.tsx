@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { restsOnSample } from '../../core/recommend/standing';
+import type { Weather } from '../../core/records/weather';
+import { timestamp } from '../../state/services';
+import { Flag } from '../../ui/Flag';
+import { Stack } from '../../ui/Layout';
+import { Tap } from '../../ui/Tap';
+import { Text } from '../../ui/Text';
+import { SPACE, useWide } from '../../ui/theme';
+import { AirSummary } from '../../widgets/air/AirSummary';
+import { engineName } from '../../widgets/tune/names';
+import { useFormat } from '../../widgets/useFormat';
+import { EntryPlate } from './KartCard';
+import type { Entry } from './useEntries';
+
+/** Whether the jet alone would mislead: other parts change, it is only an estimate, or it carries a warning. */
+const hasMoreToSay = ({ recommendation: { advice, presetStatus, mainJet, source } }: Entry) =>
+  !advice ||
+  presetStatus !== null ||
+  mainJet.jetToGet !== null ||
+  restsOnSample(source) ||
+  advice.warnings.some(({ level }) => level !== 'note') ||
+  advice.changes.some(({ part }) => part !== 'mainJet');
+
+type Props = { entries: readonly Entry[]; weather: Weather | null; onOpen: (id: string) => void };
+
+/** Every answer at a glance, and the air that they are for. It stays in view while the air is typed. */
+export function Glance({ entries, weather, onOpen }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const wide = useWide();
+  if (!weather) return <Text tone="quiet">{t('board.enterAir')}</Text>;
+  const { observedAt, caveats } = weather;
+  return (
+    <Stack gap="xs">
+      <ScrollView
+        horizontal={!wide}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.answers, wide && styles.wrapped]}
+      >
+        {entries.map((entry) => (
+          <Tap key={entry.id} onPress={() => onOpen(entry.id)} testID="board-answer" style={styles.answer}>
+            <EntryPlate entry={entry} size="small" />
+            <Text variant="smallStrong" numberOfLines={1} centred>
+              {entry.name || engineName(entry.recommendation.source.tune, t)}
+            </Text>
+            {hasMoreToSay(entry) && <Flag centred tone="caution" text={t('board.seeCard')} />}
+          </Tap>
+        ))}
+      </ScrollView>
+      <AirSummary weather={weather} />
+      {observedAt && caveats.includes('stale') && (
+        <Flag
+          tone="lean"
+          text={t('board.oldAir', { age: format.age(observedAt, timestamp()) })}
+          testID="old-air"
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', flexGrow: 1, alignItems: 'flex-start', gap: SPACE.s },
+  wrapped: { flexWrap: 'wrap' },
+  answer: { width: 92, maxWidth: 150, flexGrow: 1 },
+});

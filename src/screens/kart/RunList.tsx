@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Run } from '../../core/records/kart';
+import { RECENT_RUNS, useRuns } from '../../state/runs';
+import { services } from '../../state/services';
+import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/Row';
+import { caveatTags } from '../../widgets/air/airText';
+import { useFormat } from '../../widgets/useFormat';
+
+const RUNS_A_PAGE = 10;
+
+function RunRow({ run }: { run: Run }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const details = [
+    format.dateTime(run.at),
+    run.wet && t('logbook.answer.wet'),
+    run.lapTimeS && format.quantity('lapTimeS', run.lapTimeS),
+    ...caveatTags(run.tune.weather, t),
+  ];
+  return (
+    <Row
+      tone={run.verdict}
+      label={`${t(`terms.verdict.${run.verdict}`)} · ${run.tune.mainJet}`}
+      detail={details.filter(Boolean).join(' · ')}
+      onPress={() => services().navigator.open('run', { runId: run.id })}
+      testID="run-row"
+    />
+  );
+}
+
+export function RunList({ kartId }: { kartId: string }) {
+  const { t } = useTranslation();
+  const [count, setCount] = useState(RUNS_A_PAGE);
+  const runs = useRuns(kartId, Math.max(RECENT_RUNS, count + 1)) ?? [];
+  if (runs.length === 0) return null;
+  return (
+    <Panel rows label={t('data.list.runs')}>
+      {runs.slice(0, count).map((run) => (
+        <RunRow key={run.id} run={run} />
+      ))}
+      {runs.length > count && (
+        <Row label={t('board.olderRuns')} onPress={() => setCount(count + RUNS_A_PAGE)} />
+      )}
+    </Panel>
+  );
+}
