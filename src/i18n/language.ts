@@ -5,7 +5,13 @@ import { LANGUAGES, type Language } from '../core/records/preferences';
 import * as english from './locales/en';
 import type { Strings } from './strings';
 
-const LOADERS: Partial<Record<Language, () => Promise<Strings>>> = { es: () => import('./locales/es') };
+const LOADERS: Record<Language, () => Promise<Strings>> = {
+  en: async () => english,
+  es: () => import('./locales/es'),
+  de: () => import('./locales/de'),
+};
+
+export const loadStrings = (language: Language) => LOADERS[language]();
 
 /** The language that a tag such as `pt-BR` is written in, if the app speaks it. */
 export const languageOf = (tag: string) => LANGUAGES.find((language) => language === tag.split('-')[0]);
@@ -31,8 +37,8 @@ let latest: Language = 'en';
 export async function setLanguage(chosen: Language | null, deviceTags: readonly string[]): Promise<void> {
   const language = chosen ?? deviceTags.map(languageOf).find(Boolean) ?? 'en';
   latest = language;
-  const strings = await LOADERS[language]?.();
+  const strings = await loadStrings(language);
   if (latest !== language) return;
-  if (strings) i18next.addResourceBundle(language, 'translation', { ...strings });
+  i18next.addResourceBundle(language, 'translation', { ...strings });
   await i18next.changeLanguage(deviceTags.find((tag) => languageOf(tag) === language) ?? language);
 }

@@ -6,6 +6,10 @@ export type HelpTopic = keyof typeof english;
 
 export type Help = Record<HelpTopic, Topic>;
 
-const LOADERS: Partial<Record<Language, () => Promise<Help>>> = { es: () => import('./es') };
+const LOADERS: Record<Language, () => Promise<Help>> = {
+  en: () => import('./en'),
+  es: () => import('./es'),
+  de: () => import('./de'),
+};
 
-export const loadHelp = (language: Language): Promise<Help> => LOADERS[language]?.() ?? import('./en');
+export const loadHelp = (language: Language) => LOADERS[language]();

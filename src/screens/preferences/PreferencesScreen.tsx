@@ -17,6 +17,7 @@ import { SpreadsheetPanel } from '../../widgets/SpreadsheetPanel';
 const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   es: 'Español',
+  de: 'Deutsch',
 };
 
 const AUTO = 'auto';

@@ -1,0 +1,27 @@
+export const parts = {
+  title: 'Teile',
+  kind: 'Art des Teils',
+  atHand: 'Du hast {{have}} von {{total}}. Tippe zum Streichen: Empfohlen wird nur, was du hast.',
+  all: 'Alle',
+  none: 'Keine',
+  usual: 'Endziffer 0, 2, 5, 8',
+  range: 'Ein Bereich…',
+  rangeTitle: 'Ein Bereich von Hauptdüsen',
+  from: 'Kleinste',
+  to: 'Größte',
+  usualOnly: 'Nur Größen mit Endziffer 0, 2, 5 oder 8',
+  keepRange: 'Ich habe nur diese',
+  add: {
+    needle: 'Nadel hinzufügen',
+    atomizer: 'Mischrohr hinzufügen',
+    idleJet: 'Leerlaufdüse hinzufügen',
+    floatWeight: 'Schwimmergewicht hinzufügen, in Gramm',
+  },
+  wholeSize: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
+  remove: '{{part}} aus der Liste entfernen',
+  rulesTitle: 'Challenge-Regeln',
+  rulesNotice:
+    'Die Regeln der Rotax Max Challenge ändern sich je nach Jahr und Land, und diese Listen sind ungeprüft: Vergleiche sie mit deinem Reglement. Hauptdüse, Clip und Luftschraube sind frei.',
+  free: 'Frei: Jedes Teil ist erlaubt.',
+  resetRules: 'Listen zurücksetzen',
+};

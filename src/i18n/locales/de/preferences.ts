@@ -1,0 +1,28 @@
+export const preferences = {
+  title: 'Einstellungen',
+  partsDetail: 'Die Düsen und Nadeln in deinem Kasten',
+  rulesDetail: 'Die Teile, die deine Serie erlaubt',
+  tracks: 'Strecken',
+  noTracks: 'Noch keine Strecken',
+  noTracksDetail: 'Nenne beim Speichern eines Setups die Strecke, dann wird ihre Höhe gemerkt.',
+  trackHint:
+    'Der Name einer anderen Strecke führt beide zusammen. Beim Löschen bleiben ihre Setups erhalten.',
+  receive: 'Setup empfangen',
+  display: 'Anzeige',
+  units: 'Einheiten',
+  unitSystem: { metric: 'Metrisch', imperial: 'Imperial' },
+  theme: 'Design',
+  themes: { system: 'System', light: 'Hell', dark: 'Dunkel' },
+  language: 'Sprache',
+  deviceLanguage: 'Wie das Gerät',
+  jetting: 'Bedüsung',
+  law: 'Korrekturregel',
+  lawHint: {
+    venturi: 'Entspricht der veröffentlichten Tabelle eines Vergaserherstellers. Empfohlen.',
+    classic:
+      'Die Fahrerlager-Regel nach relativer Luftdichte. Sie ändert die Düse doppelt so stark und läuft in dünner Luft zu mager.',
+  },
+  defaultEngine: 'Standardmotor',
+  referenceEngine: 'Wie die Referenz',
+  privacy: 'Alles bleibt auf diesem Gerät. Die App sammelt nichts und greift nicht aufs Netz zu.',
+};
