@@ -8,7 +8,10 @@ import type { Strings } from './strings';
 const LOADERS: Record<Language, () => Promise<Strings>> = {
   en: async () => english,
   es: () => import('./locales/es'),
+  it: () => import('./locales/it'),
   de: () => import('./locales/de'),
+  fr: () => import('./locales/fr'),
+  pt: () => import('./locales/pt'),
 };
 
 export const loadStrings = (language: Language) => LOADERS[language]();

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ENGINE_IDS, LAWS } from './tune';
 
-export const LANGUAGES = ['en', 'es', 'de'] as const;
+export const LANGUAGES = ['en', 'es', 'it', 'de', 'fr', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const THEMES = ['system', 'light', 'dark'] as const;

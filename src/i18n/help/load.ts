@@ -9,7 +9,10 @@ export type Help = Record<HelpTopic, Topic>;
 const LOADERS: Record<Language, () => Promise<Help>> = {
   en: () => import('./en'),
   es: () => import('./es'),
+  it: () => import('./it'),
   de: () => import('./de'),
+  fr: () => import('./fr'),
+  pt: () => import('./pt'),
 };
 
 export const loadHelp = (language: Language) => LOADERS[language]();

@@ -17,7 +17,10 @@ import { SpreadsheetPanel } from '../../widgets/SpreadsheetPanel';
 const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   es: 'Español',
+  it: 'Italiano',
   de: 'Deutsch',
+  fr: 'Français',
+  pt: 'Português',
 };
 
 const AUTO = 'auto';

@@ -64,4 +64,5 @@ export const advice = {
   accept: 'Mit {{jet}} speichern',
   nameCarburetor: 'Tippe zum Speichern auf deinen Vergaser',
   carburetorJet: '{{carburetor}}: {{jet}}',
+  restsOnSample: 'Das beruht auf erfundenen Beispieldaten. Bedüse nicht danach.',
 };

@@ -40,4 +40,7 @@ export const board = {
   kartDeleted: 'Kart gelöscht',
   kartGone: 'Dieses Kart wurde gelöscht',
   plug: { white: 'Weiß', tan: 'Rehbraun', brown: 'Braun', black: 'Schwarz', oily: 'Ölig' },
+  run: 'Lauf',
+  when: 'Datum und Uhrzeit',
+  badTime: 'Gib einen vergangenen Zeitpunkt ein, das Jahr zuerst: {{example}}',
 };

@@ -40,4 +40,5 @@ export const chart = {
   share: 'Boxenkarte teilen',
   fileName: 'Boxenkarte {{name}}',
   shareFailed: 'Die Boxenkarte ließ sich nicht speichern. Versuche es erneut.',
+  doubtfulAir: 'Das markierte Feld ist vielleicht nicht die heutige Luft: {{marks}}.',
 };

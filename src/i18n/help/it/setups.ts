@@ -1,0 +1,123 @@
+import type { Topic } from '../topic';
+
+export const engine: Topic = {
+  title: 'Motore e benzina',
+  sections: [
+    {
+      heading: 'Evo o vecchio',
+      text: 'Leggi le lettere dopo «VHSB 34»: XS è Evo, QD e QS sono i vecchi. Un Evo vuole circa un 130, il vecchio circa un 165. Un getto da Evo nel vecchio carburatore è magro del 40%.',
+    },
+    {
+      heading: 'Restrittore',
+      text: 'I motori Mini e Micro ne richiedono uno. La carburazione non si trasferisce da un restrittore a un altro.',
+    },
+    {
+      heading: 'Benzina e olio',
+      text: 'La benzina del distributore pesa circa 0,75 g/ml. L’olio è quello della miscela: 50:1 è il 2%, e più olio smagrisce. Con il miscelatore, inserisci 0.',
+    },
+  ],
+};
+
+export const carburetor: Topic = {
+  title: 'Carburatore',
+  sections: [
+    {
+      heading: 'Agli alti',
+      text: 'Il getto del massimo regola il tutto gas. Un numero più grande è più grasso.',
+    },
+    {
+      heading: 'Ai medi',
+      text: 'Conta le tacche dall’alto: la 1 è la più magra. Uno spillo più sottile o un polverizzatore più largo ingrassano. Galleggianti più pesanti ingrassano tutto sotto i tre quarti di gas.',
+    },
+    {
+      heading: 'Ai bassi',
+      text: 'Conta i giri di apertura della vite aria da chiusa senza forzare. Meno giri ingrassano, come un getto del minimo più grande.',
+    },
+    {
+      heading: 'Un pezzo non in elenco',
+      text: 'Gli elenchi mostrano ciò che è ammesso e segnato come disponibile. «Altro…» accetta qualsiasi cosa, e avvisa se è fuori regolamento.',
+    },
+  ],
+};
+
+export const track: Topic = {
+  title: 'Pista',
+  sections: [
+    {
+      heading: 'Facoltativa',
+      text: 'Una pista con un nome ricorda la sua altitudine e l’ultima aria, così la lettura successiva è più rapida.',
+    },
+    {
+      heading: 'Lunghezza, tempo e velocità',
+      text: 'Servono per il tuo archivio e danno la velocità media. Non cambiano il getto. Scrivi un giro come 62,35 o 1:02,35.',
+    },
+  ],
+};
+
+export const review: Topic = {
+  title: 'Riepilogo e consiglio',
+  sections: [
+    {
+      heading: 'Salvare o farsi consigliare',
+      text: '«Salva così» conserva la tua carburazione, per registrare ciò che hai usato. «Consiglia» calcola la carburazione per quest’aria, che puoi accettare o modificare.',
+    },
+    {
+      heading: 'L’origine',
+      text: 'Il consiglio dice da dove parte: l’obiettivo o il setup collaudato del kart, altrimenti il tuo riferimento per questo motore, altrimenti la carburazione base.',
+    },
+    {
+      heading: 'Il getto scelto',
+      text: 'Il più vicino tra quelli che hai, ma mai uno magro di oltre il 3%. Se nessuno va bene, l’app indica il getto da procurarsi.',
+    },
+  ],
+};
+
+export const setup: Topic = {
+  title: 'Un setup',
+  sections: [
+    {
+      heading: 'Rispetto al riferimento',
+      text: 'La curva e le tre percentuali mostrano quanto questo setup è più grasso o più magro, ciascuno nella propria aria.',
+    },
+    {
+      heading: 'Avvisi di magro',
+      text: 'L’attenzione scatta oltre il 3% di magro e il pericolo oltre il 6%, rispetto all’origine del setup. Rispetto a una carburazione base, grassa di proposito, iniziano dal 12%. Se la candela dice che è giusto, impostalo come riferimento.',
+    },
+    {
+      heading: 'Modifiche',
+      text: 'Ogni modifica mostra il suo effetto nella fascia che è cambiata di più, accanto alla differenza dal riferimento prima e dopo.',
+    },
+  ],
+};
+
+export const adapt: Topic = {
+  title: 'Adatta a oggi',
+  sections: [
+    {
+      heading: 'Cosa fa',
+      text: 'Inserisci l’aria di oggi per avere i pezzi che mantengono la carburazione di questo setup. Viene salvato come nuovo setup, e il vecchio resta.',
+    },
+    {
+      heading: 'Cosa cambia',
+      text: 'Prima il getto del massimo. Il fermo si sposta di una tacca circa ogni 5% di densità dell’aria, e la vite aria al massimo di mezzo giro.',
+    },
+    {
+      heading: 'Nessuna deriva',
+      text: 'Adattare dieci volte dà la stessa risposta che adattare una volta. Per un pezzo che hai cambiato tu, si riparte dalla tua modifica.',
+    },
+  ],
+};
+
+export const compare: Topic = {
+  title: 'Confronto',
+  sections: [
+    {
+      heading: 'Come leggerlo',
+      text: 'Scegli dei setup per tracciarli sopra il riferimento. La tabella evidenzia i valori diversi e dà la differenza in ogni fascia di gas.',
+    },
+    {
+      heading: 'Carburazione, non misura del getto',
+      text: 'Ogni setup è tracciato nella propria aria, quindi due getti diversi possono dare la stessa linea. Ogni motore è misurato dalla propria carburazione base.',
+    },
+  ],
+};

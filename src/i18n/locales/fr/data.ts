@@ -1,0 +1,102 @@
+export const data = {
+  notice: {
+    saveFailed: 'L’enregistrement a échoué, et rien n’a changé. Réessayez.',
+    storageFull:
+      'Cet appareil n’a plus de place, rien n’a donc été enregistré. Libérez de l’espace et réessayez.',
+    recordMissing: 'Cet élément a été supprimé, rien n’a donc changé.',
+    draftFailed: 'Votre réglage en cours n’a pas pu être conservé. Enregistrez-le avant de fermer l’appli.',
+    undone: 'Annulé',
+    setupDeleted: 'Réglage supprimé',
+    noteDeleted: 'Note supprimée',
+    trackDeleted: 'Circuit supprimé',
+    partDeleted: 'Pièce retirée',
+    rulesReset: 'Listes réinitialisées',
+    backupSaved: 'Sauvegarde faite. Gardez-en une copie ailleurs que sur cet appareil.',
+    backupFailed: 'La sauvegarde a échoué. Vérifiez l’espace libre et réessayez.',
+    backupTooLarge:
+      'Il y a plus de données qu’une sauvegarde n’en contient. Exportez réglages et roulages vers un tableur, supprimez les plus anciens et réessayez.',
+    restored: 'Sauvegarde restaurée',
+  },
+  backup: {
+    title: 'Sauvegarde',
+    never: 'Aucune sauvegarde faite sur cet appareil',
+    last: 'Dernière sauvegarde : {{age}}',
+    why: 'Vos données ne sont que sur cet appareil. Un seul fichier les contient toutes et les transfère sur un autre téléphone.',
+    export: 'Sauvegarder',
+    restore: 'Restaurer une sauvegarde',
+    working: 'En cours…',
+    notKept:
+      'Ce navigateur ne garantit pas de garder vos données et peut les effacer s’il manque de place. Installez l’appli sur l’écran d’accueil et sauvegardez souvent.',
+    setAside: 'Revenir aux données du {{when}}',
+  },
+  list: {
+    setups: 'Réglages',
+    notes: 'Notes',
+    changes: 'Historique',
+    tracks: 'Circuits',
+    karts: 'Karts',
+    runs: 'Roulages',
+  },
+  restore: {
+    title: 'Restaurer cette sauvegarde ?',
+    made: 'Faite le {{when}}',
+    inBackup: 'Fichier',
+    here: 'Ici',
+    after: 'Après',
+    row: '{{list}} : {{inBackup}} dans la sauvegarde, {{here}} ici, {{after}} ensuite',
+    mode: 'Que faire des données présentes',
+    merge: 'Fusionner',
+    replace: 'Remplacer',
+    mergeText:
+      'Ajoute ce qui manque à cet appareil et ne retire rien. Vos préférences, pièces et règles restent telles quelles.',
+    nothingNew: 'Tout le contenu de cette sauvegarde est déjà là.',
+    updated_one:
+      '{{count}} réglage ou kart a été modifié plus tard dans la sauvegarde et reprend cette modification.',
+    updated_other:
+      '{{count}} réglages ou karts ont été modifiés plus tard dans la sauvegarde et reprennent ces modifications.',
+    replaceText:
+      'La sauvegarde remplace tout, préférences comprises. Les données actuelles sont mises de côté, pour pouvoir y revenir.',
+    confirm: { merge: 'Fusionner mes données', replace: 'Remplacer mes données', fresh: 'Restaurer' },
+  },
+  refusal: {
+    title: 'Rien n’a été restauré',
+    unreadable: 'Impossible d’ouvrir le fichier. S’il est dans le cloud, téléchargez-le d’abord.',
+    tooLarge: 'Ce fichier dépasse {{megabytes}} Mo, plus que ne peut faire une sauvegarde.',
+    tooMany: '{{list}} : ce fichier dépasse les {{limit}} qu’une sauvegarde peut contenir.',
+    empty: 'Ce fichier est vide. S’il est dans le cloud, téléchargez-le d’abord.',
+    notBackup:
+      'Ce n’est pas une sauvegarde Carb Tuner. Cherchez un fichier nommé carb-tuner-backup, terminé par .json.',
+    notUtf8:
+      'Ce fichier n’est pas du texte UTF-8. Choisissez le fichier .json tel que l’appli l’a enregistré, ni compressé ni converti.',
+    cutShort:
+      'Cette sauvegarde est incomplète ou altérée. Copiez-la à nouveau ou choisissez-en une plus ancienne.',
+    newer:
+      'Cette sauvegarde vient d’une version plus récente de Carb Tuner. Mettez l’appli à jour, puis restaurez-la.',
+    badSection: 'La partie « {{field}} » de cette sauvegarde est absente ou non valide.',
+    badValue: '{{list}}, entrée {{position}} : la valeur de « {{field}} » n’est pas valide.',
+    missingValue: '{{list}}, entrée {{position}} : il manque « {{field}} ».',
+    duplicate: '{{list}}, entrée {{position}} : elle a le même identifiant qu’une entrée précédente.',
+    brokenLink: '{{list}}, entrée {{position}} : « {{field}} » désigne un élément absent de la sauvegarde.',
+    secondReference:
+      '{{list}}, entrée {{position}} : c’est une seconde référence, et il ne peut y en avoir qu’une.',
+  },
+  newer: {
+    title: 'Mettez Carb Tuner à jour',
+    text: 'Une version plus récente a enregistré les données de cet appareil. Elles sont intactes et s’ouvriront après la mise à jour.',
+  },
+  damaged: {
+    title: 'Vos données sont illisibles',
+    text: 'Le fichier qui les contient est endommagé. Il a été conservé tel quel. Restaurez votre dernière sauvegarde pour continuer.',
+    startEmpty: 'Je n’ai pas de sauvegarde',
+    emptyTitle: 'Repartir sans données ?',
+    emptyText:
+      'L’appli s’ouvre vide. Le fichier endommagé reste sur cet appareil, mais l’appli n’essaie plus de l’ouvrir. Vous pourrez restaurer une sauvegarde plus tard, dans les Préférences.',
+    emptyConfirm: 'Repartir de zéro',
+  },
+  crashed: {
+    title: 'Cet écran ne fonctionne plus',
+    text: 'Tout ce que vous avez enregistré est intact. Si cela se répète, faites une sauvegarde et signalez la ligne ci-dessous.',
+    back: 'Revenir',
+    preferences: 'Ouvrir les Préférences',
+  },
+};

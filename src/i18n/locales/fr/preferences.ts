@@ -1,0 +1,27 @@
+export const preferences = {
+  title: 'Préférences',
+  partsDetail: 'Les gicleurs et aiguilles de votre boîte',
+  rulesDetail: 'Les pièces autorisées par votre championnat',
+  tracks: 'Circuits',
+  noTracks: 'Aucun circuit',
+  noTracksDetail: 'Nommez le circuit en enregistrant un réglage, et son altitude est retenue.',
+  trackHint: 'Lui donner le nom d’un autre circuit les réunit. Le supprimer conserve ses réglages.',
+  receive: 'Recevoir un réglage',
+  display: 'Affichage',
+  units: 'Unités',
+  unitSystem: { metric: 'Métriques', imperial: 'Impériales' },
+  theme: 'Thème',
+  themes: { system: 'Système', light: 'Clair', dark: 'Sombre' },
+  language: 'Langue',
+  deviceLanguage: 'Comme l’appareil',
+  jetting: 'Carburation',
+  law: 'Loi de correction',
+  lawHint: {
+    venturi: 'Conforme à la table publiée par un fabricant de carburateurs. Conseillée.',
+    classic:
+      'La règle du paddock, par densité relative. Elle change le gicleur deux fois plus vite, et appauvrit trop en air peu dense.',
+  },
+  defaultEngine: 'Moteur par défaut',
+  referenceEngine: 'Comme la référence',
+  privacy: 'Tout reste sur cet appareil. L’appli ne collecte rien et n’utilise pas le réseau.',
+};

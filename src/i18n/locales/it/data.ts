@@ -1,0 +1,98 @@
+export const data = {
+  notice: {
+    saveFailed: 'Impossibile salvare, e non è cambiato nulla. Riprova.',
+    storageFull:
+      'Lo spazio su questo dispositivo è esaurito, quindi non è stato salvato nulla. Libera spazio e riprova.',
+    recordMissing: 'È stato eliminato, quindi non è cambiato nulla.',
+    draftFailed: 'Impossibile conservare il setup incompleto. Salvalo prima di chiudere l’app.',
+    undone: 'Annullato',
+    setupDeleted: 'Setup eliminato',
+    noteDeleted: 'Nota eliminata',
+    trackDeleted: 'Pista eliminata',
+    partDeleted: 'Pezzo rimosso',
+    rulesReset: 'Elenchi ripristinati',
+    backupSaved: 'Backup fatto. Tienine una copia fuori da questo dispositivo.',
+    backupFailed: 'Impossibile fare il backup. Controlla lo spazio libero e riprova.',
+    backupTooLarge:
+      'Qui c’è più di quanto stia in un backup. Esporta setup e turni come fogli di calcolo, elimina i più vecchi e riprova.',
+    restored: 'Backup ripristinato',
+  },
+  backup: {
+    title: 'Backup',
+    never: 'Ancora nessun backup su questo dispositivo',
+    last: 'Ultimo backup: {{age}}',
+    why: 'I tuoi dati sono solo su questo dispositivo. Un file li contiene tutti e li porta su un altro telefono.',
+    export: 'Fai il backup',
+    restore: 'Ripristina un backup',
+    working: 'Un momento…',
+    notKept:
+      'Questo browser non garantisce di conservare i tuoi dati e può cancellarli se manca spazio. Installa l’app nella schermata Home e fai spesso il backup.',
+    setAside: 'Torna ai dati del {{when}}',
+  },
+  list: {
+    setups: 'Setup',
+    notes: 'Note',
+    changes: 'Modifiche',
+    tracks: 'Piste',
+    karts: 'Kart',
+    runs: 'Turni',
+  },
+  restore: {
+    title: 'Ripristinare questo backup?',
+    made: 'Fatto il {{when}}',
+    inBackup: 'Backup',
+    here: 'Ora',
+    after: 'Dopo',
+    row: '{{list}}: {{inBackup}} nel backup, {{here}} qui ora, {{after}} dopo',
+    mode: 'Cosa fare dei dati presenti',
+    merge: 'Unisci',
+    replace: 'Sostituisci',
+    mergeText:
+      'Aggiunge ciò che manca a questo dispositivo e non toglie nulla. Preferenze, pezzi e regole restano come sono.',
+    nothingNew: 'Tutto il contenuto di questo backup è già qui.',
+    updated_one: '{{count}} setup o kart è stato modificato più tardi nel backup e prende quella modifica.',
+    updated_other:
+      '{{count}} setup o kart sono stati modificati più tardi nel backup e prendono quelle modifiche.',
+    replaceText:
+      'Il backup sostituisce tutto, preferenze comprese. I dati attuali vengono messi da parte, così puoi tornare indietro.',
+    confirm: { merge: 'Unisci ai miei dati', replace: 'Sostituisci i miei dati', fresh: 'Ripristina' },
+  },
+  refusal: {
+    title: 'Non è stato ripristinato nulla',
+    unreadable: 'Impossibile aprire il file. Se è nel cloud, prima scaricalo.',
+    tooLarge: 'Questo file supera {{megabytes}} MB, più di quanto possa essere un backup.',
+    tooMany: '{{list}}: questo file supera il massimo di {{limit}} che un backup può contenere.',
+    empty: 'Questo file è vuoto. Se è nel cloud, prima scaricalo.',
+    notBackup:
+      'Questo non è un backup di Carb Tuner. Cerca un file chiamato carb-tuner-backup che finisce in .json.',
+    notUtf8:
+      'Questo file non è testo UTF-8. Scegli il file .json come l’ha salvato l’app, non compresso né convertito.',
+    cutShort: 'Questo backup è incompleto o illeggibile. Copialo di nuovo o scegline uno precedente.',
+    newer: 'Questo backup viene da una versione più recente di Carb Tuner. Aggiorna l’app, poi ripristinalo.',
+    badSection: 'La parte «{{field}}» di questo backup manca o non è valida.',
+    badValue: '{{list}}, voce {{position}}: il valore di «{{field}}» non è valido.',
+    missingValue: '{{list}}, voce {{position}}: manca «{{field}}».',
+    duplicate: '{{list}}, voce {{position}}: ha lo stesso id di una voce precedente.',
+    brokenLink: '{{list}}, voce {{position}}: «{{field}}» indica qualcosa che non è nel backup.',
+    secondReference: '{{list}}, voce {{position}}: è un secondo riferimento, e può essercene uno solo.',
+  },
+  newer: {
+    title: 'Aggiorna Carb Tuner',
+    text: 'I dati su questo dispositivo sono stati salvati da una versione più recente. Sono al sicuro e intatti, e si apriranno dopo l’aggiornamento.',
+  },
+  damaged: {
+    title: 'Impossibile leggere i tuoi dati',
+    text: 'Il file che li contiene è danneggiato. È stato conservato così com’è. Ripristina l’ultimo backup per continuare.',
+    startEmpty: 'Non ho un backup',
+    emptyTitle: 'Iniziare senza dati?',
+    emptyText:
+      'L’app si apre vuota. Il file danneggiato resta sul dispositivo, ma l’app non prova più ad aprirlo. Potrai ripristinare un backup più tardi, nelle Preferenze.',
+    emptyConfirm: 'Inizia da zero',
+  },
+  crashed: {
+    title: 'Questa schermata si è bloccata',
+    text: 'Tutto ciò che hai salvato è al sicuro. Se succede ancora, fai un backup e segnala la riga qui sotto.',
+    back: 'Torna indietro',
+    preferences: 'Apri le Preferenze',
+  },
+};

@@ -1,0 +1,27 @@
+export const parts = {
+  title: 'Pezzi',
+  kind: 'Tipo di pezzo',
+  atHand: 'Ne hai {{have}} su {{total}}. Tocca per escluderne uno: i consigli usano solo ciò che hai.',
+  all: 'Tutti',
+  none: 'Nessuno',
+  usual: 'Finali 0, 2, 5, 8',
+  range: 'Un intervallo…',
+  rangeTitle: 'Un intervallo di getti del massimo',
+  from: 'Il più piccolo',
+  to: 'Il più grande',
+  usualOnly: 'Solo misure che finiscono per 0, 2, 5 o 8',
+  keepRange: 'Ho solo questi',
+  add: {
+    needle: 'Aggiungi uno spillo',
+    atomizer: 'Aggiungi un polverizzatore',
+    idleJet: 'Aggiungi un getto del minimo',
+    floatWeight: 'Aggiungi un peso galleggianti, in grammi',
+  },
+  wholeSize: 'Inserisci un numero intero da {{min}} a {{max}}.',
+  remove: 'Togli {{part}} dall’elenco',
+  rulesTitle: 'Regole Challenge',
+  rulesNotice:
+    'Le regole del Rotax Max Challenge cambiano per anno e paese, e questi elenchi non sono verificati: confrontali con il tuo regolamento. Getto del massimo, tacca e vite aria sono liberi.',
+  free: 'Libero: ogni pezzo è ammesso.',
+  resetRules: 'Ripristina gli elenchi',
+};

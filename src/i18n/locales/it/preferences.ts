@@ -1,0 +1,27 @@
+export const preferences = {
+  title: 'Preferenze',
+  partsDetail: 'I getti e gli spilli della tua scatola',
+  rulesDetail: 'I pezzi ammessi dal tuo campionato',
+  tracks: 'Piste',
+  noTracks: 'Ancora nessuna pista',
+  noTracksDetail: 'Indica la pista quando salvi un setup, e la sua altitudine verrà ricordata.',
+  trackHint: 'Darle il nome di un’altra pista le unisce. Eliminandola, i suoi setup restano.',
+  receive: 'Ricevi un setup',
+  display: 'Aspetto',
+  units: 'Unità',
+  unitSystem: { metric: 'Metriche', imperial: 'Imperiali' },
+  theme: 'Tema',
+  themes: { system: 'Sistema', light: 'Chiaro', dark: 'Scuro' },
+  language: 'Lingua',
+  deviceLanguage: 'Come il dispositivo',
+  jetting: 'Carburazione',
+  law: 'Legge di correzione',
+  lawHint: {
+    venturi: 'Corrisponde alla tabella pubblicata da un costruttore di carburatori. Consigliata.',
+    classic:
+      'La regola del paddock sulla densità relativa. Cambia il getto il doppio, e in aria rarefatta va magra.',
+  },
+  defaultEngine: 'Motore predefinito',
+  referenceEngine: 'Come il riferimento',
+  privacy: 'Tutto resta su questo dispositivo. L’app non raccoglie nulla e non usa la rete.',
+};

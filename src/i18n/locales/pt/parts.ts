@@ -1,0 +1,27 @@
+export const parts = {
+  title: 'Peças',
+  kind: 'Tipo de peça',
+  atHand: 'Tem {{have}} de {{total}}. Toque para riscar: as recomendações só usam o que tem.',
+  all: 'Todos',
+  none: 'Nenhum',
+  usual: 'Final 0, 2, 5, 8',
+  range: 'Um intervalo…',
+  rangeTitle: 'Um intervalo de giclês de alta',
+  from: 'Menor',
+  to: 'Maior',
+  usualOnly: 'Só medidas terminadas em 0, 2, 5 ou 8',
+  keepRange: 'Só tenho estes',
+  add: {
+    needle: 'Adicionar uma agulha',
+    atomizer: 'Adicionar um difusor',
+    idleJet: 'Adicionar um giclê de baixa',
+    floatWeight: 'Adicionar um peso de boia, em gramas',
+  },
+  wholeSize: 'Digite um número inteiro de {{min}} a {{max}}.',
+  remove: 'Remover {{part}} da lista',
+  rulesTitle: 'Regras do Challenge',
+  rulesNotice:
+    'As regras do Rotax Max Challenge variam por ano e país, e estas listas não foram verificadas: confira-as com o seu regulamento. Giclê de alta, trava e parafuso de ar são livres.',
+  free: 'Livre: qualquer peça é permitida.',
+  resetRules: 'Repor as listas',
+};

@@ -1,0 +1,27 @@
+export const preferences = {
+  title: 'Preferências',
+  partsDetail: 'Os giclês e as agulhas da sua caixa',
+  rulesDetail: 'As peças que o seu campeonato permite',
+  tracks: 'Pistas',
+  noTracks: 'Ainda sem pistas',
+  noTracksDetail: 'Indique a pista ao guardar um acerto, e a altitude fica memorizada.',
+  trackHint: 'Dar-lhe o nome de outra pista junta as duas. Apagá-la mantém os acertos.',
+  receive: 'Receber um acerto',
+  display: 'Aparência',
+  units: 'Unidades',
+  unitSystem: { metric: 'Métricas', imperial: 'Imperiais' },
+  theme: 'Tema',
+  themes: { system: 'Sistema', light: 'Claro', dark: 'Escuro' },
+  language: 'Idioma',
+  deviceLanguage: 'Como o dispositivo',
+  jetting: 'Carburação',
+  law: 'Lei de correção',
+  lawHint: {
+    venturi: 'Coincide com a tabela publicada por um fabricante de carburadores. Recomendada.',
+    classic:
+      'A regra dos boxes, por densidade relativa. Muda o giclê duas vezes mais, e fica pobre em ar rarefeito.',
+  },
+  defaultEngine: 'Motor padrão',
+  referenceEngine: 'Como a referência',
+  privacy: 'Tudo fica neste dispositivo. O app não recolhe nada e não usa a rede.',
+};

@@ -1,0 +1,8 @@
+export const start = {
+  otherTab: 'O Carb Tuner está aberto em outra aba',
+  otherTabText: 'Só uma aba de cada vez pode usar os seus dados. Feche a outra e esta assume.',
+  noStorage: 'Armazenamento indisponível',
+  noStorageText:
+    'Nada foi alterado. Verifique se o dispositivo tem espaço livre. Num navegador, saia do modo privado, permita dados de sites e use um endereço que comece por https ou esteja neste computador.',
+  retry: 'Tentar de novo',
+};
