@@ -1,6 +1,7 @@
 import { baselineTune, type Model } from '../model';
 import type { Band, Tune } from '../records/tune';
 import { needleGap } from './needle';
+import { remembered } from './remembered';
 import { conditionsOf, conditionsRatio, percentOf } from './richness';
 
 /** Throttle openings, in %. */
@@ -78,19 +79,19 @@ export function perBand(valueIn: (band: Band) => number): PerBand {
   return { low: valueIn('low'), mid: valueIn('mid'), high: valueIn('high') };
 }
 
-/** The mean of the curve over each band, by the trapezoid rule. */
-export function bandRichness(tune: Tune, model: Model): PerBand {
-  const curve = mixtureCurve(tune, model);
+/** The mean of the curve over each band, by the trapezoid rule. Advice asks it of the same tunes many times. */
+export const bandRichness = remembered((tune: Tune, model): Readonly<PerBand> => {
+  const richnessAt = richnessOf(tune, model);
   return perBand((band) => {
     const { from, to } = BAND_RANGES[band];
     let sum = 0;
-    for (const { throttlePct, richness } of curve) {
-      if (throttlePct === from || throttlePct === to) sum += richness / 2;
-      else if (throttlePct > from && throttlePct < to) sum += richness;
-    }
+    SAMPLES.slice(from / STEP_PCT, to / STEP_PCT + 1).forEach((sample) => {
+      const isEnd = sample.throttlePct === from || sample.throttlePct === to;
+      sum += richnessAt(sample) / (isEnd ? 2 : 1);
+    });
     return (sum * STEP_PCT) / (to - from);
   });
-}
+});
 
 /** How much richer than `against` a tune runs in each band, in %. */
 export function bandDeltas(tune: Tune, against: Tune, model: Model): PerBand {

@@ -53,21 +53,25 @@ export function chooseMainJet(from: Tune, today: Tune, limits: JetLimits, model:
     jet === undefined ? null : { jet, deltaPct: percentOf((jet / ideal) ** 2) };
 
   const safeJet = ideal * Math.sqrt(1 - MAX_LEAN_PCT / 100);
-  const above = jets.find((jet) => jet >= ideal);
-  const below = jets.filter((jet) => jet < ideal && jet >= safeJet).at(-1);
-  const belowIsNearer = below !== undefined && ideal - below < (above ?? Infinity) - ideal - SAME_JET;
-  const nearest = belowIsNearer ? below : above;
-  const chosen = nearest === undefined ? undefined : jets.find((jet) => jet >= nearest && jet > boundJet);
+  // Places in `jets`, where the place after the last stands for none.
+  let above = 0;
+  while ((jets[above] ?? Infinity) < ideal) above += 1;
+  const below = jets[above - 1] ?? 0;
+  const belowIsNearer = below >= safeJet && ideal - below < (jets[above] ?? Infinity) - ideal - SAME_JET;
+  const nearest = belowIsNearer ? above - 1 : above;
+  let place = nearest;
+  while (place < jets.length && (jets[place] ?? 0) <= boundJet) place += 1;
+  const chosen = jets[place];
 
   const wanted = Math.max(ideal, boundJet);
   const servesWell = chosen !== undefined && percentOf((chosen / wanted) ** 2) <= MAX_RICH_PCT;
   return {
     ideal,
     chosen: option(chosen),
-    leaner: option(jets.filter((jet) => jet < (chosen ?? Infinity)).at(-1)),
-    richer: option(jets.find((jet) => jet > (chosen ?? Infinity))),
+    leaner: option(jets[place - 1]),
+    richer: option(jets[place + 1]),
     jetToGet: servesWell ? null : Math.max(Math.round(ideal), Math.ceil(boundJet)),
     outOfRange: rangeSide(ideal),
-    heldRicher: chosen !== nearest,
+    heldRicher: place !== nearest,
   };
 }

@@ -1,6 +1,7 @@
 import { airDensityOf } from '../air/density';
 import { bandDeltas, type PerBand } from '../mixture/curve';
 import { unknownParts } from '../mixture/needle';
+import { remembered } from '../mixture/remembered';
 import { percentOf, richnessDelta } from '../mixture/richness';
 import { type LeanWarning, leanWarnings } from '../mixture/warnings';
 import { baselineOf, MODEL_VERSION, type Model, type PresetStatus } from '../model';
@@ -66,8 +67,11 @@ function inToday(tune: Tune, { weather, fuelDensity, oilPercent }: Request): Tun
   return { ...tune, weather, fuelDensity, oilPercent };
 }
 
+/** A chart or a change-over asks this of one source in dozens of kinds of air. */
+const jetsAtHand = remembered((source: Source, model) => availableMainJets(source.tune, model));
+
 function jetLimits({ source, fitted, minRichness }: Request, model: Model): JetLimits {
-  const jets = availableMainJets(source.tune, model);
+  const jets = jetsAtHand(source, model);
   const withFitted = fitted && !jets.includes(fitted.mainJet);
   return {
     jets: withFitted ? [...jets, fitted.mainJet].sort((a, b) => a - b) : jets,

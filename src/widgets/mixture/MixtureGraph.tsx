@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BAND_RANGES, mixtureCurve } from '../../core/mixture/curve';
-import type { Model } from '../../core/model';
+import { remembered } from '../../core/mixture/remembered';
 import { BANDS, type Tune } from '../../core/records/tune';
 import { useModel } from '../../state/model';
 import { CHART_INSET, LineChart, type Point } from '../../ui/chart/LineChart';
@@ -18,18 +18,9 @@ const THROTTLE_MARKS = [0, 25, 50, 75, 100];
 const READOUT_STEP_PCT = 5;
 
 /** While one curve is being edited, the others are not worked out again. */
-const drawn = new WeakMap<Tune, { model: Model; points: Point[] }>();
-
-function pointsOf(tune: Tune, model: Model): Point[] {
-  const known = drawn.get(tune);
-  if (known?.model === model) return known.points;
-  const points = mixtureCurve(tune, model).map(({ throttlePct, richness }) => ({
-    x: throttlePct,
-    y: richness,
-  }));
-  drawn.set(tune, { model, points });
-  return points;
-}
+const pointsOf = remembered((tune: Tune, model): Point[] =>
+  mixtureCurve(tune, model).map(({ throttlePct, richness }) => ({ x: throttlePct, y: richness })),
+);
 
 const richnessAt = (points: readonly Point[], throttlePct: number) =>
   points.find(({ x }) => x === throttlePct)?.y ?? Number.NaN;
