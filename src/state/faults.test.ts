@@ -44,6 +44,7 @@ test.each(Object.keys(ACTIONS))(
   async (name) => {
     const device = await startDevice();
     await fillSeason();
+    if (name === 'remove the example') await ACTIONS['load the example']();
     saveDraft({ step: 2 });
     await flushDraft();
     const target = await aim(0, otherPhone);

@@ -1,4 +1,4 @@
-import type { Run } from '../core/records/kart';
+import { NO_RUN_DETAILS, type Run } from '../core/records/kart';
 import { listKarts, listRuns } from '../db/karts';
 import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
 import { removeRecords } from '../db/remove';
@@ -18,16 +18,6 @@ export const useRuns = (kartId: string | undefined, limit = RECENT_RUNS) =>
 /** Null when there is no such run. */
 export const useRun = (id: string) => useDatabaseQuery(['run', id], (sql) => findRecord(sql, RUNS, id)).data;
 
-const NO_DETAILS = {
-  lapTimeS: null,
-  maxSpeedKmh: null,
-  peakRpm: null,
-  exhaustTempC: null,
-  waterTempC: null,
-  plugColour: null,
-  note: '',
-};
-
 export const logRun = (
   run: Pick<Run, 'kartId' | 'trackId' | 'tune' | 'verdict' | 'wet'>,
   message: NoticeMessage,
@@ -37,7 +27,7 @@ export const logRun = (
     await requireRecord(sql, KARTS, run.kartId);
     const track = run.trackId ? await findRecord(sql, TRACKS, run.trackId) : null;
     await insertRecords(sql, RUNS, [
-      { ...NO_DETAILS, ...run, trackId: track?.id ?? null, id, at: timestamp() },
+      { ...NO_RUN_DETAILS, ...run, trackId: track?.id ?? null, id, at: timestamp() },
     ]);
     return (later) => removeRecords(later, RUNS, [id]);
   });

@@ -5,13 +5,21 @@ import type { IconName } from './icons';
 import { Text } from './Text';
 import { RADIUS, SPACE, themedStyles } from './theme';
 
-type Props = { icon?: IconName; title: string; text?: string; testID?: string; children?: ReactNode };
+type Props = {
+  icon?: IconName;
+  picture?: ReactNode;
+  title: string;
+  text?: string;
+  testID?: string;
+  children?: ReactNode;
+};
 
 /** An empty or failed state, with the buttons that lead out of it. */
-export function Message({ icon, title, text, testID, children }: Props) {
+export function Message({ icon, picture, title, text, testID, children }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.message} testID={testID}>
+      {picture}
       {icon && (
         <View style={styles.badge}>
           <Icon name={icon} size={30} />

@@ -50,3 +50,13 @@ export const RunSchema = v.object({
   note: NoteTextSchema,
 });
 export type Run = v.InferOutput<typeof RunSchema>;
+
+export const NO_RUN_DETAILS = {
+  lapTimeS: null,
+  maxSpeedKmh: null,
+  peakRpm: null,
+  exhaustTempC: null,
+  waterTempC: null,
+  plugColour: null,
+  note: '',
+};

@@ -3,6 +3,7 @@ import { dumpEverything } from '../../db/backup/dump';
 import type { Backup } from '../../db/backup/format';
 import { restoreBackup } from '../backup';
 import { discardDraft } from '../draft';
+import { loadExample, removeExample } from '../example';
 import { createKart, deleteKart, recordFitted, renameKart, saveBoardAir, setTarget } from '../karts';
 import { confirmImport, openLogbook, previewImport } from '../logbookImport';
 import { addNote, deleteNote, editNote } from '../notes';
@@ -39,6 +40,8 @@ type Aim = Awaited<ReturnType<typeof aim>>;
 const SAID = { text: 'done' };
 const OWN_PART = { family: 'rotax', kind: 'needle', value: 'X99' } as const;
 const ALL_MARKS = { asReference: true, asKnownGood: true, fromDraft: true };
+
+const EXAMPLE_WORDS = { track: 'Example', practice: String, morning: 'Cold', rain: 'Wet', note: 'Slow' };
 
 const pace = async () => {};
 
@@ -100,6 +103,8 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
       lapTimeS: null,
       maxSpeedKmh: null,
     }),
+  'load the example': () => loadExample(EXAMPLE_WORDS),
+  'remove the example': () => removeExample(SAID),
   'merge a backup': (at) => restoreBackup(at.backup, 'merge'),
   'replace with a backup': (at) => restoreBackup(at.backup, 'replace'),
 };

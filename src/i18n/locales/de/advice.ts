@@ -64,5 +64,7 @@ export const advice = {
   accept: 'Mit {{jet}} speichern',
   nameCarburetor: 'Tippe zum Speichern auf deinen Vergaser',
   carburetorJet: '{{carburetor}}: {{jet}}',
-  restsOnSample: 'Das beruht auf erfundenen Beispieldaten. Bedüse nicht danach.',
+  restsOnSample: 'Aus erfundenen Daten. Bedüse nicht danach.',
+  baseline: 'Basis',
+  target: 'Ziel',
 };

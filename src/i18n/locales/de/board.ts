@@ -23,13 +23,11 @@ export const board = {
   noKnownGood: 'Ohne eines geht die Empfehlung von deiner Referenz oder der Basisbedüsung des Motors aus.',
   inIt: 'Aktuell eingebaut',
   learning: 'Was dieser Motor will',
-  plot: 'Gemisch je Lauf, älteste zuerst: − mager, = passt, + fett. Hohl heißt nass.',
+  plot: 'Gemisch je Lauf, älteste zuerst. Hohl heißt nass.',
   noRuns:
     'Tippe nach jedem Trockenlauf auf der Tafel auf „Mager“, „Passt“ oder „Fett“. Daraus lernt die App.',
-  estimate_one:
-    'Aus {{count}} Trockenlauf: Gemisch {{richness}}, wahrscheinlich {{low}} bis {{high}}. Das ist {{change}} gegenüber dem letzten.',
-  estimate_other:
-    'Aus {{count}} Trockenläufen: Gemisch {{richness}}, wahrscheinlich {{low}} bis {{high}}. Das ist {{change}} gegenüber dem letzten.',
+  estimate_one: 'Aus {{count}} Trockenlauf: Gemisch {{richness}}, wahrscheinlich {{low}} bis {{high}}.',
+  estimate_other: 'Aus {{count}} Trockenläufen: Gemisch {{richness}}, wahrscheinlich {{low}} bis {{high}}.',
   acceptTarget: 'Als Ziel für dieses Kart nehmen',
   targetSet: 'Empfehlungen folgen jetzt dem Ziel',
   dropTarget: 'Ziel {{richness}} nicht mehr nutzen',
@@ -43,4 +41,5 @@ export const board = {
   run: 'Lauf',
   when: 'Datum und Uhrzeit',
   badTime: 'Gib einen vergangenen Zeitpunkt ein, das Jahr zuerst: {{example}}',
+  lastRun: 'Der letzte Trockenlauf im Vergleich:',
 };

@@ -20,4 +20,14 @@ export const home = {
   caveat: { stale: 'Alte Wettermeldung', sample: 'Beispielwetter', distant: 'Ferne Station' },
   failed: 'Deine Setups ließen sich nicht lesen',
   retry: 'Erneut versuchen',
+  loadExample: 'Beispielwochenende ansehen',
+  example:
+    'Ein erfundenes Wochenende: Bedüse nicht danach. Beim Entfernen bleiben deine eigenen Setups und Karts.',
+  removeExample: 'Beispiel entfernen',
+  exampleRemoved: 'Beispiel entfernt',
+  exampleTrack: 'Beispielstrecke',
+  examplePractice: '{{kart}}, Training',
+  exampleMorning: 'Kalter Morgen',
+  exampleRain: 'Regenlauf',
+  exampleNote: 'Vier Größen mehr für den Regen. Aus der Kehre zu fett.',
 };

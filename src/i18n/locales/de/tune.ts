@@ -3,7 +3,7 @@ export const tune = {
   evoEngine: '{{name}} Evo',
   nonEvoEngine: '{{name}} ohne Evo',
   restrictorNeeded: 'Wähle die Drossel: Mini- und Micro-Motoren brauchen eine.',
-  carburetorHint: 'Die Buchstaben sind am Vergaser hinter „VHSB 34“ eingeschlagen.',
+  carburetorHint: 'Die Buchstaben sind am Vergaser hinter „VHSB\u00a034“ eingeschlagen.',
   oilHint: 'In Prozent oder als Verhältnis wie 1:50.',
   clipHint: '1 ist die oberste Kerbe und die magerste.',
   airScrewHint: 'Umdrehungen heraus, ab ganz zu. Weniger ist fetter.',

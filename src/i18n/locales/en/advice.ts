@@ -63,5 +63,7 @@ export const advice = {
   accept: 'Save with {{jet}}',
   nameCarburetor: 'To save, tap the carburetor that you have',
   carburetorJet: '{{carburetor}}: {{jet}}',
-  restsOnSample: 'This rests on made-up sample data. Do not jet from it.',
+  restsOnSample: 'From made-up data. Do not jet from it.',
+  baseline: 'Baseline',
+  target: 'Target',
 } as const;

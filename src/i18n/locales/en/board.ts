@@ -23,12 +23,10 @@ export const board = {
   noKnownGood: 'Without one, advice starts from your reference or the engine’s baseline.',
   inIt: 'What is fitted now',
   learning: 'What this engine wants',
-  plot: 'Richness of each run, oldest first: − lean, = right, + rich. Hollow is wet.',
+  plot: 'Richness of each run, oldest first. Hollow is wet.',
   noRuns: 'After each dry run, tap lean, right or rich on the board. The app learns from those.',
-  estimate_one:
-    'From {{count}} dry run: richness {{richness}}, probably {{low}} to {{high}}. That is {{change}} on the last one.',
-  estimate_other:
-    'From {{count}} dry runs: richness {{richness}}, probably {{low}} to {{high}}. That is {{change}} on the last one.',
+  estimate_one: 'From {{count}} dry run: richness {{richness}}, probably {{low}} to {{high}}.',
+  estimate_other: 'From {{count}} dry runs: richness {{richness}}, probably {{low}} to {{high}}.',
   acceptTarget: 'Use it as this kart’s target',
   targetSet: 'Advice now follows the target',
   dropTarget: 'Stop using the target {{richness}}',
@@ -42,4 +40,5 @@ export const board = {
   run: 'Run',
   when: 'Date and time',
   badTime: 'Type a time that has passed, year first: {{example}}',
+  lastRun: 'The last dry run against that:',
 } as const;

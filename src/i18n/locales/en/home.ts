@@ -20,4 +20,13 @@ export const home = {
   caveat: { stale: 'Old weather report', sample: 'Sample weather', distant: 'Distant station' },
   failed: 'Your setups could not be read',
   retry: 'Try again',
+  loadExample: 'Look around an example weekend',
+  example: 'A made-up weekend: do not jet from it. Removing it leaves your own setups and karts.',
+  removeExample: 'Remove the example',
+  exampleRemoved: 'Example removed',
+  exampleTrack: 'Example circuit',
+  examplePractice: '{{kart}}, practice',
+  exampleMorning: 'Cold morning',
+  exampleRain: 'Wet heat',
+  exampleNote: 'Went up four sizes for the rain. Too rich out of the hairpin.',
 } as const;

@@ -3,7 +3,7 @@ export const tune = {
   evoEngine: '{{name}} Evo',
   nonEvoEngine: '{{name}} non-Evo',
   restrictorNeeded: 'Choose the restrictor: Mini and Micro engines need one.',
-  carburetorHint: 'The letters are stamped on the carburetor, after “VHSB 34”.',
+  carburetorHint: 'The letters are stamped on the carburetor, after “VHSB\u00a034”.',
   oilHint: 'A percentage, or a ratio such as 50:1.',
   clipHint: '1 is the top groove, and the leanest.',
   airScrewHint: 'Turns out from closed. Fewer is richer.',

@@ -60,5 +60,7 @@ export const advice = {
   accept: 'Guardar con {{jet}}',
   nameCarburetor: 'Para guardar, toca el carburador que llevas',
   carburetorJet: '{{carburetor}}: {{jet}}',
-  restsOnSample: 'Esto parte de datos de ejemplo inventados. No carbures con ello.',
+  restsOnSample: 'De datos inventados. No carbures con ello.',
+  baseline: 'Base',
+  target: 'Objetivo',
 };

@@ -23,12 +23,10 @@ export const board = {
   noKnownGood: 'Sin él, el consejo parte de tu referencia o de la base del motor.',
   inIt: 'Qué lleva montado',
   learning: 'Qué pide este motor',
-  plot: 'Riqueza de cada tanda, de antigua a reciente: − pobre, = bien, + rica. Hueco es mojado.',
+  plot: 'Riqueza de cada tanda, de antigua a reciente. Hueco es mojado.',
   noRuns: 'Tras cada tanda en seco, toca pobre, bien o rica en la pizarra. La app aprende de ello.',
-  estimate_one:
-    'Con {{count}} tanda en seco: riqueza {{richness}}, probablemente de {{low}} a {{high}}. Es un {{change}} sobre la última.',
-  estimate_other:
-    'Con {{count}} tandas en seco: riqueza {{richness}}, probablemente de {{low}} a {{high}}. Es un {{change}} sobre la última.',
+  estimate_one: 'Con {{count}} tanda en seco: riqueza {{richness}}, probablemente de {{low}} a {{high}}.',
+  estimate_other: 'Con {{count}} tandas en seco: riqueza {{richness}}, probablemente de {{low}} a {{high}}.',
   acceptTarget: 'Usar como objetivo del kart',
   targetSet: 'Los consejos siguen ahora el objetivo',
   dropTarget: 'Dejar de usar el objetivo {{richness}}',
@@ -42,4 +40,5 @@ export const board = {
   run: 'Tanda',
   when: 'Fecha y hora',
   badTime: 'Escribe una hora ya pasada, con el año delante: {{example}}',
+  lastRun: 'La última tanda en seco frente a eso:',
 };

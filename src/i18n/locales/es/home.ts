@@ -20,4 +20,13 @@ export const home = {
   caveat: { stale: 'Parte meteorológico antiguo', sample: 'Tiempo de muestra', distant: 'Estación lejana' },
   failed: 'No se pudieron leer tus reglajes',
   retry: 'Reintentar',
+  loadExample: 'Ver un fin de semana de ejemplo',
+  example: 'Un fin de semana inventado: no carbures con él. Al quitarlo se quedan tus reglajes y karts.',
+  removeExample: 'Quitar el ejemplo',
+  exampleRemoved: 'Ejemplo quitado',
+  exampleTrack: 'Circuito de ejemplo',
+  examplePractice: '{{kart}}, entrenos',
+  exampleMorning: 'Mañana fría',
+  exampleRain: 'Manga con lluvia',
+  exampleNote: 'Cuatro puntos más por la lluvia. Demasiado rico al salir de la horquilla.',
 };

@@ -3,7 +3,7 @@ export const tune = {
   evoEngine: '{{name}} Evo',
   nonEvoEngine: '{{name}} no Evo',
   restrictorNeeded: 'Elige el restrictor: los motores Mini y Micro llevan uno.',
-  carburetorHint: 'Las letras están grabadas en el carburador, tras «VHSB 34».',
+  carburetorHint: 'Las letras están grabadas en el carburador, tras «VHSB\u00a034».',
   oilHint: 'Un porcentaje, o una proporción como 50:1.',
   clipHint: '1 es la ranura superior, la más pobre.',
   airScrewHint: 'Vueltas desde cerrado. Menos es más rico.',

@@ -63,5 +63,7 @@ export const advice = {
   accept: 'Enregistrer en {{jet}}',
   nameCarburetor: 'Pour enregistrer, touchez votre carburateur',
   carburetorJet: '{{carburetor}} : {{jet}}',
-  restsOnSample: 'Ceci repose sur un exemple inventé. Ne réglez pas d’après lui.',
+  restsOnSample: 'Données inventées. Ne réglez pas d’après elles.',
+  baseline: 'Base',
+  target: 'Cible',
 };

@@ -23,13 +23,13 @@ export const board = {
   noKnownGood: 'À défaut, le conseil part de votre référence ou du réglage de base du moteur.',
   inIt: 'Ce qui est monté',
   learning: 'Ce que veut ce moteur',
-  plot: 'Richesse de chaque roulage, du plus ancien au plus récent : − pauvre, = bon, + riche. Creux : mouillé.',
+  plot: 'Richesse de chaque roulage, du plus ancien au plus récent. Creux : mouillé.',
   noRuns:
     'Après chaque roulage sur le sec, touchez « Pauvre », « Bon » ou « Riche » sur le tableau. L’appli apprend ainsi.',
   estimate_one:
-    'D’après {{count}} roulage sur le sec : richesse {{richness}}, sans doute entre {{low}} et {{high}}. Soit {{change}} par rapport au dernier.',
+    'D’après {{count}} roulage sur le sec : richesse {{richness}}, sans doute entre {{low}} et {{high}}.',
   estimate_other:
-    'D’après {{count}} roulages sur le sec : richesse {{richness}}, sans doute entre {{low}} et {{high}}. Soit {{change}} par rapport au dernier.',
+    'D’après {{count}} roulages sur le sec : richesse {{richness}}, sans doute entre {{low}} et {{high}}.',
   acceptTarget: 'En faire la cible de ce kart',
   targetSet: 'Les conseils suivent maintenant la cible',
   dropTarget: 'Ne plus utiliser la cible {{richness}}',
@@ -43,4 +43,5 @@ export const board = {
   run: 'Roulage',
   when: 'Date et heure',
   badTime: 'Saisissez un moment passé, l’année d’abord : {{example}}',
+  lastRun: 'Le dernier roulage sur le sec en comparaison :',
 };

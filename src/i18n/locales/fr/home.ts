@@ -20,4 +20,14 @@ export const home = {
   caveat: { stale: 'Relevé météo ancien', sample: 'Météo d’exemple', distant: 'Station éloignée' },
   failed: 'Impossible de lire vos réglages',
   retry: 'Réessayer',
+  loadExample: 'Voir un week-end d’exemple',
+  example:
+    'Un week-end inventé : ne réglez pas d’après lui. Si vous le retirez, vos réglages et karts restent.',
+  removeExample: 'Retirer l’exemple',
+  exampleRemoved: 'Exemple retiré',
+  exampleTrack: 'Circuit d’exemple',
+  examplePractice: '{{kart}}, essais',
+  exampleMorning: 'Matin froid',
+  exampleRain: 'Manche sous la pluie',
+  exampleNote: 'Quatre points de plus pour la pluie. Trop riche en sortie d’épingle.',
 };

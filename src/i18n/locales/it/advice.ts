@@ -63,5 +63,7 @@ export const advice = {
   accept: 'Salva con {{jet}}',
   nameCarburetor: 'Per salvare, tocca il carburatore che hai',
   carburetorJet: '{{carburetor}}: {{jet}}',
-  restsOnSample: 'Si basa su dati di esempio inventati. Non usarlo per carburare.',
+  restsOnSample: 'Da dati inventati. Non usarlo per carburare.',
+  baseline: 'Base',
+  target: 'Obiettivo',
 };

@@ -23,13 +23,13 @@ export const board = {
   noKnownGood: 'Se manca, i consigli partono dal tuo riferimento o dalla carburazione base del motore.',
   inIt: 'Cosa è montato ora',
   learning: 'Cosa vuole questo motore',
-  plot: 'Ricchezza di ogni turno, dal più vecchio: − magra, = giusta, + grassa. Vuoto è bagnato.',
+  plot: 'Ricchezza di ogni turno, dal più vecchio. Vuoto è bagnato.',
   noRuns:
     'Dopo ogni turno sull’asciutto, tocca «Magra», «Giusta» o «Grassa» sulla lavagna. L’app impara da lì.',
   estimate_one:
-    'Da {{count}} turno sull’asciutto: ricchezza {{richness}}, probabilmente tra {{low}} e {{high}}. È {{change}} rispetto all’ultimo.',
+    'Da {{count}} turno sull’asciutto: ricchezza {{richness}}, probabilmente tra {{low}} e {{high}}.',
   estimate_other:
-    'Da {{count}} turni sull’asciutto: ricchezza {{richness}}, probabilmente tra {{low}} e {{high}}. È {{change}} rispetto all’ultimo.',
+    'Da {{count}} turni sull’asciutto: ricchezza {{richness}}, probabilmente tra {{low}} e {{high}}.',
   acceptTarget: 'Usala come obiettivo del kart',
   targetSet: 'Ora i consigli seguono l’obiettivo',
   dropTarget: 'Non usare più l’obiettivo {{richness}}',
@@ -43,4 +43,5 @@ export const board = {
   run: 'Turno',
   when: 'Data e ora',
   badTime: 'Inserisci un momento già passato, prima l’anno: {{example}}',
+  lastRun: 'L’ultimo turno sull’asciutto al confronto:',
 };

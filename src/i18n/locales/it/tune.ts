@@ -3,7 +3,7 @@ export const tune = {
   evoEngine: '{{name}} Evo',
   nonEvoEngine: '{{name}} non Evo',
   restrictorNeeded: 'Scegli il restrittore: i motori Mini e Micro ne richiedono uno.',
-  carburetorHint: 'Le lettere sono stampigliate sul carburatore, dopo «VHSB 34».',
+  carburetorHint: 'Le lettere sono stampigliate sul carburatore, dopo «VHSB\u00a034».',
   oilHint: 'Una percentuale, o un rapporto come 50:1.',
   clipHint: '1 è la tacca più alta, e la più magra.',
   airScrewHint: 'Giri di apertura da tutta chiusa. Meno giri ingrassano.',

@@ -63,5 +63,7 @@ export const advice = {
   accept: 'Guardar com {{jet}}',
   nameCarburetor: 'Para guardar, toque no seu carburador',
   carburetorJet: '{{carburetor}}: {{jet}}',
-  restsOnSample: 'Isto vem de dados de exemplo inventados. Não os use para carburar.',
+  restsOnSample: 'De dados inventados. Não use para carburar.',
+  baseline: 'Base',
+  target: 'Alvo',
 };

@@ -23,13 +23,11 @@ export const board = {
   noKnownGood: 'Sem ele, a recomendação parte da sua referência ou do acerto base do motor.',
   inIt: 'O que está montado',
   learning: 'O que este motor quer',
-  plot: 'Riqueza de cada saída, desde a mais antiga: − pobre, = certa, + rica. Vazado é molhado.',
+  plot: 'Riqueza de cada saída, desde a mais antiga. Vazado é molhado.',
   noRuns:
     'Depois de cada saída no seco, toque em “Pobre”, “Certa” ou “Rica” no quadro. O app aprende com isso.',
-  estimate_one:
-    'Com {{count}} saída no seco: riqueza {{richness}}, provavelmente de {{low}} a {{high}}. É {{change}} em relação à última.',
-  estimate_other:
-    'Com {{count}} saídas no seco: riqueza {{richness}}, provavelmente de {{low}} a {{high}}. É {{change}} em relação à última.',
+  estimate_one: 'Com {{count}} saída no seco: riqueza {{richness}}, provavelmente de {{low}} a {{high}}.',
+  estimate_other: 'Com {{count}} saídas no seco: riqueza {{richness}}, provavelmente de {{low}} a {{high}}.',
   acceptTarget: 'Usar como alvo deste kart',
   targetSet: 'As recomendações agora seguem o alvo',
   dropTarget: 'Deixar de usar o alvo {{richness}}',
@@ -43,4 +41,5 @@ export const board = {
   run: 'Saída',
   when: 'Data e hora',
   badTime: 'Digite um momento já passado, com o ano primeiro: {{example}}',
+  lastRun: 'A última saída no seco em comparação:',
 };

@@ -20,4 +20,14 @@ export const home = {
   caveat: { stale: 'Boletim antigo', sample: 'Tempo de exemplo', distant: 'Estação distante' },
   failed: 'Não foi possível ler os seus acertos',
   retry: 'Tentar de novo',
+  loadExample: 'Ver um fim de semana de exemplo',
+  example:
+    'Um fim de semana inventado: não o use para carburar. Ao removê-lo, os seus acertos e karts ficam.',
+  removeExample: 'Remover o exemplo',
+  exampleRemoved: 'Exemplo removido',
+  exampleTrack: 'Pista de exemplo',
+  examplePractice: '{{kart}}, treino',
+  exampleMorning: 'Manhã fria',
+  exampleRain: 'Bateria na chuva',
+  exampleNote: 'Quatro pontos a mais pela chuva. Rica demais na saída do grampo.',
 };

@@ -3,7 +3,7 @@ export const tune = {
   evoEngine: '{{name}} Evo',
   nonEvoEngine: '{{name}} não Evo',
   restrictorNeeded: 'Escolha o restritor: os motores Mini e Micro precisam de um.',
-  carburetorHint: 'As letras estão gravadas no carburador, depois de “VHSB 34”.',
+  carburetorHint: 'As letras estão gravadas no carburador, depois de “VHSB\u00a034”.',
   oilHint: 'Uma porcentagem, ou uma proporção como 50:1.',
   clipHint: '1 é a ranhura de cima, e a mais pobre.',
   airScrewHint: 'Voltas abertas desde fechado. Menos é mais rico.',

@@ -1,0 +1,42 @@
+import { type ExampleWords, exampleWeekend } from '../core/example';
+import type { Sql } from '../core/ports/sql';
+import { EXAMPLE_PREFIX } from '../core/records/exampleId';
+import { insertMissing, removeRecords, type Undo } from '../db/remove';
+import { readSettings, writeSettings } from '../db/settings';
+import { KARTS, SETUPS, TABLES, type Table, TRACKS } from '../db/tables';
+import { currentModel } from './model';
+import type { NoticeMessage } from './notices';
+import { services } from './services';
+import { write, writeUndoable } from './write';
+
+export const loadExample = (words: ExampleWords) =>
+  write(async (sql) => {
+    const weekend = exampleWeekend(services().now(), words, currentModel());
+    for (const table of TABLES) await insertMissing(sql, table, weekend[table.name]);
+    if (!(await readSettings(sql)).boardAir) await writeSettings(sql, { boardAir: weekend.boardAir });
+  });
+
+async function removeFrom(sql: Sql, table: Table): Promise<Undo> {
+  const rows = await sql.run<{ id: string }>(
+    `SELECT id FROM ${table.name} WHERE id GLOB '${EXAMPLE_PREFIX}*'`,
+  );
+  return removeRecords(
+    sql,
+    table,
+    rows.map(({ id }) => id),
+  );
+}
+
+/** Its runs and notes go with it, the user's among them. The user's own setups and karts stay. */
+export const removeExample = (message: NoticeMessage) =>
+  writeUndoable(message, async (sql) => {
+    const { boardAir } = await readSettings(sql);
+    const madeUp = boardAir?.weather.caveats.includes('sample');
+    if (madeUp) await writeSettings(sql, { boardAir: null });
+    const undos: Undo[] = [];
+    for (const table of [SETUPS, KARTS, TRACKS]) undos.unshift(await removeFrom(sql, table));
+    return async (later) => {
+      for (const undo of undos) await undo(later);
+      if (madeUp && !(await readSettings(later)).boardAir) await writeSettings(later, { boardAir });
+    };
+  });
