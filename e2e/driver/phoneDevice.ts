@@ -129,7 +129,7 @@ export async function openPhone(): Promise<Device & { close(): Promise<void> }> 
       const field = instances[key];
       if (field !== focused) {
         await leaveField();
-        running.fireEvent(field, 'focus');
+        running.fireEvent(field, 'focus', {});
         focused = field;
       }
       running.fireEvent.changeText(field, text);

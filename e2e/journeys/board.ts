@@ -89,7 +89,7 @@ journey('board, chart and wizard agree for a kart, and home filters by it', asyn
   await addKart(app, KARTS[2]);
   await app.tap('open-board');
   await typeFields(app, THIN_AIR);
-  await answers(app, ['Fit 120']);
+  await answers(app, ['Fit 120 Senior 21 Clip 1']);
   await app.sees('Clip 3 → 1', 'board-card');
   await app.tap('open-kart');
   await app.tap('open-jet-chart');

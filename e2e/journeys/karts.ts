@@ -51,6 +51,9 @@ journey('a run’s air and time are corrected, and edits are not dropped unasked
   await app.type('when', '2024-03-04 10:15');
   // It was lean in much denser air, which says nothing against 125 in today's.
   await typeFields(app, { temperatureC: '0' });
+  await app.back();
+  await app.tap('run-row');
+  await app.hasValue('temperatureC', '0');
   await app.tap('close-screen');
   await app.tap('save');
   await app.sees(/2024, 10:15/, 'run-row');

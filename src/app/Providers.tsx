@@ -2,7 +2,9 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { driver } from '../platform/navigation/driver';
+import { textZoom } from '../platform/textZoom';
 import { useStore } from '../state/store';
+import { TextScaleProvider } from '../ui/textScale';
 import { ThemeProvider, useColours, useScheme } from '../ui/theme';
 
 function Surround() {
@@ -21,7 +23,9 @@ export function Providers({ children }: { children: ReactNode }) {
   return (
     <ThemeProvider theme={theme}>
       <Surround />
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+      <TextScaleProvider zoom={textZoom}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+      </TextScaleProvider>
     </ThemeProvider>
   );
 }

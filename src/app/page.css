@@ -39,6 +39,8 @@ body {
   margin: 0;
 }
 
+/* The root fills the window too, because the safe area is measured against it. */
+#root,
 .layer,
 .splash {
   position: fixed;
@@ -47,14 +49,16 @@ body {
   flex-direction: column;
 }
 
-/* Drawn inside the control, where no panel or scroller can clip it. */
+/* Drawn inside the control, where no panel or scroller can clip it, in two tones so that it shows on yellow. */
 :focus-visible {
   outline: 3px solid CanvasText;
   outline-offset: -3px;
+  box-shadow: inset 0 0 0 5px Canvas;
 }
 
 .layer:focus-visible {
   outline: none;
+  box-shadow: none;
 }
 
 .splash {

@@ -2,6 +2,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useNarrow } from './textScale';
 import { COMPACT_CONTROL, CONTROL, RADIUS, SPACE, themedStyles } from './theme';
 
 type Common = { label: string; onPress: () => void; disabled?: boolean; testID?: string };
@@ -18,14 +19,21 @@ type Props = Common & {
 
 export function Button({ label, kind = 'secondary', icon, compact, disabled, ...rest }: Props) {
   const styles = useStyles();
+  const narrow = useNarrow();
   const tone = disabled ? 'quiet' : TONES[kind];
   return (
     <Tap
       {...rest}
       disabled={disabled}
-      style={[styles.button, styles[kind], compact && styles.compact, disabled && styles.disabled]}
+      style={[
+        styles.button,
+        narrow && styles.narrow,
+        styles[kind],
+        compact && styles.compact,
+        disabled && styles.disabled,
+      ]}
     >
-      {icon && <Icon name={icon} tone={tone} size={20} />}
+      {icon && (!narrow || kind === 'quiet') && <Icon name={icon} tone={tone} size={20} />}
       <Text variant={compact ? 'smallStrong' : 'strong'} tone={tone} centred>
         {label}
       </Text>
@@ -57,10 +65,11 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS,
     borderWidth: 1.5,
   },
+  narrow: { paddingHorizontal: SPACE.xs },
   compact: { minHeight: COMPACT_CONTROL },
   primary: { backgroundColor: colours.accent, borderColor: colours.onAccent },
   secondary: { backgroundColor: colours.panel, borderColor: colours.outline },
-  quiet: { borderColor: 'transparent' },
+  quiet: { borderColor: 'transparent', paddingHorizontal: 0 },
   danger: { backgroundColor: colours.panel, borderColor: colours.lean },
   disabled: { backgroundColor: colours.sunken, borderColor: colours.sunken },
   icon: { width: 48, height: CONTROL, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },

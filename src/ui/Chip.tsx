@@ -11,13 +11,15 @@ type Props = {
   role?: 'radio' | 'checkbox';
   icon?: IconName;
   compact?: boolean;
-  /** Shares its line with its neighbours, from this width up. */
-  minWidth?: number;
+  /** Takes a share of what its line has left. */
+  grow?: boolean;
+  /** Shares its line equally, as one of this many. */
+  perLine?: number;
   testID?: string;
 };
 
 /** One option, which is on or off. */
-export function Chip({ label, selected, role = 'checkbox', icon, compact, minWidth, ...rest }: Props) {
+export function Chip({ label, selected, role = 'checkbox', icon, compact, grow, perLine, ...rest }: Props) {
   const styles = useStyles();
   const tone = selected ? 'onAccent' : 'ink';
   return (
@@ -29,7 +31,9 @@ export function Chip({ label, selected, role = 'checkbox', icon, compact, minWid
         styles.chip,
         compact && styles.compact,
         selected && styles.selected,
-        minWidth !== undefined && { flexGrow: 1, minWidth },
+        grow && styles.grow,
+        // Just too wide for one more to fit.
+        perLine !== undefined && [styles.equal, { flexBasis: `${100 / (perLine + 1)}%` }],
       ]}
     >
       {icon && <Icon name={icon} tone={tone} size={18} />}
@@ -57,5 +61,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.panel,
   },
   compact: { minHeight: COMPACT_CONTROL },
+  grow: { flexGrow: 1 },
+  equal: { paddingHorizontal: SPACE.xs },
   selected: { backgroundColor: colours.accent, borderColor: colours.onAccent },
 }));

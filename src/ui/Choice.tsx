@@ -1,6 +1,7 @@
 import { Chip } from './Chip';
 import { Field, type FieldProps } from './Field';
 import { Inline } from './Layout';
+import { useTextScale } from './textScale';
 
 export type Option<Value> = { value: Value; label: string };
 
@@ -9,15 +10,16 @@ type Props<Value> = FieldProps & {
   value: Value | null;
   onChange: (value: Value) => void;
   compact?: boolean;
-  /** The narrowest that an option may be, which sets how many share a line. */
-  minWidth?: number;
+  /** Makes the options equally wide, this many to a line; fewer when the text is enlarged. */
+  perLine?: number;
   /** Keeps the label for screen readers only. */
   hideLabel?: boolean;
 };
 
 /** One of a few options, all in view. Each option's test id is `<testID>-<value>`. */
 export function Choice<Value extends string | number | boolean>(props: Props<Value>) {
-  const { options, value, onChange, compact, minWidth = 44, hideLabel, ...field } = props;
+  const { options, value, onChange, compact, perLine, hideLabel, ...field } = props;
+  const scale = useTextScale();
   const group = (
     <Inline wrap role="radiogroup" aria-label={field.label}>
       {options.map((option) => (
@@ -28,7 +30,8 @@ export function Choice<Value extends string | number | boolean>(props: Props<Val
           selected={option.value === value}
           onPress={() => onChange(option.value)}
           compact={compact}
-          minWidth={minWidth}
+          grow
+          perLine={perLine && Math.max(1, Math.floor(perLine / scale + 0.3))}
           testID={field.testID && `${field.testID}-${option.value}`}
         />
       ))}

@@ -1,8 +1,11 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTextScale } from './textScale';
 import { SPACE } from './theme';
 
 type Props = ViewProps & { gap?: keyof typeof SPACE | 'none'; grow?: boolean };
+
+const WORDS_WIDTH = 120;
 
 const gapOf = (gap: NonNullable<Props['gap']>) => ({ gap: gap === 'none' ? 0 : SPACE[gap] });
 
@@ -20,13 +23,27 @@ export function Inline({ gap = 's', grow, wrap, style, ...rest }: Props & { wrap
 
 /** Equal columns, which wrap when each would be narrower than `minWidth`. */
 export function Columns({ minWidth = 130, children }: { minWidth?: number; children: ReactNode }) {
+  const flexBasis = minWidth * useTextScale();
   return (
     <View style={styles.columns}>
       {Children.map(
         children,
-        (child) => child && <View style={[styles.column, { flexBasis: minWidth }]}>{child}</View>,
+        (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>,
       )}
     </View>
+  );
+}
+
+/** A figure with its words beside it, or below it where they would be squeezed. */
+export function Beside({ lead, children, ...rest }: ViewProps & { lead: ReactNode }) {
+  const flexBasis = WORDS_WIDTH * useTextScale();
+  return (
+    <Inline wrap gap="m" {...rest}>
+      <View style={styles.lead}>{lead}</View>
+      <Stack gap="xs" style={[styles.column, styles.words, { flexBasis }]}>
+        {children}
+      </Stack>
+    </Inline>
   );
 }
 
@@ -34,6 +51,9 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1, minWidth: 0 },
   wrap: { flexWrap: 'wrap' },
+  // The figure widens only when it has a line to itself.
+  lead: { flexGrow: 1 },
+  words: { flexGrow: 1000 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   column: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

@@ -20,7 +20,7 @@ export function Plate({ value, caption, size = 'large', plain, testID }: Props) 
   return (
     <View style={[styles.plate, styles[size], plain && styles.plain]}>
       {caption ? (
-        <Text variant="label" tone={tone} centred style={styles.caption}>
+        <Text variant="label" tone={tone} centred maxScale={1.3} style={styles.caption}>
           {caption}
         </Text>
       ) : null}
@@ -28,7 +28,6 @@ export function Plate({ value, caption, size = 'large', plain, testID }: Props) 
         variant={size === 'large' ? 'plate' : 'bigFigure'}
         tone={tone}
         testID={testID}
-        maxFontSizeMultiplier={1.3}
         style={size === 'large' && styles.tight}
       >
         {value}

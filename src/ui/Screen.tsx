@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 import { COLUMN_WIDTH, CONTROL, PAGE_WIDTH, SPACE, themedStyles, useWide } from './theme';
 
 export type ScreenProps = {
@@ -49,17 +51,14 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const [roomy, setRoomy] = useState(true);
   const wide = useWide();
+  const roomToPin = ROOM_TO_PIN * useTextScale();
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const scrolling = { style: styles.body, contentStyle: styles.content };
   const place = !aside ? null : wide ? 'beside' : pinAside && roomy ? 'pinned' : 'inline';
   const width = place === 'beside' ? styles.page : styles.column;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={props.testID}>
-      <View
-        role="banner"
-        style={[
-          styles.header,
-          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-        ]}
-      >
+      <View role="banner" style={[styles.header, sides, { paddingTop: insets.top }]}>
         <View style={[styles.titleBar, width]}>
           {leading}
           <Text
@@ -77,18 +76,13 @@ export function Screen(props: ScreenProps) {
       </View>
       <View
         role="main"
-        onLayout={pinAside ? (event) => setRoomy(event.nativeEvent.layout.height >= ROOM_TO_PIN) : undefined}
-        style={[
-          styles.body,
-          width,
-          place === 'beside' && styles.split,
-          { paddingLeft: insets.left, paddingRight: insets.right },
-        ]}
+        onLayout={pinAside ? (event) => setRoomy(event.nativeEvent.layout.height >= roomToPin) : undefined}
+        style={[styles.body, width, place === 'beside' && styles.split, sides]}
       >
-        {place === 'beside' && <Scroller>{aside}</Scroller>}
+        {place === 'beside' && <Scroller {...scrolling}>{aside}</Scroller>}
         {place === 'pinned' && <View style={styles.pinned}>{aside}</View>}
         {scroll ? (
-          <Scroller key={props.scrollKey}>
+          <Scroller key={props.scrollKey} {...scrolling}>
             {place === 'inline' && aside}
             {children}
           </Scroller>
@@ -97,29 +91,14 @@ export function Screen(props: ScreenProps) {
         )}
       </View>
       <View role="contentinfo" style={{ paddingBottom: footer ? 0 : insets.bottom }}>
-        <View style={styles.column}>{notice}</View>
+        <View style={[styles.column, sides]}>{notice}</View>
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+          <View style={[styles.footer, sides, { paddingBottom: insets.bottom }]}>
             <View style={[styles.column, styles.footerContent]}>{footer}</View>
           </View>
         ) : null}
       </View>
     </KeyboardAvoidingView>
-  );
-}
-
-function Scroller({ children }: { children: ReactNode }) {
-  const styles = useStyles();
-  return (
-    // Focusable, so that a page of plain text can be scrolled by keyboard.
-    <ScrollView
-      tabIndex={0}
-      style={styles.body}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-    >
-      {children}
-    </ScrollView>
   );
 }
 
@@ -129,7 +108,7 @@ const useStyles = themedStyles((colours) => ({
   page: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   header: { backgroundColor: colours.panel, borderBottomWidth: 1, borderColor: colours.hairline },
   titleBar: { minHeight: CONTROL, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.xs },
   inset: { paddingLeft: SPACE.s },
   body: { flex: 1, outlineOffset: -3 },
   split: { flexDirection: 'row' },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { RADIUS, SPACE, themedStyles, useWide } from './theme';
 
@@ -25,8 +26,9 @@ export function SheetFrame({
   footer,
   notice,
   testID,
+  role,
   children,
-}: SheetProps) {
+}: SheetProps & { role?: 'dialog' }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWide();
@@ -42,7 +44,12 @@ export function SheetFrame({
         onPress={onClose}
         style={StyleSheet.absoluteFill}
       />
-      <View testID={testID} style={[styles.sheet, wide && styles.floating, { paddingBottom: insets.bottom }]}>
+      <View
+        testID={testID}
+        role={role}
+        aria-label={role && title}
+        style={[styles.sheet, wide && styles.floating, { paddingBottom: insets.bottom }]}
+      >
         <View style={styles.header}>
           <Text variant="title" role="heading" aria-level={1} numberOfLines={3} style={styles.title}>
             {title}
@@ -50,14 +57,9 @@ export function SheetFrame({
           {actions}
           <IconButton icon="close" label={closeLabel} onPress={onClose} testID="close-sheet" />
         </View>
-        <ScrollView
-          tabIndex={0}
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-        >
+        <Scroller style={styles.scroll} contentStyle={styles.content}>
           {children}
-        </ScrollView>
+        </Scroller>
         {notice}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
@@ -91,10 +93,11 @@ const useStyles = themedStyles((colours) => ({
     borderTopLeftRadius: 2 * RADIUS,
     borderTopRightRadius: 2 * RADIUS,
     borderTopWidth: 4,
-    borderColor: colours.accent,
+    borderTopColor: colours.accent,
+    borderColor: colours.hairline,
     overflow: 'hidden',
   },
-  floating: { borderRadius: 2 * RADIUS, marginBottom: SPACE.xl },
+  floating: { borderRadius: 2 * RADIUS, borderWidth: 1, marginBottom: SPACE.xl },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.m, paddingRight: SPACE.xs },
   title: { flex: 1, paddingVertical: SPACE.s },
   scroll: { flexGrow: 0, outlineOffset: -3 },

@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useScaledText } from './textScale';
 import { CONTROL, FONTS, RADIUS, SPACE, themedStyles } from './theme';
 
 /** A key beside the number. Without `onPress` it is disabled. */
@@ -48,10 +49,10 @@ export function Stepper({ label, hint, error, testID, text, unit, down, up, sign
           autoCorrect={false}
           selectTextOnFocus
           maxLength={24}
-          style={styles.input}
+          {...useScaledText(styles.input, 1.2)}
         />
         {unit ? (
-          <Text tone="quiet" aria-hidden style={styles.unit}>
+          <Text tone="quiet" aria-hidden maxScale={1.2} style={styles.unit}>
             {unit}
           </Text>
         ) : null}

@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { MAX_TEXT_SCALE, useScaledText } from './textScale';
 import { FONTS, type Tone, themedStyles } from './theme';
 
 const variants = StyleSheet.create({
@@ -42,10 +43,27 @@ const centredStyle = StyleSheet.create({ text: { textAlign: 'center' } }).text;
 
 export type TextVariant = keyof typeof variants;
 
-type Props = TextProps & { variant?: TextVariant; tone?: Tone; centred?: boolean };
+/** As on the phones' own screens, what is large already grows less. */
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.35,
+  heading: 1.8,
+  figure: 1.5,
+  bigFigure: 1.3,
+  plate: 1.15,
+};
 
-export function Text({ variant = 'body', tone = 'ink', centred, style, ...rest }: Props) {
-  return (
-    <NativeText {...rest} style={[variants[variant], useTones()[tone], centred && centredStyle, style]} />
+type Props = Omit<TextProps, 'maxFontSizeMultiplier'> & {
+  variant?: TextVariant;
+  tone?: Tone;
+  centred?: boolean;
+  /** For text in a grid that cannot grow with it. */
+  maxScale?: number;
+};
+
+export function Text({ variant = 'body', tone = 'ink', centred, maxScale, style, ...rest }: Props) {
+  const sized = useScaledText(
+    [variants[variant], useTones()[tone], centred && centredStyle, style],
+    maxScale ?? MAX_SCALES[variant] ?? MAX_TEXT_SCALE,
   );
+  return <NativeText {...rest} {...sized} />;
 }

@@ -1,5 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from './Field';
+import { useScaledText } from './textScale';
 import { CONTROL, FONTS, RADIUS, SPACE, themedStyles, useColours } from './theme';
 
 type Props = FieldProps &
@@ -20,7 +21,7 @@ export function TextField({ label, hint, error, onChange, hideLabel, ...rest }: 
       aria-invalid={Boolean(error)}
       onChangeText={onChange}
       placeholderTextColor={useColours().quiet}
-      style={[styles.input, rest.multiline && styles.multiline, Boolean(error) && styles.invalid]}
+      {...useScaledText([styles.input, rest.multiline && styles.multiline, Boolean(error) && styles.invalid])}
     />
   );
   if (hideLabel) return input;

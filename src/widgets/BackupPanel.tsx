@@ -34,7 +34,7 @@ export function BackupPanel() {
         </Text>
       </Stack>
       {!storageKept && <Banner tone="caution" text={t('data.backup.notKept')} testID="storage-not-kept" />}
-      <Columns minWidth={150}>
+      <Columns minWidth={200}>
         <Button
           icon="download"
           label={t(exporting ? 'data.backup.working' : 'data.backup.export')}

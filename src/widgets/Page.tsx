@@ -50,6 +50,7 @@ export function SheetPage({ help, ...sheet }: SheetContent & { help?: HelpTopic 
   const { t } = useTranslation();
   return (
     <SheetFrame
+      role="dialog"
       actions={help && <HelpButton topic={help} />}
       {...sheet}
       closeLabel={t('common.close')}

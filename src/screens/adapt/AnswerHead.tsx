@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Recommendation } from '../../core/recommend/recommend';
 import { restsOnSample } from '../../core/recommend/standing';
 import { Flag } from '../../ui/Flag';
-import { Inline, Stack } from '../../ui/Layout';
+import { Beside } from '../../ui/Layout';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
 import { LeanFlag } from '../../widgets/mixture/LeanFlag';
@@ -11,17 +11,14 @@ import { LeanFlag } from '../../widgets/mixture/LeanFlag';
 export function AwaitingAir({ name }: { name: string }) {
   const { t } = useTranslation();
   return (
-    <Inline gap="m">
-      <Plate plain caption={t('terms.field.mainJet')} value="—" />
-      <Stack gap="xs" grow>
-        <Text variant="heading" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="small" tone="quiet">
-          {t('adapt.awaitingAir')}
-        </Text>
-      </Stack>
-    </Inline>
+    <Beside lead={<Plate plain caption={t('terms.field.mainJet')} value="—" />}>
+      <Text variant="heading" numberOfLines={2}>
+        {name}
+      </Text>
+      <Text variant="small" tone="quiet">
+        {t('adapt.awaitingAir')}
+      </Text>
+    </Beside>
   );
 }
 

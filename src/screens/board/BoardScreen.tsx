@@ -72,7 +72,13 @@ function Board({ latest }: { latest: Weather | undefined }) {
       }
       footer={
         <Columns>
-          <Button icon="add" label={t('board.addKart')} onPress={() => setAdding(true)} testID="add-kart" />
+          <Button
+            kind={hasSubject ? 'secondary' : 'primary'}
+            icon="add"
+            label={t('board.addKart')}
+            onPress={() => setAdding(true)}
+            testID="add-kart"
+          />
           {hasSubject && (
             <Button
               kind="primary"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import type { PartChange } from '../../core/recommend/recommend';
 import { restsOnSample } from '../../core/recommend/standing';
 import type { Weather } from '../../core/records/weather';
 import { timestamp } from '../../state/services';
@@ -7,6 +8,7 @@ import { Flag } from '../../ui/Flag';
 import { Stack } from '../../ui/Layout';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textScale';
 import { SPACE, useWide } from '../../ui/theme';
 import { AirSummary } from '../../widgets/air/AirSummary';
 import { engineName } from '../../widgets/tune/names';
@@ -14,14 +16,19 @@ import { useFormat } from '../../widgets/useFormat';
 import { EntryPlate } from './KartCard';
 import type { Entry } from './useEntries';
 
-/** Whether the jet alone would mislead: other parts change, it is only an estimate, or it carries a warning. */
-const hasMoreToSay = ({ recommendation: { advice, presetStatus, mainJet, source } }: Entry) =>
+const isTrim = ({ part }: PartChange) => part === 'clip' || part === 'airScrewTurns';
+
+/** Whether the answer in short would mislead: a part is swapped, it is only an estimate, or it carries a warning. */
+const hasMoreToSay = ({ recommendation: { advice, presetStatus, mainJet, source }, knowsFitted }: Entry) =>
   !advice ||
   presetStatus !== null ||
   mainJet.jetToGet !== null ||
   restsOnSample(source) ||
+  !knowsFitted ||
   advice.warnings.some(({ level }) => level !== 'note') ||
-  advice.changes.some(({ part }) => part !== 'mainJet');
+  advice.changes.some((change) => change.part !== 'mainJet' && !isTrim(change));
+
+const ANSWER_WIDTH = 92;
 
 type Props = { entries: readonly Entry[]; weather: Weather | null; onOpen: (id: string) => void };
 
@@ -30,6 +37,7 @@ export function Glance({ entries, weather, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWide();
+  const width = ANSWER_WIDTH * useTextScale();
   if (!weather) return <Text tone="quiet">{t('board.enterAir')}</Text>;
   const { observedAt, caveats } = weather;
   return (
@@ -40,11 +48,22 @@ export function Glance({ entries, weather, onOpen }: Props) {
         contentContainerStyle={[styles.answers, wide && styles.wrapped]}
       >
         {entries.map((entry) => (
-          <Tap key={entry.id} onPress={() => onOpen(entry.id)} testID="board-answer" style={styles.answer}>
+          <Tap
+            key={entry.id}
+            onPress={() => onOpen(entry.id)}
+            testID="board-answer"
+            style={[styles.answer, { width }]}
+          >
             <EntryPlate entry={entry} size="small" />
             <Text variant="smallStrong" numberOfLines={1} centred>
               {entry.name || engineName(entry.recommendation.source.tune, t)}
             </Text>
+            {entry.knowsFitted &&
+              entry.recommendation.advice?.changes.filter(isTrim).map(({ part, to }) => (
+                <Text key={part} variant="small" centred>
+                  {t(`terms.field.${part}`)} {format.number(Number(to), 2, 0)}
+                </Text>
+              ))}
             {hasMoreToSay(entry) && <Flag centred tone="caution" text={t('board.seeCard')} />}
           </Tap>
         ))}
@@ -64,5 +83,5 @@ export function Glance({ entries, weather, onOpen }: Props) {
 const styles = StyleSheet.create({
   answers: { flexDirection: 'row', flexGrow: 1, alignItems: 'flex-start', gap: SPACE.s },
   wrapped: { flexWrap: 'wrap' },
-  answer: { width: 92, maxWidth: 150, flexGrow: 1 },
+  answer: { maxWidth: 190, flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { logRun } from '../../state/runs';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';
-import { Columns, Inline, Stack } from '../../ui/Layout';
+import { Beside, Columns, Inline, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
@@ -81,26 +81,23 @@ export function KartCard({ entry, wet, onDone }: Props) {
           />
         )}
       </Inline>
-      <Inline gap="m">
-        <EntryPlate entry={entry} size="large" />
-        <Stack gap="xs" grow>
-          {advice && knowsFitted && <PartChanges changes={advice.changes} />}
-          {knowsFitted && (
-            <>
-              <Text variant="small" testID="if-left">
-                {t('advice.ifLeft', { jet: ifLeft.tune.mainJet })}{' '}
-                <Delta pct={ifLeft.deltas.high} variant="smallStrong" />
-              </Text>
-              <LeanFlag warnings={ifLeft.warnings} />
-              <Text variant="small" testID="air-moved">
-                {t('board.airMoved', { moved: format.signedPercent(ifLeft.airMovedPct) })}
-              </Text>
-            </>
-          )}
-          {!knowsFitted && advice && <Text variant="strong">{needleText(advice.jetting, t)}</Text>}
-          {mainJet.heldRicher && <Text variant="small">{t('board.heldRicher')}</Text>}
-        </Stack>
-      </Inline>
+      <Beside lead={<EntryPlate entry={entry} size="large" />}>
+        {advice && knowsFitted && <PartChanges changes={advice.changes} />}
+        {knowsFitted && (
+          <>
+            <Text variant="small" testID="if-left">
+              {t('advice.ifLeft', { jet: ifLeft.tune.mainJet })}{' '}
+              <Delta pct={ifLeft.deltas.high} variant="smallStrong" />
+            </Text>
+            <LeanFlag warnings={ifLeft.warnings} />
+            <Text variant="small" testID="air-moved">
+              {t('board.airMoved', { moved: format.signedPercent(ifLeft.airMovedPct) })}
+            </Text>
+          </>
+        )}
+        {!knowsFitted && advice && <Text variant="strong">{needleText(advice.jetting, t)}</Text>}
+        {mainJet.heldRicher && <Text variant="small">{t('board.heldRicher')}</Text>}
+      </Beside>
       <AdviceNotes recommendation={recommendation} />
       <ChangeOver request={request} />
       <Columns>

@@ -63,7 +63,7 @@ export function CompareScreen({ setupIds }: RouteParams['compare']) {
           <CompareTable curves={[first, ...others]} />
         </>
       ) : (
-        !isFetching && <Message title={t('compare.empty')} text={t('compare.emptyDetail')} />
+        !isFetching && <Message icon="compare" title={t('compare.empty')} text={t('compare.emptyDetail')} />
       )}
       {choosing && <SetupChooser chosen={chosen} onChange={setPicked} onClose={() => setChoosing(false)} />}
     </Page>

@@ -6,6 +6,7 @@ import { BANDS } from '../../core/records/tune';
 import { useModel } from '../../state/model';
 import { LineSample } from '../../ui/chart/lines';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textScale';
 import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
 import { Delta } from '../../widgets/mixture/Delta';
 import type { Curve } from '../../widgets/mixture/MixtureGraph';
@@ -33,6 +34,7 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
   const styles = useStyles();
   const format = useFormat();
   const model = useModel();
+  const width = curves.length * COLUMN_MIN_WIDTH * useTextScale();
   const deltas = curves.map(({ tune }, index) =>
     index === 0 ? null : bandDeltas(tune, curves[0].tune, model),
   );
@@ -49,13 +51,7 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
       contentContainerStyle={styles.content}
       testID="compare-table"
     >
-      <View
-        style={{
-          flex: 1,
-          width: curves.length * COLUMN_MIN_WIDTH,
-          minWidth: curves.length * COLUMN_MIN_WIDTH,
-        }}
-      >
+      <View style={{ flex: 1, width, minWidth: width }}>
         <View style={[styles.cells, styles.head]}>
           {curves.map(({ key, name, pen, tag }) => (
             <View key={key} style={styles.cell}>

@@ -119,6 +119,7 @@ export function Chart({ name, request, onEnterAir }: Props) {
         options={CHART_AXES.map((value) => ({ value, label: t(`terms.field.${value}`) }))}
         value={axis}
         onChange={setAxis}
+        perLine={2}
         compact
         hideLabel
       />

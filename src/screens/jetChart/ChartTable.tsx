@@ -11,7 +11,7 @@ const MAX_SCALE = 1.15;
 function Heading({ text, role }: { text: string; role: 'columnheader' | 'rowheader' }) {
   return (
     <View role={role} style={useStyles().cell}>
-      <Text variant="smallStrong" tone="quiet" maxFontSizeMultiplier={MAX_SCALE}>
+      <Text variant="smallStrong" tone="quiet" maxScale={MAX_SCALE}>
         {text}
       </Text>
     </View>
@@ -29,16 +29,10 @@ function Cell({ jet, note, spoken, today, warns }: CellText) {
       testID={today ? 'chart-today' : 'chart-cell'}
       style={[styles.cell, warns && styles.warns, today && styles.today]}
     >
-      <Text variant="figure" tone={signal} maxFontSizeMultiplier={MAX_SCALE}>
+      <Text variant="figure" tone={signal} maxScale={MAX_SCALE}>
         {jet}
       </Text>
-      <Text
-        variant="small"
-        tone={signal ?? 'quiet'}
-        centred
-        maxFontSizeMultiplier={MAX_SCALE}
-        style={styles.note}
-      >
+      <Text variant="small" tone={signal ?? 'quiet'} centred maxScale={MAX_SCALE} style={styles.note}>
         {note}
       </Text>
     </View>
@@ -49,7 +43,7 @@ export const ChartTable = memo(function ChartTable({ chart }: { chart: ChartText
   const styles = useStyles();
   return (
     <Stack gap="s">
-      <Text variant="label" tone="quiet" role="heading" aria-level={2}>
+      <Text variant="smallStrong" tone="quiet" centred role="heading" aria-level={2}>
         {chart.columnsTitle}
       </Text>
       <View role="table" aria-label={chart.columnsTitle} testID="jet-chart" style={styles.table}>

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { estimateRichness, teachingRuns } from '../../core/learning/estimate';
 import { percentOf, richnessIndex } from '../../core/mixture/richness';
-import type { Kart, Run } from '../../core/records/kart';
+import { type Kart, type Run, VERDICTS } from '../../core/records/kart';
 import { setTarget } from '../../state/karts';
 import { useModel } from '../../state/model';
 import { timestamp } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { LineChart } from '../../ui/chart/LineChart';
+import { Inline } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { useColours } from '../../ui/theme';
+import { Delta } from '../../widgets/mixture/Delta';
 import { useFormat } from '../../widgets/useFormat';
 
 const SIGNS = { lean: '−', right: '=', rich: '+' };
@@ -43,6 +45,13 @@ function RunPlot({ runs, range }: { runs: readonly Run[]; range?: { low: number;
         formatY={(value) => format.number(value, 2)}
         height={180}
       />
+      <Inline wrap gap="l" style={{ justifyContent: 'center' }}>
+        {VERDICTS.map((verdict) => (
+          <Text key={verdict} variant="smallStrong" tone={verdict}>
+            {SIGNS[verdict]} {t(`terms.verdict.${verdict}`)}
+          </Text>
+        ))}
+      </Inline>
       <Text variant="small" tone="quiet" centred>
         {t('board.plot')}
       </Text>
@@ -68,8 +77,11 @@ export function Learning({ kart, runs }: { kart: Kart; runs: readonly Run[] }) {
               richness: index(estimate.richness),
               low: index(estimate.low),
               high: index(estimate.high),
-              change: format.signedPercent(percentOf(estimate.richness / richnessIndex(lastRun, model))),
             })}
+          </Text>
+          <Text variant="small" testID="last-run">
+            {t('board.lastRun')}{' '}
+            <Delta variant="smallStrong" pct={percentOf(richnessIndex(lastRun, model) / estimate.richness)} />
           </Text>
           {kart.target?.richness !== estimate.richness && (
             <Button

@@ -4,14 +4,16 @@ import type { Part } from '../../core/records/parts';
 import { saveParts } from '../../state/parts';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textScale';
 import { CONTROL, RADIUS, themedStyles } from '../../ui/theme';
 
 /** A compartment of the jet box: full, or struck out. */
 export const PartCell = memo(function PartCell(part: Part) {
   const styles = useStyles();
   const { kind, value, available } = part;
+  const perLine = Math.round((kind === 'atomizer' ? 4 : 5) / Math.min(useTextScale(), 1.5));
   return (
-    <View style={[styles.slot, kind === 'atomizer' && styles.wideSlot]}>
+    <View style={[styles.slot, { width: `${Math.floor(1000 / perLine) / 10}%` }]}>
       <Tap
         role="checkbox"
         aria-checked={available}
@@ -19,12 +21,7 @@ export const PartCell = memo(function PartCell(part: Part) {
         testID={`part-${value}`}
         style={[styles.cell, available && styles.full]}
       >
-        <Text
-          variant="figure"
-          tone={available ? 'ink' : 'quiet'}
-          numberOfLines={1}
-          style={!available && styles.struck}
-        >
+        <Text variant="figure" tone={available ? 'ink' : 'quiet'} centred style={!available && styles.struck}>
           {value}
         </Text>
       </Tap>
@@ -33,8 +30,7 @@ export const PartCell = memo(function PartCell(part: Part) {
 });
 
 const useStyles = themedStyles((colours) => ({
-  slot: { width: '20%', padding: 3 },
-  wideSlot: { width: '25%' },
+  slot: { padding: 3 },
   cell: {
     minHeight: CONTROL,
     alignItems: 'center',

@@ -40,7 +40,7 @@ export function PartsScreen() {
           options={FAMILIES.map((value) => ({ value, label: t(`terms.family.${value}`) }))}
           value={family}
           onChange={setFamily}
-          minWidth={130}
+          perLine={2}
         />
         <Choice
           hideLabel
@@ -50,6 +50,7 @@ export function PartsScreen() {
           options={PART_KINDS.map((value) => ({ value, label: t(`terms.field.${value}`) }))}
           value={kind}
           onChange={setKind}
+          perLine={2}
         />
       </Stack>
       <Stack gap="s">

@@ -58,7 +58,7 @@ export function PreferencesScreen() {
           options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`preferences.unitSystem.${value}`) }))}
           value={preferences.units}
           onChange={(units) => setPreferences({ units })}
-          minWidth={120}
+          perLine={2}
         />
         <Choice
           compact
@@ -67,7 +67,7 @@ export function PreferencesScreen() {
           options={THEMES.map((value) => ({ value, label: t(`preferences.themes.${value}`) }))}
           value={preferences.theme}
           onChange={(theme) => setPreferences({ theme })}
-          minWidth={80}
+          perLine={3}
         />
         <Choice<Language | typeof AUTO>
           compact
@@ -79,7 +79,7 @@ export function PreferencesScreen() {
           ]}
           value={preferences.language ?? AUTO}
           onChange={(language) => setPreferences({ language: language === AUTO ? null : language })}
-          minWidth={100}
+          perLine={3}
         />
       </Panel>
       <Panel label={t('preferences.jetting')}>
@@ -91,7 +91,7 @@ export function PreferencesScreen() {
           value={preferences.law}
           onChange={(law) => setPreferences({ law })}
           hint={t(`preferences.lawHint.${preferences.law}`)}
-          minWidth={120}
+          perLine={2}
         />
         <Choice<(typeof ENGINE_IDS)[number] | typeof AUTO>
           compact
@@ -103,7 +103,7 @@ export function PreferencesScreen() {
           ]}
           value={preferences.defaultEngineId ?? AUTO}
           onChange={(engineId) => setPreferences({ defaultEngineId: engineId === AUTO ? null : engineId })}
-          minWidth={100}
+          perLine={3}
         />
       </Panel>
       <BackupPanel />

@@ -38,7 +38,7 @@ export function RulesScreen() {
         options={[true, false].map((value) => ({ value, label: carburetorName(value, t) }))}
         value={evo}
         onChange={setEvo}
-        minWidth={130}
+        perLine={2}
       />
       {RULED_PARTS.map((part) => {
         const values: (string | number)[] = rules[side][part];

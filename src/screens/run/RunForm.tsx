@@ -22,10 +22,13 @@ const FIGURES = ['lapTimeS', 'maxSpeedKmh', 'peakRpm', 'exhaustTempC', 'waterTem
 
 export function RunForm({ run }: { run: Run }) {
   const { t } = useTranslation();
-  const { draft, update, touched, badTime, edited } = useRunDraft(run);
+  const { draft, update, forget, touched, badTime, edited } = useRunDraft(run);
   const [leaving, setLeaving] = useState(false);
   const [busy, act] = useBusy();
-  const { back } = services().navigator;
+  function back() {
+    services().navigator.back();
+    forget();
+  }
   const save = () => act(async () => edited && (await updateRun(run.id, edited)) && back());
   const remove = () => act(async () => (await deleteRun(run.id, { text: t('board.runDeleted') })) && back());
   return (
@@ -60,6 +63,7 @@ export function RunForm({ run }: { run: Run }) {
           label={t('logbook.field.verdict')}
           testID="verdict"
           options={VERDICTS.map((value) => ({ value, label: t(`terms.verdict.${value}`) }))}
+          perLine={3}
           value={draft.verdict}
           onChange={(verdict) => update({ verdict })}
         />

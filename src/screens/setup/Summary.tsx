@@ -5,7 +5,7 @@ import { useModel } from '../../state/model';
 import { setReference } from '../../state/setups';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
-import { Inline, Stack } from '../../ui/Layout';
+import { Beside } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
@@ -29,22 +29,23 @@ export function Summary({ setup }: { setup: Setup }) {
   const advised = setup.source === 'recommended' && origin && origin.kind !== 'confirmed';
   return (
     <Panel>
-      <Inline gap="m">
-        <Plate caption={t('terms.field.mainJet')} value={String(setup.mainJet)} testID="fact-mainJet" />
-        <Stack gap="xs" grow>
-          <Text variant="heading">{engineName(setup, t)}</Text>
-          {isReference && <Text variant="strong">{t('terms.reference')}</Text>}
-          {!isReference && (
-            <Text variant="small">
-              {t('setup.againstReference')}{' '}
-              <Delta pct={reference && richnessDelta(setup, reference, model)} variant="smallStrong" />
-            </Text>
-          )}
-          <Text variant="small" tone="quiet">
-            {t('setup.index', { index: format.number(richnessIndex(setup, model), 3) })}
+      <Beside
+        lead={
+          <Plate caption={t('terms.field.mainJet')} value={String(setup.mainJet)} testID="fact-mainJet" />
+        }
+      >
+        <Text variant="heading">{engineName(setup, t)}</Text>
+        {isReference && <Text variant="strong">{t('terms.reference')}</Text>}
+        {!isReference && (
+          <Text variant="small">
+            {t('setup.againstReference')}{' '}
+            <Delta pct={reference && richnessDelta(setup, reference, model)} variant="smallStrong" />
           </Text>
-        </Stack>
-      </Inline>
+        )}
+        <Text variant="small" tone="quiet">
+          {t('setup.index', { index: format.number(richnessIndex(setup, model), 3) })}
+        </Text>
+      </Beside>
       {lean && <LeanWarnings {...lean} />}
       {isReference && Boolean(lean?.warnings.length) && (
         <Button

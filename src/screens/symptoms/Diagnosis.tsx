@@ -7,7 +7,6 @@ import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
-import { sourceName } from '../../widgets/advice/sourceName';
 import { MixturePreview } from '../../widgets/mixture/MixturePreview';
 import { partText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
@@ -32,10 +31,7 @@ function TrialPreview({ band, fault }: Props) {
     from: format.bare(part, tune[part]),
     to: partText(part, to, format, t),
   });
-  const name = sourceName(
-    { kind: reference ? 'reference' : 'baseline', name: reference?.name ?? '', tune },
-    t,
-  );
+  const name = t(reference ? 'terms.reference' : 'advice.baseline');
   return (
     <Panel label={t('guide.preview')}>
       <MixturePreview subject={{ name: change, tune: { ...tune, [part]: to } }} against={{ name, tune }} />

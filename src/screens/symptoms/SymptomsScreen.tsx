@@ -6,9 +6,6 @@ import { Choice } from '../../ui/Choice';
 import { Page } from '../../widgets/Page';
 import { Diagnosis } from './Diagnosis';
 
-/** On a phone, each answer has a line to itself. */
-const OWN_LINE = 280;
-
 export function SymptomsScreen() {
   const { t } = useTranslation();
   const [band, setBand] = useState<Band | null>(null);
@@ -24,7 +21,7 @@ export function SymptomsScreen() {
           if (next !== band) setFault(null);
           setBand(next);
         }}
-        minWidth={OWN_LINE}
+        perLine={1}
         compact
       />
       {band && (
@@ -34,7 +31,7 @@ export function SymptomsScreen() {
           options={FAULTS.map((value) => ({ value, label: t(`guide.symptom.${band}.${value}`) }))}
           value={fault}
           onChange={setFault}
-          minWidth={OWN_LINE}
+          perLine={1}
           compact
         />
       )}

@@ -57,7 +57,7 @@ export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
             onAccept={onAccept}
             disabled={busy}
           />
-          <Columns minWidth={100}>
+          <Columns minWidth={70}>
             <Button
               compact
               kind="quiet"

@@ -5,7 +5,7 @@ import type { Setup } from '../../core/records/setup';
 import { useModel } from '../../state/model';
 import { useTrusted } from '../../state/trusted';
 import { Inline, Stack } from '../../ui/Layout';
-import { sourceName } from '../../widgets/advice/sourceName';
+import { sourceLabel } from '../../widgets/advice/sourceName';
 import { LeanFlag } from '../../widgets/mixture/LeanFlag';
 import { MixturePreview } from '../../widgets/mixture/MixturePreview';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
@@ -22,7 +22,7 @@ export function LivePreview({ form, saved }: { form: DraftForm; saved: Setup | n
   const against = useMemo(() => {
     if (saved) return { name: t('wizard.saved'), tune: saved };
     const source = trusted && chooseSource({ engineId, evo, restrictor }, trusted, model);
-    return source && { name: sourceName(source, t), tune: source.snapshot.tune };
+    return source && { name: sourceLabel(source, t), tune: source.snapshot.tune };
   }, [saved, trusted, engineId, evo, restrictor, model, t]);
 
   // Until the air is entered, the parts are shown in the other curve's air.

@@ -5,7 +5,7 @@ import type { Setup } from '../../core/records/setup';
 import type { Tune } from '../../core/records/tune';
 import { useStore } from '../../state/store';
 import { Choice } from '../../ui/Choice';
-import { Inline, Stack } from '../../ui/Layout';
+import { Beside, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
 import { CheckRow } from '../../ui/Row';
@@ -81,15 +81,12 @@ export function ReviewStep({ form, tune, saved }: Props) {
   return (
     <>
       <Panel>
-        <Inline gap="m">
-          <Plate size="small" plain value={String(tune.mainJet)} testID="fact-mainJet" />
-          <Stack gap="none" grow>
-            <Text variant="heading">{engineName(tune, t)}</Text>
-            <Text variant="small" tone="quiet">
-              {t('wizard.twoWays')}
-            </Text>
-          </Stack>
-        </Inline>
+        <Beside lead={<Plate size="small" plain value={String(tune.mainJet)} testID="fact-mainJet" />}>
+          <Text variant="heading">{engineName(tune, t)}</Text>
+          <Text variant="small" tone="quiet">
+            {t('wizard.twoWays')}
+          </Text>
+        </Beside>
         {lean && <LeanWarnings {...lean} />}
         <PartNotes setup={tune} />
         <JettingFacts jetting={tune} />

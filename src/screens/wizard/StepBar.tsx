@@ -4,7 +4,8 @@ import { STEPS, type Step } from '../../core/setupDraft';
 import { Icon } from '../../ui/Icon';
 import type { IconName } from '../../ui/icons';
 import { Tap } from '../../ui/Tap';
-import { COMPACT_CONTROL, SPACE, themedStyles } from '../../ui/theme';
+import { Text } from '../../ui/Text';
+import { COMPACT_CONTROL, SPACE, themedStyles, useWide } from '../../ui/theme';
 
 const STEP_ICONS: Record<Step, IconName> = {
   engine: 'recommend',
@@ -20,6 +21,7 @@ type Props = { step: Step; blockedAt: Step | null; onGo: (step: Step) => void };
 export function StepBar({ step: current, blockedAt, onGo }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const wide = useWide();
   const reach = Math.max(blockedAt ? STEPS.indexOf(blockedAt) : STEPS.length, STEPS.indexOf(current));
   return (
     <View role="tablist" style={styles.bar}>
@@ -40,6 +42,11 @@ export function StepBar({ step: current, blockedAt, onGo }: Props) {
           ]}
         >
           <Icon name={STEP_ICONS[step]} tone={step === current ? 'onAccent' : 'ink'} size={20} />
+          {wide && (
+            <Text variant="smallStrong" tone={step === current ? 'onAccent' : 'ink'} maxScale={1.3}>
+              {t(`wizard.step.${step}`)}
+            </Text>
+          )}
         </Tap>
       ))}
     </View>
@@ -50,6 +57,8 @@ const useStyles = themedStyles((colours) => ({
   bar: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.m },
   step: {
     flex: 1,
+    flexDirection: 'row',
+    gap: SPACE.s,
     height: COMPACT_CONTROL,
     alignItems: 'center',
     justifyContent: 'center',

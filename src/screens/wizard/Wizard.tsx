@@ -10,6 +10,7 @@ import { services } from '../../state/services';
 import { createSetup, updateSetup } from '../../state/setups';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Panel } from '../../ui/Panel';
 import { useWide } from '../../ui/theme';
 import { Menu } from '../../widgets/Menu';
 import { Page } from '../../widgets/Page';
@@ -73,6 +74,9 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
 
   const exit = () => (touched ? setLeaving(true) : navigator.back());
 
+  // On a phone it is pinned only where each tap moves the curve; elsewhere the form needs the room.
+  const preview = <LivePreview form={form} saved={saved} />;
+
   if (advising)
     return (
       <AdvicePage form={form} saved={saved} busy={busy} onAccept={save} onBack={() => setAdvising(false)} />
@@ -86,7 +90,7 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
       testID="wizard"
       scrollKey={step}
       subheader={<StepBar step={step} blockedAt={form.blockedAt} onGo={go} />}
-      aside={(wide || (step !== 'track' && step !== 'review')) && <LivePreview form={form} saved={saved} />}
+      aside={(wide || step === 'carburetor') && preview}
       pinAside
       footer={
         <WizardFooter
@@ -107,6 +111,7 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
       {step === 'engine' && <EngineStep form={form} />}
       {step === 'carburetor' && <CarburetorStep form={form} />}
       {step === 'weather' && <WeatherStep form={form} />}
+      {!wide && (step === 'engine' || step === 'weather') && <Panel>{preview}</Panel>}
       {step === 'track' && <TrackStep form={form} />}
       {step === 'review' && tune && <ReviewStep form={form} tune={tune} saved={saved} />}
       {leaving && (

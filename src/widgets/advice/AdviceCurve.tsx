@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Recommendation } from '../../core/recommend/recommend';
 import { Panel } from '../../ui/Panel';
 import { MixturePreview } from '../mixture/MixturePreview';
-import { sourceName } from './sourceName';
+import { sourceLabel } from './sourceName';
 
 /** The recommended mixture against the one that it sets out to keep. */
 export function AdviceCurve({ recommendation: { advice, source } }: { recommendation: Recommendation }) {
@@ -12,7 +12,7 @@ export function AdviceCurve({ recommendation: { advice, source } }: { recommenda
     <Panel>
       <MixturePreview
         subject={advice && { name: t('advice.recommended'), tune: advice.tune }}
-        against={{ name: sourceName(snapshot, t), tune: snapshot.tune }}
+        against={{ name: sourceLabel(snapshot, t), tune: snapshot.tune }}
       />
     </Panel>
   );

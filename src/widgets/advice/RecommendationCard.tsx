@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Recommendation, Request } from '../../core/recommend/recommend';
 import { useModel } from '../../state/model';
-import { Inline, Stack } from '../../ui/Layout';
+import { Beside, Inline, Stack } from '../../ui/Layout';
 import { Divider, Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
@@ -23,29 +23,31 @@ export function Answer({ recommendation }: Props) {
   const format = useFormat();
   const { source, mainJet, advice, ifLeft, confirmCarburetor } = recommendation;
   return (
-    <Inline gap="m" aria-live="polite">
-      <Plate
-        caption={confirmCarburetor ? carburetorName(source.tune.evo, t) : t('terms.field.mainJet')}
-        value={advice ? String(advice.jetting.mainJet) : '—'}
-        plain={!advice}
-        testID="recommended-main-jet"
-      />
-      <Stack gap="xs" grow>
-        <Text variant="heading" testID="ideal-main-jet">
-          {t('advice.ideal', { ideal: format.number(mainJet.ideal, 1) })}
+    <Beside
+      aria-live="polite"
+      lead={
+        <Plate
+          caption={confirmCarburetor ? carburetorName(source.tune.evo, t) : t('terms.field.mainJet')}
+          value={advice ? String(advice.jetting.mainJet) : '—'}
+          plain={!advice}
+          testID="recommended-main-jet"
+        />
+      }
+    >
+      <Text variant="heading" testID="ideal-main-jet">
+        {t('advice.ideal', { ideal: format.number(mainJet.ideal, 1) })}
+      </Text>
+      {advice && source.kind !== 'baseline' && <PartChanges changes={advice.changes} />}
+      {source.kind !== 'baseline' && (
+        <Text variant="small" testID="if-left">
+          {t('advice.ifLeft', { jet: ifLeft.tune.mainJet })}{' '}
+          <Delta pct={ifLeft.deltas.high} variant="smallStrong" />
         </Text>
-        {advice && source.kind !== 'baseline' && <PartChanges changes={advice.changes} />}
-        {source.kind !== 'baseline' && (
-          <Text variant="small" testID="if-left">
-            {t('advice.ifLeft', { jet: ifLeft.tune.mainJet })}{' '}
-            <Delta pct={ifLeft.deltas.high} variant="smallStrong" />
-          </Text>
-        )}
-        <Text variant="small" tone="quiet" testID="advice-source">
-          {t('advice.from', { source: sourceName(source, t) })}
-        </Text>
-      </Stack>
-    </Inline>
+      )}
+      <Text variant="small" tone="quiet" testID="advice-source">
+        {t('advice.from', { source: sourceName(source, t) })}
+      </Text>
+    </Beside>
   );
 }
 

@@ -9,3 +9,9 @@ export function sourceName(
 ): string {
   return t(`advice.source.${kind}`, { name: name || engineName(tune, t) });
 }
+
+/** The same in a word or a name, for a graph's legend. */
+export function sourceLabel({ kind, name, tune }: Pick<Snapshot, 'kind' | 'name' | 'tune'>, t: TFunction) {
+  if (kind === 'reference') return t('terms.reference');
+  return kind === 'baseline' || kind === 'target' ? t(`advice.${kind}`) : name || engineName(tune, t);
+}

@@ -66,7 +66,7 @@ export function AirSources({ draft, onChange }: { draft: AirDraft; onChange: (dr
         <Panel>
           <Choice
             compact
-            minWidth={130}
+            perLine={2}
             label={t('air.meterShows')}
             options={AIR_MODES.map((mode) => ({ value: mode, label: t(`terms.field.${mode}`) }))}
             value={draft.mode}

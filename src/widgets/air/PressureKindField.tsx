@@ -93,7 +93,7 @@ export function PressureKindField({
         <Inline gap="none">
           <Stack grow>
             <Choice
-              minWidth={100}
+              perLine={2}
               label={t('terms.field.pressureKind')}
               options={PRESSURE_KINDS.map((kind) => ({
                 value: kind,

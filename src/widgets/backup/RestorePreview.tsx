@@ -15,6 +15,9 @@ const LISTS = ['setups', 'notes', 'changes', 'tracks', 'karts', 'runs'] as const
 const MODES = ['merge', 'replace'] as const;
 const COLUMNS = ['inBackup', 'here', 'after'] as const;
 
+/** Four columns have to share a phone's width. */
+const TABLE_SCALE = 1.3;
+
 function countsOf({ backup, comparison }: RestoreOffer, mode: RestoreMode) {
   return LISTS.map((name) => {
     const inBackup = backup[name].length;
@@ -28,9 +31,9 @@ function CountTable({ counts }: { counts: ReturnType<typeof countsOf> }) {
   const format = useFormat();
   return (
     <Panel>
-      <Inline aria-hidden style={styles.heads}>
+      <Inline gap="xs" aria-hidden style={styles.heads}>
         {COLUMNS.map((column) => (
-          <Text key={column} variant="small" tone="quiet" style={styles.count}>
+          <Text key={column} variant="small" tone="quiet" maxScale={TABLE_SCALE} style={styles.count}>
             {t(`data.restore.${column}`)}
           </Text>
         ))}
@@ -38,14 +41,22 @@ function CountTable({ counts }: { counts: ReturnType<typeof countsOf> }) {
       {counts.map((row) => (
         <Inline
           key={row.name}
+          gap="xs"
           accessible
           role="group"
           aria-label={t('data.restore.row', { ...row, list: t(`data.list.${row.name}`) })}
           testID={`restore-${row.name}`}
         >
-          <Text style={styles.name}>{t(`data.list.${row.name}`)}</Text>
+          <Text maxScale={TABLE_SCALE} style={styles.name}>
+            {t(`data.list.${row.name}`)}
+          </Text>
           {COLUMNS.map((column) => (
-            <Text key={column} variant={column === 'after' ? 'strong' : 'body'} style={styles.count}>
+            <Text
+              key={column}
+              variant={column === 'after' ? 'strong' : 'body'}
+              maxScale={TABLE_SCALE}
+              style={styles.count}
+            >
               {format.number(row[column])}
             </Text>
           ))}
@@ -91,6 +102,7 @@ export function RestorePreview({ offer, onClose }: { offer: RestoreOffer; onClos
             options={MODES.map((value) => ({ value, label: t(`data.restore.${value}`) }))}
             value={mode}
             onChange={setMode}
+            perLine={2}
             testID="restoreMode"
           />
           <Text variant="small">{t(`data.restore.${mode}Text`)}</Text>
@@ -109,5 +121,5 @@ export function RestorePreview({ offer, onClose }: { offer: RestoreOffer; onClos
 const styles = StyleSheet.create({
   heads: { justifyContent: 'flex-end', alignItems: 'flex-end' },
   name: { flex: 1 },
-  count: { width: '20%', textAlign: 'right' },
+  count: { width: '22%', textAlign: 'right' },
 });

@@ -25,7 +25,7 @@ export function EngineFields({ engine, onChange }: { engine: Engine; onChange: (
         options={FAMILIES.map((value) => ({ value, label: t(`terms.family.${value}`) }))}
         value={preset.family}
         onChange={(family) => family !== preset.family && choose(modelsOf(family)[0])}
-        minWidth={130}
+        perLine={2}
       />
       <Choice
         label={t('tune.model')}
@@ -33,17 +33,18 @@ export function EngineFields({ engine, onChange }: { engine: Engine; onChange: (
         options={modelsOf(preset.family).map((value) => ({ value, label: PRESETS[value].name }))}
         value={engineId}
         onChange={choose}
-        minWidth={112}
+        perLine={3}
       />
       {preset.restrictors.length > 0 && (
         <Choice
+          compact
           label={t('terms.field.restrictor')}
           testID="restrictor"
           options={preset.restrictors.map((value) => ({ value, label: t(`terms.restrictor.${value}`) }))}
           value={restrictor}
           onChange={(value) => onChange({ engineId, evo, restrictor: value })}
           error={restrictor ? undefined : t('tune.restrictorNeeded')}
-          minWidth={130}
+          perLine={1}
         />
       )}
       {preset.evo && (
@@ -54,7 +55,7 @@ export function EngineFields({ engine, onChange }: { engine: Engine; onChange: (
           value={evo}
           onChange={(value) => onChange({ engineId, evo: value, restrictor })}
           hint={t('tune.carburetorHint')}
-          minWidth={130}
+          perLine={2}
         />
       )}
     </>

@@ -36,7 +36,7 @@ export function PartPicker({ part, offered, value, onChange }: Props) {
           if (choice !== OTHER) onChange(choice);
         }}
         compact={offered.length > 4}
-        minWidth={80}
+        perLine={Math.min(offered.length + 1, 3)}
       />
       {other && (
         <TextField

@@ -1,0 +1,66 @@
+import { type ReactNode, useRef } from 'react';
+import {
+  type FocusEvent,
+  type LayoutChangeEvent,
+  ScrollView,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+/** Less than any keyboard, and more than a notice. */
+const KEYBOARD_AT_LEAST = 120;
+
+/** Room for the field's label above it and its error below. */
+const MARGIN = 32;
+
+type Props = { style: StyleProp<ViewStyle>; contentStyle: StyleProp<ViewStyle>; children: ReactNode };
+
+/** Scrolls its content, and keeps the field in use in view when the keyboard takes its room. */
+export function Scroller({ style, contentStyle, children }: Props) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const seen = useRef<{ top: number; height: number; field?: FocusEvent['currentTarget'] }>({
+    top: 0,
+    height: 0,
+  }).current;
+
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const lost = seen.height - layout.height;
+    seen.height = layout.height;
+    if (lost < KEYBOARD_AT_LEAST || !content.current) return;
+    seen.field?.measureLayout(content.current, (_x, y, _width, height) => {
+      const top = Math.min(y - MARGIN, y + height + MARGIN - seen.height);
+      if (top > seen.top) scroller.current?.scrollTo({ y: top, animated: false });
+    });
+  }
+
+  return (
+    // Focusable, so that a page of plain text can be scrolled by keyboard.
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      style={style}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => {
+        seen.top = nativeEvent.contentOffset.y;
+      }}
+      onLayout={onLayout}
+    >
+      <View
+        ref={content}
+        collapsable={false}
+        style={contentStyle}
+        onFocus={({ target }) => {
+          seen.field = target;
+        }}
+        onBlur={() => {
+          seen.field = undefined;
+        }}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
