@@ -11,23 +11,22 @@ import { saveSharedSetup, sharedSetupId } from '../../state/sharedSetups';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Facts } from '../../ui/Facts';
 import { Panel } from '../../ui/Panel';
 import { TextField } from '../../ui/TextField';
 import { sourceName } from '../../widgets/advice/sourceName';
+import { AirValues } from '../../widgets/air/AirValues';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
 import { MixturePreview } from '../../widgets/mixture/MixturePreview';
 import { Page } from '../../widgets/Page';
-import { conditionFacts, SharedHeading } from '../../widgets/SharedSetup';
+import { SharedHeading } from '../../widgets/SharedSetup';
+import { EnginePanel, TrackPanel } from '../../widgets/setup/SetupFacts';
 import { JettingFacts } from '../../widgets/tune/JettingFacts';
 import { PartNotes } from '../../widgets/tune/PartNotes';
 import { useBusy } from '../../widgets/useBusy';
-import { useFormat } from '../../widgets/useFormat';
 
 /** The setup is judged only by what the receiver trusts: their reference, or else the baseline. */
 function SharedPreview({ setup }: { setup: SharedSetup }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const model = useModel();
   const reference = useStore((state) => state.reference);
   const { snapshot: own } = useMemo(
@@ -49,9 +48,16 @@ function SharedPreview({ setup }: { setup: SharedSetup }) {
         />
       </Panel>
       <Banner text={t('share.caution')} />
-      <Panel label={t('share.fuelAndAir')}>
-        <Facts facts={conditionFacts(setup, format, t)} />
+      <Panel label={t('setup.air')}>
+        <AirValues weather={setup.weather} />
       </Panel>
+      <EnginePanel setup={setup} />
+      <TrackPanel
+        name={setup.trackName}
+        lengthM={null}
+        lapTimeS={setup.lapTimeS}
+        maxSpeedKmh={setup.maxSpeedKmh}
+      />
     </>
   );
 }

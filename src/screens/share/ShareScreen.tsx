@@ -1,9 +1,6 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { JETTING_FIELDS } from '../../core/records/origin';
 import { routePath } from '../../core/routePath';
-import { type SharedSetup, writeShareCode } from '../../core/sharing/shareCode';
-import type { Format } from '../../i18n/format';
+import { writeShareCode } from '../../core/sharing/shareCode';
 import { postNotice } from '../../state/notices';
 import { useSetup } from '../../state/queries';
 import { services } from '../../state/services';
@@ -15,32 +12,11 @@ import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Page } from '../../widgets/Page';
-import { conditionFacts, SharedHeading } from '../../widgets/SharedSetup';
-import { engineName, partText } from '../../widgets/tune/names';
+import { SharedHeading } from '../../widgets/SharedSetup';
+import { engineName } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
+import { messageOf } from './message';
 import { QR_CAPACITY, QrCode } from './QrCode';
-
-/** A message that is of use to someone without the app too. */
-function messageOf(setup: SharedSetup, link: string, format: Format, t: TFunction): string {
-  const facts = [
-    { label: t('terms.field.engineId'), value: engineName(setup, t) },
-    ...(setup.restrictor
-      ? [{ label: t('terms.field.restrictor'), value: t(`terms.restrictor.${setup.restrictor}`) }]
-      : []),
-    ...JETTING_FIELDS.map((part) => ({
-      label: t(`terms.field.${part}`),
-      value: partText(part, setup[part], format, t),
-    })),
-    ...conditionFacts(setup, format, t),
-  ];
-  return [
-    t('share.text.heading', { name: setup.name || engineName(setup, t) }),
-    ...facts.map(({ label, value }) => t('share.text.line', { label, value })),
-    '',
-    t('share.text.open'),
-    link,
-  ].join('\n');
-}
 
 export function ShareScreen({ setupId }: { setupId: string }) {
   const { t } = useTranslation();

@@ -27,8 +27,6 @@ export const share = {
   },
   caution: 'Es passte zu einem fremden Motor in der Luft unten. Speichern ändert deine Referenz nicht.',
   sharedSetup: 'Geteiltes Setup',
-  fuelAndAir: 'Kraftstoff und Luft',
-  localPressure: 'Druck vor Ort',
   save: 'Zu meinen Setups',
   saved: 'Setup gespeichert',
   alreadySaved: 'Du hast dieses Setup schon gespeichert.',

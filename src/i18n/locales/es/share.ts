@@ -26,8 +26,6 @@ export const share = {
   },
   caution: 'Le fue bien al motor de otra persona con el aire de abajo. Guardarlo no cambia tu referencia.',
   sharedSetup: 'Reglaje compartido',
-  fuelAndAir: 'Combustible y aire',
-  localPressure: 'Presión local',
   save: 'Guardar en mis reglajes',
   saved: 'Reglaje guardado',
   alreadySaved: 'Ya has guardado este reglaje.',

@@ -27,8 +27,6 @@ export const share = {
   caution:
     'Il convenait au moteur d’un autre, dans l’air ci-dessous. L’enregistrer ne change pas votre référence.',
   sharedSetup: 'Réglage partagé',
-  fuelAndAir: 'Carburant et air',
-  localPressure: 'Pression locale',
   save: 'Ajouter à mes réglages',
   saved: 'Réglage enregistré',
   alreadySaved: 'Vous avez déjà enregistré ce réglage.',

@@ -27,8 +27,6 @@ export const share = {
   caution:
     'Andava bene sul motore di un altro, con l’aria qui sotto. Salvarlo non cambia il tuo riferimento.',
   sharedSetup: 'Setup condiviso',
-  fuelAndAir: 'Benzina e aria',
-  localPressure: 'Pressione locale',
   save: 'Salva tra i miei setup',
   saved: 'Setup salvato',
   alreadySaved: 'Hai già salvato questo setup.',

@@ -1,0 +1,30 @@
+import type { TFunction } from 'i18next';
+import { JETTING_FIELDS } from '../../core/records/origin';
+import type { SharedSetup } from '../../core/sharing/shareCode';
+import type { Format } from '../../i18n/format';
+import { airSummary } from '../../widgets/air/airText';
+import { engineName, partText } from '../../widgets/tune/names';
+
+/** A message that is of use to someone without the app too. */
+export function messageOf(setup: SharedSetup, link: string, format: Format, t: TFunction): string {
+  const line = (label: string, value: string) => t('share.text.line', { label, value });
+  const quantities = (fields: readonly ('fuelDensity' | 'oilPercent' | 'lapTimeS' | 'maxSpeedKmh')[]) =>
+    fields.flatMap((field) => {
+      const value = setup[field];
+      return value === null ? [] : line(t(`terms.field.${field}`), format.quantity(field, value));
+    });
+  return [
+    t('share.text.heading', { name: setup.name || engineName(setup, t) }),
+    line(t('terms.field.engineId'), engineName(setup, t)),
+    ...(setup.restrictor
+      ? [line(t('terms.field.restrictor'), t(`terms.restrictor.${setup.restrictor}`))]
+      : []),
+    ...JETTING_FIELDS.map((part) => line(t(`terms.field.${part}`), partText(part, setup[part], format, t))),
+    ...quantities(['fuelDensity', 'oilPercent']),
+    line(t('setup.air'), airSummary(setup.weather, t, format)),
+    ...quantities(['lapTimeS', 'maxSpeedKmh']),
+    '',
+    t('share.text.open'),
+    link,
+  ].join('\n');
+}
