@@ -25,12 +25,12 @@ async function notesBySetup(sql: Sql, setupIds: string[]): Promise<Map<string, N
   return bySetup;
 }
 
-/** Hands over every setup or run, oldest first, a batch at a time. Returns how many there were. */
+/** Hands over every setup or run, oldest first, a batch at a time. */
 export async function eachEntryBatch(
   sql: Sql,
   table: ExportOptions['table'],
   visit: (entries: Entry[], fraction: number) => Promise<void>,
-): Promise<number> {
+): Promise<void> {
   const tracks = new Map((await listTracks(sql)).map((track) => [track.id, track]));
   const karts = new Map((await listKarts(sql)).map((kart) => [kart.id, kart]));
   const ownersOf = ({ trackId, kartId }: { trackId: string | null; kartId: string | null }) => ({
@@ -55,7 +55,6 @@ export async function eachEntryBatch(
     const ids = rows.slice(start, start + BATCH).map((row) => row.id);
     await visit(await entriesOf(ids), start / rows.length);
   }
-  return rows.length;
 }
 
 /** `afterBatch` may throw to call the import off. The undo keeps a new kart or track that has been used since. */

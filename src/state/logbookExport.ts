@@ -1,5 +1,5 @@
 import { writeDate } from '../core/logbook/dates';
-import { csvHeader, csvRows, type ExportOptions } from '../core/logbook/export';
+import { csvFiles, csvHeader, csvRows, type ExportOptions } from '../core/logbook/export';
 import { eachEntryBatch } from '../db/logbook';
 import type { Pace } from './job';
 import { services } from './services';
@@ -9,13 +9,18 @@ export async function exportCsv(
   pace: Pace,
 ): Promise<'saved' | 'cancelled' | 'empty'> {
   const { db, files, now } = services();
-  const parts = [csvHeader(options)];
-  const count = await eachEntryBatch(db, options.table, async (entries, fraction) => {
+  const csv = csvFiles(csvHeader(options));
+  await eachEntryBatch(db, options.table, async (entries, fraction) => {
     await pace(fraction);
-    parts.push(csvRows(entries, options));
+    csv.add(csvRows(entries, options), entries.length);
   });
-  if (count === 0) return 'empty';
+  const texts = csv.texts();
+  if (texts.length === 0) return 'empty';
   const [day] = writeDate(now().getTime()).split(' ');
-  const name = `carb-tuner-${options.table}-${day}.csv`;
-  return (await files.save({ name, mimeType: 'text/csv', text: parts.join('') })) ? 'saved' : 'cancelled';
+  for (const [index, text] of texts.entries()) {
+    const part = texts.length > 1 ? `-${index + 1}-of-${texts.length}` : '';
+    const name = `carb-tuner-${options.table}-${day}${part}.csv`;
+    if (!(await files.save({ name, mimeType: 'text/csv', text }))) return 'cancelled';
+  }
+  return 'saved';
 }

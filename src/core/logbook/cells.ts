@@ -1,4 +1,4 @@
-import { numbersIn, plainText } from '../typing/numbers';
+import { bareNumbers, plainText } from '../typing/numbers';
 import { type FieldReading, readField } from '../typing/readField';
 import { inRange, isWhole, roundTo } from '../units/quantities';
 import { UNITS, type UnitId } from '../units/units';
@@ -8,16 +8,6 @@ import type { NumberField } from './fields';
 export const MARKS = ['thousands', 'decimal'] as const;
 export type Mark = (typeof MARKS)[number];
 
-const LONGEST_NUMBER = 40;
-
-/** Each number that a cell with no unit of its own can mean. */
-export function bareNumbers(cell: string): number[] {
-  if (cell.length > LONGEST_NUMBER) return [];
-  const text = plainText(cell).normalize('NFKC').replace(/ ?°$/, '');
-  // Only spreadsheets write exponents, so the readers of typed text leave them out.
-  return /^-?\d+(?:[.,]\d+)?e[+-]?\d{1,2}$/.test(text) ? [Number(text.replace(',', '.'))] : numbersIn(text);
-}
-
 /** The stored values, within range, that a bare number can mean in this unit. */
 export const valuesIn = (field: NumberField, numbers: number[], unit: UnitId) =>
   numbers.map((number) => roundTo(UNITS[unit].toMetric(number), 9)).filter((value) => inRange(field, value));
@@ -25,12 +15,20 @@ export const valuesIn = (field: NumberField, numbers: number[], unit: UnitId) =>
 export const withMark = (cell: string, mark: Mark) =>
   cell.replace(/([.,])(\d{3})/, (_, sign, digits) => (mark === 'thousands' ? digits : `${sign}${digits}0`));
 
+/** Words that people write around a number: "3ª tacca", "1 e 1/2 giri". "From the bottom" would change it, and stays. */
+const ASIDES: Partial<Record<NumberField, RegExp>> = {
+  clip: /\b(?:p|pos|position|clip|notch|groove|ranura|tacca|kerbe|cran|trava)(?![a-z])\.?|(?:st|nd|rd|th|[eè](?:me)?|er|[aoªº°])(?= |$)/g,
+  airScrewTurns:
+    /(?:turns?(?: out)?|vueltas?|gir[oi]|umdr(?:ehung(?:en)?)?\.?|tours?|voltas?)| (?:and|y|e|und|et)(?= )/g,
+};
+
 /** Reads a cell in its column's unit, unless it names its own or has a notation such as 50:1 or 1:02.35. */
 export function readNumber(field: NumberField, cell: string, unit: UnitId): FieldReading {
   const numbers = bareNumbers(cell);
   const [first] = numbers;
   if (first === undefined) {
-    return readField(field, field === 'clip' ? cell.replace(/^p(?:os)?\.? ?/i, '') : cell, 'metric');
+    const asides = ASIDES[field];
+    return readField(field, asides ? plainText(cell).replace(asides, '') : cell, 'metric');
   }
   const [value, other] = valuesIn(field, numbers, unit);
   if (value === undefined) {

@@ -1,7 +1,7 @@
 import type { Kart, Run } from '../records/kart';
 import type { Note, Setup } from '../records/setup';
 import { nameKey, type Track } from '../records/track';
-import type { Entry } from './entry';
+import { type Entry, idOfEntry } from './entry';
 
 /** What an import adds to each table. */
 export type NewRecords = { tracks: Track[]; karts: Kart[]; setups: Setup[]; notes: Note[]; runs: Run[] };
@@ -24,7 +24,7 @@ export class Collector {
 
   /** False if the app, or an earlier row, has this entry already. */
   add(entry: Entry): boolean {
-    const { id } = 'run' in entry ? entry.run : entry.setup;
+    const id = idOfEntry(entry);
     if (this.ids.has(id)) return false;
     this.ids.add(id);
     const trackId = entry.track && this.trackIdOf(entry.track);

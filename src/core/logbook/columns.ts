@@ -26,16 +26,16 @@ const LONGEST_HEADER = 80;
 const HEADER_SPELLINGS: Partial<Record<UnitId, string[]>> = {
   percent: ['pct', 'percent', 'percentage', 'rh'],
   inHg: ['hg', 'inches', 'incheshg'],
-  metre: ['meter', 'metri', 'metros', 'masl', 'msnm', 'mslm'],
+  metre: ['meter', 'metri', 'metros', 'mètres', 'masl', 'msnm', 'mslm', 'm ü NN', 'm ü NHN', 'm ü M'],
   ratio: ['ratio', '1', 'x1', '1x'],
-  second: ['secs', 'seconds', 'mss', 'mmss', 'minsec'],
+  second: ['secs', 'seconds', 'seg', 'sek', 'mss', 'mmss', 'minsec'],
   gram: ['grams'],
-  rpm: ['umin', '1min', 'trmin'],
+  rpm: ['umin', '1min', 'trmin', 'girimin'],
 };
 
 /** What may follow a number's name without changing its meaning. "Clip (from bottom)" would, so it is not matched. */
 const NEUTRAL =
-  /^(?:turns?(?:out)?|vueltas|giri|umdrehungen|umdr|tours|voltas|size|no|nr|15|fromtop|dellorto)$/;
+  /^(?:turns?(?:out)?|vueltas|giri|umdrehungen|umdr|tours|voltas|size|no|nr|15|fromtop|desdearriba|dallalto|vonoben|depuislehaut|decima|dellorto)$/;
 
 export const unitsFor = (field: Field): readonly UnitId[] =>
   isNumberField(field) ? (TYPED_UNITS[field] ?? [unitOf(field, 'metric').id]) : [];
@@ -54,7 +54,9 @@ function unitSpelled(field: Field, text: string): UnitId | undefined {
 const wordsOf = (header: string) =>
   fold(
     header
+      .replace(/\bT[°ºª]/, 'temp ')
       .replace(/º/g, ' ')
+      .replace(/^\s*%(.+)/, '$1%')
       .replace(/%/g, ' % ')
       .replace(/([a-z])([A-Z])/g, '$1 $2'),
   );

@@ -5,22 +5,22 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MONTHS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12'] as const;
 const monthOf = dictionary(MONTHS, {
-  1: 'january, jan, enero, ene, gennaio, gen, Januar, Jänner, janvier, janv, janeiro',
-  2: 'february, feb, febrero, febbraio, Februar, février, févr, fév, fevereiro',
+  1: 'january, jan, enero, ene, gennaio, gen, Januar, Jänner, Jän, janvier, janv, janeiro',
+  2: 'february, feb, febrero, febbraio, Februar, Feber, février, févr, fév, fevereiro',
   3: 'march, mar, marzo, März, Mrz, mars, março',
   4: 'april, apr, abril, abr, aprile, avril, avr',
   5: 'may, mayo, maggio, mag, Mai, maio',
   6: 'june, jun, junio, giugno, giu, Juni, juin, junho',
   7: 'july, jul, julio, luglio, lug, Juli, juillet, juil, julho',
   8: 'august, aug, agosto, ago, août',
-  9: 'september, sep, sept, septiembre, settembre, set, septembre, setembro',
+  9: 'september, sep, sept, septiembre, setiembre, settembre, set, septembre, setembro',
   10: 'october, oct, octubre, ottobre, ott, Oktober, Okt, octobre, outubro, out',
   11: 'november, nov, noviembre, novembre, novembro',
   12: 'december, dec, diciembre, dic, dicembre, Dezember, Dez, décembre, dezembro',
 });
 
 const TIME =
-  /(?:^|[\sT,])(\d{1,2})[:h](\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.? ?m\.?|uhr|h)?\s*(z|utc|[+-]\d\d:?\d\d)?$/i;
+  /(?:^|[\sT,])(\d{1,2})[:h.](\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?|uhr|h)?\s*(z|utc|[+-]\d\d:?\d\d)?$/i;
 const DAY_MS = 86_400_000;
 /** Spreadsheets count days from here. */
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);

@@ -18,4 +18,6 @@ export type Entry = v.InferOutput<typeof EntrySchema>;
 
 export const tuneOfEntry = (entry: Entry): Tune => ('run' in entry ? entry.run.tune : entry.setup);
 
+export const idOfEntry = (entry: Entry) => ('run' in entry ? entry.run : entry.setup).id;
+
 export const dateOfEntry = (entry: Entry) => ('run' in entry ? entry.run.at : entry.setup.createdAt);

@@ -1,3 +1,4 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 import type { UnitSystem } from '../records/preferences';
 import { unitOf } from '../units/quantities';
@@ -5,6 +6,7 @@ import { tidyText } from './cells';
 import type { Entry } from './entry';
 import { shownNumber, valuesOf, writeRecord } from './exportedCells';
 import { COLUMN_NAMES, isNumberField } from './fields';
+import { LOGBOOK_LIMITS } from './limits';
 
 const TUNE_COLUMNS = [
   'mainJet',
@@ -73,4 +75,24 @@ export function csvRows(entries: readonly Entry[], options: ExportOptions): stri
     });
   });
   return rows.length > 0 ? lines(rows, options) : '';
+}
+
+/** Gathers batches of rows into as few files as the import's limits allow, so that every export can come back. */
+export function csvFiles(header: string) {
+  const sizeOf = (text: string) => utf8fromStringLoose(text).length;
+  const files: { parts: string[]; bytes: number; rows: number }[] = [];
+  return {
+    add(text: string, rows: number): void {
+      const bytes = sizeOf(text);
+      let file = files.at(-1);
+      if (!file || file.bytes + bytes > LOGBOOK_LIMITS.bytes || file.rows + rows > LOGBOOK_LIMITS.rows) {
+        file = { parts: [header], bytes: sizeOf(header), rows: 0 };
+        files.push(file);
+      }
+      file.parts.push(text);
+      file.bytes += bytes;
+      file.rows += rows;
+    },
+    texts: () => files.map(({ parts }) => parts.join('')),
+  };
 }

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { airDensityOf } from '../air/density';
+import { bareNumbers } from '../typing/numbers';
 import { roundTo } from '../units/quantities';
 import { UNITS } from '../units/units';
-import { bareNumbers, oneLine } from './cells';
+import { oneLine } from './cells';
 import type { Column } from './columns';
 import { DATE_ORDERS, readDate, writeDate } from './dates';
 import { dateOfEntry, type Entry, EntrySchema, tuneOfEntry } from './entry';

@@ -51,12 +51,12 @@ export type FilledNumber =
   | 'humidityPct'
   | 'seaLevelPressureHpa';
 
-/** A value that the file lacks. The user can replace a `default`; the others come from what `from` names. */
-export type Fill =
+export type DefaultFill =
   | { from: 'default'; field: FilledNumber; value: number }
-  | { from: 'default'; field: 'needle' | 'atomizer'; value: string }
-  | { from: 'kart' | 'track'; value: string }
-  | { from: 'rowAbove' | 'today' };
+  | { from: 'default'; field: 'needle' | 'atomizer'; value: string };
+
+/** A value that the file lacks. The user can replace a `default`; the others come from what `from` names. */
+export type Fill = DefaultFill | { from: 'kart' | 'track'; value: string } | { from: 'rowAbove' | 'today' };
 
 export const fillId = (field: string) => `fill:${field}`;
 
@@ -64,5 +64,5 @@ export type Problem =
   | { code: 'missing' | 'tooLong'; field: Field }
   | { code: 'notANumber' | 'notWhole' | 'outOfRange' | 'notADate'; field: Field; cell: string }
   | { code: 'otherPressureKind' | 'impossiblePressure' | 'dewPointAboveAir' | 'noSuchGroove'; cell: string }
-  | { code: 'kartHasOtherEngine' | 'skippedEngine'; cell: string }
+  | { code: 'tyrePressure' | 'kartHasOtherEngine' | 'skippedEngine'; cell: string }
   | { code: 'extraCells' | 'summary' };

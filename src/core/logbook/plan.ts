@@ -2,9 +2,16 @@ import type { Model } from '../model';
 import { nameKey } from '../records/track';
 import type { UnitId } from '../units/units';
 import { Collector, type Existing, type NewRecords } from './collect';
-import type { Entry } from './entry';
+import { type Entry, idOfEntry } from './entry';
 import { uneditedEntry } from './exportedCells';
-import { type Answers, type Fill, type Problem, type Question, questionId } from './findings';
+import {
+  type Answers,
+  type DefaultFill,
+  type Fill,
+  type Problem,
+  type Question,
+  questionId,
+} from './findings';
 import { namesSummary } from './meanings';
 import { type Known, type Reading, readEntry } from './readEntry';
 import { RowReader, type SheetContext } from './rowReader';
@@ -22,6 +29,8 @@ export type Plan = {
   /** Answered ones too, so that an answer can be changed. */
   questions: Question[];
   fills: { fill: Fill; rows: number }[];
+  /** By the id of each new setup or run that has any. */
+  assumed: Map<string, DefaultFill[]>;
   badRows: { line: number; problems: Problem[] }[];
   /** Rows that wait for an answer. */
   waiting: number;
@@ -57,6 +66,7 @@ export function* planImport(sheet: Sheet, answers: Answers, context: ImportConte
   const newKarts = new Map<string, string>();
   const plan: Omit<Plan, 'records' | 'questions' | 'fills'> = {
     samples: [],
+    assumed: new Map(),
     badRows: [],
     waiting: 0,
     known: 0,
@@ -69,6 +79,15 @@ export function* planImport(sheet: Sheet, answers: Answers, context: ImportConte
     if (!isNew) plan.known++;
     else if (plan.samples.length < SAMPLES) plan.samples.push(entry);
     return isNew;
+  }
+
+  /** Returns the first fill that was like it, so that rows share one object. */
+  function count(fill: Fill): Fill {
+    const key = Object.values(fill).join();
+    const tally = fills.get(key) ?? { fill, rows: 0 };
+    tally.rows++;
+    fills.set(key, tally);
+    return tally.fill;
   }
 
   function checkKart({ kart }: Entry, row: RowReader) {
@@ -96,10 +115,8 @@ export function* planImport(sheet: Sheet, answers: Answers, context: ImportConte
     else if (!entry) plan.waiting++;
     else if (add(entry)) {
       for (const index of row.noted) plan.noted[index] = (plan.noted[index] ?? 0) + 1;
-      for (const fill of row.fills) {
-        const key = Object.values(fill).join();
-        fills.set(key, { fill, rows: (fills.get(key)?.rows ?? 0) + 1 });
-      }
+      const defaults = row.fills.map(count).filter((fill) => fill.from === 'default');
+      if (defaults.length > 0) plan.assumed.set(idOfEntry(entry), defaults);
     }
   }
 

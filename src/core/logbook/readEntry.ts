@@ -1,17 +1,14 @@
 import { fingerprint } from '../fingerprint';
 import { groovesOf } from '../mixture/needle';
 import { baselineTune, type Model } from '../model';
-import { canonicalPartName } from '../parts/names';
 import { type Kart, VERDICTS } from '../records/kart';
 import { manualSetup } from '../records/manualSetup';
-import { TEXT_LIMITS } from '../records/ranges';
 import { nameKey, type Track } from '../records/track';
 import type { Engine, Tune } from '../records/tune';
 import type { Weather } from '../records/weather';
 import { oneLine } from './cells';
 import { isTimeOfDay, readDate, writeDate } from './dates';
 import type { Entry } from './entry';
-import { fillId } from './findings';
 import { plugColourOf, verdictOf, WETNESS, wetnessOf } from './meanings';
 import { readEngine } from './readEngine';
 import { readWeather } from './readWeather';
@@ -48,14 +45,6 @@ function readInstant(row: RowReader, reading: Reading): number | null | undefine
   return instant ?? undefined;
 }
 
-function readPart(row: RowReader, field: 'needle' | 'atomizer', usual: string): string {
-  const written = row.peek(field) && canonicalPartName(row.text(field, TEXT_LIMITS.part));
-  if (written) return written;
-  const value = canonicalPartName(row.sheet.answers[fillId(field)] ?? '') || usual;
-  row.fills.push({ from: 'default', field, value });
-  return value;
-}
-
 /** Reads on without an engine or air, so that all of a row's problems and questions show at once. */
 function readTune(row: RowReader, engine: Engine | undefined, weather: Weather | undefined, model: Model) {
   const mainJet = row.required('mainJet');
@@ -73,9 +62,9 @@ function readTune(row: RowReader, engine: Engine | undefined, weather: Weather |
   const tune: Tune = {
     ...engine,
     mainJet,
-    needle: readPart(row, 'needle', usual.needle),
+    needle: row.part('needle', usual.needle),
     clip: orUsual('clip'),
-    atomizer: readPart(row, 'atomizer', usual.atomizer),
+    atomizer: row.part('atomizer', usual.atomizer),
     idleJet: orUsual('idleJet'),
     airScrewTurns: orUsual('airScrewTurns'),
     floatWeight: orUsual('floatWeight'),
@@ -111,6 +100,18 @@ function readRun(row: RowReader) {
   };
 }
 
+/** The tune before the user changed any value that was filled in, which a second import would not repeat. */
+function asFirstRead(tune: Tune, { usual }: RowReader, observedAt: string | null) {
+  const { humidityPct, seaLevelPressureHpa: pressureHpa, ...parts } = usual;
+  const weather = {
+    ...tune.weather,
+    ...(humidityPct && { humidityPct }),
+    ...(pressureHpa && { pressureHpa }),
+    observedAt,
+  };
+  return { ...tune, ...parts, weather };
+}
+
 /** An id made from what the row says, so that importing it again finds it already there. */
 function idOf(content: unknown, { seen }: Reading): string {
   const hash = fingerprint(JSON.stringify(content));
@@ -137,7 +138,7 @@ export function readEntry(row: RowReader, known: Known, reading: Reading): Entry
 
   // The date counts as written, so the id holds when the device changes time zone.
   const day = instant === null ? null : writeDate(instant);
-  const values = { ...tune, weather: { ...tune.weather, observedAt: day } };
+  const values = asFirstRead(tune, row, day);
   const id = idOf([values, nameKey(kartName), nameKey(trackName), name, run, lap, note], reading);
   // A millisecond for each row keeps the rows of one day in the file's order.
   const at = new Date((instant ?? Date.parse(known.now)) + (reading.index % 60_000)).toISOString();

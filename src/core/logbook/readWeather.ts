@@ -1,13 +1,16 @@
 import { densityFromDensityAltitude, densityFromRelative } from '../air/density';
 import { humidityFromDewPoint } from '../air/humidity';
 import { STANDARD_PRESSURE_HPA } from '../air/pressure';
-import { doubtPressure, PRESSURE_KIND_MATTERS_ABOVE_M } from '../airDraft/pressureCheck';
+import { doubtPressure, isPlausible, PRESSURE_KIND_MATTERS_ABOVE_M } from '../airDraft/pressureCheck';
 import { PRESSURE_KINDS, type Weather } from '../records/weather';
 import { pressureKindOf } from './meanings';
 import type { RowReader } from './rowReader';
 
 /** Halfway, so that it is never far out. */
 const USUAL_HUMIDITY_PCT = 50;
+
+/** In bar or psi, a kart's tyres hold about as much as the air around them, under the same heading. */
+const TYRE_FIGURES_BELOW = 16;
 
 const METER_READINGS = [
   { field: 'airDensity', toDensity: (density: number) => density },
@@ -59,11 +62,11 @@ function readPressure(row: RowReader, track: Place) {
   if (pressureHpa === undefined || !pressureKind) return undefined;
   const reading = { pressureHpa, pressureKind, altitudeM };
   const doubt = doubtPressure(reading);
-  if (doubt) {
-    row.problems.push({
-      code: doubt.likelyKind ? 'otherPressureKind' : 'impossiblePressure',
-      cell: row.peek('pressureHpa'),
-    });
+  const cell = row.peek('pressureHpa');
+  if (!isPlausible(reading) && Number.parseFloat(cell) < TYRE_FIGURES_BELOW) {
+    row.problems.push({ code: 'tyrePressure', cell });
+  } else if (doubt) {
+    row.problems.push({ code: doubt.likelyKind ? 'otherPressureKind' : 'impossiblePressure', cell });
   }
   return reading;
 }

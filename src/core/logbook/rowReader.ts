@@ -1,10 +1,13 @@
+import { canonicalPartName } from '../parts/names';
 import { TEXT_LIMITS } from '../records/ranges';
+import { bareNumbers } from '../typing/numbers';
 import { inRange } from '../units/quantities';
-import { bareNumbers, MARKS, oneLine, readNumber, tidyText, valuesIn, withMark } from './cells';
+import { MARKS, oneLine, readNumber, tidyText, valuesIn, withMark } from './cells';
 import type { Column } from './columns';
 import { COLUMN_NAMES, type Field, type NumberField } from './fields';
 import {
   type Answers,
+  type DefaultFill,
   type Fill,
   type FilledNumber,
   fillId,
@@ -30,6 +33,8 @@ const namesNotes = dictionary(['note'], { note: COLUMN_NAMES.note });
 export class RowReader {
   readonly questions: Question[] = [];
   readonly fills: Fill[] = [];
+  /** The app's own value for each field that was filled in, whatever the user chose instead. */
+  readonly usual: Partial<Record<DefaultFill['field'], number | string>> = {};
   readonly problems: Problem[] = [];
   /** Columns with a field of their own whose cell went to the note all the same. */
   readonly noted: number[] = [];
@@ -111,6 +116,16 @@ export class RowReader {
   fill(field: FilledNumber, usual: number): number {
     const given = this.sheet.answers[fillId(field)];
     const value = typeof given === 'number' && inRange(field, given) ? given : usual;
+    this.usual[field] = usual;
+    this.fills.push({ from: 'default', field, value });
+    return value;
+  }
+
+  part(field: 'needle' | 'atomizer', usual: string): string {
+    const written = this.peek(field) && canonicalPartName(this.text(field, TEXT_LIMITS.part));
+    if (written) return written;
+    const value = canonicalPartName(this.sheet.answers[fillId(field)] ?? '') || usual;
+    this.usual[field] = usual;
     this.fills.push({ from: 'default', field, value });
     return value;
   }

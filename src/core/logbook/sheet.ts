@@ -1,7 +1,7 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 import { type Column, matchColumns, recognise } from './columns';
-import { isTimeOfDay, readDate } from './dates';
+import { checkAgainstValues } from './columnValues';
 import { LOGBOOK_LIMITS } from './limits';
 import type { Steps } from './steps';
 import { isBlank } from './words';
@@ -95,22 +95,6 @@ function withUnits(headers: string[], below: string[]): string[] | undefined {
   return namesUnit && !hasValue ? joined : undefined;
 }
 
-/** Corrects the names that only their values explain. */
-function checkAgainstValues(columns: Column[], rows: SheetRow[]): Column[] {
-  const has = (field: string) => columns.some((column) => column.field === field);
-  return columns.map((column, index) => {
-    const value = rows.find(({ cells }) => cells[index])?.cells[index] ?? '';
-    if (column.field === 'time' && !has('date') && readDate(value, 'dayFirst') !== null) {
-      return { ...column, field: 'date' };
-    }
-    // "Mixture" is lean or rich to some, and the share of oil to others.
-    if (column.field === 'verdict' && !has('oilPercent') && /^\d+ ?: ?\d+$|%$/.test(value)) {
-      return { ...column, field: 'oilPercent' };
-    }
-    return column.field === 'time' && value && !isTimeOfDay(value) ? { ...column, field: 'note' } : column;
-  });
-}
-
 function decode(bytes: Uint8Array): string | SheetRefusal {
   // The signatures of a zip archive (.xlsx, .ods, .numbers) and of the older .xls.
   const signature = bytes.slice(0, 4).join();
@@ -145,6 +129,9 @@ export function* readSheet(bytes: Uint8Array): Steps<SheetReading> {
   const rows = all.slice(rowsAbove + (joined ? 2 : 1));
   if (rows.length === 0) return refuse({ code: 'noRows' });
   if (rows.length > LOGBOOK_LIMITS.rows) return refuse({ code: 'tooManyRows' });
-  const columns = checkAgainstValues(matchColumns(joined ?? headers), rows);
+  const columns = checkAgainstValues(
+    matchColumns(joined ?? headers),
+    rows.map(({ cells }) => cells),
+  );
   return { ok: true, sheet: { columns, rows, rowsAbove } };
 }

@@ -1,5 +1,6 @@
+import { bareNumbers } from '../typing/numbers';
 import type { UnitId } from '../units/units';
-import { bareNumbers, valuesIn } from './cells';
+import { valuesIn } from './cells';
 import { type Column, unitsFor } from './columns';
 import { DATE_ORDERS, type DateOrder, readDate } from './dates';
 import { isNumberField } from './fields';

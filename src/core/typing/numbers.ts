@@ -28,6 +28,16 @@ export function numbersIn(text: string): number[] {
   return readings.map((reading) => (text.startsWith('-') ? 0 - reading : reading));
 }
 
+const LONGEST_NUMBER = 40;
+
+/** Each number that a spreadsheet's cell with no unit of its own can mean. */
+export function bareNumbers(cell: string): number[] {
+  if (cell.length > LONGEST_NUMBER) return [];
+  const text = plainText(cell).normalize('NFKC').replace(/ ?°$/, '');
+  // Only spreadsheets write exponents, so the readers of typed text leave them out.
+  return /^-?\d+(?:[.,]\d+)?e[+-]?\d{1,2}$/.test(text) ? [Number(text.replace(',', '.'))] : numbersIn(text);
+}
+
 /** `1 1/2` and `3/4`, as turns of a screw are written. */
 export function mixedFraction(text: string): number | null {
   const [, whole = 0, above, below] = /^(?:(\d)[ +-])?([1-7])\/([2-8])$/.exec(text) ?? [];

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { numbersIn, plainText } from '../typing/numbers';
+import { bareNumbers } from '../typing/numbers';
 import { roundTo } from '../units/quantities';
 import { UNITS } from '../units/units';
 import { reportedHumidity } from './dewPoint';
@@ -29,7 +29,7 @@ const UNKNOWN = { degrees: -99.99, elevation: 9999, pressure: 0 };
  * they are whole, so `1,684` is 1684 in that column and 1.684 in any other.
  */
 function numberIn(cell = '', unknown?: number): number | null {
-  const readings = numbersIn(plainText(cell));
+  const readings = bareNumbers(cell);
   const value = readings[unknown === UNKNOWN.elevation ? 0 : readings.length - 1];
   return value === undefined || value === unknown ? null : value;
 }

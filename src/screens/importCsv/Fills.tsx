@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Answers, type Fill, fillId } from '../../core/logbook/findings';
+import { type Answers, type DefaultFill, fillId } from '../../core/logbook/findings';
 import type { Plan } from '../../core/logbook/plan';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { inRange, isWhole } from '../../core/units/quantities';
@@ -16,9 +16,7 @@ import { FirstOf } from './FirstOf';
 import { Line } from './Line';
 import { fillText, isPartFill } from './wording';
 
-type Default = Extract<Fill, { from: 'default' }>;
-
-function FillDialog({ fill, onDone }: { fill: Default; onDone: (value?: string | number) => void }) {
+function FillDialog({ fill, onDone }: { fill: DefaultFill; onDone: (value?: string | number) => void }) {
   const { t } = useTranslation();
   const [text, setText] = useState(String(fill.value));
   const [number, setNumber] = useState<number | null>(Number(fill.value));
@@ -64,7 +62,7 @@ function FillDialog({ fill, onDone }: { fill: Default; onDone: (value?: string |
 export function Fills({ fills, onAnswer }: { fills: Plan['fills']; onAnswer: (answers: Answers) => void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [editing, setEditing] = useState<Default | null>(null);
+  const [editing, setEditing] = useState<DefaultFill | null>(null);
   // Defaults are never hidden behind "Show more": the user has to see each before importing.
   const defaults = fills.flatMap(({ fill, rows }) => (fill.from === 'default' ? { fill, rows } : []));
   const others = fills.filter(({ fill }) => fill.from !== 'default');

@@ -32,6 +32,10 @@ export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; pla
       ? problem.field
       : [],
   );
+  const assumesAir = plan.fills.some(
+    ({ fill }) =>
+      fill.from === 'default' && (fill.field === 'seaLevelPressureHpa' || fill.field === 'humidityPct'),
+  );
   const remarks = [
     plan.waiting > 0 && t('logbook.waiting', { count: plan.waiting }),
     plan.known > 0 && t('logbook.known', { count: plan.known }),
@@ -56,6 +60,7 @@ export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; pla
         ]}
       />
       {remarks.length > 0 && <Text variant="small">{remarks.join('\n')}</Text>}
+      {assumesAir && <Banner tone="caution" text={t('logbook.assumedAir')} testID="assumed-air" />}
       {lacking?.map((field) => (
         <Banner key={field} tone="caution" text={t('logbook.lacksColumn', { field: fieldName(field, t) })} />
       ))}

@@ -1,6 +1,8 @@
 import { memo, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { withAssumptionsNoted } from '../../core/logbook/assumptions';
 import type { Column } from '../../core/logbook/columns';
+import { idOfEntry } from '../../core/logbook/entry';
 import type { Answers } from '../../core/logbook/findings';
 import type { Plan } from '../../core/logbook/plan';
 import type { Sheet } from '../../core/logbook/sheet';
@@ -10,12 +12,14 @@ import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { JobProgress } from '../../widgets/JobProgress';
+import { useFormat } from '../../widgets/useFormat';
 import { useJob } from '../../widgets/useJob';
 import { ColumnList } from './ColumnList';
 import { Fills } from './Fills';
 import { ImportPage } from './ImportPage';
 import { BadRows, Sample, Summary } from './Outcome';
 import { Questions } from './Questions';
+import { assumptionWriter } from './wording';
 
 type DetailsProps = {
   name: string;
@@ -40,7 +44,7 @@ const Details = memo(function Details({ name, sheet, plan, answers, onAnswer, on
       {plan.samples.length > 0 && (
         <Panel label={t('logbook.samples')}>
           {plan.samples.map((entry) => (
-            <Sample key={'run' in entry ? entry.run.id : entry.setup.id} entry={entry} />
+            <Sample key={idOfEntry(entry)} entry={entry} />
           ))}
         </Panel>
       )}
@@ -53,6 +57,7 @@ type Props = { name: string; sheet: Sheet; onFailure: () => void };
 
 export function Preview({ name, sheet: asRead, onFailure }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [sheet, setSheet] = useState(asRead);
   const [answers, setAnswers] = useState<Answers>({});
   const [planned, setPlanned] = useState<{ plan: Plan; sheet: Sheet; answers: Answers } | null>(null);
@@ -72,7 +77,8 @@ export function Preview({ name, sheet: asRead, onFailure }: Props) {
   const count = plan ? plan.records.setups.length + plan.records.runs.length : 0;
   const { navigator } = services();
 
-  async function confirm({ records }: Plan) {
+  async function confirm(confirmed: Plan) {
+    const records = withAssumptionsNoted(confirmed, assumptionWriter(format, t));
     const message = { text: t('logbook.imported', { count }) };
     if (await writing.run((pace) => confirmImport(records, message, pace))) navigator.home();
   }

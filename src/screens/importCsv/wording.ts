@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { type Field, isNumberField } from '../../core/logbook/fields';
-import type { Fill, Problem } from '../../core/logbook/findings';
+import type { DefaultFill, Fill, Problem } from '../../core/logbook/findings';
 import { QUANTITY_RANGES } from '../../core/units/quantities';
 import type { Format } from '../../i18n/format';
 
@@ -46,6 +46,17 @@ export function fillText(fill: Fill, format: Format, t: TFunction): string {
     field: t(`terms.field.${fill.field}`),
     value: isPartFill(fill) ? fill.value : format.quantity(fill.field, fill.value),
   });
+}
+
+/** Words the note that an imported record keeps. Rows share their fills, so each is worded once. */
+export function assumptionWriter(format: Format, t: TFunction) {
+  const heading = t('logbook.assumed');
+  const lines = new Map<Fill, string>();
+  const lineOf = (fill: Fill) => {
+    if (!lines.has(fill)) lines.set(fill, fillText(fill, format, t));
+    return lines.get(fill);
+  };
+  return (fills: DefaultFill[]) => [heading, ...fills.map(lineOf)].join('\n');
 }
 
 export const isPartFill = (fill: Fill): fill is Extract<Fill, { field: 'needle' | 'atomizer' }> =>

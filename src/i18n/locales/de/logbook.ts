@@ -94,6 +94,9 @@ export const logbook = {
     today: 'Heutiges Datum',
     hint: 'Gilt für jede Zeile, der dieser Wert fehlt.',
   },
+  assumed: 'Nicht im Logbuch, daher angenommen:',
+  assumedAir:
+    'Manchen Zeilen fehlt Luftdruck oder Luftfeuchte. Der Wert wird angenommen und in den Notizen vermerkt. Steht er in einer Spalte, tippe unten darauf. Wähle als Referenz ein Setup mit gemessener Luft.',
   badRows: 'Fehlerhafte Zeilen, die ausgelassen werden',
   row: 'Zeile {{line}}',
   problem: {
@@ -105,6 +108,8 @@ export const logbook = {
     notADate: '„{{cell}}“ ist kein Datum mit Tag, Monat und Jahr.',
     otherPressureKind: 'In dieser Höhe sieht {{cell}} nach der anderen Art von Luftdruck aus.',
     impossiblePressure: 'Ein Luftdruck von {{cell}} ist in dieser Höhe nicht möglich.',
+    tyrePressure:
+      '{{cell}} sieht nach Reifendruck aus. Wenn ja, tippe unten auf die Spalte und wähle „Notizen“.',
     dewPointAboveAir: 'Der Taupunkt, {{cell}}, liegt über der Temperatur.',
     noSuchGroove: 'Die Nadel {{cell}} hat keine Kerbe für diese Clipposition.',
     kartHasOtherEngine: 'Kart {{cell}} hat einen anderen Motor. Gib diesem einen eigenen Namen.',

@@ -89,6 +89,9 @@ export const logbook = {
     today: 'Today’s date',
     hint: 'Used in every row that lacks it.',
   },
+  assumed: 'Not in the logbook, so assumed:',
+  assumedAir:
+    'Some rows have no pressure or humidity, so it is assumed and their notes say so. If a column holds it, tap that column below. Choose a reference whose air was measured.',
   badRows: 'Bad rows, which are left out',
   row: 'Row {{line}}',
   problem: {
@@ -100,6 +103,7 @@ export const logbook = {
     notADate: '“{{cell}}” is not a date with a day, a month and a year.',
     otherPressureKind: 'At this altitude, {{cell}} looks like the other kind of pressure.',
     impossiblePressure: 'A pressure of {{cell}} is not possible at this altitude.',
+    tyrePressure: '{{cell}} looks like a tyre pressure. If it is, tap its column below and choose “Notes”.',
     dewPointAboveAir: 'The dew point, {{cell}}, is above the temperature.',
     noSuchGroove: 'Needle {{cell}} has no groove for this clip position.',
     kartHasOtherEngine: 'Kart {{cell}} has another engine. Give this one a name of its own.',

@@ -90,6 +90,9 @@ export const logbook = {
     today: 'Fecha de hoy',
     hint: 'Se usa en cada fila donde falta.',
   },
+  assumed: 'No estaba en el cuaderno, así que se supuso:',
+  assumedAir:
+    'A algunas filas les falta la presión o la humedad, así que se supone y sus notas lo indican. Si una columna la contiene, tócala abajo. Elige una referencia con el aire medido.',
   badRows: 'Filas erróneas, que se omiten',
   row: 'Fila {{line}}',
   problem: {
@@ -101,6 +104,8 @@ export const logbook = {
     notADate: '«{{cell}}» no es una fecha con día, mes y año.',
     otherPressureKind: 'A esta altitud, {{cell}} parece el otro tipo de presión.',
     impossiblePressure: 'Una presión de {{cell}} no es posible a esta altitud.',
+    tyrePressure:
+      '{{cell}} parece una presión de neumáticos. Si lo es, toca su columna abajo y elige «Notas».',
     dewPointAboveAir: 'El punto de rocío, {{cell}}, supera la temperatura.',
     noSuchGroove: 'La aguja {{cell}} no tiene ranura para esta posición del clip.',
     kartHasOtherEngine: 'El kart {{cell}} lleva otro motor. Dale a este un nombre propio.',

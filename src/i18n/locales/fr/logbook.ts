@@ -94,6 +94,9 @@ export const logbook = {
     today: 'Date du jour',
     hint: 'Utilisé dans chaque ligne où il manque.',
   },
+  assumed: 'Absent du carnet, donc supposé :',
+  assumedAir:
+    'Des lignes n’ont pas de pression ou d’humidité : elle est supposée, et leurs notes le disent. Si une colonne la contient, touchez-la plus bas. Choisissez une référence dont l’air a été mesuré.',
   badRows: 'Lignes erronées, qui sont écartées',
   row: 'Ligne {{line}}',
   problem: {
@@ -105,6 +108,8 @@ export const logbook = {
     notADate: '« {{cell}} » n’est pas une date avec jour, mois et année.',
     otherPressureKind: 'À cette altitude, {{cell}} ressemble à l’autre type de pression.',
     impossiblePressure: 'Une pression de {{cell}} est impossible à cette altitude.',
+    tyrePressure:
+      '{{cell}} ressemble à une pression de pneus. Si c’est le cas, touchez sa colonne plus bas et choisissez « Notes ».',
     dewPointAboveAir: 'Le point de rosée, {{cell}}, dépasse la température.',
     noSuchGroove: 'L’aiguille {{cell}} n’a pas ce cran.',
     kartHasOtherEngine: 'Le kart {{cell}} a un autre moteur. Donnez à celui-ci son propre nom.',

@@ -94,6 +94,9 @@ export const logbook = {
     today: 'Data di oggi',
     hint: 'Usato in ogni riga in cui manca.',
   },
+  assumed: 'Non era nel registro, quindi presunto:',
+  assumedAir:
+    'Ad alcune righe manca la pressione o l’umidità, quindi viene presunta e le note lo indicano. Se una colonna la contiene, toccala qui sotto. Scegli un riferimento con l’aria misurata.',
   badRows: 'Righe errate, che vengono escluse',
   row: 'Riga {{line}}',
   problem: {
@@ -105,6 +108,8 @@ export const logbook = {
     notADate: '«{{cell}}» non è una data con giorno, mese e anno.',
     otherPressureKind: 'A questa quota, {{cell}} sembra l’altro tipo di pressione.',
     impossiblePressure: 'Una pressione di {{cell}} non è possibile a questa quota.',
+    tyrePressure:
+      '{{cell}} sembra una pressione delle gomme. Se lo è, tocca la sua colonna qui sotto e scegli «Note».',
     dewPointAboveAir: 'Il punto di rugiada, {{cell}}, supera la temperatura.',
     noSuchGroove: 'Lo spillo {{cell}} non ha questa tacca.',
     kartHasOtherEngine: 'Il kart {{cell}} ha un altro motore. Dai a questo un nome suo.',

@@ -90,6 +90,9 @@ export const logbook = {
     today: 'Data de hoje',
     hint: 'Usado em todas as linhas em que falta.',
   },
+  assumed: 'Não estava no diário, por isso foi assumido:',
+  assumedAir:
+    'Em algumas linhas falta a pressão ou a umidade, por isso é assumida e as notas indicam isso. Se uma coluna a contém, toque nela abaixo. Escolha uma referência com o ar medido.',
   badRows: 'Linhas com erro, que ficam de fora',
   row: 'Linha {{line}}',
   problem: {
@@ -101,6 +104,7 @@ export const logbook = {
     notADate: '“{{cell}}” não é uma data com dia, mês e ano.',
     otherPressureKind: 'Nesta altitude, {{cell}} parece o outro tipo de pressão.',
     impossiblePressure: 'Uma pressão de {{cell}} não é possível nesta altitude.',
+    tyrePressure: '{{cell}} parece uma pressão de pneus. Se for, toque na coluna abaixo e escolha “Notas”.',
     dewPointAboveAir: 'O ponto de orvalho, {{cell}}, está acima da temperatura.',
     noSuchGroove: 'A agulha {{cell}} não tem esta posição de trava.',
     kartHasOtherEngine: 'O kart {{cell}} tem outro motor. Dê a este um nome próprio.',

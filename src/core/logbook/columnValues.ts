@@ -1,0 +1,42 @@
+import { assignField, type Column, recognise } from './columns';
+import { isTimeOfDay, readDate } from './dates';
+import type { Field } from './fields';
+import { conditionOf } from './meanings';
+
+const SAMPLE_SIZE = 200;
+
+/** Corrects the names that only their values explain. */
+export function checkAgainstValues(named: Column[], rows: readonly string[][]): Column[] {
+  let columns = named;
+  const indexOf = (field: Field) => columns.findIndex((column) => column.field === field);
+  const valuesAt = (index: number) => rows.flatMap((cells) => cells[index] || []).slice(0, SAMPLE_SIZE);
+  const assign = (index: number, field: Field) => {
+    if (index >= 0) columns = assignField(columns, index, field);
+  };
+
+  const [time] = valuesAt(indexOf('time'));
+  if (time && indexOf('date') < 0 && readDate(time, 'dayFirst') !== null) assign(indexOf('time'), 'date');
+  else if (time && !isTimeOfDay(time)) assign(indexOf('time'), 'note');
+
+  // "Mixture" is lean or rich to some, and the share of oil to others, who then have the verdict elsewhere.
+  const mixture = indexOf('verdict');
+  const [share = ''] = valuesAt(mixture);
+  if (
+    indexOf('oilPercent') < 0 &&
+    (/^\d+ ?[:/] ?\d+$|%$/.test(share) || columns[mixture]?.header.includes('%'))
+  ) {
+    assign(mixture, 'oilPercent');
+    assign(
+      columns.findIndex(({ header }, at) => at !== mixture && recognise(header)?.field === 'verdict'),
+      'verdict',
+    );
+  }
+
+  // Rain stands under names such as "Weather" and "Piste". Missed, a wet run would teach as a dry one.
+  const holdsConditions = ({ field }: Column, index: number) => {
+    const values = field === 'note' || field === 'track' ? valuesAt(index) : [];
+    return values.filter(conditionOf).length > values.length / 2;
+  };
+  if (indexOf('wet') < 0 && indexOf('record') < 0) assign(columns.findIndex(holdsConditions), 'wet');
+  return columns;
+}
