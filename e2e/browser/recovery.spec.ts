@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
+import { axeFaults } from '../driver/axeFaults';
 import { test } from '../driver/browserTest';
 
 const SEASON = { name: 'backup.json', content: readFileSync('src/db/fixtures/backup-1.json') };
@@ -41,6 +42,7 @@ test('a damaged database is kept, and a restore carries on', async ({ app, page,
   const damaged = await databaseFile(page, site, { at: 0, bytes: Array(100).fill(7) });
   await app.restart();
   await app.sees('It has been kept', 'damaged');
+  expect(await axeFaults(page)).toEqual([]);
 
   await app.setPickedFile(SEASON);
   await app.tap('restore-backup');
@@ -57,6 +59,7 @@ test('a database from a newer release is refused untouched', async ({ app, page,
   const newer = await databaseFile(page, site, { at: USER_VERSION_AT, bytes: [0, 0, 0, 99] });
   await app.restart();
   await app.sees('Update Carb Tuner', 'newer-database');
+  expect(await axeFaults(page)).toEqual([]);
   expect((await databaseFile(page, site)) === newer).toBe(true);
 });
 
@@ -69,6 +72,7 @@ test('a screen that crashes offers a backup and a way back', async ({ app, page,
   );
   await app.restart('parts');
   await app.sees('Bang', 'crashed');
+  expect(await axeFaults(page)).toEqual([]);
   await app.tap('export-backup');
   expect(JSON.parse((await app.savedFile()).text)).toMatchObject({ app: 'carb-tuner', setups: [] });
   await app.tap('leave');

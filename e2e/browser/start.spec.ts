@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { expect } from '@playwright/test';
+import { axeFaults } from '../driver/axeFaults';
 import { test } from '../driver/browserTest';
 
 const SCRIPT_BUDGET_BYTES = 250_000;
@@ -45,6 +46,7 @@ test('a browser with no storage is told so', async ({ page }) => {
   await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'locks'));
   await page.goto('/');
   await expect(page.getByText('Storage is not available')).toBeVisible();
+  expect(await axeFaults(page)).toEqual([]);
 });
 
 test('the page follows the theme, at once and after a restart', async ({ app, page }) => {

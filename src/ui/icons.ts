@@ -10,7 +10,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
-import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Copy from 'lucide-react-native/icons/copy';
 import Diff from 'lucide-react-native/icons/diff';
 import Download from 'lucide-react-native/icons/download';
@@ -68,7 +67,6 @@ export const ICONS = {
   offline: WifiOff,
   parts: Wrench,
   paste: ClipboardPaste,
-  rain: CloudRain,
   recommend: Gauge,
   reference: Star,
   remove: Trash,

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { isElsewhere } from '../../core/atTrack';
 import type { Advice } from '../../core/recommend/recommend';
-import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { Setup } from '../../core/records/setup';
 import { type SetupDraft, trackFields } from '../../core/setupDraft';
 import { services } from '../../state/services';
 import { createSetup } from '../../state/setups';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
-import { TextField } from '../../ui/TextField';
 import { useWide } from '../../ui/theme';
 import { AcceptButtons } from '../../widgets/advice/AcceptButtons';
 import { AdviceCurve } from '../../widgets/advice/AdviceCurve';
@@ -18,6 +16,7 @@ import { useAdvice } from '../../widgets/advice/useAdvice';
 import { AirForm } from '../../widgets/air/AirForm';
 import { ChangeOver } from '../../widgets/ChangeOver';
 import { Page } from '../../widgets/Page';
+import { SetupNameField } from '../../widgets/setup/SetupNameField';
 import { setupInput } from '../../widgets/setup/setupInput';
 import { setupName } from '../../widgets/setup/setupName';
 import { useSetupDraft } from '../../widgets/setup/useSetupDraft';
@@ -93,14 +92,7 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
       {!wide && details}
       <Panel label={t('adapt.fuelAndName')}>
         <FuelFields fuel={draft} onChange={update} />
-        <TextField
-          label={t('terms.field.name')}
-          placeholder={engineName(draft, t)}
-          value={draft.name}
-          onChange={(name) => update({ name })}
-          maxLength={TEXT_LIMITS.name}
-          testID="name"
-        />
+        <SetupNameField form={form} />
       </Panel>
     </Page>
   );

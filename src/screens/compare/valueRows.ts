@@ -4,16 +4,12 @@ import { localPressureOf } from '../../core/air/pressure';
 import type { LoggedField } from '../../core/mixture/changes';
 import type { Tune } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';
+import { BESIDE_MAIN_JET } from '../../widgets/tune/JettingFacts';
 import { valueText } from '../../widgets/tune/valueText';
 
 const FIELDS = [
   'mainJet',
-  'needle',
-  'clip',
-  'airScrewTurns',
-  'atomizer',
-  'idleJet',
-  'floatWeight',
+  ...BESIDE_MAIN_JET,
   'airDensity',
   'temperatureC',
   'humidityPct',

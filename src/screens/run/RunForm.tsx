@@ -5,13 +5,12 @@ import { PLUG_COLOURS, type Run, VERDICTS } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { deleteRun, updateRun } from '../../state/runs';
 import { services } from '../../state/services';
-import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
-import { Columns } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { CheckRow } from '../../ui/Row';
 import { TextField } from '../../ui/TextField';
 import { AirForm } from '../../widgets/air/AirForm';
+import { EditButtons } from '../../widgets/EditButtons';
 import { Menu } from '../../widgets/Menu';
 import { Page } from '../../widgets/Page';
 import { QuantityField } from '../../widgets/QuantityField';
@@ -24,7 +23,7 @@ export function RunForm({ run }: { run: Run }) {
   const { t } = useTranslation();
   const { draft, update, forget, touched, badTime, edited } = useRunDraft(run);
   const [leaving, setLeaving] = useState(false);
-  const [busy, act] = useBusy();
+  const [, act] = useBusy();
   function back() {
     services().navigator.back();
     forget();
@@ -38,25 +37,7 @@ export function RunForm({ run }: { run: Run }) {
       exit="close"
       onExit={() => (touched ? setLeaving(true) : back())}
       testID="run"
-      footer={
-        <Columns>
-          <Button
-            kind="danger"
-            icon="remove"
-            label={t('common.delete')}
-            disabled={busy}
-            onPress={remove}
-            testID="delete"
-          />
-          <Button
-            kind="primary"
-            label={t('common.save')}
-            disabled={busy || !edited}
-            onPress={save}
-            testID="confirm"
-          />
-        </Columns>
-      }
+      footer={<EditButtons canSave={edited !== null} onSave={save} onDelete={remove} />}
     >
       <Panel>
         <Choice

@@ -4,12 +4,11 @@ import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { Track } from '../../core/records/track';
 import { useStore } from '../../state/store';
 import { deleteTrack, renameTrack } from '../../state/tracks';
-import { Button } from '../../ui/Button';
-import { Columns } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
 import { TextField } from '../../ui/TextField';
+import { EditButtons } from '../../widgets/EditButtons';
 import { Dialog, Page } from '../../widgets/Page';
 import { useFormat } from '../../widgets/useFormat';
 
@@ -22,22 +21,11 @@ function TrackDialog({ track, onClose }: { track: Track; onClose: () => void }) 
       title={track.name}
       onClose={onClose}
       footer={
-        <Columns>
-          <Button
-            kind="danger"
-            icon="remove"
-            label={t('common.delete')}
-            onPress={() => closeAfter(deleteTrack(track.id))}
-            testID="delete"
-          />
-          <Button
-            kind="primary"
-            label={t('common.save')}
-            disabled={!name.trim()}
-            onPress={() => closeAfter(renameTrack(track.id, name))}
-            testID="confirm"
-          />
-        </Columns>
+        <EditButtons
+          canSave={name.trim() !== ''}
+          onSave={() => closeAfter(renameTrack(track.id, name))}
+          onDelete={() => closeAfter(deleteTrack(track.id))}
+        />
       }
     >
       <TextField

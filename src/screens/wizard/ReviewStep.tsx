@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { isSameEngine } from '../../core/records/pick';
-import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { Setup } from '../../core/records/setup';
 import type { Tune } from '../../core/records/tune';
 import { useStore } from '../../state/store';
@@ -10,10 +9,10 @@ import { Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
 import { CheckRow } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { AirValues } from '../../widgets/air/AirValues';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
 import { EnginePanel, TrackPanel } from '../../widgets/setup/SetupFacts';
+import { SetupNameField } from '../../widgets/setup/SetupNameField';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 import { JettingFacts } from '../../widgets/tune/JettingFacts';
 import { engineName } from '../../widgets/tune/names';
@@ -24,20 +23,14 @@ const NO_KART = 'none';
 
 type Props = { form: DraftForm; tune: Tune; saved: Setup | null };
 
-function Belonging({ form: { draft, update }, saved }: Omit<Props, 'tune'>) {
+function Belonging({ form, saved }: Omit<Props, 'tune'>) {
+  const { draft, update } = form;
   const { t } = useTranslation();
   const karts = useStore((state) => state.karts).filter((kart) => isSameEngine(kart, draft));
   const kart = karts.find(({ id }) => id === draft.kartId);
   return (
     <Stack gap="s">
-      <TextField
-        label={t('terms.field.name')}
-        placeholder={engineName(draft, t)}
-        value={draft.name}
-        onChange={(name) => update({ name })}
-        maxLength={TEXT_LIMITS.name}
-        testID="name"
-      />
+      <SetupNameField form={form} />
       {!saved?.isReference && (
         <CheckRow
           flush

@@ -1,6 +1,6 @@
 import { DEFAULT_RULES } from '../../catalog/rules';
+import { tune } from '../../core/fixtures/tunes';
 import type { Kart, Run } from '../../core/records/kart';
-import type { Tune } from '../../core/records/tune';
 import type { Weather } from '../../core/records/weather';
 import { insertRecords } from '../../db/records';
 import { KARTS, RUNS } from '../../db/tables';
@@ -29,19 +29,7 @@ export const AIR = {
 
 const ENGINE = { engineId: 'rotax-senior', evo: true, restrictor: null } as const;
 
-export const TUNE: Tune = {
-  ...ENGINE,
-  fuelDensity: 0.75,
-  oilPercent: 2,
-  mainJet: 125,
-  idleJet: 60,
-  needle: 'K57',
-  clip: 3,
-  atomizer: 'DP267',
-  airScrewTurns: 2,
-  floatWeight: 4,
-  weather: AIR,
-};
+export const TUNE = tune({ weather: AIR });
 
 export const KART: Kart = {
   id: 'kart-7',

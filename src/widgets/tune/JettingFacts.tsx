@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import type { JettingField } from '../../core/records/origin';
 import type { Jetting } from '../../core/records/tune';
 import { Facts } from '../../ui/Facts';
 import { useFormat } from '../useFormat';
 import { partText } from './names';
 
-const BESIDE_MAIN_JET: readonly JettingField[] = [
+export const BESIDE_MAIN_JET = [
   'needle',
   'clip',
   'airScrewTurns',
   'atomizer',
   'idleJet',
   'floatWeight',
-];
+] as const;
 
 /** Every part but the main jet, which has its plate. */
 export function JettingFacts({ jetting }: { jetting: Jetting }) {
