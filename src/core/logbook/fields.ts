@@ -1,4 +1,4 @@
-export const NUMBER_FIELDS = [
+const NUMBER_FIELDS = [
   'mainJet',
   'clip',
   'idleJet',

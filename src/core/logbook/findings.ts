@@ -22,7 +22,7 @@ type AnswerTo = {
   verdict: Verdict | 'none';
   wet: (typeof WETNESS)[number];
 };
-export type QuestionKind = keyof AnswerTo;
+type QuestionKind = keyof AnswerTo;
 
 export type Question = {
   [Kind in QuestionKind]: {

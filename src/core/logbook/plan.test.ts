@@ -113,3 +113,10 @@ test.each([
   );
   expect(finish(planImport(sheet, answers, CONTEXT)).records.setups[0].id).toBe('csv-22aa6f58bdd6d0a1-1');
 });
+
+test('a full stop or wide letters make no second kart', () => {
+  const rows = ['Blue', 'blue.', 'Ｂｌｕｅ', 'Blue 2'].map((kart) => `${kart},Senior Evo,128,98,rich`);
+  const { karts, runs } = plan('Kart,Engine,Main jet,RAD (%),Verdict', ...rows).records;
+  expect(karts.map(({ name }) => name)).toEqual(['Blue', 'Blue 2']);
+  expect(runs).toHaveLength(4);
+});

@@ -16,10 +16,11 @@ import { namesSummary } from './meanings';
 import { type Known, type Reading, readEntry } from './readEntry';
 import { RowReader, type SheetContext } from './rowReader';
 import type { Sheet } from './sheet';
+import { firstSpellings } from './spellings';
 import { eachInSteps, type Steps, stretch } from './steps';
 import { survey } from './survey';
 
-export type ImportContext = Existing & { model: Model; now: string };
+type ImportContext = Existing & { model: Model; now: string };
 
 /** Everything that an import would do. Nothing has been written. */
 export type Plan = {
@@ -58,7 +59,8 @@ export function* planImport(sheet: Sheet, answers: Answers, context: ImportConte
   const indexOf = Object.fromEntries(columns.map(({ field }, index) => [field, index]));
   const found: SheetContext = { ...(yield* stretch(0, 0.1, survey(sheet))), columns, indexOf, answers };
   const known: Known = { ...context, karts: byName(context.karts), tracks: byName(context.tracks) };
-  const reading: Reading = { dateCell: '', seen: new Map(), index: 0 };
+  const spell = { kart: firstSpellings(context.karts), track: firstSpellings(context.tracks) };
+  const reading: Reading = { dateCell: '', seen: new Map(), spell, index: 0 };
   const collector = new Collector(context);
   const questions = new Map<string, Question>();
   const fills = new Map<string, { fill: Fill; rows: number }>();

@@ -23,6 +23,7 @@ export type Reading = {
   dateCell: string;
   /** How many rows so far had each content, so that two alike are two records and stay so on a second import. */
   seen: Map<string, number>;
+  spell: Record<'kart' | 'track', (name: string) => string>;
   index: number;
 };
 
@@ -123,7 +124,10 @@ function idOf(content: unknown, { seen }: Reading): string {
 /** A team's row as a run, if it has a verdict and a kart, or else as a setup. */
 export function readEntry(row: RowReader, known: Known, reading: Reading): Entry | undefined {
   const instant = readInstant(row, reading);
-  const [kartName, trackName] = [row.text('kart'), row.text('track')];
+  const [kartName, trackName] = [
+    reading.spell.kart(row.text('kart')),
+    reading.spell.track(row.text('track')),
+  ];
   const knownTrack = known.tracks.get(nameKey(trackName));
   const engine = readEngine(row, kartName, known.karts.get(nameKey(kartName)), known.model);
   const observedAt = typeof instant === 'number' ? new Date(instant).toISOString() : null;

@@ -16,7 +16,7 @@ export type Sheet = {
   rowsAbove: number;
 };
 
-export type SheetRefusal =
+type SheetRefusal =
   | { code: 'tooLarge' | 'tooManyRows' | 'tooManyColumns' | 'workbook' | 'notUtf8' | 'empty' | 'noRows' }
   | { code: 'brokenRow'; line: number };
 

@@ -81,11 +81,10 @@ export function writeShareCode(setup: SharedSetup): string {
   return `CARB${VERSION}X${body}0${checkOf(body)}`;
 }
 
-export const SHARE_TEXT_LIMIT = 100_000;
+const SHARE_TEXT_LIMIT = 100_000;
 
-export type ShareRefusal = 'noCode' | 'damaged' | 'newer' | 'several' | 'tooLong';
-export type ShareReading =
-  { ok: true; setup: SharedSetup; code: string } | { ok: false; reason: ShareRefusal };
+type ShareRefusal = 'noCode' | 'damaged' | 'newer' | 'several' | 'tooLong';
+type ShareReading = { ok: true; setup: SharedSetup; code: string } | { ok: false; reason: ShareRefusal };
 
 /** What the schema cannot say, and the app's own forms would refuse. */
 function isPossible(setup: SharedSetup, model: Model): boolean {

@@ -15,7 +15,7 @@ import { SPELLINGS, TYPED_UNITS } from './otherUnits';
 /** A one-tap correction: the `typed` number, read in `unit`, is the metric `value`. */
 export type Offer = { unit: UnitId; typed: number; value: number };
 
-export type FieldProblem =
+type FieldProblem =
   | { code: 'empty' | 'notANumber' | 'notWhole' }
   /** A mark that could be decimal or for thousands, with both readings in range. */
   | { code: 'ambiguous' }
@@ -57,7 +57,7 @@ function inUnit(field: Quantity, typed: number, unit: UnitId, units: UnitSystem)
 }
 
 /** What a bare number would be in each other unit that puts it in range, likeliest first. */
-export function otherReadings(field: Quantity, text: string, units: UnitSystem): Offer[] {
+function otherReadings(field: Quantity, text: string, units: UnitSystem): Offer[] {
   const { numbers, named } = split(field, plainText(text), units);
   if (named) return [];
   const others = (TYPED_UNITS[field] ?? []).filter((id) => id !== unitOf(field, units).id);

@@ -16,9 +16,9 @@ export type Metar = {
 };
 
 export type MetarRefusal = 'tooLong' | 'notAReport' | 'forecast' | 'severalReports' | 'noValues';
-export type MetarReading = ({ ok: true } & Metar) | { ok: false; reason: MetarRefusal };
+type MetarReading = ({ ok: true } & Metar) | { ok: false; reason: MetarRefusal };
 
-export const METAR_MAX_LENGTH = 5000;
+const METAR_MAX_LENGTH = 5000;
 
 /** Just beyond the records measured on Earth. */
 const POSSIBLE_C = { min: -90, max: 60 };

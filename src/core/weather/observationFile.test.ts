@@ -159,3 +159,10 @@ publishedTest('finds the known nearest station of each kart track', () => {
     expect(Math.abs(distanceKm(station, position) - track.km)).toBeLessThan(0.3);
   }
 });
+
+test('a number that a spreadsheet saved with an exponent is read', () => {
+  const file = Buffer.from(noaaCsv([{ lat: '4.54E+01', inHg: '2.992E+01' }]));
+  expect(readObservationFile(file, '2026-05-02T08:00:00.000Z').observations).toMatchObject([
+    { lat: 45.4, pressureHpa: 1013.2 },
+  ]);
+});

@@ -9,7 +9,7 @@ import { unpackText } from './unpack';
 export type DropReason =
   'malformed' | 'position' | 'time' | 'missingValue' | 'outOfRange' | 'suspect' | 'repeated';
 
-export type ObservationFile = {
+type ObservationFile = {
   ok: true;
   observations: Observation[];
   /** How many rows were left out, by cause. */

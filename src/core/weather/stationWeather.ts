@@ -11,7 +11,7 @@ export const NEARBY_KM = 50;
 export const distanceKm = (station: Observation, { lat, lon }: Position) =>
   getDistance({ lat, lon }, { lat: station.lat, lon: station.lon }) / 1000;
 
-export type AltitudeSource = 'device' | 'form' | 'station';
+type AltitudeSource = 'device' | 'form' | 'station';
 
 /** The altitudes on offer for the track, most trusted first. */
 export function altitudeChoices(station: Observation, position: Position, formAltitudeM: number | null) {

@@ -13,7 +13,7 @@ const REPORT = {
   elevation: 100,
 };
 
-export type Report = Partial<Record<keyof typeof REPORT, string | number>>;
+type Report = Partial<Record<keyof typeof REPORT, string | number>>;
 
 /** Made-up reports in the layout of NOAA's `metars.cache.csv`. */
 export function noaaCsv(reports: readonly Report[]): string {
