@@ -26,6 +26,7 @@ journey(
     await pickLogbook(app, TEAM_LOGBOOK);
     await app.tap('answer-evo-evo');
     await app.sees('2 rows are in the app already', 'import-summary');
+    await app.count('choose-file', 1);
   },
 );
 

@@ -32,7 +32,8 @@ export function ColumnList({ sheet: { columns, rows }, plan, onChange }: Props) 
     const unit = UNITS[plan.units[index] ?? 'none'].symbol;
     const name = fieldName(field, t);
     const count = plan.noted[index] ?? 0;
-    const meaning = unit ? t('logbook.withUnit', { field: name, unit }) : name;
+    const readAs = unit ? t('logbook.withUnit', { field: name, unit }) : name;
+    const meaning = [readAs, exampleOf(index)].filter(Boolean).join(' · ');
     return count > 0 ? `${meaning}\n${t('logbook.noted', { count })}` : meaning;
   }
 

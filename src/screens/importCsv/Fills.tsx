@@ -4,6 +4,7 @@ import { type Answers, type DefaultFill, fillId } from '../../core/logbook/findi
 import type { Plan } from '../../core/logbook/plan';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { inRange, isWhole } from '../../core/units/quantities';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
@@ -66,6 +67,7 @@ export function Fills({ fills, onAnswer }: { fills: Plan['fills']; onAnswer: (an
   // Defaults are never hidden behind "Show more": the user has to see each before importing.
   const defaults = fills.flatMap(({ fill, rows }) => (fill.from === 'default' ? { fill, rows } : []));
   const others = fills.filter(({ fill }) => fill.from !== 'default');
+  const assumesAir = defaults.some(({ fill }) => ['seaLevelPressureHpa', 'humidityPct'].includes(fill.field));
   const words = ({ fill, rows }: Plan['fills'][number]) => ({
     label: fillText(fill, format, t),
     detail: t('logbook.rows', { count: rows }),
@@ -89,6 +91,7 @@ export function Fills({ fills, onAnswer }: { fills: Plan['fills']; onAnswer: (an
   if (fills.length === 0) return null;
   return (
     <>
+      {assumesAir && <Banner tone="caution" text={t('logbook.assumedAir')} testID="assumed-air" />}
       <FirstOf items={others}>{panel}</FirstOf>
       {editing && (
         <FillDialog

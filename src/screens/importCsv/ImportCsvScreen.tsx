@@ -12,6 +12,7 @@ import { useFormat } from '../../widgets/useFormat';
 import { useJob } from '../../widgets/useJob';
 import { ImportPage } from './ImportPage';
 import { Preview } from './Preview';
+import { excerpt } from './wording';
 
 const UNREADABLE = { ok: false, refusal: { code: 'unreadable' } } as const;
 
@@ -52,7 +53,7 @@ export function ImportCsvScreen() {
       {refusal ? (
         <Message
           icon="warning"
-          title={file ? t('logbook.refused', { name: file.name }) : t('logbook.noFile')}
+          title={file ? t('logbook.refused', { name: excerpt(file.name) }) : t('logbook.noFile')}
           text={t(`logbook.refusal.${refusal.code}`, {
             megabytes: LOGBOOK_LIMITS.bytes / 2 ** 20,
             rows: format.number(LOGBOOK_LIMITS.rows),

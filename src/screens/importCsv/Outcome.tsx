@@ -8,11 +8,12 @@ import { Inline, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
+import { airSummary } from '../../widgets/air/airText';
 import { engineName, needleText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 import { FirstOf } from './FirstOf';
 import { Line } from './Line';
-import { fieldName, problemText } from './wording';
+import { excerpt, fieldName, problemText } from './wording';
 
 const NAMES_SHOWN = 12;
 
@@ -32,10 +33,6 @@ export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; pla
       ? problem.field
       : [],
   );
-  const assumesAir = plan.fills.some(
-    ({ fill }) =>
-      fill.from === 'default' && (fill.field === 'seaLevelPressureHpa' || fill.field === 'humidityPct'),
-  );
   const remarks = [
     plan.waiting > 0 && t('logbook.waiting', { count: plan.waiting }),
     plan.known > 0 && t('logbook.known', { count: plan.known }),
@@ -45,7 +42,7 @@ export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; pla
   ].filter(Boolean);
   return (
     <Panel testID="import-summary">
-      <Text variant="heading">{name}</Text>
+      <Text variant="heading">{excerpt(name)}</Text>
       <Facts
         columns={3}
         facts={[
@@ -60,7 +57,6 @@ export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; pla
         ]}
       />
       {remarks.length > 0 && <Text variant="small">{remarks.join('\n')}</Text>}
-      {assumesAir && <Banner tone="caution" text={t('logbook.assumedAir')} testID="assumed-air" />}
       {lacking?.map((field) => (
         <Banner key={field} tone="caution" text={t('logbook.lacksColumn', { field: fieldName(field, t) })} />
       ))}
@@ -95,12 +91,7 @@ export function Sample({ entry }: { entry: Entry }) {
   const tune = tuneOfEntry(entry);
   const { weather } = tune;
   const what = 'run' in entry ? t(`terms.verdict.${entry.run.verdict}`) : entry.setup.name;
-  const air =
-    weather.kind === 'density'
-      ? [format.quantity('airDensity', weather.airDensity)]
-      : (['temperatureC', 'humidityPct', 'pressureHpa', 'altitudeM'] as const).map((field) =>
-          format.quantity(field, weather[field]),
-        );
+  const altitude = weather.kind === 'measured' ? format.quantity('altitudeM', weather.altitudeM) : '';
   const list = (parts: (string | undefined)[]) => parts.filter(Boolean).join(' · ');
   return (
     <Inline gap="m" accessible testID="sample">
@@ -111,7 +102,7 @@ export function Sample({ entry }: { entry: Entry }) {
           {list([engineName(tune, t), needleText(tune, t)])}
         </Text>
         <Text variant="small" tone="quiet">
-          {list(air)}
+          {list([airSummary(weather, t, format), altitude])}
         </Text>
       </Stack>
     </Inline>

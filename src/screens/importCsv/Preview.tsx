@@ -7,10 +7,12 @@ import type { Answers } from '../../core/logbook/findings';
 import type { Plan } from '../../core/logbook/plan';
 import type { Sheet } from '../../core/logbook/sheet';
 import { confirmImport, previewImport } from '../../state/logbookImport';
+import { pickLogbook } from '../../state/pickedLogbook';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
 import { JobProgress } from '../../widgets/JobProgress';
 import { useFormat } from '../../widgets/useFormat';
 import { useJob } from '../../widgets/useJob';
@@ -92,12 +94,27 @@ export function Preview({ name, sheet: asRead, onFailure }: Props) {
     if (!plan || checked) {
       return <JobProgress label={t('logbook.checking')} fraction={checked ?? 0} onCancel={navigator.back} />;
     }
-    const obstacle = plan.waiting > 0 ? 'answerFirst' : count === 0 ? 'nothingNew' : null;
+    if (count === 0 && plan.waiting === 0) {
+      return (
+        <>
+          <Text variant="small" tone="quiet" centred>
+            {t('logbook.nothingNew')}
+          </Text>
+          <Button
+            kind="primary"
+            icon="upload"
+            label={t('logbook.chooseOther')}
+            onPress={() => pickLogbook().catch(onFailure)}
+            testID="choose-file"
+          />
+        </>
+      );
+    }
     return (
       <Button
         kind="primary"
-        label={obstacle ? t(`logbook.${obstacle}`) : t('logbook.confirm', { count })}
-        disabled={obstacle !== null || !upToDate}
+        label={plan.waiting > 0 ? t('logbook.answerFirst') : t('logbook.confirm', { count })}
+        disabled={plan.waiting > 0 || !upToDate}
         onPress={() => confirm(plan)}
         testID="confirm"
       />

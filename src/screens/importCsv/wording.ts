@@ -3,6 +3,7 @@ import { type Field, isNumberField } from '../../core/logbook/fields';
 import type { DefaultFill, Fill, Problem } from '../../core/logbook/findings';
 import { QUANTITY_RANGES } from '../../core/units/quantities';
 import type { Format } from '../../i18n/format';
+import { partText } from '../../widgets/tune/names';
 
 export function fieldName(field: Field, t: TFunction): string {
   switch (field) {
@@ -39,12 +40,18 @@ export function problemText(problem: Problem, format: Format, t: TFunction): str
   });
 }
 
+function fillValue(fill: DefaultFill, format: Format, t: TFunction): string {
+  if (isPartFill(fill)) return fill.value;
+  if (fill.field === 'airScrewTurns') return partText(fill.field, fill.value, format, t);
+  return format.quantity(fill.field, fill.value);
+}
+
 export function fillText(fill: Fill, format: Format, t: TFunction): string {
   if (fill.from !== 'default')
     return t(`logbook.fill.${fill.from}`, { value: 'value' in fill ? fill.value : '' });
   return t('logbook.fill.default', {
     field: t(`terms.field.${fill.field}`),
-    value: isPartFill(fill) ? fill.value : format.quantity(fill.field, fill.value),
+    value: fillValue(fill, format, t),
   });
 }
 

@@ -11,6 +11,7 @@ import { saveSharedSetup, sharedSetupId } from '../../state/sharedSetups';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
 import { TextField } from '../../ui/TextField';
 import { sourceName } from '../../widgets/advice/sourceName';
@@ -47,6 +48,14 @@ function SharedPreview({ setup }: { setup: SharedSetup }) {
           against={{ name: sourceName(own, t), tune: own.tune }}
         />
       </Panel>
+    </>
+  );
+}
+
+function Conditions({ setup }: { setup: SharedSetup }) {
+  const { t } = useTranslation();
+  return (
+    <>
       <Banner text={t('share.caution')} />
       <Panel label={t('setup.air')}>
         <AirValues weather={setup.weather} />
@@ -84,6 +93,14 @@ export function ReceiveScreen({ code }: { code?: string }) {
       title={t('share.receive')}
       help="sharing"
       testID="receive-screen"
+      aside={
+        reading.ok && (
+          <>
+            {saved && !busy && <Banner tone="right" text={t('share.alreadySaved')} />}
+            <SharedPreview setup={reading.setup} />
+          </>
+        )
+      }
       footer={
         saved && !busy ? (
           <Button
@@ -103,21 +120,22 @@ export function ReceiveScreen({ code }: { code?: string }) {
         )
       }
     >
-      {saved && !busy && <Banner tone="right" text={t('share.alreadySaved')} />}
       {reading.ok ? (
-        <SharedPreview setup={reading.setup} />
+        <Conditions setup={reading.setup} />
       ) : (
-        <TextField
-          multiline
-          label={t('share.paste')}
-          hint={t('share.pasteHint')}
-          error={text.trim() ? t(`share.refusal.${reading.reason}`) : undefined}
-          value={text}
-          onChange={setPasted}
-          autoCapitalize="none"
-          autoCorrect={false}
-          testID="shared-text"
-        />
+        <>
+          <Message icon="paste" title={t('share.pasteTitle')} text={t('share.pasteHint')} />
+          <TextField
+            multiline
+            label={t('share.paste')}
+            error={text.trim() ? t(`share.refusal.${reading.reason}`) : undefined}
+            value={text}
+            onChange={setPasted}
+            autoCapitalize="none"
+            autoCorrect={false}
+            testID="shared-text"
+          />
+        </>
       )}
     </Page>
   );

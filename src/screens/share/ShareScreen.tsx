@@ -8,7 +8,7 @@ import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
-import { Panel } from '../../ui/Panel';
+import { Divider, Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Page } from '../../widgets/Page';
@@ -55,15 +55,16 @@ export function ShareScreen({ setupId }: { setupId: string }) {
       }
     >
       <Panel>
-        <SharedHeading setup={shared} />
         {link.length <= QR_CAPACITY && (
           <>
             <QrCode text={link} label={t('share.qr', { name: setup.name || engineName(setup, t) })} />
             <Text variant="small" tone="quiet" centred>
               {t('share.scan')}
             </Text>
+            <Divider />
           </>
         )}
+        <SharedHeading setup={shared} />
       </Panel>
       <TextField
         label={t('share.link')}

@@ -16,6 +16,7 @@ export const share = {
   },
   receive: 'Setup empfangen',
   paste: 'Link oder Nachricht',
+  pasteTitle: 'Ein Setup bekommen?',
   pasteHint: 'Füge den Link ein oder die ganze Nachricht, in der er kam.',
   refusal: {
     noCode: 'Dieser Text enthält kein geteiltes Setup. Kopiere die ganze Nachricht samt Link.',
@@ -27,7 +28,7 @@ export const share = {
   },
   caution: 'Es passte zu einem fremden Motor in der Luft unten. Speichern ändert deine Referenz nicht.',
   sharedSetup: 'Geteiltes Setup',
-  save: 'Zu meinen Setups',
+  save: 'Setup speichern',
   saved: 'Setup gespeichert',
   alreadySaved: 'Du hast dieses Setup schon gespeichert.',
   openSaved: 'Öffnen',

@@ -16,6 +16,7 @@ export const share = {
   },
   receive: 'Receive a setup',
   paste: 'Link or message',
+  pasteTitle: 'Been sent a setup?',
   pasteHint: 'Paste the link, or the whole message that it came in.',
   refusal: {
     noCode: 'There is no shared setup in this text. Copy the whole message, with its link.',

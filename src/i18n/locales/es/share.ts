@@ -16,6 +16,7 @@ export const share = {
   },
   receive: 'Recibir un reglaje',
   paste: 'Enlace o mensaje',
+  pasteTitle: '¿Te han enviado un reglaje?',
   pasteHint: 'Pega el enlace o el mensaje entero.',
   refusal: {
     noCode: 'Este texto no contiene un reglaje. Copia el mensaje entero, con su enlace.',

@@ -16,6 +16,7 @@ export const share = {
   },
   receive: 'Recevoir un réglage',
   paste: 'Lien ou message',
+  pasteTitle: 'On vous a envoyé un réglage ?',
   pasteHint: 'Collez le lien, ou tout le message qui le contient.',
   refusal: {
     noCode: 'Ce texte ne contient aucun réglage partagé. Copiez tout le message, avec son lien.',

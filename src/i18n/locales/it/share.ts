@@ -16,6 +16,7 @@ export const share = {
   },
   receive: 'Ricevi un setup',
   paste: 'Link o messaggio',
+  pasteTitle: 'Ti hanno mandato un setup?',
   pasteHint: 'Incolla il link, o tutto il messaggio in cui è arrivato.',
   refusal: {
     noCode: 'In questo testo non c’è un setup condiviso. Copia tutto il messaggio, con il link.',

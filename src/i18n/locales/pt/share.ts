@@ -16,6 +16,7 @@ export const share = {
   },
   receive: 'Receber um acerto',
   paste: 'Link ou mensagem',
+  pasteTitle: 'Recebeu um acerto?',
   pasteHint: 'Cole o link, ou toda a mensagem em que veio.',
   refusal: {
     noCode: 'Não há nenhum acerto neste texto. Copie toda a mensagem, com o link.',
