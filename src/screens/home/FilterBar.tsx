@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnginesInUse } from '../../state/queries';
 import { useStore } from '../../state/store';
@@ -30,7 +30,7 @@ function useFacets() {
   ] as const;
 }
 
-export function FilterBar() {
+export const FilterBar = memo(function FilterBar() {
   const { t } = useTranslation();
   const filter = useHomeFilter();
   const facets = useFacets();
@@ -99,4 +99,4 @@ export function FilterBar() {
       )}
     </Stack>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
@@ -12,7 +13,7 @@ type Props = {
   filtering: boolean;
 };
 
-export function HomeGraph({ curves, more, filtering }: Props) {
+export const HomeGraph = memo(function HomeGraph({ curves, more, filtering }: Props) {
   const { t } = useTranslation();
   const wide = useWide();
   const note =
@@ -28,4 +29,4 @@ export function HomeGraph({ curves, more, filtering }: Props) {
       )}
     </Panel>
   );
-}
+});

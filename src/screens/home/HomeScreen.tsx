@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Setup } from '../../core/records/setup';
@@ -21,6 +21,9 @@ import { HomeGraph } from './HomeGraph';
 import { SetupRow } from './SetupRow';
 import { Welcome } from './Welcome';
 
+/** As many rows as a tall phone shows. */
+const SCREENFUL = 6;
+
 const open = (name: 'compare' | 'help' | 'preferences' | 'wizard' | 'board') => () =>
   services().navigator.open(name, {});
 
@@ -36,10 +39,15 @@ export function HomeScreen() {
   const graphed = useGraphSetups(filter, PEN_COUNT + 1).data;
   const [menuFor, setMenuFor] = useState<Setup | null>(null);
 
+  // A new filter's first screenful is drawn before the rest, so many matches take no longer than a few.
+  const listedFor = list.isPlaceholderData ? null : filter;
+  const justListed = useDeferredValue(listedFor) !== listedFor && listedFor !== null;
   const rows = useMemo(() => {
     const setups = list.data ?? [];
-    return reference && !filtering ? [reference, ...setups.filter(({ id }) => id !== reference.id)] : setups;
-  }, [list.data, reference, filtering]);
+    const all =
+      reference && !filtering ? [reference, ...setups.filter(({ id }) => id !== reference.id)] : setups;
+    return justListed ? all.slice(0, SCREENFUL) : all;
+  }, [list.data, reference, filtering, justListed]);
   const curves = useMemo(
     () => setupCurves(reference?.hidden ? null : reference, graphed?.setups ?? [], t),
     [reference, graphed, t],
@@ -107,9 +115,10 @@ export function HomeScreen() {
             const curve = curves.find(({ key }) => key === item.id);
             return <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={setMenuFor} />;
           }}
-          onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
-          initialNumToRender={6}
-          windowSize={5}
+          onEndReached={() => !justListed && list.hasNextPage && !list.isFetching && list.fetchNextPage()}
+          initialNumToRender={SCREENFUL}
+          maxToRenderPerBatch={3}
+          windowSize={3}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[contentStyle, styles.rows]}
           ListHeaderComponent={
