@@ -1,11 +1,22 @@
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type CSSProperties, memo, useLayoutEffect, useRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
 import { PRESENTATION } from '../../core/routes';
 import { followHistory } from './history.web';
-import { type NavigationDriver, navigator, stack, topOf, type Views } from './stack';
+import { type Entry, type NavigationDriver, navigator, stack, topOf, type Views } from './stack';
 
-function Layer({ isTop, isSheet, children }: { isTop: boolean; isSheet: boolean; children: ReactNode }) {
+/** Not painted, but it keeps its layout and the place that it was scrolled to. */
+const PUT_AWAY: CSSProperties = {
+  position: 'fixed',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+  contentVisibility: 'hidden',
+};
+
+type LayerProps = Pick<Views, 'Frame'> & { entry: Entry; isTop: boolean; isSheet: boolean; inView: boolean };
+
+const Layer = memo(function Layer({ Frame, entry, isTop, isSheet, inView }: LayerProps) {
   const layer = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
 
@@ -19,7 +30,8 @@ function Layer({ isTop, isSheet, children }: { isTop: boolean; isSheet: boolean;
     // biome-ignore lint/a11y/noStaticElementInteractions: it only hears events that rise from its controls
     <div
       ref={layer}
-      className="layer"
+      className={inView ? 'layer' : undefined}
+      style={inView ? undefined : PUT_AWAY}
       tabIndex={-1}
       inert={!isTop}
       onFocus={({ target }) => {
@@ -31,23 +43,28 @@ function Layer({ isTop, isSheet, children }: { isTop: boolean; isSheet: boolean;
         if (isSheet && inside && key === 'Escape') navigator.back();
       }}
     >
-      {children}
+      <Frame route={entry.route} isTop={isTop} />
     </div>
   );
-}
+});
 
-/** The top page or modal, and the sheets over it. */
+/** The top page or modal, and the sheets over it. Home waits under them, so going back draws nothing anew. */
 function Layers({ Frame }: Pick<Views, 'Frame'>) {
   const entries = useStore(stack);
-  const sheets = entries.map(({ route }) => PRESENTATION[route.name] === 'sheet');
-  return entries.slice(sheets.lastIndexOf(false)).map((entry, index) => {
-    const isTop = entry === topOf(entries);
-    return (
-      <Layer key={entry.id} isTop={isTop} isSheet={index > 0}>
-        <Frame route={entry.route} isTop={isTop} />
-      </Layer>
-    );
-  });
+  const page = entries.map(({ route }) => PRESENTATION[route.name] === 'sheet').lastIndexOf(false);
+  return entries.map(
+    (entry, index) =>
+      (index === 0 || index >= page) && (
+        <Layer
+          key={entry.id}
+          Frame={Frame}
+          entry={entry}
+          isTop={entry === topOf(entries)}
+          isSheet={index > page}
+          inView={index >= page}
+        />
+      ),
+  );
 }
 
 export const driver: NavigationDriver = {
