@@ -1,4 +1,5 @@
 import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import type { Setup } from '../core/records/setup';
 import { ENGINE_IDS, type EngineId } from '../core/records/tune';
 import { latestAir } from '../db/latestAir';
 import { findRecord, findRecords } from '../db/records';
@@ -14,6 +15,7 @@ import {
 import { SETUPS } from '../db/tables';
 import { queryClient, useDatabaseQuery } from './queryClient';
 import { services } from './services';
+import { useStore } from './store';
 
 export type { SetupFilter };
 
@@ -47,9 +49,22 @@ export const useGraphSetups = (filter: SetupFilter, limit: number) =>
     { keepPrevious: true },
   );
 
+/** From the store, or from a list that has been read since the last write. */
+function setupAtHand(id: string): Setup | undefined {
+  const { reference, knownGood } = useStore.getState();
+  const held = [reference, ...knownGood].find((setup) => setup?.id === id);
+  if (held) return held;
+  return queryClient
+    .getQueriesData<InfiniteData<SetupPage>>({ queryKey: ['setupList'], stale: false, fetchStatus: 'idle' })
+    .flatMap(([, pages]) => (pages ? flatten(pages) : []))
+    .find((setup) => setup.id === id);
+}
+
 /** `data` is null when there is no such setup, or no id. */
 export const useSetup = (id: string | null | undefined) =>
-  useDatabaseQuery(['setup', id], async (sql) => (id ? findRecord(sql, SETUPS, id) : null));
+  useDatabaseQuery(['setup', id], async (sql) => (id ? findRecord(sql, SETUPS, id) : null), {
+    atHand: () => (id ? setupAtHand(id) : null),
+  });
 
 export const loadSetup = (id: string) => findRecord(services().db, SETUPS, id);
 

@@ -14,17 +14,19 @@ export const queryClient = new QueryClient({
 
 /**
  * A database read that is run again after every write. `key` must hold everything that `read` depends on.
- * With `keepPrevious`, the last key's result stays in view until the next arrives.
+ * With `keepPrevious`, the last key's result stays in view until the next arrives. `atHand` saves the first
+ * read where the result is already in memory, and is undefined where it is not.
  */
 export function useDatabaseQuery<Result>(
   key: readonly unknown[],
   read: (sql: Sql) => Promise<Result>,
-  { keepPrevious = false } = {},
+  { keepPrevious, atHand }: { keepPrevious?: boolean; atHand?: () => Result | undefined } = {},
 ) {
   return useQuery(
     {
       queryKey: key,
       queryFn: () => read(services().db),
+      initialData: atHand,
       placeholderData: keepPrevious ? keepPreviousData : undefined,
     },
     queryClient,

@@ -7,18 +7,27 @@ import { type Settings, SettingsSchema } from '../core/records/settings';
 import type { Setup } from '../core/records/setup';
 import type { Track } from '../core/records/track';
 import { listKarts } from '../db/karts';
+import { findRecords } from '../db/records';
 import { readSettings } from '../db/settings';
 import { findReference } from '../db/setups';
+import { SETUPS } from '../db/tables';
 import { listTracks } from '../db/tracks';
 
 /** Everything that is small and wanted at once. It is a copy of the database, which only `write` changes. */
-export type Store = Settings & { reference: Setup | null; tracks: Track[]; karts: Kart[] };
+export type Store = Settings & {
+  reference: Setup | null;
+  tracks: Track[];
+  karts: Kart[];
+  /** The setups that the karts name as known-good. */
+  knownGood: Setup[];
+};
 
 export const useStore = create<Store>(() => ({
   ...v.parse(SettingsSchema, {}),
   reference: null,
   tracks: [],
   karts: [],
+  knownGood: [],
 }));
 
 export async function readStore(sql: Sql): Promise<Store> {
@@ -28,7 +37,12 @@ export async function readStore(sql: Sql): Promise<Store> {
     listTracks(sql),
     listKarts(sql),
   ]);
-  return { ...settings, reference, tracks, karts };
+  const knownGood = await findRecords(
+    sql,
+    SETUPS,
+    karts.flatMap((kart) => kart.knownGoodSetupId ?? []),
+  );
+  return { ...settings, reference, tracks, karts, knownGood };
 }
 
 /** What has not changed keeps its identity, so only the components that show a change draw again. */
