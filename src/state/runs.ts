@@ -1,8 +1,9 @@
+import type { Sql } from '../core/ports/sql';
 import { NO_RUN_DETAILS, type Run } from '../core/records/kart';
-import { listKarts, listRuns } from '../db/karts';
+import { dryRunsByKart, listRuns } from '../db/karts';
 import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
 import { removeRecords } from '../db/remove';
-import { KARTS, RUNS, SETUPS, TRACKS } from '../db/tables';
+import { KARTS, RUNS, TRACKS } from '../db/tables';
 import type { NoticeMessage } from './notices';
 import { useDatabaseQuery } from './queryClient';
 import { services, timestamp } from './services';
@@ -38,14 +39,10 @@ export const updateRun = (id: string, fields: Partial<Run>) =>
 export const deleteRun = (id: string, message: NoticeMessage) =>
   writeUndoable(message, (sql) => removeRecords(sql, RUNS, [id]));
 
-/** Each kart's known-good setup and recent runs, in one query. */
-export const useKartHistories = () =>
-  useDatabaseQuery(['kartHistories'], async (sql) =>
-    Promise.all(
-      (await listKarts(sql)).map(async ({ id, knownGoodSetupId }) => ({
-        kartId: id,
-        knownGood: knownGoodSetupId ? await findRecord(sql, SETUPS, knownGoodSetupId) : null,
-        runs: await listRuns(sql, id, RECENT_RUNS),
-      })),
-    ),
-  ).data;
+/** No fewer than learning counts. */
+const DRY_RUNS = 30;
+
+/** Of each kart's recent runs, only those that can teach: a board of twenty would otherwise read 2,000. */
+export const readKartHistories = (sql: Sql) => dryRunsByKart(sql, DRY_RUNS, RECENT_RUNS);
+
+export const useKartHistories = () => useDatabaseQuery(['kartHistories'], readKartHistories).data;

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useMemo, useRef } from 'react';
 import { type Recommendation, type Request, recommend } from '../../core/recommend/recommend';
 import { engineRequest } from '../../core/recommend/standing';
 import type { Kart } from '../../core/records/kart';
@@ -23,34 +24,43 @@ export type Entry = {
   fit: Fit | null;
 };
 
-/** The answer for each kart in this air. */
+/** The answer for each kart in this air. One that a write has not changed keeps its identity. */
 export function useEntries(weather: Weather | null): Entry[] {
   const model = useModel();
   const karts = useStore((state) => state.karts);
   const reference = useStore((state) => state.reference);
   const referenceFitting = useStore((state) => state.referenceFitting);
+  const knownGoods = useStore((state) => state.knownGood);
   const histories = useKartHistories();
+  const last = useRef<Entry[]>([]);
 
-  return useMemo(() => {
+  const entries = useMemo((): Entry[] => {
     if (!weather || !histories) return [];
     const subjects = karts.length === 0 && reference ? [reference] : karts;
     return subjects.flatMap((subject) => {
       const kart = 'fitted' in subject ? subject : null;
       const history = histories.find(({ kartId }) => kartId === kart?.id);
       if (kart && !history) return [];
-      const standing = engineRequest(subject, { reference, kart, runs: [], ...history }, model);
+      const knownGood = knownGoods.find(({ id }) => id === kart?.knownGoodSetupId);
+      const standing = engineRequest(
+        subject,
+        { reference, kart, knownGood, runs: history?.runs ?? [] },
+        model,
+      );
       const inReference = referenceFitting?.setupId === subject.id ? referenceFitting.tune : null;
       const fitted = inReference && isSameEngine(inReference, subject) ? inReference : standing.fitted;
       const request = { ...standing, fitted, weather };
       const recommendation = recommend(request, model);
       const { advice } = recommendation;
       // Another engine's reference or a baseline is not what this kart has in it.
-      const knowsFitted = Boolean(fitted || history?.knownGood || !kart);
+      const knowsFitted = Boolean(fitted || knownGood || !kart);
       const leave = knowsFitted && advice !== null && !advice.changes.some(({ part }) => part === 'mainJet');
       const owner = kart ? { kartId: kart.id } : { setupId: subject.id };
       const fit =
         advice && (!knowsFitted || advice.changes.length > 0) ? { ...owner, tune: advice.tune } : null;
       return { id: subject.id, name: subject.name, kart, request, recommendation, knowsFitted, leave, fit };
     });
-  }, [weather, histories, karts, reference, referenceFitting, model]);
+  }, [weather, histories, karts, knownGoods, reference, referenceFitting, model]);
+  last.current = useMemo(() => replaceEqualDeep(last.current, entries), [entries]);
+  return last.current;
 }
