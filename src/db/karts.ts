@@ -18,10 +18,9 @@ export async function dryRunsByKart(
   limit: number,
   among: number,
 ): Promise<{ kartId: string; runs: Run[] }[]> {
-  const latest = (count: number, condition = 'TRUE') =>
-    `SELECT rowid FROM runs WHERE kartId = karts.id AND ${condition} ${NEWEST_FIRST} LIMIT ${count}`;
-  // The plus keeps SQLite on the index, where it can stop at the limit.
-  const dry = latest(limit, `NOT data ->> 'wet' AND +rowid IN (${latest(among)})`);
+  const latest = `SELECT rowid AS place, data FROM runs WHERE kartId = karts.id ${NEWEST_FIRST} LIMIT ${among}`;
+  // Not sorted again, so that SQLite stops reading at the limit.
+  const dry = `SELECT place FROM (${latest}) WHERE NOT data ->> 'wet' LIMIT ${limit}`;
   const wanted = `SELECT run.rowid FROM karts JOIN runs run ON run.rowid IN (${dry})`;
   const runs = await selectRecords(sql, RUNS, `WHERE rowid IN (${wanted}) ${NEWEST_FIRST}`);
   const karts = await sql.run<{ id: string }>('SELECT id FROM karts');

@@ -1,14 +1,13 @@
 import type { Sql } from '../core/ports/sql';
+import type { Settings } from '../core/records/settings';
 import type { Weather } from '../core/records/weather';
-import { readSettings } from './settings';
 import { newestSetup } from './setups';
 
 export type LatestAir = { weather: Weather; at: string };
 
 /** The later of the newest setup's air and the board's, with when it was measured. */
-export async function latestAir(sql: Sql): Promise<LatestAir | null> {
+export async function latestAir(sql: Sql, { boardAir }: Settings): Promise<LatestAir | null> {
   const setup = await newestSetup(sql);
-  const { boardAir } = await readSettings(sql);
   const readings = [setup && { weather: setup.weather, at: setup.createdAt }, boardAir].flatMap((entry) =>
     entry ? { weather: entry.weather, at: entry.weather.observedAt ?? entry.at } : [],
   );

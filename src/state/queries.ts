@@ -1,7 +1,5 @@
 import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import type { Setup } from '../core/records/setup';
 import { ENGINE_IDS, type EngineId } from '../core/records/tune';
-import { latestAir } from '../db/latestAir';
 import { findRecord, findRecords } from '../db/records';
 import {
   enginesInUse,
@@ -49,22 +47,28 @@ export const useGraphSetups = (filter: SetupFilter, limit: number) =>
     { keepPrevious: true },
   );
 
-/** From the store, or from a list that has been read since the last write. */
-function setupAtHand(id: string): Setup | undefined {
+/** Each write updates the store before any query. */
+function setupInStore(id: string) {
   const { reference, knownGood } = useStore.getState();
-  const held = [reference, ...knownGood].find((setup) => setup?.id === id);
-  if (held) return held;
-  return queryClient
+  return [reference, ...knownGood].find((setup) => setup?.id === id);
+}
+
+/** Only from a list that has been read since the last write. */
+const setupInList = (id: string) =>
+  queryClient
     .getQueriesData<InfiniteData<SetupPage>>({ queryKey: ['setupList'], stale: false, fetchStatus: 'idle' })
     .flatMap(([, pages]) => (pages ? flatten(pages) : []))
     .find((setup) => setup.id === id);
-}
 
 /** `data` is null when there is no such setup, or no id. */
 export const useSetup = (id: string | null | undefined) =>
-  useDatabaseQuery(['setup', id], async (sql) => (id ? findRecord(sql, SETUPS, id) : null), {
-    atHand: () => (id ? setupAtHand(id) : null),
-  });
+  useDatabaseQuery(
+    ['setup', id],
+    async (sql) => (id ? (setupInStore(id) ?? findRecord(sql, SETUPS, id)) : null),
+    {
+      atHand: () => (id ? (setupInStore(id) ?? setupInList(id)) : null),
+    },
+  );
 
 export const loadSetup = (id: string) => findRecord(services().db, SETUPS, id);
 
@@ -81,7 +85,10 @@ export const useChanges = (setupId: string) =>
 export const loadLastSetup = (filter: { engineId?: EngineId; evo?: boolean } = {}) =>
   newestSetup(services().db, filter);
 
-export const useLatestAir = () => useDatabaseQuery(['latestAir'], latestAir);
+const latestAir = () => useStore.getState().latestAir;
+
+export const useLatestAir = () =>
+  useDatabaseQuery(['latestAir'], async () => latestAir(), { atHand: latestAir });
 
 export const useEnginesInUse = () =>
   useDatabaseQuery(['enginesInUse'], (sql) => enginesInUse(sql, ENGINE_IDS));

@@ -7,6 +7,7 @@ import { type Settings, SettingsSchema } from '../core/records/settings';
 import type { Setup } from '../core/records/setup';
 import type { Track } from '../core/records/track';
 import { listKarts } from '../db/karts';
+import { type LatestAir, latestAir } from '../db/latestAir';
 import { findRecords } from '../db/records';
 import { readSettings } from '../db/settings';
 import { findReference } from '../db/setups';
@@ -20,6 +21,7 @@ export type Store = Settings & {
   karts: Kart[];
   /** The setups that the karts name as known-good. */
   knownGood: Setup[];
+  latestAir: LatestAir | null;
 };
 
 export const useStore = create<Store>(() => ({
@@ -28,6 +30,7 @@ export const useStore = create<Store>(() => ({
   tracks: [],
   karts: [],
   knownGood: [],
+  latestAir: null,
 }));
 
 export async function readStore(sql: Sql): Promise<Store> {
@@ -42,7 +45,7 @@ export async function readStore(sql: Sql): Promise<Store> {
     SETUPS,
     karts.flatMap((kart) => kart.knownGoodSetupId ?? []),
   );
-  return { ...settings, reference, tracks, karts, knownGood };
+  return { ...settings, reference, tracks, karts, knownGood, latestAir: await latestAir(sql, settings) };
 }
 
 /** What has not changed keeps its identity, so only the components that show a change draw again. */
