@@ -12,6 +12,7 @@ import { Columns, Stack } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
 import { useContentStyle } from '../../ui/Screen';
 import { SPACE, useWide } from '../../ui/theme';
+import { ExampleBanner } from '../../widgets/Example';
 import { Page } from '../../widgets/Page';
 import { SetupMenu } from '../../widgets/setup/SetupMenu';
 import { setupCurves } from '../../widgets/setup/setupCurves';
@@ -123,6 +124,7 @@ export function HomeScreen() {
           contentContainerStyle={[contentStyle, styles.rows]}
           ListHeaderComponent={
             <Stack gap="s">
+              <ExampleBanner />
               <FilterBar />
               {!wide && !filter.search && graph}
               {!reference && <Banner testID="no-reference" text={t('home.noReference')} />}

@@ -2,11 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
+import { LoadExample } from '../../widgets/Example';
+import { Illustration } from '../../widgets/Illustration';
 
 export function Welcome() {
   const { t } = useTranslation();
   return (
-    <Message icon="recommend" title={t('home.empty')} text={t('home.whyReference')} testID="empty-state">
+    <Message
+      picture={<Illustration />}
+      title={t('home.empty')}
+      text={t('home.whyReference')}
+      testID="empty-state"
+    >
       <Button
         kind="primary"
         icon="add"
@@ -20,6 +27,7 @@ export function Welcome() {
         onPress={() => services().navigator.open('adapt', {})}
         testID="quick-jet"
       />
+      <LoadExample />
     </Message>
   );
 }
