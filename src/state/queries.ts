@@ -85,10 +85,5 @@ export const useChanges = (setupId: string) =>
 export const loadLastSetup = (filter: { engineId?: EngineId; evo?: boolean } = {}) =>
   newestSetup(services().db, filter);
 
-const latestAir = () => useStore.getState().latestAir;
-
-export const useLatestAir = () =>
-  useDatabaseQuery(['latestAir'], async () => latestAir(), { atHand: latestAir });
-
 export const useEnginesInUse = () =>
   useDatabaseQuery(['enginesInUse'], (sql) => enginesInUse(sql, ENGINE_IDS));

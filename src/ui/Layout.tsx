@@ -7,17 +7,25 @@ type Props = ViewProps & { gap?: keyof typeof SPACE | 'none'; grow?: boolean };
 
 const WORDS_WIDTH = 120;
 
-const gapOf = (gap: NonNullable<Props['gap']>) => ({ gap: gap === 'none' ? 0 : SPACE[gap] });
+// In a style sheet, since react-native-web works out an inline style afresh at every drawing.
+const gaps = StyleSheet.create({
+  none: { gap: 0 },
+  xs: { gap: SPACE.xs },
+  s: { gap: SPACE.s },
+  m: { gap: SPACE.m },
+  l: { gap: SPACE.l },
+  xl: { gap: SPACE.xl },
+});
 
 /** Children one above another. `grow` takes the rest of an `Inline`. */
 export function Stack({ gap = 'm', grow, style, ...rest }: Props) {
-  return <View {...rest} style={[gapOf(gap), grow && styles.grow, style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Children side by side. */
 export function Inline({ gap = 's', grow, wrap, style, ...rest }: Props & { wrap?: boolean }) {
   return (
-    <View {...rest} style={[styles.inline, gapOf(gap), grow && styles.grow, wrap && styles.wrap, style]} />
+    <View {...rest} style={[styles.inline, gaps[gap], grow && styles.grow, wrap && styles.wrap, style]} />
   );
 }
 

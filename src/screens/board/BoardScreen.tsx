@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Weather } from '../../core/records/weather';
 import { recordFitted } from '../../state/karts';
-import { useLatestAir } from '../../state/queries';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
@@ -14,15 +12,16 @@ import { useWide } from '../../ui/theme';
 import { AirForm } from '../../widgets/air/AirForm';
 import { Dialog, Page } from '../../widgets/Page';
 import { AddKart } from './AddKart';
+import { DeferredCard } from './DeferredCard';
 import { Glance } from './Glance';
 import { KartCard } from './KartCard';
 import { useBoardAir } from './useBoardAir';
 import { useEntries } from './useEntries';
 
-function Board({ latest }: { latest: Weather | undefined }) {
+export function BoardScreen() {
   const { t } = useTranslation();
   const wide = useWide();
-  const air = useBoardAir(latest);
+  const air = useBoardAir(useStore((state) => state.latestAir?.weather));
   const entries = useEntries(air.weather);
   const karts = useStore((state) => state.karts);
   const hasSubject = useStore((state) => state.reference !== null) || karts.length > 0;
@@ -95,8 +94,8 @@ function Board({ latest }: { latest: Weather | undefined }) {
       {!hasSubject && <Message icon="board" title={t('board.empty')} text={t('board.emptyDetail')} />}
       {hasSubject && !wide && form}
       {air.weather && wetRow}
-      {entries.map((entry) => (
-        <KartCard key={entry.id} entry={entry} wet={wet} />
+      {entries.map((entry, place) => (
+        <DeferredCard key={entry.id} entry={entry} place={place} wet={wet} />
       ))}
       {karts.length > 0 && !air.weather && (
         <Panel rows>
@@ -119,9 +118,4 @@ function Board({ latest }: { latest: Weather | undefined }) {
       {adding && <AddKart onClose={() => setAdding(false)} />}
     </Page>
   );
-}
-
-export function BoardScreen() {
-  const latest = useLatestAir();
-  return latest.isPending ? null : <Board latest={latest.data?.weather} />;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { PartChange } from '../../core/recommend/recommend';
@@ -32,12 +33,32 @@ const ANSWER_WIDTH = 92;
 
 type Props = { entries: readonly Entry[]; weather: Weather | null; onOpen: (id: string) => void };
 
+const Answer = memo(function Answer({ entry, onOpen }: Pick<Props, 'onOpen'> & { entry: Entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const width = ANSWER_WIDTH * useTextScale();
+  return (
+    <Tap onPress={() => onOpen(entry.id)} testID="board-answer" style={[styles.answer, { width }]}>
+      <EntryPlate entry={entry} size="small" />
+      <Text variant="smallStrong" numberOfLines={1} centred>
+        {entry.name || engineName(entry.recommendation.source.tune, t)}
+      </Text>
+      {entry.knowsFitted &&
+        entry.recommendation.advice?.changes.filter(isTrim).map(({ part, to }) => (
+          <Text key={part} variant="small" centred>
+            {t(`terms.field.${part}`)} {format.number(Number(to), 2, 0)}
+          </Text>
+        ))}
+      {hasMoreToSay(entry) && <Flag centred tone="caution" text={t('board.seeCard')} />}
+    </Tap>
+  );
+});
+
 /** Every answer at a glance, and the air that they are for. It stays in view while the air is typed. */
 export function Glance({ entries, weather, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWide();
-  const width = ANSWER_WIDTH * useTextScale();
   if (!weather) return <Text tone="quiet">{t('board.enterAir')}</Text>;
   const { observedAt, caveats } = weather;
   return (
@@ -48,24 +69,7 @@ export function Glance({ entries, weather, onOpen }: Props) {
         contentContainerStyle={[styles.answers, wide && styles.wrapped]}
       >
         {entries.map((entry) => (
-          <Tap
-            key={entry.id}
-            onPress={() => onOpen(entry.id)}
-            testID="board-answer"
-            style={[styles.answer, { width }]}
-          >
-            <EntryPlate entry={entry} size="small" />
-            <Text variant="smallStrong" numberOfLines={1} centred>
-              {entry.name || engineName(entry.recommendation.source.tune, t)}
-            </Text>
-            {entry.knowsFitted &&
-              entry.recommendation.advice?.changes.filter(isTrim).map(({ part, to }) => (
-                <Text key={part} variant="small" centred>
-                  {t(`terms.field.${part}`)} {format.number(Number(to), 2, 0)}
-                </Text>
-              ))}
-            {hasMoreToSay(entry) && <Flag centred tone="caution" text={t('board.seeCard')} />}
-          </Tap>
+          <Answer key={entry.id} entry={entry} onOpen={onOpen} />
         ))}
       </ScrollView>
       <AirSummary weather={weather} />

@@ -5,6 +5,7 @@ import { bandDeltas } from '../../core/mixture/curve';
 import { BANDS } from '../../core/records/tune';
 import { useModel } from '../../state/model';
 import { LineSample } from '../../ui/chart/lines';
+import { Later } from '../../ui/Later';
 import { Text } from '../../ui/Text';
 import { useTextScale } from '../../ui/textScale';
 import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
@@ -71,30 +72,32 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
             ))}
           </Line>
         ))}
-        {rows.map(({ field, label, cells }) => (
-          <Line key={field} label={label}>
-            {curves.map(({ key, name }, index) => {
-              const value = cells[index] ?? '';
-              const differs = value !== cells[0];
-              return (
-                <View
-                  key={key}
-                  accessible
-                  role="group"
-                  aria-label={t(differs ? 'compare.cellDiffers' : 'compare.cell', { name, label, value })}
-                  style={[styles.cell, differs && styles.differs]}
-                >
-                  <Text
-                    variant={differs ? 'strong' : 'body'}
-                    testID={differs ? `differs-${field}` : undefined}
+        <Later>
+          {rows.map(({ field, label, cells }) => (
+            <Line key={field} label={label}>
+              {curves.map(({ key, name }, index) => {
+                const value = cells[index] ?? '';
+                const differs = value !== cells[0];
+                return (
+                  <View
+                    key={key}
+                    accessible
+                    role="group"
+                    aria-label={t(differs ? 'compare.cellDiffers' : 'compare.cell', { name, label, value })}
+                    style={[styles.cell, differs && styles.differs]}
                   >
-                    {value}
-                  </Text>
-                </View>
-              );
-            })}
-          </Line>
-        ))}
+                    <Text
+                      variant={differs ? 'strong' : 'body'}
+                      testID={differs ? `differs-${field}` : undefined}
+                    >
+                      {value}
+                    </Text>
+                  </View>
+                );
+              })}
+            </Line>
+          ))}
+        </Later>
       </View>
     </ScrollView>
   );

@@ -10,6 +10,7 @@ import { services } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
+import { Later } from '../../ui/Later';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
@@ -127,7 +128,9 @@ export function Chart({ name, request, onEnterAir }: Props) {
       <Text variant="small" tone="quiet">
         {basis.join(' ')}
       </Text>
-      <Packing range={range} onChange={setRange} text={packing} />
+      <Later>
+        <Packing range={range} onChange={setRange} text={packing} />
+      </Later>
     </Page>
   );
 }

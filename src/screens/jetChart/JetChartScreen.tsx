@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Weather } from '../../core/records/weather';
 import type { RouteParams } from '../../core/routes';
 import { aged } from '../../core/weather/age';
-import { useLatestAir } from '../../state/queries';
 import { services, timestamp } from '../../state/services';
+import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Page } from '../../widgets/Page';
@@ -18,20 +18,18 @@ const TODAY_MS = 12 * 3_600_000;
 export function JetChartScreen(params: RouteParams['jetChart']) {
   const { t } = useTranslation();
   const subject = useChartSubject(params);
-  const latest = useLatestAir();
+  const latest = useStore((state) => state.latestAir);
   const [typed, setTyped] = useState<Weather | null>(null);
   const [entering, setEntering] = useState(false);
 
   const recent =
-    latest.data && services().now().getTime() - Date.parse(latest.data.at) < TODAY_MS
-      ? latest.data.weather
-      : null;
+    latest && services().now().getTime() - Date.parse(latest.at) < TODAY_MS ? latest.weather : null;
   const weather = [typed, recent, subject?.request.weather].find((reading) => reading?.kind === 'measured');
   const request = useMemo(
     () => subject && weather && { ...subject.request, weather: aged(weather, timestamp()) },
     [subject, weather],
   );
-  const loading = subject === undefined || latest.isPending;
+  const loading = subject === undefined;
   const enterAir = () => setEntering(true);
 
   function takeAir(next: Weather | null) {

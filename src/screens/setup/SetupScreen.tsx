@@ -6,6 +6,7 @@ import { useSetup } from '../../state/queries';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';
+import { Later } from '../../ui/Later';
 import { Columns } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
@@ -80,47 +81,49 @@ export function SetupScreen({ setupId }: RouteParams['setup']) {
         </Columns>
       }
     >
-      <Panel rows>
-        <Row
-          icon="chart"
-          label={t('setup.jetChart')}
-          onPress={() => navigator.open('jetChart', { setupId })}
-          testID="open-jet-chart"
-        />
-        <Row
-          icon="compare"
-          label={t('setup.compare')}
-          onPress={() => navigator.open('compare', { setupIds: setupId })}
-          testID="compare-setup"
-        />
-        <Row
-          icon="share"
-          label={t('setup.share')}
-          onPress={() => navigator.open('share', { setupId })}
-          testID="share-setup"
-        />
-        {kart && (
+      <Later>
+        <Panel rows>
           <Row
-            icon="board"
-            label={kart.name}
-            detail={t('terms.field.kart')}
-            onPress={() => navigator.open('kart', { kartId: kart.id })}
-            testID="open-kart"
+            icon="chart"
+            label={t('setup.jetChart')}
+            onPress={() => navigator.open('jetChart', { setupId })}
+            testID="open-jet-chart"
           />
-        )}
-      </Panel>
-      <Panel label={t('setup.air')}>
-        <AirValues weather={setup.weather} />
-      </Panel>
-      <EnginePanel setup={setup} />
-      <TrackPanel
-        name={track?.name}
-        lengthM={track?.lengthM ?? null}
-        lapTimeS={setup.lapTimeS}
-        maxSpeedKmh={setup.maxSpeedKmh}
-      />
-      <Notes setupId={setupId} />
-      <ChangeLog setupId={setupId} />
+          <Row
+            icon="compare"
+            label={t('setup.compare')}
+            onPress={() => navigator.open('compare', { setupIds: setupId })}
+            testID="compare-setup"
+          />
+          <Row
+            icon="share"
+            label={t('setup.share')}
+            onPress={() => navigator.open('share', { setupId })}
+            testID="share-setup"
+          />
+          {kart && (
+            <Row
+              icon="board"
+              label={kart.name}
+              detail={t('terms.field.kart')}
+              onPress={() => navigator.open('kart', { kartId: kart.id })}
+              testID="open-kart"
+            />
+          )}
+        </Panel>
+        <Panel label={t('setup.air')}>
+          <AirValues weather={setup.weather} />
+        </Panel>
+        <EnginePanel setup={setup} />
+        <TrackPanel
+          name={track?.name}
+          lengthM={track?.lengthM ?? null}
+          lapTimeS={setup.lapTimeS}
+          maxSpeedKmh={setup.maxSpeedKmh}
+        />
+        <Notes setupId={setupId} />
+        <ChangeLog setupId={setupId} />
+      </Later>
       {menuOpen && <SetupMenu setup={setup} onClose={() => setMenuOpen(false)} onDeleted={navigator.back} />}
     </Page>
   );

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { Track } from '../../core/records/track';
 import type { Weather } from '../../core/records/weather';
 import { aged } from '../../core/weather/age';
-import { useLatestAir } from '../../state/queries';
 import { timestamp } from '../../state/services';
+import { useStore } from '../../state/store';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
 import { useFormat } from '../useFormat';
@@ -19,7 +19,7 @@ export function EarlierAir({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const latest = useLatestAir().data;
+  const latest = useStore((state) => state.latestAir);
   const earlier = track ? track.lastWeather : latest && { ...latest.weather, observedAt: latest.at };
   if (!earlier?.observedAt) return null;
   const now = timestamp();

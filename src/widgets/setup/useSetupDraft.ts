@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { Track } from '../../core/records/track';
 import { nameKey } from '../../core/records/track';
 import type { Engine } from '../../core/records/tune';
@@ -16,7 +16,10 @@ export function useSetupDraft(initial: SetupDraft) {
   const track = useStore((state) =>
     state.tracks.find(({ name }) => nameKey(name) === nameKey(draft.trackName)),
   );
-  const update = (change: Partial<SetupDraft>) => setDraft((current) => ({ ...current, ...change }));
+  const update = useCallback(
+    (change: Partial<SetupDraft>) => setDraft((current) => ({ ...current, ...change })),
+    [],
+  );
 
   async function setEngine(engine: Engine) {
     // Advice for one engine says nothing of another, and a kart is one engine.

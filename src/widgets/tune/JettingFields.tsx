@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groovesOf } from '../../core/mixture/needle';
 import { availableMainJets, isAvailable, offeredParts } from '../../core/parts/choices';
@@ -22,6 +22,49 @@ const through = (sizes: readonly number[]) => (value: number, direction: 1 | -1)
 
 type Props = { setup: Engine & JettingDraft; onChange: (change: Partial<JettingDraft>) => void };
 
+// Each field is drawn again only when its own part changes, so that a stepper answers within a frame.
+type FieldProps<Part extends keyof JettingDraft> = Pick<Props, 'onChange'> & { value: JettingDraft[Part] };
+
+type SizedPart = 'mainJet' | 'idleJet' | 'floatWeight' | 'airScrewTurns';
+
+const Size = memo(function Size(
+  props: FieldProps<SizedPart> & { part: SizedPart; sizes?: readonly number[]; hint?: string },
+) {
+  const { part, value, sizes, hint, onChange } = props;
+  return (
+    <QuantityField
+      required
+      field={part}
+      value={value}
+      onChange={(next) => onChange({ [part]: next })}
+      step={sizes && through(sizes)}
+      hint={hint}
+    />
+  );
+});
+
+const Picker = memo(function Picker(
+  props: FieldProps<'needle'> & { part: 'needle' | 'atomizer'; offered: readonly string[] },
+) {
+  return <PartPicker {...props} onChange={(next) => props.onChange({ [props.part]: next })} />;
+});
+
+const Clip = memo(function Clip({ value, needle, onChange }: FieldProps<'clip'> & { needle: string }) {
+  const { t } = useTranslation();
+  const grooves = groovesOf(needle, useModel());
+  return (
+    <Choice
+      label={t('terms.field.clip')}
+      testID="clip"
+      options={CLIPS}
+      value={value}
+      onChange={(clip) => onChange({ clip })}
+      hint={t('tune.clipHint')}
+      error={value > grooves ? t('tune.tooFewGrooves', { needle, grooves }) : undefined}
+    />
+  );
+});
+
 /** The steppers and pickers offer legal parts at hand; anything else can be typed. */
 export function JettingFields({ setup, onChange }: Props) {
   const { t } = useTranslation();
@@ -31,30 +74,23 @@ export function JettingFields({ setup, onChange }: Props) {
     const engine = { engineId, evo, restrictor };
     return { ...offeredParts(engine, model), mainJet: availableMainJets(engine, model) };
   }, [engineId, evo, restrictor, model]);
-  const grooves = groovesOf(setup.needle, model);
 
   function size(part: 'mainJet' | 'idleJet' | 'floatWeight') {
     const value = setup[part];
     const free = part === 'floatWeight' && offered.floatWeight.length === 0;
     return (
-      <QuantityField
-        required
-        field={part}
+      <Size
+        part={part}
         value={value}
-        onChange={(next) => onChange({ [part]: next })}
-        step={free ? undefined : through(offered[part])}
+        onChange={onChange}
+        sizes={free ? undefined : offered[part]}
         hint={value !== null && !isAvailable(setup, part, value, model) ? t('tune.unavailable') : undefined}
       />
     );
   }
 
   const picker = (part: 'needle' | 'atomizer') => (
-    <PartPicker
-      part={part}
-      offered={offered[part]}
-      value={setup[part]}
-      onChange={(next) => onChange({ [part]: next })}
-    />
+    <Picker part={part} offered={offered[part]} value={setup[part]} onChange={onChange} />
   );
 
   return (
@@ -62,20 +98,11 @@ export function JettingFields({ setup, onChange }: Props) {
       {size('mainJet')}
       {picker('needle')}
       <PartNotes setup={setup} parts={['needle']} />
-      <Choice
-        label={t('terms.field.clip')}
-        testID="clip"
-        options={CLIPS}
-        value={setup.clip}
-        onChange={(clip) => onChange({ clip })}
-        hint={t('tune.clipHint')}
-        error={setup.clip > grooves ? t('tune.tooFewGrooves', { needle: setup.needle, grooves }) : undefined}
-      />
-      <QuantityField
-        required
-        field="airScrewTurns"
+      <Clip value={setup.clip} needle={setup.needle} onChange={onChange} />
+      <Size
+        part="airScrewTurns"
         value={setup.airScrewTurns}
-        onChange={(airScrewTurns) => onChange({ airScrewTurns })}
+        onChange={onChange}
         hint={t('tune.airScrewHint')}
       />
       {picker('atomizer')}
