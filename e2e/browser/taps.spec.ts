@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { afterFocus } from '../driver/browserDevice';
 import { test } from '../driver/browserTest';
 import { addKart, answers, KARTS } from '../steps/karts';
 
@@ -8,10 +9,11 @@ async function thumb(page) {
     globalThis.taps = 0;
     addEventListener('pointerdown', () => globalThis.taps++, true);
   });
-  const tap = (id) => page.getByTestId(id).click();
+  const tap = (id) => page.locator('.layer').getByTestId(id).click();
   async function fill(fields) {
     for (const [id, digits] of Object.entries(fields)) {
       if (!(await page.getByTestId(id).evaluate((field) => field === document.activeElement))) await tap(id);
+      await afterFocus(page);
       await page.keyboard.type(digits);
     }
   }

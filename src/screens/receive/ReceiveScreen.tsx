@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
 import { TextField } from '../../ui/TextField';
-import { sourceName } from '../../widgets/advice/sourceName';
+import { sourceLabel } from '../../widgets/advice/sourceName';
 import { AirValues } from '../../widgets/air/AirValues';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
 import { MixturePreview } from '../../widgets/mixture/MixturePreview';
@@ -45,7 +45,7 @@ function SharedPreview({ setup }: { setup: SharedSetup }) {
       <Panel>
         <MixturePreview
           subject={{ name: t('share.sharedSetup'), tune: setup }}
-          against={{ name: sourceName(own, t), tune: own.tune }}
+          against={{ name: sourceLabel(own, t), tune: own.tune }}
         />
       </Panel>
     </>
