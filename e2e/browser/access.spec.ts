@@ -94,7 +94,10 @@ test('controls stay clear of the notch and the home bar, upright and on its side
     await app.restart('board');
     const expectClear = (id) =>
       app.eventually(async () => {
-        const { x, y, width, height } = await page.getByTestId(id).boundingBox();
+        const { x, y, width, height } = await page
+          .locator('.layer, [aria-modal]')
+          .getByTestId(id)
+          .boundingBox();
         expect(x).toBeGreaterThanOrEqual(insets.left);
         expect(y).toBeGreaterThanOrEqual(insets.top);
         expect(x + width).toBeLessThanOrEqual(viewport.width - insets.right);
