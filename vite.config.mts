@@ -78,5 +78,20 @@ export default defineConfig(({ mode }) => ({
     license: { fileName: 'LICENSES.md' },
     assetsInlineLimit: 0,
     modulePreload: { polyfill: false },
+    rolldownOptions: {
+      // Only Hermes lacks plural rules.
+      treeshake: { moduleSideEffects: [{ test: /intl-pluralrules/, sideEffects: false }] },
+      output: {
+        // The first screen comes in three files. The libraries change less often than the app, so an update
+        // seldom fetches them again.
+        codeSplitting: {
+          groups: [
+            { name: 'react', test: /node_modules[\\/](react|react-dom|scheduler)[\\/]/ },
+            { name: 'libraries', test: /node_modules/, tags: ['$initial'] },
+            { name: 'app', tags: ['$initial'] },
+          ],
+        },
+      },
+    },
   },
 }));
