@@ -53,8 +53,9 @@ function setupInStore(id: string) {
   return [reference, ...knownGood].find((setup) => setup?.id === id);
 }
 
-/** Only from a list that has been read since the last write. */
-const setupInList = (id: string) =>
+/** A list counts only if it has been read since the last write. */
+const setupAtHand = (id: string) =>
+  setupInStore(id) ??
   queryClient
     .getQueriesData<InfiniteData<SetupPage>>({ queryKey: ['setupList'], stale: false, fetchStatus: 'idle' })
     .flatMap(([, pages]) => (pages ? flatten(pages) : []))
@@ -66,14 +67,20 @@ export const useSetup = (id: string | null | undefined) =>
     ['setup', id],
     async (sql) => (id ? (setupInStore(id) ?? findRecord(sql, SETUPS, id)) : null),
     {
-      atHand: () => (id ? (setupInStore(id) ?? setupInList(id)) : null),
+      atHand: () => (id ? setupAtHand(id) : null),
     },
   );
 
 export const loadSetup = (id: string) => findRecord(services().db, SETUPS, id);
 
 export const useSetupsById = (ids: readonly string[]) =>
-  useDatabaseQuery(['setupsById', ids], (sql) => findRecords(sql, SETUPS, ids), { keepPrevious: true });
+  useDatabaseQuery(['setupsById', ids], (sql) => findRecords(sql, SETUPS, ids), {
+    keepPrevious: true,
+    atHand() {
+      const setups = ids.flatMap((id) => setupAtHand(id) ?? []);
+      return setups.length === ids.length ? setups : undefined;
+    },
+  });
 
 export const useNotes = (setupId: string) =>
   useDatabaseQuery(['notes', setupId], (sql) => listNotes(sql, setupId));

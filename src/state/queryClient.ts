@@ -1,4 +1,4 @@
-import { keepPreviousData, QueryCache, QueryClient, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, QueryCache, QueryClient, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import type { Sql } from '../core/ports/sql';
 import { services } from './services';
 import { watchForDamage } from './status';
@@ -22,15 +22,10 @@ export function useDatabaseQuery<Result>(
   read: (sql: Sql) => Promise<Result>,
   { keepPrevious, atHand }: { keepPrevious?: boolean; atHand?: () => Result | undefined } = {},
 ) {
-  return useQuery(
-    {
-      queryKey: key,
-      queryFn: () => read(services().db),
-      initialData: atHand,
-      placeholderData: keepPrevious ? keepPreviousData : undefined,
-    },
-    queryClient,
-  );
+  const query = { queryKey: key, queryFn: () => read(services().db), initialData: atHand };
+  // `useQuery` alone would ask only once the screen is drawn; this way SQLite reads meanwhile.
+  usePrefetchQuery(query, queryClient);
+  return useQuery({ ...query, placeholderData: keepPrevious ? keepPreviousData : undefined }, queryClient);
 }
 
 export async function refreshQueries(): Promise<void> {
