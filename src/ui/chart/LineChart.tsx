@@ -1,11 +1,14 @@
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
-import Svg, { Circle, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Line as SvgLine, Path as SvgPath, Rect as SvgRect, Text } from 'react-native-svg';
 import { FONTS, useColours } from '../theme';
 import { type Pen, strokeOf } from './lines';
 import { spread } from './spread';
+
+// Their props are all plain values, so a shape that has not moved is not drawn again.
+const [Line, Path, Rect, SvgText] = [memo(SvgLine), memo(SvgPath), memo(SvgRect), memo(Text)];
 
 export type Point = { x: number; y: number };
 

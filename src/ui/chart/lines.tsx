@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '../Text';
@@ -20,7 +21,7 @@ export function strokeOf(pen: Pen, colours: Colours) {
 }
 
 /** A piece of a graph's line with its letter, to show which row it belongs to. */
-export function LineSample({ pen, tag }: { pen: Pen; tag?: string }) {
+export const LineSample = memo(function LineSample({ pen, tag }: { pen: Pen; tag?: string }) {
   return (
     <View aria-hidden style={{ flexDirection: 'row', alignItems: 'center', gap: 4 }}>
       <Svg width={26} height={8}>
@@ -29,4 +30,4 @@ export function LineSample({ pen, tag }: { pen: Pen; tag?: string }) {
       {tag ? <Text variant="smallStrong">{tag}</Text> : null}
     </View>
   );
-}
+});
