@@ -1,10 +1,21 @@
-/** Draws the README's picture from the built app. */
+/** Draws the manual's pictures from the built app. */
 import { chromium } from '@playwright/test';
 import { appOn } from './driver/app';
 import { openBrowser } from './driver/browserDevice';
 import { chromiumPath } from './driver/chromium';
 import { BUILT_APP, serve } from './driver/serve';
-import { createSetup, recommendIn, rowOf, THIN_AIR } from './steps/setups';
+import { typeFields } from './steps/air';
+import { addKart, answers, KARTS, on } from './steps/karts';
+import { createSetup, MILD_AIR, recommendIn } from './steps/setups';
+
+const COLD_AIR = { ...MILD_AIR, temperatureC: '6', humidityPct: '70', pressureHpa: '1021' };
+const RUNS = [
+  ['6', 'right'],
+  ['2', 'right'],
+  ['21', 'rich'],
+  ['26', 'rich'],
+  ['12', 'right'],
+] as const;
 
 async function main(): Promise<void> {
   const { url, close } = await serve(BUILT_APP);
@@ -19,23 +30,54 @@ async function main(): Promise<void> {
     return (await page.screenshot()).toString('base64');
   };
 
+  async function save(name: string, shots: string[]) {
+    const sheet = await browser.newPage({ viewport: { width: 16 + shots.length * 406, height: 876 } });
+    const images = shots.map((png) => `<img src="data:image/png;base64,${png}">`);
+    await sheet.setContent(
+      `<body style="margin:16px;display:flex;gap:16px;background:#0E1116">${images.join('')}`,
+    );
+    await sheet.screenshot({ path: `docs/images/${name}.png` });
+    await sheet.close();
+  }
+
   await createSetup(app, 'Spring test', { reference: true });
   await createSetup(app, 'Richer for the final', { mainJet: '128' });
-  await recommendIn(app, THIN_AIR);
+  await recommendIn(app, COLD_AIR);
   const advice = await shot('recommendation');
   await app.tap('confirm');
   await app.count('graph-line', 3);
   const home = await shot('graph');
-  await app.tap(rowOf('Spring test'));
-  await app.tap('open-jet-chart');
-  const chart = await shot('change-over');
 
-  const sheet = await browser.newPage({ viewport: { width: 1234, height: 876 } });
-  const images = [home, advice, chart].map((png) => `<img src="data:image/png;base64,${png}">`);
-  await sheet.setContent(
-    `<body style="margin:16px;display:flex;gap:16px;background:#0E1116">${images.join('')}`,
-  );
-  await sheet.screenshot({ path: 'docs/images/overview.png' });
+  await app.reinstall();
+  for (const kart of KARTS) await addKart(app, kart);
+  await app.tap('open-board');
+  await typeFields(app, COLD_AIR);
+  const board = await shot('board-answer');
+  await app.tap({ id: 'board-answer', nth: 2 });
+  const card = await shot('opened-card');
+  await app.tap('close-sheet');
+  await app.tap('fitted-all');
+  await answers(app, ['Leave']);
+
+  for (const [temperatureC, verdict] of RUNS) {
+    await typeFields(app, { temperatureC });
+    await app.tap(on('Senior', `verdict-${verdict}`));
+    await app.tap('dismiss-notice');
+  }
+  await app.tap(on('Senior', 'open-kart'));
+  const kart = await shot('estimate');
+  await app.tap('run-row');
+  const run = await shot('when');
+  await app.back();
+  await app.tap('open-jet-chart');
+  const chart = await shot('jet-chart');
+  await page.getByTestId('hottest').scrollIntoViewIfNeeded();
+  const packing = await shot('jets-to-pack');
+
+  await save('overview', [home, advice, board]);
+  await save('workshop', [chart, packing]);
+  await save('board', [board, card]);
+  await save('runs', [kart, run]);
   await browser.close();
   close();
 }

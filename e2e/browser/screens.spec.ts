@@ -1,0 +1,72 @@
+import { expect } from '@playwright/test';
+import { LANGUAGES } from '../../src/core/records/preferences';
+import { axeFaults } from '../driver/axeFaults';
+import { test } from '../driver/browserTest';
+import { layoutFaults } from '../driver/layoutFaults';
+import { TOURS } from '../steps/tour';
+
+/** `SHOTS=<folder>` also saves a picture of each screen, and of each further screenful of it. */
+const SHOTS = process.env.SHOTS;
+
+const SETTINGS = [
+  { name: 'phone', width: 390, height: 844, locale: 'en-GB', colorScheme: 'light', axe: true },
+  { name: 'desktop-dark', width: 1280, height: 800, locale: 'en-GB', colorScheme: 'dark', axe: true },
+  ...LANGUAGES.map((locale) => ({
+    name: `small-${locale}`,
+    width: 320,
+    height: 640,
+    locale,
+    colorScheme: 'dark',
+  })),
+  { name: 'double-text', width: 390, height: 844, locale: 'en-GB', colorScheme: 'light', fontPx: 32 },
+];
+
+async function saveScreenfuls(page, path) {
+  const scrollOn = (share) =>
+    page.evaluate((by) => {
+      const top = [...document.querySelectorAll('.layer:not([inert]), [aria-modal]')].at(-1);
+      const scrollers = [...top.querySelectorAll('*')].filter(
+        (it) => getComputedStyle(it).overflowY === 'auto',
+      );
+      const moves = scrollers.map((it) => {
+        const before = it.scrollTop;
+        it.scrollTop = by && before + it.clientHeight * by;
+        return it.scrollTop - before;
+      });
+      return Math.max(0, ...moves) > 30;
+    }, share);
+  await scrollOn(0);
+  let screenful = 0;
+  do await page.screenshot({ path: `${path}-${screenful++}.png` });
+  while (await scrollOn(0.95));
+}
+
+for (const { name, width, height, locale, colorScheme, axe, fontPx } of SETTINGS) {
+  test.describe(name, () => {
+    test.use({ viewport: { width, height }, locale, colorScheme });
+
+    for (const [walk, tour] of Object.entries(TOURS)) {
+      test(`${walk}: nothing is split or cut off${axe ? ', and axe finds nothing' : ''}`, async ({
+        app,
+        page,
+      }) => {
+        if (fontPx) {
+          const devtools = await page.context().newCDPSession(page);
+          await devtools.send('Page.enable');
+          await devtools.send('Page.setFontSizes', { fontSizes: { standard: fontPx } });
+          await app.restart();
+          await expect(page.getByTestId('new-setup').locator('[dir]')).toHaveCSS('font-size', '34px');
+        }
+        const faults = [];
+        await tour(app, async (screen, waitFor) => {
+          await app.text(waitFor);
+          await page.evaluate(() => document.fonts.ready);
+          const found = [...(await page.evaluate(layoutFaults)), ...(axe ? await axeFaults(page) : [])];
+          faults.push(...found.map((fault) => `${screen}: ${fault}`));
+          if (SHOTS) await saveScreenfuls(page, `${SHOTS}/${name}/${walk}/${screen}`);
+        });
+        expect(faults).toEqual([]);
+      });
+    }
+  });
+}
