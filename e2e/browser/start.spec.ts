@@ -1,5 +1,5 @@
-import { gzipSync } from 'node:zlib';
 import { expect } from '@playwright/test';
+import { scriptBytes } from '../../bench/browser/script';
 import { axeFaults } from '../driver/axeFaults';
 import { test } from '../driver/browserTest';
 
@@ -8,13 +8,7 @@ const SCRIPT_BUDGET_BYTES = 250_000;
 test('the script fetched before the first screen fits its budget', async ({ page }) => {
   await page.goto('/');
   await page.getByText('No setups yet').waitFor();
-  // SQLite's worker keeps its own list, so what it loads is not here.
-  const fetched = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
-  const scripts = fetched.filter((url) => url.endsWith('.js') && !/worker|\/sw\.js/.test(url));
-  let bytes = 0;
-  for (const url of scripts) bytes += gzipSync(await (await page.request.get(url)).body()).length;
-
-  console.log(`First screen: ${bytes} bytes of gzipped script in ${scripts.length} files`);
+  const bytes = await scriptBytes(page);
   expect(bytes).toBeGreaterThan(50_000);
   expect(bytes).toBeLessThanOrEqual(SCRIPT_BUDGET_BYTES);
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { MAX_TEXT_SCALE, useScaledText } from './textScale';
 import { FONTS, type Tone, themedStyles } from './theme';
@@ -60,10 +61,17 @@ type Props = Omit<TextProps, 'maxFontSizeMultiplier'> & {
   maxScale?: number;
 };
 
-export function Text({ variant = 'body', tone = 'ink', centred, maxScale, style, ...rest }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'ink',
+  centred,
+  maxScale,
+  style,
+  ...rest
+}: Props) {
   const sized = useScaledText(
     [variants[variant], useTones()[tone], centred && centredStyle, style],
     maxScale ?? MAX_SCALES[variant] ?? MAX_TEXT_SCALE,
   );
   return <NativeText {...rest} {...sized} />;
-}
+});

@@ -18,11 +18,12 @@ export function PartNotes({ setup, parts = RULED_PARTS }: Props) {
   const unknown: readonly RuledPart[] = unknownParts(setup, model);
   return parts.flatMap((part) => {
     const value = setup[part];
-    if (!value) return [];
+    const illegal = value && !isLegal(setup, part, value, model);
+    if (!value || !(illegal || unknown.includes(part))) return [];
     const words = { part: t(`terms.field.${part}`), value: partText(part, value, format, t) };
     const legal = ruleListsOf(setup, model)[part].map((entry) => partText(part, entry, format, t));
     return [
-      !isLegal(setup, part, value, model) && (
+      illegal && (
         <Banner
           key={`${part}-illegal`}
           tone="caution"
