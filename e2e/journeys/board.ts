@@ -1,7 +1,7 @@
 import { journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
-import { addKart, answers, cardOf, KARTS, on } from '../steps/karts';
-import { createSetup, MILD_AIR, reviewFromWeatherStep, THIN_AIR } from '../steps/setups';
+import { addKart, answers, boardInMildAir, cardOf, KARTS, on } from '../steps/karts';
+import { createSetup, reviewFromWeatherStep, THIN_AIR } from '../steps/setups';
 
 // Each jet is the known-good one times (ρ / 1.1986)^¼, to the nearest whole number.
 journey('a race weekend with a Mini, a Junior and a Senior', async (app) => {
@@ -115,10 +115,7 @@ journey('board, chart and wizard agree for a kart, and home filters by it', asyn
 });
 
 journey('a fuel correction on the kart reaches the board, the chart and the wizard alike', async (app) => {
-  await addKart(app, KARTS[2]);
-  await app.tap('open-board');
-  await typeFields(app, MILD_AIR);
-  await answers(app, ['Leave 125']);
+  await boardInMildAir(app);
   await app.tap('open-kart');
   await app.tap('correct-fitted');
   await typeFields(app, { mainJet: '122', fuelDensity: '0.70' });
@@ -144,9 +141,7 @@ journey('a fuel correction on the kart reaches the board, the chart and the wiza
 });
 
 journey('a tap on an answer brings its card, where a run is logged', async (app) => {
-  await addKart(app, KARTS[2]);
-  await app.tap('open-board');
-  await typeFields(app, MILD_AIR);
+  await boardInMildAir(app);
   await app.tap('board-answer');
   await app.tap({ id: 'verdict-lean', within: 'opened-card' });
   await answers(app, ['Fit 126']);

@@ -1,14 +1,10 @@
 import { journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
-import { addKart, answers, KARTS } from '../steps/karts';
-import { MILD_AIR } from '../steps/setups';
+import { addKart, answers, boardInMildAir, KARTS, logRun } from '../steps/karts';
 
 async function kartWithRun(app, verdict) {
-  await addKart(app, KARTS[2]);
-  await app.tap('open-board');
-  await typeFields(app, MILD_AIR);
-  await app.tap(`verdict-${verdict}`);
-  await app.sees('run logged');
+  await boardInMildAir(app);
+  await logRun(app, verdict);
   await app.tap('open-kart');
   await app.count('run-row', 1);
 }

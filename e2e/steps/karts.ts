@@ -1,4 +1,5 @@
-import { createSetup } from './setups';
+import { typeFields } from './air';
+import { createSetup, MILD_AIR } from './setups';
 
 export const KARTS = [
   { name: 'Mini 7', mainJet: '118', engine: ['engineId-rotax-mini', 'restrictor-exhaust22'] },
@@ -22,5 +23,29 @@ export async function addKart(app, { name, mainJet, engine }) {
   await app.tap({ id: 'known-good', having: name });
   await app.tap('confirm');
   await app.count({ id: 'open-kart', having: name }, 1);
+  await app.back();
+}
+
+/** The board with one Senior, whose known-good 125 is right for this air. */
+export async function boardInMildAir(app) {
+  await addKart(app, KARTS[2]);
+  await app.tap('open-board');
+  await typeFields(app, MILD_AIR);
+  await answers(app, ['Leave 125']);
+}
+
+export async function logRun(app, verdict) {
+  await app.tap(`verdict-${verdict}`);
+  await app.sees('run logged', 'notice');
+  await app.tap('dismiss-notice');
+}
+
+/** From the board and back. */
+export async function correctFitted(app, fields) {
+  await app.tap('open-kart');
+  await app.tap('correct-fitted');
+  await typeFields(app, fields);
+  await app.tap('confirm');
+  await app.count('airScrewTurns', 0);
   await app.back();
 }

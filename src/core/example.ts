@@ -20,6 +20,8 @@ const KARTS: (Engine & { name: string })[] = [
   SENIOR,
 ];
 
+export const EXAMPLE_KART_NAMES = KARTS.map(({ name }) => name);
+
 /** Hours ago, °C, % and hPa. */
 type Session = readonly [number, number, number, number];
 const PRACTICE: Session = [48, 19, 55, 1004];

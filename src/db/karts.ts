@@ -1,3 +1,4 @@
+import { RUNS_COUNTED } from '../core/learning/estimate';
 import type { Sql } from '../core/ports/sql';
 import type { Run } from '../core/records/kart';
 import { selectRecords } from './records';
@@ -12,17 +13,20 @@ const NEWEST_FIRST = 'ORDER BY at DESC, rowid DESC';
 export const listRuns = (sql: Sql, kartId: string, limit = -1) =>
   selectRecords(sql, RUNS, `WHERE kartId = ? ${NEWEST_FIRST} LIMIT ${limit}`, [kartId]);
 
-/** For every kart, the newest `limit` dry runs `among` its latest, newest first. */
-export async function dryRunsByKart(
-  sql: Sql,
-  limit: number,
-  among: number,
-): Promise<{ kartId: string; runs: Run[] }[]> {
-  const latest = `SELECT rowid AS place, data FROM runs WHERE kartId = karts.id ${NEWEST_FIRST} LIMIT ${among}`;
-  // Not sorted again, so that SQLite stops reading at the limit.
-  const dry = `SELECT place FROM (${latest}) WHERE NOT data ->> 'wet' LIMIT ${limit}`;
-  const wanted = `SELECT run.rowid FROM karts JOIN runs run ON run.rowid IN (${dry})`;
-  const runs = await selectRecords(sql, RUNS, `WHERE rowid IN (${wanted}) ${NEWEST_FIRST}`);
-  const karts = await sql.run<{ id: string }>('SELECT id FROM karts');
-  return karts.map(({ id }) => ({ kartId: id, runs: runs.filter(({ kartId }) => kartId === id) }));
+/** What bears on advice, for one kart or all: the runs that teach, and every earlier dry one marked lean. */
+export async function adviceRuns(sql: Sql, kartId?: string): Promise<{ kartId: string; runs: Run[] }[]> {
+  const karts = '(SELECT id FROM karts WHERE id = coalesce(?, id))';
+  const only = kartId ?? null;
+  const dry = "SELECT rowid FROM runs WHERE kartId = kart.id AND NOT data ->> 'wet'";
+  const teaching = `SELECT run.rowid FROM ${karts} kart
+    JOIN runs run ON run.rowid IN (${dry} ${NEWEST_FIRST} LIMIT ${RUNS_COUNTED})`;
+  // `instr` spares most rows the parsing of their JSON.
+  const lean = `SELECT rowid FROM runs WHERE kartId IN ${karts}
+    AND instr(data, '"lean"') AND data ->> 'verdict' = 'lean' AND NOT data ->> 'wet'`;
+  const runs = await selectRecords(sql, RUNS, `WHERE rowid IN (${teaching} UNION ${lean}) ${NEWEST_FIRST}`, [
+    only,
+    only,
+  ]);
+  const ids = await sql.run<{ id: string }>(`SELECT id FROM ${karts}`, [only]);
+  return ids.map(({ id }) => ({ kartId: id, runs: runs.filter((run) => run.kartId === id) }));
 }

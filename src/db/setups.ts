@@ -1,7 +1,9 @@
 import type { Sql } from '../core/ports/sql';
 import { confirmedOrigin } from '../core/recommend/source';
+import type { Fitting } from '../core/records/kart';
+import { isSameEngine, tuneOf } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
-import type { EngineId } from '../core/records/tune';
+import type { EngineId, Fuel } from '../core/records/tune';
 import { columnsOf, fromRow, type Row, requireRecord, selectRecords, updateRecord } from './records';
 import { readSettings } from './settings';
 import { CHANGES, KARTS, NOTES, SETUPS } from './tables';
@@ -94,9 +96,30 @@ export async function markReference(sql: Sql, id: string | null): Promise<void> 
   if (id) await confirm(sql, id, { isReference: true, hidden: false });
 }
 
+/** A kart with no fitting on record is taken to carry this setup, or what the board last fitted for it. */
+async function fittingOf(sql: Sql, setup: Setup): Promise<Fitting> {
+  const { referenceFitting: fitting } = await readSettings(sql);
+  const holds = fitting?.setupId === setup.id && isSameEngine(fitting.tune, setup);
+  return holds ? fitting : { tune: tuneOf(setup), at: setup.updatedAt };
+}
+
+/** Naming a setup changes no part in the kart. It is the user's latest word, so a learned target gives way. */
 export async function markKnownGood(sql: Sql, kartId: string, setupId: string): Promise<void> {
+  const kart = await requireRecord(sql, KARTS, kartId);
+  const carried = await requireRecord(sql, SETUPS, kart.knownGoodSetupId ?? setupId);
+  const fitted = kart.fitted ?? (await fittingOf(sql, carried));
   await confirm(sql, setupId, { kartId });
-  await updateRecord(sql, KARTS, kartId, { knownGoodSetupId: setupId });
+  await updateRecord(sql, KARTS, kartId, { knownGoodSetupId: setupId, fitted, target: null });
+}
+
+/** An edit to a known-good setup changes no part in its kart either, but a corrected fuel was the kart's too. */
+export async function followKnownGood(sql: Sql, before: Setup, after: Fuel): Promise<void> {
+  for (const kart of await selectRecords(sql, KARTS, 'WHERE knownGoodSetupId = ?', [before.id])) {
+    const { tune, at } = kart.fitted ?? (await fittingOf(sql, before));
+    const sameFuel = tune.fuelDensity === before.fuelDensity && tune.oilPercent === before.oilPercent;
+    const { fuelDensity, oilPercent } = sameFuel ? after : tune;
+    await updateRecord(sql, KARTS, kart.id, { fitted: { tune: { ...tune, fuelDensity, oilPercent }, at } });
+  }
 }
 
 /** Newest first. */

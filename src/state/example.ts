@@ -1,6 +1,8 @@
-import { type ExampleWords, exampleWeekend } from '../core/example';
+import { EXAMPLE_KART_NAMES, type ExampleWords, exampleWeekend } from '../core/example';
 import type { Sql } from '../core/ports/sql';
 import { EXAMPLE_PREFIX } from '../core/records/exampleId';
+import { isSample } from '../core/records/weather';
+import { IN_LIST } from '../db/records';
 import { insertMissing, removeRecords, type Undo } from '../db/remove';
 import { readSettings, writeSettings } from '../db/settings';
 import { KARTS, SETUPS, TABLES, type Table, TRACKS } from '../db/tables';
@@ -16,10 +18,23 @@ export const loadExample = (words: ExampleWords) =>
     if (!(await readSettings(sql)).boardAir) await writeSettings(sql, { boardAir: weekend.boardAir });
   });
 
-async function removeFrom(sql: Sql, table: Table): Promise<Undo> {
-  const rows = await sql.run<{ id: string }>(
-    `SELECT id FROM ${table.name} WHERE id GLOB '${EXAMPLE_PREFIX}*'`,
+const EXAMPLE = `GLOB '${EXAMPLE_PREFIX}*'`;
+
+/** Whether removing the example would take something that the user has typed or logged. */
+export async function exampleHoldsOwnWork(): Promise<boolean> {
+  const found = await services().db.run(
+    `SELECT id FROM setups WHERE id ${EXAMPLE} AND data ->> 'updatedAt' <> createdAt
+     UNION ALL SELECT id FROM notes WHERE setupId ${EXAMPLE} AND id NOT ${EXAMPLE}
+     UNION ALL SELECT id FROM runs WHERE kartId ${EXAMPLE} AND id NOT ${EXAMPLE}
+     UNION ALL SELECT id FROM karts WHERE id ${EXAMPLE}
+       AND (knownGoodSetupId NOT ${EXAMPLE} OR data ->> 'name' NOT ${IN_LIST}) LIMIT 1`,
+    [JSON.stringify(EXAMPLE_KART_NAMES)],
   );
+  return found.length > 0;
+}
+
+async function removeFrom(sql: Sql, table: Table): Promise<Undo> {
+  const rows = await sql.run<{ id: string }>(`SELECT id FROM ${table.name} WHERE id ${EXAMPLE}`);
   return removeRecords(
     sql,
     table,
@@ -31,7 +46,7 @@ async function removeFrom(sql: Sql, table: Table): Promise<Undo> {
 export const removeExample = (message: NoticeMessage) =>
   writeUndoable(message, async (sql) => {
     const { boardAir } = await readSettings(sql);
-    const madeUp = boardAir?.weather.caveats.includes('sample');
+    const madeUp = boardAir && isSample(boardAir.weather);
     if (madeUp) await writeSettings(sql, { boardAir: null });
     const undos: Undo[] = [];
     for (const table of [SETUPS, KARTS, TRACKS]) undos.unshift(await removeFrom(sql, table));

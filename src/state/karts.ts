@@ -1,11 +1,12 @@
 import { isElsewhere } from '../core/atTrack';
+import type { Sql } from '../core/ports/sql';
 import type { Kart } from '../core/records/kart';
 import type { Engine, Tune } from '../core/records/tune';
 import type { Weather } from '../core/records/weather';
 import { engineOf } from '../core/setupDraft';
 import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
-import { removeRecords } from '../db/remove';
-import { writeSettings } from '../db/settings';
+import { removeRecords, type Undo } from '../db/remove';
+import { readSettings, writeSettings } from '../db/settings';
 import { markKnownGood } from '../db/setups';
 import { KARTS, TRACKS } from '../db/tables';
 import { rememberReading } from '../db/tracks';
@@ -40,13 +41,24 @@ export const setTarget = (id: string, target: Kart['target'], message: NoticeMes
 /** The parts of a kart or, on a board with no karts, of the reference. */
 export type Fit = { tune: Tune } & ({ kartId: string } | { setupId: string });
 
-export const recordFitted = (fits: readonly Fit[]) =>
-  write(async (sql) => {
-    const at = timestamp();
-    for (const fit of fits) {
-      if ('kartId' in fit) await updateRecord(sql, KARTS, fit.kartId, { fitted: { tune: fit.tune, at } });
-      else await writeSettings(sql, { referenceFitting: { ...fit, at } });
-    }
+async function record(sql: Sql, fit: Fit): Promise<Undo> {
+  const at = timestamp();
+  if ('kartId' in fit) {
+    const { fitted } = await updateRecord(sql, KARTS, fit.kartId, { fitted: { tune: fit.tune, at } });
+    return (later) => updateRecord(later, KARTS, fit.kartId, { fitted });
+  }
+  const { referenceFitting } = await readSettings(sql);
+  await writeSettings(sql, { referenceFitting: { ...fit, at } });
+  return (later) => writeSettings(later, { referenceFitting });
+}
+
+export const recordFitted = (fits: readonly Fit[], message: NoticeMessage) =>
+  writeUndoable(message, async (sql) => {
+    const undos: Undo[] = [];
+    for (const fit of fits) undos.push(await record(sql, fit));
+    return async (later) => {
+      for (const undo of undos) await undo(later);
+    };
   });
 
 /** Air from another height than the track's is not that track's. */

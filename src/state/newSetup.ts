@@ -1,7 +1,9 @@
 import { blankAirDraft } from '../core/airDraft/draft';
 import { baselineTune } from '../core/model';
 import { engineRequest } from '../core/recommend/standing';
+import { isExample, unlessExample } from '../core/records/exampleId';
 import type { Kart } from '../core/records/kart';
+import { isSameEngine } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
 import type { Track } from '../core/records/track';
 import type { Engine } from '../core/records/tune';
@@ -10,26 +12,32 @@ import { currentModel } from './model';
 import { loadLastSetup, loadSetup } from './queries';
 import { useStore } from './store';
 
+const lastOwnSetup = async (filter?: Parameters<typeof loadLastSetup>[0]) =>
+  unlessExample(await loadLastSetup(filter));
+
+const ownReference = () => unlessExample(useStore.getState().reference);
+
 /** That engine's last fuel, oil and parts, or else its baseline's. */
 export async function startingValues(engine: Engine) {
-  const last = await loadLastSetup({ engineId: engine.engineId, evo: engine.evo });
+  const last = await lastOwnSetup({ engineId: engine.engineId, evo: engine.evo });
   return fuelAndPartsOf(last ?? baselineTune(engine, currentModel()));
 }
 
 /** The fuel and parts that the board takes the kart to have. */
 async function valuesInKart(kart: Kart) {
   const knownGood = kart.knownGoodSetupId ? await loadSetup(kart.knownGoodSetupId) : null;
-  const known = { reference: useStore.getState().reference, kart, knownGood, runs: [] };
+  const known = { reference: ownReference(), kart, knownGood, runs: [] };
   const { fitted, source } = engineRequest(kart, known, currentModel());
   return fuelAndPartsOf(fitted ?? source.tune);
 }
 
 /** The default engine, or else the reference's, with the carburetor that it last had. Evo at first. */
 async function startingEngine(): Promise<Engine> {
-  const { preferences, reference } = useStore.getState();
+  const { preferences } = useStore.getState();
+  const reference = ownReference();
   const engineId =
-    preferences.defaultEngineId ?? reference?.engineId ?? (await loadLastSetup())?.engineId ?? 'rotax-senior';
-  const known = reference?.engineId === engineId ? reference : await loadLastSetup({ engineId });
+    preferences.defaultEngineId ?? reference?.engineId ?? (await lastOwnSetup())?.engineId ?? 'rotax-senior';
+  const known = reference?.engineId === engineId ? reference : await lastOwnSetup({ engineId });
   return { engineId, evo: known?.evo ?? currentModel().presets[engineId].evo !== null, restrictor: null };
 }
 
@@ -39,19 +47,27 @@ export function placeOf({ weather }: Setup, track?: Track) {
   return weather.kind === 'measured' ? { altitudeM: weather.altitudeM, pressureKind: null } : null;
 }
 
+/** The reference's kart, if no other could be meant: advice from its setup must heed its runs. */
+function onlyKartOf(engine: Engine): Kart | undefined {
+  const [kart, another] = useStore
+    .getState()
+    .karts.filter((it) => isSameEngine(it, engine) && !isExample(it));
+  return !another && kart?.id === ownReference()?.kartId ? kart : undefined;
+}
+
 /** Where a new setup starts: the last place and parts, but never earlier air. */
 export async function newSetupDraft(kartId?: string): Promise<SetupDraft> {
   const { karts, tracks } = useStore.getState();
   const kart = karts.find(({ id }) => id === kartId);
   const engine = kart ? engineOf(kart) : await startingEngine();
-  const last = await loadLastSetup();
+  const last = await lastOwnSetup();
   const track = tracks.find(({ id }) => id === last?.trackId);
   return {
     ...UNFILLED,
     ...engine,
     ...(kart ? await valuesInKart(kart) : await startingValues(engine)),
     ...trackFields(track),
-    kartId: kart?.id ?? null,
+    kartId: (kart ?? onlyKartOf(engine))?.id ?? null,
     asKnownGood: kart?.knownGoodSetupId === null,
     air: blankAirDraft(last && placeOf(last, track)),
   };

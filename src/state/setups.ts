@@ -8,7 +8,7 @@ import type { Track } from '../core/records/track';
 import type { Tune } from '../core/records/tune';
 import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
 import { removeRecords } from '../db/remove';
-import { findReference, markKnownGood, markReference } from '../db/setups';
+import { findReference, followKnownGood, markKnownGood, markReference } from '../db/setups';
 import { CHANGES, KARTS, SETUPS, TRACKS } from '../db/tables';
 import { findOrCreateTrack, rememberReading } from '../db/tracks';
 import { writeAndClearDraft } from './draft';
@@ -121,6 +121,7 @@ export function updateSetup(id: string, input: SetupInput, options: SaveOptions 
     if (after.trackId && !(sameAir && after.trackId === before.trackId)) {
       await rememberReading(sql, after.trackId, after.weather);
     }
+    await followKnownGood(sql, before, isSameEngine(before, after) ? after : before);
     await releaseKnownGood(sql, before, after);
     await markAsAsked(sql, id, after.kartId, options);
   });

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import type { Trusted } from '../core/recommend/source';
 import type { Known } from '../core/recommend/standing';
+import { unlessExample } from '../core/records/exampleId';
 import { useSetup } from './queries';
-import { useRuns } from './runs';
+import { useAdviceRuns } from './runs';
 import { useStore } from './store';
 
 /** What advice for a setup of this kart, or of none, may rest on. Null until the known-good setup is read. */
 export function useTrusted(kartId: string | null | undefined): Trusted | null {
-  const reference = useStore((state) => state.reference);
+  const reference = useStore((state) => unlessExample(state.reference));
   const kart = useStore((state) => state.karts.find(({ id }) => id === kartId));
   const knownGood = useSetup(kart?.knownGoodSetupId ?? null).data;
   const waiting = Boolean(kart?.knownGoodSetupId) && knownGood === undefined;
@@ -20,7 +21,7 @@ export function useTrusted(kartId: string | null | undefined): Trusted | null {
 /** That, and the kart's runs. Null until all of it is read. */
 export function useKnown(kartId: string | null | undefined): Known | null {
   const trusted = useTrusted(kartId);
-  const runs = useRuns(trusted?.kart?.id);
+  const runs = useAdviceRuns(trusted?.kart?.id);
   return useMemo(() => {
     if (!trusted || (trusted.kart && !runs)) return null;
     return { ...trusted, runs: runs ?? [] };

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isExample } from '../core/records/exampleId';
 import { useStore } from '../state/store';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Menu } from './Menu';
 import { useBusy } from './useBusy';
 
 const actions = () => import('../state/example');
@@ -38,6 +40,9 @@ export function ExampleBanner() {
     [...karts, ...tracks, reference].some((record) => record && isExample(record)),
   );
   const remove = async () => (await actions()).removeExample({ text: t('home.exampleRemoved') });
+  const [asking, setAsking] = useState(false);
+  const removeOrAsk = async () =>
+    (await (await actions()).exampleHoldsOwnWork()) ? setAsking(true) : remove();
   if (!loaded) return null;
   return (
     <Banner tone="caution" text={t('home.example')} testID="example">
@@ -45,9 +50,25 @@ export function ExampleBanner() {
         compact
         label={t('home.removeExample')}
         disabled={busy}
-        onPress={() => run(remove)}
+        onPress={() => run(removeOrAsk)}
         testID="remove-example"
       />
+      {asking && (
+        <Menu
+          title={t('home.exampleChanged')}
+          onClose={() => setAsking(false)}
+          items={[
+            {
+              icon: 'remove',
+              danger: true,
+              label: t('home.removeExample'),
+              detail: t('home.exampleChangedDetail'),
+              testID: 'confirm',
+              onPress: () => run(remove),
+            },
+          ]}
+        />
+      )}
     </Banner>
   );
 }

@@ -1,10 +1,12 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HelpTopic } from '../i18n/help/load';
 import { services } from '../state/services';
-import { IconButton } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
+import { Columns } from '../ui/Layout';
 import { Screen, type ScreenProps } from '../ui/Screen';
 import { Sheet, SheetFrame, type SheetProps } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { NoticeHost } from './NoticeHost';
 
 const goBack = () => services().navigator.back();
@@ -67,8 +69,34 @@ export function SheetPage({ help, ...sheet }: SheetContent & { help?: HelpTopic 
   );
 }
 
+type DialogProps = SheetContent & {
+  onClose: () => void;
+  /** It holds input that closing would lose, so it asks first. */
+  unsaved?: boolean;
+};
+
 /** A sheet inside a screen, shown while it is mounted. A failed save shows in it, not under it. */
-export function Dialog(sheet: SheetContent & { onClose: () => void }) {
+export function Dialog({ unsaved, onClose, footer, ...sheet }: DialogProps) {
   const { t } = useTranslation();
-  return <Sheet {...sheet} closeLabel={t('common.close')} notice={<NoticeHost />} />;
+  const [asking, setAsking] = useState(false);
+  const question = (
+    <>
+      <Text variant="strong" centred role="alert">
+        {t('wizard.leave')}
+      </Text>
+      <Columns>
+        <Button kind="danger" label={t('wizard.discard')} onPress={onClose} testID="discard" />
+        <Button label={t('common.cancel')} onPress={() => setAsking(false)} testID="keep-editing" />
+      </Columns>
+    </>
+  );
+  return (
+    <Sheet
+      {...sheet}
+      onClose={unsaved ? () => setAsking(!asking) : onClose}
+      footer={asking ? question : footer}
+      closeLabel={t('common.close')}
+      notice={<NoticeHost />}
+    />
+  );
 }

@@ -64,11 +64,15 @@ type Place = Pick<Track, 'altitudeM' | 'pressureKind'>;
 const chosenKind = ({ altitudeM, pressureKind }: Place) =>
   altitudeM !== null && altitudeM > PRESSURE_KIND_MATTERS_ABOVE_M ? pressureKind : null;
 
-/** Where a reading was taken. A station's kind of pressure says nothing of the team's barometer. */
-export function placeOfReading(weather: Weather | undefined): Place | null {
+/**
+ * Where a reading was taken. A station's kind of pressure says nothing of the team's barometer. A sea-level
+ * figure at a wrong altitude gives a wrong jet, so that kind is asked again unless the team is `stillThere`.
+ */
+export function placeOfReading(weather: Weather | undefined, stillThere: boolean): Place | null {
   if (weather?.kind !== 'measured') return null;
   const { altitudeM, source, pressureKind } = weather;
-  return { altitudeM, pressureKind: source === 'manual' ? pressureKind : null };
+  const holds = source === 'manual' && (stillThere || pressureKind === 'local');
+  return { altitudeM, pressureKind: holds ? pressureKind : null };
 }
 
 /** An empty form, or one with a track's altitude and pressure kind. */

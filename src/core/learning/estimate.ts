@@ -5,7 +5,7 @@ import { type Run, VERDICTS } from '../records/kart';
 export type Judged = Pick<Run, 'tune' | 'verdict' | 'wet'>;
 
 /** Engines wear and are rebuilt, so only this many of the latest dry runs count. */
-const RUNS_COUNTED = 30;
+export const RUNS_COUNTED = 30;
 
 /** A mixture within this share of the optimum feels right. */
 export const RIGHT_WITHIN = 0.02;

@@ -1,5 +1,6 @@
 import { richnessIndex } from '../mixture/richness';
 import type { Model } from '../model';
+import type { Tune } from '../records/tune';
 import { type Judged, RIGHT_WITHIN, teachingRuns } from './estimate';
 
 const MAX_LEAN_STEP = 0.035;
@@ -7,20 +8,29 @@ const MAX_LEAN_STEP = 0.035;
 /** The same jet in nearly the same air counts as the same richness. */
 const SAME_WITHIN = 0.003;
 
-/**
- * The richness that advice must stay above, or null. A lean verdict holds until a later run contradicts it.
- * While a learned target is followed, one step is also at most 3.5% leaner than the last dry run.
- */
-export function richnessFloor(runs: readonly Judged[], followsTarget: boolean, model: Model): number | null {
-  let floor = 0;
+/** The richest mixture that a dry run was marked lean at, unless a later run says otherwise. Newest first. */
+export function leanMark(runs: readonly Judged[], model: Model): number | null {
+  let mark = 0;
   // Later runs show that this richness and all above it are not lean.
   let cleared = Number.POSITIVE_INFINITY;
-  for (const [age, { tune, verdict }] of teachingRuns(runs).entries()) {
+  for (const { tune, verdict } of runs.filter(({ wet }) => !wet)) {
     const richness = richnessIndex(tune, model);
-    if (age === 0 && followsTarget) floor = richness * (1 - MAX_LEAN_STEP);
     if (verdict !== 'lean')
       cleared = Math.min(cleared, verdict === 'rich' ? richness * (1 - 2 * RIGHT_WITHIN) : richness);
-    else if (richness < cleared) floor = Math.max(floor, richness * (1 + SAME_WITHIN));
+    else if (richness < cleared) mark = Math.max(mark, richness * (1 + SAME_WITHIN));
   }
-  return floor || null;
+  return mark || null;
+}
+
+export const isMarkedLean = (tune: Tune, mark: number | null | undefined, model: Model) =>
+  mark != null && richnessIndex(tune, model) <= mark;
+
+/**
+ * The richness that advice must stay above, or null: the lean mark and, while a learned target is followed,
+ * one step of 3.5% from the last dry run.
+ */
+export function richnessFloor(runs: readonly Judged[], followsTarget: boolean, model: Model): number | null {
+  const last = followsTarget && teachingRuns(runs)[0];
+  const step = last ? richnessIndex(last.tune, model) * (1 - MAX_LEAN_STEP) : 0;
+  return Math.max(step, leanMark(runs, model) ?? 0) || null;
 }

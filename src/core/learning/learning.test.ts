@@ -25,6 +25,11 @@ test('a lean verdict holds until a later run says otherwise', () => {
   expect(richnessFloor([run(130, 'lean'), run(129, 'right')], false, MODEL)).toBeGreaterThan(1);
 });
 
+test('a lean verdict outlasts any number of richer runs', () => {
+  const runs = [...Array(100).fill(run(134, 'right')), run(130, 'lean')];
+  expect(richnessFloor(runs, false, MODEL)).toBeGreaterThan(1);
+});
+
 test('in 2,000 simulated seasons, six runs find the optimum without running lean', () => {
   const draws = fc.sample(fc.noBias(fc.nat(1e6)), { seed: 34, numRuns: 50_000 });
   const random = () => draws.pop() / 1e6;
@@ -45,7 +50,7 @@ test('in 2,000 simulated seasons, six runs find the optimum without running lean
       runs.unshift({ tune: fitted, verdict: VERDICTS[said], wet: false });
 
       richness = estimateRichness(runs, MODEL).richness;
-      const kart = { name: 'kart', target: { richness, law: 'venturi', lastRun: fitted } };
+      const kart = { id: 'kart', name: 'kart', target: { richness, law: 'venturi', lastRun: fitted } };
       const source = chooseSource(fitted, { reference: null, kart, knownGood }, MODEL);
       const minRichness = richnessFloor(runs, true, MODEL);
       const next = recommend({ ...fitted, source, weather: anyAir(), minRichness }, MODEL).advice.tune;

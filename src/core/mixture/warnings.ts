@@ -38,3 +38,10 @@ export function leanWarnings(
     return [{ band, level: band === 'low' ? 'note' : level, leanPct, law }];
   });
 }
+
+/** Of several mixtures to compare with, the one that finds the tune most dangerously lean, or else the first. */
+export function strictest(tune: Tune, first: Snapshot, others: readonly Snapshot[], model: Model): Snapshot {
+  const gravity = (against: Snapshot) =>
+    Math.max(0, ...leanWarnings(tune, against, model).map((it) => (it.level === 'note' ? 0 : it.leanPct)));
+  return others.reduce((worst, other) => (gravity(other) > gravity(worst) ? other : worst), first);
+}

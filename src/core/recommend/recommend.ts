@@ -1,9 +1,10 @@
 import { airDensityOf } from '../air/density';
+import { isMarkedLean } from '../learning/floor';
 import { bandDeltas, type PerBand } from '../mixture/curve';
 import { unknownParts } from '../mixture/needle';
 import { remembered } from '../mixture/remembered';
 import { percentOf, richnessDelta } from '../mixture/richness';
-import { type LeanWarning, leanWarnings } from '../mixture/warnings';
+import { type LeanWarning, leanWarnings, strictest } from '../mixture/warnings';
 import { baselineOf, MODEL_VERSION, type Model, type PresetStatus } from '../model';
 import { availableMainJets } from '../parts/choices';
 import { JETTING_FIELDS, type JettingField, type Origin, type Snapshot } from '../records/origin';
@@ -25,6 +26,8 @@ export type Request = Fuel & {
   fitted?: Tune | null;
   /** The real jet's richness index will be above this. */
   minRichness?: number | null;
+  /** The kart's runs found this richness lean. */
+  leanMark?: number | null;
 };
 
 export type PartChange = { part: JettingField; from: string | number; to: string | number };
@@ -41,6 +44,7 @@ export type Advice = {
   deltas: PerBand;
   remaining: Remaining[];
   warnings: LeanWarning[];
+  warnedAgainst: Snapshot;
   unknownParts: ('needle' | 'atomizer')[];
 };
 
@@ -50,7 +54,7 @@ export type Recommendation = {
   /** Null when no jet at hand is safe; `mainJet.jetToGet` then names one. */
   advice: Advice | null;
   /** What is fitted, or else the named setup, run unchanged in today's air. */
-  ifLeft: { tune: Tune; deltas: PerBand; warnings: LeanWarning[]; airMovedPct: number };
+  ifLeft: { tune: Tune; deltas: PerBand; warnings: LeanWarning[]; markedLean: boolean; airMovedPct: number };
   split: Split;
   /** Set when the answer rests on a baseline, directly or through the setup being adapted. */
   presetStatus: PresetStatus | null;
@@ -114,11 +118,12 @@ function deltasFromSource(tune: Tune, snapshot: Snapshot, model: Model): PerBand
   };
 }
 
-function advise(request: Request, current: Tune, model: Model): Advice {
-  const { snapshot } = request.source;
+function advise(request: Request, current: Tune, heldRicher: boolean, model: Model): Advice {
+  const { snapshot, alsoAgainst } = request.source;
   const { wanted, given: tune } = carryEachPart(request, model);
   const jetting = jettingOf(tune);
   const deltas = deltasFromSource(tune, snapshot, model);
+  const warnedAgainst = strictest(tune, snapshot, alsoAgainst, model);
   return {
     jetting,
     tune,
@@ -130,8 +135,10 @@ function advise(request: Request, current: Tune, model: Model): Advice {
     })),
     replacements: replacementsBetween(wanted, tune, model),
     deltas,
-    remaining: remainingDifferences(deltas, jetting, model),
-    warnings: leanWarnings(tune, snapshot, model),
+    // What is rich on purpose needs no remedy, least of all a leaner part.
+    remaining: remainingDifferences(deltas, jetting, model).filter((it) => !heldRicher || it.deltaPct < 0),
+    warnings: leanWarnings(tune, warnedAgainst, model),
+    warnedAgainst,
     unknownParts: unknownParts(jetting, model),
   };
 }
@@ -154,11 +161,12 @@ export function recommend(request: Request, model: Model): Recommendation {
   return {
     source,
     mainJet,
-    advice: mainJet.chosen && advise(request, current, model),
+    advice: mainJet.chosen && advise(request, current, mainJet.heldRicher, model),
     ifLeft: {
       tune: left,
       deltas: deltasFromSource(left, snapshot, model),
-      warnings: leanWarnings(left, snapshot, model),
+      warnings: leanWarnings(left, strictest(left, snapshot, source.alsoAgainst, model), model),
+      markedLean: isMarkedLean(left, request.leanMark, model),
       airMovedPct: percentOf(airDensityOf(request.weather) / airDensityOf(current.weather)),
     },
     split: splitChange(anchor, inToday(anchor, request), model.law),

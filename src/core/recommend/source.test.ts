@@ -10,7 +10,7 @@ const reference = setup('Reference');
 const knownGood = setup('Known good', { mainJet: 128 });
 const lastRun = tune({ mainJet: 118, weather: THIN });
 const target = { richness: richnessIndex(lastRun, MODEL), law: 'venturi', lastRun };
-const kart = { name: 'Kart 7', target };
+const kart = { id: 'kart', name: 'Kart 7', target };
 
 const answer = (source, weather, model = MODEL) => recommend({ ...adapting(tune(), weather), source }, model);
 const adapt = (from, weather) => {

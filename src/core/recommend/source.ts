@@ -1,10 +1,13 @@
 import { conditionsOf, idealMainJet, richnessIndex } from '../mixture/richness';
+import { strictest } from '../mixture/warnings';
 import { baselineTune, MODEL_VERSION, type Model } from '../model';
+import { isExample } from '../records/exampleId';
 import type { Kart, Target } from '../records/kart';
 import { JETTING_FIELDS, type Origin, type Snapshot, type SourceKind } from '../records/origin';
 import { isSameEngine, jettingOf, tuneOf } from '../records/pick';
 import type { Setup } from '../records/setup';
 import type { Engine, Law, Tune } from '../records/tune';
+import { isSample, type Weather } from '../records/weather';
 
 /** A saved setup, or one being edited. A new one has no id yet. */
 export type SourceSetup = Tune & Pick<Setup, 'name' | 'origin'> & { id?: string };
@@ -27,21 +30,34 @@ export type Source = {
   tune: Tune;
   /** What the sums start from. Adapting a recommended setup goes back to that setup's own source. */
   snapshot: Snapshot;
+  /** What lean warnings also compare with: values confirmed before an edit, or the kart's target. */
+  alsoAgainst: Snapshot[];
   /** Why the reference was not used. Set only for a baseline. */
   passedOver: PassedOver | null;
 };
 
 function sourceOf(kind: SourceKind, name: string, setup: Tune): Source {
   const tune = tuneOf(setup);
-  return { kind, name, tune, snapshot: { kind, name, tune, edits: [] }, passedOver: null };
+  return { kind, name, tune, snapshot: { kind, name, tune, edits: [] }, alsoAgainst: [], passedOver: null };
+}
+
+/** Advice follows an edit to a trusted setup, but is warned of until the user has confirmed that edit. */
+function trustedSource(kind: SourceKind, setup: SourceSetup): Source {
+  const source = sourceOf(kind, setup.name, setup);
+  const origin = originOf(setup);
+  const edited =
+    origin?.kind === 'confirmed' && JSON.stringify(tuneOf(origin.tune)) !== JSON.stringify(source.tune);
+  return edited ? { ...source, alsoAgainst: [origin] } : source;
 }
 
 /** The base's parts, with the jet that gives the learned richness in the air where it was learned. */
-function targetSource(name: string, target: Target, base: Tune, model: Model): Source {
+function targetSource(kart: Kart, target: Target, base: Tune, model: Model): Source {
   const shift = target.richness / richnessIndex(target.lastRun, { ...model, law: target.law });
   const learned = { ...conditionsOf(target.lastRun), mainJet: target.lastRun.mainJet * Math.sqrt(shift) };
   const mainJet = idealMainJet(learned, conditionsOf(base), model.law);
-  return { ...sourceOf('target', name, { ...base, mainJet }), tune: tuneOf(base) };
+  const madeUp = isExample(kart) || isSample(target.lastRun.weather);
+  const weather: Weather = madeUp ? { ...base.weather, caveats: ['sample'] } : base.weather;
+  return { ...sourceOf('target', kart.name, { ...base, mainJet, weather }), tune: tuneOf(base) };
 }
 
 function whyPassedOver(engine: Engine, reference: Engine | null): PassedOver {
@@ -55,17 +71,18 @@ export function chooseSource(engine: Engine, { reference, kart, knownGood }: Tru
   const fits = <Other extends Engine>(other?: Other | null): other is Other =>
     other != null && isSameEngine(other, engine);
 
-  const source = fits(knownGood)
-    ? sourceOf('knownGood', knownGood.name, knownGood)
-    : fits(reference)
-      ? sourceOf('reference', reference.name, reference)
-      : {
-          ...sourceOf('baseline', '', baselineTune(engine, model)),
-          passedOver: whyPassedOver(engine, reference),
-        };
-  return kart?.target && fits(kart.target.lastRun)
-    ? targetSource(kart.name, kart.target, source.tune, model)
-    : source;
+  if (kart?.target && fits(kart.target.lastRun))
+    return targetSource(kart, kart.target, fits(knownGood) ? knownGood : kart.target.lastRun, model);
+  if (fits(knownGood)) return trustedSource('knownGood', knownGood);
+  if (fits(reference)) return trustedSource('reference', reference);
+  const baseline = sourceOf('baseline', '', baselineTune(engine, model));
+  return { ...baseline, passedOver: whyPassedOver(engine, reference) };
+}
+
+/** The kart's accepted target for this engine, if it has one. */
+export function targetsOf(engine: Engine, trusted: Trusted, model: Model): Snapshot[] {
+  const source = trusted.kart?.target && chooseSource(engine, trusted, model);
+  return source?.kind === 'target' ? [source.snapshot] : [];
 }
 
 /** The stored copy of this setup, if it is the reference or known-good and so its own source. */
@@ -98,19 +115,24 @@ function snapshotWithEdits({ kind, name, tune, edits, recommended }: Origin, set
 export function adaptSource(setup: SourceSetup, trusted: Trusted): Source {
   const own = sourceOf('setup', setup.name, setup);
   const origin = originOf(setup);
-  if (!origin || origin.kind === 'confirmed' || trustedCopy(setup, trusted)) return own;
+  if (!origin || origin.kind === 'confirmed' || trustedCopy(setup, trusted))
+    return trustedSource('setup', setup);
   return { ...own, snapshot: snapshotWithEdits(origin, own.tune) };
 }
 
 /**
  * What a setup's lean warnings compare it with. Edits never count, its own or those it inherited:
  * a leaner part stops being warned of only when the user confirms the setup as reference or known-good.
+ * Its kart's target counts too.
  */
 export function warningSource(setup: SourceSetup, trusted: Trusted, model: Model): Snapshot {
   const origin = originOf(setup);
   const stored = trustedCopy(setup, trusted);
-  if (stored && origin?.kind !== 'confirmed') return sourceOf('confirmed', stored.name, stored).snapshot;
-  return origin ?? chooseSource(setup, trusted, model).snapshot;
+  const own =
+    stored && origin?.kind !== 'confirmed'
+      ? sourceOf('confirmed', stored.name, stored).snapshot
+      : (origin ?? chooseSource(setup, trusted, model).snapshot);
+  return strictest(setup, own, targetsOf(setup, trusted, model), model);
 }
 
 /** The origin to store when a setup is made the reference or known-good, so later edits are judged against it. */

@@ -1,10 +1,11 @@
-import { richnessFloor } from '../learning/floor';
+import { leanMark, richnessFloor } from '../learning/floor';
 import type { Model } from '../model';
 import type { Run } from '../records/kart';
 import { isSameEngine } from '../records/pick';
 import type { Engine, Tune } from '../records/tune';
+import { isSample } from '../records/weather';
 import type { Request } from './recommend';
-import { adaptSource, chooseSource, type Source, type SourceSetup, type Trusted } from './source';
+import { adaptSource, chooseSource, type Source, type SourceSetup, type Trusted, targetsOf } from './source';
 
 /** Everything stored that bears on advice. `runs` are the kart's, newest first. */
 export type Known = Trusted & { runs: readonly Run[] };
@@ -12,9 +13,18 @@ export type Known = Trusted & { runs: readonly Run[] };
 /** What a kart's fitting and verdicts say holds only for its own engine and carburetor. */
 const kartOf = (engine: Engine, { kart }: Known) => (kart && isSameEngine(kart, engine) ? kart : null);
 
-function floorFor(engine: Engine, known: Known, model: Model): number | null {
+function limitsFor(engine: Engine, known: Known, model: Model): Pick<Request, 'minRichness' | 'leanMark'> {
   const kart = kartOf(engine, known);
-  return kart && richnessFloor(known.runs, kart.target !== null, model);
+  if (!kart) return {};
+  return {
+    minRichness: richnessFloor(known.runs, kart.target !== null, model),
+    leanMark: leanMark(known.runs, model),
+  };
+}
+
+function fittedIn(engine: Engine, known: Known): Tune | null {
+  const tune = kartOf(engine, known)?.fitted?.tune;
+  return tune && isSameEngine(tune, engine) ? tune : null;
 }
 
 const conditionsIn = ({ weather, fuelDensity, oilPercent }: Tune) => ({ weather, fuelDensity, oilPercent });
@@ -25,24 +35,26 @@ const conditionsIn = ({ weather, fuelDensity, oilPercent }: Tune) => ({ weather,
  */
 export function engineRequest(engine: Engine, known: Known, model: Model): Request {
   const source = chooseSource(engine, known, model);
-  const inKart = kartOf(engine, known)?.fitted?.tune;
-  const fitted = inKart && isSameEngine(inKart, engine) ? inKart : null;
-  return {
-    source,
-    fitted,
-    ...conditionsIn(fitted ?? source.tune),
-    minRichness: floorFor(engine, known, model),
-  };
+  const fitted = fittedIn(engine, known);
+  return { source, fitted, ...conditionsIn(fitted ?? source.tune), ...limitsFor(engine, known, model) };
 }
 
-/** The same for one setup that is to be adapted or charted. */
+/**
+ * The same for one setup that is to be adapted or charted. A kart's known-good setup stands for the kart.
+ * Any other keeps its own mixture, on the kart's fuel and within what its runs have shown.
+ */
 export function setupRequest(setup: SourceSetup, known: Known, model: Model): Request {
+  const { weather } = setup;
+  if (setup.id && setup.id === kartOf(setup, known)?.knownGoodSetupId)
+    return { ...engineRequest(setup, known, model), weather };
+  const source = adaptSource(setup, known);
   return {
-    source: adaptSource(setup, known),
-    ...conditionsIn(setup),
-    minRichness: floorFor(setup, known, model),
+    source: { ...source, alsoAgainst: [...source.alsoAgainst, ...targetsOf(setup, known, model)] },
+    ...conditionsIn(fittedIn(setup, known) ?? setup),
+    weather,
+    ...limitsFor(setup, known, model),
   };
 }
 
 /** A setup saved in made-up air says nothing of a real engine, nor does any advice worked out from it. */
-export const restsOnSample = ({ snapshot }: Source) => snapshot.tune.weather.caveats.includes('sample');
+export const restsOnSample = ({ snapshot }: Source) => isSample(snapshot.tune.weather);

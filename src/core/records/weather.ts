@@ -33,3 +33,5 @@ export const WeatherSchema = v.variant('kind', [
   v.object({ kind: v.literal('density'), airDensity: ranged('airDensity'), ...provenance }),
 ]);
 export type Weather = v.InferOutput<typeof WeatherSchema>;
+
+export const isSample = ({ caveats }: Weather) => caveats.includes('sample');

@@ -16,9 +16,17 @@ async function startOf(setupId?: string): Promise<Start | null> {
   const adapted = await loadSetup(setupId);
   if (!adapted) return null;
   const track = useStore.getState().tracks.find(({ id }) => id === adapted.trackId);
+  const inKart = useStore.getState().karts.find(({ id }) => id === adapted.kartId)?.fitted?.tune;
+  const { fuelDensity, oilPercent } = inKart ?? adapted;
   return {
     adapted,
-    draft: { ...draftOfSetup(adapted, track), ...UNFILLED, air: blankAirDraft(placeOf(adapted, track)) },
+    draft: {
+      ...draftOfSetup(adapted, track),
+      ...UNFILLED,
+      fuelDensity,
+      oilPercent,
+      air: blankAirDraft(placeOf(adapted, track)),
+    },
   };
 }
 

@@ -28,6 +28,7 @@ export function AddKart({ onClose }: { onClose: () => void }) {
     <Dialog
       title={t('board.addKart')}
       onClose={onClose}
+      unsaved={name.trim() !== ''}
       footer={
         <Button
           kind="primary"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { recordFitted } from '../../state/karts';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
+import { useWetTrack } from '../../state/wetTrack';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
@@ -21,12 +22,12 @@ import { useEntries } from './useEntries';
 export function BoardScreen() {
   const { t } = useTranslation();
   const wide = useWide();
-  const air = useBoardAir(useStore((state) => state.latestAir?.weather));
+  const air = useBoardAir();
   const entries = useEntries(air.weather);
   const karts = useStore((state) => state.karts);
   const hasSubject = useStore((state) => state.reference !== null) || karts.length > 0;
   const [adding, setAdding] = useState(false);
-  const [wet, setWet] = useState(false);
+  const [wet, setWet] = useWetTrack();
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = entries.find(({ id }) => id === openId);
   // With no fresh air there is nothing to do but type it.
@@ -84,7 +85,7 @@ export function BoardScreen() {
               icon="check"
               label={t('board.allFitted')}
               disabled={fits.length === 0}
-              onPress={() => recordFitted(fits)}
+              onPress={() => recordFitted(fits, { text: t('board.fittedNoted') })}
               testID="fitted-all"
             />
           )}

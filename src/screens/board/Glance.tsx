@@ -20,12 +20,17 @@ import type { Entry } from './useEntries';
 const isTrim = ({ part }: PartChange) => part === 'clip' || part === 'airScrewTurns';
 
 /** Whether the answer in short would mislead: a part is swapped, it is only an estimate, or it carries a warning. */
-const hasMoreToSay = ({ recommendation: { advice, presetStatus, mainJet, source }, knowsFitted }: Entry) =>
+const hasMoreToSay = ({
+  recommendation: { advice, presetStatus, mainJet, source },
+  knowsFitted,
+  kart,
+}: Entry) =>
   !advice ||
   presetStatus !== null ||
   mainJet.jetToGet !== null ||
   restsOnSample(source) ||
   !knowsFitted ||
+  (kart !== null && source.kind === 'reference') ||
   advice.warnings.some(({ level }) => level !== 'note') ||
   advice.changes.some((change) => change.part !== 'mainJet' && !isTrim(change));
 

@@ -1,26 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VERDICTS, type Verdict } from '../../core/records/kart';
 import { recordFitted } from '../../state/karts';
-import { logRun } from '../../state/runs';
 import { services } from '../../state/services';
-import { useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { Beside, Columns, Inline, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
 import { AdviceNotes } from '../../widgets/advice/AdviceNotes';
+import { IfLeft } from '../../widgets/advice/IfLeft';
 import { PartChanges } from '../../widgets/advice/PartChanges';
 import { sourceName } from '../../widgets/advice/sourceName';
 import { Working } from '../../widgets/advice/Working';
 import { ChangeOver } from '../../widgets/ChangeOver';
-import { Delta } from '../../widgets/mixture/Delta';
 import { LeanFlag } from '../../widgets/mixture/LeanFlag';
 import { carburetorName, engineName, needleText } from '../../widgets/tune/names';
-import { useBusy } from '../../widgets/useBusy';
 import { useFormat } from '../../widgets/useFormat';
 import type { Entry } from './useEntries';
+import { Verdicts } from './Verdicts';
 
 export function EntryPlate({ entry, size }: { entry: Entry; size: 'small' | 'large' }) {
   const { t } = useTranslation();
@@ -45,18 +43,10 @@ type Props = {
 export function KartCard({ entry, wet, onDone }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const trackId = useStore((state) => state.boardAir?.trackId ?? null);
   const [working, setWorking] = useState(false);
-  const [busy, run] = useBusy();
   const { kart, fit, knowsFitted, request, recommendation } = entry;
-  const { source, advice, ifLeft, split, mainJet, confirmCarburetor } = recommendation;
+  const { source, advice, ifLeft, split, confirmCarburetor } = recommendation;
   const name = entry.name || engineName(source.tune, t);
-
-  const judge = (kartId: string, verdict: Verdict) =>
-    run(async () => {
-      const text = t('board.logged', { name, verdict: t(`terms.verdict.${verdict}`) });
-      if (await logRun({ kartId, trackId, tune: ifLeft.tune, verdict, wet }, { text })) onDone?.();
-    });
 
   function openKart(kartId: string) {
     onDone?.();
@@ -85,10 +75,7 @@ export function KartCard({ entry, wet, onDone }: Props) {
         {advice && knowsFitted && <PartChanges changes={advice.changes} />}
         {knowsFitted && (
           <>
-            <Text variant="small" testID="if-left">
-              {t('advice.ifLeft', { jet: ifLeft.tune.mainJet })}{' '}
-              <Delta pct={ifLeft.deltas.high} variant="smallStrong" />
-            </Text>
+            <IfLeft {...ifLeft} />
             <LeanFlag warnings={ifLeft.warnings} />
             <Text variant="small" testID="air-moved">
               {t('board.airMoved', { moved: format.signedPercent(ifLeft.airMovedPct) })}
@@ -96,8 +83,10 @@ export function KartCard({ entry, wet, onDone }: Props) {
           </>
         )}
         {!knowsFitted && advice && <Text variant="strong">{needleText(advice.jetting, t)}</Text>}
-        {mainJet.heldRicher && <Text variant="small">{t('board.heldRicher')}</Text>}
       </Beside>
+      {kart && source.kind === 'reference' && (
+        <Banner tone="caution" text={t('board.onReference')} testID="on-reference" />
+      )}
       <AdviceNotes recommendation={recommendation} />
       <ChangeOver request={request} />
       <Columns>
@@ -116,29 +105,14 @@ export function KartCard({ entry, wet, onDone }: Props) {
                 ? t('board.fittedIn', { carburetor: carburetorName(source.tune.evo, t) })
                 : t('board.fitted')
             }
-            onPress={() => recordFitted([fit])}
+            onPress={() => recordFitted([fit], { text: t('board.fittedNoted') })}
             testID="fitted"
           />
         )}
       </Columns>
       {working && <Working split={split} />}
       {kart && knowsFitted && (
-        <Stack gap="xs">
-          <Text variant="smallStrong">
-            {t(wet ? 'board.howWet' : 'board.howDry', { jet: ifLeft.tune.mainJet })}
-          </Text>
-          <Columns minWidth={70}>
-            {VERDICTS.map((verdict) => (
-              <Button
-                key={verdict}
-                label={t(`terms.verdict.${verdict}`)}
-                disabled={busy}
-                onPress={() => judge(kart.id, verdict)}
-                testID={`verdict-${verdict}`}
-              />
-            ))}
-          </Columns>
-        </Stack>
+        <Verdicts kart={kart} recommendation={recommendation} wet={wet} onLogged={onDone} />
       )}
     </Panel>
   );

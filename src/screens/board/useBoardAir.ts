@@ -21,11 +21,20 @@ function useAged(weather: Weather | null): Weather | null {
   return useMemo(() => (turned ? aged(weather, timestamp()) : weather), [weather, turned]);
 }
 
+const DAY_MS = 24 * 3_600_000;
+
+/** Where the board was used in the last day, whatever setups have been typed in since, or else the last place known. */
+function startingPlace() {
+  const { boardAir, latestAir } = useStore.getState();
+  const here = boardAir && Date.parse(timestamp()) - Date.parse(boardAir.at) < DAY_MS;
+  return (here && placeOfReading(boardAir.weather, true)) || placeOfReading(latestAir?.weather, false);
+}
+
 /** The board's last reading holds until a new one is begun; a half-typed one gives no answers. */
-export function useBoardAir(latest: Weather | undefined) {
+export function useBoardAir() {
   const stored = useStore((state) => state.boardAir);
   const [typed, setTyped] = useState<{ draft: AirDraft; weather: Weather | null }>(() => ({
-    draft: blankAirDraft(placeOfReading(latest)),
+    draft: blankAirDraft(startingPlace()),
     weather: null,
   }));
   const [trackId, setTrackId] = useState(stored?.trackId ?? null);

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo, useRef } from 'react';
 import { type Recommendation, type Request, recommend } from '../../core/recommend/recommend';
 import { engineRequest } from '../../core/recommend/standing';
+import { unlessExample } from '../../core/records/exampleId';
 import type { Kart } from '../../core/records/kart';
 import { isSameEngine } from '../../core/records/pick';
 import type { Weather } from '../../core/records/weather';
@@ -44,7 +45,12 @@ export function useEntries(weather: Weather | null): Entry[] {
       const knownGood = knownGoods.find(({ id }) => id === kart?.knownGoodSetupId);
       const standing = engineRequest(
         subject,
-        { reference, kart, knownGood, runs: history?.runs ?? [] },
+        {
+          reference: kart ? unlessExample(reference) : reference,
+          kart,
+          knownGood,
+          runs: history?.runs ?? [],
+        },
         model,
       );
       const inReference = referenceFitting?.setupId === subject.id ? referenceFitting.tune : null;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { airDensityOf } from '../../core/air/density';
 import { richnessDelta } from '../../core/mixture/richness';
 import type { Setup } from '../../core/records/setup';
+import { isSample } from '../../core/records/weather';
 import { useModel } from '../../state/model';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
@@ -34,6 +35,9 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
   const track = useStore((state) => state.tracks.find(({ id }) => id === setup.trackId)?.name);
   const lean = useLeanWarnings(setup);
   const name = setupName(setup, t);
+  // Advice from made-up data is made up too, whatever air it was for.
+  const caveats = new Set(setup.weather.caveats);
+  if (setup.origin && isSample(setup.origin.tune.weather)) caveats.add('sample');
   const place = [setup.name ? engineName(setup, t) : format.dateTime(setup.createdAt), track];
 
   return (
@@ -74,7 +78,7 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
             )}
           </Inline>
           <LeanFlag warnings={lean?.warnings} />
-          {setup.weather.caveats.map((caveat) => (
+          {[...caveats].map((caveat) => (
             <Flag key={caveat} tone="caution" text={t(`home.caveat.${caveat}`)} />
           ))}
         </Stack>

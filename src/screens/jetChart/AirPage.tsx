@@ -13,7 +13,7 @@ type Props = { shown: Weather | undefined; onDone: (weather: Weather | null) => 
 /** Takes today's air for the chart. A page and not a dialog, so that the station sheet can rise over it. */
 export function AirPage({ shown, onDone }: Props) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState(() => blankAirDraft(placeOfReading(shown)));
+  const [draft, setDraft] = useState(() => blankAirDraft(placeOfReading(shown, false)));
   const air = resolveAir(draft, timestamp());
   const weather = air.ok && air.weather.kind === 'measured' ? air.weather : null;
   return (

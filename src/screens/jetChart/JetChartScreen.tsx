@@ -19,12 +19,17 @@ export function JetChartScreen(params: RouteParams['jetChart']) {
   const { t } = useTranslation();
   const subject = useChartSubject(params);
   const latest = useStore((state) => state.latestAir);
+  const boardAir = useStore((state) => state.boardAir);
   const [typed, setTyped] = useState<Weather | null>(null);
   const [entering, setEntering] = useState(false);
 
-  const recent =
-    latest && services().now().getTime() - Date.parse(latest.at) < TODAY_MS ? latest.weather : null;
-  const weather = [typed, recent, subject?.request.weather].find((reading) => reading?.kind === 'measured');
+  // A kart's chart is for the board's air, so that the two agree.
+  const recent = [params.kartId ? boardAir : null, latest].flatMap((air) =>
+    air && services().now().getTime() - Date.parse(air.at) < TODAY_MS ? air.weather : [],
+  );
+  const weather = [typed, ...recent, subject?.request.weather].find(
+    (reading) => reading?.kind === 'measured',
+  );
   const request = useMemo(
     () => subject && weather && { ...subject.request, weather: aged(weather, timestamp()) },
     [subject, weather],

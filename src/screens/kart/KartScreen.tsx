@@ -6,6 +6,7 @@ import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { RouteParams } from '../../core/routes';
 import { deleteKart, renameKart, setKnownGood } from '../../state/karts';
 import { useModel } from '../../state/model';
+import { postNotice } from '../../state/notices';
 import { services } from '../../state/services';
 import { useKnown } from '../../state/trusted';
 import { Button } from '../../ui/Button';
@@ -53,6 +54,8 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
     );
 
   const { fitted, source } = engineRequest(kart, known, model);
+  const makeKnownGood = async (setupId: string) =>
+    (await setKnownGood(kartId, setupId)) && kart.target && postNotice({ text: t('board.targetDropped') });
   const inKart = fitted ?? known.knownGood;
   return (
     <Page title={kart.name} help="board" testID="kart" aside={<Learning kart={kart} runs={known.runs} />}>
@@ -84,7 +87,7 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
           engine={kart}
           kartId={kartId}
           value={kart.knownGoodSetupId}
-          onChange={({ id }) => setKnownGood(kartId, id)}
+          onChange={({ id }) => id !== kart.knownGoodSetupId && makeKnownGood(id)}
         />
       </Panel>
       <Button

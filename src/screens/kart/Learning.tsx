@@ -4,6 +4,7 @@ import { percentOf, richnessIndex } from '../../core/mixture/richness';
 import { type Kart, type Run, VERDICTS } from '../../core/records/kart';
 import { setTarget } from '../../state/karts';
 import { useModel } from '../../state/model';
+import { useRuns } from '../../state/runs';
 import { timestamp } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { LineChart } from '../../ui/chart/LineChart';
@@ -14,6 +15,9 @@ import { useColours } from '../../ui/theme';
 import { Delta } from '../../widgets/mixture/Delta';
 import { useFormat } from '../../widgets/useFormat';
 
+/** More marks would overlap on a phone. */
+const PLOTTED = 16;
+
 const SIGNS = { lean: '−', right: '=', rich: '+' };
 
 /** Richness against time, with the estimate's range shaded. Runs are evenly spaced, as they come in bursts. */
@@ -22,7 +26,7 @@ function RunPlot({ runs, range }: { runs: readonly Run[]; range?: { low: number;
   const format = useFormat();
   const model = useModel();
   const colours = useColours();
-  const shown = runs.slice(0, 16).reverse();
+  const shown = runs.slice(0, PLOTTED).reverse();
   const ends = [...new Set([0, shown.length - 1])];
   const inset = Math.max(0.5, shown.length / 6);
   return (
@@ -54,6 +58,7 @@ function RunPlot({ runs, range }: { runs: readonly Run[]; range?: { low: number;
       </Inline>
       <Text variant="small" tone="quiet" centred>
         {t('board.plot')}
+        {runs.length > PLOTTED && ` ${t('board.plotLatest', { limit: PLOTTED })}`}
       </Text>
     </>
   );
@@ -64,11 +69,12 @@ export function Learning({ kart, runs }: { kart: Kart; runs: readonly Run[] }) {
   const format = useFormat();
   const model = useModel();
   const estimate = estimateRichness(runs, model);
+  const latest = useRuns(kart.id, PLOTTED + 1) ?? [];
   const lastRun = teachingRuns(runs)[0]?.tune;
   const index = (richness: number) => format.number(richness, 3);
   return (
     <Panel label={t('board.learning')}>
-      {runs.length > 0 && <RunPlot runs={runs} range={estimate ?? undefined} />}
+      {latest.length > 0 && <RunPlot runs={latest} range={estimate ?? undefined} />}
       {estimate && lastRun ? (
         <>
           <Text testID="estimate">

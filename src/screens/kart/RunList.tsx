@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Run } from '../../core/records/kart';
-import { RECENT_RUNS, useRuns } from '../../state/runs';
+import { useRuns } from '../../state/runs';
 import { services } from '../../state/services';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
@@ -33,7 +33,7 @@ function RunRow({ run }: { run: Run }) {
 export function RunList({ kartId }: { kartId: string }) {
   const { t } = useTranslation();
   const [count, setCount] = useState(RUNS_A_PAGE);
-  const runs = useRuns(kartId, Math.max(RECENT_RUNS, count + 1)) ?? [];
+  const runs = useRuns(kartId, count + 1) ?? [];
   if (runs.length === 0) return null;
   return (
     <Panel rows label={t('data.list.runs')}>

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { richnessDelta, richnessIndex } from '../../core/mixture/richness';
 import type { Setup } from '../../core/records/setup';
+import { isSample } from '../../core/records/weather';
+import { setKnownGood } from '../../state/karts';
 import { useModel } from '../../state/model';
 import { setReference } from '../../state/setups';
 import { useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Beside } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
@@ -12,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { sourceName } from '../../widgets/advice/sourceName';
 import { Delta } from '../../widgets/mixture/Delta';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
+import { MarkedLean } from '../../widgets/mixture/MarkedLean';
 import { useLeanWarnings } from '../../widgets/setup/useLeanWarnings';
 import { JettingFacts } from '../../widgets/tune/JettingFacts';
 import { engineName } from '../../widgets/tune/names';
@@ -27,6 +31,13 @@ export function Summary({ setup }: { setup: Setup }) {
   const lean = useLeanWarnings(setup);
   const { origin, isReference } = setup;
   const advised = setup.source === 'recommended' && origin && origin.kind !== 'confirmed';
+  const kart = useStore((state) => state.karts.find((it) => it.knownGoodSetupId === setup.id));
+
+  async function confirmAgain() {
+    if (isReference) await setReference(setup.id);
+    if (kart) await setKnownGood(kart.id, setup.id);
+  }
+
   return (
     <Panel>
       <Beside
@@ -47,13 +58,12 @@ export function Summary({ setup }: { setup: Setup }) {
         </Text>
       </Beside>
       {lean && <LeanWarnings {...lean} />}
-      {isReference && Boolean(lean?.warnings.length) && (
-        <Button
-          compact
-          label={t('setup.confirmAgain')}
-          onPress={() => setReference(setup.id)}
-          testID="confirm-reference"
-        />
+      {(isReference || kart) && Boolean(lean?.warnings.length) && (
+        <Button compact label={t('setup.confirmAgain')} onPress={confirmAgain} testID="confirm-reference" />
+      )}
+      {setup.kartId && <MarkedLean tune={setup} kartId={setup.kartId} />}
+      {origin && isSample(origin.tune.weather) && !isSample(setup.weather) && (
+        <Banner tone="caution" testID="rests-on-sample" text={t('advice.restsOnSample')} />
       )}
       <PartNotes setup={setup} />
       <JettingFacts jetting={setup} />

@@ -20,6 +20,7 @@ function TrackDialog({ track, onClose }: { track: Track; onClose: () => void }) 
     <Dialog
       title={track.name}
       onClose={onClose}
+      unsaved={name !== track.name}
       footer={
         <EditButtons
           canSave={name.trim() !== ''}

@@ -11,12 +11,14 @@ import { CheckRow } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { AirValues } from '../../widgets/air/AirValues';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
+import { MarkedLean } from '../../widgets/mixture/MarkedLean';
 import { EnginePanel, TrackPanel } from '../../widgets/setup/SetupFacts';
 import { SetupNameField } from '../../widgets/setup/SetupNameField';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 import { JettingFacts } from '../../widgets/tune/JettingFacts';
 import { engineName } from '../../widgets/tune/names';
 import { PartNotes } from '../../widgets/tune/PartNotes';
+import { KartFuel } from './KartFuel';
 import { useDraftWarnings } from './useDraftWarnings';
 
 const NO_KART = 'none';
@@ -54,6 +56,7 @@ function Belonging({ form, saved }: Omit<Props, 'tune'>) {
           onChange={(value) => update({ kartId: value === NO_KART ? null : value })}
         />
       )}
+      {kart && !saved && <KartFuel kart={kart} form={form} />}
       {kart && kart.knownGoodSetupId !== saved?.id && (
         <CheckRow
           flush
@@ -81,6 +84,7 @@ export function ReviewStep({ form, tune, saved }: Props) {
           </Text>
         </Beside>
         {lean && <LeanWarnings {...lean} />}
+        {draft.kartId && <MarkedLean tune={tune} kartId={draft.kartId} />}
         <PartNotes setup={tune} />
         <JettingFacts jetting={tune} />
       </Panel>

@@ -8,6 +8,7 @@ import { type SetupDraft, type Step, trackFields } from '../../core/setupDraft';
 import { discardDraft, saveDraft } from '../../state/draft';
 import { services } from '../../state/services';
 import { createSetup, updateSetup } from '../../state/setups';
+import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
@@ -66,7 +67,13 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
         asReference: own && draft.asReference,
         asKnownGood: own && draft.asKnownGood,
       };
-      if (await (saved ? updateSetup(saved.id, input, options) : createSetup(input, options))) {
+      // Advice has never been run, so it must not take the place of a setup that has been proven.
+      const proven = saved?.isReference || useStore.getState().knownGood.some(({ id }) => id === saved?.id);
+      const saving =
+        saved && !(proven && input.origin)
+          ? updateSetup(saved.id, input, options)
+          : createSetup({ ...input, parentId: saved?.id ?? null }, options);
+      if (await saving) {
         if (initial.kartId && !saved) navigator.back();
         else navigator.home();
       }

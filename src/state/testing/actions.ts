@@ -14,6 +14,7 @@ import { saveSettings, setPreferences } from '../settings';
 import { createSetup, deleteSetup, duplicateSetup, setHidden, setReference, updateSetup } from '../setups';
 import { saveSharedSetup } from '../sharedSetups';
 import { deleteTrack, renameTrack } from '../tracks';
+import { saveWetTrack } from '../wetTrack';
 import { AIR, TUNE } from './season';
 
 export const dump = () => services().db.transaction((sql) => dumpEverything(sql, AIR.observedAt));
@@ -89,7 +90,8 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
   'delete a kart': (at) => deleteKart(at.kart, SAID),
   'accept a target': (at) =>
     setTarget(at.kart, { richness: 0.9, law: 'venturi', lastRun: at.tune, acceptedAt: AIR.observedAt }, SAID),
-  'record what is fitted': (at) => recordFitted([{ kartId: at.kart, tune: at.tune }]),
+  'record what is fitted': (at) => recordFitted([{ kartId: at.kart, tune: at.tune }], SAID),
+  'tick the wet track': () => saveWetTrack(true),
   'enter the board air': (at) => saveBoardAir(at.tune.weather, at.track),
   'log a run': (at) =>
     logRun({ kartId: at.kart, trackId: at.track, tune: at.tune, verdict: 'lean', wet: false }, SAID),

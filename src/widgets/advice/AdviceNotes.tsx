@@ -35,7 +35,8 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
           text={t(advice ? 'advice.onlyRichJets' : 'advice.noSafeJet')}
         />
       )}
-      {advice && <LeanWarnings warnings={grave} against={source.snapshot} />}
+      {advice && <LeanWarnings warnings={grave} against={advice.warnedAgainst} />}
+      {mainJet.heldRicher && <Banner testID="held-richer" text={t('board.heldRicher')} />}
       {advice?.remaining.map(({ band, deltaPct, remedy }) => (
         <Banner
           key={band}

@@ -11,6 +11,7 @@ import { JettingFacts } from '../tune/JettingFacts';
 import { carburetorName } from '../tune/names';
 import { useFormat } from '../useFormat';
 import { AdviceNotes } from './AdviceNotes';
+import { IfLeft } from './IfLeft';
 import { PartChanges } from './PartChanges';
 import { sourceName } from './sourceName';
 import { Working } from './Working';
@@ -38,12 +39,7 @@ export function Answer({ recommendation }: Props) {
         {t('advice.ideal', { ideal: format.number(mainJet.ideal, 1) })}
       </Text>
       {advice && source.kind !== 'baseline' && <PartChanges changes={advice.changes} />}
-      {source.kind !== 'baseline' && (
-        <Text variant="small" testID="if-left">
-          {t('advice.ifLeft', { jet: ifLeft.tune.mainJet })}{' '}
-          <Delta pct={ifLeft.deltas.high} variant="smallStrong" />
-        </Text>
-      )}
+      {source.kind !== 'baseline' && <IfLeft {...ifLeft} />}
       <Text variant="small" tone="quiet" testID="advice-source">
         {t('advice.from', { source: sourceName(source, t) })}
       </Text>

@@ -19,7 +19,12 @@ export function airSummary(weather: Weather, t: TFunction, format: Format): stri
           humidity: format.quantity('humidityPct', weather.humidityPct),
           pressure: format.quantity('pressureHpa', localPressureOf(weather)),
         });
-  return [values, ...caveatTags(weather, t)].join(' · ');
+  // A sea-level figure is only as good as the altitude that it was carried to.
+  const carriedTo =
+    weather.kind === 'measured' && weather.pressureKind === 'seaLevel'
+      ? [format.quantity('altitudeM', weather.altitudeM)]
+      : [];
+  return [values, ...carriedTo, ...caveatTags(weather, t)].join(' · ');
 }
 
 /** Where the air came from and when: "Brescia, 27 km away · 20 minutes ago". */

@@ -23,7 +23,7 @@ export function Delta({ pct, variant = 'strong', ...rest }: Props) {
 export function BandDeltas({ deltas }: { deltas: PerBand | null }) {
   const { t } = useTranslation();
   return (
-    <Inline gap="xs">
+    <Inline gap="xs" style={{ alignItems: 'flex-start' }}>
       {BANDS.map((band) => (
         <Stack key={band} gap="none" grow accessible>
           <Text variant="label" tone="quiet" centred>

@@ -9,6 +9,7 @@ import { CHART_INSET, LineChart, type Point } from '../../ui/chart/LineChart';
 import { LineSample, type Pen } from '../../ui/chart/lines';
 import { Inline, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 import { useFormat } from '../useFormat';
 
 export type Curve = { key: string; name: string; tune: Tune; pen: Pen; tag?: string };
@@ -79,8 +80,8 @@ export function MixtureGraph({ curves, height = 190, bare }: Props) {
             key={band}
             variant="smallStrong"
             tone="quiet"
-            centred
-            style={[styles.band, { flex: BAND_RANGES[band].to - BAND_RANGES[band].from }]}
+            maxScale={1.15}
+            style={[styles.band, styles[band]]}
           >
             {t(`mixture.governs.${band}`)}
           </Text>
@@ -107,7 +108,7 @@ export function MixtureGraph({ curves, height = 190, bare }: Props) {
 /** Names the lines, where no list of rows does. */
 export function Legend({ curves }: { curves: readonly Curve[] }) {
   return (
-    <Inline gap="m" style={styles.legend}>
+    <Inline wrap gap="m" style={styles.legend}>
       {curves.map(({ key, name, pen, tag }) => (
         <Inline key={key} gap="xs" style={styles.entry}>
           <LineSample pen={pen} tag={tag} />
@@ -121,9 +122,13 @@ export function Legend({ curves }: { curves: readonly Curve[] }) {
 }
 
 const styles = StyleSheet.create({
-  bands: { flexDirection: 'row', marginLeft: CHART_INSET.left, marginRight: CHART_INSET.right },
-  band: { fontSize: 13, lineHeight: 15 },
+  // The outer labels also use the room under the axis figures and the lines' letters.
+  bands: { flexDirection: 'row', gap: SPACE.xs },
+  low: { flexGrow: 1, flexBasis: CHART_INSET.left },
+  mid: { flexGrow: 1.4, flexBasis: 0 },
+  high: { flexGrow: 1, flexBasis: CHART_INSET.right },
+  band: { fontSize: 13, lineHeight: 15, textAlign: 'center' },
   readout: { justifyContent: 'center', rowGap: 0 },
-  legend: { justifyContent: 'center' },
+  legend: { justifyContent: 'center', rowGap: 0 },
   entry: { flexShrink: 1 },
 });

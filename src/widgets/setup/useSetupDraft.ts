@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { isSameEngine } from '../../core/records/pick';
 import type { Track } from '../../core/records/track';
 import { nameKey } from '../../core/records/track';
 import type { Engine } from '../../core/records/tune';
@@ -22,6 +23,7 @@ export function useSetupDraft(initial: SetupDraft) {
   );
 
   async function setEngine(engine: Engine) {
+    if (isSameEngine(engine, draft)) return;
     // Advice for one engine says nothing of another, and a kart is one engine.
     update({ ...engine, origin: null, kartId: null, asKnownGood: false });
     if (draft.setupId) return;

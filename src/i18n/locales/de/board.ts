@@ -42,4 +42,11 @@ export const board = {
   when: 'Datum und Uhrzeit',
   badTime: 'Gib einen vergangenen Zeitpunkt ein, das Jahr zuerst: {{example}}',
   lastRun: 'Der letzte Trockenlauf im Vergleich:',
+  markedLean: 'lief zu mager',
+  markedLeanDetail: '{{name}} lief mit diesem oder einem fetteren Gemisch zu mager.',
+  needsFreshAir: 'Gib die Luft des Laufs ein, um ihn zu notieren.',
+  fittedNoted: 'Als eingebaut notiert',
+  onReference:
+    'Dieses Kart hat kein bewährtes Setup. Die Antwort kommt von deiner Referenz, die zu einem anderen Motor gehören kann.',
+  plotLatest: 'Nur die letzten {{limit}} sind gezeichnet.',
 };

@@ -30,4 +30,7 @@ export const home = {
   exampleMorning: 'Kalter Morgen',
   exampleRain: 'Regenlauf',
   exampleNote: 'Vier Größen mehr für den Regen. Aus der Kehre zu fett.',
+  exampleChanged: 'Du hast das Beispiel geändert',
+  exampleChangedDetail:
+    'Auch deine Änderungen an seinen Setups und Karts gehen verloren, samt deinen Läufen und Notizen.',
 };

@@ -5,7 +5,7 @@ export const setup = {
   toHome: 'Alle Setups ansehen',
   setReference: 'Als Referenz festlegen',
   clearReference: 'Nicht mehr als Referenz nutzen',
-  confirmAgain: 'So läuft es gut: als Referenz bestätigen',
+  confirmAgain: 'So läuft es gut: bestätigen',
   duplicate: 'Duplizieren',
   copyName: '{{name}} (Kopie)',
   hide: 'Im Diagramm ausblenden',

@@ -2,7 +2,7 @@ export const wizard = {
   step: { engine: 'Motor', carburetor: 'Vergaser', weather: 'Wetter', track: 'Strecke', review: 'Prüfen' },
   saved: 'Wie gespeichert',
   edited: 'Dieses Setup',
-  sameAir: 'Dieses Setup, gleiche Luft',
+  sameAir: 'Dieses, gleiche Luft',
   carburetorOf: 'Dellorto VHSB 34 · {{engine}}',
   trackOptional: 'All das ist optional und ändert nichts an der Bedüsung.',
   trackName: 'Name der Strecke',
@@ -27,4 +27,6 @@ export const wizard = {
   unfinished: 'Ein unfertiges Setup',
   unfinishedDetail: 'An „{{name}}“ gibt es ungespeicherte Arbeit. Stelle es erst fertig oder verwirf es.',
   resume: 'Fertigstellen',
+  kartFuel: '{{kart}} fährt anderen Kraftstoff: {{fuel}} mit {{oil}} Öl.',
+  useKartFuel: 'Kraftstoff des Karts nehmen',
 };

@@ -41,4 +41,11 @@ export const board = {
   when: 'Date and time',
   badTime: 'Type a time that has passed, year first: {{example}}',
   lastRun: 'The last dry run against that:',
+  markedLean: 'it ran lean',
+  markedLeanDetail: '{{name}} ran lean on this mixture, or on a richer one.',
+  needsFreshAir: 'To log a run, enter the air that it ran in.',
+  fittedNoted: 'Noted as fitted',
+  onReference:
+    'This kart has no known-good setup. The answer is from your reference, which may be another engine’s.',
+  plotLatest: 'Only the latest {{limit}} are drawn.',
 } as const;

@@ -29,4 +29,7 @@ export const home = {
   exampleMorning: 'Cold morning',
   exampleRain: 'Wet heat',
   exampleNote: 'Went up four sizes for the rain. Too rich out of the hairpin.',
+  exampleChanged: 'You have changed the example',
+  exampleChangedDetail:
+    'Your changes to its setups and karts go too, with the runs and notes that you added.',
 } as const;

@@ -5,7 +5,7 @@ export const setup = {
   toHome: 'See all setups',
   setReference: 'Set as reference',
   clearReference: 'Stop using as reference',
-  confirmAgain: 'It runs right like this: confirm it as the reference',
+  confirmAgain: 'It runs right like this: confirm it',
   duplicate: 'Duplicate',
   copyName: '{{name}} (copy)',
   hide: 'Hide from the graph',

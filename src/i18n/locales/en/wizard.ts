@@ -2,7 +2,7 @@ export const wizard = {
   step: { engine: 'Engine', carburetor: 'Carburetor', weather: 'Weather', track: 'Track', review: 'Review' },
   saved: 'As saved',
   edited: 'This setup',
-  sameAir: 'This setup, same air',
+  sameAir: 'This, same air',
   carburetorOf: 'Dellorto VHSB 34 · {{engine}}',
   trackOptional: 'All of this is optional, and none of it changes the jetting.',
   trackName: 'Track name',
@@ -26,4 +26,6 @@ export const wizard = {
   unfinished: 'An unfinished setup',
   unfinishedDetail: 'You have unsaved work on “{{name}}”. Finish it or discard it first.',
   resume: 'Finish it',
+  kartFuel: '{{kart}} is on other fuel: {{fuel}} with {{oil}} oil.',
+  useKartFuel: 'Use the kart’s fuel',
 } as const;

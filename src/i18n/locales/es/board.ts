@@ -41,4 +41,11 @@ export const board = {
   when: 'Fecha y hora',
   badTime: 'Escribe una hora ya pasada, con el año delante: {{example}}',
   lastRun: 'La última tanda en seco frente a eso:',
+  markedLean: 'fue pobre',
+  markedLeanDetail: '{{name}} fue pobre con esta mezcla, o con una más rica.',
+  needsFreshAir: 'Para anotar una tanda, introduce el aire en que rodó.',
+  fittedNoted: 'Anotado como montado',
+  onReference:
+    'Este kart no tiene reglaje bueno. La respuesta sale de tu referencia, que puede ser de otro motor.',
+  plotLatest: 'Solo se dibujan las últimas {{limit}}.',
 };

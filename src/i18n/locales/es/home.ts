@@ -29,4 +29,7 @@ export const home = {
   exampleMorning: 'Mañana fría',
   exampleRain: 'Manga con lluvia',
   exampleNote: 'Cuatro puntos más por la lluvia. Demasiado rico al salir de la horquilla.',
+  exampleChanged: 'Has cambiado el ejemplo',
+  exampleChangedDetail:
+    'También se van tus cambios en sus reglajes y karts, con las tandas y notas que añadiste.',
 };

@@ -5,7 +5,7 @@ export const setup = {
   toHome: 'Ver todos los reglajes',
   setReference: 'Usar como referencia',
   clearReference: 'Dejar de usar como referencia',
-  confirmAgain: 'Así va bien: confirmar como referencia',
+  confirmAgain: 'Así va bien: confirmarlo',
   duplicate: 'Duplicar',
   copyName: '{{name}} (copia)',
   hide: 'Ocultar en la gráfica',

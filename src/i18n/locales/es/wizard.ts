@@ -32,4 +32,6 @@ export const wizard = {
   unfinished: 'Un reglaje sin terminar',
   unfinishedDetail: 'Tienes cambios sin guardar en «{{name}}». Termínalo o descártalo antes.',
   resume: 'Terminarlo',
+  kartFuel: '{{kart}} lleva otra gasolina: {{fuel}} con {{oil}} de aceite.',
+  useKartFuel: 'Usar la gasolina del kart',
 };

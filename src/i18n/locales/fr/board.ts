@@ -44,4 +44,11 @@ export const board = {
   when: 'Date et heure',
   badTime: 'Saisissez un moment passé, l’année d’abord : {{example}}',
   lastRun: 'Le dernier roulage sur le sec en comparaison :',
+  markedLean: 'c’était pauvre',
+  markedLeanDetail: '{{name}} a tourné pauvre avec ce mélange, ou avec un plus riche.',
+  needsFreshAir: 'Pour noter un roulage, saisissez l’air dans lequel il a eu lieu.',
+  fittedNoted: 'Noté comme monté',
+  onReference:
+    'Ce kart n’a pas de réglage éprouvé. La réponse vient de votre référence, qui peut être celle d’un autre moteur.',
+  plotLatest: 'Seuls les {{limit}} derniers sont tracés.',
 };

@@ -30,4 +30,7 @@ export const home = {
   exampleMorning: 'Matin froid',
   exampleRain: 'Manche sous la pluie',
   exampleNote: 'Quatre points de plus pour la pluie. Trop riche en sortie d’épingle.',
+  exampleChanged: 'Vous avez modifié l’exemple',
+  exampleChangedDetail:
+    'Vos modifications de ses réglages et karts partent aussi, avec les roulages et notes ajoutés.',
 };

@@ -5,7 +5,7 @@ export const setup = {
   toHome: 'Voir tous les réglages',
   setReference: 'Prendre comme référence',
   clearReference: 'Ne plus prendre comme référence',
-  confirmAgain: 'Il marche bien ainsi : le confirmer comme référence',
+  confirmAgain: 'Il marche bien ainsi : le confirmer',
   duplicate: 'Dupliquer',
   copyName: '{{name}} (copie)',
   hide: 'Masquer sur le graphique',

@@ -2,7 +2,7 @@ export const wizard = {
   step: { engine: 'Moteur', carburetor: 'Carbu', weather: 'Météo', track: 'Circuit', review: 'Bilan' },
   saved: 'Tel qu’enregistré',
   edited: 'Ce réglage',
-  sameAir: 'Ce réglage, même air',
+  sameAir: 'Celui-ci, même air',
   carburetorOf: 'Dellorto VHSB 34 · {{engine}}',
   trackOptional: 'Tout ceci est facultatif et ne change pas la carburation.',
   trackName: 'Nom du circuit',
@@ -27,4 +27,6 @@ export const wizard = {
   unfinishedDetail:
     'Vous avez du travail non enregistré sur « {{name}} ». Terminez-le ou abandonnez-le d’abord.',
   resume: 'Le terminer',
+  kartFuel: '{{kart}} utilise un autre carburant : {{fuel}} avec {{oil}} d’huile.',
+  useKartFuel: 'Utiliser le carburant du kart',
 };

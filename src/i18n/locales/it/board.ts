@@ -44,4 +44,11 @@ export const board = {
   when: 'Data e ora',
   badTime: 'Inserisci un momento già passato, prima l’anno: {{example}}',
   lastRun: 'L’ultimo turno sull’asciutto al confronto:',
+  markedLean: 'era magra',
+  markedLeanDetail: '{{name}} ha girato magro con questa carburazione, o con una più grassa.',
+  needsFreshAir: 'Per registrare un turno, inserisci l’aria in cui ha girato.',
+  fittedNoted: 'Segnato come montato',
+  onReference:
+    'Questo kart non ha un setup collaudato. La risposta viene dal tuo riferimento, che può essere di un altro motore.',
+  plotLatest: 'Sono disegnati solo gli ultimi {{limit}}.',
 };

@@ -29,4 +29,7 @@ export const home = {
   exampleMorning: 'Mattina fredda',
   exampleRain: 'Manche sul bagnato',
   exampleNote: 'Quattro punti in più per la pioggia. Troppo grassa fuori dal tornante.',
+  exampleChanged: 'Hai modificato l’esempio',
+  exampleChangedDetail:
+    'Spariscono anche le tue modifiche ai suoi setup e kart, con i turni e le note che hai aggiunto.',
 };

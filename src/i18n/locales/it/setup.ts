@@ -5,7 +5,7 @@ export const setup = {
   toHome: 'Vedi tutti i setup',
   setReference: 'Imposta come riferimento',
   clearReference: 'Non usare più come riferimento',
-  confirmAgain: 'Così va bene: confermalo come riferimento',
+  confirmAgain: 'Così va bene: confermalo',
   duplicate: 'Duplica',
   copyName: '{{name}} (copia)',
   hide: 'Nascondi nel grafico',

@@ -8,7 +8,7 @@ export const wizard = {
   },
   saved: 'Come salvato',
   edited: 'Questo setup',
-  sameAir: 'Questo setup, stessa aria',
+  sameAir: 'Questo, stessa aria',
   carburetorOf: 'Dellorto VHSB 34 · {{engine}}',
   trackOptional: 'È tutto facoltativo e non cambia la carburazione.',
   trackName: 'Nome della pista',
@@ -32,4 +32,6 @@ export const wizard = {
   unfinished: 'Un setup incompleto',
   unfinishedDetail: 'Hai del lavoro non salvato su «{{name}}». Prima finiscilo o scartalo.',
   resume: 'Finiscilo',
+  kartFuel: '{{kart}} usa un’altra benzina: {{fuel}} con {{oil}} di olio.',
+  useKartFuel: 'Usa la benzina del kart',
 };

@@ -42,4 +42,11 @@ export const board = {
   when: 'Data e hora',
   badTime: 'Digite um momento já passado, com o ano primeiro: {{example}}',
   lastRun: 'A última saída no seco em comparação:',
+  markedLean: 'ficou pobre',
+  markedLeanDetail: '{{name}} andou pobre com esta mistura, ou com uma mais rica.',
+  needsFreshAir: 'Para registrar uma saída, insira o ar em que ela ocorreu.',
+  fittedNoted: 'Anotado como montado',
+  onReference:
+    'Este kart não tem acerto comprovado. A resposta vem da sua referência, que pode ser de outro motor.',
+  plotLatest: 'Só as últimas {{limit}} são desenhadas.',
 };

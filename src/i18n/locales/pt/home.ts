@@ -30,4 +30,7 @@ export const home = {
   exampleMorning: 'Manhã fria',
   exampleRain: 'Bateria na chuva',
   exampleNote: 'Quatro pontos a mais pela chuva. Rica demais na saída do grampo.',
+  exampleChanged: 'Você alterou o exemplo',
+  exampleChangedDetail:
+    'As suas alterações nos acertos e karts dele também saem, com as saídas e notas que você adicionou.',
 };

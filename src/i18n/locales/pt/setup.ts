@@ -5,7 +5,7 @@ export const setup = {
   toHome: 'Ver todos os acertos',
   setReference: 'Definir como referência',
   clearReference: 'Deixar de usar como referência',
-  confirmAgain: 'Anda bem assim: confirmar como referência',
+  confirmAgain: 'Anda bem assim: confirmar',
   duplicate: 'Duplicar',
   copyName: '{{name}} (cópia)',
   hide: 'Ocultar no gráfico',

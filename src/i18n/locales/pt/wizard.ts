@@ -2,7 +2,7 @@ export const wizard = {
   step: { engine: 'Motor', carburetor: 'Carburador', weather: 'Tempo', track: 'Pista', review: 'Revisão' },
   saved: 'Como guardado',
   edited: 'Este acerto',
-  sameAir: 'Este acerto, mesmo ar',
+  sameAir: 'Este, mesmo ar',
   carburetorOf: 'Dellorto VHSB 34 · {{engine}}',
   trackOptional: 'Tudo isto é opcional e não muda a carburação.',
   trackName: 'Nome da pista',
@@ -26,4 +26,6 @@ export const wizard = {
   unfinished: 'Um acerto inacabado',
   unfinishedDetail: 'Há trabalho não guardado em “{{name}}”. Termine-o ou descarte-o primeiro.',
   resume: 'Terminar',
+  kartFuel: '{{kart}} usa outro combustível: {{fuel}} com {{oil}} de óleo.',
+  useKartFuel: 'Usar o combustível do kart',
 };

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { InstantSchema } from '../core/records/ranges';
+import { readSetting, writeSetting } from '../db/settings';
+import { useDatabaseQuery } from './queryClient';
+import { services, timestamp } from './services';
+import { write } from './write';
+
+const WET_SINCE = { key: 'wetSince', schema: InstantSchema };
+
+const RACE_DAY_MS = 12 * 3_600_000;
+
+export const saveWetTrack = (wet: boolean) =>
+  write((sql) => writeSetting(sql, WET_SINCE, wet ? timestamp() : null));
+
+/** It stays ticked for the day, since a wet run logged as dry would teach a wrong mixture. */
+export function useWetTrack() {
+  const since = useDatabaseQuery([WET_SINCE.key], (sql) => readSetting(sql, WET_SINCE)).data;
+  const [ticked, setTicked] = useState<boolean>();
+  const stored = since && services().now().getTime() - Date.parse(since) < RACE_DAY_MS;
+  function setWet(wet: boolean) {
+    setTicked(wet);
+    saveWetTrack(wet);
+  }
+  return [ticked ?? Boolean(stored), setWet] as const;
+}

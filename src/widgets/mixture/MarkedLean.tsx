@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { isMarkedLean, leanMark } from '../../core/learning/floor';
+import { isSameEngine } from '../../core/records/pick';
+import type { Tune } from '../../core/records/tune';
+import { useModel } from '../../state/model';
+import { useKnown } from '../../state/trusted';
+import { Banner } from '../../ui/Banner';
+
+/** Warns of a mixture that is no richer than one that this kart's runs found lean. */
+export function MarkedLean({ tune, kartId }: { tune: Tune; kartId: string }) {
+  const { t } = useTranslation();
+  const model = useModel();
+  const known = useKnown(kartId);
+  if (!known?.kart || !isSameEngine(known.kart, tune)) return null;
+  return (
+    isMarkedLean(tune, leanMark(known.runs, model), model) && (
+      <Banner
+        tone="lean"
+        testID="marked-lean"
+        text={t('board.markedLeanDetail', { name: known.kart.name })}
+      />
+    )
+  );
+}
