@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 /** A browser keeps data per host and port. Changing either would hide every user's setups from them. */
 export const HOST = '127.0.0.1';
-export const DEFAULT_PORT = 8034;
+const DEFAULT_PORT = 8034;
 
 export const HELP = `Usage: carb-tuner [--port <number>]
 

@@ -1,4 +1,5 @@
 import { journey } from '../driver/journey';
+import { createSetup } from '../steps/setups';
 
 const EMPTY_HOME = 'No setups yet';
 
@@ -33,4 +34,13 @@ journey('a preference survives a restart, but not a fresh install', async (app) 
   await app.reinstall();
   await app.tap('open-preferences');
   await app.selected('units-metric');
+});
+
+journey('a link shows its screen even when a menu was left open', async (app) => {
+  await createSetup(app, 'Kerpen');
+  await app.tap('setup-menu');
+  await app.count('menu', 1);
+  await app.openLink('preferences');
+  await app.tap('units-imperial');
+  await app.selected('units-imperial');
 });

@@ -1,6 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import type { Route } from '../core/routes';
 import { useDatabaseStatus } from '../state/status';
+import { OnTop } from '../ui/onTop';
 import { Crashed } from './Crashed';
 import { NotReady } from './NotReady';
 import { RouteScreen } from './RouteScreen';
@@ -11,7 +12,9 @@ export function Frame({ route, isTop }: { route: Route; isTop: boolean }) {
   if (status.state !== 'ready') return isTop ? <NotReady status={status} /> : null;
   return (
     <ErrorBoundary fallbackRender={(fallback) => <Crashed {...fallback} isHome={route.name === 'home'} />}>
-      <RouteScreen name={route.name} params={route.params} />
+      <OnTop value={isTop}>
+        <RouteScreen name={route.name} params={route.params} />
+      </OnTop>
     </ErrorBoundary>
   );
 }

@@ -20,6 +20,7 @@ export function createFormat(locale: string, units: UnitSystem, t: TFunction) {
   // Making an Intl formatter costs far more than using one.
   const formatters = new Map<string, Intl.NumberFormat>();
   const dates = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' });
+  const days = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
   const times = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
 
   /** With at most `places` decimals, and at least `fewest`. */
@@ -76,6 +77,7 @@ export function createFormat(locale: string, units: UnitSystem, t: TFunction) {
       return t(`terms.mixture.${side}`, { amount: percent(Math.abs(deltaPct)) });
     },
     date: (instant: string) => dates.format(new Date(instant)),
+    day: (instant: string) => days.format(new Date(instant)),
     time: (instant: string) => times.format(new Date(instant)),
     dateTime: (instant: string) => `${dates.format(new Date(instant))}, ${times.format(new Date(instant))}`,
     /** "3 hours ago" */

@@ -80,7 +80,7 @@ function freshFields(id: string) {
 }
 
 /** `createSetup`'s work, for an action that does more in the same transaction. Returns the new id. */
-export async function insertSetup(sql: Sql, input: SetupInput, options: SaveOptions = {}): Promise<string> {
+async function insertSetup(sql: Sql, input: SetupInput, options: SaveOptions = {}): Promise<string> {
   const id = services().newId();
   const fields = await fieldsOf(sql, input, { ...NO_DETAILS, trackId: null });
   await insertRecords(sql, SETUPS, [{ ...fields, ...freshFields(id) }]);

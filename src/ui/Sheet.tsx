@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { OnTop } from './onTop';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { RADIUS, SPACE, themedStyles, useWide } from './theme';
@@ -67,10 +68,11 @@ export function SheetFrame({
   );
 }
 
-/** A sheet that belongs to a screen, such as a menu or a question. It shows while it is mounted. */
+/** A sheet that belongs to a screen, such as a menu or a question. It shows while it is mounted and that screen is on top. */
 export function Sheet(props: SheetProps) {
   return (
     <Modal
+      visible={use(OnTop)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -23,7 +23,7 @@ function endsOf({ along, from, to }: Span, format: Format) {
 }
 
 /** "130 holds from 12 to 28 °C at this pressure. Colder: 132. Warmer: 128." */
-export function changeOverText(span: Span, format: Format, t: TFunction): string {
+function changeOverText(span: Span, format: Format, t: TFunction): string {
   const beyond = (['from', 'to'] as const).flatMap((end) => {
     const jet = span[end].nextJet;
     return jet === null ? [] : t(`chart.beyond.${span.along}.${end}`, { jet });

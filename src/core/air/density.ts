@@ -3,7 +3,7 @@ import { dewPointFromHumidity, vapourPressureHpa } from './humidity';
 import { localPressureOf, seaLevelPressureOf } from './pressure';
 
 /** Dry air at 15 °C and 1013.25 hPa, in kg/m³. */
-export const STANDARD_AIR_DENSITY = 1.225;
+const STANDARD_AIR_DENSITY = 1.225;
 
 /** Specific gas constants, in J/(kg·K). */
 const R_DRY_AIR = 287.05;

@@ -10,7 +10,7 @@ export function localFromSeaLevel(seaLevelHpa: number, altitudeM: number): numbe
   return (seaLevelHpa ** EXPONENT - PER_METRE * altitudeM) ** (1 / EXPONENT);
 }
 
-export function seaLevelFromLocal(localHpa: number, altitudeM: number): number {
+function seaLevelFromLocal(localHpa: number, altitudeM: number): number {
   return localFromSeaLevel(localHpa, -altitudeM);
 }
 

@@ -75,12 +75,12 @@ export function closedThrottleRichness(tune: Tune, model: Model): number {
 
 export type PerBand = Record<Band, number>;
 
-export function perBand(valueIn: (band: Band) => number): PerBand {
+function perBand(valueIn: (band: Band) => number): PerBand {
   return { low: valueIn('low'), mid: valueIn('mid'), high: valueIn('high') };
 }
 
 /** The mean of the curve over each band, by the trapezoid rule. Advice asks it of the same tunes many times. */
-export const bandRichness = remembered((tune: Tune, model): Readonly<PerBand> => {
+const bandRichness = remembered((tune: Tune, model): Readonly<PerBand> => {
   const richnessAt = richnessOf(tune, model);
   return perBand((band) => {
     const { from, to } = BAND_RANGES[band];

@@ -3,7 +3,7 @@ import type { SetupFilter } from '../../state/queries';
 
 export type HomeFilter = Required<Pick<SetupFilter, 'search' | 'kartId' | 'engineId' | 'trackId'>>;
 
-export const NO_FILTER: HomeFilter = { search: '', kartId: null, engineId: null, trackId: null };
+const NO_FILTER: HomeFilter = { search: '', kartId: null, engineId: null, trackId: null };
 
 /** Outside the screen, so that it is still there after a look at one of the results. */
 export const useHomeFilter = create<HomeFilter>(() => NO_FILTER);

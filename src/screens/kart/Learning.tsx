@@ -28,6 +28,8 @@ function RunPlot({ runs, range }: { runs: readonly Run[]; range?: { low: number;
   const colours = useColours();
   const shown = runs.slice(0, PLOTTED).reverse();
   const ends = [...new Set([0, shown.length - 1])];
+  const inOneDay = new Set(shown.map(({ at }) => format.date(at))).size === 1;
+  const when = inOneDay ? format.time : format.day;
   const inset = Math.max(0.5, shown.length / 6);
   return (
     <>
@@ -44,7 +46,7 @@ function RunPlot({ runs, range }: { runs: readonly Run[]; range?: { low: number;
         }))}
         zones={range && [{ axis: 'y', from: range.low, to: range.high }]}
         xDomain={[-inset, shown.length - 1 + inset]}
-        xTicks={shown.flatMap((run, at) => (ends.includes(at) ? { at, text: format.date(run.at) } : []))}
+        xTicks={shown.flatMap((run, at) => (ends.includes(at) ? { at, text: when(run.at) } : []))}
         minSpan={0.1}
         formatY={(value) => format.number(value, 2)}
         height={180}
