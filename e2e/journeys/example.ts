@@ -66,3 +66,14 @@ journey(
     await app.count({ id: 'chart-warning', having: 'made-up' }, 1);
   },
 );
+
+journey('the user’s own kart gets no answer in the example’s air', async (app) => {
+  await load(app);
+  await app.tap('open-board');
+  await app.count('board-answer', 3);
+  await app.hasValue('altitudeM', '');
+  await app.tap('add-kart');
+  await app.tap('confirm');
+  await app.count('open-kart', 4);
+  await app.count('board-answer', 0);
+});

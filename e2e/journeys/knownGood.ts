@@ -1,6 +1,6 @@
 import { journey } from '../driver/journey';
 import { openWeatherStep, saveFromWeatherStep, typeFields } from '../steps/air';
-import { answers, boardInMildAir } from '../steps/karts';
+import { acceptTarget, answers, boardInMildAir, correctFitted, logRun } from '../steps/karts';
 import { createSetup, MILD_AIR, reviewFromWeatherStep, rowOf, THIN_AIR } from '../steps/setups';
 
 const HOT_AIR = { ...MILD_AIR, temperatureC: '35', humidityPct: '80', pressureHpa: '1005' };
@@ -108,4 +108,77 @@ journey('a setup from a mountain track moves neither the board nor the kart’s 
   await typeFields(app, { temperatureC: '20', humidityPct: '50', pressureHpa: '1013' });
   await app.count('pressureKind-error', 1);
   await app.count('board-answer', 0);
+});
+
+journey('a jet that ran lean stays lean when the known-good setup’s oil is corrected', async (app) => {
+  await boardInMildAir(app);
+  await logRun(app, 'lean');
+  await answers(app, ['Fit 126']);
+  await edit(app, 'Senior 21 good');
+  await app.type('oilPercent', '0.5');
+  await saveAndOpenBoard(app);
+  await answers(app, ['Fit 126']);
+  await app.sees('Left on 125: it ran lean', 'if-left');
+});
+
+journey('a target’s jet stays when the known-good setup’s fuel is corrected', async (app) => {
+  await boardInMildAir(app);
+  await correctFitted(app, { mainJet: '131' });
+  for (let run = 0; run < 3; run++) await logRun(app, 'right');
+  await acceptTarget(app);
+  await edit(app, 'Senior 21 good');
+  await app.type('fuelDensity', '0.77');
+  await saveAndOpenBoard(app);
+  await answers(app, ['Leave 131']);
+});
+
+journey('a new known-good setup brings its fuel to the kart', async (app) => {
+  await boardInMildAir(app);
+  await app.tap('open-kart');
+  await app.tap({ text: 'New setup' });
+  await typeFields(app, { fuelDensity: '0.72', oilPercent: '4' });
+  await app.tap('step-carburetor');
+  await app.type('mainJet', '128');
+  await app.tap('step-weather');
+  await reviewFromWeatherStep(app);
+  await app.tap('as-known-good');
+  await app.sees('Saving puts the kart on this setup’s fuel', 'kart-fuel');
+  await app.tap('save-manual');
+  await app.count('correct-fitted', 1);
+  await app.restart('board');
+  await answers(app, ['Fit 128']);
+  await app.count('on-fuel', 0);
+});
+
+journey('the card and the wizard’s advice both say when the kart is on other fuel', async (app) => {
+  await boardInMildAir(app);
+  await correctFitted(app, { fuelDensity: '0.72', oilPercent: '4' });
+  await app.sees(/0.72.*4/, 'on-fuel');
+  await edit(app, 'Senior 21 good');
+  await app.tap('step-review');
+  await app.tap('recommend');
+  await app.tap('use-kart-fuel');
+  await app.sees('128', 'recommended-main-jet');
+});
+
+journey('another reference for the same engine keeps what was fitted, as Adapt does', async (app) => {
+  await createSetup(app, 'Winter', { mainJet: '128' });
+  await createSetup(app, 'Spring', { mainJet: '125', reference: true });
+  await app.tap('open-board');
+  await typeFields(app, HOT_AIR);
+  await app.tap('fitted-all');
+  await answers(app, ['Leave 123']);
+  await typeFields(app, MILD_AIR);
+  await answers(app, ['Fit 125']);
+  await app.restart();
+  await app.tap({ id: 'setup-menu', nth: 1 });
+  await app.tap('set-reference');
+  await app.sees('Reference', rowOf('Winter'));
+  await app.tap('open-board');
+  await answers(app, ['Fit 128']);
+  await app.back();
+  await app.tap(rowOf('Winter'));
+  await app.tap('adapt');
+  await typeFields(app, MILD_AIR);
+  await app.sees('Left on 123: 7.7% lean', 'if-left');
 });

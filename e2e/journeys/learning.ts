@@ -1,15 +1,7 @@
 import { journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
-import { addKart, answers, boardInMildAir, correctFitted, KARTS, logRun } from '../steps/karts';
+import { acceptTarget, addKart, answers, boardInMildAir, correctFitted, KARTS, logRun } from '../steps/karts';
 import { createSetup, MILD_AIR, recommendIn, reviewFromWeatherStep, rowOf } from '../steps/setups';
-
-const hoursOn = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
-
-async function acceptTarget(app) {
-  await app.tap('open-kart');
-  await app.tap('accept-target');
-  await app.count('drop-target', 1);
-}
 
 journey('after a lean verdict nothing calls that jet rich, or offers a leaner part', async (app) => {
   await boardInMildAir(app);
@@ -46,6 +38,13 @@ journey('a target reaches the known-good setup’s warnings, its chart and Adapt
   await app.tap('adapt');
   await typeFields(app, MILD_AIR);
   await app.sees('131', 'recommended-main-jet');
+
+  await app.back();
+  await app.tap('confirm-reference');
+  await app.sees('Target removed', 'notice');
+  await app.count('lean-danger', 0);
+  await app.tap('undo');
+  await app.sees('learned target', 'lean-danger');
 });
 
 journey('a new known-good setup ends the target, and changes no part in the kart', async (app) => {
@@ -66,7 +65,7 @@ journey('a target goes with the run that it rested on', async (app) => {
   await acceptTarget(app);
   await app.tap('run-row');
   await app.tap('delete');
-  await app.sees('Run deleted', 'notice');
+  await app.sees('Run deleted. Target removed', 'notice');
   await app.count('drop-target', 0);
   await app.tap('undo');
   await app.count('drop-target', 1);
@@ -74,25 +73,29 @@ journey('a target goes with the run that it rested on', async (app) => {
   await app.tap('run-row');
   await app.tap('verdict-right');
   await app.tap('confirm');
-  await app.sees('Target removed', 'notice');
+  await app.sees('Target made richer', 'notice');
   await app.back();
   await answers(app, ['Leave 125']);
 });
 
-journey('no run is logged in old air, and a wet track stays wet for the day', async (app) => {
+journey('runs that turn out richer, or are deleted, never lean the kart', async (app) => {
   await boardInMildAir(app);
-  await app.tap('wet');
-  await logRun(app, 'rich');
-  await app.restart('board');
-  await app.selected('wet');
-
+  await correctFitted(app, { mainJet: '131' });
+  await logRun(app, 'right');
+  await acceptTarget(app);
+  await app.tap('run-row');
+  await app.type('mainJet', '136');
+  await app.tap('confirm');
+  await app.sees('Target made richer', 'notice');
   await app.back();
-  await app.setClock(hoursOn(13));
-  await app.tap('open-board');
-  await app.count('needs-fresh-air', 1);
-  await app.count('verdict-right', 0);
-  await typeFields(app, MILD_AIR);
-  await app.sees('How was the run on 125?');
+  await answers(app, ['Fit 136']);
+
+  await app.tap('open-kart');
+  await app.tap('run-row');
+  await app.tap('delete');
+  await app.sees('Run deleted', 'notice');
+  await app.back();
+  await answers(app, ['Fit 136']);
 });
 
 journey('a new setup heeds the runs and fuel of the reference’s kart', async (app) => {

@@ -49,3 +49,10 @@ export async function correctFitted(app, fields) {
   await app.count('airScrewTurns', 0);
   await app.back();
 }
+
+/** From the board, to the kart's page. */
+export async function acceptTarget(app) {
+  await app.tap('open-kart');
+  await app.tap('accept-target');
+  await app.count('drop-target', 1);
+}

@@ -1,12 +1,11 @@
 import type { Sql } from '../core/ports/sql';
 import { confirmedOrigin } from '../core/recommend/source';
-import type { Fitting } from '../core/records/kart';
-import { isSameEngine, tuneOf } from '../core/records/pick';
+import { isSameEngine } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
-import type { EngineId, Fuel } from '../core/records/tune';
+import type { EngineId } from '../core/records/tune';
 import { columnsOf, fromRow, type Row, requireRecord, selectRecords, updateRecord } from './records';
-import { readSettings } from './settings';
-import { CHANGES, KARTS, NOTES, SETUPS } from './tables';
+import { readSettings, writeSettings } from './settings';
+import { CHANGES, NOTES, SETUPS } from './tables';
 
 export type SetupFilter = {
   /** Each word must start a word of the name, track, kart, engine or main jet. */
@@ -83,43 +82,22 @@ export async function findReference(sql: Sql): Promise<Setup | null> {
 }
 
 /** A reference or known-good setup becomes its own source: later edits are judged against it as it is now. */
-async function confirm(sql: Sql, id: string, fields: Partial<Setup>): Promise<void> {
+export async function confirmSetup(sql: Sql, id: string, fields: Partial<Setup>): Promise<Setup> {
   const { preferences } = await readSettings(sql);
   const origin = confirmedOrigin(await requireRecord(sql, SETUPS, id), preferences.law);
-  await updateRecord(sql, SETUPS, id, { ...fields, origin });
+  return updateRecord(sql, SETUPS, id, { ...fields, origin });
 }
 
 /** Null leaves no reference. */
 export async function markReference(sql: Sql, id: string | null): Promise<void> {
   const current = await findReference(sql);
   if (current) await updateRecord(sql, SETUPS, current.id, { isReference: false });
-  if (id) await confirm(sql, id, { isReference: true, hidden: false });
-}
-
-/** A kart with no fitting on record is taken to carry this setup, or what the board last fitted for it. */
-async function fittingOf(sql: Sql, setup: Setup): Promise<Fitting> {
+  if (!id) return;
+  const setup = await confirmSetup(sql, id, { isReference: true, hidden: false });
+  // Another reference for the same engine changes nothing in the carburetor.
   const { referenceFitting: fitting } = await readSettings(sql);
-  const holds = fitting?.setupId === setup.id && isSameEngine(fitting.tune, setup);
-  return holds ? fitting : { tune: tuneOf(setup), at: setup.updatedAt };
-}
-
-/** Naming a setup changes no part in the kart. It is the user's latest word, so a learned target gives way. */
-export async function markKnownGood(sql: Sql, kartId: string, setupId: string): Promise<void> {
-  const kart = await requireRecord(sql, KARTS, kartId);
-  const carried = await requireRecord(sql, SETUPS, kart.knownGoodSetupId ?? setupId);
-  const fitted = kart.fitted ?? (await fittingOf(sql, carried));
-  await confirm(sql, setupId, { kartId });
-  await updateRecord(sql, KARTS, kartId, { knownGoodSetupId: setupId, fitted, target: null });
-}
-
-/** An edit to a known-good setup changes no part in its kart either, but a corrected fuel was the kart's too. */
-export async function followKnownGood(sql: Sql, before: Setup, after: Fuel): Promise<void> {
-  for (const kart of await selectRecords(sql, KARTS, 'WHERE knownGoodSetupId = ?', [before.id])) {
-    const { tune, at } = kart.fitted ?? (await fittingOf(sql, before));
-    const sameFuel = tune.fuelDensity === before.fuelDensity && tune.oilPercent === before.oilPercent;
-    const { fuelDensity, oilPercent } = sameFuel ? after : tune;
-    await updateRecord(sql, KARTS, kart.id, { fitted: { tune: { ...tune, fuelDensity, oilPercent }, at } });
-  }
+  if (fitting && isSameEngine(fitting.tune, setup))
+    await writeSettings(sql, { referenceFitting: { ...fitting, setupId: id } });
 }
 
 /** Newest first. */

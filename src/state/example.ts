@@ -25,7 +25,7 @@ export async function exampleHoldsOwnWork(): Promise<boolean> {
   const found = await services().db.run(
     `SELECT id FROM setups WHERE id ${EXAMPLE} AND data ->> 'updatedAt' <> createdAt
      UNION ALL SELECT id FROM notes WHERE setupId ${EXAMPLE} AND id NOT ${EXAMPLE}
-     UNION ALL SELECT id FROM runs WHERE kartId ${EXAMPLE} AND id NOT ${EXAMPLE}
+     UNION ALL SELECT id FROM runs WHERE kartId ${EXAMPLE} AND (id NOT ${EXAMPLE} OR data ->> 'note' <> '')
      UNION ALL SELECT id FROM karts WHERE id ${EXAMPLE}
        AND (knownGoodSetupId NOT ${EXAMPLE} OR data ->> 'name' NOT ${IN_LIST}) LIMIT 1`,
     [JSON.stringify(EXAMPLE_KART_NAMES)],

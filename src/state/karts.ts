@@ -4,10 +4,10 @@ import type { Kart } from '../core/records/kart';
 import type { Engine, Tune } from '../core/records/tune';
 import type { Weather } from '../core/records/weather';
 import { engineOf } from '../core/setupDraft';
+import { markKnownGood } from '../db/knownGood';
 import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
 import { removeRecords, type Undo } from '../db/remove';
 import { readSettings, writeSettings } from '../db/settings';
-import { markKnownGood } from '../db/setups';
 import { KARTS, TRACKS } from '../db/tables';
 import { rememberReading } from '../db/tracks';
 import type { NoticeMessage } from './notices';
@@ -25,7 +25,8 @@ export const createKart = (name: string, engine: Engine, knownGoodSetupId: strin
 export const renameKart = (id: string, name: string) =>
   write((sql) => updateRecord(sql, KARTS, id, { name: name.trim() }));
 
-export const setKnownGood = (id: string, setupId: string) => write((sql) => markKnownGood(sql, id, setupId));
+export const setKnownGood = (id: string, setupId: string, message: NoticeMessage) =>
+  writeUndoable(message, (sql) => markKnownGood(sql, id, setupId));
 
 /** Its runs go with it; its setups stay. */
 export const deleteKart = (id: string, message: NoticeMessage) =>

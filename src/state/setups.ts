@@ -6,9 +6,10 @@ import { TEXT_LIMITS } from '../core/records/ranges';
 import type { Setup } from '../core/records/setup';
 import type { Track } from '../core/records/track';
 import type { Tune } from '../core/records/tune';
+import { followKnownGood, markKnownGood } from '../db/knownGood';
 import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
 import { removeRecords } from '../db/remove';
-import { findReference, followKnownGood, markKnownGood, markReference } from '../db/setups';
+import { findReference, markReference } from '../db/setups';
 import { CHANGES, KARTS, SETUPS, TRACKS } from '../db/tables';
 import { findOrCreateTrack, rememberReading } from '../db/tracks';
 import { writeAndClearDraft } from './draft';
@@ -66,9 +67,9 @@ async function fieldsOf(sql: Sql, input: SetupInput, before: Details & Pick<Setu
   };
 }
 
-async function markAsAsked(sql: Sql, id: string, kartId: string | null, options: SaveOptions) {
+async function markAsAsked(sql: Sql, id: string, saved: Tune & Pick<Setup, 'kartId'>, options: SaveOptions) {
   if (options.asReference) await markReference(sql, id);
-  if (options.asKnownGood && kartId) await markKnownGood(sql, kartId, id);
+  if (options.asKnownGood && saved.kartId) await markKnownGood(sql, saved.kartId, id, saved);
 }
 
 const save = (options: SaveOptions, work: (sql: Sql) => Promise<void>) =>
@@ -79,21 +80,14 @@ function freshFields(id: string) {
   return { id, isReference: false, hidden: false, createdAt: at, updatedAt: at };
 }
 
-/** `createSetup`'s work, for an action that does more in the same transaction. Returns the new id. */
-async function insertSetup(sql: Sql, input: SetupInput, options: SaveOptions = {}): Promise<string> {
-  const id = services().newId();
-  const fields = await fieldsOf(sql, input, { ...NO_DETAILS, trackId: null });
-  await insertRecords(sql, SETUPS, [{ ...fields, ...freshFields(id) }]);
-  if (fields.trackId) await rememberReading(sql, fields.trackId, fields.weather);
-  await markAsAsked(sql, id, fields.kartId, options);
-  return id;
-}
-
 /** Returns the new setup's id, or null if it could not be saved. */
 export async function createSetup(input: SetupInput, options: SaveOptions = {}): Promise<string | null> {
-  let id: string | null = null;
+  const id = services().newId();
   const saved = await save(options, async (sql) => {
-    id = await insertSetup(sql, input, options);
+    const fields = await fieldsOf(sql, input, { ...NO_DETAILS, trackId: null });
+    await insertRecords(sql, SETUPS, [{ ...fields, ...freshFields(id) }]);
+    if (fields.trackId) await rememberReading(sql, fields.trackId, fields.weather);
+    await markAsAsked(sql, id, fields, options);
   });
   return saved ? id : null;
 }
@@ -123,7 +117,7 @@ export function updateSetup(id: string, input: SetupInput, options: SaveOptions 
     }
     await followKnownGood(sql, before, isSameEngine(before, after) ? after : before);
     await releaseKnownGood(sql, before, after);
-    await markAsAsked(sql, id, after.kartId, options);
+    await markAsAsked(sql, id, after, options);
   });
 }
 

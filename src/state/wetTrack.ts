@@ -14,12 +14,13 @@ export const saveWetTrack = (wet: boolean) =>
 
 /** It stays ticked for the day, since a wet run logged as dry would teach a wrong mixture. */
 export function useWetTrack() {
-  const since = useDatabaseQuery([WET_SINCE.key], (sql) => readSetting(sql, WET_SINCE)).data;
-  const [ticked, setTicked] = useState<boolean>();
-  const stored = since && services().now().getTime() - Date.parse(since) < RACE_DAY_MS;
-  function setWet(wet: boolean) {
-    setTicked(wet);
-    saveWetTrack(wet);
+  const stored = useDatabaseQuery([WET_SINCE.key], (sql) => readSetting(sql, WET_SINCE)).data;
+  const [chosen, setChosen] = useState<{ since: string | null }>();
+  const since = chosen ? chosen.since : stored;
+  const wet = since != null && services().now().getTime() - Date.parse(since) < RACE_DAY_MS;
+  function setWet(next: boolean) {
+    setChosen({ since: next ? timestamp() : null });
+    saveWetTrack(next);
   }
-  return [ticked ?? Boolean(stored), setWet] as const;
+  return [wet, setWet] as const;
 }

@@ -44,8 +44,11 @@ function attempt(work: (sql: Sql) => Promise<unknown>, onFailure: Pick<Notice, '
  */
 export const write = (work: (sql: Sql) => Promise<unknown>) => attempt(work, {});
 
-/** A `write` whose work returns how to take it back, which is then offered beside `message`. */
-export async function writeUndoable(message: NoticeMessage, work: (sql: Sql) => Promise<Undo>) {
+/** A `write` whose work returns how to take it back, which is then offered beside `message`. A function words it once the work is done. */
+export async function writeUndoable(
+  message: NoticeMessage | (() => NoticeMessage),
+  work: (sql: Sql) => Promise<Undo>,
+) {
   let takeBack: Undo;
   let undoing: Promise<boolean> | undefined;
 
@@ -62,6 +65,6 @@ export async function writeUndoable(message: NoticeMessage, work: (sql: Sql) => 
   const written = await write(async (sql) => {
     takeBack = await work(sql);
   });
-  if (written) postNotice(message, { undo });
+  if (written) postNotice(typeof message === 'function' ? message() : message, { undo });
   return written;
 }

@@ -2,7 +2,13 @@ import * as v from 'valibot';
 import { relativeFromDensity } from '../air/density';
 import { dewPointFromHumidity } from '../air/humidity';
 import type { Track } from '../records/track';
-import { PRESSURE_KINDS, type PressureKind, ProvenanceSchema, type Weather } from '../records/weather';
+import {
+  isSample,
+  PRESSURE_KINDS,
+  type PressureKind,
+  ProvenanceSchema,
+  type Weather,
+} from '../records/weather';
 import { reportedHumidity } from '../weather/dewPoint';
 import type { Metar } from '../weather/metar';
 import { PRESSURE_KIND_MATTERS_ABOVE_M } from './pressureCheck';
@@ -71,6 +77,8 @@ const chosenKind = ({ altitudeM, pressureKind }: Place) =>
 export function placeOfReading(weather: Weather | undefined, stillThere: boolean): Place | null {
   if (weather?.kind !== 'measured') return null;
   const { altitudeM, source, pressureKind } = weather;
+  // The example's place is made up too. A sample station's reading is moved to the user's real altitude.
+  if (source === 'manual' && isSample(weather)) return null;
   const holds = source === 'manual' && (stillThere || pressureKind === 'local');
   return { altitudeM, pressureKind: holds ? pressureKind : null };
 }
@@ -173,3 +181,8 @@ export function pressureKindOf(draft: AirDraft): PressureKind | null {
 /** Nothing but the altitude has been entered. */
 export const hasNoReading = ({ mode, values }: AirDraft) =>
   AIR_MODE_FIELDS[mode].every((field) => field === 'altitudeM' || values[field] === null);
+
+/** Whether a figure has changed, and not only the place or the way in which the air is given. */
+export const isNewReading = (before: AirDraft, { mode, values }: AirDraft) =>
+  mode === before.mode &&
+  AIR_MODE_FIELDS[mode].some((field) => field !== 'altitudeM' && values[field] !== before.values[field]);

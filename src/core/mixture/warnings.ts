@@ -41,7 +41,9 @@ export function leanWarnings(
 
 /** Of several mixtures to compare with, the one that finds the tune most dangerously lean, or else the first. */
 export function strictest(tune: Tune, first: Snapshot, others: readonly Snapshot[], model: Model): Snapshot {
-  const gravity = (against: Snapshot) =>
-    Math.max(0, ...leanWarnings(tune, against, model).map((it) => (it.level === 'note' ? 0 : it.leanPct)));
+  // No mixture is 100% lean, so a danger outranks any caution.
+  const weigh = ({ level, leanPct }: LeanWarning) =>
+    ({ note: 0, caution: leanPct, danger: 100 + leanPct })[level];
+  const gravity = (against: Snapshot) => Math.max(0, ...leanWarnings(tune, against, model).map(weigh));
   return others.reduce((worst, other) => (gravity(other) > gravity(worst) ? other : worst), first);
 }

@@ -124,10 +124,12 @@ function advise(request: Request, current: Tune, heldRicher: boolean, model: Mod
   const jetting = jettingOf(tune);
   const deltas = deltasFromSource(tune, snapshot, model);
   const warnedAgainst = strictest(tune, snapshot, alsoAgainst, model);
+  // An unconfirmed edit is stored as one, so that saving the advice does not clear its warning.
+  const stored = warnedAgainst.kind === 'confirmed' ? { ...warnedAgainst, kind: snapshot.kind } : snapshot;
   return {
     jetting,
     tune,
-    origin: { ...snapshot, recommended: jetting, law: model.law, modelVersion: MODEL_VERSION },
+    origin: { ...stored, recommended: jetting, law: model.law, modelVersion: MODEL_VERSION },
     changes: JETTING_FIELDS.filter((part) => current[part] !== tune[part]).map((part) => ({
       part,
       from: current[part],

@@ -123,6 +123,41 @@ describe('lean warnings never judge a setup by its own edits', () => {
     expect(level({ ...confirmed, id: 'copy', mainJet: 120 }, { reference: null })).toBe('danger');
   });
 
+  test('advice from a slip in the reference keeps its warning when it is saved, and adapted again', () => {
+    const slipped = { ...confirmed, mainJet: 112 };
+    const { advice } = answer(chooseSource(slipped, { reference: slipped }, MODEL), air());
+    const saved = setup('Saved', { ...advice.tune, origin: advice.origin });
+    expect(saved.mainJet).toBe(112);
+    expect(level(saved, { reference: slipped })).toBe('danger');
+    const again = answer(adaptSource(saved, { reference: slipped }), air()).advice;
+    expect(again).toMatchObject({
+      tune: { mainJet: 112 },
+      warnings: [{ band: 'high', level: 'danger' }, { band: 'mid' }],
+    });
+  });
+
+  test('a danger against the target outranks a larger caution against the baseline', () => {
+    const { advice } = answer(chooseSource(tune(), { reference: null }, MODEL), air());
+    // (121 / 129)² is 12% lean, and (121 / 125)² is 6.3%.
+    const edited = setup('Edited', { mainJet: 121, origin: advice.origin });
+    const at125 = { ...kart, target: { ...target, richness: richnessIndex(tune(), MODEL), lastRun: tune() } };
+    expect(level(edited, { reference: null })).toBe('caution');
+    expect(level(edited, { reference: null, kart: at125 })).toBe('danger');
+  });
+
+  test('a target excuses its own leaner jet, but no slip in another part', () => {
+    const bike = setup('Bike', { engineId: 'aprilia-rs125', evo: false, mainJet: 160, atomizer: 'DP266' });
+    const lastRun = { ...bike, mainJet: 154 };
+    const learned = { ...kart, target: { ...target, richness: richnessIndex(lastRun, MODEL), lastRun } };
+    const warningsAfter = (edit) => {
+      const knownGood = { ...bike, origin: confirmedOrigin(bike, 'venturi'), ...edit };
+      return answer(chooseSource(bike, { reference: null, kart: learned, knownGood }, MODEL), air()).advice
+        .warnings;
+    };
+    expect(warningsAfter({ mainJet: 161 })).toEqual([]);
+    expect(warningsAfter({ atomizer: 'DP258', clip: 1 })[0]).toMatchObject({ band: 'mid', level: 'caution' });
+  });
+
   test("a kart's setup is judged by its accepted target", () => {
     const run = setup('Run', { mainJet: 118, weather: THIN });
     expect(level(run, { reference, knownGood })).toBe('danger');

@@ -41,23 +41,49 @@ function sourceOf(kind: SourceKind, name: string, setup: Tune): Source {
   return { kind, name, tune, snapshot: { kind, name, tune, edits: [] }, alsoAgainst: [], passedOver: null };
 }
 
-/** Advice follows an edit to a trusted setup, but is warned of until the user has confirmed that edit. */
-function trustedSource(kind: SourceKind, setup: SourceSetup): Source {
-  const source = sourceOf(kind, setup.name, setup);
-  const origin = originOf(setup);
-  const edited =
-    origin?.kind === 'confirmed' && JSON.stringify(tuneOf(origin.tune)) !== JSON.stringify(source.tune);
-  return edited ? { ...source, alsoAgainst: [origin] } : source;
+/** A trusted setup's values when it was last confirmed, if it has been edited since, with that edit. */
+function beforeEdit(setup: SourceSetup): Snapshot[] {
+  const [origin, tune] = [originOf(setup), tuneOf(setup)];
+  if (origin?.kind !== 'confirmed' || JSON.stringify(tuneOf(origin.tune)) === JSON.stringify(tune)) return [];
+  return [
+    {
+      kind: 'confirmed',
+      name: origin.name,
+      tune: origin.tune,
+      edits: [{ parts: [...JETTING_FIELDS], tune }],
+    },
+  ];
 }
 
+/** Advice follows an edit to a trusted setup, but is warned of until the user has confirmed that edit. */
+const trustedSource = (kind: SourceKind, setup: SourceSetup): Source => ({
+  ...sourceOf(kind, setup.name, setup),
+  alsoAgainst: beforeEdit(setup),
+});
+
 /** The base's parts, with the jet that gives the learned richness in the air where it was learned. */
-function targetSource(kart: Kart, target: Target, base: Tune, model: Model): Source {
+function atTarget(base: Tune, kart: Kart, target: Target, model: Model): Tune {
   const shift = target.richness / richnessIndex(target.lastRun, { ...model, law: target.law });
   const learned = { ...conditionsOf(target.lastRun), mainJet: target.lastRun.mainJet * Math.sqrt(shift) };
   const mainJet = idealMainJet(learned, conditionsOf(base), model.law);
   const madeUp = isExample(kart) || isSample(target.lastRun.weather);
   const weather: Weather = madeUp ? { ...base.weather, caveats: ['sample'] } : base.weather;
-  return { ...sourceOf('target', kart.name, { ...base, mainJet, weather }), tune: tuneOf(base) };
+  return { ...base, mainJet, weather };
+}
+
+/** A target settles the main jet alone, so an edit to any other part is still warned of. */
+function targetSource(kart: Kart, target: Target, knownGood: Setup | null, model: Model): Source {
+  const base = knownGood ?? target.lastRun;
+  const alsoAgainst = (knownGood ? beforeEdit(knownGood) : []).map(({ tune, edits, ...confirmed }) => ({
+    ...confirmed,
+    tune: atTarget(tune, kart, target, model),
+    edits: edits.map((edit) => ({ ...edit, parts: edit.parts.filter((part) => part !== 'mainJet') })),
+  }));
+  return {
+    ...sourceOf('target', kart.name, atTarget(base, kart, target, model)),
+    tune: tuneOf(base),
+    alsoAgainst,
+  };
 }
 
 function whyPassedOver(engine: Engine, reference: Engine | null): PassedOver {
@@ -72,7 +98,7 @@ export function chooseSource(engine: Engine, { reference, kart, knownGood }: Tru
     other != null && isSameEngine(other, engine);
 
   if (kart?.target && fits(kart.target.lastRun))
-    return targetSource(kart, kart.target, fits(knownGood) ? knownGood : kart.target.lastRun, model);
+    return targetSource(kart, kart.target, fits(knownGood) ? knownGood : null, model);
   if (fits(knownGood)) return trustedSource('knownGood', knownGood);
   if (fits(reference)) return trustedSource('reference', reference);
   const baseline = sourceOf('baseline', '', baselineTune(engine, model));

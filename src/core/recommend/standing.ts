@@ -8,7 +8,11 @@ import type { Request } from './recommend';
 import { adaptSource, chooseSource, type Source, type SourceSetup, type Trusted, targetsOf } from './source';
 
 /** Everything stored that bears on advice. `runs` are the kart's, newest first. */
-export type Known = Trusted & { runs: readonly Run[] };
+export type Known = Trusted & {
+  runs: readonly Run[];
+  /** What a board with no karts last recorded as fitted. */
+  inReference?: Tune | null;
+};
 
 /** What a kart's fitting and verdicts say holds only for its own engine and carburetor. */
 const kartOf = (engine: Engine, { kart }: Known) => (kart && isSameEngine(kart, engine) ? kart : null);
@@ -27,6 +31,9 @@ function fittedIn(engine: Engine, known: Known): Tune | null {
   return tune && isSameEngine(tune, engine) ? tune : null;
 }
 
+const fittedInReference = (engine: Engine, { kart, inReference }: Known) =>
+  !kart && inReference && isSameEngine(inReference, engine) ? inReference : null;
+
 const conditionsIn = ({ weather, fuelDensity, oilPercent }: Tune) => ({ weather, fuelDensity, oilPercent });
 
 /**
@@ -36,7 +43,12 @@ const conditionsIn = ({ weather, fuelDensity, oilPercent }: Tune) => ({ weather,
 export function engineRequest(engine: Engine, known: Known, model: Model): Request {
   const source = chooseSource(engine, known, model);
   const fitted = fittedIn(engine, known);
-  return { source, fitted, ...conditionsIn(fitted ?? source.tune), ...limitsFor(engine, known, model) };
+  return {
+    source,
+    fitted: fitted ?? fittedInReference(engine, known),
+    ...conditionsIn(fitted ?? source.tune),
+    ...limitsFor(engine, known, model),
+  };
 }
 
 /**
@@ -50,6 +62,7 @@ export function setupRequest(setup: SourceSetup, known: Known, model: Model): Re
   const source = adaptSource(setup, known);
   return {
     source: { ...source, alsoAgainst: [...source.alsoAgainst, ...targetsOf(setup, known, model)] },
+    fitted: setup.id === known.reference?.id ? fittedInReference(setup, known) : null,
     ...conditionsIn(fittedIn(setup, known) ?? setup),
     weather,
     ...limitsFor(setup, known, model),

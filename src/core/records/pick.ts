@@ -1,4 +1,4 @@
-import type { Engine, Jetting, Tune } from './tune';
+import type { Engine, Fuel, Jetting, Tune } from './tune';
 
 export function jettingOf(parts: Jetting): Jetting {
   const { mainJet, idleJet, needle, clip, atomizer, airScrewTurns, floatWeight } = parts;
@@ -10,6 +10,12 @@ export function tuneOf(tune: Tune): Tune {
   const { engineId, evo, restrictor, fuelDensity, oilPercent, weather } = tune;
   return { engineId, evo, restrictor, fuelDensity, oilPercent, ...jettingOf(tune), weather };
 }
+
+export const fuelOf = ({ fuelDensity, oilPercent }: Fuel): Fuel => ({ fuelDensity, oilPercent });
+
+/** `b` may be a form's, with blanks. */
+export const isSameFuel = (a: Fuel, b: Record<keyof Fuel, number | null>) =>
+  a.fuelDensity === b.fuelDensity && a.oilPercent === b.oilPercent;
 
 /** Jetting carries over only between engines that agree in all three. */
 export function isSameEngine(a: Engine, b: Engine): boolean {

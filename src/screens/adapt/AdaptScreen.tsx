@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { blankAirDraft } from '../../core/airDraft/draft';
+import { fuelOf } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
 import type { RouteParams } from '../../core/routes';
 import { draftOfSetup, type SetupDraft, UNFILLED } from '../../core/setupDraft';
@@ -17,14 +18,12 @@ async function startOf(setupId?: string): Promise<Start | null> {
   if (!adapted) return null;
   const track = useStore.getState().tracks.find(({ id }) => id === adapted.trackId);
   const inKart = useStore.getState().karts.find(({ id }) => id === adapted.kartId)?.fitted?.tune;
-  const { fuelDensity, oilPercent } = inKart ?? adapted;
   return {
     adapted,
     draft: {
       ...draftOfSetup(adapted, track),
       ...UNFILLED,
-      fuelDensity,
-      oilPercent,
+      ...fuelOf(inKart ?? adapted),
       air: blankAirDraft(placeOf(adapted, track)),
     },
   };

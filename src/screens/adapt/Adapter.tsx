@@ -16,6 +16,7 @@ import { useAdvice } from '../../widgets/advice/useAdvice';
 import { AirForm } from '../../widgets/air/AirForm';
 import { ChangeOver } from '../../widgets/ChangeOver';
 import { Page } from '../../widgets/Page';
+import { KartFuel } from '../../widgets/setup/KartFuel';
 import { SetupNameField } from '../../widgets/setup/SetupNameField';
 import { setupInput } from '../../widgets/setup/setupInput';
 import { setupName } from '../../widgets/setup/setupName';
@@ -83,6 +84,7 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
       }
     >
       {!adapted && <EngineFields engine={draft} onChange={setEngine} />}
+      <KartFuel form={form} />
       <AirForm
         draft={draft.air}
         onChange={(air) => update({ air })}

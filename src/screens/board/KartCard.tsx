@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isSameFuel } from '../../core/records/pick';
 import { recordFitted } from '../../state/karts';
 import { services } from '../../state/services';
 import { Banner } from '../../ui/Banner';
@@ -15,7 +16,7 @@ import { sourceName } from '../../widgets/advice/sourceName';
 import { Working } from '../../widgets/advice/Working';
 import { ChangeOver } from '../../widgets/ChangeOver';
 import { LeanFlag } from '../../widgets/mixture/LeanFlag';
-import { carburetorName, engineName, needleText } from '../../widgets/tune/names';
+import { carburetorName, engineName, fuelWords, needleText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 import type { Entry } from './useEntries';
 import { Verdicts } from './Verdicts';
@@ -81,6 +82,11 @@ export function KartCard({ entry, wet, onDone }: Props) {
               {t('board.airMoved', { moved: format.signedPercent(ifLeft.airMovedPct) })}
             </Text>
           </>
+        )}
+        {!isSameFuel(request, source.tune) && (
+          <Text variant="small" testID="on-fuel">
+            {t('board.onFuel', fuelWords(request, format))}
+          </Text>
         )}
         {!knowsFitted && advice && <Text variant="strong">{needleText(advice.jetting, t)}</Text>}
       </Beside>

@@ -4,12 +4,12 @@ import { type Recommendation, type Request, recommend } from '../../core/recomme
 import { engineRequest } from '../../core/recommend/standing';
 import { unlessExample } from '../../core/records/exampleId';
 import type { Kart } from '../../core/records/kart';
-import { isSameEngine } from '../../core/records/pick';
 import type { Weather } from '../../core/records/weather';
 import type { Fit } from '../../state/karts';
 import { useModel } from '../../state/model';
 import { useKartHistories } from '../../state/runs';
 import { useStore } from '../../state/store';
+import { fittedForReference } from '../../state/trusted';
 
 export type Entry = {
   id: string;
@@ -30,7 +30,7 @@ export function useEntries(weather: Weather | null): Entry[] {
   const model = useModel();
   const karts = useStore((state) => state.karts);
   const reference = useStore((state) => state.reference);
-  const referenceFitting = useStore((state) => state.referenceFitting);
+  const inReference = useStore(fittedForReference);
   const knownGoods = useStore((state) => state.knownGood);
   const histories = useKartHistories();
   const last = useRef<Entry[]>([]);
@@ -50,23 +50,22 @@ export function useEntries(weather: Weather | null): Entry[] {
           kart,
           knownGood,
           runs: history?.runs ?? [],
+          inReference,
         },
         model,
       );
-      const inReference = referenceFitting?.setupId === subject.id ? referenceFitting.tune : null;
-      const fitted = inReference && isSameEngine(inReference, subject) ? inReference : standing.fitted;
-      const request = { ...standing, fitted, weather };
+      const request = { ...standing, weather };
       const recommendation = recommend(request, model);
       const { advice } = recommendation;
       // Another engine's reference or a baseline is not what this kart has in it.
-      const knowsFitted = Boolean(fitted || knownGood || !kart);
+      const knowsFitted = Boolean(standing.fitted || knownGood || !kart);
       const leave = knowsFitted && advice !== null && !advice.changes.some(({ part }) => part === 'mainJet');
       const owner = kart ? { kartId: kart.id } : { setupId: subject.id };
       const fit =
         advice && (!knowsFitted || advice.changes.length > 0) ? { ...owner, tune: advice.tune } : null;
       return { id: subject.id, name: subject.name, kart, request, recommendation, knowsFitted, leave, fit };
     });
-  }, [weather, histories, karts, knownGoods, reference, referenceFitting, model]);
+  }, [weather, histories, karts, knownGoods, reference, inReference, model]);
   last.current = useMemo(() => replaceEqualDeep(last.current, entries), [entries]);
   return last.current;
 }

@@ -4,9 +4,8 @@ import { engineRequest } from '../../core/recommend/standing';
 import type { Kart } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { RouteParams } from '../../core/routes';
-import { deleteKart, renameKart, setKnownGood } from '../../state/karts';
+import { deleteKart, renameKart } from '../../state/karts';
 import { useModel } from '../../state/model';
-import { postNotice } from '../../state/notices';
 import { services } from '../../state/services';
 import { useKnown } from '../../state/trusted';
 import { Button } from '../../ui/Button';
@@ -17,6 +16,7 @@ import { TextField } from '../../ui/TextField';
 import { KnownGoodChoice } from '../../widgets/KnownGoodChoice';
 import { Page } from '../../widgets/Page';
 import { engineName, needleText } from '../../widgets/tune/names';
+import { useNameKnownGood } from '../../widgets/useNameKnownGood';
 import { FittedDialog } from './FittedDialog';
 import { Learning } from './Learning';
 import { RunList } from './RunList';
@@ -43,6 +43,7 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
   const { t } = useTranslation();
   const model = useModel();
   const known = useKnown(kartId);
+  const nameKnownGood = useNameKnownGood();
   const [correcting, setCorrecting] = useState(false);
   const kart = known?.kart;
   const { navigator } = services();
@@ -54,8 +55,6 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
     );
 
   const { fitted, source } = engineRequest(kart, known, model);
-  const makeKnownGood = async (setupId: string) =>
-    (await setKnownGood(kartId, setupId)) && kart.target && postNotice({ text: t('board.targetDropped') });
   const inKart = fitted ?? known.knownGood;
   return (
     <Page title={kart.name} help="board" testID="kart" aside={<Learning kart={kart} runs={known.runs} />}>
@@ -87,7 +86,7 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
           engine={kart}
           kartId={kartId}
           value={kart.knownGoodSetupId}
-          onChange={({ id }) => id !== kart.knownGoodSetupId && makeKnownGood(id)}
+          onChange={({ id }) => id !== kart.knownGoodSetupId && nameKnownGood(kart, id)}
         />
       </Panel>
       <Button

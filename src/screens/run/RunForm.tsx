@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { writeDate } from '../../core/logbook/dates';
 import { PLUG_COLOURS, type Run, VERDICTS } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
-import { postNotice } from '../../state/notices';
-import { deleteRun, updateRun } from '../../state/runs';
+import { deleteRun, type TargetChange, updateRun } from '../../state/corrections';
 import { services } from '../../state/services';
-import { useStore } from '../../state/store';
 import { Choice } from '../../ui/Choice';
 import { Panel } from '../../ui/Panel';
 import { CheckRow } from '../../ui/Row';
@@ -30,15 +28,12 @@ export function RunForm({ run }: { run: Run }) {
     services().navigator.back();
     forget();
   }
+  const say = (done: string) => (change: TargetChange) => ({
+    text: change ? `${done}. ${t(`board.${change}`)}` : done,
+  });
   const save = () =>
-    act(async () => {
-      const targetOf = () => useStore.getState().karts.find(({ id }) => id === run.kartId)?.target;
-      const target = targetOf();
-      if (!edited || !(await updateRun(run.id, edited))) return;
-      if (target && !targetOf()) postNotice({ text: t('board.targetDropped') });
-      back();
-    });
-  const remove = () => act(async () => (await deleteRun(run.id, { text: t('board.runDeleted') })) && back());
+    act(async () => edited && (await updateRun(run.id, edited, say(t('board.runCorrected')))) && back());
+  const remove = () => act(async () => (await deleteRun(run.id, say(t('board.runDeleted')))) && back());
   return (
     <Page
       title={t('board.run')}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { richnessDelta, richnessIndex } from '../../core/mixture/richness';
 import type { Setup } from '../../core/records/setup';
 import { isSample } from '../../core/records/weather';
-import { setKnownGood } from '../../state/karts';
 import { useModel } from '../../state/model';
 import { setReference } from '../../state/setups';
 import { useStore } from '../../state/store';
@@ -21,6 +20,7 @@ import { JettingFacts } from '../../widgets/tune/JettingFacts';
 import { engineName } from '../../widgets/tune/names';
 import { PartNotes } from '../../widgets/tune/PartNotes';
 import { useFormat } from '../../widgets/useFormat';
+import { useNameKnownGood } from '../../widgets/useNameKnownGood';
 
 /** The jetting, where it came from, and anything wrong with it. */
 export function Summary({ setup }: { setup: Setup }) {
@@ -32,10 +32,11 @@ export function Summary({ setup }: { setup: Setup }) {
   const { origin, isReference } = setup;
   const advised = setup.source === 'recommended' && origin && origin.kind !== 'confirmed';
   const kart = useStore((state) => state.karts.find((it) => it.knownGoodSetupId === setup.id));
+  const nameKnownGood = useNameKnownGood();
 
   async function confirmAgain() {
     if (isReference) await setReference(setup.id);
-    if (kart) await setKnownGood(kart.id, setup.id);
+    if (kart) await nameKnownGood(kart, setup.id);
   }
 
   return (

@@ -9,6 +9,7 @@ import { AdviceCurve } from '../../widgets/advice/AdviceCurve';
 import { AdviceDetails, RecommendationCard } from '../../widgets/advice/RecommendationCard';
 import { useAdvice } from '../../widgets/advice/useAdvice';
 import { Page } from '../../widgets/Page';
+import { KartFuel } from '../../widgets/setup/KartFuel';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 
 type Props = {
@@ -47,7 +48,12 @@ export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
       onExit={onBack}
       testID="advice"
       aside={
-        request && recommendation && <RecommendationCard request={request} recommendation={recommendation} />
+        <>
+          <KartFuel form={form} />
+          {request && recommendation && (
+            <RecommendationCard request={request} recommendation={recommendation} />
+          )}
+        </>
       }
       footer={
         <>

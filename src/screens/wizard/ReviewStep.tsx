@@ -12,13 +12,13 @@ import { Text } from '../../ui/Text';
 import { AirValues } from '../../widgets/air/AirValues';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
 import { MarkedLean } from '../../widgets/mixture/MarkedLean';
+import { KartFuel } from '../../widgets/setup/KartFuel';
 import { EnginePanel, TrackPanel } from '../../widgets/setup/SetupFacts';
 import { SetupNameField } from '../../widgets/setup/SetupNameField';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 import { JettingFacts } from '../../widgets/tune/JettingFacts';
 import { engineName } from '../../widgets/tune/names';
 import { PartNotes } from '../../widgets/tune/PartNotes';
-import { KartFuel } from './KartFuel';
 import { useDraftWarnings } from './useDraftWarnings';
 
 const NO_KART = 'none';
@@ -56,11 +56,12 @@ function Belonging({ form, saved }: Omit<Props, 'tune'>) {
           onChange={(value) => update({ kartId: value === NO_KART ? null : value })}
         />
       )}
-      {kart && !saved && <KartFuel kart={kart} form={form} />}
+      {(!saved || draft.asKnownGood) && <KartFuel form={form} handsOver={draft.asKnownGood} />}
       {kart && kart.knownGoodSetupId !== saved?.id && (
         <CheckRow
           flush
           label={t('wizard.asKnownGood', { kart: kart.name })}
+          detail={kart.target ? t('wizard.endsTarget') : undefined}
           value={draft.asKnownGood}
           onChange={(asKnownGood) => update({ asKnownGood })}
           testID="as-known-good"

@@ -2,13 +2,22 @@ import { DEFAULT_RULES } from '../../catalog/rules';
 import { dumpEverything } from '../../db/backup/dump';
 import type { Backup } from '../../db/backup/format';
 import { restoreBackup } from '../backup';
+import { deleteRun, updateRun } from '../corrections';
 import { discardDraft } from '../draft';
 import { loadExample, removeExample } from '../example';
-import { createKart, deleteKart, recordFitted, renameKart, saveBoardAir, setTarget } from '../karts';
+import {
+  createKart,
+  deleteKart,
+  recordFitted,
+  renameKart,
+  saveBoardAir,
+  setKnownGood,
+  setTarget,
+} from '../karts';
 import { confirmImport, openLogbook, previewImport } from '../logbookImport';
 import { addNote, deleteNote, editNote } from '../notes';
 import { deletePart, resetRules, saveParts, saveRules } from '../parts';
-import { deleteRun, logRun, updateRun } from '../runs';
+import { logRun } from '../runs';
 import { services } from '../services';
 import { saveSettings, setPreferences } from '../settings';
 import { createSetup, deleteSetup, duplicateSetup, setHidden, setReference, updateSetup } from '../setups';
@@ -86,6 +95,7 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
   'discard the draft': () => discardDraft(),
   'import a logbook': (at) => confirmImport(at.logbook, { text: 'imported' }, pace),
   'add a kart': (at) => createKart(at.name, at.tune, null),
+  'name a known-good setup': (at) => setKnownGood(at.kart, at.setup, SAID),
   'rename a kart': (at) => renameKart(at.kart, at.name),
   'delete a kart': (at) => deleteKart(at.kart, SAID),
   'accept a target': (at) =>
@@ -95,8 +105,8 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
   'enter the board air': (at) => saveBoardAir(at.tune.weather, at.track),
   'log a run': (at) =>
     logRun({ kartId: at.kart, trackId: at.track, tune: at.tune, verdict: 'lean', wet: false }, SAID),
-  'correct a run': (at) => updateRun(at.run, { note: at.name }),
-  'delete a run': (at) => deleteRun(at.run, SAID),
+  'correct a run': (at) => updateRun(at.run, { note: at.name }, () => SAID),
+  'delete a run': (at) => deleteRun(at.run, () => SAID),
   'save a shared setup': (at) =>
     saveSharedSetup(services().newId(), {
       ...at.tune,

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { PRESETS } from '../../catalog/presets';
 import type { JettingField } from '../../core/records/origin';
-import type { Engine, EngineId, Jetting } from '../../core/records/tune';
+import type { Engine, EngineId, Fuel, Jetting } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';
 
 /** "Rotax Senior Max" */
@@ -28,3 +28,9 @@ export function partText(part: JettingField, value: string | number, format: For
 /** "K57 clip 3" */
 export const needleText = ({ needle, clip }: Pick<Jetting, 'needle' | 'clip'>, t: TFunction) =>
   t('tune.needleAndClip', { needle, clip });
+
+/** The placeholders of a sentence about fuel. */
+export const fuelWords = ({ fuelDensity, oilPercent }: Fuel, format: Format) => ({
+  fuel: format.quantity('fuelDensity', fuelDensity),
+  oil: format.quantity('oilPercent', oilPercent),
+});

@@ -49,4 +49,8 @@ export const board = {
   onReference:
     'Dieses Kart hat kein bewährtes Setup. Die Antwort kommt von deiner Referenz, die zu einem anderen Motor gehören kann.',
   plotLatest: 'Nur die letzten {{limit}} sind gezeichnet.',
+  runCorrected: 'Lauf korrigiert',
+  targetRaised: 'Ziel fetter gestellt, passend zu den Läufen',
+  knownGoodSet: 'Empfehlungen folgen jetzt diesem Setup',
+  onFuel: 'Für {{fuel}} mit {{oil}} Öl',
 };

@@ -29,4 +29,6 @@ export const wizard = {
   resume: 'Fertigstellen',
   kartFuel: '{{kart}} fährt anderen Kraftstoff: {{fuel}} mit {{oil}} Öl.',
   useKartFuel: 'Kraftstoff des Karts nehmen',
+  endsTarget: 'Das beendet sein gelerntes Ziel.',
+  kartTakesFuel: 'Beim Speichern bekommt das Kart den Kraftstoff dieses Setups.',
 };

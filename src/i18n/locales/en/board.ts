@@ -48,4 +48,8 @@ export const board = {
   onReference:
     'This kart has no known-good setup. The answer is from your reference, which may be another engine’s.',
   plotLatest: 'Only the latest {{limit}} are drawn.',
+  runCorrected: 'Run corrected',
+  targetRaised: 'Target made richer, to match the runs',
+  knownGoodSet: 'Advice now follows this setup',
+  onFuel: 'For {{fuel}} with {{oil}} oil',
 } as const;

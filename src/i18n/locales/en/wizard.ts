@@ -28,4 +28,6 @@ export const wizard = {
   resume: 'Finish it',
   kartFuel: '{{kart}} is on other fuel: {{fuel}} with {{oil}} oil.',
   useKartFuel: 'Use the kart’s fuel',
+  endsTarget: 'This ends its learned target.',
+  kartTakesFuel: 'Saving puts the kart on this setup’s fuel.',
 } as const;

@@ -48,4 +48,8 @@ export const board = {
   onReference:
     'Este kart no tiene reglaje bueno. La respuesta sale de tu referencia, que puede ser de otro motor.',
   plotLatest: 'Solo se dibujan las últimas {{limit}}.',
+  runCorrected: 'Tanda corregida',
+  targetRaised: 'Objetivo enriquecido, según las tandas',
+  knownGoodSet: 'Los consejos siguen ahora este reglaje',
+  onFuel: 'Para {{fuel}} con {{oil}} de aceite',
 };

@@ -34,4 +34,6 @@ export const wizard = {
   resume: 'Terminarlo',
   kartFuel: '{{kart}} lleva otra gasolina: {{fuel}} con {{oil}} de aceite.',
   useKartFuel: 'Usar la gasolina del kart',
+  endsTarget: 'Esto anula su objetivo aprendido.',
+  kartTakesFuel: 'Al guardar, el kart pasa a la gasolina de este reglaje.',
 };

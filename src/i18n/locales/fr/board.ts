@@ -51,4 +51,8 @@ export const board = {
   onReference:
     'Ce kart n’a pas de réglage éprouvé. La réponse vient de votre référence, qui peut être celle d’un autre moteur.',
   plotLatest: 'Seuls les {{limit}} derniers sont tracés.',
+  runCorrected: 'Roulage corrigé',
+  targetRaised: 'Cible enrichie, d’après les roulages',
+  knownGoodSet: 'Les conseils suivent maintenant ce réglage',
+  onFuel: 'Pour {{fuel}} avec {{oil}} d’huile',
 };

@@ -29,4 +29,6 @@ export const wizard = {
   resume: 'Le terminer',
   kartFuel: '{{kart}} utilise un autre carburant : {{fuel}} avec {{oil}} d’huile.',
   useKartFuel: 'Utiliser le carburant du kart',
+  endsTarget: 'Cela met fin à sa cible apprise.',
+  kartTakesFuel: 'En enregistrant, le kart passe au carburant de ce réglage.',
 };

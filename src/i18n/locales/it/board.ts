@@ -51,4 +51,8 @@ export const board = {
   onReference:
     'Questo kart non ha un setup collaudato. La risposta viene dal tuo riferimento, che può essere di un altro motore.',
   plotLatest: 'Sono disegnati solo gli ultimi {{limit}}.',
+  runCorrected: 'Turno corretto',
+  targetRaised: 'Obiettivo ingrassato, in base ai turni',
+  knownGoodSet: 'Ora i consigli seguono questo setup',
+  onFuel: 'Per {{fuel}} con {{oil}} di olio',
 };

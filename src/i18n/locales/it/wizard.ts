@@ -34,4 +34,6 @@ export const wizard = {
   resume: 'Finiscilo',
   kartFuel: '{{kart}} usa un’altra benzina: {{fuel}} con {{oil}} di olio.',
   useKartFuel: 'Usa la benzina del kart',
+  endsTarget: 'Così si annulla il suo obiettivo appreso.',
+  kartTakesFuel: 'Salvando, il kart passa alla benzina di questo setup.',
 };

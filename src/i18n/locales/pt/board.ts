@@ -49,4 +49,8 @@ export const board = {
   onReference:
     'Este kart não tem acerto comprovado. A resposta vem da sua referência, que pode ser de outro motor.',
   plotLatest: 'Só as últimas {{limit}} são desenhadas.',
+  runCorrected: 'Saída corrigida',
+  targetRaised: 'Alvo enriquecido, conforme as saídas',
+  knownGoodSet: 'As recomendações agora seguem este acerto',
+  onFuel: 'Para {{fuel}} com {{oil}} de óleo',
 };

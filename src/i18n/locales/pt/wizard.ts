@@ -28,4 +28,6 @@ export const wizard = {
   resume: 'Terminar',
   kartFuel: '{{kart}} usa outro combustível: {{fuel}} com {{oil}} de óleo.',
   useKartFuel: 'Usar o combustível do kart',
+  endsTarget: 'Isso encerra o alvo aprendido.',
+  kartTakesFuel: 'Ao guardar, o kart passa ao combustível deste acerto.',
 };

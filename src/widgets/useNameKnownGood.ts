@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import type { Kart } from '../core/records/kart';
+import { setKnownGood } from '../state/karts';
+
+/** Makes a setup the kart's known-good one, and says so, along with the end of a target. */
+export function useNameKnownGood() {
+  const { t } = useTranslation();
+  return (kart: Kart, setupId: string) => {
+    const said = [t('board.knownGoodSet'), ...(kart.target ? [t('board.targetDropped')] : [])];
+    return setKnownGood(kart.id, setupId, { text: said.join('. ') });
+  };
+}
