@@ -49,6 +49,12 @@ body {
   flex-direction: column;
 }
 
+/* A team's cards that are out of view are not laid out. */
+article {
+  content-visibility: auto;
+  contain-intrinsic-size: auto 440px;
+}
+
 /* Drawn inside the control, where no panel or scroller can clip it, in two tones so that it shows on yellow. */
 :focus-visible {
   outline: 3px solid CanvasText;

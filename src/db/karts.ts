@@ -1,6 +1,6 @@
-import { RUNS_COUNTED } from '../core/learning/estimate';
+import { type Judged, RUNS_COUNTED } from '../core/learning/estimate';
 import type { Sql } from '../core/ports/sql';
-import type { Run } from '../core/records/kart';
+import { parseStored } from './damage';
 import { selectRecords } from './records';
 import { KARTS, RUNS } from './tables';
 
@@ -14,19 +14,18 @@ export const listRuns = (sql: Sql, kartId: string, limit = -1) =>
   selectRecords(sql, RUNS, `WHERE kartId = ? ${NEWEST_FIRST} LIMIT ${limit}`, [kartId]);
 
 /** What bears on advice, for one kart or all: the runs that teach, and every earlier dry one marked lean. */
-export async function adviceRuns(sql: Sql, kartId?: string): Promise<{ kartId: string; runs: Run[] }[]> {
-  const karts = '(SELECT id FROM karts WHERE id = coalesce(?, id))';
-  const only = kartId ?? null;
-  const dry = "SELECT rowid FROM runs WHERE kartId = kart.id AND NOT data ->> 'wet'";
-  const teaching = `SELECT run.rowid FROM ${karts} kart
-    JOIN runs run ON run.rowid IN (${dry} ${NEWEST_FIRST} LIMIT ${RUNS_COUNTED})`;
+export async function adviceRuns(sql: Sql, kartId?: string): Promise<{ kartId: string; runs: Judged[] }[]> {
+  const dry = "SELECT rowid FROM runs WHERE kartId = karts.id AND NOT data ->> 'wet'";
   // `instr` spares most rows the parsing of their JSON.
-  const lean = `SELECT rowid FROM runs WHERE kartId IN ${karts}
+  const lean = `SELECT rowid FROM runs WHERE kartId = karts.id
     AND instr(data, '"lean"') AND data ->> 'verdict' = 'lean' AND NOT data ->> 'wet'`;
-  const runs = await selectRecords(sql, RUNS, `WHERE rowid IN (${teaching} UNION ${lean}) ${NEWEST_FIRST}`, [
-    only,
-    only,
-  ]);
-  const ids = await sql.run<{ id: string }>(`SELECT id FROM ${karts}`, [only]);
-  return ids.map(({ id }) => ({ kartId: id, runs: runs.filter((run) => run.kartId === id) }));
+  // One row a kart, since a row costs more to fetch than to find.
+  const rows = await sql.run<{ id: string; runs: string | null }>(
+    `SELECT id, (
+      SELECT group_concat(data, ',' ${NEWEST_FIRST}) FROM runs
+      WHERE rowid IN (SELECT * FROM (${dry} ${NEWEST_FIRST} LIMIT ${RUNS_COUNTED}) UNION ${lean})
+    ) AS runs FROM karts WHERE id = coalesce(?, id)`,
+    [kartId ?? null],
+  );
+  return rows.map(({ id, runs }) => ({ kartId: id, runs: parseStored(`[${runs ?? ''}]`) }));
 }

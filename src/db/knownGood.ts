@@ -5,7 +5,7 @@ import { fuelOf, isSameEngine, isSameFuel, tuneOf } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
 import type { Fuel, Tune } from '../core/records/tune';
 import { listRuns } from './karts';
-import { requireRecord, selectRecords, updateRecord } from './records';
+import { requireRecord, rewriteRecords, selectRecords, updateRecord } from './records';
 import type { Undo } from './remove';
 import { readSettings } from './settings';
 import { confirmSetup } from './setups';
@@ -57,8 +57,11 @@ export async function followKnownGood(sql: Sql, before: Setup, after: Fuel): Pro
     const { tune, at } = await fittingOf(sql, kart, before);
     const target = kart.target && withLastRun(kart.target, corrected(kart.target.lastRun));
     await updateRecord(sql, KARTS, kart.id, { fitted: { tune: corrected(tune), at }, target });
-    for (const run of isWrong(before) ? await listRuns(sql, kart.id) : []) {
-      if (isWrong(run.tune)) await updateRecord(sql, RUNS, run.id, { tune: corrected(run.tune) });
-    }
+    const runs = isWrong(before) ? await listRuns(sql, kart.id) : [];
+    await rewriteRecords(
+      sql,
+      RUNS,
+      runs.map((run) => ({ ...run, tune: corrected(run.tune) })),
+    );
   }
 }

@@ -79,19 +79,31 @@ export async function eachBatch<Item extends Stored>(
   }
 }
 
-export async function insertRecords<Item extends Stored>(
+/** Runs a statement for each batch of records. It is given their values as a VALUES clause. */
+async function withValues(
   sql: Sql,
-  table: Table<Item>,
-  items: readonly Item[],
-): Promise<void> {
+  table: Table,
+  items: readonly Stored[],
+  statement: (values: string) => string,
+) {
   const placeholders = `(${plainColumns(table).fill('?').join(', ')}, ?)`;
   for (let start = 0; start < items.length; start += BATCH) {
     const batch = items.slice(start, start + BATCH);
     await sql.run(
-      `INSERT INTO ${table.name} (${columnsOf(table)}) VALUES ${batch.map(() => placeholders).join(', ')}`,
+      statement(`VALUES ${batch.map(() => placeholders).join(', ')}`),
       batch.flatMap((item) => toRow(table, item)),
     );
   }
+}
+
+export const insertRecords = <Item extends Stored>(sql: Sql, table: Table<Item>, items: readonly Item[]) =>
+  withValues(sql, table, items, (values) => `INSERT INTO ${table.name} (${columnsOf(table)}) ${values}`);
+
+/** Writes whole records over those with their ids. */
+export function rewriteRecords<Item extends Stored>(sql: Sql, table: Table<Item>, items: readonly Item[]) {
+  const [, ...assignments] = [...plainColumns(table), 'data'].map((name, at) => `${name} = column${at + 1}`);
+  const update = `UPDATE ${table.name} SET ${assignments.join(', ')}`;
+  return withValues(sql, table, items, (values) => `${update} FROM (${values}) WHERE id = column1`);
 }
 
 /** Changes the fields given, and returns the record as it was. */
@@ -102,8 +114,6 @@ export async function updateRecord<Item extends Stored>(
   fields: Partial<NoInfer<Item>>,
 ): Promise<Item> {
   const before = await requireRecord(sql, table, id);
-  const [, ...values] = toRow(table, { ...before, ...fields });
-  const assignments = [...table.links.map((link) => `${link.field} = ?`), 'data = ?'];
-  await sql.run(`UPDATE ${table.name} SET ${assignments.join(', ')} WHERE id = ?`, [...values, id]);
+  await rewriteRecords(sql, table, [{ ...before, ...fields, id }]);
   return before;
 }

@@ -5,8 +5,15 @@ import type { Engine, Tune } from '../core/records/tune';
 import type { Weather } from '../core/records/weather';
 import { engineOf } from '../core/setupDraft';
 import { markKnownGood } from '../db/knownGood';
-import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
-import { removeRecords, type Undo } from '../db/remove';
+import {
+  findRecord,
+  findRecords,
+  insertRecords,
+  requireRecord,
+  rewriteRecords,
+  updateRecord,
+} from '../db/records';
+import { removeRecords } from '../db/remove';
 import { readSettings, writeSettings } from '../db/settings';
 import { KARTS, TRACKS } from '../db/tables';
 import { rememberReading } from '../db/tracks';
@@ -42,24 +49,33 @@ export const setTarget = (id: string, target: Kart['target'], message: NoticeMes
 /** The parts of a kart or, on a board with no karts, of the reference. */
 export type Fit = { tune: Tune } & ({ kartId: string } | { setupId: string });
 
-async function record(sql: Sql, fit: Fit): Promise<Undo> {
-  const at = timestamp();
-  if ('kartId' in fit) {
-    const { fitted } = await updateRecord(sql, KARTS, fit.kartId, { fitted: { tune: fit.tune, at } });
-    return (later) => updateRecord(later, KARTS, fit.kartId, { fitted });
-  }
-  const { referenceFitting } = await readSettings(sql);
-  await writeSettings(sql, { referenceFitting: { ...fit, at } });
-  return (later) => writeSettings(later, { referenceFitting });
+type Fittings = Map<string, Kart['fitted']>;
+
+/** Returns the fittings that these have replaced. */
+async function fitKarts(sql: Sql, fittings: Fittings): Promise<Fittings> {
+  const karts = await findRecords(sql, KARTS, [...fittings.keys()]);
+  await rewriteRecords(
+    sql,
+    KARTS,
+    karts.map((kart) => ({ ...kart, fitted: fittings.get(kart.id) ?? null })),
+  );
+  return new Map(karts.map(({ id, fitted }) => [id, fitted]));
 }
 
 export const recordFitted = (fits: readonly Fit[], message: NoticeMessage) =>
   writeUndoable(message, async (sql) => {
-    const undos: Undo[] = [];
-    for (const fit of fits) undos.push(await record(sql, fit));
-    return async (later) => {
-      for (const undo of undos) await undo(later);
-    };
+    const at = timestamp();
+    const [first] = fits;
+    if (first && 'setupId' in first) {
+      const { referenceFitting } = await readSettings(sql);
+      await writeSettings(sql, { referenceFitting: { ...first, at } });
+      return (later) => writeSettings(later, { referenceFitting });
+    }
+    const fittings = fits.flatMap((fit) =>
+      'kartId' in fit ? [[fit.kartId, { tune: fit.tune, at }] as const] : [],
+    );
+    const before = await fitKarts(sql, new Map(fittings));
+    return (later) => fitKarts(later, before);
   });
 
 /** Air from another height than the track's is not that track's. */

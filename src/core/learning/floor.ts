@@ -9,7 +9,7 @@ const MAX_LEAN_STEP = 0.035;
 const SAME_WITHIN = 0.003;
 
 /** The richest mixture that a dry run was marked lean at, unless a later run says otherwise. Newest first. */
-export function leanMark(runs: readonly Judged[], model: Model): number | null {
+function leanMarkOf(runs: readonly Judged[], model: Model): number | null {
   let mark = 0;
   // Later runs show that this richness and all above it are not lean.
   let cleared = Number.POSITIVE_INFINITY;
@@ -26,11 +26,12 @@ export const isMarkedLean = (tune: Tune, mark: number | null | undefined, model:
   mark != null && richnessIndex(tune, model) <= mark;
 
 /**
- * The richness that advice must stay above, or null: the lean mark and, while a learned target is followed,
+ * `minRichness` is what advice must stay above, or null: the lean mark and, while a learned target is followed,
  * one step of 3.5% from the last dry run.
  */
-export function richnessFloor(runs: readonly Judged[], followsTarget: boolean, model: Model): number | null {
+export function richnessLimits(runs: readonly Judged[], followsTarget: boolean, model: Model) {
+  const leanMark = leanMarkOf(runs, model);
   const last = followsTarget && teachingRuns(runs)[0];
   const step = last ? richnessIndex(last.tune, model) * (1 - MAX_LEAN_STEP) : 0;
-  return Math.max(step, leanMark(runs, model) ?? 0) || null;
+  return { leanMark, minRichness: Math.max(step, leanMark ?? 0) || null };
 }

@@ -4,7 +4,9 @@ import { recommend } from '../recommend/recommend';
 import { chooseSource } from '../recommend/source';
 import { VERDICTS } from '../records/kart';
 import { estimateRichness } from './estimate';
-import { richnessFloor } from './floor';
+import { richnessLimits } from './floor';
+
+const richnessFloor = (...given) => richnessLimits(...given).minRichness;
 
 /** Worked out apart from the model: a Senior Evo on its baseline fuel and oil. */
 const indexOf = ({ mainJet, weather }) => (mainJet / 130) ** 2 * Math.sqrt(1.225 / weather.airDensity);

@@ -1,6 +1,6 @@
-import { leanMark, richnessFloor } from '../learning/floor';
+import type { Judged } from '../learning/estimate';
+import { richnessLimits } from '../learning/floor';
 import type { Model } from '../model';
-import type { Run } from '../records/kart';
 import { isSameEngine } from '../records/pick';
 import type { Engine, Tune } from '../records/tune';
 import { isSample } from '../records/weather';
@@ -9,7 +9,7 @@ import { adaptSource, chooseSource, type Source, type SourceSetup, type Trusted,
 
 /** Everything stored that bears on advice. `runs` are the kart's, newest first. */
 export type Known = Trusted & {
-  runs: readonly Run[];
+  runs: readonly Judged[];
   /** What a board with no karts last recorded as fitted. */
   inReference?: Tune | null;
 };
@@ -19,11 +19,7 @@ const kartOf = (engine: Engine, { kart }: Known) => (kart && isSameEngine(kart, 
 
 function limitsFor(engine: Engine, known: Known, model: Model): Pick<Request, 'minRichness' | 'leanMark'> {
   const kart = kartOf(engine, known);
-  if (!kart) return {};
-  return {
-    minRichness: richnessFloor(known.runs, kart.target !== null, model),
-    leanMark: leanMark(known.runs, model),
-  };
+  return kart ? richnessLimits(known.runs, kart.target !== null, model) : {};
 }
 
 function fittedIn(engine: Engine, known: Known): Tune | null {

@@ -20,7 +20,7 @@ export const DeferredCard = memo(function DeferredCard({ entry, place, wet }: Pr
   const drawn = place < NEVER_BEHIND ? entry : deferred;
   const otherAir = drawn.request.weather !== entry.request.weather;
   return (
-    <View style={[drawn !== entry && styles.behind, otherAir && styles.faded]}>
+    <View role="article" style={[drawn !== entry && styles.behind, otherAir && styles.faded]}>
       <Card entry={drawn} wet={wet} />
     </View>
   );

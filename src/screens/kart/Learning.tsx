@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { estimateRichness, teachingRuns } from '../../core/learning/estimate';
+import { estimateRichness, type Judged, teachingRuns } from '../../core/learning/estimate';
 import { percentOf, richnessIndex } from '../../core/mixture/richness';
 import { type Kart, type Run, VERDICTS } from '../../core/records/kart';
 import { setTarget } from '../../state/karts';
@@ -66,7 +66,7 @@ function RunPlot({ runs, range }: { runs: readonly Run[]; range?: { low: number;
   );
 }
 
-export function Learning({ kart, runs }: { kart: Kart; runs: readonly Run[] }) {
+export function Learning({ kart, runs }: { kart: Kart; runs: readonly Judged[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const model = useModel();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isMarkedLean, leanMark } from '../../core/learning/floor';
+import { isMarkedLean, richnessLimits } from '../../core/learning/floor';
 import { isSameEngine } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
 import { useModel } from '../../state/model';
@@ -13,7 +13,7 @@ export function MarkedLean({ tune, kartId }: { tune: Tune; kartId: string }) {
   const known = useKnown(kartId);
   if (!known?.kart || !isSameEngine(known.kart, tune)) return null;
   return (
-    isMarkedLean(tune, leanMark(known.runs, model), model) && (
+    isMarkedLean(tune, richnessLimits(known.runs, false, model).leanMark, model) && (
       <Banner
         tone="lean"
         testID="marked-lean"
