@@ -59,9 +59,11 @@ async function main(): Promise<void> {
   await app.tap('fitted-all');
   await answers(app, ['Leave']);
 
-  for (const [temperatureC, verdict] of RUNS) {
+  for (const [index, [temperatureC, verdict]] of RUNS.entries()) {
+    await app.setClock(new Date(Date.now() + index * 5 * 3_600_000).toISOString());
     await typeFields(app, { temperatureC });
     await app.tap(on('Senior', `verdict-${verdict}`));
+    await app.sees('run logged', 'notice');
     await app.tap('dismiss-notice');
   }
   await app.tap(on('Senior', 'open-kart'));

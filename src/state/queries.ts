@@ -1,4 +1,10 @@
-import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  usePrefetchInfiniteQuery,
+} from '@tanstack/react-query';
 import { ENGINE_IDS, type EngineId } from '../core/records/tune';
 import { findRecord, findRecords } from '../db/records';
 import {
@@ -23,17 +29,14 @@ const flatten = (data: InfiniteData<SetupPage>) => data.pages.flatMap((page) => 
 
 /** `data` is every setup loaded so far, newest first. It stays in view while a new filter's first page loads. */
 export function useSetupList(filter: SetupFilter = {}) {
-  return useInfiniteQuery(
-    {
-      queryKey: ['setupList', filter],
-      queryFn: ({ pageParam }) => listSetups(services().db, filter, PAGE_SIZE, pageParam),
-      initialPageParam: '',
-      getNextPageParam: (page) => page.next,
-      select: flatten,
-      placeholderData: keepPreviousData,
-    },
-    queryClient,
-  );
+  const query = infiniteQueryOptions({
+    queryKey: ['setupList', filter],
+    queryFn: ({ pageParam }) => listSetups(services().db, filter, PAGE_SIZE, pageParam),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next,
+  });
+  usePrefetchInfiniteQuery(query, queryClient);
+  return useInfiniteQuery({ ...query, select: flatten, placeholderData: keepPreviousData }, queryClient);
 }
 
 /** The newest setups that are not hidden. `more` says that others were left out. */

@@ -36,13 +36,14 @@ export function HomeScreen() {
   const filtering = isFiltering(filter);
   const reference = useStore((state) => state.reference);
   const list = useSetupList(filter);
-  // One more than there are pens, since the reference may be among them.
-  const graphed = useGraphSetups(filter, PEN_COUNT + 1).data;
+  // One more than there are pens, since the reference may be among them. A search hides a phone's graph.
+  const graphed = useGraphSetups(wide ? filter : { ...filter, search: '' }, PEN_COUNT + 1).data;
   const [menuFor, setMenuFor] = useState<Setup | null>(null);
 
   // A new filter's first screenful is drawn before the rest, so many matches take no longer than a few.
-  const listedFor = list.isPlaceholderData ? null : filter;
-  const justListed = useDeferredValue(listedFor) !== listedFor && listedFor !== null;
+  const [listedFor, setListedFor] = useState(filter);
+  if (!list.isPlaceholderData && listedFor !== filter) setListedFor(filter);
+  const justListed = useDeferredValue(listedFor) !== listedFor;
   const rows = useMemo(() => {
     const setups = list.data ?? [];
     const all =

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BAND_RANGES, mixtureCurve } from '../../core/mixture/curve';
@@ -25,6 +25,25 @@ const pointsOf = remembered((tune: Tune, model): Point[] =>
 
 const richnessAt = (points: readonly Point[], throttlePct: number) =>
   points.find(({ x }) => x === throttlePct)?.y ?? Number.NaN;
+
+const BandLabels = memo(function BandLabels() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bands}>
+      {BANDS.map((band) => (
+        <Text
+          key={band}
+          variant="smallStrong"
+          tone="quiet"
+          maxScale={1.15}
+          style={[styles.band, styles[band]]}
+        >
+          {t(`mixture.governs.${band}`)}
+        </Text>
+      ))}
+    </View>
+  );
+});
 
 type Props = {
   curves: readonly Curve[];
@@ -74,19 +93,7 @@ export function MixtureGraph({ curves, height = 190, bare }: Props) {
   return (
     <Stack gap="xs">
       {chart}
-      <View style={styles.bands}>
-        {BANDS.map((band) => (
-          <Text
-            key={band}
-            variant="smallStrong"
-            tone="quiet"
-            maxScale={1.15}
-            style={[styles.band, styles[band]]}
-          >
-            {t(`mixture.governs.${band}`)}
-          </Text>
-        ))}
-      </View>
+      <BandLabels />
       {probe !== null && (
         <Inline wrap gap="m" testID="graph-readout" style={styles.readout}>
           <Text variant="smallStrong">{t('mixture.atThrottle', { throttle: format.percent(probe, 0) })}</Text>
