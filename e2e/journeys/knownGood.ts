@@ -19,6 +19,10 @@ async function saveAndOpenBoard(app) {
 
 journey('a slip in the known-good setup is warned of on the board until it is confirmed', async (app) => {
   await boardInMildAir(app);
+  await app.back();
+  await app.tap('setup-menu');
+  await app.tap('set-reference');
+  await app.count('reference-mark', 1);
   await edit(app, 'Senior 21 good');
   await app.tap('step-carburetor');
   await app.type('mainJet', '112');
@@ -29,6 +33,10 @@ journey('a slip in the known-good setup is warned of on the board until it is co
 
   await app.back();
   await app.tap(rowOf('Senior 21 good'));
+  await app.tap('confirm-reference');
+  await app.count('lean-danger', 0);
+  await app.tap('undo');
+  await app.count('lean-danger', 1);
   await app.tap('confirm-reference');
   await app.count('lean-danger', 0);
   await app.restart('board');
@@ -161,24 +169,31 @@ journey('the card and the wizard’s advice both say when the kart is on other f
   await app.sees('128', 'recommended-main-jet');
 });
 
-journey('another reference for the same engine keeps what was fitted, as Adapt does', async (app) => {
-  await createSetup(app, 'Winter', { mainJet: '128' });
-  await createSetup(app, 'Spring', { mainJet: '125', reference: true });
-  await app.tap('open-board');
-  await typeFields(app, HOT_AIR);
-  await app.tap('fitted-all');
-  await answers(app, ['Leave 123']);
-  await typeFields(app, MILD_AIR);
-  await answers(app, ['Fit 125']);
-  await app.restart();
-  await app.tap({ id: 'setup-menu', nth: 1 });
-  await app.tap('set-reference');
-  await app.sees('Reference', rowOf('Winter'));
-  await app.tap('open-board');
-  await answers(app, ['Fit 128']);
-  await app.back();
-  await app.tap(rowOf('Winter'));
-  await app.tap('adapt');
-  await typeFields(app, MILD_AIR);
-  await app.sees('Left on 123: 7.7% lean', 'if-left');
-});
+journey(
+  'Adapt knows what was fitted for the reference, and another reference is never told to leave its jet',
+  async (app) => {
+    await createSetup(app, 'Winter', { mainJet: '128' });
+    await createSetup(app, 'Spring', { mainJet: '125', reference: true });
+    await app.tap('open-board');
+    await typeFields(app, HOT_AIR);
+    await app.tap('fitted-all');
+    await answers(app, ['Leave 123']);
+    await typeFields(app, MILD_AIR);
+    await answers(app, ['Fit 125']);
+    await app.restart();
+    await app.tap(rowOf('Spring'));
+    await app.tap('adapt');
+    await typeFields(app, MILD_AIR);
+    await app.sees('Left on 123: 3.2% lean', 'if-left');
+
+    await app.restart();
+    await app.tap({ id: 'setup-menu', nth: 1 });
+    await app.tap('set-reference');
+    await app.sees('Reference', rowOf('Winter'));
+    await app.tap('open-board');
+    await answers(app, ['Fit 128']);
+    await app.count('if-left', 0);
+    await app.tap('fitted');
+    await answers(app, ['Leave 128']);
+  },
+);

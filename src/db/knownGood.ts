@@ -45,23 +45,46 @@ function withLastRun(target: Target, lastRun: Tune): Target {
   return { ...target, lastRun, richness: target.richness * ratio };
 }
 
-/**
- * An edit to a known-good setup changes no part in its kart either. A wrong fuel, though, was handed on to
- * the kart, its runs and its target, and is corrected in all of them, so that a jet that ran lean stays lean.
- */
-export async function followKnownGood(sql: Sql, before: Setup, after: Fuel): Promise<void> {
-  const isWrong = (tune: Tune) => isSameFuel(tune, before) && !isSameFuel(tune, after);
-  const corrected = (tune: Tune) => (isWrong(tune) ? { ...tune, ...fuelOf(after) } : tune);
+/** A wrong fuel was handed on to whatever the kart has had recorded since the setup was made. */
+async function correctFuel(sql: Sql, kart: Kart, wrong: Setup, fuel: Fuel): Promise<void> {
+  const corrected = <Item extends Fuel>(item: Item): Item =>
+    isSameFuel(item, wrong) ? { ...item, ...fuel } : item;
+  const withTune = <Item extends { tune: Tune }>(item: Item): Item => ({
+    ...item,
+    tune: corrected(item.tune),
+  });
+  const isSince = (instant: string) => Date.parse(instant) >= Date.parse(wrong.createdAt);
 
+  const runs = await listRuns(sql, kart.id);
+  await rewriteRecords(sql, RUNS, runs.filter(({ at }) => isSince(at)).map(withTune));
+
+  const setups = await selectRecords(sql, SETUPS, 'WHERE kartId = ? AND id <> ?', [kart.id, wrong.id]);
+  const later = setups.filter(({ createdAt }) => isSince(createdAt));
+  await rewriteRecords(
+    sql,
+    SETUPS,
+    later.map(({ origin, ...setup }) => ({
+      ...corrected(setup),
+      origin: origin && { ...withTune(origin), edits: origin.edits.map(withTune) },
+    })),
+  );
+
+  const { fitted, target } = kart;
+  const taught =
+    target && runs.find(({ at, wet }) => !wet && Date.parse(at) <= Date.parse(target.acceptedAt));
+  await updateRecord(sql, KARTS, kart.id, {
+    fitted: fitted && withTune(fitted),
+    target:
+      target && (!taught || isSince(taught.at)) ? withLastRun(target, corrected(target.lastRun)) : target,
+  });
+}
+
+/** An edit to a known-good setup changes no part in its kart either, but a corrected fuel was the kart's too. */
+export async function followKnownGood(sql: Sql, before: Setup, after: Tune): Promise<void> {
   for (const kart of await selectRecords(sql, KARTS, 'WHERE knownGoodSetupId = ?', [before.id])) {
-    const { tune, at } = await fittingOf(sql, kart, before);
-    const target = kart.target && withLastRun(kart.target, corrected(kart.target.lastRun));
-    await updateRecord(sql, KARTS, kart.id, { fitted: { tune: corrected(tune), at }, target });
-    const runs = isWrong(before) ? await listRuns(sql, kart.id) : [];
-    await rewriteRecords(
-      sql,
-      RUNS,
-      runs.map((run) => ({ ...run, tune: corrected(run.tune) })),
-    );
+    const fitted = await fittingOf(sql, kart, before);
+    await updateRecord(sql, KARTS, kart.id, { fitted });
+    if (isSameEngine(before, after) && !isSameFuel(before, after))
+      await correctFuel(sql, { ...kart, fitted }, before, fuelOf(after));
   }
 }

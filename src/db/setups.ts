@@ -1,10 +1,9 @@
 import type { Sql } from '../core/ports/sql';
 import { confirmedOrigin } from '../core/recommend/source';
-import { isSameEngine } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
 import type { EngineId } from '../core/records/tune';
 import { columnsOf, fromRow, type Row, requireRecord, selectRecords, updateRecord } from './records';
-import { readSettings, writeSettings } from './settings';
+import { readSettings } from './settings';
 import { CHANGES, NOTES, SETUPS } from './tables';
 
 export type SetupFilter = {
@@ -92,12 +91,7 @@ export async function confirmSetup(sql: Sql, id: string, fields: Partial<Setup>)
 export async function markReference(sql: Sql, id: string | null): Promise<void> {
   const current = await findReference(sql);
   if (current) await updateRecord(sql, SETUPS, current.id, { isReference: false });
-  if (!id) return;
-  const setup = await confirmSetup(sql, id, { isReference: true, hidden: false });
-  // Another reference for the same engine changes nothing in the carburetor.
-  const { referenceFitting: fitting } = await readSettings(sql);
-  if (fitting && isSameEngine(fitting.tune, setup))
-    await writeSettings(sql, { referenceFitting: { ...fitting, setupId: id } });
+  if (id) await confirmSetup(sql, id, { isReference: true, hidden: false });
 }
 
 /** Newest first. */

@@ -14,7 +14,9 @@ import { CHANGES, KARTS, SETUPS, TRACKS } from '../db/tables';
 import { findOrCreateTrack, rememberReading } from '../db/tracks';
 import { writeAndClearDraft } from './draft';
 import { currentModel } from './model';
+import { dismissNotice, useNotices } from './notices';
 import { services, timestamp } from './services';
+import { useStore } from './store';
 import { write, writeUndoable } from './write';
 
 type Details = Pick<Setup, 'name' | 'lapTimeS' | 'maxSpeedKmh' | 'kartId' | 'source' | 'origin' | 'parentId'>;
@@ -72,8 +74,15 @@ async function markAsAsked(sql: Sql, id: string, saved: Tune & Pick<Setup, 'kart
   if (options.asKnownGood && saved.kartId) await markKnownGood(sql, saved.kartId, id, saved);
 }
 
-const save = (options: SaveOptions, work: (sql: Sql) => Promise<void>) =>
-  options.fromDraft ? writeAndClearDraft(work) : write(work);
+async function save(options: SaveOptions, work: (sql: Sql) => Promise<void>): Promise<boolean> {
+  const { notice } = useNotices.getState();
+  const before = useStore.getState();
+  const saved = await (options.fromDraft ? writeAndClearDraft(work) : write(work));
+  const { karts, knownGood } = useStore.getState();
+  // An earlier Undo would overwrite what this has done to a kart, its runs or its target.
+  if (notice?.undo && (karts !== before.karts || knownGood !== before.knownGood)) dismissNotice(notice.id);
+  return saved;
+}
 
 function freshFields(id: string) {
   const at = timestamp();
@@ -115,7 +124,7 @@ export function updateSetup(id: string, input: SetupInput, options: SaveOptions 
     if (after.trackId && !(sameAir && after.trackId === before.trackId)) {
       await rememberReading(sql, after.trackId, after.weather);
     }
-    await followKnownGood(sql, before, isSameEngine(before, after) ? after : before);
+    await followKnownGood(sql, before, after);
     await releaseKnownGood(sql, before, after);
     await markAsAsked(sql, id, after, options);
   });

@@ -2,6 +2,7 @@ import type { Sql } from '../../core/ports/sql';
 import type { Kart } from '../../core/records/kart';
 import type { Setup } from '../../core/records/setup';
 import { nameKey, type Track } from '../../core/records/track';
+import { followKnownGood } from '../knownGood';
 import { findRecords, updateRecord } from '../records';
 import { existingIds, insertMissing } from '../remove';
 import { KARTS, SETUPS, type Stored, TABLES, type Table } from '../tables';
@@ -52,7 +53,7 @@ export async function mergeBackup(sql: Sql, original: Backup): Promise<void> {
     sql,
     backup.setups,
   )) {
-    await updateRecord(sql, SETUPS, edited.id, edited);
+    await followKnownGood(sql, await updateRecord(sql, SETUPS, edited.id, edited), edited);
   }
   for (const { id, fitted } of await refittedKarts(sql, backup.karts)) {
     await updateRecord(sql, KARTS, id, { fitted });

@@ -4,6 +4,7 @@ import { type Recommendation, type Request, recommend } from '../../core/recomme
 import { engineRequest } from '../../core/recommend/standing';
 import { unlessExample } from '../../core/records/exampleId';
 import type { Kart } from '../../core/records/kart';
+import { isSameEngine } from '../../core/records/pick';
 import type { Weather } from '../../core/records/weather';
 import type { Fit } from '../../state/karts';
 import { useModel } from '../../state/model';
@@ -18,7 +19,7 @@ export type Entry = {
   kart: Kart | null;
   request: Request;
   recommendation: Recommendation;
-  /** False when only a baseline is known, which says nothing of what is in the carburetor. */
+  /** False when nothing says what is in the carburetor. */
   knowsFitted: boolean;
   leave: boolean;
   /** What tapping Fitted records. Null when there is nothing to change. */
@@ -31,6 +32,10 @@ export function useEntries(weather: Weather | null): Entry[] {
   const karts = useStore((state) => state.karts);
   const reference = useStore((state) => state.reference);
   const inReference = useStore(fittedForReference);
+  // The last fitting was for another reference, which may or may not have been the same physical engine.
+  const fittedForAnother = useStore(({ reference: now, referenceFitting: then }) =>
+    Boolean(now && then && then.setupId !== now.id && isSameEngine(then.tune, now)),
+  );
   const knownGoods = useStore((state) => state.knownGood);
   const histories = useKartHistories();
   const last = useRef<Entry[]>([]);
@@ -58,14 +63,14 @@ export function useEntries(weather: Weather | null): Entry[] {
       const recommendation = recommend(request, model);
       const { advice } = recommendation;
       // Another engine's reference or a baseline is not what this kart has in it.
-      const knowsFitted = Boolean(standing.fitted || knownGood || !kart);
+      const knowsFitted = Boolean(standing.fitted || knownGood || (!kart && !fittedForAnother));
       const leave = knowsFitted && advice !== null && !advice.changes.some(({ part }) => part === 'mainJet');
       const owner = kart ? { kartId: kart.id } : { setupId: subject.id };
       const fit =
         advice && (!knowsFitted || advice.changes.length > 0) ? { ...owner, tune: advice.tune } : null;
       return { id: subject.id, name: subject.name, kart, request, recommendation, knowsFitted, leave, fit };
     });
-  }, [weather, histories, karts, knownGoods, reference, inReference, model]);
+  }, [weather, histories, karts, knownGoods, reference, inReference, fittedForAnother, model]);
   last.current = useMemo(() => replaceEqualDeep(last.current, entries), [entries]);
   return last.current;
 }

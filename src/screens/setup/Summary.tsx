@@ -34,10 +34,7 @@ export function Summary({ setup }: { setup: Setup }) {
   const kart = useStore((state) => state.karts.find((it) => it.knownGoodSetupId === setup.id));
   const nameKnownGood = useNameKnownGood();
 
-  async function confirmAgain() {
-    if (isReference) await setReference(setup.id);
-    if (kart) await nameKnownGood(kart, setup.id);
-  }
+  const confirmAgain = () => (kart ? nameKnownGood(kart, setup.id) : setReference(setup.id));
 
   return (
     <Panel>

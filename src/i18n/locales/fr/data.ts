@@ -48,7 +48,7 @@ export const data = {
     merge: 'Fusionner',
     replace: 'Remplacer',
     mergeText:
-      'Ajoute ce qui manque à cet appareil et ne retire rien. Vos préférences, pièces et règles restent telles quelles.',
+      'Ajoute ce qui manque à cet appareil et ne retire rien. Vos préférences, pièces et règles restent telles quelles. Les roulages, cibles et choix de réglage éprouvé déjà présents restent tels quels.',
     nothingNew: 'Tout le contenu de cette sauvegarde est déjà là.',
     updated_one:
       '{{count}} réglage ou kart a été modifié plus tard dans la sauvegarde et reprend cette modification.',
