@@ -57,15 +57,20 @@ for (const { name, width, height, locale, colorScheme, axe, fontPx } of SETTINGS
           await app.restart();
           await expect(page.getByTestId('new-setup').locator('[dir]')).toHaveCSS('font-size', '34px');
         }
-        const faults = [];
         await tour(app, async (screen, waitFor) => {
           await app.text(waitFor);
           await page.evaluate(() => document.fonts.ready);
-          const found = [...(await page.evaluate(layoutFaults)), ...(axe ? await axeFaults(page) : [])];
-          faults.push(...found.map((fault) => `${screen}: ${fault}`));
+          const faults = async () => [
+            ...(await page.evaluate(layoutFaults)),
+            ...(axe ? await axeFaults(page) : []),
+          ];
+          // A graph learns its width only after its first frame.
+          await expect
+            .configure({ soft: true })
+            .poll(faults, { message: screen, timeout: 20_000 })
+            .toEqual([]);
           if (SHOTS) await saveScreenfuls(page, `${SHOTS}/${name}/${walk}/${screen}`);
         });
-        expect(faults).toEqual([]);
       });
     }
   });
