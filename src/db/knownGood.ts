@@ -79,12 +79,17 @@ async function correctFuel(sql: Sql, kart: Kart, wrong: Setup, fuel: Fuel): Prom
   });
 }
 
-/** An edit to a known-good setup changes no part in its kart either, but a corrected fuel was the kart's too. */
-export async function followKnownGood(sql: Sql, before: Setup, after: Tune): Promise<void> {
+/**
+ * An edit to a known-good setup changes no part in its kart either, but a corrected fuel was the kart's too.
+ * A setup that has moved to another kart or engine says nothing more of this one.
+ */
+export async function followKnownGood(sql: Sql, before: Setup, after: Tune & Pick<Setup, 'kartId'>) {
+  const sameEngine = isSameEngine(before, after);
   for (const kart of await selectRecords(sql, KARTS, 'WHERE knownGoodSetupId = ?', [before.id])) {
     const fitted = await fittingOf(sql, kart, before);
-    await updateRecord(sql, KARTS, kart.id, { fitted });
-    if (isSameEngine(before, after) && !isSameFuel(before, after))
+    const stays = sameEngine && before.kartId === after.kartId;
+    await updateRecord(sql, KARTS, kart.id, { fitted, knownGoodSetupId: stays ? before.id : null });
+    if (sameEngine && !isSameFuel(before, after))
       await correctFuel(sql, { ...kart, fitted }, before, fuelOf(after));
   }
 }

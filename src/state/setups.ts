@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { changesBetween } from '../core/mixture/changes';
 import type { Sql } from '../core/ports/sql';
-import { isSameEngine, tuneOf } from '../core/records/pick';
+import { tuneOf } from '../core/records/pick';
 import { TEXT_LIMITS } from '../core/records/ranges';
 import type { Setup } from '../core/records/setup';
 import type { Track } from '../core/records/track';
@@ -101,12 +101,6 @@ export async function createSetup(input: SetupInput, options: SaveOptions = {}):
   return saved ? id : null;
 }
 
-/** A setup that has moved to another kart or engine says nothing about the kart it was known-good for. */
-async function releaseKnownGood(sql: Sql, before: Setup, after: Tune & Pick<Setup, 'kartId'>) {
-  if (before.kartId === after.kartId && isSameEngine(before, after)) return;
-  await sql.run('UPDATE karts SET knownGoodSetupId = NULL WHERE knownGoodSetupId = ?', [before.id]);
-}
-
 export function updateSetup(id: string, input: SetupInput, options: SaveOptions = {}): Promise<boolean> {
   return save(options, async (sql) => {
     const at = timestamp();
@@ -125,7 +119,6 @@ export function updateSetup(id: string, input: SetupInput, options: SaveOptions 
       await rememberReading(sql, after.trackId, after.weather);
     }
     await followKnownGood(sql, before, after);
-    await releaseKnownGood(sql, before, after);
     await markAsAsked(sql, id, after, options);
   });
 }

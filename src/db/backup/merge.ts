@@ -2,12 +2,13 @@ import type { Sql } from '../../core/ports/sql';
 import type { Kart } from '../../core/records/kart';
 import type { Setup } from '../../core/records/setup';
 import { nameKey, type Track } from '../../core/records/track';
-import { followKnownGood } from '../knownGood';
+import { listKarts } from '../karts';
 import { findRecords, updateRecord } from '../records';
 import { existingIds, insertMissing } from '../remove';
 import { KARTS, SETUPS, type Stored, TABLES, type Table } from '../tables';
 import { listTracks } from '../tracks';
 import type { Backup } from './format';
+import { takeEdits, trustKnownGoodOfNewKarts } from './mergeSetups';
 
 /** Two phones give the same track different ids, so a track that is here by name takes over its links. */
 async function withLocalTracks(sql: Sql, backup: Backup): Promise<Backup> {
@@ -48,13 +49,10 @@ const refittedKarts = (sql: Sql, karts: Kart[]) => laterInBackup(sql, KARTS, kar
 /** Adds what is missing, and takes a setup's later edit and a kart's later fitting. Settings stay as they are. */
 export async function mergeBackup(sql: Sql, original: Backup): Promise<void> {
   const backup = await withLocalTracks(sql, original);
+  const ourKarts = await listKarts(sql);
   for (const table of TABLES) await insertMissing(sql, table, backup[table.name]);
-  for (const { isReference: _, hidden: __, createdAt: ___, ...edited } of await editedSetups(
-    sql,
-    backup.setups,
-  )) {
-    await followKnownGood(sql, await updateRecord(sql, SETUPS, edited.id, edited), edited);
-  }
+  await trustKnownGoodOfNewKarts(sql, backup, ourKarts);
+  await takeEdits(sql, await editedSetups(sql, backup.setups));
   for (const { id, fitted } of await refittedKarts(sql, backup.karts)) {
     await updateRecord(sql, KARTS, id, { fitted });
   }

@@ -1,0 +1,65 @@
+import { recommend } from '../core/recommend/recommend';
+import { engineRequest } from '../core/recommend/standing';
+import { restoreBackup } from './backup';
+import { createKart } from './karts';
+import { currentModel } from './model';
+import { loadSetup } from './queries';
+import { createSetup, setReference, updateSetup } from './setups';
+import { useStore } from './store';
+import { dump } from './testing/actions';
+import { startDevice } from './testing/device';
+import { TUNE } from './testing/season';
+
+const store = () => useStore.getState();
+
+/** Two phones start from one setup with a 125, act on it in this order, and `merger` takes the other's backup. */
+async function merged(first, second, merger: 'first' | 'second') {
+  await startDevice();
+  const id = await createSetup(TUNE);
+  const shared = await dump();
+  const backups = [];
+  for (const act of [first, second]) {
+    await restoreBackup(shared, 'replace');
+    await act(id);
+    backups.push(await dump());
+  }
+  const [ours, theirs] = merger === 'first' ? backups : backups.reverse();
+  await restoreBackup(ours, 'replace');
+  await restoreBackup(theirs, 'merge');
+  return loadSetup(id);
+}
+
+function advice() {
+  const { reference, karts, knownGood } = store();
+  const known = { reference, kart: karts[0], knownGood: knownGood[0], runs: [] };
+  return recommend(engineRequest(TUNE, known, currentModel()), currentModel()).advice;
+}
+
+const nameKnownGood = (id) => createKart('Blue', TUNE, id);
+const lean = (id) => updateSetup(id, { ...TUNE, mainJet: 118 });
+
+// 1 − (118 / 125)².
+const DANGER = { band: 'high', level: 'danger', leanPct: expect.closeTo(10.9, 1) };
+
+describe.each(['first', 'second'])('merged on the %s phone', (merger) => {
+  test('a setup that is known-good on one and leaned on the other is its kart’s, and warned of', async () => {
+    const setup = await merged(nameKnownGood, lean, merger);
+    expect(setup).toMatchObject({ mainJet: 118, kartId: store().karts[0].id });
+    expect(advice().warnings[0]).toMatchObject(DANGER);
+  });
+
+  test('it is warned of although the other phone has confirmed the leaner jet', async () => {
+    await merged(nameKnownGood, async (id) => (await lean(id)) && setReference(id), merger);
+    expect(advice().warnings[0]).toMatchObject(DANGER);
+  });
+
+  test('one that has moved to another engine is known-good no longer', async () => {
+    await merged(nameKnownGood, (id) => updateSetup(id, { ...TUNE, engineId: 'rotax-junior' }), merger);
+    expect(store().karts).toMatchObject([{ knownGoodSetupId: null, fitted: { tune: { mainJet: 125 } } }]);
+  });
+});
+
+test('another phone’s edit to the reference is warned of', async () => {
+  expect(await merged(setReference, lean, 'first')).toMatchObject({ mainJet: 118, isReference: true });
+  expect(advice().warnings[0]).toMatchObject(DANGER);
+});
