@@ -1,4 +1,5 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { writeDay } from '../core/logbook/dates';
 import type { Sql } from '../core/ports/sql';
 import { dumpEverything, replaceEverything } from '../db/backup/dump';
 import { BACKUP_LIMITS, type Backup, BackupSchema, backupText } from '../db/backup/format';
@@ -26,11 +27,6 @@ const SET_ASIDE = { key: 'setAside', schema: BackupSchema };
 
 const isDamaged = () => useDatabaseStatus.getState().state === 'damaged';
 
-/** The user's own date, which is not the date in UTC late at night. */
-function localDay(date: Date): string {
-  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
-}
-
 /** Says itself how it went. */
 export async function exportBackup(): Promise<void> {
   const { db, files, now } = services();
@@ -43,7 +39,7 @@ export async function exportBackup(): Promise<void> {
       const overLimit = check.refusal.code === 'tooLarge' || check.refusal.code === 'tooMany';
       return postNotice({ code: overLimit ? 'backupTooLarge' : 'backupFailed' }, { tone: 'error' });
     }
-    const name = `carb-tuner-backup-${localDay(now())}.json`;
+    const name = `carb-tuner-backup-${writeDay(now())}.json`;
     const saved = await files.save({ name, mimeType: 'application/json', text });
     if (saved && (await saveSettings({ lastBackupAt: exportedAt }))) postNotice({ code: 'backupSaved' });
   } catch (error) {

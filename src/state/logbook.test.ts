@@ -5,9 +5,10 @@ import { RunSchema } from '../core/records/kart';
 import { SetupSchema } from '../core/records/setup';
 import { exportCsv } from './logbookExport';
 import { confirmImport, openLogbook, previewImport } from './logbookImport';
+import { createSetup } from './setups';
 import { dump } from './testing/actions';
 import { startDevice, storedRecords } from './testing/device';
-import { fillSeason } from './testing/season';
+import { AIR, fillSeason, TUNE } from './testing/season';
 import { WriteCancelled } from './write';
 
 const pace = async () => {};
@@ -73,6 +74,17 @@ test.each([
   expect(before.length).toBeGreaterThan(0);
   expect(await essentials()).toEqual(before);
   expect((await plan(text)).known).toBe(before.length);
+});
+
+test.each([
+  ['name', 'Heat 9,', 'Final,', ['sample']],
+  ['temperature', ',23,', ',31,', []],
+])('an exported row whose %s is edited has the marks of its air right', async (_, from, to, caveats) => {
+  const device = await startDevice();
+  await createSetup({ ...TUNE, name: 'Heat 9', weather: { ...AIR, temperatureC: 23, caveats: ['sample'] } });
+  await exportCsv({ table: 'setups', decimalMark: '.', units: 'metric' }, pace);
+  const { records } = await plan(device.saved[0].text.replace(from, to));
+  expect(records.setups).toMatchObject([{ weather: { caveats } }]);
 });
 
 test('a cancelled import writes nothing', async () => {

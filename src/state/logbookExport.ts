@@ -1,4 +1,4 @@
-import { writeDate } from '../core/logbook/dates';
+import { writeDay } from '../core/logbook/dates';
 import { csvFiles, csvHeader, csvRows, type ExportOptions } from '../core/logbook/export';
 import { eachEntryBatch } from '../db/logbook';
 import type { Pace } from './job';
@@ -16,7 +16,7 @@ export async function exportCsv(
   });
   const texts = csv.texts();
   if (texts.length === 0) return 'empty';
-  const [day] = writeDate(now().getTime()).split(' ');
+  const day = writeDay(now());
   for (const [index, text] of texts.entries()) {
     const part = texts.length > 1 ? `-${index + 1}-of-${texts.length}` : '';
     const name = `carb-tuner-${options.table}-${day}${part}.csv`;

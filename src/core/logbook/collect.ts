@@ -70,5 +70,5 @@ export class Collector {
   }
 }
 
-const kartKey = ({ name, engineId, evo }: NonNullable<Entry['kart']>) =>
-  `${engineId} ${evo} ${nameKey(name)}`;
+const kartKey = ({ name, engineId, evo, restrictor }: NonNullable<Entry['kart']>) =>
+  `${engineId} ${evo} ${restrictor} ${nameKey(name)}`;

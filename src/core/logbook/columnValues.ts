@@ -1,7 +1,7 @@
 import { assignField, type Column, recognise } from './columns';
-import { isTimeOfDay, readDate } from './dates';
+import { DATE_ORDERS, isTimeOfDay, readDate } from './dates';
 import type { Field } from './fields';
-import { conditionOf } from './meanings';
+import { conditionOf, wetnessOf } from './meanings';
 
 const SAMPLE_SIZE = 200;
 
@@ -13,6 +13,13 @@ export function checkAgainstValues(named: Column[], rows: readonly string[][]): 
   const assign = (index: number, field: Field) => {
     if (index >= 0) columns = assignField(columns, index, field);
   };
+
+  // "Day" may be the day of the week, with the date beside it.
+  const isDate = (cell: string) => DATE_ORDERS.some((order) => readDate(cell, order) !== null);
+  assign(
+    columns.findIndex(({ header }, at) => recognise(header)?.field === 'date' && valuesAt(at).some(isDate)),
+    'date',
+  );
 
   const [time] = valuesAt(indexOf('time'));
   if (time && indexOf('date') < 0 && readDate(time, 'dayFirst') !== null) assign(indexOf('time'), 'date');
@@ -33,10 +40,11 @@ export function checkAgainstValues(named: Column[], rows: readonly string[][]): 
   }
 
   // Rain stands under names such as "Weather" and "Piste". Missed, a wet run would teach as a dry one.
-  const holdsConditions = ({ field }: Column, index: number) => {
+  if (indexOf('record') >= 0) return columns;
+  for (const [index, { field, header }] of columns.entries()) {
     const values = field === 'note' || field === 'track' ? valuesAt(index) : [];
-    return values.filter(conditionOf).length > values.length / 2;
-  };
-  if (indexOf('wet') < 0 && indexOf('record') < 0) assign(columns.findIndex(holdsConditions), 'wet');
+    const conditions = values.filter(recognise(header)?.field === 'wet' ? wetnessOf : conditionOf);
+    if (conditions.length > values.length / 2) assign(index, 'wet');
+  }
   return columns;
 }

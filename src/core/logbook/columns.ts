@@ -122,7 +122,7 @@ export function matchColumns(headers: readonly string[]): Column[] {
 
 /** Gives a column another field. The column that held the field before goes to the notes. */
 export function assignField(columns: readonly Column[], index: number, field: Field): Column[] {
-  const shared = field === 'note' || field === 'ignore';
+  const shared = field === 'note' || field === 'ignore' || field === 'wet';
   return columns.map((column, at) => {
     if (at !== index) return column.field === field && !shared ? asNote(column.header) : column;
     const recognised = recognise(column.header);

@@ -106,3 +106,6 @@ export function writeDate(instant: number): string {
   const date = new Date(instant);
   return new Date(instant - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16).replace('T', ' ');
 }
+
+/** The user's own day, which is not the day in UTC late at night. */
+export const writeDay = (date: Date) => writeDate(date.getTime()).slice(0, 10);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { airDensityOf } from '../air/density';
+import type { Weather } from '../records/weather';
 import { bareNumbers } from '../typing/numbers';
 import { roundTo } from '../units/quantities';
 import { UNITS } from '../units/units';
@@ -54,6 +55,23 @@ export const writeRecord = (entry: Entry, date: string) =>
 
 const RecordCellSchema = v.pipe(v.string(), v.parseJson(), RecordSchema);
 
+function recordIn(cell: string | undefined) {
+  const record = cell ? v.safeParse(RecordCellSchema, cell) : undefined;
+  return record?.success ? record.output : undefined;
+}
+
+/** More than the rounding of exported cells moves the air's density, in kg/m³. */
+const SAME_AIR_WITHIN = 1e-4;
+
+/** Air that was stale, distant or made up is still so when another cell of its row has been edited. */
+export function withExportedMarks(weather: Weather, recordCell: string): Weather {
+  const entry = recordIn(recordCell)?.entry;
+  const exported = entry && tuneOfEntry(entry).weather;
+  return exported && Math.abs(airDensityOf(exported) - airDensityOf(weather)) < SAME_AIR_WITHIN
+    ? { ...weather, caveats: exported.caveats }
+    : weather;
+}
+
 /** Whether a cell still shows what was exported, however a spreadsheet has respelled it on saving. */
 function stillShows(cell: string, column: Column, values: Values): boolean {
   const value = values[column.field] ?? '';
@@ -71,10 +89,9 @@ function stillShows(cell: string, column: Column, values: Values): boolean {
  * read from its cells like any other.
  */
 export function uneditedEntry(cells: readonly string[], columns: readonly Column[]): Entry | undefined {
-  const cell = cells[columns.findIndex((column) => column.field === 'record')];
-  const record = cell ? v.safeParse(RecordCellSchema, cell) : undefined;
-  if (!record?.success) return undefined;
-  const { entry, date } = record.output;
+  const record = recordIn(cells[columns.findIndex((column) => column.field === 'record')]);
+  if (!record) return undefined;
+  const { entry, date } = record;
   const values = { ...valuesOf(entry), date };
   const firstNote = columns.findIndex((column) => column.field === 'note');
   const unedited = columns.every((column, index) => {

@@ -23,7 +23,7 @@ const NUMBER_FIELDS = [
 ] as const;
 export type NumberField = (typeof NUMBER_FIELDS)[number];
 
-/** What a column can hold. `note` takes any number of columns, and `ignore` is only ever the user's choice. */
+/** What a column can hold. `note` and `wet` take any number of columns, and only the user chooses `ignore`. */
 export const FIELDS = [
   'date',
   'time',

@@ -120,3 +120,31 @@ test('a full stop or wide letters make no second kart', () => {
   expect(karts.map(({ name }) => name)).toEqual(['Blue', 'Blue 2']);
   expect(runs).toHaveLength(4);
 });
+
+const RUN_HEADER = 'Kart,Engine,Main jet,RAD (%),Verdict';
+const RUN_ROW = 'Blue,Senior Evo,128,98,rich';
+
+test.each([
+  ['Conditions,Wet', 'cloudy,yes', true],
+  ['Rain,Track condition', 'no,wet', true],
+  ['Weather,Track', 'cloudy,wet', true],
+  ['Wet,Weather', 'yes,sunny', true],
+  ['Weather,Track', 'cloudy,dry', false],
+])('under %s, “%s” is a wet run: %s', (headers, cells, wet) => {
+  const { records, questions } = plan(`${RUN_HEADER},${headers}`, `${RUN_ROW},${cells}`);
+  expect(questions).toEqual([]);
+  expect(records).toMatchObject({ runs: [{ wet }], tracks: [] });
+});
+
+test('a day of the week is not taken for the date beside it', () => {
+  const [run] = plan(`Day,Date,${RUN_HEADER}`, `Sat,2026-05-02,${RUN_ROW}`).records.runs;
+  expect(writeDate(Date.parse(run.at))).toMatch(/^2026-05-02/);
+  expect(run.note).toBe('Day: Sat');
+});
+
+test('a kart takes no run with another restrictor', () => {
+  const rows = [20, 22].map((mm) => `Blue,Mini Evo,118,98,rich,exhaust ${mm} mm`);
+  const { records, badRows } = plan(`${RUN_HEADER},Restrictor`, ...rows);
+  expect(records.runs).toMatchObject([{ tune: { restrictor: 'exhaust20' } }]);
+  expect(badRows).toEqual([{ line: 3, problems: [{ code: 'kartHasOtherEngine', cell: 'Blue' }] }]);
+});

@@ -1,5 +1,7 @@
 import type { Model } from '../model';
+import { isSameEngine } from '../records/pick';
 import { nameKey } from '../records/track';
+import type { Engine } from '../records/tune';
 import type { UnitId } from '../units/units';
 import { Collector, type Existing, type NewRecords } from './collect';
 import { type Entry, idOfEntry } from './entry';
@@ -65,7 +67,7 @@ export function* planImport(sheet: Sheet, answers: Answers, context: ImportConte
   const questions = new Map<string, Question>();
   const fills = new Map<string, { fill: Fill; rows: number }>();
   /** The engine of each kart that the file brings, which its later rows must agree with. */
-  const newKarts = new Map<string, string>();
+  const newKarts = new Map<string, Engine>();
   const plan: Omit<Plan, 'records' | 'questions' | 'fills'> = {
     samples: [],
     assumed: new Map(),
@@ -94,9 +96,9 @@ export function* planImport(sheet: Sheet, answers: Answers, context: ImportConte
 
   function checkKart({ kart }: Entry, row: RowReader) {
     if (!kart) return;
-    const engine = `${kart.engineId} ${kart.evo}`;
-    if (!newKarts.has(kart.id)) newKarts.set(kart.id, engine);
-    if (newKarts.get(kart.id) !== engine) row.problems.push({ code: 'kartHasOtherEngine', cell: kart.name });
+    const first = newKarts.get(kart.id) ?? kart;
+    newKarts.set(kart.id, first);
+    if (!isSameEngine(first, kart)) row.problems.push({ code: 'kartHasOtherEngine', cell: kart.name });
   }
 
   function readTeamRow(line: number, cells: string[]) {

@@ -1,4 +1,5 @@
 import type { Model } from '../model';
+import { isSameEngine } from '../records/pick';
 import { ENGINE_IDS, type Engine } from '../records/tune';
 import { oneLine } from './cells';
 import { engineIn, GENERATIONS, generationIn, generationOf, restrictorOf } from './meanings';
@@ -46,7 +47,7 @@ export function readEngine(row: RowReader, kartName: string, kart: Engine | unde
 
   if (!generation || restrictor === undefined) return undefined;
   const engine: Engine = { engineId, evo: generation === 'evo', restrictor };
-  if (kart && (kart.engineId !== engineId || kart.evo !== engine.evo)) {
+  if (kart && !isSameEngine(kart, engine)) {
     row.problems.push({ code: 'kartHasOtherEngine', cell: kartName });
   } else if (sameKart && (!named || (preset.evo && !stated) || (restrictor && !written))) {
     row.fills.push({ from: 'kart', value: kartName });

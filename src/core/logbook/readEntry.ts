@@ -9,6 +9,7 @@ import type { Weather } from '../records/weather';
 import { oneLine } from './cells';
 import { isTimeOfDay, readDate, writeDate } from './dates';
 import type { Entry } from './entry';
+import { withExportedMarks } from './exportedCells';
 import { plugColourOf, verdictOf, WETNESS, wetnessOf } from './meanings';
 import { readEngine } from './readEngine';
 import { readWeather } from './readWeather';
@@ -78,6 +79,15 @@ function readTune(row: RowReader, engine: Engine | undefined, weather: Weather |
   return tune;
 }
 
+/** Wet if any column says so: a track stays wet after the rain has stopped. */
+function readWet(row: RowReader): boolean {
+  const cells = row.peekAll('wet').map(oneLine);
+  if (cells.every(wetnessOf)) row.take('wet');
+  return cells
+    .map((subject) => wetnessOf(subject) ?? row.ask({ kind: 'wet', subject, options: WETNESS }))
+    .includes('wet');
+}
+
 /** What only a run records, or null where the row has no verdict and so is a setup. */
 function readRun(row: RowReader) {
   const word = oneLine(row.peek('verdict'));
@@ -86,14 +96,11 @@ function readRun(row: RowReader) {
   if (!verdict || verdict === 'none') return null;
   if (understood) row.take('verdict');
 
-  const condition = oneLine(row.peek('wet'));
-  const wetness = condition ? wetnessOf(condition) : 'dry';
-  if (wetness) row.take('wet');
   const plugColour = plugColourOf(row.peek('plugColour')) ?? null;
   if (plugColour) row.take('plugColour');
   return {
     verdict,
-    wet: (wetness ?? row.ask({ kind: 'wet', subject: condition, options: WETNESS })) === 'wet',
+    wet: readWet(row),
     plugColour,
     peakRpm: row.optional('peakRpm'),
     exhaustTempC: row.optional('exhaustTempC'),
@@ -131,7 +138,8 @@ export function readEntry(row: RowReader, known: Known, reading: Reading): Entry
   const knownTrack = known.tracks.get(nameKey(trackName));
   const engine = readEngine(row, kartName, known.karts.get(nameKey(kartName)), known.model);
   const observedAt = typeof instant === 'number' ? new Date(instant).toISOString() : null;
-  const weather = readWeather(row, { name: trackName, altitudeM: knownTrack?.altitudeM ?? null }, observedAt);
+  const air = readWeather(row, { name: trackName, altitudeM: knownTrack?.altitudeM ?? null }, observedAt);
+  const weather = air && withExportedMarks(air, row.peek('record'));
   const tune = readTune(row, engine, weather, known.model);
   const run = kartName ? readRun(row) : null;
   const name = run ? '' : row.text('name');

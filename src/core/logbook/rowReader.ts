@@ -57,6 +57,11 @@ export class RowReader {
     return isBlank(cell) ? '' : cell;
   }
 
+  /** Every cell with a value, of a field that several columns can hold. */
+  peekAll(field: Field): string[] {
+    return this.cells.filter((cell, index) => this.sheet.columns[index]?.field === field && !isBlank(cell));
+  }
+
   take(field: Field): string {
     this.taken.add(field);
     return this.peek(field);

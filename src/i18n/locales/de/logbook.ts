@@ -112,7 +112,8 @@ export const logbook = {
       '{{cell}} sieht nach Reifendruck aus. Wenn ja, tippe unten auf die Spalte und wähle „Notizen“.',
     dewPointAboveAir: 'Der Taupunkt, {{cell}}, liegt über der Temperatur.',
     noSuchGroove: 'Die Nadel {{cell}} hat keine Kerbe für diese Clipposition.',
-    kartHasOtherEngine: 'Kart {{cell}} hat einen anderen Motor. Gib diesem einen eigenen Namen.',
+    kartHasOtherEngine:
+      'Kart {{cell}} hat einen anderen Motor oder eine andere Drossel. Gib diesem einen eigenen Namen.',
     skippedEngine: 'Du hast diesen Motor ausgelassen.',
     extraCells:
       'Die Zeile hat mehr Zellen als Spaltennamen. Vielleicht hat ein Komma eine Zahl oder Notiz geteilt.',

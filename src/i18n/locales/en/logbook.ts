@@ -106,7 +106,7 @@ export const logbook = {
     tyrePressure: '{{cell}} looks like a tyre pressure. If it is, tap its column below and choose “Notes”.',
     dewPointAboveAir: 'The dew point, {{cell}}, is above the temperature.',
     noSuchGroove: 'Needle {{cell}} has no groove for this clip position.',
-    kartHasOtherEngine: 'Kart {{cell}} has another engine. Give this one a name of its own.',
+    kartHasOtherEngine: 'Kart {{cell}} has another engine or restrictor. Give this one a name of its own.',
     skippedEngine: 'You chose to leave out this engine.',
     extraCells: 'It has more cells than there are column names. A comma may have split a number or a note.',
     summary: 'It is a total or an average.',

@@ -108,7 +108,7 @@ export const logbook = {
       '{{cell}} parece una presión de neumáticos. Si lo es, toca su columna abajo y elige «Notas».',
     dewPointAboveAir: 'El punto de rocío, {{cell}}, supera la temperatura.',
     noSuchGroove: 'La aguja {{cell}} no tiene ranura para esta posición del clip.',
-    kartHasOtherEngine: 'El kart {{cell}} lleva otro motor. Dale a este un nombre propio.',
+    kartHasOtherEngine: 'El kart {{cell}} lleva otro motor u otro restrictor. Dale a este un nombre propio.',
     skippedEngine: 'Elegiste omitir este motor.',
     extraCells:
       'Tiene más celdas que nombres de columna. Puede que una coma haya partido un número o una nota.',

@@ -112,7 +112,8 @@ export const logbook = {
       '{{cell}} ressemble à une pression de pneus. Si c’est le cas, touchez sa colonne plus bas et choisissez « Notes ».',
     dewPointAboveAir: 'Le point de rosée, {{cell}}, dépasse la température.',
     noSuchGroove: 'L’aiguille {{cell}} n’a pas ce cran.',
-    kartHasOtherEngine: 'Le kart {{cell}} a un autre moteur. Donnez à celui-ci son propre nom.',
+    kartHasOtherEngine:
+      'Le kart {{cell}} a un autre moteur ou une autre bride. Donnez à celui-ci son propre nom.',
     skippedEngine: 'Vous avez choisi d’écarter ce moteur.',
     extraCells:
       'Elle a plus de cellules que de noms de colonnes. Une virgule a peut-être coupé un nombre ou une note.',

@@ -112,7 +112,8 @@ export const logbook = {
       '{{cell}} sembra una pressione delle gomme. Se lo è, tocca la sua colonna qui sotto e scegli «Note».',
     dewPointAboveAir: 'Il punto di rugiada, {{cell}}, supera la temperatura.',
     noSuchGroove: 'Lo spillo {{cell}} non ha questa tacca.',
-    kartHasOtherEngine: 'Il kart {{cell}} ha un altro motore. Dai a questo un nome suo.',
+    kartHasOtherEngine:
+      'Il kart {{cell}} ha un altro motore o un altro restrittore. Dai a questo un nome suo.',
     skippedEngine: 'Hai scelto di escludere questo motore.',
     extraCells: 'Ha più celle che nomi di colonna. Forse una virgola ha diviso un numero o una nota.',
     summary: 'È un totale o una media.',

@@ -107,7 +107,7 @@ export const logbook = {
     tyrePressure: '{{cell}} parece uma pressão de pneus. Se for, toque na coluna abaixo e escolha “Notas”.',
     dewPointAboveAir: 'O ponto de orvalho, {{cell}}, está acima da temperatura.',
     noSuchGroove: 'A agulha {{cell}} não tem esta posição de trava.',
-    kartHasOtherEngine: 'O kart {{cell}} tem outro motor. Dê a este um nome próprio.',
+    kartHasOtherEngine: 'O kart {{cell}} tem outro motor ou outro restritor. Dê a este um nome próprio.',
     skippedEngine: 'Escolheu excluir este motor.',
     extraCells:
       'Tem mais células do que nomes de colunas. Uma vírgula pode ter dividido um número ou uma nota.',
