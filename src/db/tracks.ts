@@ -1,7 +1,14 @@
 import type { Sql } from '../core/ports/sql';
 import { nameKey, type Track } from '../core/records/track';
 import type { Weather } from '../core/records/weather';
-import { insertRecords, requireRecord, selectRecords, updateRecord } from './records';
+import {
+  IN_LIST,
+  insertRecords,
+  requireRecord,
+  rewriteRecords,
+  selectRecords,
+  updateRecord,
+} from './records';
 import { removeRecords, type Undo } from './remove';
 import { TRACKS } from './tables';
 
@@ -10,6 +17,9 @@ export const listTracks = (sql: Sql) => selectRecords(sql, TRACKS, "ORDER BY dat
 // SQLite folds the case of ASCII only, and there are few tracks.
 const tracksNamed = async (sql: Sql, name: string) =>
   (await listTracks(sql)).filter((track) => nameKey(track.name) === nameKey(name));
+
+const namesakeOf = async (sql: Sql, { id, name }: Pick<Track, 'id' | 'name'>) =>
+  (await tracksNamed(sql, name)).find((other) => other.id !== id);
 
 export async function findOrCreateTrack(sql: Sql, name: string, newId: () => string): Promise<Track> {
   const [known] = await tracksNamed(sql, name);
@@ -40,30 +50,51 @@ export async function rememberReading(sql: Sql, trackId: string, weather: Weathe
   });
 }
 
-/** Makes one track of all that share this one's name: it takes their setups, runs and any figure it lacks. */
-export async function absorbNamesakes(sql: Sql, id: string): Promise<void> {
-  let track = await requireRecord(sql, TRACKS, id);
-  for (const other of await tracksNamed(sql, track.name)) {
-    if (other.id === id) continue;
-    track = {
-      ...track,
-      lengthM: track.lengthM ?? other.lengthM,
-      altitudeM: track.altitudeM ?? other.altitudeM,
-      pressureKind: track.pressureKind ?? other.pressureKind,
-      lastWeather: track.lastWeather ?? other.lastWeather,
-    };
-    await updateRecord(sql, TRACKS, id, track);
-    await sql.run('UPDATE setups SET trackId = ? WHERE trackId = ?', [id, other.id]);
-    await sql.run('UPDATE runs SET trackId = ? WHERE trackId = ?', [id, other.id]);
-    await sql.run('DELETE FROM tracks WHERE id = ?', [other.id]);
+const VISITS = ['setups', 'runs'] as const;
+
+/** `kept` takes the other's setups, runs, later reading and any figure that it lacks. */
+async function joinTracks(sql: Sql, kept: Track, other: Track): Promise<Undo> {
+  await updateRecord(sql, TRACKS, kept.id, {
+    lengthM: kept.lengthM ?? other.lengthM,
+    altitudeM: kept.altitudeM ?? other.altitudeM,
+    pressureKind: kept.pressureKind ?? other.pressureKind,
+  });
+  if (other.lastWeather) await rememberReading(sql, kept.id, other.lastWeather);
+
+  const visits = await sql.run<{ id: string }>(
+    VISITS.map((table) => `SELECT id FROM ${table} WHERE trackId = ?`).join(' UNION '),
+    VISITS.map(() => other.id),
+  );
+  const ids = JSON.stringify(visits.map(({ id }) => id));
+  async function moveVisits(within: Sql, { id }: Track) {
+    for (const table of VISITS)
+      await within.run(`UPDATE ${table} SET trackId = ? WHERE id ${IN_LIST}`, [id, ids]);
   }
+  await moveVisits(sql, kept);
+  const bringBack = await removeRecords(sql, TRACKS, [other.id]);
+
+  return async (later) => {
+    await bringBack(later);
+    await moveVisits(later, other);
+    await rewriteRecords(later, TRACKS, [kept]);
+  };
+}
+
+/** Taking another track's name joins the two, which is how a misspelt track is put right. */
+export async function nameTrack(sql: Sql, id: string, name: string): Promise<Undo> {
+  const track = await requireRecord(sql, TRACKS, id);
+  const namesake = await namesakeOf(sql, { id, name });
+  if (namesake) return joinTracks(sql, namesake, track);
+  await updateRecord(sql, TRACKS, id, { name });
+  return (later) => nameTrack(later, id, track.name);
 }
 
 export async function removeTrack(sql: Sql, id: string): Promise<Undo> {
-  await requireRecord(sql, TRACKS, id);
+  const track = await requireRecord(sql, TRACKS, id);
   const undo = await removeRecords(sql, TRACKS, [id]);
   return async (later) => {
     await undo(later);
-    await absorbNamesakes(later, id);
+    const enteredSince = await namesakeOf(later, track);
+    if (enteredSince) await joinTracks(later, track, enteredSince);
   };
 }

@@ -18,6 +18,16 @@ async function mergeParts(sql: Sql, changed: readonly Part[]): Promise<void> {
 /** Switches any number of parts on or off. One that the catalogue lacks is added as the user's own. */
 export const saveParts = (parts: readonly Part[]) => write((sql) => mergeParts(sql, parts));
 
+/** Leaves only the parts that pass at hand. One tap can empty a whole jet box, so it can be undone. */
+export const keepOnlyParts = (parts: readonly Part[], passes: (value: string) => boolean) =>
+  writeUndoable({ code: 'partsChanged' }, async (sql) => {
+    await mergeParts(
+      sql,
+      parts.map((part) => ({ ...part, available: passes(part.value) })),
+    );
+    return (later) => mergeParts(later, parts);
+  });
+
 /** Removes a part that the user added. */
 export const deletePart = (part: Omit<Part, 'available'>) =>
   writeUndoable({ code: 'partDeleted' }, async (sql) => {

@@ -5,7 +5,7 @@ import { SETUPS } from '../db/tables';
 import { loadDraft, saveDraft } from './draft';
 import { currentModel } from './model';
 import { deleteNote } from './notes';
-import { deletePart, saveParts } from './parts';
+import { deletePart, keepOnlyParts, saveParts } from './parts';
 import { services } from './services';
 import { createSetup, deleteSetup, setReference, updateSetup } from './setups';
 import { useStore } from './store';
@@ -42,6 +42,21 @@ describe('a track', () => {
     await renameTrack((await setup(misspelt)).trackId, 'Genk');
     expect(store().tracks).toHaveLength(1);
     expect((await setup(right)).trackId).toBe(store().tracks[0].id);
+  });
+
+  test.each(['Lonatto', 'Lonato'])('that is joined from %s keeps the later visit’s figures', async (from) => {
+    await visit('Lonatto', { altitudeM: 0, observedAt: '2026-01-10T09:00:00.000Z' });
+    await visit('Lonato', { altitudeM: 900, pressureKind: 'seaLevel' });
+    const before = await storedRecords();
+    const [joined, kept] = [true, false].map((is) =>
+      store().tracks.find(({ name }) => (name === from) === is),
+    );
+    await renameTrack(joined.id, kept.name);
+    expect(store().tracks).toMatchObject([
+      { altitudeM: 900, pressureKind: 'seaLevel', lastWeather: { observedAt: AIR.observedAt } },
+    ]);
+    await undo();
+    expect(await storedRecords()).toEqual(before);
   });
 
   test('that is deleted, entered again and then brought back is one track', async () => {
@@ -135,3 +150,18 @@ test('the draft outlasts a restart, and goes with the save', () =>
     await createSetup(TUNE, { fromDraft: true });
     expect(await loadDraft(Draft)).toBeNull();
   }));
+
+test('undoing a shortcut in Parts brings back the jets that were struck out before it', async () => {
+  const box = ['128', '130'].map((value) => ({
+    family: 'rotax',
+    kind: 'mainJet',
+    value,
+    available: value === '128',
+  }));
+  const atHand = () => box.map(({ value }) => currentModel().stock.rotax.mainJet.get(value));
+  await saveParts(box);
+  await keepOnlyParts(box, (value) => value === '130');
+  expect(atHand()).toEqual([false, true]);
+  await undo();
+  expect(atHand()).toEqual([true, false]);
+});

@@ -1,14 +1,8 @@
-import { updateRecord } from '../db/records';
-import { TRACKS } from '../db/tables';
-import { absorbNamesakes, removeTrack } from '../db/tracks';
-import { write, writeUndoable } from './write';
+import { nameTrack, removeTrack } from '../db/tracks';
+import { writeUndoable } from './write';
 
-/** Taking another track's name joins the two, which is how a misspelt track is put right. */
 export const renameTrack = (id: string, name: string) =>
-  write(async (sql) => {
-    await updateRecord(sql, TRACKS, id, { name: name.trim() });
-    await absorbNamesakes(sql, id);
-  });
+  writeUndoable({ code: 'trackRenamed' }, (sql) => nameTrack(sql, id, name.trim()));
 
 /** Its setups and runs are kept, without a track. */
 export const deleteTrack = (id: string) =>

@@ -5,7 +5,7 @@ import { PRESETS } from '../../catalog/presets';
 import { PART_KINDS, type PartKind } from '../../core/records/parts';
 import { FAMILIES, type Family } from '../../core/records/tune';
 import { useModel } from '../../state/model';
-import { deletePart, saveParts } from '../../state/parts';
+import { deletePart, keepOnlyParts, saveParts } from '../../state/parts';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
@@ -60,10 +60,7 @@ export function PartsScreen() {
             total: parts.length,
           })}
         </Text>
-        <Shortcuts
-          mainJets={kind === 'mainJet'}
-          keepOnly={(test) => saveParts(parts.map((part) => ({ ...part, available: test(part.value) })))}
-        />
+        <Shortcuts mainJets={kind === 'mainJet'} keepOnly={(test) => keepOnlyParts(parts, test)} />
       </Stack>
       <Inline wrap gap="none" style={{ margin: -3 }}>
         {parts.map((part) => (

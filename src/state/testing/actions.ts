@@ -16,7 +16,7 @@ import {
 } from '../karts';
 import { confirmImport, openLogbook, previewImport } from '../logbookImport';
 import { addNote, deleteNote, editNote } from '../notes';
-import { deletePart, resetRules, saveParts, saveRules } from '../parts';
+import { deletePart, keepOnlyParts, resetRules, saveParts, saveRules } from '../parts';
 import { logRun } from '../runs';
 import { services } from '../services';
 import { saveSettings, setPreferences } from '../settings';
@@ -87,6 +87,7 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
   'rename a track': (at) => renameTrack(at.track, 'le mans'),
   'delete a track': (at) => deleteTrack(at.track),
   'switch parts': () => saveParts([{ ...OWN_PART, available: false }]),
+  'strike out all parts': () => keepOnlyParts([{ ...OWN_PART, available: true }], () => false),
   'delete a part': () => deletePart(OWN_PART),
   'edit the rules': () => saveRules(DEFAULT_RULES),
   'reset the rules': () => resetRules(),
