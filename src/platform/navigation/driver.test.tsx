@@ -21,6 +21,7 @@ test('the native side follows any burst of calls, Back, swipes and links', async
   const onBack = jest.spyOn(BackHandler, 'addEventListener');
   Linking.getInitialURL = async () => 'carbtuner://parts';
   mockNativeComponents();
+  const onFrame = jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation((draw) => draw());
   const app = render(<ApplicationMock entryPoint={() => driver.start(views, Promise.resolve())} />);
   const shown = () => app.getAllByTestId('screen').map((screen) => screen.props.children);
   const pressBack = onBack.mock.calls[0][1];
@@ -35,6 +36,13 @@ test('the native side follows any burst of calls, Back, swipes and links', async
 
   await settled(() => ['setup', 'nowhere', 'help'].map((path) => follow({ url: `carbtuner://${path}` })));
   expect(shown()).toEqual(['home', 'help']);
+
+  // A modal waits for the frame in which a menu closes.
+  onFrame.mockImplementationOnce(() => {});
+  await settled(() => navigator.open('wizard', {}));
+  expect(shown()).toEqual(['home', 'help']);
+  await settled(onFrame.mock.lastCall[0]);
+  expect(shown()).toEqual(['home', 'help', 'wizard']);
 
   const move = fc.constantFrom('back', 'back', 'hardware', 'home', 'parts', 'help', 'wizard', 'helpTopic');
   const bursts = fc.array(fc.array(move, { maxLength: 5 }), { maxLength: 6 });

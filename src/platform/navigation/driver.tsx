@@ -55,6 +55,12 @@ function sheetOf(entry: Entry): Layout {
   };
 }
 
+/**
+ * A tap in a menu closes the menu and may show or dismiss a modal too. iOS presents a modal on whatever is on
+ * top, and takes it down with that, so the menu has to go first.
+ */
+const menusGone = () => new Promise(requestAnimationFrame);
+
 /** Sends one command towards the wanted stack. False when there is nothing to do. */
 async function step(): Promise<boolean> {
   const kept = countKept(shown);
@@ -67,6 +73,7 @@ async function step(): Promise<boolean> {
 
   if (leavingModal) {
     shown = shown.slice(0, shown.indexOf(leavingModal));
+    await menusGone();
     await Navigation.dismissModal(leavingModal.id);
   } else if (kept < shown.length) {
     shown = shown.slice(0, kept);
@@ -74,8 +81,10 @@ async function step(): Promise<boolean> {
   } else if (next) {
     shown = [...shown, next];
     if (next === HOME) await Navigation.setRoot({ root: stackOf(HOME) });
-    else if (isModal(next, below)) await Navigation.showModal(isSheet(next) ? sheetOf(next) : stackOf(next));
-    else await Navigation.push(below.id, { component: component(next) });
+    else if (isModal(next, below)) {
+      await menusGone();
+      await Navigation.showModal(isSheet(next) ? sheetOf(next) : stackOf(next));
+    } else await Navigation.push(below.id, { component: component(next) });
   } else {
     return false;
   }
