@@ -1,5 +1,6 @@
 import { expect, journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
+import { doubtfulShare } from '../steps/data';
 import { answers } from '../steps/karts';
 import { createSetup, MILD_AIR, recommendIn, rowOf } from '../steps/setups';
 
@@ -21,6 +22,14 @@ journey('one tap loads the example weekend, and one tap leaves nothing of it', a
   await app.tap('open-preferences');
   await app.tap('export-backup');
   expect((await app.savedFile()).text).not.toMatch(/example|sample/i);
+});
+
+journey('a shared setup is judged against the baseline, not against the example', async (app) => {
+  await load(app);
+  await app.openLink('receive');
+  await app.type('shared-text', doubtfulShare({ mainJet: 125 }));
+  await app.sees('Baseline', 'mixture-preview');
+  await app.count('lean-danger', 0);
 });
 
 journey('the user’s own setups take nothing from the example, and outlast it', async (app) => {

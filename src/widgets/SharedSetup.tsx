@@ -4,6 +4,7 @@ import { Flag } from '../ui/Flag';
 import { Inline, Stack } from '../ui/Layout';
 import { Plate } from '../ui/Plate';
 import { Text } from '../ui/Text';
+import { setupName } from './setup/setupName';
 import { engineName } from './tune/names';
 
 /** What a shared setup is, and what its air is marked with, alike to its sender and its receiver. */
@@ -18,7 +19,7 @@ export function SharedHeading({ setup }: { setup: SharedSetup }) {
     <Inline gap="m">
       <Plate size="small" value={String(setup.mainJet)} testID="shared-main-jet" />
       <Stack gap="none" grow>
-        <Text variant="heading">{setup.name || engineName(setup, t)}</Text>
+        <Text variant="heading">{setupName(setup, t)}</Text>
         {details.length > 0 && (
           <Text variant="small" tone="quiet">
             {details.join(' · ')}

@@ -10,6 +10,11 @@ test('a setup comes back from a message that has wrapped and quoted its link', (
   expect(readShare(message, MODEL)).toMatchObject({ ok: true, setup });
 });
 
+test('a link does not tell to the metre where its sender stood', () => {
+  const weather = { ...setup.weather, source: 'station', stationName: 'Brescia', stationDistanceKm: 16.346 };
+  expect(readShare(writeShareCode({ ...setup, weather }), MODEL).setup.weather.stationDistanceKm).toBe(16);
+});
+
 test('a changed link is refused, or still gives the setup that was sent', () => {
   fc.assert(
     fc.property(fc.nat(code.length), fc.nat(5), fc.string({ maxLength: 3 }), (at, cut, put) => {

@@ -76,7 +76,10 @@ const checkOf = (body: string) => fingerprint(body).slice(0, CHECK_DIGITS).toUpp
 
 /** Capitals and digits only, which chat apps leave alone. Base32 has no 0, so 0 parts it. */
 export function writeShareCode(setup: SharedSetup): string {
-  const values = [...valuesOf(SETUP_ORDER, setup), ...valuesOf(WEATHER_ORDER, setup.weather)];
+  // To the metre, the distance from a station would tell where the sender stood.
+  const { stationDistanceKm: km } = setup.weather;
+  const weather = { ...setup.weather, stationDistanceKm: km && Math.round(km) };
+  const values = [...valuesOf(SETUP_ORDER, setup), ...valuesOf(WEATHER_ORDER, weather)];
   const body = toBase32(utf8fromString(JSON.stringify(values)));
   return `CARB${VERSION}X${body}0${checkOf(body)}`;
 }

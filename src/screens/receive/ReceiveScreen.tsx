@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leanWarnings } from '../../core/mixture/warnings';
 import { chooseSource } from '../../core/recommend/source';
+import { unlessExample } from '../../core/records/exampleId';
 import { readShare, type SharedSetup } from '../../core/sharing/shareCode';
 import { useModel } from '../../state/model';
 import { postNotice } from '../../state/notices';
@@ -29,7 +30,7 @@ import { useBusy } from '../../widgets/useBusy';
 function SharedPreview({ setup }: { setup: SharedSetup }) {
   const { t } = useTranslation();
   const model = useModel();
-  const reference = useStore((state) => state.reference);
+  const reference = useStore((state) => unlessExample(state.reference));
   const { snapshot: own } = useMemo(
     () => chooseSource(setup, { reference }, model),
     [setup, reference, model],

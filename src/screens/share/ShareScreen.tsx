@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Page } from '../../widgets/Page';
 import { SharedHeading } from '../../widgets/SharedSetup';
-import { engineName } from '../../widgets/tune/names';
+import { setupName } from '../../widgets/setup/setupName';
 import { useFormat } from '../../widgets/useFormat';
 import { messageOf } from './message';
 import { QR_CAPACITY, QrCode } from './QrCode';
@@ -57,7 +57,7 @@ export function ShareScreen({ setupId }: { setupId: string }) {
       <Panel>
         {link.length <= QR_CAPACITY && (
           <>
-            <QrCode text={link} label={t('share.qr', { name: setup.name || engineName(setup, t) })} />
+            <QrCode text={link} label={t('share.qr', { name: setupName(setup, t) })} />
             <Text variant="small" tone="quiet" centred>
               {t('share.scan')}
             </Text>

@@ -3,6 +3,7 @@ import { JETTING_FIELDS } from '../../core/records/origin';
 import type { SharedSetup } from '../../core/sharing/shareCode';
 import type { Format } from '../../i18n/format';
 import { airSummary } from '../../widgets/air/airText';
+import { setupName } from '../../widgets/setup/setupName';
 import { engineName, partText } from '../../widgets/tune/names';
 
 /** A message that is of use to someone without the app too. */
@@ -14,7 +15,7 @@ export function messageOf(setup: SharedSetup, link: string, format: Format, t: T
       return value === null ? [] : line(t(`terms.field.${field}`), format.quantity(field, value));
     });
   return [
-    t('share.text.heading', { name: setup.name || engineName(setup, t) }),
+    t('share.text.heading', { name: setupName(setup, t) }),
     line(t('terms.field.engineId'), engineName(setup, t)),
     ...(setup.restrictor
       ? [line(t('terms.field.restrictor'), t(`terms.restrictor.${setup.restrictor}`))]
