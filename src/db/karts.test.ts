@@ -29,9 +29,9 @@ test('advice reads the latest thirty dry runs and every dry lean one, newest fir
   const expected = [...Array.from({ length: 30 }, (_, age) => runs[198 - 2 * age]), runs[2]].map(
     ({ at, tune, verdict }) => ({ at, tune, verdict }),
   );
-  expect(await adviceRuns(db)).toMatchObject([
+  expect(await adviceRuns(db, ['busy', 'idle'])).toMatchObject([
     { kartId: 'busy', runs: expected },
     { kartId: 'idle', runs: [] },
   ]);
-  expect(await adviceRuns(db, 'busy')).toMatchObject([{ kartId: 'busy', runs: expected }]);
+  expect(await adviceRuns(db, ['busy'])).toMatchObject([{ kartId: 'busy', runs: expected }]);
 });

@@ -1,7 +1,7 @@
 import { type Judged, RUNS_COUNTED } from '../core/learning/estimate';
 import type { Sql } from '../core/ports/sql';
 import { parseStored } from './damage';
-import { selectRecords } from './records';
+import { IN_LIST, selectRecords } from './records';
 import { KARTS, RUNS } from './tables';
 
 /** Oldest first, so that a kart keeps its place on the board. */
@@ -13,8 +13,11 @@ const NEWEST_FIRST = 'ORDER BY at DESC, rowid DESC';
 export const listRuns = (sql: Sql, kartId: string, limit = -1) =>
   selectRecords(sql, RUNS, `WHERE kartId = ? ${NEWEST_FIRST} LIMIT ${limit}`, [kartId]);
 
-/** What bears on advice, for one kart or all: the runs that teach, and every earlier dry one marked lean. */
-export async function adviceRuns(sql: Sql, kartId?: string): Promise<{ kartId: string; runs: Judged[] }[]> {
+/** What bears on advice, for each of these karts: the runs that teach, and every earlier dry one marked lean. */
+export async function adviceRuns(
+  sql: Sql,
+  kartIds: readonly string[],
+): Promise<{ kartId: string; runs: Judged[] }[]> {
   const dry = "SELECT rowid FROM runs WHERE kartId = karts.id AND NOT data ->> 'wet'";
   // `instr` spares most rows the parsing of their JSON.
   const lean = `SELECT rowid FROM runs WHERE kartId = karts.id
@@ -24,8 +27,8 @@ export async function adviceRuns(sql: Sql, kartId?: string): Promise<{ kartId: s
     `SELECT id, (
       SELECT group_concat(data, ',' ${NEWEST_FIRST}) FROM runs
       WHERE rowid IN (SELECT * FROM (${dry} ${NEWEST_FIRST} LIMIT ${RUNS_COUNTED}) UNION ${lean})
-    ) AS runs FROM karts WHERE id = coalesce(?, id)`,
-    [kartId ?? null],
+    ) AS runs FROM karts WHERE id ${IN_LIST}`,
+    [JSON.stringify(kartIds)],
   );
   return rows.map(({ id, runs }) => ({ kartId: id, runs: parseStored(`[${runs ?? ''}]`) }));
 }

@@ -17,7 +17,7 @@ export type TargetChange = 'targetRaised' | 'targetDropped' | null;
 type Say = (change: TargetChange) => NoticeMessage;
 
 async function learnedFor(sql: Sql, kartId: string, { law }: Target) {
-  const runs = (await adviceRuns(sql, kartId))[0]?.runs ?? [];
+  const runs = (await adviceRuns(sql, [kartId]))[0]?.runs ?? [];
   const estimate = estimateRichness(runs, { ...currentModel(), law });
   const [last] = teachingRuns(runs);
   return estimate && last ? { ...estimate, lastRun: last.tune } : null;

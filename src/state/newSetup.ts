@@ -9,8 +9,9 @@ import type { Track } from '../core/records/track';
 import type { Engine } from '../core/records/tune';
 import { engineOf, fuelAndPartsOf, type SetupDraft, trackFields, UNFILLED } from '../core/setupDraft';
 import { currentModel } from './model';
-import { loadLastSetup, loadSetup } from './queries';
+import { loadLastSetup } from './queries';
 import { useStore } from './store';
+import { knownOf } from './trusted';
 
 const lastOwnSetup = async (filter?: Parameters<typeof loadLastSetup>[0]) =>
   unlessExample(await loadLastSetup(filter));
@@ -24,10 +25,8 @@ export async function startingValues(engine: Engine) {
 }
 
 /** The fuel and parts that the board takes the kart to have. */
-async function valuesInKart(kart: Kart) {
-  const knownGood = kart.knownGoodSetupId ? await loadSetup(kart.knownGoodSetupId) : null;
-  const known = { reference: ownReference(), kart, knownGood, runs: [] };
-  const { fitted, source } = engineRequest(kart, known, currentModel());
+function valuesInKart(kart: Kart) {
+  const { fitted, source } = engineRequest(kart, knownOf(useStore.getState(), kart.id), currentModel());
   return fuelAndPartsOf(fitted ?? source.tune);
 }
 
@@ -65,7 +64,7 @@ export async function newSetupDraft(kartId?: string): Promise<SetupDraft> {
   return {
     ...UNFILLED,
     ...engine,
-    ...(kart ? await valuesInKart(kart) : await startingValues(engine)),
+    ...(kart ? valuesInKart(kart) : await startingValues(engine)),
     ...trackFields(track),
     kartId: (kart ?? onlyKartOf(engine))?.id ?? null,
     asKnownGood: kart?.knownGoodSetupId === null,

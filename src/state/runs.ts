@@ -1,5 +1,5 @@
 import { NO_RUN_DETAILS, type Run } from '../core/records/kart';
-import { adviceRuns, listRuns } from '../db/karts';
+import { listRuns } from '../db/karts';
 import { findRecord, insertRecords, requireRecord } from '../db/records';
 import { removeRecords } from '../db/remove';
 import { KARTS, RUNS, TRACKS } from '../db/tables';
@@ -29,12 +29,3 @@ export const logRun = (
     ]);
     return (later) => removeRecords(later, RUNS, [id]);
   });
-
-/** The runs that bear on every kart's advice. */
-export const useKartHistories = () => useDatabaseQuery(['kartHistories'], (sql) => adviceRuns(sql)).data;
-
-/** The same for one kart. */
-export const useAdviceRuns = (kartId: string | undefined) =>
-  useDatabaseQuery(['adviceRuns', kartId], async (sql) =>
-    kartId ? ((await adviceRuns(sql, kartId))[0]?.runs ?? []) : [],
-  ).data;

@@ -23,6 +23,12 @@ async function expectInvariants(list) {
 
   expect(ids(store.tracks)).toEqual(ids(rows.tracks));
   expect(ids(store.karts)).toEqual(ids(rows.karts));
+  for (const kart of rows.karts) {
+    const dry = rows.runs
+      .filter(({ kartId, data }) => kartId === kart.id && !data.wet)
+      .map(({ data }) => data);
+    expect(store.runHistories.get(kart.id) ?? []).toEqual(dry.sort((a, b) => b.at.localeCompare(a.at)));
+  }
   const shown = list.getCurrentResult().data.setups;
   expect(ids(shown)).toEqual(ids(rows.setups));
   for (const { id, data } of rows.setups) expect(shown.find((it) => it.id === id)).toMatchObject(data);

@@ -2,6 +2,7 @@ import type { Database, Sql } from '../core/ports/sql';
 import { isDamage } from '../db/damage';
 import { fileName, generationInUse } from '../db/files';
 import { migrate, NewerDatabaseError } from '../db/migrations';
+import { watchRuns } from '../db/runHistories';
 import { postNotice, useNotices } from './notices';
 import { queryClient } from './queryClient';
 import { type Services, services, setServices } from './services';
@@ -20,7 +21,8 @@ async function putToUse(generation: number, fill?: (sql: Sql) => Promise<void>):
   const db = await open(fileName(generation));
   try {
     await migrate(db, { fill });
-    showStore(await readStore(db));
+    await watchRuns(db);
+    showStore(await readStore(db, new Map()));
   } catch (error) {
     await db.close().catch(() => {});
     throw error;

@@ -8,7 +8,8 @@ import type { Setup } from '../core/records/setup';
 import type { Track } from '../core/records/track';
 import { listKarts } from '../db/karts';
 import { type LatestAir, latestAir } from '../db/latestAir';
-import { findRecords } from '../db/records';
+import { selectRecords } from '../db/records';
+import { type RunHistories, readRunHistories } from '../db/runHistories';
 import { readSettings } from '../db/settings';
 import { findReference } from '../db/setups';
 import { SETUPS } from '../db/tables';
@@ -21,6 +22,7 @@ export type Store = Settings & {
   karts: Kart[];
   /** The setups that the karts name as known-good. */
   knownGood: Setup[];
+  runHistories: RunHistories;
   latestAir: LatestAir | null;
 };
 
@@ -30,22 +32,28 @@ export const useStore = create<Store>(() => ({
   tracks: [],
   karts: [],
   knownGood: [],
+  runHistories: new Map(),
   latestAir: null,
 }));
 
-export async function readStore(sql: Sql): Promise<Store> {
-  const [settings, reference, tracks, karts] = await Promise.all([
+export async function readStore(sql: Sql, lastHistories: RunHistories): Promise<Store> {
+  const [settings, reference, tracks, karts, knownGood] = await Promise.all([
     readSettings(sql),
     findReference(sql),
     listTracks(sql),
     listKarts(sql),
+    selectRecords(sql, SETUPS, 'WHERE id IN (SELECT knownGoodSetupId FROM karts)'),
   ]);
-  const knownGood = await findRecords(
-    sql,
-    SETUPS,
-    karts.flatMap((kart) => kart.knownGoodSetupId ?? []),
-  );
-  return { ...settings, reference, tracks, karts, knownGood, latestAir: await latestAir(sql, settings) };
+  const runHistories = await readRunHistories(sql, lastHistories);
+  return {
+    ...settings,
+    reference,
+    tracks,
+    karts,
+    knownGood,
+    runHistories,
+    latestAir: await latestAir(sql, settings),
+  };
 }
 
 /** What has not changed keeps its identity, so only the components that show a change draw again. */

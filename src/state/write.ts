@@ -6,7 +6,7 @@ import { type Notice, type NoticeCode, type NoticeMessage, postNotice } from './
 import { refreshQueries } from './queryClient';
 import { services } from './services';
 import { watchForDamage } from './status';
-import { readStore, showStore } from './store';
+import { readStore, showStore, useStore } from './store';
 
 /** Thrown inside a write that the user has called off: it rolls back, and nothing is reported. */
 export class WriteCancelled extends Error {}
@@ -24,7 +24,7 @@ function attempt(work: (sql: Sql) => Promise<unknown>, onFailure: Pick<Notice, '
       // The store is read before the commit, so a write cannot succeed and leave the screen behind.
       const store = await services().db.transaction(async (sql) => {
         await work(sql);
-        return readStore(sql);
+        return readStore(sql, useStore.getState().runHistories);
       });
       showStore(store);
     } catch (error) {

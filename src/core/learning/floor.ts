@@ -1,3 +1,4 @@
+import { remembered } from '../mixture/remembered';
 import { richnessIndex } from '../mixture/richness';
 import type { Model } from '../model';
 import type { Tune } from '../records/tune';
@@ -9,7 +10,7 @@ const MAX_LEAN_STEP = 0.035;
 const SAME_WITHIN = 0.003;
 
 /** The richest mixture that a dry run was marked lean at, unless a later run says otherwise. Newest first. */
-function leanMarkOf(runs: readonly Judged[], model: Model): number | null {
+const leanMarkOf = remembered((runs: readonly Judged[], model): number | null => {
   let mark = 0;
   // Later runs show that this richness and all above it are not lean.
   let cleared = Number.POSITIVE_INFINITY;
@@ -20,7 +21,7 @@ function leanMarkOf(runs: readonly Judged[], model: Model): number | null {
     else if (richness < cleared) mark = Math.max(mark, richness * (1 + SAME_WITHIN));
   }
   return mark || null;
-}
+});
 
 export const isMarkedLean = (tune: Tune, mark: number | null | undefined, model: Model) =>
   mark != null && richnessIndex(tune, model) <= mark;

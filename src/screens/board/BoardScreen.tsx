@@ -17,7 +17,7 @@ import { DeferredCard } from './DeferredCard';
 import { Glance } from './Glance';
 import { KartCard } from './KartCard';
 import { useBoardAir } from './useBoardAir';
-import { useEntries } from './useEntries';
+import { subjectsOf, useEntries } from './useEntries';
 
 export function BoardScreen() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function BoardScreen() {
   const air = useBoardAir();
   const entries = useEntries(air.weather);
   const karts = useStore((state) => state.karts);
-  const hasSubject = useStore((state) => state.reference !== null) || karts.length > 0;
+  const hasSubject = useStore((state) => subjectsOf(state).length > 0);
   const [adding, setAdding] = useState(false);
   const [wet, setWet] = useWetTrack();
   const [openId, setOpenId] = useState<string | null>(null);

@@ -15,6 +15,7 @@ import { aged } from '../../core/weather/age';
 import { saveBoardAir } from '../../state/karts';
 import { timestamp } from '../../state/services';
 import { type Store, useStore } from '../../state/store';
+import { subjectsOf } from './useEntries';
 
 const CLOCK_TICK_MS = 60_000;
 const DAY_MS = 24 * 3_600_000;
@@ -41,9 +42,9 @@ function useAged(weather: Weather | null): Weather | null {
 }
 
 /** Made-up air is kept only for made-up karts. */
-function storedAir({ boardAir, karts, reference }: Store) {
-  const subjects = karts.length === 0 && reference ? [reference] : karts;
-  return boardAir && isSample(boardAir.weather) && !subjects.every(isExample) ? null : boardAir;
+function storedAir(store: Store) {
+  const { boardAir } = store;
+  return boardAir && isSample(boardAir.weather) && !subjectsOf(store).every(isExample) ? null : boardAir;
 }
 
 /** `at` is when the figures were read, which choosing a track or an altitude does not change. */

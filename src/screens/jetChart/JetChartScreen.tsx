@@ -34,7 +34,6 @@ export function JetChartScreen(params: RouteParams['jetChart']) {
     () => subject && weather && { ...subject.request, weather: aged(weather, timestamp()) },
     [subject, weather],
   );
-  const loading = subject === undefined;
   const enterAir = () => setEntering(true);
 
   function takeAir(next: Weather | null) {
@@ -43,14 +42,13 @@ export function JetChartScreen(params: RouteParams['jetChart']) {
   }
 
   if (entering) return <AirPage shown={weather ?? undefined} onDone={takeAir} />;
-  if (subject && request && !loading)
-    return <Chart name={subject.name} request={request} onEnterAir={enterAir} />;
+  if (subject && request) return <Chart name={subject.name} request={request} onEnterAir={enterAir} />;
   return (
     <Page title={t('chart.title')} help="jetChart" testID="jet-chart-screen">
       {subject === null && (
         <Message icon="chart" title={t('chart.missing')} text={t('chart.missingDetail')} />
       )}
-      {subject && !loading && (
+      {subject && (
         <Message icon="air" title={t('chart.needsReading')} text={t('chart.needsReadingDetail')}>
           <Button kind="primary" label={t('chart.changeAir')} onPress={enterAir} testID="enter-air" />
         </Message>

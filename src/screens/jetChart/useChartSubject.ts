@@ -18,7 +18,7 @@ export function useChartSubject({ setupId, kartId }: RouteParams['jetChart']): S
   const known = useKnown(kartId ?? setup?.kartId);
 
   return useMemo(() => {
-    if (setup === undefined || !known) return undefined;
+    if (setup === undefined) return undefined;
     if (setup) return { name: setup.name, request: setupRequest(setup, known, model) };
     return known.kart ? { name: known.kart.name, request: engineRequest(known.kart, known, model) } : null;
   }, [setup, known, model]);

@@ -45,12 +45,12 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
   const known = useKnown(kartId);
   const nameKnownGood = useNameKnownGood();
   const [correcting, setCorrecting] = useState(false);
-  const kart = known?.kart;
+  const { kart } = known;
   const { navigator } = services();
   if (!kart)
     return (
       <Page title={t('terms.field.kart')}>
-        {known && <Message icon="search" title={t('board.kartGone')} />}
+        <Message icon="search" title={t('board.kartGone')} />
       </Page>
     );
 

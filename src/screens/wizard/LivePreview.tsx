@@ -21,12 +21,12 @@ export function LivePreview({ form, saved }: { form: DraftForm; saved: Setup | n
   const lean = useDraftWarnings(draft, tune, saved);
   const against = useMemo(() => {
     if (saved) return { name: t('wizard.saved'), tune: saved };
-    const source = trusted && chooseSource({ engineId, evo, restrictor }, trusted, model);
-    return source && { name: sourceLabel(source, t), tune: source.snapshot.tune };
+    const source = chooseSource({ engineId, evo, restrictor }, trusted, model);
+    return { name: sourceLabel(source, t), tune: source.snapshot.tune };
   }, [saved, trusted, engineId, evo, restrictor, model, t]);
 
   // Until the air is entered, the parts are shown in the other curve's air.
-  const air = weather ?? against?.tune.weather;
+  const air = weather ?? against.tune.weather;
   const subject =
     parts && air
       ? { name: t(weather ? 'wizard.edited' : 'wizard.sameAir'), tune: { ...parts, weather: air } }

@@ -14,7 +14,7 @@ export function useAdvice({ draft, weather, complete }: DraftForm, adapted: Setu
   const fuel = resolveFuel(draft);
 
   function requestFor(evo: boolean): Request | null {
-    if (!known || !fuel || !weather || !complete.engine) return null;
+    if (!fuel || !weather || !complete.engine) return null;
     const standing = adapted
       ? setupRequest(adapted, known, model)
       : engineRequest({ ...engineOf(draft), evo }, known, model);

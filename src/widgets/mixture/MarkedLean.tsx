@@ -11,7 +11,7 @@ export function MarkedLean({ tune, kartId }: { tune: Tune; kartId: string }) {
   const { t } = useTranslation();
   const model = useModel();
   const known = useKnown(kartId);
-  if (!known?.kart || !isSameEngine(known.kart, tune)) return null;
+  if (!known.kart || !isSameEngine(known.kart, tune)) return null;
   return (
     isMarkedLean(tune, richnessLimits(known.runs, false, model).leanMark, model) && (
       <Banner
