@@ -1,7 +1,17 @@
-import { keepPreviousData, QueryCache, QueryClient, usePrefetchQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  notifyManager,
+  QueryCache,
+  QueryClient,
+  usePrefetchQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import type { Sql } from '../core/ports/sql';
 import { services } from './services';
 import { watchForDamage } from './status';
+
+// Its default, a timer, lets a frame go by between a result and its drawing.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onError: watchForDamage }),

@@ -1,5 +1,6 @@
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { memoControl } from './memoControl';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { useNarrow } from './textScale';
@@ -17,7 +18,14 @@ type Props = Common & {
   compact?: boolean;
 };
 
-export function Button({ label, kind = 'secondary', icon, compact, disabled, ...rest }: Props) {
+export const Button = memoControl(function Button({
+  label,
+  kind = 'secondary',
+  icon,
+  compact,
+  disabled,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const narrow = useNarrow();
   const tone = disabled ? 'quiet' : TONES[kind];
@@ -39,16 +47,20 @@ export function Button({ label, kind = 'secondary', icon, compact, disabled, ...
       </Text>
     </Tap>
   );
-}
+});
 
-export function IconButton({ label, icon, ...rest }: Common & { icon: IconName }) {
+export const IconButton = memoControl(function IconButton({
+  label,
+  icon,
+  ...rest
+}: Common & { icon: IconName }) {
   const styles = useStyles();
   return (
     <Tap {...rest} aria-label={label} style={styles.icon}>
       <Icon name={icon} size={24} tone={rest.disabled ? 'quiet' : 'ink'} />
     </Tap>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   button: {

@@ -1,5 +1,6 @@
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { memoControl } from './memoControl';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { COMPACT_CONTROL, CONTROL, RADIUS, SPACE, themedStyles } from './theme';
@@ -19,7 +20,16 @@ type Props = {
 };
 
 /** One option, which is on or off. */
-export function Chip({ label, selected, role = 'checkbox', icon, compact, grow, perLine, ...rest }: Props) {
+export const Chip = memoControl(function Chip({
+  label,
+  selected,
+  role = 'checkbox',
+  icon,
+  compact,
+  grow,
+  perLine,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const tone = selected ? 'onAccent' : 'ink';
   return (
@@ -42,7 +52,7 @@ export function Chip({ label, selected, role = 'checkbox', icon, compact, grow, 
       </Text>
     </Tap>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   chip: {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Stack } from './Layout';
+import { memoControl } from './memoControl';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { CONTROL, RADIUS, SPACE, type Tone, themedStyles } from './theme';
@@ -33,7 +34,7 @@ type RowProps = Labels & {
 };
 
 /** A line of a list or a menu. */
-export function Row({ icon, trailing, onPress, testID, ...text }: RowProps) {
+export const Row = memoControl(function Row({ icon, trailing, onPress, testID, ...text }: RowProps) {
   return (
     <Tap onPress={onPress} testID={testID} style={useStyles().row}>
       {icon && <Icon name={icon} tone={text.tone} />}
@@ -41,7 +42,7 @@ export function Row({ icon, trailing, onPress, testID, ...text }: RowProps) {
       {trailing === undefined ? <Icon name="chevron" tone="quiet" /> : trailing}
     </Tap>
   );
-}
+});
 
 type CheckProps = Labels & { value: boolean; onChange: (value: boolean) => void; flush?: boolean };
 

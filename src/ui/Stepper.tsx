@@ -2,6 +2,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { memoControl } from './memoControl';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { useScaledText } from './textScale';
@@ -21,20 +22,34 @@ type Props = FieldProps &
     sign?: StepperKey;
   };
 
+type KeyProps = Required<StepperKey> & { icon: IconName; disabled: boolean; testID?: string };
+
+const Key = memoControl(function Key({ label, icon, ...tap }: KeyProps) {
+  const styles = useStyles();
+  const isSign = icon === 'sign';
+  return (
+    <Tap
+      {...tap}
+      aria-label={label}
+      style={[styles.key, isSign && styles.signKey, tap.disabled && styles.spent]}
+    >
+      <Icon name={icon} size={isSign ? 18 : 24} />
+    </Tap>
+  );
+});
+
 /** A number that can be typed or stepped. Its keys' test ids are `<testID>-down`, `-up` and `-sign`. */
 export function Stepper({ label, hint, error, testID, text, unit, down, up, sign, ...input }: Props) {
   const styles = useStyles();
   const key = (action: StepperKey | undefined, icon: IconName, id: string) =>
     action && (
-      <Tap
-        aria-label={action.label}
+      <Key
+        label={action.label}
+        icon={icon}
         disabled={!action.onPress}
         onPress={() => action.onPress?.()}
         testID={testID && `${testID}-${id}`}
-        style={[styles.key, id === 'sign' && styles.signKey, !action.onPress && styles.spent]}
-      >
-        <Icon name={icon} size={id === 'sign' ? 18 : 24} />
-      </Tap>
+      />
     );
   return (
     <Field label={label} hint={hint} error={error} testID={testID}>

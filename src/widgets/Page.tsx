@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HelpTopic } from '../i18n/help/load';
 import { services } from '../state/services';
@@ -11,17 +11,11 @@ import { NoticeHost } from './NoticeHost';
 
 const goBack = () => services().navigator.back();
 
-export const HelpButton = memo(function HelpButton({
-  topic,
-  testID = 'open-help',
-}: {
-  topic: HelpTopic;
-  testID?: string;
-}) {
+export function HelpButton({ topic, testID = 'open-help' }: { topic: HelpTopic; testID?: string }) {
   const { t } = useTranslation();
   const open = () => services().navigator.open('helpTopic', { topic });
   return <IconButton icon="help" label={t('common.help')} onPress={open} testID={testID} />;
-});
+}
 
 type PageProps = Omit<ScreenProps, 'leading' | 'notice'> & {
   help?: HelpTopic;

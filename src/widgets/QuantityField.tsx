@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { type FieldReading, fieldText, type Offer, readField, toggleSign } from '../core/typing/readField';
 import {
   clampToRange,
@@ -24,8 +25,8 @@ type Props = {
   required?: boolean;
   /** Where a stepper tap starts from in a blank field. With none, the steppers wait for a number. */
   start?: number;
-  /** Replaces the unit's own step, for values that come from a list. Undefined at the list's end. */
-  step?: (value: number, direction: 1 | -1) => number | undefined;
+  /** The steppers go through these, in place of the unit's own step. */
+  sizes?: readonly number[];
   label?: string;
   hint?: string;
   /** A problem that the form found, shown when the number itself is fine. */
@@ -49,9 +50,18 @@ function valueIn(reading: FieldReading): number | null {
   return reading.problem.code === 'empty' ? null : Number.NaN;
 }
 
+/** Undefined at the list's end. */
+const nextSize = (sizes: readonly number[], value: number, direction: 1 | -1) =>
+  sizes.filter((size) => (size - value) * direction > 0).sort((a, b) => (a - b) * direction)[0];
+
 /** The input for every number: the user's unit and notation outside, the storage unit inside. */
 export function QuantityField(props: Props) {
-  const { field, value, onChange, required, start, hint, autoFocus, testID = field } = props;
+  // So that a change to one field of a form draws none of the others.
+  return <Input {...props} onChange={useLatestCallback(props.onChange)} />;
+}
+
+const Input = memo(function Input(props: Props) {
+  const { field, value, onChange, required, start, sizes, hint, autoFocus, testID = field } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const { units } = format;
@@ -84,9 +94,11 @@ export function QuantityField(props: Props) {
   }
 
   function stepKey(direction: 1 | -1) {
-    const step =
-      props.step ?? ((from: number) => stepValue(field, clampToRange(field, from), direction, units));
-    const next = known ? step(value, direction) : start;
+    const step = (from: number) =>
+      sizes
+        ? nextSize(sizes, from, direction)
+        : stepValue(field, clampToRange(field, from), direction, units);
+    const next = known ? step(value) : start;
     return {
       label: t(direction === 1 ? 'input.increase' : 'input.decrease', { label }),
       onPress: next === undefined || next === value ? undefined : () => set(next),
@@ -137,4 +149,4 @@ export function QuantityField(props: Props) {
       )}
     </Stack>
   );
-}
+});

@@ -19,6 +19,8 @@ import { KartCard } from './KartCard';
 import { useBoardAir } from './useBoardAir';
 import { subjectsOf, useEntries } from './useEntries';
 
+const CARDS_IN_VIEW = 3;
+
 export function BoardScreen() {
   const { t } = useTranslation();
   const wide = useWide();
@@ -96,7 +98,7 @@ export function BoardScreen() {
       {hasSubject && !wide && form}
       {air.weather && wetRow}
       {entries.map((entry, place) => (
-        <DeferredCard key={entry.id} entry={entry} place={place} wet={wet} />
+        <DeferredCard key={entry.id} entry={entry} wet={wet} atOnce={wide && place < CARDS_IN_VIEW} />
       ))}
       {karts.length > 0 && !air.weather && (
         <Panel rows>

@@ -3,21 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { KartCard } from './KartCard';
 import type { Entry } from './useEntries';
 
-/** As many cards as can be in view beside the air form. */
-const NEVER_BEHIND = 3;
-
 const Card = memo(KartCard);
 
-type Props = { entry: Entry; place: number; wet: boolean };
+type Props = {
+  entry: Entry;
+  wet: boolean;
+  /** For a card that stands beside the air form. */
+  atOnce: boolean;
+};
 
 /**
  * Cards take far longer to draw than the answers above them, so they follow a moment later. Until then a
  * card takes no taps, and one for other air fades.
  */
-export const DeferredCard = memo(function DeferredCard({ entry, place, wet }: Props) {
+export const DeferredCard = memo(function DeferredCard({ entry, wet, atOnce }: Props) {
   const deferred = useDeferredValue<Entry | null>(entry, null);
   if (!deferred) return null;
-  const drawn = place < NEVER_BEHIND ? entry : deferred;
+  const drawn = atOnce ? entry : deferred;
   const otherAir = drawn.request.weather !== entry.request.weather;
   return (
     <View role="article" style={[drawn !== entry && styles.behind, otherAir && styles.faded]}>

@@ -26,6 +26,9 @@ import { useFormat } from '../../widgets/useFormat';
 
 type Props = { setup: Setup; pen?: Pen; tag?: string; onMenu: (setup: Setup) => void };
 
+/** Apart from the row, which then is not drawn again each time that its kart is refitted. */
+const Warning = ({ setup }: Pick<Props, 'setup'>) => <LeanFlag warnings={useLeanWarnings(setup)?.warnings} />;
+
 export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -33,7 +36,6 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
   const model = useModel();
   const reference = useStore((state) => state.reference);
   const track = useStore((state) => state.tracks.find(({ id }) => id === setup.trackId)?.name);
-  const lean = useLeanWarnings(setup);
   const name = setupName(setup, t);
   // Advice from made-up data is made up too, whatever air it was for.
   const caveats = new Set(setup.weather.caveats);
@@ -77,7 +79,7 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
               </Text>
             )}
           </Inline>
-          <LeanFlag warnings={lean?.warnings} />
+          <Warning setup={setup} />
           {[...caveats].map((caveat) => (
             <Flag key={caveat} tone="caution" text={t(`home.caveat.${caveat}`)} />
           ))}

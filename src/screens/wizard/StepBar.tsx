@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { STEPS, type Step } from '../../core/setupDraft';
@@ -18,7 +19,7 @@ const STEP_ICONS: Record<Step, IconName> = {
 type Props = { step: Step; blockedAt: Step | null; onGo: (step: Step) => void };
 
 /** Shows the way through, and jumps to any step that the ones before it allow. */
-export function StepBar({ step: current, blockedAt, onGo }: Props) {
+export const StepBar = memo(function StepBar({ step: current, blockedAt, onGo }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useWide();
@@ -51,7 +52,7 @@ export function StepBar({ step: current, blockedAt, onGo }: Props) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   bar: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.m },

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { isElsewhere } from '../../core/atTrack';
 import type { Advice } from '../../core/recommend/recommend';
 import type { Setup } from '../../core/records/setup';
@@ -51,11 +52,11 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
     if (touched) saveDraft(draft);
   }, [touched, draft]);
 
-  function go(next: Step) {
+  const go = useLatestCallback((next: Step) => {
     // The last track was only a guess, and air from another height shows that it was wrong.
     const moved = step === 'weather' && !saved && isElsewhere(weather, track);
     update({ step: next, ...(moved && trackFields()) });
-  }
+  });
 
   const save = (chosen: Tune | Advice) =>
     run(async () => {

@@ -16,32 +16,10 @@ const CLIPS = Array.from({ length: RANGES.clip.max }, (_, index) => ({
   label: String(index + 1),
 }));
 
-/** Steps to the next size in a list. */
-const through = (sizes: readonly number[]) => (value: number, direction: 1 | -1) =>
-  sizes.filter((size) => (size - value) * direction > 0).sort((a, b) => (a - b) * direction)[0];
-
 type Props = { setup: Engine & JettingDraft; onChange: (change: Partial<JettingDraft>) => void };
 
 // Each field is drawn again only when its own part changes, so that a stepper answers within a frame.
 type FieldProps<Part extends keyof JettingDraft> = Pick<Props, 'onChange'> & { value: JettingDraft[Part] };
-
-type SizedPart = 'mainJet' | 'idleJet' | 'floatWeight' | 'airScrewTurns';
-
-const Size = memo(function Size(
-  props: FieldProps<SizedPart> & { part: SizedPart; sizes?: readonly number[]; hint?: string },
-) {
-  const { part, value, sizes, hint, onChange } = props;
-  return (
-    <QuantityField
-      required
-      field={part}
-      value={value}
-      onChange={(next) => onChange({ [part]: next })}
-      step={sizes && through(sizes)}
-      hint={hint}
-    />
-  );
-});
 
 const Picker = memo(function Picker(
   props: FieldProps<'needle'> & { part: 'needle' | 'atomizer'; offered: readonly string[] },
@@ -79,10 +57,11 @@ export function JettingFields({ setup, onChange }: Props) {
     const value = setup[part];
     const free = part === 'floatWeight' && offered.floatWeight.length === 0;
     return (
-      <Size
-        part={part}
+      <QuantityField
+        required
+        field={part}
         value={value}
-        onChange={onChange}
+        onChange={(next) => onChange({ [part]: next })}
         sizes={free ? undefined : offered[part]}
         hint={value !== null && !isAvailable(setup, part, value, model) ? t('tune.unavailable') : undefined}
       />
@@ -99,10 +78,11 @@ export function JettingFields({ setup, onChange }: Props) {
       {picker('needle')}
       <PartNotes setup={setup} parts={['needle']} />
       <Clip value={setup.clip} needle={setup.needle} onChange={onChange} />
-      <Size
-        part="airScrewTurns"
+      <QuantityField
+        required
+        field="airScrewTurns"
         value={setup.airScrewTurns}
-        onChange={onChange}
+        onChange={(airScrewTurns) => onChange({ airScrewTurns })}
         hint={t('tune.airScrewHint')}
       />
       {picker('atomizer')}
