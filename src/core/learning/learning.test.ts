@@ -36,12 +36,12 @@ test('in 2,000 simulated seasons, six runs find the optimum without running lean
   const draws = fc.sample(fc.noBias(fc.nat(1e6)), { seed: 34, numRuns: 50_000 });
   const random = () => draws.pop() / 1e6;
   const SEASONS = 2000;
-  const tally = { found: 0, jetFound: 0, lean: 0, advised: 0, leanestStep: 1 };
+  const tally = { found: 0, jetFound: 0, lean: 0, advised: 0, backToLean: 0, leanestStep: 1 };
   for (let season = 0; season < SEASONS; season++) {
     const anyAir = () => density(1.13 + 0.12 * random());
     const knownGood = { ...tune({ mainJet: 130, weather: anyAir() }), name: 'start' };
     const optimum = indexOf(knownGood) * (0.88 + 0.16 * random());
-    const runs = [];
+    let runs = [];
     let fitted = knownGood;
     let richness = 0;
     for (let heat = 0; heat < 6; heat++) {
@@ -49,7 +49,7 @@ test('in 2,000 simulated seasons, six runs find the optimum without running lean
       let said = off < -0.02 ? 0 : off > 0.02 ? 2 : 1;
       const slip = random();
       if (slip < 0.1) said = said === 1 ? (slip < 0.05 ? 0 : 2) : 1;
-      runs.unshift({ tune: fitted, verdict: VERDICTS[said], wet: false });
+      runs = [{ tune: fitted, verdict: VERDICTS[said], wet: false }, ...runs];
 
       richness = estimateRichness(runs, MODEL).richness;
       const kart = { id: 'kart', name: 'kart', target: { richness, law: 'venturi', lastRun: fitted } };
@@ -58,6 +58,7 @@ test('in 2,000 simulated seasons, six runs find the optimum without running lean
       const next = recommend({ ...fitted, source, weather: anyAir(), minRichness }, MODEL).advice.tune;
       tally.leanestStep = Math.min(tally.leanestStep, indexOf(next) / indexOf(fitted));
       tally.advised++;
+      if (said === 0 && indexOf(next) <= indexOf(fitted)) tally.backToLean++;
       if (indexOf(next) / optimum < 0.95) tally.lean++;
       fitted = next;
     }
@@ -68,5 +69,6 @@ test('in 2,000 simulated seasons, six runs find the optimum without running lean
   expect(tally.found / SEASONS).toBeGreaterThanOrEqual(0.95);
   expect(tally.jetFound / SEASONS).toBeGreaterThanOrEqual(0.95);
   expect(tally.lean / tally.advised).toBeLessThan(0.01);
+  expect(tally.backToLean).toBe(0);
   expect(tally.leanestStep).toBeGreaterThan(0.9649);
 }, 180_000);
