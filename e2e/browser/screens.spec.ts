@@ -16,7 +16,7 @@ const SETTINGS = [
     width: 320,
     height: 640,
     locale,
-    colorScheme: 'dark',
+    colorScheme: locale === 'en' ? 'light' : 'dark',
   })),
   { name: 'double-text', width: 390, height: 844, locale: 'en-GB', colorScheme: 'light', fontPx: 32 },
 ];

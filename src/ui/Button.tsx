@@ -8,7 +8,15 @@ import { COMPACT_CONTROL, CONTROL, RADIUS, SPACE, themedStyles } from './theme';
 
 type Common = { label: string; onPress: () => void; disabled?: boolean; testID?: string };
 
-const TONES = { primary: 'onAccent', secondary: 'ink', quiet: 'ink', danger: 'lean' } as const;
+const TONES = {
+  primary: 'onAccent',
+  secondary: 'ink',
+  quiet: 'ink',
+  danger: 'lean',
+  lean: 'lean',
+  right: 'right',
+  rich: 'rich',
+} as const;
 
 type Props = Common & {
   /** One `primary` a screen. */
@@ -83,6 +91,9 @@ const useStyles = themedStyles((colours) => ({
   secondary: { backgroundColor: colours.panel, borderColor: colours.outline },
   quiet: { borderColor: 'transparent', paddingHorizontal: 0 },
   danger: { backgroundColor: colours.panel, borderColor: colours.lean },
+  lean: { backgroundColor: colours.leanWash, borderColor: colours.lean },
+  right: { backgroundColor: colours.rightWash, borderColor: colours.right },
+  rich: { backgroundColor: colours.richWash, borderColor: colours.rich },
   disabled: { backgroundColor: colours.sunken, borderColor: colours.sunken },
   icon: { width: 48, height: CONTROL, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },
 }));

@@ -36,7 +36,7 @@ export function SheetFrame({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top + SPACE.xl }]}
+      style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top + (wide ? SPACE.xl : SPACE.s) }]}
     >
       <Pressable
         aria-hidden

@@ -22,13 +22,14 @@ function endsOf({ along, from, to }: Span, format: Format) {
   };
 }
 
-/** "130 holds from 12 to 28 °C at this pressure. Colder: 132. Warmer: 128." */
+/** "130 holds from 12 to 28 °C at this pressure." and under it "Colder: 132. Warmer: 128." */
 function changeOverText(span: Span, format: Format, t: TFunction): string {
   const beyond = (['from', 'to'] as const).flatMap((end) => {
     const jet = span[end].nextJet;
     return jet === null ? [] : t(`chart.beyond.${span.along}.${end}`, { jet });
   });
-  return [t(`chart.holds.${span.along}`, { jet: span.jet, ...endsOf(span, format) }), ...beyond].join(' ');
+  const holds = t(`chart.holds.${span.along}`, { jet: span.jet, ...endsOf(span, format) });
+  return `${holds}\n${beyond.join(' ')}`.trim();
 }
 
 /** How long the recommended jet stays right. Takes the request that `recommend` was given. */

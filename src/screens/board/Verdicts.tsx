@@ -40,6 +40,7 @@ export function Verdicts({ kart, recommendation: { ifLeft, source }, wet, onLogg
         {VERDICTS.map((verdict) => (
           <Button
             key={verdict}
+            kind={verdict}
             label={t(`terms.verdict.${verdict}`)}
             disabled={busy}
             onPress={() => judge(verdict)}

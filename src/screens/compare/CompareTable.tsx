@@ -7,14 +7,18 @@ import { useModel } from '../../state/model';
 import { LineSample } from '../../ui/chart/lines';
 import { Later } from '../../ui/Later';
 import { Text } from '../../ui/Text';
-import { useTextScale } from '../../ui/textScale';
+import { useNarrow, useTextScale } from '../../ui/textScale';
 import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
 import { Delta } from '../../widgets/mixture/Delta';
 import type { Curve } from '../../widgets/mixture/MixtureGraph';
 import { useFormat } from '../../widgets/useFormat';
 import { valueRows } from './valueRows';
 
-const COLUMN_MIN_WIDTH = 104;
+/** Three columns fit the smallest phones in smaller type. */
+const SIZES = {
+  usual: { column: 104, plain: 'body', marked: 'strong' },
+  narrow: { column: 98, plain: 'small', marked: 'smallStrong' },
+} as const;
 
 /** Each label has a line to itself, so that three setups fit side by side on a phone. */
 function Line({ label, children }: { label: string; children: ReactNode }) {
@@ -35,7 +39,8 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
   const styles = useStyles();
   const format = useFormat();
   const model = useModel();
-  const width = curves.length * COLUMN_MIN_WIDTH * useTextScale();
+  const size = SIZES[useNarrow() ? 'narrow' : 'usual'];
+  const width = curves.length * size.column * useTextScale();
   const deltas = curves.map(({ tune }, index) =>
     index === 0 ? null : bandDeltas(tune, curves[0].tune, model),
   );
@@ -67,7 +72,7 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
           <Line key={band} label={t(`compare.band.${band}`)}>
             {curves.map(({ key }, index) => (
               <View key={key} style={styles.cell}>
-                <Delta pct={deltas[index]?.[band] ?? null} testID={`compare-${band}`} />
+                <Delta pct={deltas[index]?.[band] ?? null} variant={size.marked} testID={`compare-${band}`} />
               </View>
             ))}
           </Line>
@@ -87,7 +92,7 @@ export function CompareTable({ curves }: { curves: readonly [Curve, ...Curve[]] 
                     style={[styles.cell, differs && styles.differs]}
                   >
                     <Text
-                      variant={differs ? 'strong' : 'body'}
+                      variant={differs ? size.marked : size.plain}
                       testID={differs ? `differs-${field}` : undefined}
                     >
                       {value}

@@ -89,9 +89,7 @@ export function Sample({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const tune = tuneOfEntry(entry);
-  const { weather } = tune;
   const what = 'run' in entry ? t(`terms.verdict.${entry.run.verdict}`) : entry.setup.name;
-  const altitude = weather.kind === 'measured' ? format.quantity('altitudeM', weather.altitudeM) : '';
   const list = (parts: (string | undefined)[]) => parts.filter(Boolean).join(' · ');
   return (
     <Inline gap="m" accessible testID="sample">
@@ -102,7 +100,7 @@ export function Sample({ entry }: { entry: Entry }) {
           {list([engineName(tune, t), needleText(tune, t)])}
         </Text>
         <Text variant="small" tone="quiet">
-          {list([airSummary(weather, t, format), altitude])}
+          {airSummary(tune.weather, t, format, true)}
         </Text>
       </Stack>
     </Inline>

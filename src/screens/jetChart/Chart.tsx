@@ -14,6 +14,7 @@ import { Later } from '../../ui/Later';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
+import { useWide } from '../../ui/theme';
 import { ChangeOver } from '../../widgets/ChangeOver';
 import { Page } from '../../widgets/Page';
 import { engineName } from '../../widgets/tune/names';
@@ -44,6 +45,7 @@ export function Chart({ name, request, onEnterAir }: Props) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const model = useModel();
+  const wide = useWide();
   const [axis, setAxis] = useState<ChartAxis>('pressureHpa');
   const [typedRange, setRange] = useState<TypedRange | null>(null);
   const [busy, run] = useBusy();
@@ -85,11 +87,28 @@ export function Chart({ name, request, onEnterAir }: Props) {
     }
   }
 
+  const pack = <Packing range={range} onChange={setRange} text={packing} />;
   return (
     <Page
       title={t('chart.title')}
       help="jetChart"
       testID="jet-chart-screen"
+      aside={
+        <>
+          <Panel>
+            <Stack gap="xs">
+              <Text variant="heading">{title}</Text>
+              <Text variant="small" tone="quiet" testID="chart-air">
+                {marked}
+              </Text>
+              <ChangeOver request={request} />
+            </Stack>
+            <Button compact icon="air" label={t('chart.changeAir')} onPress={onEnterAir} testID="enter-air" />
+          </Panel>
+          {warnings.length > 0 && <Banner tone="caution" text={warnings.join('\n')} testID="chart-warning" />}
+          {wide && pack}
+        </>
+      }
       footer={
         <Button
           kind="primary"
@@ -101,19 +120,6 @@ export function Chart({ name, request, onEnterAir }: Props) {
         />
       }
     >
-      <Panel>
-        <Stack gap="xs">
-          <Text variant="heading">{title}</Text>
-          <Text variant="small" tone="quiet" testID="chart-air">
-            {marked}
-          </Text>
-          <ChangeOver request={request} />
-        </Stack>
-        <Button compact icon="air" label={t('chart.changeAir')} onPress={onEnterAir} testID="enter-air" />
-      </Panel>
-      {warnings.map((text) => (
-        <Banner key={text} tone="caution" text={text} testID="chart-warning" />
-      ))}
       <Choice
         label={t('chart.against')}
         testID="axis"
@@ -128,9 +134,7 @@ export function Chart({ name, request, onEnterAir }: Props) {
       <Text variant="small" tone="quiet">
         {basis.join(' ')}
       </Text>
-      <Later>
-        <Packing range={range} onChange={setRange} text={packing} />
-      </Later>
+      {!wide && <Later>{pack}</Later>}
     </Page>
   );
 }

@@ -33,7 +33,6 @@ export function PartsScreen() {
     <Page title={t('parts.title')} help="parts" testID="parts">
       <Stack gap="s">
         <Choice
-          hideLabel
           compact
           label={t('terms.field.family')}
           testID="family"
@@ -43,7 +42,6 @@ export function PartsScreen() {
           perLine={2}
         />
         <Choice
-          hideLabel
           compact
           label={t('parts.kind')}
           testID="kind"

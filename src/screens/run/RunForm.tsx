@@ -5,6 +5,7 @@ import { PLUG_COLOURS, type Run, VERDICTS } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { deleteRun, type TargetChange, updateRun } from '../../state/corrections';
 import { services } from '../../state/services';
+import { useStore } from '../../state/store';
 import { Choice } from '../../ui/Choice';
 import { Panel } from '../../ui/Panel';
 import { CheckRow } from '../../ui/Row';
@@ -22,6 +23,7 @@ const FIGURES = ['lapTimeS', 'maxSpeedKmh', 'peakRpm', 'exhaustTempC', 'waterTem
 export function RunForm({ run }: { run: Run }) {
   const { t } = useTranslation();
   const { draft, update, forget, touched, badTime, edited } = useRunDraft(run);
+  const kartName = useStore((state) => state.karts.find(({ id }) => id === run.kartId)?.name);
   const [leaving, setLeaving] = useState(false);
   const [, act] = useBusy();
   function back() {
@@ -43,7 +45,7 @@ export function RunForm({ run }: { run: Run }) {
       testID="run"
       footer={<EditButtons canSave={edited !== null} onSave={save} onDelete={remove} />}
     >
-      <Panel>
+      <Panel label={kartName}>
         <Choice
           label={t('logbook.field.verdict')}
           testID="verdict"

@@ -10,8 +10,8 @@ export function SymptomsScreen() {
   const { t } = useTranslation();
   const [band, setBand] = useState<Band | null>(null);
   const [fault, setFault] = useState<Fault | null>(null);
-  return (
-    <Page title={t('guide.symptoms')} help="plug" testID="symptoms-screen">
+  const questions = (
+    <>
       <Choice
         label={t('guide.where')}
         testID="place"
@@ -35,6 +35,10 @@ export function SymptomsScreen() {
           compact
         />
       )}
+    </>
+  );
+  return (
+    <Page title={t('guide.symptoms')} help="plug" testID="symptoms-screen" aside={questions}>
       {band && fault && <Diagnosis band={band} fault={fault} />}
     </Page>
   );

@@ -21,7 +21,7 @@ type Props = {
   /** Single points, each with a letter or a sign in it. */
   marks?: readonly (Point & { key: string; colour: string; tag: string; hollow?: boolean })[];
   /** Shaded stretches of one axis. */
-  zones?: readonly { axis: 'x' | 'y'; from: number; to: number }[];
+  zones?: readonly { axis: 'x' | 'y'; from: number; to: number; colour?: string }[];
   xDomain: readonly [number, number];
   xTicks: readonly { at: number; text: string }[];
   /** The least that the y axis spans, so that a tiny difference looks tiny. */
@@ -87,11 +87,11 @@ export function LineChart(props: Props) {
     >
       <View style={{ pointerEvents: 'none' }}>
         <Svg width={width} height={height}>
-          {zones.map(({ axis, from, to }) => (
+          {zones.map(({ axis, from, to, colour }) => (
             <Rect
               key={`${axis}${from}`}
-              fill={colours.sunken}
-              opacity={0.55}
+              fill={colour ?? colours.sunken}
+              opacity={colour ? 0.18 : 0.55}
               {...(axis === 'x'
                 ? { x: x(from), width: x(to) - x(from), y: top, height: bottom - top }
                 : { x: left, width: right - left, y: y(to), height: y(from) - y(to) })}
@@ -132,16 +132,17 @@ export function LineChart(props: Props) {
               <Circle
                 cx={x(at.x)}
                 cy={y(at.y)}
-                r={9}
+                r={10}
                 stroke={colour}
                 strokeWidth={2}
                 fill={hollow ? colours.panel : colour}
               />
               <SvgText
                 x={x(at.x)}
-                y={y(at.y) + 4}
+                y={y(at.y) + 6.5}
                 textAnchor="middle"
                 {...lettering}
+                fontSize={19}
                 fill={hollow ? colour : colours.panel}
               >
                 {tag}

@@ -8,7 +8,7 @@ export const caveatTags = ({ caveats }: Weather, t: TFunction) =>
   caveats.map((caveat) => t(`air.caveatTag.${caveat}`));
 
 /** The air in one line, with whatever it is marked with: "20 °C · 50% · 1013 hPa local · old reading". */
-export function airSummary(weather: Weather, t: TFunction, format: Format): string {
+export function airSummary(weather: Weather, t: TFunction, format: Format, withAltitude = false): string {
   const values =
     weather.kind === 'density'
       ? t('air.values.densitySummary', {
@@ -20,11 +20,11 @@ export function airSummary(weather: Weather, t: TFunction, format: Format): stri
           pressure: format.quantity('pressureHpa', localPressureOf(weather)),
         });
   // A sea-level figure is only as good as the altitude that it was carried to.
-  const carriedTo =
-    weather.kind === 'measured' && weather.pressureKind === 'seaLevel'
+  const altitude =
+    weather.kind === 'measured' && (withAltitude || weather.pressureKind === 'seaLevel')
       ? [format.quantity('altitudeM', weather.altitudeM)]
       : [];
-  return [values, ...carriedTo, ...caveatTags(weather, t)].join(' · ');
+  return [values, ...altitude, ...caveatTags(weather, t)].join(' · ');
 }
 
 /** Where the air came from and when: "Brescia, 27 km away · 20 minutes ago". */

@@ -1,7 +1,7 @@
 export const board = {
   fit: 'Einbauen',
   leave: 'Lassen',
-  seeCard: 'Siehe Karte',
+  seeCard: 'Hinweis',
   fitted: 'Eingebaut',
   fittedIn: 'Eingebaut in {{carburetor}}',
   allFitted: 'Alle eingebaut',

@@ -1,7 +1,7 @@
 export const board = {
   fit: 'Monter',
   leave: 'Garder',
-  seeCard: 'Voir la fiche',
+  seeCard: 'Voir fiche',
   fitted: 'Monté',
   fittedIn: 'Monté sur {{carburetor}}',
   allFitted: 'Tous montés',
