@@ -42,8 +42,11 @@ export function checkAgainstValues(named: Column[], rows: readonly string[][]): 
   // Rain stands under names such as "Weather" and "Piste". Missed, a wet run would teach as a dry one.
   if (indexOf('record') >= 0) return columns;
   for (const [index, { field, header }] of columns.entries()) {
-    const values = field === 'note' || field === 'track' ? valuesAt(index) : [];
-    const conditions = values.filter(recognise(header)?.field === 'wet' ? wetnessOf : conditionOf);
+    const headed = recognise(header)?.field;
+    // Under "Day", "Sun" is no weather.
+    if ((field !== 'note' && field !== 'track') || headed === 'date') continue;
+    const values = valuesAt(index);
+    const conditions = values.filter(headed === 'wet' ? wetnessOf : conditionOf);
     if (conditions.length > values.length / 2) assign(index, 'wet');
   }
   return columns;

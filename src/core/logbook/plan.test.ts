@@ -136,10 +136,10 @@ test.each([
   expect(records).toMatchObject({ runs: [{ wet }], tracks: [] });
 });
 
-test('a day of the week is not taken for the date beside it', () => {
-  const [run] = plan(`Day,Date,${RUN_HEADER}`, `Sat,2026-05-02,${RUN_ROW}`).records.runs;
-  expect(writeDate(Date.parse(run.at))).toMatch(/^2026-05-02/);
-  expect(run.note).toBe('Day: Sat');
+test('a day of the week is taken neither for the date beside it nor for the weather', () => {
+  const [run] = plan(`Day,Date,${RUN_HEADER}`, `Sun,2026-05-03,${RUN_ROW}`).records.runs;
+  expect(writeDate(Date.parse(run.at))).toMatch(/^2026-05-03/);
+  expect(run.note).toBe('Day: Sun');
 });
 
 test('a kart takes no run with another restrictor', () => {
