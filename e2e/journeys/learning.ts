@@ -78,6 +78,24 @@ journey('a target goes with the run that it rested on', async (app) => {
   await answers(app, ['Leave 125']);
 });
 
+journey('a run that is right on the way to a leaner target raises the target', async (app) => {
+  await boardInMildAir(app);
+  await logRun(app, 'rich');
+  await acceptTarget(app);
+  await app.back();
+  // Each step is the most that 3.5% allows: 125 × √0.965 = 122.8, and 123 × √0.965 = 120.8.
+  await answers(app, ['Fit 123']);
+  await app.tap('fitted');
+  await app.sees('How was the run on 123?');
+  await app.tap('verdict-right');
+  await app.sees('Target made richer', 'notice');
+  await answers(app, ['12[23]']);
+  await app.tap('undo');
+  await app.sees('Undone', 'notice');
+  await logRun(app, 'rich');
+  await answers(app, ['Fit 121']);
+});
+
 journey('runs that turn out richer, or are deleted, never lean the kart', async (app) => {
   await boardInMildAir(app);
   await correctFitted(app, { mainJet: '131' });

@@ -6,6 +6,7 @@ import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Columns, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
+import { runNotice } from '../../widgets/runNotice';
 import { useBusy } from '../../widgets/useBusy';
 import type { Entry } from './useEntries';
 
@@ -30,7 +31,7 @@ export function Verdicts({ kart, recommendation: { ifLeft, source }, wet, onLogg
   const judge = (verdict: Verdict) =>
     run(async () => {
       const text = t('board.logged', { name: kart.name, verdict: t(`terms.verdict.${verdict}`) });
-      if (await logRun({ kartId: kart.id, trackId, tune, verdict, wet }, { text })) onLogged?.();
+      if (await logRun({ kartId: kart.id, trackId, tune, verdict, wet }, runNotice(text, t))) onLogged?.();
     });
 
   return (

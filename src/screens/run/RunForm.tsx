@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { writeDate } from '../../core/logbook/dates';
 import { PLUG_COLOURS, type Run, VERDICTS } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
-import { deleteRun, type TargetChange, updateRun } from '../../state/corrections';
+import { deleteRun, updateRun } from '../../state/runs';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { Choice } from '../../ui/Choice';
@@ -15,6 +15,7 @@ import { EditButtons } from '../../widgets/EditButtons';
 import { Menu } from '../../widgets/Menu';
 import { Page } from '../../widgets/Page';
 import { QuantityField } from '../../widgets/QuantityField';
+import { runNotice } from '../../widgets/runNotice';
 import { useBusy } from '../../widgets/useBusy';
 import { useRunDraft } from './useRunDraft';
 
@@ -30,12 +31,13 @@ export function RunForm({ run }: { run: Run }) {
     services().navigator.back();
     forget();
   }
-  const say = (done: string) => (change: TargetChange) => ({
-    text: change ? `${done}. ${t(`board.${change}`)}` : done,
-  });
   const save = () =>
-    act(async () => edited && (await updateRun(run.id, edited, say(t('board.runCorrected')))) && back());
-  const remove = () => act(async () => (await deleteRun(run.id, say(t('board.runDeleted')))) && back());
+    act(
+      async () =>
+        edited && (await updateRun(run.id, edited, runNotice(t('board.runCorrected'), t))) && back(),
+    );
+  const remove = () =>
+    act(async () => (await deleteRun(run.id, runNotice(t('board.runDeleted'), t))) && back());
   return (
     <Page
       title={t('board.run')}

@@ -2,7 +2,6 @@ import { DEFAULT_RULES } from '../../catalog/rules';
 import { dumpEverything } from '../../db/backup/dump';
 import type { Backup } from '../../db/backup/format';
 import { restoreBackup } from '../backup';
-import { deleteRun, updateRun } from '../corrections';
 import { discardDraft } from '../draft';
 import { loadExample, removeExample } from '../example';
 import {
@@ -17,7 +16,7 @@ import {
 import { confirmImport, openLogbook, previewImport } from '../logbookImport';
 import { addNote, deleteNote, editNote } from '../notes';
 import { deletePart, keepOnlyParts, resetRules, saveParts, saveRules } from '../parts';
-import { logRun } from '../runs';
+import { deleteRun, logRun, updateRun } from '../runs';
 import { services } from '../services';
 import { saveSettings, setPreferences } from '../settings';
 import { createSetup, deleteSetup, duplicateSetup, setHidden, setReference, updateSetup } from '../setups';
@@ -105,7 +104,7 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
   'tick the wet track': () => saveWetTrack(true),
   'enter the board air': (at) => saveBoardAir(at.tune.weather, at.track),
   'log a run': (at) =>
-    logRun({ kartId: at.kart, trackId: at.track, tune: at.tune, verdict: 'lean', wet: false }, SAID),
+    logRun({ kartId: at.kart, trackId: at.track, tune: at.tune, verdict: 'lean', wet: false }, () => SAID),
   'correct a run': (at) => updateRun(at.run, { note: at.name }, () => SAID),
   'delete a run': (at) => deleteRun(at.run, () => SAID),
   'save a shared setup': (at) =>
