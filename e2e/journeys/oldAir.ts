@@ -45,3 +45,19 @@ journey('a board left open for a week asks for its air, and is dry again', async
   await app.type('altitudeM', '0');
   await app.sees('How was the run on 125?');
 });
+
+journey('a number that is half typed on the board is not kept as a reading', async (app) => {
+  await boardInMildAir(app);
+  await app.type('temperatureC', '35');
+  for (const keys of ['1', '16', '160', '1600']) await app.type('altitudeM', keys);
+  await app.count('pressureKind-error', 1);
+  await app.back();
+  await app.tap('open-board');
+  await app.hasValue('altitudeM', '0');
+
+  await app.tap('use-earlier-air');
+  for (const keys of ['3', '']) await app.type('temperatureC', keys);
+  await app.back();
+  await app.tap('open-board');
+  await app.sees('35 °C', 'air-summary');
+});

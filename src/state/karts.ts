@@ -1,22 +1,12 @@
-import { isElsewhere } from '../core/atTrack';
 import type { Sql } from '../core/ports/sql';
 import type { Kart } from '../core/records/kart';
 import type { Engine, Tune } from '../core/records/tune';
-import type { Weather } from '../core/records/weather';
 import { engineOf } from '../core/setupDraft';
 import { markKnownGood } from '../db/knownGood';
-import {
-  findRecord,
-  findRecords,
-  insertRecords,
-  requireRecord,
-  rewriteRecords,
-  updateRecord,
-} from '../db/records';
+import { findRecords, insertRecords, requireRecord, rewriteRecords, updateRecord } from '../db/records';
 import { removeRecords } from '../db/remove';
 import { readSettings, writeSettings } from '../db/settings';
-import { KARTS, TRACKS } from '../db/tables';
-import { rememberReading } from '../db/tracks';
+import { KARTS } from '../db/tables';
 import type { NoticeMessage } from './notices';
 import { services, timestamp } from './services';
 import { write, writeUndoable } from './write';
@@ -76,13 +66,4 @@ export const recordFitted = (fits: readonly Fit[], message: NoticeMessage) =>
     );
     const before = await fitKarts(sql, new Map(fittings));
     return (later) => fitKarts(later, before);
-  });
-
-/** Air from another height than the track's is not that track's. */
-export const saveBoardAir = (weather: Weather, trackId: string | null) =>
-  write(async (sql) => {
-    const track = trackId ? await findRecord(sql, TRACKS, trackId) : null;
-    const here = track && !isElsewhere(weather, track) ? track.id : null;
-    await writeSettings(sql, { boardAir: { weather, trackId: here, at: timestamp() } });
-    if (here) await rememberReading(sql, here, weather);
   });

@@ -1,6 +1,8 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import {
+  AIR_MODE_FIELDS,
   type AirDraft,
   blankAirDraft,
   hasNoReading,
@@ -12,7 +14,7 @@ import { isExample } from '../../core/records/exampleId';
 import type { Track } from '../../core/records/track';
 import { isSample, type Weather } from '../../core/records/weather';
 import { aged } from '../../core/weather/age';
-import { saveBoardAir } from '../../state/karts';
+import { boardAirSaver } from '../../state/boardAir';
 import { timestamp } from '../../state/services';
 import { type Store, useStore } from '../../state/store';
 import { subjectsOf } from './useEntries';
@@ -47,8 +49,21 @@ function storedAir(store: Store) {
   return boardAir && isSample(boardAir.weather) && !subjectsOf(store).every(isExample) ? null : boardAir;
 }
 
+/** An edit `amends` the last when it goes on with the same number. */
+type Edit = { fields: string; atMs: number; amends: boolean };
+
+const SAME_NUMBER_MS = 30_000;
+
+function editOf({ draft: before, edit: last }: Typed, { mode, values }: AirDraft): Edit {
+  const fields = AIR_MODE_FIELDS[mode]
+    .filter((field) => !Object.is(values[field], before.values[field]))
+    .join();
+  const atMs = Date.parse(timestamp());
+  return { fields, atMs, amends: last?.fields === fields && atMs - last.atMs < SAME_NUMBER_MS };
+}
+
 /** `at` is when the figures were read, which choosing a track or an altitude does not change. */
-type Typed = { draft: AirDraft; weather: Weather | null; at: string };
+type Typed = { draft: AirDraft; weather: Weather | null; at: string; edit?: Edit };
 
 /** Where the board was used in the last day, whatever setups have been typed in since, or else the last place known. */
 function blankForm(): Typed {
@@ -67,17 +82,19 @@ export function useBoardAir() {
   if (isOverADayOld(typed.at)) setTyped(blankForm());
   const earlier = hasNoReading(typed.draft) ? stored : null;
 
+  // Choosing a track changes the altitude too, and the two are saved together.
+  const [save] = useState(boardAirSaver);
+  useEffect(() => {
+    if (typed.edit) save(typed.weather, trackId, typed.edit.amends);
+  }, [save, typed, trackId]);
+
   function setDraft(draft: AirDraft) {
     if (isOverADayOld(typed.at)) return setTyped(blankForm());
+    // A key such as the decimal mark changes no value, and must not end the number.
+    if (replaceEqualDeep(typed.draft, draft) === typed.draft) return;
     const at = isNewReading(typed.draft, draft) ? timestamp() : typed.at;
     const air = resolveAir(draft, at);
-    setTyped({ draft, weather: air.ok ? air.weather : null, at });
-    if (air.ok) saveBoardAir(air.weather, trackId);
-  }
-
-  function setTrack(track: Track) {
-    setTrackId(track.id);
-    if (typed.weather) saveBoardAir(typed.weather, track.id);
+    setTyped({ draft, weather: air.ok ? air.weather : null, at, edit: editOf(typed, draft) });
   }
 
   return {
@@ -85,6 +102,6 @@ export function useBoardAir() {
     weather: useAged(typed.weather ?? earlier?.weather ?? null),
     trackId,
     setDraft,
-    setTrack,
+    setTrack: (track: Track) => setTrackId(track.id),
   };
 }

@@ -2,17 +2,10 @@ import { DEFAULT_RULES } from '../../catalog/rules';
 import { dumpEverything } from '../../db/backup/dump';
 import type { Backup } from '../../db/backup/format';
 import { restoreBackup } from '../backup';
+import { boardAirSaver } from '../boardAir';
 import { discardDraft } from '../draft';
 import { loadExample, removeExample } from '../example';
-import {
-  createKart,
-  deleteKart,
-  recordFitted,
-  renameKart,
-  saveBoardAir,
-  setKnownGood,
-  setTarget,
-} from '../karts';
+import { createKart, deleteKart, recordFitted, renameKart, setKnownGood, setTarget } from '../karts';
 import { confirmImport, openLogbook, previewImport } from '../logbookImport';
 import { addNote, deleteNote, editNote } from '../notes';
 import { deletePart, keepOnlyParts, resetRules, saveParts, saveRules } from '../parts';
@@ -102,7 +95,7 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
     setTarget(at.kart, { richness: 0.9, law: 'venturi', lastRun: at.tune, acceptedAt: AIR.observedAt }, SAID),
   'record what is fitted': (at) => recordFitted([{ kartId: at.kart, tune: at.tune }], SAID),
   'tick the wet track': () => saveWetTrack(true),
-  'enter the board air': (at) => saveBoardAir(at.tune.weather, at.track),
+  'enter the board air': (at) => boardAirSaver()(at.tune.weather, at.track, false),
   'log a run': (at) =>
     logRun({ kartId: at.kart, trackId: at.track, tune: at.tune, verdict: 'lean', wet: false }, () => SAID),
   'correct a run': (at) => updateRun(at.run, { note: at.name }, () => SAID),
