@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { afterFocus } from '../driver/browserDevice';
 import { test } from '../driver/browserTest';
-import { addKart, answers, KARTS } from '../steps/karts';
+import { addKart, answers, boardInMildAir, KARTS } from '../steps/karts';
 
 /** Counts real presses, and types only into the field that has the focus, as a phone's keypad does. */
 async function thumb(page) {
@@ -52,4 +52,17 @@ test('a fresh install gives its first jet within six taps', async ({ app, page }
   await fill({ ...COLD_AIR, altitudeM: '0' });
   await app.sees('132', 'recommended-main-jet');
   expect(await count()).toBe(6);
+});
+
+test('a double tap on a verdict logs one run', async ({ app, page }) => {
+  await boardInMildAir(app);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const right = page.getByTestId('verdict-right');
+  await right.click();
+  await app.sees('run logged', 'notice');
+  await right.click({ force: true });
+  await page.clock.resume();
+  await app.tap('open-kart');
+  await app.sees('From 1 dry run', 'estimate');
 });

@@ -150,3 +150,25 @@ journey('a tap on an answer brings its card, where a run is logged', async (app)
   await app.tap({ id: 'open-kart', within: 'opened-card' });
   await app.sees('Lean · 125', 'run-row');
 });
+
+journey(
+  'a baseline shows every part, and All fitted leaves it out until its carburetor is named',
+  async (app) => {
+    await boardInMildAir(app);
+    await app.tap('add-kart');
+    await app.type('name', 'Spare');
+    await app.tap('engineId-rotax-junior');
+    await app.tap('confirm');
+    await app.sees('turns', on('Spare', 'fact-airScrewTurns'));
+    await app.type('temperatureC', '0');
+    await app.tap('fitted-all');
+    await app.sees('but not for Spare', 'notice');
+
+    await app.tap(on('Spare', 'fitted'));
+    await answers(app, ['Leave', 'Leave']);
+    await app.type('temperatureC', '35');
+    await answers(app, ['Fit', 'Fit']);
+    await app.tap('fitted-all');
+    await answers(app, ['Leave', 'Leave']);
+  },
+);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { recordFitted } from '../../state/karts';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { useWetTrack } from '../../state/wetTrack';
@@ -13,6 +12,7 @@ import { useWide } from '../../ui/theme';
 import { AirForm } from '../../widgets/air/AirForm';
 import { Dialog, Page } from '../../widgets/Page';
 import { AddKart } from './AddKart';
+import { AllFitted } from './AllFitted';
 import { DeferredCard } from './DeferredCard';
 import { Glance } from './Glance';
 import { KartCard } from './KartCard';
@@ -34,10 +34,6 @@ export function BoardScreen() {
   const opened = entries.find(({ id }) => id === openId);
   // With no fresh air there is nothing to do but type it.
   const [wantsAir] = useState(hasSubject && (!air.weather || air.weather.caveats.includes('stale')));
-  // A baseline is fitted one kart at a time, by naming its carburetor.
-  const fits = entries.flatMap(({ fit, recommendation }) =>
-    fit && !recommendation.confirmCarburetor ? fit : [],
-  );
   const form = (
     <AirForm
       autoFocus={wantsAir}
@@ -81,16 +77,7 @@ export function BoardScreen() {
             onPress={() => setAdding(true)}
             testID="add-kart"
           />
-          {hasSubject && (
-            <Button
-              kind="primary"
-              icon="check"
-              label={t('board.allFitted')}
-              disabled={fits.length === 0}
-              onPress={() => recordFitted(fits, { text: t('board.fittedNoted') })}
-              testID="fitted-all"
-            />
-          )}
+          {hasSubject && <AllFitted entries={entries} />}
         </Columns>
       }
     >

@@ -45,7 +45,7 @@ const Answer = memo(function Answer({ entry, onOpen }: Pick<Props, 'onOpen'> & {
   return (
     <Tap onPress={() => onOpen(entry.id)} testID="board-answer" style={[styles.answer, { width }]}>
       <EntryPlate entry={entry} size="small" />
-      <Text variant="smallStrong" numberOfLines={1} centred>
+      <Text variant="smallStrong" numberOfLines={3} centred>
         {entry.name || engineName(entry.recommendation.source.tune, t)}
       </Text>
       {entry.knowsFitted &&
@@ -54,6 +54,11 @@ const Answer = memo(function Answer({ entry, onOpen }: Pick<Props, 'onOpen'> & {
             {t(`terms.field.${part}`)} {format.number(Number(to), 2, 0)}
           </Text>
         ))}
+      {!entry.recommendation.advice && (
+        <Text variant="smallStrong" tone="lean" centred>
+          {t('advice.get', { jet: entry.recommendation.mainJet.jetToGet })}
+        </Text>
+      )}
       {hasMoreToSay(entry) && <Flag centred tone="caution" text={t('board.seeCard')} />}
     </Tap>
   );

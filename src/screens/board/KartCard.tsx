@@ -16,7 +16,9 @@ import { sourceName } from '../../widgets/advice/sourceName';
 import { Working } from '../../widgets/advice/Working';
 import { ChangeOver } from '../../widgets/ChangeOver';
 import { LeanFlag } from '../../widgets/mixture/LeanFlag';
-import { carburetorName, engineName, fuelWords, needleText } from '../../widgets/tune/names';
+import { JettingFacts } from '../../widgets/tune/JettingFacts';
+import { carburetorName, engineName, fuelWords } from '../../widgets/tune/names';
+import { useBusy } from '../../widgets/useBusy';
 import { useFormat } from '../../widgets/useFormat';
 import type { Entry } from './useEntries';
 import { Verdicts } from './Verdicts';
@@ -34,6 +36,8 @@ export function EntryPlate({ entry, size }: { entry: Entry; size: 'small' | 'lar
   );
 }
 
+const DOUBLE_TAP_MS = 500;
+
 type Props = {
   entry: Entry;
   wet: boolean;
@@ -48,6 +52,17 @@ export function KartCard({ entry, wet, onDone }: Props) {
   const { kart, fit, knowsFitted, request, recommendation } = entry;
   const { source, advice, ifLeft, split, confirmCarburetor } = recommendation;
   const name = entry.name || engineName(source.tune, t);
+
+  const [busy, run] = useBusy();
+  // A card moves when its answer changes, and the second of two quick taps would log a run that never was.
+  const record = (write: () => Promise<boolean>, then?: () => void) =>
+    run(async () => {
+      const [written] = await Promise.all([
+        write(),
+        new Promise<void>((done) => setTimeout(done, DOUBLE_TAP_MS)),
+      ]);
+      if (written) then?.();
+    });
 
   function openKart(kartId: string) {
     onDone?.();
@@ -83,13 +98,14 @@ export function KartCard({ entry, wet, onDone }: Props) {
             </Text>
           </>
         )}
+        {!knowsFitted && <Text variant="strong">{engineName(source.tune, t)}</Text>}
         {!isSameFuel(request, source.tune) && (
           <Text variant="small" testID="on-fuel">
             {t('board.onFuel', fuelWords(request, format))}
           </Text>
         )}
-        {!knowsFitted && advice && <Text variant="strong">{needleText(advice.jetting, t)}</Text>}
       </Beside>
+      {!knowsFitted && advice && <JettingFacts jetting={advice.jetting} />}
       {kart && source.kind === 'reference' && (
         <Banner tone="caution" text={t('board.onReference')} testID="on-reference" />
       )}
@@ -111,14 +127,21 @@ export function KartCard({ entry, wet, onDone }: Props) {
                 ? t('board.fittedIn', { carburetor: carburetorName(source.tune.evo, t) })
                 : t('board.fitted')
             }
-            onPress={() => recordFitted([fit], { text: t('board.fittedNoted') })}
+            onPress={() => record(() => recordFitted([fit], { text: t('board.fittedNoted') }))}
+            disabled={busy}
             testID="fitted"
           />
         )}
       </Columns>
       {working && <Working split={split} />}
       {kart && knowsFitted && (
-        <Verdicts kart={kart} recommendation={recommendation} wet={wet} onLogged={onDone} />
+        <Verdicts
+          kart={kart}
+          recommendation={recommendation}
+          wet={wet}
+          busy={busy}
+          run={(log) => record(log, onDone)}
+        />
       )}
     </Panel>
   );

@@ -7,16 +7,19 @@ import { Button } from '../../ui/Button';
 import { Columns, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { runNotice } from '../../widgets/runNotice';
-import { useBusy } from '../../widgets/useBusy';
 import type { Entry } from './useEntries';
 
-type Props = Pick<Entry, 'recommendation'> & { kart: Kart; wet: boolean; onLogged?: () => void };
+type Props = Pick<Entry, 'recommendation'> & {
+  kart: Kart;
+  wet: boolean;
+  busy: boolean;
+  run: (log: () => Promise<boolean>) => void;
+};
 
 /** One tap logs a run, with the board's air and the fitted parts. */
-export function Verdicts({ kart, recommendation: { ifLeft, source }, wet, onLogged }: Props) {
+export function Verdicts({ kart, recommendation: { ifLeft, source }, wet, busy, run }: Props) {
   const { t } = useTranslation();
   const trackId = useStore((state) => state.boardAir?.trackId ?? null);
-  const [busy, run] = useBusy();
   const { tune } = ifLeft;
   const { caveats } = tune.weather;
 
@@ -29,9 +32,9 @@ export function Verdicts({ kart, recommendation: { ifLeft, source }, wet, onLogg
     );
 
   const judge = (verdict: Verdict) =>
-    run(async () => {
+    run(() => {
       const text = t('board.logged', { name: kart.name, verdict: t(`terms.verdict.${verdict}`) });
-      if (await logRun({ kartId: kart.id, trackId, tune, verdict, wet }, runNotice(text, t))) onLogged?.();
+      return logRun({ kartId: kart.id, trackId, tune, verdict, wet }, runNotice(text, t));
     });
 
   return (

@@ -24,6 +24,7 @@ table { width: 100%; margin: 3mm 0; border-collapse: collapse; table-layout: fix
 caption { padding: 1mm; font-weight: bold }
 th, td { padding: 1mm 0; border: 1px solid ${outline} }
 td b { display: block; font-size: 20pt; line-height: 1.1 }
+td small { white-space: pre-line }
 .today { background: ${accent}; border: 3px solid ${ink} }
 .warns { color: ${lean}; font-weight: bold }`;
 

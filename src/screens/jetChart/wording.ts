@@ -19,8 +19,13 @@ export type ChartText = {
 };
 
 function noteOf({ jetToGet, lean, clip }: ChartCell, t: TFunction): string {
-  if (jetToGet !== null) return t('chart.get', { jet: jetToGet });
-  return lean || clip === null ? t('chart.lean') : t('chart.clip', { clip });
+  return [
+    clip !== null && t('chart.clip', { clip }),
+    lean && t('chart.lean'),
+    jetToGet !== null && t('chart.get', { jet: jetToGet }),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 export function chartText(chart: JetChart, today: MeasuredWeather, format: Format, t: TFunction): ChartText {

@@ -46,6 +46,7 @@ export const board = {
   markedLeanDetail: '{{name}} lief mit diesem oder einem fetteren Gemisch zu mager.',
   needsFreshAir: 'Gib die Luft des Laufs ein, um ihn zu notieren.',
   fittedNoted: 'Als eingebaut notiert',
+  fittedExcept: 'Als eingebaut notiert, aber nicht für {{names}}',
   onReference:
     'Dieses Kart hat kein bewährtes Setup. Die Antwort kommt von deiner Referenz, die zu einem anderen Motor gehören kann.',
   plotLatest: 'Nur die letzten {{limit}} sind gezeichnet.',

@@ -45,6 +45,7 @@ export const board = {
   markedLeanDetail: '{{name}} ran lean on this mixture, or on a richer one.',
   needsFreshAir: 'To log a run, enter the air that it ran in.',
   fittedNoted: 'Noted as fitted',
+  fittedExcept: 'Noted as fitted, but not for {{names}}',
   onReference:
     'This kart has no known-good setup. The answer is from your reference, which may be another engine’s.',
   plotLatest: 'Only the latest {{limit}} are drawn.',

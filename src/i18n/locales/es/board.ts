@@ -45,6 +45,7 @@ export const board = {
   markedLeanDetail: '{{name}} fue pobre con esta mezcla, o con una más rica.',
   needsFreshAir: 'Para anotar una tanda, introduce el aire en que rodó.',
   fittedNoted: 'Anotado como montado',
+  fittedExcept: 'Anotado como montado, salvo en {{names}}',
   onReference:
     'Este kart no tiene reglaje bueno. La respuesta sale de tu referencia, que puede ser de otro motor.',
   plotLatest: 'Solo se dibujan las últimas {{limit}}.',

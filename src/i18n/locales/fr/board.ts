@@ -48,6 +48,7 @@ export const board = {
   markedLeanDetail: '{{name}} a tourné pauvre avec ce mélange, ou avec un plus riche.',
   needsFreshAir: 'Pour noter un roulage, saisissez l’air dans lequel il a eu lieu.',
   fittedNoted: 'Noté comme monté',
+  fittedExcept: 'Noté comme monté, sauf pour {{names}}',
   onReference:
     'Ce kart n’a pas de réglage éprouvé. La réponse vient de votre référence, qui peut être celle d’un autre moteur.',
   plotLatest: 'Seuls les {{limit}} derniers sont tracés.',

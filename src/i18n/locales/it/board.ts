@@ -48,6 +48,7 @@ export const board = {
   markedLeanDetail: '{{name}} ha girato magro con questa carburazione, o con una più grassa.',
   needsFreshAir: 'Per registrare un turno, inserisci l’aria in cui ha girato.',
   fittedNoted: 'Segnato come montato',
+  fittedExcept: 'Segnato come montato, tranne che per {{names}}',
   onReference:
     'Questo kart non ha un setup collaudato. La risposta viene dal tuo riferimento, che può essere di un altro motore.',
   plotLatest: 'Sono disegnati solo gli ultimi {{limit}}.',

@@ -46,6 +46,7 @@ export const board = {
   markedLeanDetail: '{{name}} andou pobre com esta mistura, ou com uma mais rica.',
   needsFreshAir: 'Para registrar uma saída, insira o ar em que ela ocorreu.',
   fittedNoted: 'Anotado como montado',
+  fittedExcept: 'Anotado como montado, exceto em {{names}}',
   onReference:
     'Este kart não tem acerto comprovado. A resposta vem da sua referência, que pode ser de outro motor.',
   plotLatest: 'Só as últimas {{limit}} são desenhadas.',
