@@ -1,6 +1,6 @@
-import { conditionsOf, conditionsRatio } from '../core/mixture/richness';
+import { correctFuel } from '../core/correctFuel';
 import type { Sql } from '../core/ports/sql';
-import type { Fitting, Kart, Target } from '../core/records/kart';
+import type { Fitting, Kart } from '../core/records/kart';
 import { fuelOf, isSameEngine, isSameFuel, tuneOf } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
 import type { Fuel, Tune } from '../core/records/tune';
@@ -39,44 +39,13 @@ export async function markKnownGood(sql: Sql, kartId: string, setupId: string, f
   };
 }
 
-/** The same jet in the same air, which is another richness once its fuel is corrected. */
-function withLastRun(target: Target, lastRun: Tune): Target {
-  const ratio = conditionsRatio(conditionsOf(target.lastRun), conditionsOf(lastRun), target.law);
-  return { ...target, lastRun, richness: target.richness * ratio };
-}
-
-/** A wrong fuel was handed on to whatever the kart has had recorded since the setup was made. */
-async function correctFuel(sql: Sql, kart: Kart, wrong: Setup, fuel: Fuel): Promise<void> {
-  const corrected = <Item extends Fuel>(item: Item): Item =>
-    isSameFuel(item, wrong) ? { ...item, ...fuel } : item;
-  const withTune = <Item extends { tune: Tune }>(item: Item): Item => ({
-    ...item,
-    tune: corrected(item.tune),
-  });
-  const isSince = (instant: string) => Date.parse(instant) >= Date.parse(wrong.createdAt);
-
+async function correctStoredFuel(sql: Sql, kart: Kart, wrong: Setup, fuel: Fuel): Promise<void> {
   const runs = await listRuns(sql, kart.id);
-  await rewriteRecords(sql, RUNS, runs.filter(({ at }) => isSince(at)).map(withTune));
-
-  const setups = await selectRecords(sql, SETUPS, 'WHERE kartId = ? AND id <> ?', [kart.id, wrong.id]);
-  const later = setups.filter(({ createdAt }) => isSince(createdAt));
-  await rewriteRecords(
-    sql,
-    SETUPS,
-    later.map(({ origin, ...setup }) => ({
-      ...corrected(setup),
-      origin: origin && { ...withTune(origin), edits: origin.edits.map(withTune) },
-    })),
-  );
-
-  const { fitted, target } = kart;
-  const taught =
-    target && runs.find(({ at, wet }) => !wet && Date.parse(at) <= Date.parse(target.acceptedAt));
-  await updateRecord(sql, KARTS, kart.id, {
-    fitted: fitted && withTune(fitted),
-    target:
-      target && (!taught || isSince(taught.at)) ? withLastRun(target, corrected(target.lastRun)) : target,
-  });
+  const setups = await selectRecords(sql, SETUPS, 'WHERE kartId = ?', [kart.id]);
+  const corrected = correctFuel({ kart, runs, setups }, wrong, fuel);
+  await rewriteRecords(sql, RUNS, corrected.runs);
+  await rewriteRecords(sql, SETUPS, corrected.setups);
+  await rewriteRecords(sql, KARTS, [corrected.kart]);
 }
 
 /**
@@ -88,8 +57,9 @@ export async function followKnownGood(sql: Sql, before: Setup, after: Tune & Pic
   for (const kart of await selectRecords(sql, KARTS, 'WHERE knownGoodSetupId = ?', [before.id])) {
     const fitted = await fittingOf(sql, kart, before);
     const stays = sameEngine && before.kartId === after.kartId;
-    await updateRecord(sql, KARTS, kart.id, { fitted, knownGoodSetupId: stays ? before.id : null });
+    const followed = { ...kart, fitted, knownGoodSetupId: stays ? before.id : null };
     if (sameEngine && !isSameFuel(before, after))
-      await correctFuel(sql, { ...kart, fitted }, before, fuelOf(after));
+      await correctStoredFuel(sql, followed, before, fuelOf(after));
+    else await rewriteRecords(sql, KARTS, [followed]);
   }
 }

@@ -1,10 +1,10 @@
 import { recommend } from '../core/recommend/recommend';
 import { engineRequest } from '../core/recommend/standing';
 import { restoreBackup } from './backup';
-import { createKart } from './karts';
+import { createKart, recordFitted } from './karts';
 import { currentModel } from './model';
 import { loadSetup } from './queries';
-import { createSetup, setReference, updateSetup } from './setups';
+import { createSetup, deleteSetup, setReference, updateSetup } from './setups';
 import { useStore } from './store';
 import { dump } from './testing/actions';
 import { startDevice } from './testing/device';
@@ -13,9 +13,10 @@ import { TUNE } from './testing/season';
 const store = () => useStore.getState();
 
 /** Two phones start from one setup with a 125, act on it in this order, and `merger` takes the other's backup. */
-async function merged(first, second, merger: 'first' | 'second') {
+async function merged(first, second, merger: 'first' | 'second', onBoth?) {
   await startDevice();
   const id = await createSetup(TUNE);
+  await onBoth?.(id);
   const shared = await dump();
   const backups = [];
   for (const act of [first, second]) {
@@ -37,6 +38,7 @@ function advice() {
 
 const nameKnownGood = (id) => createKart('Blue', TUNE, id);
 const lean = (id) => updateSetup(id, { ...TUNE, mainJet: 118 });
+const correctOil = (id) => updateSetup(id, { ...TUNE, oilPercent: 4 });
 
 // 1 − (118 / 125)².
 const DANGER = { band: 'high', level: 'danger', leanPct: expect.closeTo(10.9, 1) };
@@ -51,6 +53,22 @@ describe.each(['first', 'second'])('merged on the %s phone', (merger) => {
   test('it is warned of although the other phone has confirmed the leaner jet', async () => {
     await merged(nameKnownGood, async (id) => (await lean(id)) && setReference(id), merger);
     expect(advice().warnings[0]).toMatchObject(DANGER);
+  });
+
+  test('a fuel that one has corrected reaches the other’s new kart', async () => {
+    await merged(nameKnownGood, correctOil, merger);
+    expect(advice().tune).toMatchObject({ mainJet: 125, oilPercent: 4 });
+  });
+
+  test('it reaches the other’s later fitting too', async () => {
+    const refit = () => recordFitted([{ kartId: store().karts[0].id, tune: TUNE }], { text: 'Fitted' });
+    await merged(correctOil, refit, merger, nameKnownGood);
+    expect(advice().tune).toMatchObject({ mainJet: 125, oilPercent: 4 });
+  });
+
+  test('a deleted known-good setup comes back as its kart’s', async () => {
+    const setup = await merged(deleteSetup, () => {}, merger, nameKnownGood);
+    expect(store().karts).toMatchObject([{ knownGoodSetupId: setup.id }]);
   });
 
   test('one that has moved to another engine is known-good no longer', async () => {

@@ -8,7 +8,7 @@ import { existingIds, insertMissing } from '../remove';
 import { KARTS, SETUPS, type Stored, TABLES, type Table } from '../tables';
 import { listTracks } from '../tracks';
 import type { Backup } from './format';
-import { takeEdits, trustKnownGoodOfNewKarts } from './mergeSetups';
+import { relinkKnownGood, takeEdits, trustKnownGoodOfNewKarts, withOurFuel } from './mergeKnownGood';
 
 /** Two phones give the same track different ids, so a track that is here by name takes over its links. */
 async function withLocalTracks(sql: Sql, backup: Backup): Promise<Backup> {
@@ -48,8 +48,9 @@ const refittedKarts = (sql: Sql, karts: Kart[]) => laterInBackup(sql, KARTS, kar
 
 /** Adds what is missing, and takes a setup's later edit and a kart's later fitting. Settings stay as they are. */
 export async function mergeBackup(sql: Sql, original: Backup): Promise<void> {
-  const backup = await withLocalTracks(sql, original);
+  const backup = await withOurFuel(sql, await withLocalTracks(sql, original));
   const ourKarts = await listKarts(sql);
+  await relinkKnownGood(sql, backup, ourKarts);
   for (const table of TABLES) await insertMissing(sql, table, backup[table.name]);
   await trustKnownGoodOfNewKarts(sql, backup, ourKarts);
   await takeEdits(sql, await editedSetups(sql, backup.setups));

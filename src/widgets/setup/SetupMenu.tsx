@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
 import { services } from '../../state/services';
 import { deleteSetup, duplicateSetup, setHidden, setReference } from '../../state/setups';
+import { useStore } from '../../state/store';
 import { Menu } from '../Menu';
 import { setupName } from './setupName';
 
@@ -11,6 +12,7 @@ export function SetupMenu({ setup, onClose, onDeleted }: Props) {
   const { t } = useTranslation();
   const { id, isReference, hidden } = setup;
   const name = setupName(setup, t);
+  const kart = useStore((state) => state.karts.find(({ knownGoodSetupId }) => knownGoodSetupId === id));
   return (
     <Menu
       title={name}
@@ -44,6 +46,7 @@ export function SetupMenu({ setup, onClose, onDeleted }: Props) {
           icon: 'remove',
           danger: true,
           label: t('common.delete'),
+          detail: kart && t('board.losesKnownGood', { name: kart.name }),
           testID: 'delete',
           onPress: async () => (await deleteSetup(id)) && onDeleted?.(),
         },

@@ -20,6 +20,8 @@ export const board = {
   addKart: 'Kart hinzufügen',
   openKart: 'Läufe und Einstellungen von {{name}}',
   knownGood: 'Bewährtes Setup',
+  losesKnownGood:
+    'Es ist das bewährte Setup von {{name}}. Fehlt es, kann die Empfehlung für das Kart viel magerer ausfallen.',
   noKnownGood: 'Ohne eines geht die Empfehlung von deiner Referenz oder der Basisbedüsung des Motors aus.',
   inIt: 'Aktuell eingebaut',
   learning: 'Was dieser Motor will',

@@ -20,6 +20,8 @@ export const board = {
   addKart: 'Add a kart',
   openKart: 'Runs and settings of {{name}}',
   knownGood: 'Known-good setup',
+  losesKnownGood:
+    'It is the known-good setup of {{name}}. Without it, that kart’s advice may be much leaner.',
   noKnownGood: 'Without one, advice starts from your reference or the engine’s baseline.',
   inIt: 'What is fitted now',
   learning: 'What this engine wants',

@@ -20,6 +20,8 @@ export const board = {
   addKart: 'Añadir kart',
   openKart: 'Tandas y ajustes de {{name}}',
   knownGood: 'Reglaje bueno',
+  losesKnownGood:
+    'Es el reglaje bueno de {{name}}. Sin él, el consejo para ese kart puede ser mucho más pobre.',
   noKnownGood: 'Sin él, el consejo parte de tu referencia o de la base del motor.',
   inIt: 'Qué lleva montado',
   learning: 'Qué pide este motor',

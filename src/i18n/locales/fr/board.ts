@@ -20,6 +20,8 @@ export const board = {
   addKart: 'Ajouter un kart',
   openKart: 'Roulages et paramètres de {{name}}',
   knownGood: 'Réglage éprouvé',
+  losesKnownGood:
+    'C’est le réglage éprouvé de {{name}}. Sans lui, le conseil pour ce kart peut être bien plus pauvre.',
   noKnownGood: 'À défaut, le conseil part de votre référence ou du réglage de base du moteur.',
   inIt: 'Ce qui est monté',
   learning: 'Ce que veut ce moteur',

@@ -20,6 +20,8 @@ export const board = {
   addKart: 'Aggiungi un kart',
   openKart: 'Turni e impostazioni di {{name}}',
   knownGood: 'Setup collaudato',
+  losesKnownGood:
+    'È il setup collaudato di {{name}}. Senza, i consigli per quel kart possono essere molto più magri.',
   noKnownGood: 'Se manca, i consigli partono dal tuo riferimento o dalla carburazione base del motore.',
   inIt: 'Cosa è montato ora',
   learning: 'Cosa vuole questo motore',

@@ -20,6 +20,8 @@ export const board = {
   addKart: 'Adicionar um kart',
   openKart: 'Saídas e opções de {{name}}',
   knownGood: 'Acerto comprovado',
+  losesKnownGood:
+    'É o acerto comprovado de {{name}}. Sem ele, a recomendação para esse kart pode ser muito mais pobre.',
   noKnownGood: 'Sem ele, a recomendação parte da sua referência ou do acerto base do motor.',
   inIt: 'O que está montado',
   learning: 'O que este motor quer',

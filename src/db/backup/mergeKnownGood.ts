@@ -1,13 +1,14 @@
 // Confirming a setup is no edit, so the times of two copies do not say what each phone has confirmed.
 
+import { correctFuel } from '../../core/correctFuel';
 import { conditionsOf, idealMainJet } from '../../core/mixture/richness';
 import type { Sql } from '../../core/ports/sql';
 import type { Kart } from '../../core/records/kart';
-import { isSameEngine } from '../../core/records/pick';
+import { fuelOf, isSameEngine, isSameFuel } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
 import { listKarts } from '../karts';
 import { followKnownGood } from '../knownGood';
-import { requireRecord, rewriteRecords, updateRecord } from '../records';
+import { findRecord, requireRecord, rewriteRecords, updateRecord } from '../records';
 import { KARTS, SETUPS } from '../tables';
 import type { Backup } from './format';
 
@@ -19,6 +20,41 @@ function saferOrigin({ origin: ours }: Setup, { origin: theirs }: Setup) {
   if (ours?.kind !== 'confirmed' || !theirs) return theirs ?? ours;
   const ourJet = idealMainJet({ ...ours.tune, ...conditionsOf(ours.tune) }, conditionsOf(theirs.tune));
   return ourJet >= theirs.tune.mainJet ? ours : theirs;
+}
+
+function replacing<Item extends { id: string }>(items: Item[], changed: Item[]): Item[] {
+  const byId = new Map(changed.map((item) => [item.id, item]));
+  return items.map((item) => byId.get(item.id) ?? item);
+}
+
+/** A known-good setup's fuel that has been corrected here is still wrong in all that the backup brings. */
+export async function withOurFuel(sql: Sql, backup: Backup): Promise<Backup> {
+  let { karts, runs, setups } = backup;
+  for (const kart of backup.karts) {
+    const theirs = setups.find(({ id }) => id === kart.knownGoodSetupId);
+    const ours = theirs && (await findRecord(sql, SETUPS, theirs.id));
+    if (!ours || !isSameEngine(ours, theirs) || isSameFuel(ours, theirs)) continue;
+    if (Date.parse(theirs.updatedAt) > Date.parse(ours.updatedAt)) continue;
+    const isOwn = ({ kartId }: { kartId: string | null }) => kartId === kart.id;
+    const own = correctFuel(
+      { kart, runs: runs.filter(isOwn), setups: setups.filter(isOwn) },
+      theirs,
+      fuelOf(ours),
+    );
+    karts = replacing(karts, [own.kart]);
+    runs = replacing(runs, own.runs);
+    setups = replacing(setups, own.setups);
+  }
+  return { ...backup, karts, runs, setups };
+}
+
+/** A kart whose known-good setup was deleted here gets it back with the setup. Call it before that is added. */
+export async function relinkKnownGood(sql: Sql, backup: Backup, ourKarts: readonly Kart[]): Promise<void> {
+  for (const { id, knownGoodSetupId } of backup.karts) {
+    const hasNone = ourKarts.some((kart) => kart.id === id && !kart.knownGoodSetupId);
+    if (hasNone && knownGoodSetupId && !(await findRecord(sql, SETUPS, knownGoodSetupId)))
+      await updateRecord(sql, KARTS, id, { knownGoodSetupId });
+  }
 }
 
 /** A kart that the merge has added may name a setup that was here already, and not yet as that kart's. */
