@@ -1,3 +1,4 @@
+import { isElsewhere } from '../core/atTrack';
 import type { Sql } from '../core/ports/sql';
 import { nameKey, type Track } from '../core/records/track';
 import type { Weather } from '../core/records/weather';
@@ -10,6 +11,7 @@ import {
   updateRecord,
 } from './records';
 import { removeRecords, type Undo } from './remove';
+import { readSettings, writeSettings } from './settings';
 import { TRACKS } from './tables';
 
 export const listTracks = (sql: Sql) => selectRecords(sql, TRACKS, "ORDER BY data ->> 'name' COLLATE NOCASE");
@@ -59,23 +61,28 @@ async function joinTracks(sql: Sql, kept: Track, other: Track): Promise<Undo> {
     altitudeM: kept.altitudeM ?? other.altitudeM,
     pressureKind: kept.pressureKind ?? other.pressureKind,
   });
-  if (other.lastWeather) await rememberReading(sql, kept.id, other.lastWeather);
+  if (other.lastWeather && !isElsewhere(other.lastWeather, kept))
+    await rememberReading(sql, kept.id, other.lastWeather);
 
   const visits = await sql.run<{ id: string }>(
     VISITS.map((table) => `SELECT id FROM ${table} WHERE trackId = ?`).join(' UNION '),
     VISITS.map(() => other.id),
   );
   const ids = JSON.stringify(visits.map(({ id }) => id));
-  async function moveVisits(within: Sql, { id }: Track) {
+  const wasOnBoard = (await readSettings(sql)).boardAir?.trackId === other.id;
+  async function moveVisits(within: Sql, from: Track, { id }: Track) {
+    const { boardAir } = await readSettings(within);
+    if (boardAir?.trackId === from.id && wasOnBoard)
+      await writeSettings(within, { boardAir: { ...boardAir, trackId: id } });
     for (const table of VISITS)
       await within.run(`UPDATE ${table} SET trackId = ? WHERE id ${IN_LIST}`, [id, ids]);
   }
-  await moveVisits(sql, kept);
+  await moveVisits(sql, other, kept);
   const bringBack = await removeRecords(sql, TRACKS, [other.id]);
 
   return async (later) => {
     await bringBack(later);
-    await moveVisits(later, other);
+    await moveVisits(later, kept, other);
     await rewriteRecords(later, TRACKS, [kept]);
   };
 }

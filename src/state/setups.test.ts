@@ -7,9 +7,10 @@ import { currentModel } from './model';
 import { deleteNote } from './notes';
 import { deletePart, keepOnlyParts, saveParts } from './parts';
 import { services } from './services';
+import { saveSettings } from './settings';
 import { createSetup, deleteSetup, setReference, updateSetup } from './setups';
 import { useStore } from './store';
-import { inFolder, lastNotice, startDevice, storedRecords, undo } from './testing/device';
+import { inFolder, lastNotice, startDevice, storedRecords, storedRows, undo } from './testing/device';
 import { AIR, fillSeason, TUNE } from './testing/season';
 import { deleteTrack, renameTrack } from './tracks';
 
@@ -44,20 +45,28 @@ describe('a track', () => {
     expect((await setup(right)).trackId).toBe(store().tracks[0].id);
   });
 
-  test.each(['Lonatto', 'Lonato'])('that is joined from %s keeps the later visit’s figures', async (from) => {
-    await visit('Lonatto', { altitudeM: 0, observedAt: '2026-01-10T09:00:00.000Z' });
-    await visit('Lonato', { altitudeM: 900, pressureKind: 'seaLevel' });
-    const before = await storedRecords();
-    const [joined, kept] = [true, false].map((is) =>
-      store().tracks.find(({ name }) => (name === from) === is),
-    );
-    await renameTrack(joined.id, kept.name);
-    expect(store().tracks).toMatchObject([
-      { altitudeM: 900, pressureKind: 'seaLevel', lastWeather: { observedAt: AIR.observedAt } },
-    ]);
-    await undo();
-    expect(await storedRecords()).toEqual(before);
-  });
+  test.each([
+    [1200, 120, 20],
+    [130, 130, 31],
+  ])(
+    'at 120 m, joined by a later visit at %d m, is at %d m and %d °C',
+    async (misspeltM, altitudeM, temperatureC) => {
+      await visit('Lonato', { altitudeM: 120 });
+      await visit('Lonatto', {
+        altitudeM: misspeltM,
+        temperatureC: 31,
+        observedAt: '2026-05-02T09:00:00.000Z',
+      });
+      const [right, misspelt] = store().tracks;
+      await saveSettings({ boardAir: { weather: AIR, trackId: misspelt.id, at: AIR.observedAt } });
+      const before = await storedRows();
+      await renameTrack(misspelt.id, 'Lonato');
+      expect(store().tracks).toMatchObject([{ altitudeM, lastWeather: { temperatureC } }]);
+      expect(store().boardAir.trackId).toBe(right.id);
+      await undo();
+      expect(await storedRows()).toEqual(before);
+    },
+  );
 
   test('that is deleted, entered again and then brought back is one track', async () => {
     const first = await visit('Genk');
