@@ -125,15 +125,25 @@ const RUN_HEADER = 'Kart,Engine,Main jet,RAD (%),Verdict';
 const RUN_ROW = 'Blue,Senior Evo,128,98,rich';
 
 test.each([
-  ['Conditions,Wet', 'cloudy,yes', true],
-  ['Rain,Track condition', 'no,wet', true],
-  ['Weather,Track', 'cloudy,wet', true],
-  ['Wet,Weather', 'yes,sunny', true],
-  ['Weather,Track', 'cloudy,dry', false],
-])('under %s, “%s” is a wet run: %s', (headers, cells, wet) => {
+  ['Conditions,Wet', 'cloudy,yes'],
+  ['Rain,Track condition', 'no,wet'],
+  ['Weather,Track', 'cloudy,wet'],
+  ['Wet,Forecast', 'no,rain'],
+])('under %s, “%s” is asked about', (headers, cells) => {
   const { records, questions } = plan(`${RUN_HEADER},${headers}`, `${RUN_ROW},${cells}`);
-  expect(questions).toEqual([]);
-  expect(records).toMatchObject({ runs: [{ wet }], tracks: [] });
+  expect(questions).toMatchObject([{ kind: 'wet', subject: cells.replace(',', ' · ') }]);
+  expect(records.runs).toEqual([]);
+});
+
+test.each([
+  ['Wet,Weather', 'yes,drizzle', { wet: true, note: 'Weather: drizzle' }],
+  ['Wet,Weather', ',rain', { wet: true, note: 'Weather: rain' }],
+  ['Weather,Track', 'cloudy,dry', { wet: false, note: 'Track: dry' }],
+])('under %s, “%s” is read as %j', (headers, cells, run) => {
+  expect(plan(`${RUN_HEADER},${headers}`, `${RUN_ROW},${cells}`).records).toMatchObject({
+    runs: [run],
+    tracks: [],
+  });
 });
 
 test('a day of the week is taken neither for the date beside it nor for the weather', () => {

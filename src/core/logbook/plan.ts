@@ -58,7 +58,7 @@ function misfit(cells: string[], { columns }: Sheet): Problem | undefined {
 
 export function* planImport(sheet: Sheet, answers: Answers, context: ImportContext): Steps<Plan> {
   const { columns } = sheet;
-  const indexOf = Object.fromEntries(columns.map(({ field }, index) => [field, index]));
+  const indexOf = Object.fromEntries(columns.map(({ field }, index) => [field, index]).reverse());
   const found: SheetContext = { ...(yield* stretch(0, 0.1, survey(sheet))), columns, indexOf, answers };
   const known: Known = { ...context, karts: byName(context.karts), tracks: byName(context.tracks) };
   const spell = { kart: firstSpellings(context.karts), track: firstSpellings(context.tracks) };

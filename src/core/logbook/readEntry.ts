@@ -79,13 +79,12 @@ function readTune(row: RowReader, engine: Engine | undefined, weather: Weather |
   return tune;
 }
 
-/** Wet if any column says so: a track stays wet after the rain has stopped. */
+/** Columns that disagree are asked about: a wet run must not teach, and a dry one that was lean must. */
 function readWet(row: RowReader): boolean {
   const cells = row.peekAll('wet').map(oneLine);
-  if (cells.every(wetnessOf)) row.take('wet');
-  return cells
-    .map((subject) => wetnessOf(subject) ?? row.ask({ kind: 'wet', subject, options: WETNESS }))
-    .includes('wet');
+  if (wetnessOf(oneLine(row.peek('wet')))) row.take('wet');
+  const agreed = WETNESS.find((wetness) => cells.every((cell) => wetnessOf(cell) === wetness));
+  return (agreed ?? row.ask({ kind: 'wet', subject: cells.join(' · '), options: WETNESS })) === 'wet';
 }
 
 /** What only a run records, or null where the row has no verdict and so is a setup. */

@@ -40,7 +40,7 @@ export class RowReader {
   readonly noted: number[] = [];
   /** Whether a question is still unanswered. */
   waiting = false;
-  private readonly taken = new Set<Field>(['ignore', 'record']);
+  private readonly taken = new Set<Field>(['record']);
 
   constructor(
     readonly sheet: SheetContext,
@@ -57,7 +57,7 @@ export class RowReader {
     return isBlank(cell) ? '' : cell;
   }
 
-  /** Every cell with a value, of a field that several columns can hold. */
+  /** The cells of a field that several columns can hold. Only the first is ever taken from the note. */
   peekAll(field: Field): string[] {
     return this.cells.filter((cell, index) => this.sheet.columns[index]?.field === field && !isBlank(cell));
   }
@@ -138,7 +138,8 @@ export class RowReader {
   note(): string {
     const lines = this.sheet.columns.flatMap(({ header, field }, index) => {
       const cell = this.cells[index];
-      if (!cell || this.taken.has(field) || (field !== 'note' && isBlank(cell))) return [];
+      const taken = field === 'ignore' || (this.taken.has(field) && index === this.sheet.indexOf[field]);
+      if (!cell || taken || (field !== 'note' && isBlank(cell))) return [];
       if (field !== 'note') this.noted.push(index);
       return tidyText(header && !namesNotes(header) ? `${header}: ${cell}` : cell);
     });
