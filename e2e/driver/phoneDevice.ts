@@ -11,6 +11,10 @@ type Instance = ReturnType<ReturnType<Library['render']>['getByTestId']>;
 const urlOf = (link: string) => (link.includes('://') ? link : `carbtuner://${link}`);
 const pause = () => new Promise((resolve) => setTimeout(resolve, 5));
 
+const takesTaps = (node: Instance | null): boolean =>
+  !node ||
+  (![node.props.style].flat(9).some((style) => style?.pointerEvents === 'none') && takesTaps(node.parent));
+
 /** Returns a function that cancels every timer started since, as the end of a process would. */
 function trackTimers() {
   const real = { setTimeout, setInterval };
@@ -121,6 +125,7 @@ export async function openPhone(): Promise<Device & { close(): Promise<void> }> 
     look,
     async press({ key, selected }, kind) {
       const instance = instances[key];
+      if (!takesTaps(instance)) throw new Error('It takes no taps');
       if (String(instance.type) === 'RCTSwitch') running.fireEvent(instance, 'valueChange', !selected);
       else running.fireEvent(instance, kind === 'long' ? 'longPress' : 'press');
       await pause();

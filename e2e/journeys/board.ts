@@ -172,3 +172,20 @@ journey(
     await answers(app, ['Leave', 'Leave']);
   },
 );
+
+journey('with no safe jet in the box, the answer and the chart name the jet to get', async (app) => {
+  await boardInMildAir(app);
+  await app.restart('parts');
+  await app.tap('parts-none');
+  await app.selected('part-125', false);
+  await app.tap('part-125');
+  await app.selected('part-125');
+  await app.restart('board');
+  await typeFields(app, { temperatureC: '0', humidityPct: '50', pressureHpa: '1030' });
+  await answers(app, ['Get a 128']);
+  await app.tap('open-kart');
+  await app.tap('open-jet-chart');
+  await app.sees('— get 128', 'chart-today');
+  await app.tap('axis-altitudeM');
+  await app.sees(/125 clip \d get 1[12]\d/, 'jet-chart');
+});

@@ -1,4 +1,4 @@
-import { journey } from '../driver/journey';
+import { expect, journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
 import { answers, boardInMildAir, logRun } from '../steps/karts';
 import { MILD_AIR } from '../steps/setups';
@@ -51,9 +51,12 @@ journey('a number that is half typed on the board is not kept as a reading', asy
   await app.type('temperatureC', '35');
   for (const keys of ['1', '16', '160', '1600']) await app.type('altitudeM', keys);
   await app.count('pressureKind-error', 1);
-  await app.back();
-  await app.tap('open-board');
-  await app.hasValue('altitudeM', '0');
+  // The form takes the altitude as it opens, and the last key may not be saved yet.
+  await app.eventually(async () => {
+    await app.back();
+    await app.tap('open-board');
+    expect(await app.value('altitudeM')).toBe('0');
+  });
 
   await app.tap('use-earlier-air');
   for (const keys of ['3', '']) await app.type('temperatureC', keys);

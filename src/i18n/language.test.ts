@@ -27,7 +27,7 @@ test.each([
 
 test('a chosen language wins over the device, and counts in its own way', async () => {
   await setLanguage('fr', ['en-US']);
-  expect(i18next.t('tune.turns', { count: 1.5, turns: '1,5' })).toBe('1,5 tour');
+  expect(i18next.t('tune.turns', { count: 1.5, turns: '1,5' })).toBe('1,5\u00a0tour');
   await setLanguage('it', ['en-US']);
-  expect(i18next.t('tune.turns', { count: 1.5, turns: '1,5' })).toBe('1,5 giri');
+  expect(i18next.t('tune.turns', { count: 1.5, turns: '1,5' })).toBe('1,5\u00a0giri');
 });

@@ -41,22 +41,23 @@ type Props = { entries: readonly Entry[]; weather: Weather | null; onOpen: (id: 
 const Answer = memo(function Answer({ entry, onOpen }: Pick<Props, 'onOpen'> & { entry: Entry }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { advice, mainJet, source } = entry.recommendation;
   const width = ANSWER_WIDTH * useTextScale();
   return (
     <Tap onPress={() => onOpen(entry.id)} testID="board-answer" style={[styles.answer, { width }]}>
       <EntryPlate entry={entry} size="small" />
       <Text variant="smallStrong" numberOfLines={3} centred>
-        {entry.name || engineName(entry.recommendation.source.tune, t)}
+        {entry.name || engineName(source.tune, t)}
       </Text>
       {entry.knowsFitted &&
-        entry.recommendation.advice?.changes.filter(isTrim).map(({ part, to }) => (
+        advice?.changes.filter(isTrim).map(({ part, to }) => (
           <Text key={part} variant="small" centred>
             {t(`terms.field.${part}`)} {format.number(Number(to), 2, 0)}
           </Text>
         ))}
-      {!entry.recommendation.advice && (
+      {!advice && mainJet.jetToGet !== null && (
         <Text variant="smallStrong" tone="lean" centred>
-          {t('advice.get', { jet: entry.recommendation.mainJet.jetToGet })}
+          {t('advice.get', { jet: mainJet.jetToGet })}
         </Text>
       )}
       {hasMoreToSay(entry) && <Flag centred tone="caution" text={t('board.seeCard')} />}

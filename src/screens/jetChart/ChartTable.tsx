@@ -27,7 +27,7 @@ function Cell({ jet, note, spoken, today, warns }: CellText) {
       accessible
       aria-label={spoken}
       testID={today ? 'chart-today' : 'chart-cell'}
-      style={[styles.cell, warns && styles.warns, today && styles.today]}
+      style={[styles.cell, styles.jet, warns && styles.warns, today && styles.today]}
     >
       <Text variant="figure" tone={signal} maxScale={MAX_SCALE}>
         {jet}
@@ -82,6 +82,7 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  jet: { justifyContent: 'flex-start' },
   warns: { backgroundColor: colours.leanWash },
   today: { backgroundColor: colours.accent, borderColor: colours.onAccent, borderRadius: RADIUS },
   note: { fontSize: 13, lineHeight: 15, marginTop: -2 },
