@@ -5,14 +5,15 @@ import { dumpEverything, replaceEverything } from '../db/backup/dump';
 import { BACKUP_LIMITS, type Backup, BackupSchema, backupText } from '../db/backup/format';
 import { type BackupComparison, compareBackup, mergeBackup } from '../db/backup/merge';
 import { type BackupRefusal, readBackup } from '../db/backup/read';
+import { listKarts } from '../db/karts';
 import { readSetting, writeDocument, writeSettings } from '../db/settings';
 import { TABLES } from '../db/tables';
+import { changeRuns } from './changeRuns';
 import { postNotice } from './notices';
 import { services, timestamp } from './services';
 import { saveSettings } from './settings';
 import { startInNewFile } from './start';
 import { useDatabaseStatus, watchForDamage } from './status';
-import { writeUndoable } from './write';
 
 export { BACKUP_LIMITS };
 
@@ -99,7 +100,8 @@ export async function restoreBackup(backup: Backup, mode: RestoreMode): Promise<
     if (restored) postNotice({ code: 'restored' });
     return restored;
   }
-  return writeUndoable({ code: 'restored' }, async (sql) => {
+  const keptKarts = mode === 'merge' ? listKarts : async () => [];
+  return changeRuns(keptKarts, { code: 'restored' }, async (sql) => {
     const before = await setAside(sql);
     await (mode === 'merge' ? mergeBackup(sql, backup) : replaceEverything(sql, backup));
     return async (later) => {

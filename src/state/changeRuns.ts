@@ -10,11 +10,8 @@ import type { Undo } from '../db/remove';
 import { findReference } from '../db/setups';
 import { KARTS, SETUPS } from '../db/tables';
 import { currentModel } from './model';
-import type { NoticeMessage } from './notices';
+import type { NoticeCode, NoticeMessage } from './notices';
 import { writeUndoable } from './write';
-
-type TargetChange = 'targetRaised' | 'targetDropped' | null;
-export type Say = (change: TargetChange) => NoticeMessage;
 
 async function learnedFor(sql: Sql, kartId: string, { law }: Target) {
   const runs = (await adviceRuns(sql, [kartId]))[0]?.runs ?? [];
@@ -34,36 +31,46 @@ async function isLeanerWithoutTarget(sql: Sql, kart: Kart): Promise<boolean> {
   return richnessDelta(mixtureWith(null), mixtureWith(kart.target), model) < 0;
 }
 
-/**
- * Changes a kart's runs. A target that they then find too lean is raised. With no runs left it goes, unless
- * that leans the kart.
- */
+type Learned = Awaited<ReturnType<typeof learnedFor>>;
+
+/** A target that the runs now find too lean is raised. With no runs left it goes, unless that leans the kart. */
+async function targetAfter(sql: Sql, kart: Kart, before: Learned): Promise<Kart['target']> {
+  const { target } = kart;
+  if (!target) return null;
+  const after = await learnedFor(sql, kart.id, target);
+  if (!after) return !before || (await isLeanerWithoutTarget(sql, kart)) ? target : null;
+  if (after.leanest === before?.leanest || target.richness >= after.leanest) return target;
+  return { ...target, richness: after.richness, lastRun: after.lastRun };
+}
+
+/** A `writeUndoable` that may change the runs of these karts, whose targets then follow. */
 export function changeRuns(
-  kartIdOf: (sql: Sql) => Promise<string>,
-  say: Say,
+  kartsOf: (sql: Sql) => Promise<Kart[]>,
+  message: NoticeMessage,
   work: (sql: Sql) => Promise<Undo>,
 ) {
-  let change: TargetChange = null;
+  let also: NoticeCode | undefined;
   return writeUndoable(
-    () => say(change),
+    () => ({ ...message, also }),
     async (sql) => {
-      const kart = await requireRecord(sql, KARTS, await kartIdOf(sql));
-      const { target } = kart;
-      if (!target) return work(sql);
-      const before = await learnedFor(sql, kart.id, target);
-      const restoreRun = await work(sql);
-      const after = await learnedFor(sql, kart.id, target);
-      const holds = after
-        ? after.leanest === before?.leanest || target.richness >= after.leanest
-        : !before || (await isLeanerWithoutTarget(sql, kart));
-      if (holds) return restoreRun;
+      const learned = new Map<string, Learned>();
+      for (const { id, target } of await kartsOf(sql)) {
+        if (target) learned.set(id, await learnedFor(sql, id, target));
+      }
+      const restoreRuns = await work(sql);
 
-      change = after ? 'targetRaised' : 'targetDropped';
-      const next = after && { ...target, richness: after.richness, lastRun: after.lastRun };
-      await updateRecord(sql, KARTS, kart.id, { target: next });
+      const retargeted: Kart[] = [];
+      for (const [id, before] of learned) {
+        const kart = await requireRecord(sql, KARTS, id);
+        const target = await targetAfter(sql, kart, before);
+        if (target === kart.target) continue;
+        also = target ? 'targetRaised' : 'targetDropped';
+        retargeted.push(kart);
+        await updateRecord(sql, KARTS, id, { target });
+      }
       return async (later) => {
-        await restoreRun(later);
-        await updateRecord(later, KARTS, kart.id, { target });
+        await restoreRuns(later);
+        for (const { id, target } of retargeted) await updateRecord(later, KARTS, id, { target });
       };
     },
   );

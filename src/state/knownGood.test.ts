@@ -17,9 +17,7 @@ const TYPO = { ...TUNE, oilPercent: 4 };
 const RIGHT = { ...TUNE, oilPercent: 2 };
 
 const run = () =>
-  logRun({ kartId: kart().id, trackId: null, tune: TYPO, verdict: 'lean', wet: false }, () => ({
-    text: 'Logged',
-  }));
+  logRun({ kartId: kart().id, trackId: null, tune: TYPO, verdict: 'lean', wet: false }, { text: 'Logged' });
 const oilOfRuns = async () => (await listRuns(services().db, kart().id)).map(({ tune }) => tune.oilPercent);
 const saveKnownGood = () => createSetup({ ...TYPO, kartId: kart().id }, { asKnownGood: true });
 

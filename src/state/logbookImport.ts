@@ -4,13 +4,14 @@ import { LOGBOOK_LIMITS } from '../core/logbook/limits';
 import { type Plan, planImport } from '../core/logbook/plan';
 import { readSheet, type Sheet, type SheetReading } from '../core/logbook/sheet';
 import type { PickedFile } from '../core/ports/device';
+import { listKarts } from '../db/karts';
 import { entryIds, insertImport } from '../db/logbook';
+import { changeRuns } from './changeRuns';
 import { type Pace, runSteps } from './job';
 import { currentModel } from './model';
 import type { NoticeMessage } from './notices';
 import { services, timestamp } from './services';
 import { useStore } from './store';
-import { writeUndoable } from './write';
 
 export async function openLogbook(file: PickedFile, pace: Pace): Promise<SheetReading> {
   // Refused by its size, before any of it is read.
@@ -28,4 +29,4 @@ export async function previewImport(sheet: Sheet, answers: Answers, pace: Pace):
 }
 
 export const confirmImport = (records: NewRecords, message: NoticeMessage, pace: Pace) =>
-  writeUndoable(message, (sql) => insertImport(sql, records, pace));
+  changeRuns(listKarts, message, (sql) => insertImport(sql, records, pace));

@@ -14,13 +14,15 @@ export type NoticeCode =
   | 'partDeleted'
   | 'partsChanged'
   | 'rulesReset'
+  | 'targetRaised'
+  | 'targetDropped'
   | 'backupSaved'
   | 'backupFailed'
   | 'backupTooLarge'
   | 'restored';
 
-/** A code, or text that the caller has already translated. */
-export type NoticeMessage = { code: NoticeCode } | { text: string };
+/** A code, or text that the caller has already translated. `also` is what followed from the action. */
+export type NoticeMessage = ({ code: NoticeCode } | { text: string }) & { also?: NoticeCode };
 
 export type Notice = {
   id: number;

@@ -3,8 +3,9 @@ import { NO_RUN_DETAILS, type Run } from '../core/records/kart';
 import { listRuns } from '../db/karts';
 import { findRecord, insertRecords, requireRecord, updateRecord } from '../db/records';
 import { removeRecords } from '../db/remove';
-import { RUNS, TRACKS } from '../db/tables';
-import { changeRuns, type Say } from './changeRuns';
+import { KARTS, RUNS, TRACKS } from '../db/tables';
+import { changeRuns } from './changeRuns';
+import type { NoticeMessage } from './notices';
 import { useDatabaseQuery } from './queryClient';
 import { services, timestamp } from './services';
 
@@ -16,10 +17,13 @@ export const useRuns = (kartId: string, limit: number) =>
 /** Null when there is no such run. */
 export const useRun = (id: string) => useDatabaseQuery(['run', id], (sql) => findRecord(sql, RUNS, id)).data;
 
-export const logRun = (run: Pick<Run, 'kartId' | 'trackId' | 'tune' | 'verdict' | 'wet'>, say: Say) =>
+export const logRun = (
+  run: Pick<Run, 'kartId' | 'trackId' | 'tune' | 'verdict' | 'wet'>,
+  message: NoticeMessage,
+) =>
   changeRuns(
-    async () => run.kartId,
-    say,
+    async (sql) => [await requireRecord(sql, KARTS, run.kartId)],
+    message,
     async (sql) => {
       const id = services().newId();
       const track = run.trackId ? await findRecord(sql, TRACKS, run.trackId) : null;
@@ -30,13 +34,16 @@ export const logRun = (run: Pick<Run, 'kartId' | 'trackId' | 'tune' | 'verdict' 
     },
   );
 
-const kartOfRun = (id: string) => async (sql: Sql) => (await requireRecord(sql, RUNS, id)).kartId;
+const kartOfRun = (id: string) => async (sql: Sql) => {
+  const { kartId } = await requireRecord(sql, RUNS, id);
+  return [await requireRecord(sql, KARTS, kartId)];
+};
 
-export const updateRun = (id: string, fields: Partial<Run>, say: Say) =>
-  changeRuns(kartOfRun(id), say, async (sql) => {
+export const updateRun = (id: string, fields: Partial<Run>, message: NoticeMessage) =>
+  changeRuns(kartOfRun(id), message, async (sql) => {
     const before = await updateRecord(sql, RUNS, id, fields);
     return (later) => updateRecord(later, RUNS, id, before);
   });
 
-export const deleteRun = (id: string, say: Say) =>
-  changeRuns(kartOfRun(id), say, (sql) => removeRecords(sql, RUNS, [id]));
+export const deleteRun = (id: string, message: NoticeMessage) =>
+  changeRuns(kartOfRun(id), message, (sql) => removeRecords(sql, RUNS, [id]));

@@ -30,9 +30,10 @@ export function NoticeHost() {
 
   if (!notice) return null;
   const { message, undo } = notice;
+  const done = 'text' in message ? message.text : t(`data.notice.${message.code}`);
   return (
     <Toast
-      text={'text' in message ? message.text : t(`data.notice.${message.code}`)}
+      text={message.also ? `${done}. ${t(`data.notice.${message.also}`)}` : done}
       failure={notice.tone === 'error'}
       action={undo && { label: t('common.undo'), onPress: undo, testID: 'undo' }}
       closeLabel={t('common.close')}

@@ -5,8 +5,6 @@ import { setKnownGood } from '../state/karts';
 /** Makes a setup the kart's known-good one, and says so, along with the end of a target. */
 export function useNameKnownGood() {
   const { t } = useTranslation();
-  return (kart: Kart, setupId: string) => {
-    const said = [t('board.knownGoodSet'), ...(kart.target ? [t('board.targetDropped')] : [])];
-    return setKnownGood(kart.id, setupId, { text: said.join('. ') });
-  };
+  return ({ id, target }: Kart, setupId: string) =>
+    setKnownGood(id, setupId, { text: t('board.knownGoodSet'), also: target ? 'targetDropped' : undefined });
 }

@@ -6,7 +6,6 @@ import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Columns, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
-import { runNotice } from '../../widgets/runNotice';
 import type { Entry } from './useEntries';
 
 type Props = Pick<Entry, 'recommendation'> & {
@@ -34,7 +33,7 @@ export function Verdicts({ kart, recommendation: { ifLeft, source }, wet, busy, 
   const judge = (verdict: Verdict) =>
     run(() => {
       const text = t('board.logged', { name: kart.name, verdict: t(`terms.verdict.${verdict}`) });
-      return logRun({ kartId: kart.id, trackId, tune, verdict, wet }, runNotice(text, t));
+      return logRun({ kartId: kart.id, trackId, tune, verdict, wet }, { text });
     });
 
   return (

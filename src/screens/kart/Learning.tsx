@@ -59,7 +59,7 @@ export function Learning({ kart, runs }: { kart: Kart; runs: readonly Judged[] }
       {kart.target && (
         <Button
           label={t('board.dropTarget', { richness: index(kart.target.richness) })}
-          onPress={() => setTarget(kart.id, null, { text: t('board.targetDropped') })}
+          onPress={() => setTarget(kart.id, null, { code: 'targetDropped' })}
           testID="drop-target"
         />
       )}

@@ -15,7 +15,6 @@ import { EditButtons } from '../../widgets/EditButtons';
 import { Menu } from '../../widgets/Menu';
 import { Page } from '../../widgets/Page';
 import { QuantityField } from '../../widgets/QuantityField';
-import { runNotice } from '../../widgets/runNotice';
 import { useBusy } from '../../widgets/useBusy';
 import { useRunDraft } from './useRunDraft';
 
@@ -32,12 +31,8 @@ export function RunForm({ run }: { run: Run }) {
     forget();
   }
   const save = () =>
-    act(
-      async () =>
-        edited && (await updateRun(run.id, edited, runNotice(t('board.runCorrected'), t))) && back(),
-    );
-  const remove = () =>
-    act(async () => (await deleteRun(run.id, runNotice(t('board.runDeleted'), t))) && back());
+    act(async () => edited && (await updateRun(run.id, edited, { text: t('board.runCorrected') })) && back());
+  const remove = () => act(async () => (await deleteRun(run.id, { text: t('board.runDeleted') })) && back());
   return (
     <Page
       title={t('board.run')}

@@ -97,9 +97,9 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
   'tick the wet track': () => saveWetTrack(true),
   'enter the board air': (at) => boardAirSaver()(at.tune.weather, at.track, false),
   'log a run': (at) =>
-    logRun({ kartId: at.kart, trackId: at.track, tune: at.tune, verdict: 'lean', wet: false }, () => SAID),
-  'correct a run': (at) => updateRun(at.run, { note: at.name }, () => SAID),
-  'delete a run': (at) => deleteRun(at.run, () => SAID),
+    logRun({ kartId: at.kart, trackId: at.track, tune: at.tune, verdict: 'lean', wet: false }, SAID),
+  'correct a run': (at) => updateRun(at.run, { note: at.name }, SAID),
+  'delete a run': (at) => deleteRun(at.run, SAID),
   'save a shared setup': (at) =>
     saveSharedSetup(services().newId(), {
       ...at.tune,

@@ -33,7 +33,6 @@ export const board = {
   acceptTarget: 'Als Ziel für dieses Kart nehmen',
   targetSet: 'Empfehlungen folgen jetzt dem Ziel',
   dropTarget: 'Ziel {{richness}} nicht mehr nutzen',
-  targetDropped: 'Ziel entfernt',
   olderRuns: 'Ältere Läufe zeigen',
   runDeleted: 'Lauf gelöscht',
   deleteKart: 'Kart samt Läufen löschen',
@@ -53,7 +52,6 @@ export const board = {
     'Dieses Kart hat kein bewährtes Setup. Die Antwort kommt von deiner Referenz, die zu einem anderen Motor gehören kann.',
   plotLatest: 'Nur die letzten {{limit}} sind gezeichnet.',
   runCorrected: 'Lauf korrigiert',
-  targetRaised: 'Ziel fetter gestellt, passend zu den Läufen',
   knownGoodSet: 'Empfehlungen folgen jetzt diesem Setup',
   onFuel: 'Für {{fuel}} mit {{oil}} Öl',
 };

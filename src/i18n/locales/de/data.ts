@@ -13,6 +13,8 @@ export const data = {
     partDeleted: 'Teil entfernt',
     partsChanged: 'Teile geändert',
     rulesReset: 'Regellisten zurückgesetzt',
+    targetDropped: 'Ziel entfernt',
+    targetRaised: 'Ziel fetter gestellt, passend zu den Läufen',
     backupSaved: 'Backup erstellt. Bewahre eine Kopie außerhalb dieses Geräts auf.',
     backupFailed: 'Das Backup ließ sich nicht erstellen. Prüfe den freien Speicher und versuche es erneut.',
     backupTooLarge:

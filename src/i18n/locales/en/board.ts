@@ -32,7 +32,6 @@ export const board = {
   acceptTarget: 'Use it as this kart’s target',
   targetSet: 'Advice now follows the target',
   dropTarget: 'Stop using the target {{richness}}',
-  targetDropped: 'Target removed',
   olderRuns: 'Show older runs',
   runDeleted: 'Run deleted',
   deleteKart: 'Delete this kart and its runs',
@@ -52,7 +51,6 @@ export const board = {
     'This kart has no known-good setup. The answer is from your reference, which may be another engine’s.',
   plotLatest: 'Only the latest {{limit}} are drawn.',
   runCorrected: 'Run corrected',
-  targetRaised: 'Target made richer, to match the runs',
   knownGoodSet: 'Advice now follows this setup',
   onFuel: 'For {{fuel}} with {{oil}} oil',
 } as const;

@@ -12,6 +12,8 @@ export const data = {
     partDeleted: 'Part removed',
     partsChanged: 'Parts updated',
     rulesReset: 'Rule lists reset',
+    targetDropped: 'Target removed',
+    targetRaised: 'Target made richer, to match the runs',
     backupSaved: 'Backup made. Keep a copy somewhere other than this device.',
     backupFailed: 'The backup could not be made. Check that there is free storage and try again.',
     backupTooLarge:

@@ -32,7 +32,6 @@ export const board = {
   acceptTarget: 'Usar como objetivo del kart',
   targetSet: 'Los consejos siguen ahora el objetivo',
   dropTarget: 'Dejar de usar el objetivo {{richness}}',
-  targetDropped: 'Objetivo quitado',
   olderRuns: 'Ver tandas anteriores',
   runDeleted: 'Tanda eliminada',
   deleteKart: 'Eliminar este kart y sus tandas',
@@ -52,7 +51,6 @@ export const board = {
     'Este kart no tiene reglaje bueno. La respuesta sale de tu referencia, que puede ser de otro motor.',
   plotLatest: 'Solo se dibujan las últimas {{limit}}.',
   runCorrected: 'Tanda corregida',
-  targetRaised: 'Objetivo enriquecido, según las tandas',
   knownGoodSet: 'Los consejos siguen ahora este reglaje',
   onFuel: 'Para {{fuel}} con {{oil}} de aceite',
 };

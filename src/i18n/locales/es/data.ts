@@ -12,6 +12,8 @@ export const data = {
     partDeleted: 'Pieza quitada',
     partsChanged: 'Piezas actualizadas',
     rulesReset: 'Listas restablecidas',
+    targetDropped: 'Objetivo quitado',
+    targetRaised: 'Objetivo enriquecido, según las tandas',
     backupSaved: 'Copia hecha. Guárdala fuera de este dispositivo.',
     backupFailed: 'No se pudo hacer la copia. Comprueba que hay espacio y reinténtalo.',
     backupTooLarge:

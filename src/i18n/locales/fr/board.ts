@@ -35,7 +35,6 @@ export const board = {
   acceptTarget: 'En faire la cible de ce kart',
   targetSet: 'Les conseils suivent maintenant la cible',
   dropTarget: 'Ne plus utiliser la cible {{richness}}',
-  targetDropped: 'Cible retirée',
   olderRuns: 'Voir les roulages plus anciens',
   runDeleted: 'Roulage supprimé',
   deleteKart: 'Supprimer ce kart et ses roulages',
@@ -55,7 +54,6 @@ export const board = {
     'Ce kart n’a pas de réglage éprouvé. La réponse vient de votre référence, qui peut être celle d’un autre moteur.',
   plotLatest: 'Seuls les {{limit}} derniers sont tracés.',
   runCorrected: 'Roulage corrigé',
-  targetRaised: 'Cible enrichie, d’après les roulages',
   knownGoodSet: 'Les conseils suivent maintenant ce réglage',
   onFuel: 'Pour {{fuel}} avec {{oil}} d’huile',
 };

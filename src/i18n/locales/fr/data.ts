@@ -13,6 +13,8 @@ export const data = {
     partDeleted: 'Pièce retirée',
     partsChanged: 'Pièces mises à jour',
     rulesReset: 'Listes réinitialisées',
+    targetDropped: 'Cible retirée',
+    targetRaised: 'Cible enrichie, d’après les roulages',
     backupSaved: 'Sauvegarde faite. Gardez-en une copie ailleurs que sur cet appareil.',
     backupFailed: 'La sauvegarde a échoué. Vérifiez l’espace libre et réessayez.',
     backupTooLarge:

@@ -35,7 +35,6 @@ export const board = {
   acceptTarget: 'Usala come obiettivo del kart',
   targetSet: 'Ora i consigli seguono l’obiettivo',
   dropTarget: 'Non usare più l’obiettivo {{richness}}',
-  targetDropped: 'Obiettivo rimosso',
   olderRuns: 'Mostra i turni precedenti',
   runDeleted: 'Turno eliminato',
   deleteKart: 'Elimina il kart e i suoi turni',
@@ -55,7 +54,6 @@ export const board = {
     'Questo kart non ha un setup collaudato. La risposta viene dal tuo riferimento, che può essere di un altro motore.',
   plotLatest: 'Sono disegnati solo gli ultimi {{limit}}.',
   runCorrected: 'Turno corretto',
-  targetRaised: 'Obiettivo ingrassato, in base ai turni',
   knownGoodSet: 'Ora i consigli seguono questo setup',
   onFuel: 'Per {{fuel}} con {{oil}} di olio',
 };

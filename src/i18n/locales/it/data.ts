@@ -13,6 +13,8 @@ export const data = {
     partDeleted: 'Pezzo rimosso',
     partsChanged: 'Pezzi aggiornati',
     rulesReset: 'Elenchi ripristinati',
+    targetDropped: 'Obiettivo rimosso',
+    targetRaised: 'Obiettivo ingrassato, in base ai turni',
     backupSaved: 'Backup fatto. Tienine una copia fuori da questo dispositivo.',
     backupFailed: 'Impossibile fare il backup. Controlla lo spazio libero e riprova.',
     backupTooLarge:

@@ -33,7 +33,6 @@ export const board = {
   acceptTarget: 'Usar como alvo deste kart',
   targetSet: 'As recomendações agora seguem o alvo',
   dropTarget: 'Deixar de usar o alvo {{richness}}',
-  targetDropped: 'Alvo removido',
   olderRuns: 'Mostrar saídas anteriores',
   runDeleted: 'Saída apagada',
   deleteKart: 'Apagar este kart e as suas saídas',
@@ -53,7 +52,6 @@ export const board = {
     'Este kart não tem acerto comprovado. A resposta vem da sua referência, que pode ser de outro motor.',
   plotLatest: 'Só as últimas {{limit}} são desenhadas.',
   runCorrected: 'Saída corrigida',
-  targetRaised: 'Alvo enriquecido, conforme as saídas',
   knownGoodSet: 'As recomendações agora seguem este acerto',
   onFuel: 'Para {{fuel}} com {{oil}} de óleo',
 };

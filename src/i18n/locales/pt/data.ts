@@ -13,6 +13,8 @@ export const data = {
     partDeleted: 'Peça removida',
     partsChanged: 'Peças atualizadas',
     rulesReset: 'Listas repostas',
+    targetDropped: 'Alvo removido',
+    targetRaised: 'Alvo enriquecido, conforme as saídas',
     backupSaved: 'Backup feito. Guarde uma cópia fora deste dispositivo.',
     backupFailed: 'Não foi possível fazer o backup. Verifique o espaço livre e tente de novo.',
     backupTooLarge:
