@@ -6,10 +6,13 @@ import { type Store, useStore } from './store';
 
 type KartId = string | null | undefined;
 
+/** The part of the store that advice reads. */
+export type Team = Pick<Store, 'karts' | 'knownGood' | 'runHistories' | 'reference' | 'referenceFitting'>;
+
 const NO_RUNS: Known['runs'] = [];
 
 /** What advice for a setup of this kart, or of none, may rest on. */
-function trustedOf({ reference, karts, knownGood }: Store, kartId: KartId): Trusted {
+function trustedOf({ reference, karts, knownGood }: Team, kartId: KartId): Trusted {
   const kart = karts.find(({ id }) => id === kartId);
   return {
     reference: unlessExample(reference),
@@ -19,10 +22,10 @@ function trustedOf({ reference, karts, knownGood }: Store, kartId: KartId): Trus
 }
 
 /** That, with the kart's runs and what a board with no karts has fitted. */
-export function knownOf(store: Store, kartId: KartId): Known {
-  const { karts, reference, referenceFitting: fitting, runHistories } = store;
+export function knownOf(team: Team, kartId: KartId): Known {
+  const { karts, reference, referenceFitting: fitting, runHistories } = team;
   return {
-    ...trustedOf(store, kartId),
+    ...trustedOf(team, kartId),
     runs: (kartId && runHistories.get(kartId)) || NO_RUNS,
     inReference: karts.length === 0 && fitting && fitting.setupId === reference?.id ? fitting.tune : null,
   };

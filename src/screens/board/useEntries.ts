@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo, useRef } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import type { Model } from '../../core/model';
 import { type Recommendation, type Request, recommend } from '../../core/recommend/recommend';
 import { engineRequest } from '../../core/recommend/standing';
@@ -9,8 +10,8 @@ import type { Setup } from '../../core/records/setup';
 import type { Weather } from '../../core/records/weather';
 import type { Fit } from '../../state/karts';
 import { useModel } from '../../state/model';
-import { type Store, useStore } from '../../state/store';
-import { knownOf } from '../../state/trusted';
+import { useStore } from '../../state/store';
+import { knownOf, type Team } from '../../state/trusted';
 
 export type Entry = {
   id: string;
@@ -26,19 +27,19 @@ export type Entry = {
   fit: Fit | null;
 };
 
-export const subjectsOf = ({ karts, reference }: Store) =>
+export const subjectsOf = ({ karts, reference }: Team) =>
   karts.length === 0 && reference ? [reference] : karts;
 
-function entryOf(subject: Kart | Setup, store: Store, weather: Weather, model: Model): Entry {
+function entryOf(subject: Kart | Setup, team: Team, weather: Weather, model: Model): Entry {
   const kart = 'fitted' in subject ? subject : null;
-  const known = knownOf(store, kart?.id);
+  const known = knownOf(team, kart?.id);
   // With no karts the board answers for the reference, even for the example's.
-  const standing = engineRequest(subject, kart ? known : { ...known, reference: store.reference }, model);
+  const standing = engineRequest(subject, kart ? known : { ...known, reference: team.reference }, model);
   const request = { ...standing, weather };
   const recommendation = recommend(request, model);
   const { advice } = recommendation;
   // The last fitting was for another reference, which may or may not have been the same physical engine.
-  const { referenceFitting: last } = store;
+  const { referenceFitting: last } = team;
   const fittedForAnother = last && last.setupId !== subject.id && isSameEngine(last.tune, subject);
   // Another engine's reference or a baseline is not what this kart has in it.
   const knowsFitted = Boolean(standing.fitted || known.knownGood || (!kart && !fittedForAnother));
@@ -51,13 +52,20 @@ function entryOf(subject: Kart | Setup, store: Store, weather: Weather, model: M
 /** The answer for each kart in this air. One that a write has not changed keeps its identity. */
 export function useEntries(weather: Weather | null): Entry[] {
   const model = useModel();
-  const store = useStore();
+  // Not the whole store, which changes again as each typed air is saved.
+  const team = useStore(
+    useShallow(({ karts, knownGood, runHistories, reference, referenceFitting }) => ({
+      karts,
+      knownGood,
+      runHistories,
+      reference,
+      referenceFitting,
+    })),
+  );
   const last = useRef<Entry[]>([]);
   last.current = useMemo(() => {
-    const entries = weather
-      ? subjectsOf(store).map((subject) => entryOf(subject, store, weather, model))
-      : [];
+    const entries = weather ? subjectsOf(team).map((subject) => entryOf(subject, team, weather, model)) : [];
     return replaceEqualDeep(last.current, entries);
-  }, [store, weather, model]);
+  }, [team, weather, model]);
   return last.current;
 }
