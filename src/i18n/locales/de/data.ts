@@ -52,7 +52,7 @@ export const data = {
     merge: 'Ergänzen',
     replace: 'Ersetzen',
     mergeText:
-      'Fügt hinzu, was diesem Gerät fehlt, und entfernt nichts. Deine Einstellungen, Teile und Regeln bleiben, wie sie sind. Vorhandene Läufe, Ziele und die Wahl des bewährten Setups bleiben, wie sie sind.',
+      'Fügt hinzu, was diesem Gerät fehlt, und entfernt nichts. Deine Einstellungen, Teile und Regeln bleiben, wie sie sind. Vorhandene Läufe, Ziele und die Wahl des bewährten Setups bleiben auch, aber neue Läufe können ein Ziel fetter stellen.',
     nothingNew: 'Alles aus diesem Backup ist schon hier.',
     updated_one: '{{count}} Setup oder Kart wurde im Backup später geändert und übernimmt diese Änderung.',
     updated_other:

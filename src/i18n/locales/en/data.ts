@@ -51,7 +51,7 @@ export const data = {
     merge: 'Merge',
     replace: 'Replace',
     mergeText:
-      'Adds what this device lacks and removes nothing. Your preferences, parts and rules stay as they are. Runs, targets and known-good choices that are already here stay as they are.',
+      'Adds what this device lacks and removes nothing. Your preferences, parts and rules stay as they are. Runs, targets and known-good choices that are already here stay too, but added runs can make a target richer.',
     nothingNew: 'Everything in this backup is already here.',
     updated_one: '{{count}} setup or kart was changed later in the backup, and takes that change.',
     updated_other: '{{count}} setups or karts were changed later in the backup, and take those changes.',

@@ -51,7 +51,7 @@ export const data = {
     merge: 'Combinar',
     replace: 'Sustituir',
     mergeText:
-      'Añade lo que falta en este dispositivo y no quita nada. Tus preferencias, piezas y reglamento no cambian. Las tandas, los objetivos y la elección del reglaje bueno que ya están aquí no cambian.',
+      'Añade lo que falta en este dispositivo y no quita nada. Tus preferencias, piezas y reglamento no cambian. Las tandas, los objetivos y la elección del reglaje bueno que ya están aquí se mantienen, pero las tandas añadidas pueden enriquecer un objetivo.',
     nothingNew: 'Todo lo de esta copia ya está aquí.',
     updated_one: '{{count}} reglaje o kart es más reciente en la copia y se actualiza.',
     updated_other: '{{count}} reglajes o karts son más recientes en la copia y se actualizan.',

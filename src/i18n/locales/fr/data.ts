@@ -52,7 +52,7 @@ export const data = {
     merge: 'Fusionner',
     replace: 'Remplacer',
     mergeText:
-      'Ajoute ce qui manque à cet appareil et ne retire rien. Vos préférences, pièces et règles restent telles quelles. Les roulages, cibles et choix de réglage éprouvé déjà présents restent tels quels.',
+      'Ajoute ce qui manque à cet appareil et ne retire rien. Vos préférences, pièces et règles restent telles quelles. Les roulages, cibles et choix de réglage éprouvé déjà présents restent aussi, mais les roulages ajoutés peuvent enrichir une cible.',
     nothingNew: 'Tout le contenu de cette sauvegarde est déjà là.',
     updated_one:
       '{{count}} réglage ou kart a été modifié plus tard dans la sauvegarde et reprend cette modification.',

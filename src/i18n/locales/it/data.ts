@@ -52,7 +52,7 @@ export const data = {
     merge: 'Unisci',
     replace: 'Sostituisci',
     mergeText:
-      'Aggiunge ciò che manca a questo dispositivo e non toglie nulla. Preferenze, pezzi e regole restano come sono. Turni, obiettivi e scelte del setup collaudato già presenti restano come sono.',
+      'Aggiunge ciò che manca a questo dispositivo e non toglie nulla. Preferenze, pezzi e regole restano come sono. Turni, obiettivi e scelte del setup collaudato già presenti restano, ma i turni aggiunti possono ingrassare un obiettivo.',
     nothingNew: 'Tutto il contenuto di questo backup è già qui.',
     updated_one: '{{count}} setup o kart è stato modificato più tardi nel backup e prende quella modifica.',
     updated_other:

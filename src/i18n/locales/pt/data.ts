@@ -52,7 +52,7 @@ export const data = {
     merge: 'Juntar',
     replace: 'Substituir',
     mergeText:
-      'Adiciona o que falta neste dispositivo e não remove nada. As suas preferências, peças e regras ficam como estão. As saídas, os alvos e a escolha do acerto comprovado que já estão aqui não mudam.',
+      'Adiciona o que falta neste dispositivo e não remove nada. As suas preferências, peças e regras ficam como estão. As saídas, os alvos e a escolha do acerto comprovado que já estão aqui também ficam, mas as saídas adicionadas podem enriquecer um alvo.',
     nothingNew: 'Tudo o que há neste backup já está aqui.',
     updated_one: '{{count}} acerto ou kart foi alterado mais tarde no backup e recebe essa alteração.',
     updated_other:
