@@ -34,3 +34,7 @@ export function knownOf(team: Team, kartId: KartId): Known {
 export const useTrusted = (kartId: KartId) => useStore(useShallow((store) => trustedOf(store, kartId)));
 
 export const useKnown = (kartId: KartId) => useStore(useShallow((store) => knownOf(store, kartId)));
+
+/** The kart whose known-good setup this is. */
+export const useKartTrusting = (setupId: string) =>
+  useStore(({ karts }) => karts.find(({ knownGoodSetupId }) => knownGoodSetupId === setupId));

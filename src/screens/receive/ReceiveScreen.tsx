@@ -2,14 +2,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leanWarnings } from '../../core/mixture/warnings';
 import { chooseSource } from '../../core/recommend/source';
-import { unlessExample } from '../../core/records/exampleId';
 import { readShare, type SharedSetup } from '../../core/sharing/shareCode';
 import { useModel } from '../../state/model';
 import { postNotice } from '../../state/notices';
 import { useSetup } from '../../state/queries';
 import { services } from '../../state/services';
 import { saveSharedSetup, sharedSetupId } from '../../state/sharedSetups';
-import { useStore } from '../../state/store';
+import { useTrusted } from '../../state/trusted';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
@@ -30,11 +29,8 @@ import { useBusy } from '../../widgets/useBusy';
 function SharedPreview({ setup }: { setup: SharedSetup }) {
   const { t } = useTranslation();
   const model = useModel();
-  const reference = useStore((state) => unlessExample(state.reference));
-  const { snapshot: own } = useMemo(
-    () => chooseSource(setup, { reference }, model),
-    [setup, reference, model],
-  );
+  const trusted = useTrusted(null);
+  const { snapshot: own } = useMemo(() => chooseSource(setup, trusted, model), [setup, trusted, model]);
   return (
     <>
       <Panel testID="shared-setup">

@@ -5,6 +5,7 @@ import { isSample } from '../../core/records/weather';
 import { useModel } from '../../state/model';
 import { setReference } from '../../state/setups';
 import { useStore } from '../../state/store';
+import { useKartTrusting } from '../../state/trusted';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Beside } from '../../ui/Layout';
@@ -31,7 +32,7 @@ export function Summary({ setup }: { setup: Setup }) {
   const lean = useLeanWarnings(setup);
   const { origin, isReference } = setup;
   const advised = setup.source === 'recommended' && origin && origin.kind !== 'confirmed';
-  const kart = useStore((state) => state.karts.find((it) => it.knownGoodSetupId === setup.id));
+  const kart = useKartTrusting(setup.id);
   const nameKnownGood = useNameKnownGood();
 
   const confirmAgain = () => (kart ? nameKnownGood(kart, setup.id) : setReference(setup.id));

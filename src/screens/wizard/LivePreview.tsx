@@ -27,10 +27,9 @@ export function LivePreview({ form, saved }: { form: DraftForm; saved: Setup | n
 
   // Until the air is entered, the parts are shown in the other curve's air.
   const air = weather ?? against.tune.weather;
-  const subject =
-    parts && air
-      ? { name: t(weather ? 'wizard.edited' : 'wizard.sameAir'), tune: { ...parts, weather: air } }
-      : null;
+  const subject = parts
+    ? { name: t(weather ? 'wizard.edited' : 'wizard.sameAir'), tune: { ...parts, weather: air } }
+    : null;
   return (
     <Stack gap="xs">
       <MixturePreview compact subject={subject} against={against} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
 import { services } from '../../state/services';
 import { deleteSetup, duplicateSetup, setHidden, setReference } from '../../state/setups';
-import { useStore } from '../../state/store';
+import { useKartTrusting } from '../../state/trusted';
 import { Menu } from '../Menu';
 import { setupName } from './setupName';
 
@@ -12,7 +12,7 @@ export function SetupMenu({ setup, onClose, onDeleted }: Props) {
   const { t } = useTranslation();
   const { id, isReference, hidden } = setup;
   const name = setupName(setup, t);
-  const kart = useStore((state) => state.karts.find(({ knownGoodSetupId }) => knownGoodSetupId === id));
+  const kart = useKartTrusting(id);
   return (
     <Menu
       title={name}
