@@ -42,7 +42,7 @@ test('home keeps its place under a setup, and shows an edit made there', async (
 });
 
 test('a search reaches its oldest match, well past the first screenful', async ({ app, page }) => {
-  const matches = SEASON.setups.filter(({ engineId, name }) => engineId.startsWith('rotax') && name);
+  const matches = SEASON.setups.filter(({ presetId, name }) => presetId.startsWith('rotax') && name);
   expect(matches.length).toBeGreaterThan(25);
   await app.type('search', 'max');
   await expect(await scrollToRow(page, matches[0].name)).toBeInViewport();

@@ -19,7 +19,7 @@ export async function pickLogbook(app: App, content: string | Uint8Array, name =
 export const doubtfulShare = (own: Partial<SharedSetup> = {}) =>
   writeShareCode({
     name: 'From a friend',
-    engineId: 'rotax-senior',
+    presetId: 'rotax-senior',
     evo: true,
     restrictor: null,
     mainJet: 128,

@@ -6,13 +6,13 @@ import { unknownParts } from '../core/mixture/needle';
 import { baselineTune } from '../core/model';
 import { availableMainJets, offeredParts } from '../core/parts/choices';
 import { illegalParts } from '../core/parts/legality';
-import { ENGINE_IDS, TuneSchema } from '../core/records/tune';
+import { PRESET_IDS, TuneSchema } from '../core/records/tune';
 import { buildModel } from './model';
 import { NEEDLES } from './needles';
 
-test.each(ENGINE_IDS)('the baselines of %s are valid, legal and of known dimensions', (engineId) => {
-  for (const evo of MODEL.presets[engineId].evo ? [true, false] : [false]) {
-    const baseline = baselineTune({ engineId, evo, restrictor: null }, MODEL);
+test.each(PRESET_IDS)('the baselines of %s are valid, legal and of known dimensions', (presetId) => {
+  for (const evo of MODEL.presets[presetId].evo ? [true, false] : [false]) {
+    const baseline = baselineTune({ presetId, evo, restrictor: null }, MODEL);
     expect(v.is(TuneSchema, baseline)).toBe(true);
     expect([...illegalParts(baseline, MODEL), ...unknownParts(baseline, MODEL)]).toEqual([]);
   }
@@ -22,7 +22,7 @@ test('the rules bind Rotax engines only, each carburetor by its own lists', () =
   expect(illegalParts(tune({ needle: 'K98', floatWeight: 5.2 }), MODEL)).toEqual(['needle', 'floatWeight']);
   expect(illegalParts(tune({ needle: 'k 57' }), MODEL)).toEqual([]);
   expect(illegalParts(tune({ evo: false }), MODEL)).toEqual(['needle', 'atomizer', 'floatWeight']);
-  expect(illegalParts(tune({ engineId: 'aprilia-rs125', evo: false, needle: 'K21' }), MODEL)).toEqual([]);
+  expect(illegalParts(tune({ presetId: 'aprilia-rs125', evo: false, needle: 'K21' }), MODEL)).toEqual([]);
 });
 
 test("the user's toggles and own parts count for their family only", () => {
@@ -32,7 +32,7 @@ test("the user's toggles and own parts count for their family only", () => {
     { family: 'aprilia', kind: 'needle', value: 'u 16', available: true },
   ];
   const model = buildModel({ law: 'venturi', parts });
-  const aprilia = tune({ engineId: 'aprilia-rs125', evo: false });
+  const aprilia = tune({ presetId: 'aprilia-rs125', evo: false });
   expect(availableMainJets(tune(), model)).not.toContain(130);
   expect(availableMainJets(aprilia, model)).toHaveLength(101);
   expect(offeredParts(tune({ evo: false }), model).needle).toEqual(['K98']);

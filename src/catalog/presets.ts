@@ -1,5 +1,5 @@
 import type { Baseline, Preset, PresetStatus } from '../core/model';
-import type { EngineId, Jetting, Restrictor } from '../core/records/tune';
+import type { Jetting, PresetId, Restrictor } from '../core/records/tune';
 
 /*
  * Every figure here is an estimate or unverified: no maker's jet chart could be opened. Main jets are chosen
@@ -43,7 +43,7 @@ function aprilia(name: string): Preset {
   };
 }
 
-export const PRESETS: Record<EngineId, Preset> = {
+export const PRESETS: Record<PresetId, Preset> = {
   'rotax-senior': rotax('Senior Max', [130, 'estimate'], [170, 'estimate']),
   'rotax-junior': rotax('Junior Max', [130, 'estimate'], [170, 'estimate']),
   'rotax-mini': rotax('Mini Max', [118, 'estimate'], [168, 'weak'], ['exhaust20', 'exhaust22', 'intake19']),

@@ -2,7 +2,7 @@ import { conditionsOf, conditionsRatio } from './mixture/richness';
 import type { Kart, Run, Target } from './records/kart';
 import { isSameFuel } from './records/pick';
 import type { Setup } from './records/setup';
-import type { Fuel, Tune } from './records/tune';
+import type { FuelMix, Tune } from './records/tune';
 
 /** The same jet in the same air, which is another richness once its fuel is corrected. */
 function withLastRun(target: Target, lastRun: Tune): Target {
@@ -13,8 +13,8 @@ function withLastRun(target: Target, lastRun: Tune): Target {
 type KartRecords = { kart: Kart; runs: Run[]; setups: Setup[] };
 
 /** A known-good setup handed its wrong fuel on to what its kart has had recorded since. Returns just that, put right. */
-export function correctFuel({ kart, runs, setups }: KartRecords, wrong: Setup, fuel: Fuel): KartRecords {
-  const corrected = <Item extends Fuel>(item: Item): Item =>
+export function correctFuel({ kart, runs, setups }: KartRecords, wrong: Setup, fuel: FuelMix): KartRecords {
+  const corrected = <Item extends FuelMix>(item: Item): Item =>
     isSameFuel(item, wrong) ? { ...item, ...fuel } : item;
   const withTune = <Item extends { tune: Tune }>(item: Item): Item => ({
     ...item,

@@ -4,19 +4,19 @@ import { adaptSource, chooseSource, confirmedOrigin, type Source } from './recom
 import { exampleId } from './records/exampleId';
 import { NO_RUN_DETAILS, type Run, type Verdict } from './records/kart';
 import { tuneOf } from './records/pick';
+import type { Reading } from './records/reading';
 import type { Setup } from './records/setup';
-import type { Engine, Tune } from './records/tune';
-import type { Weather } from './records/weather';
+import type { EngineType, Tune } from './records/tune';
 
 /** The example's text, in the user's language. */
 export type ExampleWords = Record<'track' | 'morning' | 'rain' | 'note', string> & {
   practice(kart: string): string;
 };
 
-const SENIOR = { name: 'Senior 21', engineId: 'rotax-senior', evo: true, restrictor: null } as const;
-const KARTS: (Engine & { name: string })[] = [
-  { name: 'Mini 7', engineId: 'rotax-mini', evo: true, restrictor: 'exhaust22' },
-  { name: 'Junior 14', engineId: 'rotax-junior', evo: true, restrictor: null },
+const SENIOR = { name: 'Senior 21', presetId: 'rotax-senior', evo: true, restrictor: null } as const;
+const KARTS: (EngineType & { name: string })[] = [
+  { name: 'Mini 7', presetId: 'rotax-mini', evo: true, restrictor: 'exhaust22' },
+  { name: 'Junior 14', presetId: 'rotax-junior', evo: true, restrictor: null },
   SENIOR,
 ];
 
@@ -48,7 +48,7 @@ const TRACK_ID = exampleId('track');
 export function exampleWeekend(now: Date, words: ExampleWords, model: Model) {
   const timeOf = ([hoursAgo]: Session) => new Date(now.getTime() - hoursAgo * 3_600_000).toISOString();
 
-  function airOf(session: Session): Weather {
+  function airOf(session: Session): Reading {
     const [, temperatureC, humidityPct, pressureHpa] = session;
     return {
       kind: 'measured',
@@ -76,7 +76,7 @@ export function exampleWeekend(now: Date, words: ExampleWords, model: Model) {
     id: exampleId(`setup-${key}`),
     name,
     trackId: TRACK_ID,
-    kartId: exampleId(tune.engineId),
+    kartId: exampleId(tune.presetId),
     lapTimeS: null,
     maxSpeedKmh: null,
     isReference: false,
@@ -90,7 +90,7 @@ export function exampleWeekend(now: Date, words: ExampleWords, model: Model) {
 
   function knownGoodOf(kart: (typeof KARTS)[number]): Setup {
     const { tune } = advised(chooseSource(kart, { reference: null }, model), PRACTICE);
-    const setup = setupOf(kart.engineId, words.practice(kart.name), tune, PRACTICE);
+    const setup = setupOf(kart.presetId, words.practice(kart.name), tune, PRACTICE);
     return { ...setup, origin: confirmedOrigin(setup, model.law) };
   }
 
@@ -108,8 +108,8 @@ export function exampleWeekend(now: Date, words: ExampleWords, model: Model) {
     tracks: [{ id: TRACK_ID, name: words.track, lengthM: 1200, ...PLACE, lastWeather: airOf(NOW) }],
     karts: KARTS.map((kart) => ({
       ...kart,
-      id: exampleId(kart.engineId),
-      knownGoodSetupId: exampleId(`setup-${kart.engineId}`),
+      id: exampleId(kart.presetId),
+      knownGoodSetupId: exampleId(`setup-${kart.presetId}`),
       fitted: null,
       target: null,
       createdAt: timeOf(PRACTICE),
@@ -121,7 +121,7 @@ export function exampleWeekend(now: Date, words: ExampleWords, model: Model) {
       ([session, step, verdict, lapTimeS], index): Run => ({
         ...NO_RUN_DETAILS,
         id: exampleId(`run-${index}`),
-        kartId: exampleId(SENIOR.engineId),
+        kartId: exampleId(SENIOR.presetId),
         trackId: TRACK_ID,
         at: timeOf(session),
         tune: { ...tuneOf(reference), mainJet: reference.mainJet + step, weather: airOf(session) },

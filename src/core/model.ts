@@ -1,7 +1,7 @@
 import { STANDARD_PRESSURE_HPA } from './air/pressure';
 import type { PartKind, Rules } from './records/parts';
-import type { Engine, EngineId, Family, Jetting, Law, Restrictor, Tune } from './records/tune';
-import type { Weather } from './records/weather';
+import type { Reading } from './records/reading';
+import type { EngineType, Family, Jetting, Law, PresetId, Restrictor, Tune } from './records/tune';
 
 /** Stamped on each recommendation. Raise it when the same input would give another answer. */
 export const MODEL_VERSION = 1;
@@ -37,7 +37,7 @@ export type Stock = Record<PartKind, ReadonlyMap<string, boolean>>;
 /** The bundled figures and the user's settings that every sum needs. `buildModel` in the catalogue makes one. */
 export type Model = {
   law: Law;
-  presets: Record<EngineId, Preset>;
+  presets: Record<PresetId, Preset>;
   needles: ReadonlyMap<string, Needle>;
   stock: Record<Family, Stock>;
   rules: Rules;
@@ -46,7 +46,7 @@ export type Model = {
 const BASELINE_FUEL_DENSITY = 0.75;
 
 /** The standard day, whose air weighs 1.225 kg/m³. */
-const BASELINE_WEATHER: Weather = {
+const BASELINE_WEATHER: Reading = {
   kind: 'measured',
   temperatureC: 15,
   humidityPct: 0,
@@ -60,19 +60,19 @@ const BASELINE_WEATHER: Weather = {
   caveats: [],
 };
 
-export function baselineOf({ engineId, evo }: Engine, model: Model): Baseline {
-  const preset = model.presets[engineId];
+export function baselineOf({ presetId, evo }: EngineType, model: Model): Baseline {
+  const preset = model.presets[presetId];
   return evo && preset.evo ? preset.evo : preset.nonEvo;
 }
 
 /** The engine's starting point, whose richness index is 1 at every throttle opening. */
-export function baselineTune(engine: Engine, model: Model): Tune {
+export function baselineTune(engine: EngineType, model: Model): Tune {
   return {
-    engineId: engine.engineId,
+    presetId: engine.presetId,
     evo: engine.evo,
     restrictor: engine.restrictor,
     fuelDensity: BASELINE_FUEL_DENSITY,
-    oilPercent: model.presets[engine.engineId].oilPercent,
+    oilPercent: model.presets[engine.presetId].oilPercent,
     ...baselineOf(engine, model).jetting,
     weather: BASELINE_WEATHER,
   };

@@ -7,7 +7,7 @@ import { jettingOf } from './records/pick';
 import { IdSchema } from './records/ranges';
 import { type Setup, SetupSchema } from './records/setup';
 import { type Track, TrackSchema } from './records/track';
-import { type Engine, EngineSchema, type Fuel, type Jetting, type Tune } from './records/tune';
+import { type EngineType, EngineTypeSchema, type FuelMix, type Jetting, type Tune } from './records/tune';
 import {
   DraftNumberSchema,
   FuelDraftSchema,
@@ -27,7 +27,7 @@ export const SetupDraftSchema = v.object({
   step: v.picklist(STEPS),
   name: v.string(),
   kartId: v.nullable(IdSchema),
-  ...EngineSchema.entries,
+  ...EngineTypeSchema.entries,
   ...FuelDraftSchema.entries,
   ...JettingDraftSchema.entries,
   air: AirDraftSchema,
@@ -42,9 +42,13 @@ export const SetupDraftSchema = v.object({
 });
 export type SetupDraft = v.InferOutput<typeof SetupDraftSchema>;
 
-export const engineOf = ({ engineId, evo, restrictor }: Engine): Engine => ({ engineId, evo, restrictor });
+export const typeOf = ({ presetId, evo, restrictor }: EngineType): EngineType => ({
+  presetId,
+  evo,
+  restrictor,
+});
 
-export const fuelAndPartsOf = (tune: Tune): Fuel & Jetting => ({
+export const fuelAndPartsOf = (tune: Tune): FuelMix & Jetting => ({
   fuelDensity: tune.fuelDensity,
   oilPercent: tune.oilPercent,
   ...jettingOf(tune),
@@ -70,7 +74,7 @@ export function draftOfSetup(setup: Setup, track?: Track): SetupDraft {
   const { id, name, kartId, lapTimeS, maxSpeedKmh, weather } = setup;
   return {
     ...UNFILLED,
-    ...engineOf(setup),
+    ...typeOf(setup),
     ...fuelAndPartsOf(setup),
     ...trackFields(track),
     setupId: id,
@@ -83,10 +87,10 @@ export function draftOfSetup(setup: Setup, track?: Track): SetupDraft {
 }
 
 /** After a change of engine: values that were only the old engine's starting ones become the new engine's. */
-export function withStartingValues<Draft extends Partial<Record<keyof (Fuel & Jetting), unknown>>>(
+export function withStartingValues<Draft extends Partial<Record<keyof (FuelMix & Jetting), unknown>>>(
   draft: Draft,
-  before: Fuel & Jetting,
-  after: Fuel & Jetting,
+  before: FuelMix & Jetting,
+  after: FuelMix & Jetting,
 ): Draft {
   const old = new Map<string, unknown>(Object.entries(before));
   const typed = new Map<string, unknown>(Object.entries(draft));
@@ -115,7 +119,7 @@ export function resolveDraft(draft: SetupDraft, model: Model, now: string) {
     review: true,
   };
   const blockedAt = STEPS.find((step) => !complete[step]) ?? null;
-  const parts = fuel && jetting && { ...engineOf(draft), ...fuel, ...jetting };
+  const parts = fuel && jetting && { ...typeOf(draft), ...fuel, ...jetting };
   return { parts, weather, complete, blockedAt, tune: parts && weather && { ...parts, weather } };
 }
 export type ResolvedDraft = ReturnType<typeof resolveDraft>;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { groovesOf } from './mixture/needle';
 import type { Model } from './model';
 import { canonicalPartName } from './parts/names';
-import { type Engine, type Fuel, FuelSchema, type Jetting, JettingSchema } from './records/tune';
+import { type EngineType, type FuelMix, FuelMixSchema, type Jetting, JettingSchema } from './records/tune';
 
 /** A number as a form holds it: null when blank, NaN when it is no number, and not yet checked for range. */
 export const DraftNumberSchema = v.nullable(v.union([v.number(), v.nan()]));
@@ -22,13 +22,13 @@ export const JettingDraftSchema = v.object({
 export type JettingDraft = v.InferOutput<typeof JettingDraftSchema>;
 
 /** Whether it has a restrictor if its model needs one. */
-export function isEngineComplete({ engineId, restrictor }: Engine, model: Model): boolean {
-  return restrictor !== null || model.presets[engineId].restrictors.length === 0;
+export function isEngineComplete({ presetId, restrictor }: EngineType, model: Model): boolean {
+  return restrictor !== null || model.presets[presetId].restrictors.length === 0;
 }
 
 /** Null while a value is missing or out of range. */
-export function resolveFuel(draft: FuelDraft): Fuel | null {
-  const fuel = v.safeParse(FuelSchema, draft);
+export function resolveFuel(draft: FuelDraft): FuelMix | null {
+  const fuel = v.safeParse(FuelMixSchema, draft);
   return fuel.success ? fuel.output : null;
 }
 

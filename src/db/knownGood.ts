@@ -1,9 +1,9 @@
 import { correctFuel } from '../core/correctFuel';
 import type { Sql } from '../core/ports/sql';
 import type { Fitting, Kart } from '../core/records/kart';
-import { fuelOf, isSameEngine, isSameFuel, tuneOf } from '../core/records/pick';
+import { fuelOf, isSameFuel, isSameType, tuneOf } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
-import type { Fuel, Tune } from '../core/records/tune';
+import type { FuelMix, Tune } from '../core/records/tune';
 import { listRuns } from './karts';
 import { requireRecord, rewriteRecords, selectRecords, updateRecord } from './records';
 import type { Undo } from './remove';
@@ -15,7 +15,7 @@ import { KARTS, RUNS, SETUPS } from './tables';
 async function fittingOf(sql: Sql, kart: Kart, setup: Setup): Promise<Fitting> {
   if (kart.fitted) return kart.fitted;
   const { referenceFitting: fitting } = await readSettings(sql);
-  return fitting?.setupId === setup.id && isSameEngine(fitting.tune, setup)
+  return fitting?.setupId === setup.id && isSameType(fitting.tune, setup)
     ? { tune: { ...fitting.tune, ...fuelOf(setup) }, at: fitting.at }
     : { tune: tuneOf(setup), at: setup.updatedAt };
 }
@@ -24,7 +24,12 @@ async function fittingOf(sql: Sql, kart: Kart, setup: Setup): Promise<Fitting> {
  * Naming a setup changes no part in the kart. It is the user's latest word, so a learned target gives way.
  * `fuel` is given when the user has just entered it for this kart.
  */
-export async function markKnownGood(sql: Sql, kartId: string, setupId: string, fuel?: Fuel): Promise<Undo> {
+export async function markKnownGood(
+  sql: Sql,
+  kartId: string,
+  setupId: string,
+  fuel?: FuelMix,
+): Promise<Undo> {
   const kart = await requireRecord(sql, KARTS, kartId);
   const carried = await requireRecord(sql, SETUPS, kart.knownGoodSetupId ?? setupId);
   const { tune, at } = await fittingOf(sql, kart, carried);
@@ -39,7 +44,7 @@ export async function markKnownGood(sql: Sql, kartId: string, setupId: string, f
   };
 }
 
-async function correctStoredFuel(sql: Sql, kart: Kart, wrong: Setup, fuel: Fuel): Promise<void> {
+async function correctStoredFuel(sql: Sql, kart: Kart, wrong: Setup, fuel: FuelMix): Promise<void> {
   const runs = await listRuns(sql, kart.id);
   const setups = await selectRecords(sql, SETUPS, 'WHERE kartId = ?', [kart.id]);
   const corrected = correctFuel({ kart, runs, setups }, wrong, fuel);
@@ -53,7 +58,7 @@ async function correctStoredFuel(sql: Sql, kart: Kart, wrong: Setup, fuel: Fuel)
  * A setup that has moved to another kart or engine says nothing more of this one.
  */
 export async function followKnownGood(sql: Sql, before: Setup, after: Tune & Pick<Setup, 'kartId'>) {
-  const sameEngine = isSameEngine(before, after);
+  const sameEngine = isSameType(before, after);
   for (const kart of await selectRecords(sql, KARTS, 'WHERE knownGoodSetupId = ?', [before.id])) {
     const fitted = await fittingOf(sql, kart, before);
     const stays = sameEngine && before.kartId === after.kartId;

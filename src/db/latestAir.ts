@@ -1,9 +1,9 @@
 import type { Sql } from '../core/ports/sql';
+import type { Reading } from '../core/records/reading';
 import type { Settings } from '../core/records/settings';
-import type { Weather } from '../core/records/weather';
 import { newestSetup } from './setups';
 
-export type LatestAir = { weather: Weather; at: string };
+export type LatestAir = { weather: Reading; at: string };
 
 /** The later of the newest setup's air and the board's, with when it was measured. */
 export async function latestAir(sql: Sql, { boardAir }: Settings): Promise<LatestAir | null> {

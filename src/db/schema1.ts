@@ -30,11 +30,11 @@ export const SCHEMA_1 = [
   `CREATE TABLE setups (
     ${ID}, trackId ${linkTo('tracks')}, kartId ${linkTo('karts')}, parentId ${linkTo('setups')},
     position INTEGER UNIQUE,
-    ${['engineId', 'isReference', 'hidden', 'createdAt'].map(fromData).join(', ')}, ${DATA})`,
+    ${['presetId', 'isReference', 'hidden', 'createdAt'].map(fromData).join(', ')}, ${DATA})`,
   'CREATE UNIQUE INDEX oneReference ON setups (isReference) WHERE isReference = 1',
   'CREATE INDEX setupsByTrack ON setups (trackId, position)',
   'CREATE INDEX setupsByKart ON setups (kartId, position)',
-  'CREATE INDEX setupsByEngine ON setups (engineId, position)',
+  'CREATE INDEX setupsByEngine ON setups (presetId, position)',
   'CREATE INDEX visibleSetups ON setups (position) WHERE hidden = 0',
   'CREATE INDEX setupsByParent ON setups (parentId)',
 
@@ -55,8 +55,8 @@ export const SCHEMA_1 = [
   `CREATE VIEW setupWords AS
     SELECT s.position, s.id, s.trackId, s.kartId, concat_ws(' ',
       s.data ->> 'name', tracks.data ->> 'name', karts.data ->> 'name', s.data ->> 'mainJet',
-      s.engineId, replace(s.engineId, '12', ' 12'),
-      iif(s.engineId LIKE 'rotax%', 'max', NULL), iif(s.data ->> 'evo', 'evo', NULL)) AS words
+      s.presetId, replace(s.presetId, '12', ' 12'),
+      iif(s.presetId LIKE 'rotax%', 'max', NULL), iif(s.data ->> 'evo', 'evo', NULL)) AS words
     FROM setups s LEFT JOIN tracks ON tracks.id = s.trackId LEFT JOIN karts ON karts.id = s.kartId`,
   `CREATE TRIGGER setupAdded AFTER INSERT ON setups BEGIN
     UPDATE setups SET position = (

@@ -49,12 +49,12 @@ test('search follows edits and renames', async () => {
 });
 
 test('an Aprilia is found as people write it', async () => {
-  await createSetup({ ...TUNE, engineId: 'aprilia-rs125', evo: false, mainJet: 165, name: 'Bike' });
+  await createSetup({ ...TUNE, presetId: 'aprilia-rs125', evo: false, mainJet: 165, name: 'Bike' });
   for (const search of ['rs 125', 'RS125', 'apri']) expect(await names({ search })).toEqual(['Bike']);
 });
 
 test('filters combine', async () => {
-  expect(await names({ engineId: 'rotax-junior' })).toEqual(['Été']);
+  expect(await names({ presetId: 'rotax-junior' })).toEqual(['Été']);
   expect(await names({ kartId: KART.id, visibleOnly: true })).toEqual(['Heat 1']);
   expect(await names({ trackId: season.trackId, search: 'fi' })).toEqual(['Final']);
   expect(await names({ evo: false })).toEqual([]);
@@ -86,7 +86,7 @@ test.each(['', 'old'])('pages hold each setup once, by date whenever it was adde
 test('no everyday read scans or sorts the setups, the notes or the log', async () => {
   const statements = [];
   device.intercept = (statement, params) => statements.push([statement, params]);
-  const filters = [{ visibleOnly: true }, { kartId: 'k' }, { trackId: 't' }, { engineId: 'rotax-mini' }];
+  const filters = [{ visibleOnly: true }, { kartId: 'k' }, { trackId: 't' }, { presetId: 'rotax-mini' }];
   for (const filter of [{}, ...filters]) {
     for (const search of ['', 'ge']) await listSetups(db, { ...filter, search }, 20, '1');
   }

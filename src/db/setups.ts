@@ -1,7 +1,7 @@
 import type { Sql } from '../core/ports/sql';
 import { confirmedOrigin } from '../core/recommend/source';
 import type { Setup } from '../core/records/setup';
-import type { EngineId } from '../core/records/tune';
+import type { PresetId } from '../core/records/tune';
 import { columnsOf, fromRow, type Row, requireRecord, selectRecords, updateRecord } from './records';
 import { readSettings } from './settings';
 import { CHANGES, NOTES, SETUPS } from './tables';
@@ -10,7 +10,7 @@ export type SetupFilter = {
   /** Each word must start a word of the name, track, kart, engine or main jet. */
   search?: string;
   kartId?: string | null;
-  engineId?: EngineId | null;
+  presetId?: PresetId | null;
   evo?: boolean;
   trackId?: string | null;
   visibleOnly?: boolean;
@@ -46,7 +46,7 @@ export async function listSetups(
   };
   narrow('setupSearch MATCH ?', search);
   narrow('kartId = ?', filter.kartId);
-  narrow('engineId = ?', filter.engineId);
+  narrow('presetId = ?', filter.presetId);
   narrow('trackId = ?', filter.trackId);
   // A position is too large for a JavaScript number, so it travels as text.
   narrow(`${order} < CAST(? AS INTEGER)`, after);
@@ -68,10 +68,10 @@ export async function newestSetup(sql: Sql, filter: SetupFilter = {}): Promise<S
 }
 
 /** The engines that have a setup, found by hopping along the index. */
-export async function enginesInUse(sql: Sql, engineIds: readonly EngineId[]): Promise<EngineId[]> {
-  const rows = await sql.run<{ value: EngineId }>(
-    'SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM setups WHERE engineId = value)',
-    [JSON.stringify(engineIds)],
+export async function enginesInUse(sql: Sql, presetIds: readonly PresetId[]): Promise<PresetId[]> {
+  const rows = await sql.run<{ value: PresetId }>(
+    'SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM setups WHERE presetId = value)',
+    [JSON.stringify(presetIds)],
   );
   return rows.map((row) => row.value);
 }

@@ -1,7 +1,7 @@
 import { isElsewhere } from '../core/atTrack';
 import type { Sql } from '../core/ports/sql';
+import type { Reading } from '../core/records/reading';
 import { nameKey, type Track } from '../core/records/track';
-import type { Weather } from '../core/records/weather';
 import {
   IN_LIST,
   insertRecords,
@@ -39,7 +39,7 @@ export async function findOrCreateTrack(sql: Sql, name: string, newId: () => str
 }
 
 /** Keeps a reading as the track's last, unless the track already has a later one. */
-export async function rememberReading(sql: Sql, trackId: string, weather: Weather): Promise<void> {
+export async function rememberReading(sql: Sql, trackId: string, weather: Reading): Promise<void> {
   const track = await requireRecord(sql, TRACKS, trackId);
   const lastAt = track.lastWeather?.observedAt;
   const isOlder = lastAt && weather.observedAt && Date.parse(weather.observedAt) < Date.parse(lastAt);

@@ -1,6 +1,6 @@
 import { isElsewhere } from '../core/atTrack';
 import type { Sql } from '../core/ports/sql';
-import type { Weather } from '../core/records/weather';
+import type { Reading } from '../core/records/reading';
 import { findRecord, rewriteRecords } from '../db/records';
 import type { Undo } from '../db/remove';
 import { readSettings, writeSettings } from '../db/settings';
@@ -10,7 +10,7 @@ import { timestamp } from './services';
 import { write } from './write';
 
 /** Air from another height than the track's is not that track's. */
-async function keepAir(sql: Sql, weather: Weather, trackId: string | null): Promise<Undo> {
+async function keepAir(sql: Sql, weather: Reading, trackId: string | null): Promise<Undo> {
   const { boardAir } = await readSettings(sql);
   const track = trackId ? await findRecord(sql, TRACKS, trackId) : null;
   const here = track && !isElsewhere(weather, track) ? track : null;
@@ -28,7 +28,7 @@ async function keepAir(sql: Sql, weather: Weather, trackId: string | null): Prom
  */
 export function boardAirSaver() {
   let takeBack: Undo | null = null;
-  return (weather: Weather | null, trackId: string | null, amends: boolean) =>
+  return (weather: Reading | null, trackId: string | null, amends: boolean) =>
     write(async (sql) => {
       if (amends) await takeBack?.(sql);
       takeBack = weather && (await keepAir(sql, weather, trackId));

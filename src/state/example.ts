@@ -1,7 +1,7 @@
 import { EXAMPLE_KART_NAMES, type ExampleWords, exampleWeekend } from '../core/example';
 import type { Sql } from '../core/ports/sql';
 import { EXAMPLE_PREFIX } from '../core/records/exampleId';
-import { isSample } from '../core/records/weather';
+import { isSample } from '../core/records/reading';
 import { IN_LIST } from '../db/records';
 import { insertMissing, removeRecords, type Undo } from '../db/remove';
 import { readSettings, writeSettings } from '../db/settings';

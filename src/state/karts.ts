@@ -1,7 +1,7 @@
 import type { Sql } from '../core/ports/sql';
 import type { Kart } from '../core/records/kart';
-import type { Engine, Tune } from '../core/records/tune';
-import { engineOf } from '../core/setupDraft';
+import type { EngineType, Tune } from '../core/records/tune';
+import { typeOf } from '../core/setupDraft';
 import { markKnownGood } from '../db/knownGood';
 import { findRecords, insertRecords, requireRecord, rewriteRecords, updateRecord } from '../db/records';
 import { removeRecords } from '../db/remove';
@@ -11,11 +11,11 @@ import type { NoticeMessage } from './notices';
 import { services, timestamp } from './services';
 import { write, writeUndoable } from './write';
 
-export const createKart = (name: string, engine: Engine, knownGoodSetupId: string | null) =>
+export const createKart = (name: string, engine: EngineType, knownGoodSetupId: string | null) =>
   write(async (sql) => {
     const id = services().newId();
     const blank = { knownGoodSetupId: null, fitted: null, target: null, createdAt: timestamp() };
-    await insertRecords(sql, KARTS, [{ id, name: name.trim(), ...engineOf(engine), ...blank }]);
+    await insertRecords(sql, KARTS, [{ id, name: name.trim(), ...typeOf(engine), ...blank }]);
     if (knownGoodSetupId) await markKnownGood(sql, id, knownGoodSetupId);
   });
 

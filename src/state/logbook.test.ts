@@ -34,7 +34,7 @@ test.each([
   const { records, badRows, waiting } = await plan(text);
   expect({ badRows, waiting }).toEqual({ badRows: [], waiting: 0 });
   expect(records.setups).toHaveLength(1);
-  expect(records.setups[0]).toMatchObject({ engineId: 'rotax-senior', evo: true, mainJet: 128 });
+  expect(records.setups[0]).toMatchObject({ presetId: 'rotax-senior', evo: true, mainJet: 128 });
   expect(records.setups[0].weather.temperatureC).toBeCloseTo(20);
   expect(records.setups[0].weather.pressureHpa).toBeCloseTo(1013.2, 1);
 });

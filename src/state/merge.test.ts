@@ -72,7 +72,7 @@ describe.each(['first', 'second'])('merged on the %s phone', (merger) => {
   });
 
   test('one that has moved to another engine is known-good no longer', async () => {
-    await merged(nameKnownGood, (id) => updateSetup(id, { ...TUNE, engineId: 'rotax-junior' }), merger);
+    await merged(nameKnownGood, (id) => updateSetup(id, { ...TUNE, presetId: 'rotax-junior' }), merger);
     expect(store().karts).toMatchObject([{ knownGoodSetupId: null, fitted: { tune: { mainJet: 125 } } }]);
   });
 });

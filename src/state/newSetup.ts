@@ -3,11 +3,11 @@ import { baselineTune } from '../core/model';
 import { engineRequest } from '../core/recommend/standing';
 import { isExample, unlessExample } from '../core/records/exampleId';
 import type { Kart } from '../core/records/kart';
-import { isSameEngine } from '../core/records/pick';
+import { isSameType } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
 import type { Track } from '../core/records/track';
-import type { Engine } from '../core/records/tune';
-import { engineOf, fuelAndPartsOf, type SetupDraft, trackFields, UNFILLED } from '../core/setupDraft';
+import type { EngineType } from '../core/records/tune';
+import { fuelAndPartsOf, type SetupDraft, trackFields, typeOf, UNFILLED } from '../core/setupDraft';
 import { currentModel } from './model';
 import { loadLastSetup } from './queries';
 import { useStore } from './store';
@@ -19,8 +19,8 @@ const lastOwnSetup = async (filter?: Parameters<typeof loadLastSetup>[0]) =>
 const ownReference = () => unlessExample(useStore.getState().reference);
 
 /** That engine's last fuel, oil and parts, or else its baseline's. */
-export async function startingValues(engine: Engine) {
-  const last = await lastOwnSetup({ engineId: engine.engineId, evo: engine.evo });
+export async function startingValues(engine: EngineType) {
+  const last = await lastOwnSetup({ presetId: engine.presetId, evo: engine.evo });
   return fuelAndPartsOf(last ?? baselineTune(engine, currentModel()));
 }
 
@@ -31,13 +31,13 @@ function valuesInKart(kart: Kart) {
 }
 
 /** The default engine, or else the reference's, with the carburetor that it last had. Evo at first. */
-async function startingEngine(): Promise<Engine> {
+async function startingEngine(): Promise<EngineType> {
   const { preferences } = useStore.getState();
   const reference = ownReference();
-  const engineId =
-    preferences.defaultEngineId ?? reference?.engineId ?? (await lastOwnSetup())?.engineId ?? 'rotax-senior';
-  const known = reference?.engineId === engineId ? reference : await lastOwnSetup({ engineId });
-  return { engineId, evo: known?.evo ?? currentModel().presets[engineId].evo !== null, restrictor: null };
+  const presetId =
+    preferences.defaultEngineId ?? reference?.presetId ?? (await lastOwnSetup())?.presetId ?? 'rotax-senior';
+  const known = reference?.presetId === presetId ? reference : await lastOwnSetup({ presetId });
+  return { presetId, evo: known?.evo ?? currentModel().presets[presetId].evo !== null, restrictor: null };
 }
 
 /** Only a track remembers the kind of pressure; without one the user is asked again. */
@@ -47,10 +47,8 @@ export function placeOf({ weather }: Setup, track?: Track) {
 }
 
 /** The reference's kart, if no other could be meant: advice from its setup must heed its runs. */
-function onlyKartOf(engine: Engine): Kart | undefined {
-  const [kart, another] = useStore
-    .getState()
-    .karts.filter((it) => isSameEngine(it, engine) && !isExample(it));
+function onlyKartOf(engine: EngineType): Kart | undefined {
+  const [kart, another] = useStore.getState().karts.filter((it) => isSameType(it, engine) && !isExample(it));
   return !another && kart?.id === ownReference()?.kartId ? kart : undefined;
 }
 
@@ -58,7 +56,7 @@ function onlyKartOf(engine: Engine): Kart | undefined {
 export async function newSetupDraft(kartId?: string): Promise<SetupDraft> {
   const { karts, tracks } = useStore.getState();
   const kart = karts.find(({ id }) => id === kartId);
-  const engine = kart ? engineOf(kart) : await startingEngine();
+  const engine = kart ? typeOf(kart) : await startingEngine();
   const last = await lastOwnSetup();
   const track = tracks.find(({ id }) => id === last?.trackId);
   return {

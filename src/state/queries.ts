@@ -5,7 +5,7 @@ import {
   useInfiniteQuery,
   usePrefetchInfiniteQuery,
 } from '@tanstack/react-query';
-import { ENGINE_IDS, type EngineId } from '../core/records/tune';
+import { PRESET_IDS, type PresetId } from '../core/records/tune';
 import { findRecord, findRecords } from '../db/records';
 import {
   enginesInUse,
@@ -92,8 +92,8 @@ export const useChanges = (setupId: string) =>
   useDatabaseQuery(['changes', setupId], (sql) => listChanges(sql, setupId));
 
 /** The newest setup, of one engine if that is given. For a form's starting values. */
-export const loadLastSetup = (filter: { engineId?: EngineId; evo?: boolean } = {}) =>
+export const loadLastSetup = (filter: { presetId?: PresetId; evo?: boolean } = {}) =>
   newestSetup(services().db, filter);
 
 export const useEnginesInUse = () =>
-  useDatabaseQuery(['enginesInUse'], (sql) => enginesInUse(sql, ENGINE_IDS));
+  useDatabaseQuery(['enginesInUse'], (sql) => enginesInUse(sql, PRESET_IDS));

@@ -93,7 +93,7 @@ test('a value out of range is never stored', async () => {
 
 test('a known-good setup that moves to another engine stops being known-good', async () => {
   const { reference } = await fillSeason();
-  await updateSetup(reference, { ...TUNE, engineId: 'rotax-dd2' });
+  await updateSetup(reference, { ...TUNE, presetId: 'rotax-dd2' });
   expect(store().karts[0].knownGoodSetupId).toBeNull();
 });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { isSameEngine } from '../core/records/pick';
+import { isSameType } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
-import type { Engine } from '../core/records/tune';
+import type { EngineType } from '../core/records/tune';
 import { useSetupList } from '../state/queries';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -9,14 +9,14 @@ import { Field } from '../ui/Field';
 import { Inline } from '../ui/Layout';
 import { setupName } from './setup/setupName';
 
-type Props = { engine: Engine; kartId?: string; value: string | null; onChange: (setup: Setup) => void };
+type Props = { engine: EngineType; kartId?: string; value: string | null; onChange: (setup: Setup) => void };
 
 /** The setups of this engine that no other kart has. */
 export function KnownGoodChoice({ engine, kartId, value, onChange }: Props) {
   const { t } = useTranslation();
-  const list = useSetupList({ engineId: engine.engineId, evo: engine.evo });
+  const list = useSetupList({ presetId: engine.presetId, evo: engine.evo });
   const setups =
-    list.data?.filter((setup) => isSameEngine(setup, engine) && (!setup.kartId || setup.kartId === kartId)) ??
+    list.data?.filter((setup) => isSameType(setup, engine) && (!setup.kartId || setup.kartId === kartId)) ??
     [];
   return (
     <Field label={t('board.knownGood')} hint={value ? undefined : t('board.noKnownGood')}>

@@ -1,4 +1,4 @@
-import type { AirReading, Weather } from '../records/weather';
+import type { AirFigures, Reading } from '../records/reading';
 import { dewPointFromHumidity, vapourPressureHpa } from './humidity';
 import { localPressureOf, seaLevelPressureOf } from './pressure';
 
@@ -55,7 +55,7 @@ export type Air = {
   dewPointC: number | null;
 };
 
-export function computeAir(reading: AirReading): Air {
+export function computeAir(reading: AirFigures): Air {
   const { temperatureC, humidityPct } = reading;
   const localPressureHpa = localPressureOf(reading);
   const vapourHpa = vapourPressureHpa(temperatureC, humidityPct);
@@ -72,7 +72,7 @@ export function computeAir(reading: AirReading): Air {
   };
 }
 
-export function airDensityOf(weather: Weather): number {
+export function airDensityOf(weather: Reading): number {
   return weather.kind === 'density'
     ? weather.airDensity
     : moistAirDensity(weather.temperatureC, weather.humidityPct, localPressureOf(weather));

@@ -1,4 +1,4 @@
-import type { AirReading } from '../records/weather';
+import type { AirFigures } from '../records/reading';
 
 export const STANDARD_PRESSURE_HPA = 1013.25;
 
@@ -14,7 +14,7 @@ function seaLevelFromLocal(localHpa: number, altitudeM: number): number {
   return localFromSeaLevel(localHpa, -altitudeM);
 }
 
-export type PressureReading = Pick<AirReading, 'pressureHpa' | 'pressureKind' | 'altitudeM'>;
+export type PressureReading = Pick<AirFigures, 'pressureHpa' | 'pressureKind' | 'altitudeM'>;
 
 export function localPressureOf({ pressureHpa, pressureKind, altitudeM }: PressureReading): number {
   return pressureKind === 'local' ? pressureHpa : localFromSeaLevel(pressureHpa, altitudeM);

@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import { relativeFromDensity } from '../air/density';
 import { dewPointFromHumidity } from '../air/humidity';
-import type { Track } from '../records/track';
 import {
   isSample,
   PRESSURE_KINDS,
   type PressureKind,
   ProvenanceSchema,
-  type Weather,
-} from '../records/weather';
+  type Reading,
+} from '../records/reading';
+import type { Track } from '../records/track';
 import { reportedHumidity } from '../weather/dewPoint';
 import type { Metar } from '../weather/metar';
 import { PRESSURE_KIND_MATTERS_ABOVE_M } from './pressureCheck';
@@ -74,7 +74,7 @@ const chosenKind = ({ altitudeM, pressureKind }: Place) =>
  * Where a reading was taken. A station's kind of pressure says nothing of the team's barometer. A sea-level
  * figure at a wrong altitude gives a wrong jet, so that kind is asked again unless the team is `stillThere`.
  */
-export function placeOfReading(weather: Weather | undefined, stillThere: boolean): Place | null {
+export function placeOfReading(weather: Reading | undefined, stillThere: boolean): Place | null {
   if (weather?.kind !== 'measured') return null;
   const { altitudeM, source, pressureKind } = weather;
   // The example's place is made up too. A sample station's reading is moved to the user's real altitude.
@@ -101,7 +101,7 @@ export function atPlace(draft: AirDraft, place: Place): AirDraft {
 }
 
 /** A form that resolves to exactly this weather until something in it is changed. */
-export function airDraftFrom(weather: Weather, previous = blankAirDraft()): AirDraft {
+export function airDraftFrom(weather: Reading, previous = blankAirDraft()): AirDraft {
   const provenance = v.parse(ProvenanceSchema, weather);
   if (weather.kind === 'density') {
     const { airDensity } = weather;
@@ -125,7 +125,7 @@ export function airDraftFrom(weather: Weather, previous = blankAirDraft()): AirD
 export function withMetar(
   draft: AirDraft,
   metar: Metar,
-  age: Pick<Weather, 'observedAt' | 'caveats'>,
+  age: Pick<Reading, 'observedAt' | 'caveats'>,
 ): AirDraft {
   const { temperatureC, humidityPct, seaLevelPressureHpa: pressureHpa } = metar;
   const values = { ...NO_VALUES, temperatureC, humidityPct, pressureHpa, altitudeM: draft.values.altitudeM };

@@ -1,5 +1,5 @@
 import { type PressureReading, seaLevelPressureOf } from '../air/pressure';
-import type { PressureKind } from '../records/weather';
+import type { PressureKind } from '../records/reading';
 import { inRange } from '../units/quantities';
 import { UNITS } from '../units/units';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { computeAir } from '../air/density';
-import { WeatherSchema } from '../records/weather';
+import { ReadingSchema } from '../records/reading';
 import { readMetar } from '../weather/metar';
 import {
   AIR_MODES,
@@ -130,7 +130,7 @@ describe('a filled form', () => {
   test.each([
     STATION,
     { ...STATION, source: 'manual', altitudeM: 10, stationName: null, stationDistanceKm: null },
-    v.parse(WeatherSchema, { ...STATION, kind: 'density', source: 'manual', airDensity: 1.1234567890123 }),
+    v.parse(ReadingSchema, { ...STATION, kind: 'density', source: 'manual', airDensity: 1.1234567890123 }),
   ])('resolves to what filled it, also after being stored: %#', (weather) => {
     const stored = v.parse(AirDraftSchema, JSON.parse(JSON.stringify(airDraftFrom(weather))));
     expect(resolve(stored).weather).toEqual(weather);
@@ -176,7 +176,7 @@ test('any form gives a weather that can be stored, or says why not', () => {
         const { ok, weather, problems } = resolve(draft);
         const seaLevel = weather?.kind === 'measured' ? computeAir(weather).seaLevelPressureHpa : 1000;
         const sound = ok
-          ? v.is(WeatherSchema, weather) && seaLevel >= 850 && seaLevel <= 1085
+          ? v.is(ReadingSchema, weather) && seaLevel >= 850 && seaLevel <= 1085
           : problems.length > 0;
         return sound && v.is(AirDraftSchema, draft);
       },

@@ -1,6 +1,6 @@
 import { densityFromDensityAltitude, densityFromRelative } from '../air/density';
 import type { PressureReading } from '../air/pressure';
-import type { Provenance, Weather } from '../records/weather';
+import type { Provenance, Reading } from '../records/reading';
 import { inRange } from '../units/quantities';
 import { reportedHumidity } from '../weather/dewPoint';
 import { AIR_MODE_FIELDS, type AirDraft, type AirField, isAsFilled, pressureKindOf } from './draft';
@@ -11,7 +11,7 @@ export type AirProblem =
   | { code: 'dewPointAboveTemperature' | 'pressureKindMissing' }
   | ({ code: 'pressureDoubt' } & PressureDoubt);
 
-export type ResolvedAir = { ok: true; weather: Weather } | { ok: false; problems: AirProblem[] };
+export type ResolvedAir = { ok: true; weather: Reading } | { ok: false; problems: AirProblem[] };
 
 function usable({ values }: AirDraft, field: AirField): number | null {
   const value = values[field];

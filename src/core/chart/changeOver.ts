@@ -1,7 +1,7 @@
 import type { Model } from '../model';
 import { type Request, recommendMainJet } from '../recommend/recommend';
 import { RANGES } from '../records/ranges';
-import type { Weather } from '../records/weather';
+import type { Reading } from '../records/reading';
 
 /** Halvings of the range: enough to place a change-over within 0.001 °C. */
 const HALVINGS = 17;
@@ -27,7 +27,7 @@ export function changeOver(request: Request, model: Model): ChangeOver | null {
   const along = weather.kind === 'measured' ? 'temperatureC' : 'airDensity';
   const today = weather.kind === 'measured' ? weather.temperatureC : weather.airDensity;
   const jetAt = (value: number) => {
-    const moved: Weather = { ...weather, [along]: value };
+    const moved: Reading = { ...weather, [along]: value };
     return recommendMainJet({ ...request, weather: moved }, model).chosen?.jet ?? null;
   };
   const jet = jetAt(today);

@@ -3,11 +3,11 @@ import type { Model } from '../model';
 import { type Request, recommend } from '../recommend/recommend';
 import type { UnitSystem } from '../records/preferences';
 import { RANGES } from '../records/ranges';
-import type { Weather } from '../records/weather';
+import type { Reading } from '../records/reading';
 import { unitOf } from '../units/quantities';
 
-export type MeasuredWeather = Extract<Weather, { kind: 'measured' }>;
-export type MeasuredRequest = Request & { weather: MeasuredWeather };
+export type MeasuredReading = Extract<Reading, { kind: 'measured' }>;
+export type MeasuredRequest = Request & { weather: MeasuredReading };
 
 export const CHART_AXES = ['pressureHpa', 'altitudeM'] as const;
 export type ChartAxis = (typeof CHART_AXES)[number];
@@ -33,7 +33,7 @@ function ticks(field: keyof typeof SCALES, today: number, units: UnitSystem): nu
 }
 
 /** Along altitude the weather stays the same, which means the same sea-level pressure. */
-function weatherAt(today: MeasuredWeather, axis: ChartAxis, value: number): MeasuredWeather {
+function weatherAt(today: MeasuredReading, axis: ChartAxis, value: number): MeasuredReading {
   if (axis === 'pressureHpa' || value === today.altitudeM) return { ...today, [axis]: value };
   const pressureHpa = localPressureOf({
     pressureHpa: seaLevelPressureOf(today),
@@ -44,7 +44,7 @@ function weatherAt(today: MeasuredWeather, axis: ChartAxis, value: number): Meas
 }
 
 export type ChartCell = {
-  weather: MeasuredWeather;
+  weather: MeasuredReading;
   /** Null when no jet at hand is safe. */
   jet: number | null;
   clip: number | null;

@@ -70,5 +70,5 @@ export class Collector {
   }
 }
 
-const kartKey = ({ name, engineId, evo, restrictor }: NonNullable<Entry['kart']>) =>
-  `${engineId} ${evo} ${restrictor} ${nameKey(name)}`;
+const kartKey = ({ name, presetId, evo, restrictor }: NonNullable<Entry['kart']>) =>
+  `${presetId} ${evo} ${restrictor} ${nameKey(name)}`;

@@ -1,4 +1,4 @@
-import { PRESSURE_KINDS, type PressureKind } from '../records/weather';
+import { PRESSURE_KINDS, type PressureKind } from '../records/reading';
 import { SPELLINGS, TYPED_UNITS } from '../typing/otherUnits';
 import { unitOf } from '../units/quantities';
 import type { UnitId } from '../units/units';

@@ -6,7 +6,7 @@ import type { Tune } from '../records/tune';
 
 const owners = {
   track: v.nullable(v.omit(TrackSchema, ['lastWeather'])),
-  kart: v.nullable(v.pick(KartSchema, ['id', 'name', 'engineId', 'evo', 'restrictor', 'createdAt'])),
+  kart: v.nullable(v.pick(KartSchema, ['id', 'name', 'presetId', 'evo', 'restrictor', 'createdAt'])),
 };
 
 /** One row of a logbook: a setup with its notes, or a run, and the track and kart that it names. */

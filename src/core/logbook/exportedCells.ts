@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { airDensityOf } from '../air/density';
-import type { Weather } from '../records/weather';
+import type { Reading } from '../records/reading';
 import { bareNumbers } from '../typing/numbers';
 import { roundTo } from '../units/quantities';
 import { UNITS } from '../units/units';
@@ -17,7 +17,7 @@ const yesOrNo = (flag: boolean) => (flag ? 'yes' : 'no');
 
 /** What an entry shows in each column, with numbers still in storage units. */
 export function valuesOf(entry: Entry): Values {
-  const { engineId, evo, restrictor, weather, ...parts } = tuneOfEntry(entry);
+  const { presetId, evo, restrictor, weather, ...parts } = tuneOfEntry(entry);
   const own =
     'run' in entry
       ? { ...entry.run, wet: yesOrNo(entry.run.wet) }
@@ -34,7 +34,7 @@ export function valuesOf(entry: Entry): Values {
     kart: entry.kart?.name,
     track: entry.track?.name,
     lengthM: entry.track?.lengthM,
-    engine: ENGINE_NAMES[engineId].name,
+    engine: ENGINE_NAMES[presetId].name,
     evo: yesOrNo(evo),
     restrictor: restrictor && RESTRICTOR_NAMES[restrictor],
     airDensity: airDensityOf(weather),
@@ -64,7 +64,7 @@ function recordIn(cell: string | undefined) {
 const SAME_AIR_WITHIN = 1e-4;
 
 /** Air that was stale, distant or made up is still so when another cell of its row has been edited. */
-export function withExportedMarks(weather: Weather, recordCell: string): Weather {
+export function withExportedMarks(weather: Reading, recordCell: string): Reading {
   const entry = recordIn(recordCell)?.entry;
   const exported = entry && tuneOfEntry(entry).weather;
   return exported && Math.abs(airDensityOf(exported) - airDensityOf(weather)) < SAME_AIR_WITHIN

@@ -1,6 +1,6 @@
 import type { Verdict } from '../records/kart';
-import type { EngineId, Restrictor } from '../records/tune';
-import type { PressureKind } from '../records/weather';
+import type { PressureKind } from '../records/reading';
+import type { PresetId, Restrictor } from '../records/tune';
 import type { UnitId } from '../units/units';
 import type { Mark } from './cells';
 import type { DateOrder } from './dates';
@@ -14,7 +14,7 @@ type AnswerTo = {
   dateOrder: DateOrder;
   unit: UnitId;
   mark: Mark;
-  engine: EngineId | 'skip';
+  engine: PresetId | 'skip';
   evo: Generation;
   restrictor: Restrictor;
   altitude: never;

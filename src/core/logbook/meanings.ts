@@ -1,6 +1,6 @@
 import { PLUG_COLOURS, VERDICTS } from '../records/kart';
-import { ENGINE_IDS, type EngineId, RESTRICTORS, type Restrictor } from '../records/tune';
-import { PRESSURE_KINDS, type PressureKind } from '../records/weather';
+import { PRESSURE_KINDS, type PressureKind } from '../records/reading';
+import { PRESET_IDS, type PresetId, RESTRICTORS, type Restrictor } from '../records/tune';
 import { dictionary, fold } from './words';
 
 // What the words in a logbook's cells mean, in the app's six languages (model-translated).
@@ -78,7 +78,7 @@ export const restrictorOf = dictionary(RESTRICTORS, {
 });
 
 /** Each engine's name in an export, and the words that tell it from the others. */
-export const ENGINE_NAMES: Record<EngineId, { name: string; telltale: RegExp }> = {
+export const ENGINE_NAMES: Record<PresetId, { name: string; telltale: RegExp }> = {
   'rotax-senior': { name: 'Rotax Senior Max', telltale: /\b(?:senior(?:s|es|en)?|sr|snr)(?:max)?\b/ },
   'rotax-junior': { name: 'Rotax Junior Max', telltale: /\b(?:junior(?:s|es|en)?|jr|jnr)(?:max)?\b/ },
   'rotax-mini': { name: 'Rotax Mini Max', telltale: /\bmini(?:max)?\b/ },
@@ -97,9 +97,9 @@ const HARMLESS = new RegExp(
 );
 
 /** The one engine that the text names and nothing else, if there is one. */
-export function engineIn(text: string): EngineId | undefined {
+export function engineIn(text: string): PresetId | undefined {
   const words = fold(text);
-  return ENGINE_IDS.find((id) => {
+  return PRESET_IDS.find((id) => {
     const rest = words.replace(ENGINE_NAMES[id].telltale, ' ');
     return rest !== words && rest.replace(HARMLESS, '').trim() === '';
   });

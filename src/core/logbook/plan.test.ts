@@ -43,7 +43,7 @@ test.each([
       wet: true,
       note: '',
       tune: {
-        engineId: 'rotax-senior',
+        presetId: 'rotax-senior',
         evo: false,
         mainJet: 165,
         clip: 3,

@@ -1,7 +1,7 @@
 import type { Model } from '../model';
-import { isSameEngine } from '../records/pick';
+import { isSameType } from '../records/pick';
 import { nameKey } from '../records/track';
-import type { Engine } from '../records/tune';
+import type { EngineType } from '../records/tune';
 import type { UnitId } from '../units/units';
 import { Collector, type Existing, type NewRecords } from './collect';
 import { type Entry, idOfEntry } from './entry';
@@ -15,7 +15,7 @@ import {
   questionId,
 } from './findings';
 import { namesSummary } from './meanings';
-import { type Known, type Reading, readEntry } from './readEntry';
+import { type Above, type Known, readEntry } from './readEntry';
 import { RowReader, type SheetContext } from './rowReader';
 import type { Sheet } from './sheet';
 import { firstSpellings } from './spellings';
@@ -62,12 +62,12 @@ export function* planImport(sheet: Sheet, answers: Answers, context: ImportConte
   const found: SheetContext = { ...(yield* stretch(0, 0.1, survey(sheet))), columns, indexOf, answers };
   const known: Known = { ...context, karts: byName(context.karts), tracks: byName(context.tracks) };
   const spell = { kart: firstSpellings(context.karts), track: firstSpellings(context.tracks) };
-  const reading: Reading = { dateCell: '', seen: new Map(), spell, index: 0 };
+  const reading: Above = { dateCell: '', seen: new Map(), spell, index: 0 };
   const collector = new Collector(context);
   const questions = new Map<string, Question>();
   const fills = new Map<string, { fill: Fill; rows: number }>();
   /** The engine of each kart that the file brings, which its later rows must agree with. */
-  const newKarts = new Map<string, Engine>();
+  const newKarts = new Map<string, EngineType>();
   const plan: Omit<Plan, 'records' | 'questions' | 'fills'> = {
     samples: [],
     assumed: new Map(),
@@ -98,7 +98,7 @@ export function* planImport(sheet: Sheet, answers: Answers, context: ImportConte
     if (!kart) return;
     const first = newKarts.get(kart.id) ?? kart;
     newKarts.set(kart.id, first);
-    if (!isSameEngine(first, kart)) row.problems.push({ code: 'kartHasOtherEngine', cell: kart.name });
+    if (!isSameType(first, kart)) row.problems.push({ code: 'kartHasOtherEngine', cell: kart.name });
   }
 
   function readTeamRow(line: number, cells: string[]) {

@@ -1,29 +1,29 @@
 import type { Model } from '../model';
-import { isSameEngine } from '../records/pick';
-import { ENGINE_IDS, type Engine } from '../records/tune';
+import { isSameType } from '../records/pick';
+import { type EngineType, PRESET_IDS } from '../records/tune';
 import { oneLine } from './cells';
 import { engineIn, GENERATIONS, generationIn, generationOf, restrictorOf } from './meanings';
 import type { RowReader } from './rowReader';
 
-const ENGINE_OPTIONS = [...ENGINE_IDS, 'skip'] as const;
+const ENGINE_OPTIONS = [...PRESET_IDS, 'skip'] as const;
 
 /**
  * The row's engine: from its cells, else from its kart if the app knows that, else by asking.
  * Each kart is asked about by itself, since two that are both "Senior" can have different carburetors.
  */
-export function readEngine(row: RowReader, kartName: string, kart: Engine | undefined, model: Model) {
+export function readEngine(row: RowReader, kartName: string, kart: EngineType | undefined, model: Model) {
   const text = oneLine(row.peek('engine'));
   const subject = [kartName, text].filter(Boolean).join(' · ');
   const named = engineIn(text);
   // A serial number, or a name that had to be asked about, says more than the engine does and goes to the note.
   if (named && !/\d{4}/.test(text)) row.take('engine');
 
-  const kartsOwn = text ? undefined : kart?.engineId;
-  const engineId = named ?? kartsOwn ?? row.ask({ kind: 'engine', subject, options: ENGINE_OPTIONS });
-  if (engineId === 'skip') row.problems.push({ code: 'skippedEngine', cell: subject });
-  if (!engineId || engineId === 'skip') return undefined;
-  const preset = model.presets[engineId];
-  const sameKart = kart?.engineId === engineId ? kart : undefined;
+  const kartsOwn = text ? undefined : kart?.presetId;
+  const presetId = named ?? kartsOwn ?? row.ask({ kind: 'engine', subject, options: ENGINE_OPTIONS });
+  if (presetId === 'skip') row.problems.push({ code: 'skippedEngine', cell: subject });
+  if (!presetId || presetId === 'skip') return undefined;
+  const preset = model.presets[presetId];
+  const sameKart = kart?.presetId === presetId ? kart : undefined;
 
   const [inName, inColumn] = [generationIn(text), generationOf(row.peek('evo'))];
   const contradicts = Boolean(inName && inColumn && inName !== inColumn);
@@ -46,8 +46,8 @@ export function readEngine(row: RowReader, kartName: string, kart: Engine | unde
         row.ask({ kind: 'restrictor', subject: [subject, written].filter(Boolean).join(' · '), options }));
 
   if (!generation || restrictor === undefined) return undefined;
-  const engine: Engine = { engineId, evo: generation === 'evo', restrictor };
-  if (kart && !isSameEngine(kart, engine)) {
+  const engine: EngineType = { presetId, evo: generation === 'evo', restrictor };
+  if (kart && !isSameType(kart, engine)) {
     row.problems.push({ code: 'kartHasOtherEngine', cell: kartName });
   } else if (sameKart && (!named || (preset.evo && !stated) || (restrictor && !written))) {
     row.fills.push({ from: 'kart', value: kartName });

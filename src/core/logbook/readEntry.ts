@@ -3,9 +3,9 @@ import { groovesOf } from '../mixture/needle';
 import { baselineTune, type Model } from '../model';
 import { type Kart, VERDICTS } from '../records/kart';
 import { manualSetup } from '../records/manualSetup';
+import type { Reading } from '../records/reading';
 import { nameKey, type Track } from '../records/track';
-import type { Engine, Tune } from '../records/tune';
-import type { Weather } from '../records/weather';
+import type { EngineType, Tune } from '../records/tune';
 import { oneLine } from './cells';
 import { isTimeOfDay, readDate, writeDate } from './dates';
 import type { Entry } from './entry';
@@ -19,7 +19,7 @@ import type { RowReader } from './rowReader';
 export type Known = { model: Model; karts: Map<string, Kart>; tracks: Map<string, Track>; now: string };
 
 /** What a row takes from those above it. */
-export type Reading = {
+export type Above = {
   /** The last date met: logbooks often give it only on a day's first row. */
   dateCell: string;
   /** How many rows so far had each content, so that two alike are two records and stay so on a second import. */
@@ -31,7 +31,7 @@ export type Reading = {
 const VERDICT_OPTIONS = [...VERDICTS, 'none'] as const;
 
 /** Null where the file gives none. */
-function readInstant(row: RowReader, reading: Reading): number | null | undefined {
+function readInstant(row: RowReader, reading: Above): number | null | undefined {
   const own = row.take('date');
   const cell = own || reading.dateCell;
   if (!own) row.fills.push({ from: cell ? 'rowAbove' : 'today' });
@@ -48,7 +48,12 @@ function readInstant(row: RowReader, reading: Reading): number | null | undefine
 }
 
 /** Reads on without an engine or air, so that all of a row's problems and questions show at once. */
-function readTune(row: RowReader, engine: Engine | undefined, weather: Weather | undefined, model: Model) {
+function readTune(
+  row: RowReader,
+  engine: EngineType | undefined,
+  weather: Reading | undefined,
+  model: Model,
+) {
   const mainJet = row.required('mainJet');
   const written = {
     fuelDensity: row.number('fuelDensity'),
@@ -120,7 +125,7 @@ function asFirstRead(tune: Tune, { usual }: RowReader, observedAt: string | null
 }
 
 /** An id made from what the row says, so that importing it again finds it already there. */
-function idOf(content: unknown, { seen }: Reading): string {
+function idOf(content: unknown, { seen }: Above): string {
   const hash = fingerprint(JSON.stringify(content));
   const count = (seen.get(hash) ?? 0) + 1;
   seen.set(hash, count);
@@ -128,7 +133,7 @@ function idOf(content: unknown, { seen }: Reading): string {
 }
 
 /** A team's row as a run, if it has a verdict and a kart, or else as a setup. */
-export function readEntry(row: RowReader, known: Known, reading: Reading): Entry | undefined {
+export function readEntry(row: RowReader, known: Known, reading: Above): Entry | undefined {
   const instant = readInstant(row, reading);
   const [kartName, trackName] = [
     reading.spell.kart(row.text('kart')),

@@ -2,7 +2,7 @@ import { densityFromDensityAltitude, densityFromRelative } from '../air/density'
 import { humidityFromDewPoint } from '../air/humidity';
 import { STANDARD_PRESSURE_HPA } from '../air/pressure';
 import { doubtPressure, isPlausible, PRESSURE_KIND_MATTERS_ABOVE_M } from '../airDraft/pressureCheck';
-import { PRESSURE_KINDS, type Weather } from '../records/weather';
+import { PRESSURE_KINDS, type Reading } from '../records/reading';
 import { pressureKindOf } from './meanings';
 import type { RowReader } from './rowReader';
 
@@ -72,7 +72,7 @@ function readPressure(row: RowReader, track: Place) {
 }
 
 /** The row's air: temperature and pressure where it has both, else what a pit meter showed. */
-export function readWeather(row: RowReader, track: Place, observedAt: string | null): Weather | undefined {
+export function readWeather(row: RowReader, track: Place, observedAt: string | null): Reading | undefined {
   const provenance = { source: 'manual', stationName: null, stationDistanceKm: null, observedAt } as const;
   const meter = METER_READINGS.find(({ field }) => row.peek(field));
   if (meter && !(row.peek('temperatureC') && row.peek('pressureHpa'))) {

@@ -7,7 +7,7 @@ import { bandDeltas, type PerBand } from './curve';
 import { richnessDelta } from './richness';
 
 const TUNE_FIELDS = [
-  'engineId',
+  'presetId',
   'evo',
   'restrictor',
   'fuelDensity',

@@ -1,7 +1,7 @@
 import { baselineOf, type Model, type Needle } from '../model';
 import { canonicalPartName } from '../parts/names';
 import { RANGES } from '../records/ranges';
-import type { Engine, Jetting } from '../records/tune';
+import type { EngineType, Jetting } from '../records/tune';
 
 /** Needle inside the atomizer at closed throttle and clip 1. Unmeasured, so it gives shape but not scale. */
 const INSERTED_MM = 47.1;
@@ -54,11 +54,11 @@ export function clipLiftMm(needle: Needle, clip: number): number {
 }
 
 /** The ring between needle and atomizer, in mm², as a function of throttle opening from 0 to 1. */
-export function needleGap(setup: Engine & Jetting, model: Model): (throttle: number) => number {
+export function needleGap(setup: EngineType & Jetting, model: Model): (throttle: number) => number {
   const baseline = baselineOf(setup, model).jetting;
   const needle = needleNamed(setup.needle, model) ?? needleNamed(baseline.needle, model);
   const boreMm = boreOf(setup.atomizer) ?? boreOf(baseline.atomizer);
-  if (!needle || !boreMm) throw new Error(`The baseline of ${setup.engineId} has no known dimensions`);
+  if (!needle || !boreMm) throw new Error(`The baseline of ${setup.presetId} has no known dimensions`);
   const insertedMm = INSERTED_MM - clipLiftMm(needle, setup.clip);
   return (throttle) =>
     (Math.PI / 4) * (boreMm ** 2 - diameterAt(needle, insertedMm - SLIDE_LIFT_MM * throttle) ** 2);

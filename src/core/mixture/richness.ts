@@ -1,6 +1,6 @@
 import { airDensityOf } from '../air/density';
 import { baselineTune, type Model } from '../model';
-import type { Fuel, Law, Tune } from '../records/tune';
+import type { FuelMix, Law, Tune } from '../records/tune';
 
 /**
  * How strongly the mixture follows the densities of air and fuel. Suction in the venturi goes with air
@@ -9,9 +9,13 @@ import type { Fuel, Law, Tune } from '../records/tune';
  */
 const LAW_EXPONENT: Record<Law, number> = { venturi: 0.5, classic: 1 };
 
-export type Conditions = Fuel & { airDensity: number };
+export type Conditions = FuelMix & { airDensity: number };
 
-export function conditionsOf({ weather, fuelDensity, oilPercent }: Fuel & Pick<Tune, 'weather'>): Conditions {
+export function conditionsOf({
+  weather,
+  fuelDensity,
+  oilPercent,
+}: FuelMix & Pick<Tune, 'weather'>): Conditions {
   return { airDensity: airDensityOf(weather), fuelDensity, oilPercent };
 }
 

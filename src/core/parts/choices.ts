@@ -1,16 +1,17 @@
 import type { Model, Stock } from '../model';
 import type { PartKind, RuleLists } from '../records/parts';
-import type { Engine } from '../records/tune';
+import type { EngineType } from '../records/tune';
 import { type RuledPart, ruleListsOf } from './legality';
 import { canonicalPartName } from './names';
 
-const stockOf = ({ engineId }: Engine, model: Model): Stock => model.stock[model.presets[engineId].family];
+const stockOf = ({ presetId }: EngineType, model: Model): Stock =>
+  model.stock[model.presets[presetId].family];
 
 const atHand = (listed: Stock[PartKind]) => [...listed.keys()].filter((name) => listed.get(name));
 
 /** Floats are not stocked, so any float counts as at hand. */
 export function isAvailable(
-  engine: Engine,
+  engine: EngineType,
   part: PartKind | RuledPart,
   value: string | number,
   model: Model,
@@ -19,14 +20,14 @@ export function isAvailable(
 }
 
 /** Smallest first. */
-export function availableMainJets(engine: Engine, model: Model): number[] {
+export function availableMainJets(engine: EngineType, model: Model): number[] {
   return atHand(stockOf(engine, model).mainJet)
     .map(Number)
     .sort((a, b) => a - b);
 }
 
 /** What pickers offer and recommendations choose from: the parts that are both legal and at hand. */
-export function offeredParts(engine: Engine, model: Model): RuleLists {
+export function offeredParts(engine: EngineType, model: Model): RuleLists {
   const legal = ruleListsOf(engine, model);
   const stock = stockOf(engine, model);
   const offered = <Value extends string | number>(part: PartKind, allowed: Value[], stocked: Value[]) =>

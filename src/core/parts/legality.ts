@@ -1,6 +1,6 @@
 import type { Model } from '../model';
 import type { RuleLists } from '../records/parts';
-import type { Engine, Jetting } from '../records/tune';
+import type { EngineType, Jetting } from '../records/tune';
 import { canonicalPartName } from './names';
 
 export const RULED_PARTS = ['needle', 'atomizer', 'idleJet', 'floatWeight'] as const;
@@ -9,17 +9,17 @@ export type RuledPart = (typeof RULED_PARTS)[number];
 const NO_RULES: RuleLists = { needle: [], atomizer: [], idleJet: [], floatWeight: [] };
 
 /** The Rotax Max Challenge lists for an engine. An empty list leaves that part free. */
-export function ruleListsOf({ engineId, evo }: Engine, model: Model): RuleLists {
-  if (model.presets[engineId].family !== 'rotax') return NO_RULES;
+export function ruleListsOf({ presetId, evo }: EngineType, model: Model): RuleLists {
+  if (model.presets[presetId].family !== 'rotax') return NO_RULES;
   return evo ? model.rules.evo : model.rules.nonEvo;
 }
 
-export function isLegal(engine: Engine, part: RuledPart, value: string | number, model: Model): boolean {
+export function isLegal(engine: EngineType, part: RuledPart, value: string | number, model: Model): boolean {
   const allowed = ruleListsOf(engine, model)[part];
   const name = canonicalPartName(value);
   return allowed.length === 0 || allowed.some((entry) => canonicalPartName(entry) === name);
 }
 
-export function illegalParts(setup: Engine & Jetting, model: Model): RuledPart[] {
+export function illegalParts(setup: EngineType & Jetting, model: Model): RuledPart[] {
   return RULED_PARTS.filter((part) => !isLegal(setup, part, setup[part], model));
 }

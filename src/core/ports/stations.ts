@@ -1,4 +1,4 @@
-import type { PressureKind } from '../records/weather';
+import type { PressureKind } from '../records/reading';
 
 /** A station and its latest report. */
 export type Observation = {

@@ -5,7 +5,7 @@ import { recommend } from './recommend';
 
 const THIN = air({ temperatureC: 30, pressureHpa: 900 });
 const COLD = air({ temperatureC: 0, pressureHpa: 1030 });
-const APRILIA = { engineId: 'aprilia-rs125', evo: false };
+const APRILIA = { presetId: 'aprilia-rs125', evo: false };
 
 const jetWith = (jets, weather, from = tune()) => recommend(adapting(from, weather), withJets(jets)).mainJet;
 const adviceFor = (from, weather, model = MODEL) => recommend(adapting(tune(from), weather), model).advice;
@@ -54,7 +54,7 @@ describe('the main jet', () => {
   });
 
   test("stays at a Mini's 118 in identical air", () => {
-    expect(adviceFor({ engineId: 'rotax-mini', restrictor: 'exhaust20', mainJet: 118 })).toMatchObject({
+    expect(adviceFor({ presetId: 'rotax-mini', restrictor: 'exhaust20', mainJet: 118 })).toMatchObject({
       jetting: { mainJet: 118 },
       changes: [],
     });

@@ -9,8 +9,8 @@ import { baselineOf, MODEL_VERSION, type Model, type PresetStatus } from '../mod
 import { availableMainJets } from '../parts/choices';
 import { JETTING_FIELDS, type JettingField, type Origin, type Snapshot } from '../records/origin';
 import { jettingOf } from '../records/pick';
-import type { Fuel, Jetting, Tune } from '../records/tune';
-import type { Weather } from '../records/weather';
+import type { Reading } from '../records/reading';
+import type { FuelMix, Jetting, Tune } from '../records/tune';
 import { chooseMainJet, type JetLimits, type MainJetChoice } from './mainJet';
 import { type Remaining, remainingDifferences } from './remedies';
 import { type Replacement, replacementsBetween, withinGrooves, withUsableParts } from './replace';
@@ -18,10 +18,10 @@ import type { Source } from './source';
 import { type Split, splitChange } from './split';
 import { chooseAirScrew, chooseClip } from './trim';
 
-export type Request = Fuel & {
+export type Request = FuelMix & {
   /** From `chooseSource` or `adaptSource`. It decides the engine. */
   source: Source;
-  weather: Weather;
+  weather: Reading;
   /** What is in the carburetor, with the air in which it went in. Its jet counts as at hand. */
   fitted?: Tune | null;
   /** The real jet's richness index will be above this. */
@@ -173,6 +173,6 @@ export function recommend(request: Request, model: Model): Recommendation {
     },
     split: splitChange(anchor, inToday(anchor, request), model.law),
     presetStatus: snapshot.kind === 'baseline' ? baselineOf(snapshot.tune, model).status : null,
-    confirmCarburetor: source.kind === 'baseline' && model.presets[source.tune.engineId].evo !== null,
+    confirmCarburetor: source.kind === 'baseline' && model.presets[source.tune.presetId].evo !== null,
   };
 }

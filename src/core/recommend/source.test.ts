@@ -29,12 +29,12 @@ describe('the order of sources', () => {
 
   test.each([
     [null, 'noReference'],
-    [setup('A', { engineId: 'rotax-micro' }), 'otherEngine'],
-    [setup('B', { engineId: 'rotax-mini', restrictor: 'exhaust20', evo: false }), 'otherCarburetor'],
-    [setup('C', { engineId: 'rotax-mini', restrictor: 'exhaust22' }), 'otherRestrictor'],
+    [setup('A', { presetId: 'rotax-micro' }), 'otherEngine'],
+    [setup('B', { presetId: 'rotax-mini', restrictor: 'exhaust20', evo: false }), 'otherCarburetor'],
+    [setup('C', { presetId: 'rotax-mini', restrictor: 'exhaust22' }), 'otherRestrictor'],
   ])('%#: falls back to the baseline and says why', (other, passedOver) => {
     const source = chooseSource(
-      tune({ engineId: 'rotax-mini', restrictor: 'exhaust20' }),
+      tune({ presetId: 'rotax-mini', restrictor: 'exhaust20' }),
       { reference: other },
       MODEL,
     );
@@ -49,7 +49,7 @@ describe('the order of sources', () => {
       mainJet: { chosen: { jet: 129 } },
     });
     expect(from({ evo: false }).mainJet.chosen.jet).toBe(169);
-    expect(from({ engineId: 'aprilia-rs125', evo: false })).toMatchObject({
+    expect(from({ presetId: 'aprilia-rs125', evo: false })).toMatchObject({
       confirmCarburetor: false,
       presetStatus: 'weak',
     });
@@ -146,7 +146,7 @@ describe('lean warnings never judge a setup by its own edits', () => {
   });
 
   test('a target excuses its own leaner jet, but no slip in another part', () => {
-    const bike = setup('Bike', { engineId: 'aprilia-rs125', evo: false, mainJet: 160, atomizer: 'DP266' });
+    const bike = setup('Bike', { presetId: 'aprilia-rs125', evo: false, mainJet: 160, atomizer: 'DP266' });
     const lastRun = { ...bike, mainJet: 154 };
     const learned = { ...kart, target: { ...target, richness: richnessIndex(lastRun, MODEL), lastRun } };
     const warningsAfter = (edit) => {

@@ -4,10 +4,10 @@ import { baselineTune, MODEL_VERSION, type Model } from '../model';
 import { isExample } from '../records/exampleId';
 import type { Kart, Target } from '../records/kart';
 import { JETTING_FIELDS, type Origin, type Snapshot, type SourceKind } from '../records/origin';
-import { isSameEngine, jettingOf, tuneOf } from '../records/pick';
+import { isSameType, jettingOf, tuneOf } from '../records/pick';
+import { isSample, type Reading } from '../records/reading';
 import type { Setup } from '../records/setup';
-import type { Engine, Law, Tune } from '../records/tune';
-import { isSample, type Weather } from '../records/weather';
+import type { EngineType, Law, Tune } from '../records/tune';
 
 /** A saved setup, or one being edited. A new one has no id yet. */
 export type SourceSetup = Tune & Pick<Setup, 'name' | 'origin'> & { id?: string };
@@ -67,7 +67,7 @@ function atTarget(base: Tune, kart: Kart, target: Target, model: Model): Tune {
   const learned = { ...conditionsOf(target.lastRun), mainJet: target.lastRun.mainJet * Math.sqrt(shift) };
   const mainJet = idealMainJet(learned, conditionsOf(base), model.law);
   const madeUp = isExample(kart) || isSample(target.lastRun.weather);
-  const weather: Weather = madeUp ? { ...base.weather, caveats: ['sample'] } : base.weather;
+  const weather: Reading = madeUp ? { ...base.weather, caveats: ['sample'] } : base.weather;
   return { ...base, mainJet, weather };
 }
 
@@ -86,16 +86,20 @@ function targetSource(kart: Kart, target: Target, knownGood: Setup | null, model
   };
 }
 
-function whyPassedOver(engine: Engine, reference: Engine | null): PassedOver {
+function whyPassedOver(engine: EngineType, reference: EngineType | null): PassedOver {
   if (!reference) return 'noReference';
-  if (reference.engineId !== engine.engineId) return 'otherEngine';
+  if (reference.presetId !== engine.presetId) return 'otherEngine';
   return reference.evo === engine.evo ? 'otherRestrictor' : 'otherCarburetor';
 }
 
 /** The kart's accepted target, else its known-good setup, else a reference of this engine, else the baseline. */
-export function chooseSource(engine: Engine, { reference, kart, knownGood }: Trusted, model: Model): Source {
-  const fits = <Other extends Engine>(other?: Other | null): other is Other =>
-    other != null && isSameEngine(other, engine);
+export function chooseSource(
+  engine: EngineType,
+  { reference, kart, knownGood }: Trusted,
+  model: Model,
+): Source {
+  const fits = <Other extends EngineType>(other?: Other | null): other is Other =>
+    other != null && isSameType(other, engine);
 
   if (kart?.target && fits(kart.target.lastRun))
     return targetSource(kart, kart.target, fits(knownGood) ? knownGood : null, model);
@@ -106,7 +110,7 @@ export function chooseSource(engine: Engine, { reference, kart, knownGood }: Tru
 }
 
 /** The kart's accepted target for this engine, if it has one. */
-export function targetsOf(engine: Engine, trusted: Trusted, model: Model): Snapshot[] {
+export function targetsOf(engine: EngineType, trusted: Trusted, model: Model): Snapshot[] {
   const source = trusted.kart?.target && chooseSource(engine, trusted, model);
   return source?.kind === 'target' ? [source.snapshot] : [];
 }
@@ -114,13 +118,13 @@ export function targetsOf(engine: Engine, trusted: Trusted, model: Model): Snaps
 /** The stored copy of this setup, if it is the reference or known-good and so its own source. */
 function trustedCopy(setup: SourceSetup, { reference, knownGood }: Trusted): Setup | undefined {
   return [reference, knownGood].find(
-    (other): other is Setup => other != null && other.id === setup.id && isSameEngine(other, setup),
+    (other): other is Setup => other != null && other.id === setup.id && isSameType(other, setup),
   );
 }
 
 /** An origin means nothing once the setup has been moved to another engine. */
 function originOf(setup: SourceSetup): Origin | null {
-  return setup.origin && isSameEngine(setup.origin.tune, setup) ? setup.origin : null;
+  return setup.origin && isSameType(setup.origin.tune, setup) ? setup.origin : null;
 }
 
 function snapshotWithEdits({ kind, name, tune, edits, recommended }: Origin, setup: Tune): Snapshot {

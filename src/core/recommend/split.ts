@@ -1,8 +1,8 @@
 import { moistAirDensity } from '../air/density';
 import { localPressureOf } from '../air/pressure';
 import { type Conditions, conditionsOf, idealMainJet } from '../mixture/richness';
+import type { Reading } from '../records/reading';
 import type { Law, Tune } from '../records/tune';
-import type { Weather } from '../records/weather';
 
 /** `air` stands for the first three when either reading is a bare density. */
 export type Cause = 'temperature' | 'pressure' | 'humidity' | 'air' | 'fuel' | 'oil';
@@ -10,7 +10,7 @@ export type Cause = 'temperature' | 'pressure' | 'humidity' | 'air' | 'fuel' | '
 /** In jet numbers. The shares sum to `total`, and `fromJet` plus `total` is the ideal jet. */
 export type Split = { fromJet: number; total: number; shares: { cause: Cause; jets: number }[] };
 
-function airSteps(from: Weather, to: Weather, airDensity: number): [Cause, Partial<Conditions>][] {
+function airSteps(from: Reading, to: Reading, airDensity: number): [Cause, Partial<Conditions>][] {
   if (from.kind !== 'measured' || to.kind !== 'measured') return [['air', { airDensity }]];
   const densityAt = (pressureHpa: number) => moistAirDensity(to.temperatureC, from.humidityPct, pressureHpa);
   return [

@@ -1,9 +1,9 @@
 import type { Judged } from '../learning/estimate';
 import { richnessLimits } from '../learning/floor';
 import type { Model } from '../model';
-import { isSameEngine } from '../records/pick';
-import type { Engine, Tune } from '../records/tune';
-import { isSample } from '../records/weather';
+import { isSameType } from '../records/pick';
+import { isSample } from '../records/reading';
+import type { EngineType, Tune } from '../records/tune';
 import type { Request } from './recommend';
 import { adaptSource, chooseSource, type Source, type SourceSetup, type Trusted, targetsOf } from './source';
 
@@ -15,20 +15,24 @@ export type Known = Trusted & {
 };
 
 /** What a kart's fitting and verdicts say holds only for its own engine and carburetor. */
-const kartOf = (engine: Engine, { kart }: Known) => (kart && isSameEngine(kart, engine) ? kart : null);
+const kartOf = (engine: EngineType, { kart }: Known) => (kart && isSameType(kart, engine) ? kart : null);
 
-function limitsFor(engine: Engine, known: Known, model: Model): Pick<Request, 'minRichness' | 'leanMark'> {
+function limitsFor(
+  engine: EngineType,
+  known: Known,
+  model: Model,
+): Pick<Request, 'minRichness' | 'leanMark'> {
   const kart = kartOf(engine, known);
   return kart ? richnessLimits(known.runs, kart.target !== null, model) : {};
 }
 
-function fittedIn(engine: Engine, known: Known): Tune | null {
+function fittedIn(engine: EngineType, known: Known): Tune | null {
   const tune = kartOf(engine, known)?.fitted?.tune;
-  return tune && isSameEngine(tune, engine) ? tune : null;
+  return tune && isSameType(tune, engine) ? tune : null;
 }
 
-const fittedInReference = (engine: Engine, { kart, inReference }: Known) =>
-  !kart && inReference && isSameEngine(inReference, engine) ? inReference : null;
+const fittedInReference = (engine: EngineType, { kart, inReference }: Known) =>
+  !kart && inReference && isSameType(inReference, engine) ? inReference : null;
 
 const conditionsIn = ({ weather, fuelDensity, oilPercent }: Tune) => ({ weather, fuelDensity, oilPercent });
 
@@ -36,7 +40,7 @@ const conditionsIn = ({ weather, fuelDensity, oilPercent }: Tune) => ({ weather,
  * The request for an engine as it stands: its best source, and its kart's fitted parts, fuel and verdicts.
  * The board, the jet chart and the wizard all start from this and put in today's air, so they agree.
  */
-export function engineRequest(engine: Engine, known: Known, model: Model): Request {
+export function engineRequest(engine: EngineType, known: Known, model: Model): Request {
   const source = chooseSource(engine, known, model);
   const fitted = fittedIn(engine, known);
   return {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { IdSchema, InstantSchema, NameSchema, NoteTextSchema, ranged, whole } from './ranges';
-import { EngineSchema, LAWS, TuneSchema } from './tune';
+import { EngineTypeSchema, LAWS, TuneSchema } from './tune';
 
 /** What is in the carburetor, and the air in which it went in. */
 export const FittingSchema = v.object({ tune: TuneSchema, at: InstantSchema });
@@ -20,7 +20,7 @@ export type Target = v.InferOutput<typeof TargetSchema>;
 export const KartSchema = v.object({
   id: IdSchema,
   name: NameSchema,
-  ...EngineSchema.entries,
+  ...EngineTypeSchema.entries,
   knownGoodSetupId: v.nullable(IdSchema),
   fitted: v.nullable(FittingSchema),
   target: v.nullable(TargetSchema),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ENGINE_IDS, LAWS } from './tune';
+import { LAWS, PRESET_IDS } from './tune';
 
 export const LANGUAGES = ['en', 'es', 'it', 'de', 'fr', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -14,7 +14,7 @@ export const PreferencesSchema = v.object({
   language: v.nullable(v.picklist(LANGUAGES)),
   theme: v.picklist(THEMES),
   units: v.picklist(UNIT_SYSTEMS),
-  defaultEngineId: v.nullable(v.picklist(ENGINE_IDS)),
+  defaultEngineId: v.nullable(v.picklist(PRESET_IDS)),
   law: v.picklist(LAWS),
 });
 export type Preferences = v.InferOutput<typeof PreferencesSchema>;

@@ -12,7 +12,7 @@ const AirReadingSchema = v.object({
   pressureKind: v.picklist(PRESSURE_KINDS),
   altitudeM: ranged('altitudeM'),
 });
-export type AirReading = v.InferOutput<typeof AirReadingSchema>;
+export type AirFigures = v.InferOutput<typeof AirReadingSchema>;
 
 const provenance = {
   source: v.picklist(['manual', 'station', 'metar']),
@@ -27,11 +27,11 @@ const provenance = {
 export const ProvenanceSchema = v.object(provenance);
 export type Provenance = v.InferOutput<typeof ProvenanceSchema>;
 
-export const WeatherSchema = v.variant('kind', [
+export const ReadingSchema = v.variant('kind', [
   v.object({ kind: v.literal('measured'), ...AirReadingSchema.entries, ...provenance }),
   /** A pit meter's relative air density or density altitude, with nothing else known. */
   v.object({ kind: v.literal('density'), airDensity: ranged('airDensity'), ...provenance }),
 ]);
-export type Weather = v.InferOutput<typeof WeatherSchema>;
+export type Reading = v.InferOutput<typeof ReadingSchema>;
 
-export const isSample = ({ caveats }: Weather) => caveats.includes('sample');
+export const isSample = ({ caveats }: Reading) => caveats.includes('sample');

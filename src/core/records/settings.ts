@@ -3,7 +3,7 @@ import { FittingSchema } from './kart';
 import { PartSchema, RulesSchema } from './parts';
 import { DEFAULT_PREFERENCES, PreferencesSchema } from './preferences';
 import { IdSchema, InstantSchema } from './ranges';
-import { WeatherSchema } from './weather';
+import { ReadingSchema } from './reading';
 
 /** The small documents that are always in memory. Each has a value before anything is stored. */
 export const SettingsSchema = v.object({
@@ -14,7 +14,7 @@ export const SettingsSchema = v.object({
   rules: v.nullish(RulesSchema, null),
   /** The air last entered on the team board. Its track may have been deleted since. */
   boardAir: v.nullish(
-    v.object({ weather: WeatherSchema, trackId: v.nullable(IdSchema), at: InstantSchema }),
+    v.object({ weather: ReadingSchema, trackId: v.nullable(IdSchema), at: InstantSchema }),
     null,
   ),
   /** What is fitted when the board works for the reference. It holds only while `setupId` is the reference. */

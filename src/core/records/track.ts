@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { IdSchema, NameSchema, ranged } from './ranges';
-import { PRESSURE_KINDS, WeatherSchema } from './weather';
+import { PRESSURE_KINDS, ReadingSchema } from './reading';
 
 export const TrackSchema = v.object({
   id: IdSchema,
@@ -9,7 +9,7 @@ export const TrackSchema = v.object({
   altitudeM: v.nullable(ranged('altitudeM')),
   /** From typed readings only: a station's sea-level figure says nothing of the team's barometer. */
   pressureKind: v.nullable(v.picklist(PRESSURE_KINDS)),
-  lastWeather: v.nullable(WeatherSchema),
+  lastWeather: v.nullable(ReadingSchema),
 });
 export type Track = v.InferOutput<typeof TrackSchema>;
 

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { ranged, TEXT_LIMITS, whole } from './ranges';
-import { WeatherSchema } from './weather';
+import { ReadingSchema } from './reading';
 
-export const ENGINE_IDS = [
+export const PRESET_IDS = [
   'rotax-senior',
   'rotax-junior',
   'rotax-mini',
@@ -13,7 +13,7 @@ export const ENGINE_IDS = [
   'aprilia-rotax122',
   'aprilia-rotax123',
 ] as const;
-export type EngineId = (typeof ENGINE_IDS)[number];
+export type PresetId = (typeof PRESET_IDS)[number];
 
 export const FAMILIES = ['rotax', 'aprilia'] as const;
 export type Family = (typeof FAMILIES)[number];
@@ -38,15 +38,18 @@ export type Band = (typeof BANDS)[number];
 export const PartNameSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(TEXT_LIMITS.part));
 
 /** `evo` is false on every Aprilia, and `restrictor` null on all but Mini and Micro. */
-export const EngineSchema = v.object({
-  engineId: v.picklist(ENGINE_IDS),
+export const EngineTypeSchema = v.object({
+  presetId: v.picklist(PRESET_IDS),
   evo: v.boolean(),
   restrictor: v.nullable(v.picklist(RESTRICTORS)),
 });
-export type Engine = v.InferOutput<typeof EngineSchema>;
+export type EngineType = v.InferOutput<typeof EngineTypeSchema>;
 
-export const FuelSchema = v.object({ fuelDensity: ranged('fuelDensity'), oilPercent: ranged('oilPercent') });
-export type Fuel = v.InferOutput<typeof FuelSchema>;
+export const FuelMixSchema = v.object({
+  fuelDensity: ranged('fuelDensity'),
+  oilPercent: ranged('oilPercent'),
+});
+export type FuelMix = v.InferOutput<typeof FuelMixSchema>;
 
 export const JettingSchema = v.object({
   mainJet: whole('mainJet'),
@@ -61,9 +64,9 @@ export type Jetting = v.InferOutput<typeof JettingSchema>;
 
 /** Everything that decides a mixture: an engine with its parts, its fuel and its air. */
 export const TuneSchema = v.object({
-  ...EngineSchema.entries,
-  ...FuelSchema.entries,
+  ...EngineTypeSchema.entries,
+  ...FuelMixSchema.entries,
   ...JettingSchema.entries,
-  weather: WeatherSchema,
+  weather: ReadingSchema,
 });
 export type Tune = v.InferOutput<typeof TuneSchema>;

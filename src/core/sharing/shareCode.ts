@@ -24,7 +24,7 @@ const VERSION = 1;
 // The order of values in version 1. Codes that are out there rely on it, so a change needs a new version.
 const SETUP_ORDER = [
   'name',
-  'engineId',
+  'presetId',
   'evo',
   'restrictor',
   'fuelDensity',
@@ -91,7 +91,7 @@ type ShareReading = { ok: true; setup: SharedSetup; code: string } | { ok: false
 
 /** What the schema cannot say, and the app's own forms would refuse. */
 function isPossible(setup: SharedSetup, model: Model): boolean {
-  const { evo, restrictors } = model.presets[setup.engineId];
+  const { evo, restrictors } = model.presets[setup.presetId];
   return (
     (evo !== null || !setup.evo) &&
     (setup.restrictor ? restrictors.includes(setup.restrictor) : restrictors.length === 0) &&

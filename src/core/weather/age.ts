@@ -1,4 +1,4 @@
-import type { Provenance } from '../records/weather';
+import type { Provenance } from '../records/reading';
 
 const HOUR_MS = 3_600_000;
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { seaLevelPressureOf } from '../air/pressure';
 import type { Observation } from '../ports/stations';
 import { NameSchema, ranged } from '../records/ranges';
-import { PRESSURE_KINDS } from '../records/weather';
+import { PRESSURE_KINDS } from '../records/reading';
 import { inRange } from '../units/quantities';
 
 const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:\.\d{1,9})?)? ?(Z|UTC|[+-]\d\d:?\d\d)$/;

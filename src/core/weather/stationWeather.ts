@@ -1,7 +1,7 @@
 import { getDistance } from 'geolib';
 import type { Position } from '../ports/device';
 import type { Observation } from '../ports/stations';
-import type { Weather } from '../records/weather';
+import type { Reading } from '../records/reading';
 import { inRange } from '../units/quantities';
 import { aged } from './age';
 import { pressureOf } from './observation';
@@ -31,12 +31,12 @@ export function stationWeather(
   position: Position,
   altitudeM: number,
   now: string,
-): Weather {
+): Reading {
   const stationDistanceKm = distanceKm(station, position);
-  const caveats: Weather['caveats'] = [];
+  const caveats: Reading['caveats'] = [];
   if (station.sample) caveats.push('sample');
   if (stationDistanceKm > NEARBY_KM) caveats.push('distant');
-  const weather: Weather = {
+  const weather: Reading = {
     kind: 'measured',
     temperatureC: station.temperatureC,
     humidityPct: station.humidityPct,

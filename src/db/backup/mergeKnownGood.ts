@@ -4,7 +4,7 @@ import { correctFuel } from '../../core/correctFuel';
 import { conditionsOf, idealMainJet } from '../../core/mixture/richness';
 import type { Sql } from '../../core/ports/sql';
 import type { Kart } from '../../core/records/kart';
-import { fuelOf, isSameEngine, isSameFuel } from '../../core/records/pick';
+import { fuelOf, isSameFuel, isSameType } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
 import { listKarts } from '../karts';
 import { followKnownGood } from '../knownGood';
@@ -33,7 +33,7 @@ export async function withOurFuel(sql: Sql, backup: Backup): Promise<Backup> {
   for (const kart of backup.karts) {
     const theirs = setups.find(({ id }) => id === kart.knownGoodSetupId);
     const ours = theirs && (await findRecord(sql, SETUPS, theirs.id));
-    if (!ours || !isSameEngine(ours, theirs) || isSameFuel(ours, theirs)) continue;
+    if (!ours || !isSameType(ours, theirs) || isSameFuel(ours, theirs)) continue;
     if (Date.parse(theirs.updatedAt) > Date.parse(ours.updatedAt)) continue;
     const isOwn = ({ kartId }: { kartId: string | null }) => kartId === kart.id;
     const own = correctFuel(
@@ -63,7 +63,7 @@ export async function trustKnownGoodOfNewKarts(sql: Sql, backup: Backup, ourKart
     const theirs = backup.setups.find(({ id }) => id === kart.knownGoodSetupId);
     if (!theirs || ourKarts.some(({ id }) => id === kart.id)) continue;
     const ours = await requireRecord(sql, SETUPS, theirs.id);
-    if (isSameEngine(ours, theirs)) {
+    if (isSameType(ours, theirs)) {
       const { kartId } = isKnownGood(ours, ourKarts) ? ours : theirs;
       await updateRecord(sql, SETUPS, ours.id, { kartId, origin: saferOrigin(ours, theirs) });
     } else await updateRecord(sql, KARTS, kart.id, { knownGoodSetupId: null });
@@ -77,7 +77,7 @@ export async function takeEdits(sql: Sql, setups: readonly Setup[]): Promise<voi
     const ours = await requireRecord(sql, SETUPS, theirs.id);
     const { isReference, hidden, createdAt } = ours;
     const edited = { ...theirs, isReference, hidden, createdAt };
-    if (isSameEngine(ours, theirs)) {
+    if (isSameType(ours, theirs)) {
       const knownGood = isKnownGood(ours, karts);
       if (knownGood) edited.kartId = ours.kartId;
       if (knownGood || isReference) edited.origin = ours.origin;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isSameEngine } from '../../core/records/pick';
+import { isSameType } from '../../core/records/pick';
 import { TEXT_LIMITS } from '../../core/records/ranges';
-import type { Engine } from '../../core/records/tune';
+import type { EngineType } from '../../core/records/tune';
 import { isEngineComplete } from '../../core/tuneDraft';
 import { createKart } from '../../state/karts';
 import { useModel } from '../../state/model';
@@ -18,10 +18,10 @@ export function AddKart({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const model = useModel();
   const [name, setName] = useState('');
-  const [engine, setEngine] = useState<Engine>({ engineId: 'rotax-senior', evo: true, restrictor: null });
-  const [knownGood, setKnownGood] = useState<(Engine & { id: string }) | null>(null);
+  const [engine, setEngine] = useState<EngineType>({ presetId: 'rotax-senior', evo: true, restrictor: null });
+  const [knownGood, setKnownGood] = useState<(EngineType & { id: string }) | null>(null);
   const [busy, run] = useBusy();
-  const setupId = knownGood && isSameEngine(knownGood, engine) ? knownGood.id : null;
+  const setupId = knownGood && isSameType(knownGood, engine) ? knownGood.id : null;
   const add = () =>
     run(async () => (await createKart(name.trim() || engineName(engine, t), engine, setupId)) && onClose());
   return (

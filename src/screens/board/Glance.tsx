@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { PartChange } from '../../core/recommend/recommend';
 import { restsOnSample } from '../../core/recommend/standing';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import { timestamp } from '../../state/services';
 import { Flag } from '../../ui/Flag';
 import { Stack } from '../../ui/Layout';
@@ -36,7 +36,7 @@ const hasMoreToSay = ({
 
 const ANSWER_WIDTH = 92;
 
-type Props = { entries: readonly Entry[]; weather: Weather | null; onOpen: (id: string) => void };
+type Props = { entries: readonly Entry[]; weather: Reading | null; onOpen: (id: string) => void };
 
 const Answer = memo(function Answer({ entry, onOpen }: Pick<Props, 'onOpen'> & { entry: Entry }) {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import {
 } from '../../core/airDraft/draft';
 import { resolveAir } from '../../core/airDraft/resolve';
 import { isExample } from '../../core/records/exampleId';
+import { isSample, type Reading } from '../../core/records/reading';
 import type { Track } from '../../core/records/track';
-import { isSample, type Weather } from '../../core/records/weather';
 import { aged } from '../../core/weather/age';
 import { boardAirSaver } from '../../state/boardAir';
 import { timestamp } from '../../state/services';
@@ -38,7 +38,7 @@ function useClock() {
   }, []);
 }
 
-function useAged(weather: Weather | null): Weather | null {
+function useAged(weather: Reading | null): Reading | null {
   const turned = weather !== null && aged(weather, timestamp()) !== weather;
   return useMemo(() => (turned ? aged(weather, timestamp()) : weather), [weather, turned]);
 }
@@ -63,7 +63,7 @@ function editOf({ draft: before, edit: last }: Typed, { mode, values }: AirDraft
 }
 
 /** `at` is when the figures were read, which choosing a track or an altitude does not change. */
-type Typed = { draft: AirDraft; weather: Weather | null; at: string; edit?: Edit };
+type Typed = { draft: AirDraft; weather: Reading | null; at: string; edit?: Edit };
 
 /** Where the board was used in the last day, whatever setups have been typed in since, or else the last place known. */
 function blankForm(): Typed {

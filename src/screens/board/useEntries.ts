@@ -5,9 +5,9 @@ import type { Model } from '../../core/model';
 import { type Recommendation, type Request, recommend } from '../../core/recommend/recommend';
 import { engineRequest } from '../../core/recommend/standing';
 import type { Kart } from '../../core/records/kart';
-import { isSameEngine } from '../../core/records/pick';
+import { isSameType } from '../../core/records/pick';
+import type { Reading } from '../../core/records/reading';
 import type { Setup } from '../../core/records/setup';
-import type { Weather } from '../../core/records/weather';
 import type { Fit } from '../../state/karts';
 import { useModel } from '../../state/model';
 import { useStore } from '../../state/store';
@@ -30,7 +30,7 @@ export type Entry = {
 export const subjectsOf = ({ karts, reference }: Team) =>
   karts.length === 0 && reference ? [reference] : karts;
 
-function entryOf(subject: Kart | Setup, team: Team, weather: Weather, model: Model): Entry {
+function entryOf(subject: Kart | Setup, team: Team, weather: Reading, model: Model): Entry {
   const kart = 'fitted' in subject ? subject : null;
   const known = knownOf(team, kart?.id);
   // With no karts the board answers for the reference, even for the example's.
@@ -40,7 +40,7 @@ function entryOf(subject: Kart | Setup, team: Team, weather: Weather, model: Mod
   const { advice } = recommendation;
   // The last fitting was for another reference, which may or may not have been the same physical engine.
   const { referenceFitting: last } = team;
-  const fittedForAnother = last && last.setupId !== subject.id && isSameEngine(last.tune, subject);
+  const fittedForAnother = last && last.setupId !== subject.id && isSameType(last.tune, subject);
   // Another engine's reference or a baseline is not what this kart has in it.
   const knowsFitted = Boolean(standing.fitted || known.knownGood || (!kart && !fittedForAnother));
   const leave = knowsFitted && advice !== null && !advice.changes.some(({ part }) => part === 'mainJet');
@@ -50,7 +50,7 @@ function entryOf(subject: Kart | Setup, team: Team, weather: Weather, model: Mod
 }
 
 /** The answer for each kart in this air. One that a write has not changed keeps its identity. */
-export function useEntries(weather: Weather | null): Entry[] {
+export function useEntries(weather: Reading | null): Entry[] {
   const model = useModel();
   // Not the whole store, which changes again as each typed air is saved.
   const team = useStore(

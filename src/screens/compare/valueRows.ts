@@ -17,7 +17,7 @@ const FIELDS = [
   'altitudeM',
   'fuelDensity',
   'oilPercent',
-  'engineId',
+  'presetId',
   'evo',
   'restrictor',
 ] as const satisfies LoggedField[];
@@ -28,7 +28,7 @@ function valuesOf(tune: Tune): Partial<Record<LoggedField, string | number | boo
   return {
     ...tune,
     ...(weather.kind === 'measured' && { ...weather, pressureHpa: localPressureOf(weather) }),
-    evo: tune.engineId.startsWith('rotax') ? tune.evo : null,
+    evo: tune.presetId.startsWith('rotax') ? tune.evo : null,
     airDensity: airDensityOf(weather),
   };
 }

@@ -22,8 +22,8 @@ function useFacets() {
   return [
     { key: 'kartId', label: t('terms.field.kart'), options: karts.map(named) },
     {
-      key: 'engineId',
-      label: t('terms.field.engineId'),
+      key: 'presetId',
+      label: t('terms.field.presetId'),
       options: engines.map((id) => named({ id, name: modelName(id) })),
     },
     { key: 'trackId', label: t('terms.field.track'), options: tracks.map(named) },

@@ -17,7 +17,7 @@ export function fieldName(field: Field, t: TFunction): string {
     case 'ignore':
       return t(`logbook.field.${field}`);
     case 'engine':
-      return t('terms.field.engineId');
+      return t('terms.field.presetId');
     default:
       return t(`terms.field.${field}`);
   }

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { blankAirDraft, placeOfReading } from '../../core/airDraft/draft';
 import { resolveAir } from '../../core/airDraft/resolve';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import { timestamp } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { AirForm } from '../../widgets/air/AirForm';
 import { Page } from '../../widgets/Page';
 
-type Props = { shown: Weather | undefined; onDone: (weather: Weather | null) => void };
+type Props = { shown: Reading | undefined; onDone: (weather: Reading | null) => void };
 
 /** Takes today's air for the chart. A page and not a dialog, so that the station sheet can rise over it. */
 export function AirPage({ shown, onDone }: Props) {

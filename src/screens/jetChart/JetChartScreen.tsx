@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import type { RouteParams } from '../../core/routes';
 import { aged } from '../../core/weather/age';
 import { services, timestamp } from '../../state/services';
@@ -20,7 +20,7 @@ export function JetChartScreen(params: RouteParams['jetChart']) {
   const subject = useChartSubject(params);
   const latest = useStore((state) => state.latestAir);
   const boardAir = useStore((state) => state.boardAir);
-  const [typed, setTyped] = useState<Weather | null>(null);
+  const [typed, setTyped] = useState<Reading | null>(null);
   const [entering, setEntering] = useState(false);
 
   // A kart's chart is for the board's air, so that the two agree.
@@ -36,7 +36,7 @@ export function JetChartScreen(params: RouteParams['jetChart']) {
   );
   const enterAir = () => setEntering(true);
 
-  function takeAir(next: Weather | null) {
+  function takeAir(next: Reading | null) {
     setTyped(next ?? typed);
     setEntering(false);
   }

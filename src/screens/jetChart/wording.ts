@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ChartCell, JetChart, MeasuredRequest, MeasuredWeather } from '../../core/chart/jetChart';
+import type { ChartCell, JetChart, MeasuredReading, MeasuredRequest } from '../../core/chart/jetChart';
 import type { PackList } from '../../core/chart/packList';
 import type { Recommendation } from '../../core/recommend/recommend';
 import { restsOnSample } from '../../core/recommend/standing';
@@ -28,7 +28,7 @@ function noteOf({ jetToGet, lean, clip }: ChartCell, t: TFunction): string {
     .join('\n');
 }
 
-export function chartText(chart: JetChart, today: MeasuredWeather, format: Format, t: TFunction): ChartText {
+export function chartText(chart: JetChart, today: MeasuredReading, format: Format, t: TFunction): ChartText {
   const { axis } = chart;
   const cellText = (cell: ChartCell): CellText => {
     const shown = { jet: String(cell.jet ?? '—'), note: noteOf(cell, t) };
@@ -57,7 +57,7 @@ export function chartText(chart: JetChart, today: MeasuredWeather, format: Forma
   };
 }
 
-export function markedText(weather: MeasuredWeather, format: Format, t: TFunction): string {
+export function markedText(weather: MeasuredReading, format: Format, t: TFunction): string {
   const values = {
     temperature: format.quantity('temperatureC', weather.temperatureC),
     pressure: format.quantity('pressureHpa', weather.pressureHpa),
@@ -70,7 +70,7 @@ export function markedText(weather: MeasuredWeather, format: Format, t: TFunctio
 }
 
 /** Every cell holds for its own air, so only the marked one is in doubt. */
-function doubtText(today: MeasuredWeather, t: TFunction): string | false {
+function doubtText(today: MeasuredReading, t: TFunction): string | false {
   return today.caveats.length > 0 && t('chart.doubtfulAir', { marks: caveatTags(today, t).join(', ') });
 }
 
@@ -112,7 +112,7 @@ export function packText(
 /** What must be known before any cell is followed. */
 export function warningTexts(
   chart: JetChart,
-  air: MeasuredWeather,
+  air: MeasuredReading,
   today: Recommendation,
   t: TFunction,
 ): string[] {

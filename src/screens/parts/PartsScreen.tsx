@@ -18,8 +18,8 @@ import { Shortcuts } from './Shortcuts';
 
 export function PartsScreen() {
   const { t } = useTranslation();
-  const engineId = useStore((state) => state.preferences.defaultEngineId ?? state.reference?.engineId);
-  const [family, setFamily] = useState<Family>(engineId ? PRESETS[engineId].family : 'rotax');
+  const presetId = useStore((state) => state.preferences.defaultEngineId ?? state.reference?.presetId);
+  const [family, setFamily] = useState<Family>(presetId ? PRESETS[presetId].family : 'rotax');
   const [kind, setKind] = useState<PartKind>('mainJet');
   const parts = [...useModel().stock[family][kind]].map(([value, available]) => ({
     family,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PRESETS } from '../../catalog/presets';
 import { LANGUAGES, type Language, THEMES, UNIT_SYSTEMS } from '../../core/records/preferences';
-import { ENGINE_IDS, LAWS } from '../../core/records/tune';
+import { LAWS, PRESET_IDS } from '../../core/records/tune';
 import { services } from '../../state/services';
 import { setPreferences } from '../../state/settings';
 import { useStore } from '../../state/store';
@@ -93,16 +93,16 @@ export function PreferencesScreen() {
           hint={t(`preferences.lawHint.${preferences.law}`)}
           perLine={2}
         />
-        <Choice<(typeof ENGINE_IDS)[number] | typeof AUTO>
+        <Choice<(typeof PRESET_IDS)[number] | typeof AUTO>
           compact
           label={t('preferences.defaultEngine')}
           testID="defaultEngineId"
           options={[
-            ...ENGINE_IDS.map((value) => ({ value, label: PRESETS[value].name })),
+            ...PRESET_IDS.map((value) => ({ value, label: PRESETS[value].name })),
             { value: AUTO, label: t('preferences.referenceEngine') },
           ]}
           value={preferences.defaultEngineId ?? AUTO}
-          onChange={(engineId) => setPreferences({ defaultEngineId: engineId === AUTO ? null : engineId })}
+          onChange={(presetId) => setPreferences({ defaultEngineId: presetId === AUTO ? null : presetId })}
           perLine={3}
         />
       </Panel>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { richnessDelta, richnessIndex } from '../../core/mixture/richness';
+import { isSample } from '../../core/records/reading';
 import type { Setup } from '../../core/records/setup';
-import { isSample } from '../../core/records/weather';
 import { useModel } from '../../state/model';
 import { setReference } from '../../state/setups';
 import { useStore } from '../../state/store';

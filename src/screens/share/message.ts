@@ -16,7 +16,7 @@ export function messageOf(setup: SharedSetup, link: string, format: Format, t: T
     });
   return [
     t('share.text.heading', { name: setupName(setup, t) }),
-    line(t('terms.field.engineId'), engineName(setup, t)),
+    line(t('terms.field.presetId'), engineName(setup, t)),
     ...(setup.restrictor
       ? [line(t('terms.field.restrictor'), t(`terms.restrictor.${setup.restrictor}`))]
       : []),

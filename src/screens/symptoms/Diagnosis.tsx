@@ -19,9 +19,9 @@ function TrialPreview({ band, fault }: Props) {
   const format = useFormat();
   const model = useModel();
   const reference = useStore((state) => state.reference);
-  const engineId = useStore((state) => state.preferences.defaultEngineId) ?? 'rotax-senior';
-  const evo = model.presets[engineId].evo !== null;
-  const tune = reference ?? baselineTune({ engineId, evo, restrictor: null }, model);
+  const presetId = useStore((state) => state.preferences.defaultEngineId) ?? 'rotax-senior';
+  const evo = model.presets[presetId].evo !== null;
+  const tune = reference ?? baselineTune({ presetId, evo, restrictor: null }, model);
   const trial = trialFor(tune, band, fault, model);
   if (!trial) return null;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Position } from '../../core/ports/device';
 import type { Observation } from '../../core/ports/stations';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import { pressureOf } from '../../core/weather/observation';
 import { type altitudeChoices, distanceKm } from '../../core/weather/stationWeather';
 import { timestamp } from '../../state/services';
@@ -14,7 +14,7 @@ import { AirFacts } from '../../widgets/air/AirValues';
 import { QuantityField } from '../../widgets/QuantityField';
 import { useFormat } from '../../widgets/useFormat';
 
-export function StationReport({ station, weather }: { station: Observation; weather: Weather }) {
+export function StationReport({ station, weather }: { station: Observation; weather: Reading }) {
   const { t } = useTranslation();
   const format = useFormat();
   const time = weather.observedAt ?? station.time;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import { STALE_AFTER_HOURS } from '../../core/weather/age';
 import { NEARBY_KM } from '../../core/weather/stationWeather';
 import { timestamp } from '../../state/services';
@@ -10,7 +10,7 @@ import { useFormat } from '../../widgets/useFormat';
 const ORDER = ['distant', 'sample', 'stale'] as const;
 
 /** Why a report should not be jetted from. `nearerExists` when the user has passed over a nearby station. */
-export function StationWarnings({ weather, nearerExists }: { weather: Weather; nearerExists: boolean }) {
+export function StationWarnings({ weather, nearerExists }: { weather: Reading; nearerExists: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const caveats = ORDER.filter((caveat) => weather.caveats.includes(caveat));

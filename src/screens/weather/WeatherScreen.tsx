@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { Observation } from '../../core/ports/stations';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import { inRange } from '../../core/units/quantities';
 import { altitudeChoices, distanceKm, NEARBY_KM, stationWeather } from '../../core/weather/stationWeather';
 import { services, timestamp } from '../../state/services';
@@ -49,7 +49,7 @@ function NoReport({ state, onRetry }: { state: Exclude<Search['state'], 'found'>
 }
 
 /** A report with anything against it can be accepted, but never by the main button. */
-function Actions({ weather, disabled }: { weather: Weather | null; disabled: boolean }) {
+function Actions({ weather, disabled }: { weather: Reading | null; disabled: boolean }) {
   const { t } = useTranslation();
   const sound = weather?.caveats.length === 0;
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Advice } from '../../core/recommend/recommend';
-import { isSameEngine } from '../../core/records/pick';
+import { isSameType } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
@@ -25,7 +25,7 @@ export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
   const { t } = useTranslation();
   // A recommended setup is worked out again from its own source, so that repeating this never drifts.
   const again =
-    saved?.source === 'recommended' && saved.origin?.kind !== 'baseline' && isSameEngine(saved, form.draft);
+    saved?.source === 'recommended' && saved.origin?.kind !== 'baseline' && isSameType(saved, form.draft);
   const { request, recommendation, withCarburetor } = useAdvice(form, again ? saved : null);
   const advice = recommendation?.advice;
 

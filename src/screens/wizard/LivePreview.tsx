@@ -16,14 +16,14 @@ export function LivePreview({ form, saved }: { form: DraftForm; saved: Setup | n
   const { t } = useTranslation();
   const model = useModel();
   const { draft, parts, weather, tune } = form;
-  const { engineId, evo, restrictor } = draft;
+  const { presetId, evo, restrictor } = draft;
   const trusted = useTrusted(draft.kartId);
   const lean = useDraftWarnings(draft, tune, saved);
   const against = useMemo(() => {
     if (saved) return { name: t('wizard.saved'), tune: saved };
-    const source = chooseSource({ engineId, evo, restrictor }, trusted, model);
+    const source = chooseSource({ presetId, evo, restrictor }, trusted, model);
     return { name: sourceLabel(source, t), tune: source.snapshot.tune };
-  }, [saved, trusted, engineId, evo, restrictor, model, t]);
+  }, [saved, trusted, presetId, evo, restrictor, model, t]);
 
   // Until the air is entered, the parts are shown in the other curve's air.
   const air = weather ?? against.tune.weather;

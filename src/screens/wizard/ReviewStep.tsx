@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isSameEngine } from '../../core/records/pick';
+import { isSameType } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
 import type { Tune } from '../../core/records/tune';
 import { useStore } from '../../state/store';
@@ -28,7 +28,7 @@ type Props = { form: DraftForm; tune: Tune; saved: Setup | null };
 function Belonging({ form, saved }: Omit<Props, 'tune'>) {
   const { draft, update } = form;
   const { t } = useTranslation();
-  const karts = useStore((state) => state.karts).filter((kart) => isSameEngine(kart, draft));
+  const karts = useStore((state) => state.karts).filter((kart) => isSameType(kart, draft));
   const kart = karts.find(({ id }) => id === draft.kartId);
   return (
     <Stack gap="s">

@@ -1,7 +1,7 @@
 import { DEFAULT_RULES } from '../../catalog/rules';
 import { tune } from '../../core/fixtures/tunes';
 import type { Kart, Run } from '../../core/records/kart';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import { insertRecords } from '../../db/records';
 import { KARTS, RUNS } from '../../db/tables';
 import { addNote } from '../notes';
@@ -25,9 +25,9 @@ export const AIR = {
   stationDistanceKm: null,
   observedAt: AT,
   caveats: [],
-} satisfies Weather;
+} satisfies Reading;
 
-const ENGINE = { engineId: 'rotax-senior', evo: true, restrictor: null } as const;
+const ENGINE = { presetId: 'rotax-senior', evo: true, restrictor: null } as const;
 
 export const TUNE = tune({ weather: AIR });
 
@@ -67,7 +67,7 @@ export async function fillSeason() {
   await addNote(reference, 'Plug tan 🏁');
   const copy = (await duplicateSetup(reference, 'Final')) ?? '';
   await setHidden(copy, true);
-  await createSetup({ ...TUNE, engineId: 'rotax-junior', name: 'Été', track: { name: 'Le Mans' } });
+  await createSetup({ ...TUNE, presetId: 'rotax-junior', name: 'Été', track: { name: 'Le Mans' } });
 
   const trackId = useStore.getState().tracks[0]?.id ?? '';
   await write((sql) => insertRecords(sql, RUNS, [{ ...RUN, trackId }]));

@@ -1,7 +1,7 @@
 import { type Request, recommend } from '../../core/recommend/recommend';
 import { engineRequest, setupRequest } from '../../core/recommend/standing';
 import type { Setup } from '../../core/records/setup';
-import { engineOf } from '../../core/setupDraft';
+import { typeOf } from '../../core/setupDraft';
 import { resolveFuel } from '../../core/tuneDraft';
 import { useModel } from '../../state/model';
 import { useKnown } from '../../state/trusted';
@@ -17,7 +17,7 @@ export function useAdvice({ draft, weather, complete }: DraftForm, adapted: Setu
     if (!fuel || !weather || !complete.engine) return null;
     const standing = adapted
       ? setupRequest(adapted, known, model)
-      : engineRequest({ ...engineOf(draft), evo }, known, model);
+      : engineRequest({ ...typeOf(draft), evo }, known, model);
     return { ...standing, weather, ...fuel };
   }
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../useFormat';
 import { airSummary } from './airText';
 
-export function AirSummary({ weather }: { weather: Weather }) {
+export function AirSummary({ weather }: { weather: Reading }) {
   const { t } = useTranslation();
   return (
     <Text variant="small" tone={weather.caveats.length > 0 ? 'caution' : 'quiet'} testID="air-summary">

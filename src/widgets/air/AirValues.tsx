@@ -5,7 +5,7 @@ import {
   densityAltitudeFromDensity,
   relativeFromDensity,
 } from '../../core/air/density';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import type { Quantity } from '../../core/units/quantities';
 import { STALE_AFTER_HOURS } from '../../core/weather/age';
 import { timestamp } from '../../state/services';
@@ -17,7 +17,7 @@ import { useFormat } from '../useFormat';
 import { airSource } from './airText';
 
 type Props = {
-  weather: Weather;
+  weather: Reading;
   /** Only the three ways of saying how dense the air is. */
   brief?: boolean;
 };

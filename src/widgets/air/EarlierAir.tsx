@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import type { Reading } from '../../core/records/reading';
 import type { Track } from '../../core/records/track';
-import type { Weather } from '../../core/records/weather';
 import { aged } from '../../core/weather/age';
 import { timestamp } from '../../state/services';
 import { useStore } from '../../state/store';
@@ -15,7 +15,7 @@ export function EarlierAir({
   onUse,
 }: {
   track: Track | undefined;
-  onUse: (weather: Weather) => void;
+  onUse: (weather: Reading) => void;
 }) {
   const { t } = useTranslation();
   const format = useFormat();

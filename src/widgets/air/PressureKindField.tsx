@@ -8,7 +8,7 @@ import {
 } from '../../core/airDraft/pressureCheck';
 import { type AirProblem, pressureReadingOf } from '../../core/airDraft/resolve';
 import { RANGES } from '../../core/records/ranges';
-import { PRESSURE_KINDS } from '../../core/records/weather';
+import { PRESSURE_KINDS } from '../../core/records/reading';
 import { UNITS } from '../../core/units/units';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 import { relativeFromDensity } from '../../core/air/density';
 import { localPressureOf } from '../../core/air/pressure';
-import type { Weather } from '../../core/records/weather';
+import type { Reading } from '../../core/records/reading';
 import type { Format } from '../../i18n/format';
 
-export const caveatTags = ({ caveats }: Weather, t: TFunction) =>
+export const caveatTags = ({ caveats }: Reading, t: TFunction) =>
   caveats.map((caveat) => t(`air.caveatTag.${caveat}`));
 
 /** The air in one line, with whatever it is marked with: "20 °C · 50% · 1013 hPa local · old reading". */
-export function airSummary(weather: Weather, t: TFunction, format: Format, withAltitude = false): string {
+export function airSummary(weather: Reading, t: TFunction, format: Format, withAltitude = false): string {
   const values =
     weather.kind === 'density'
       ? t('air.values.densitySummary', {
@@ -28,7 +28,7 @@ export function airSummary(weather: Weather, t: TFunction, format: Format, withA
 }
 
 /** Where the air came from and when: "Brescia, 27 km away · 20 minutes ago". */
-export function airSource(weather: Weather, now: string, t: TFunction, format: Format): string {
+export function airSource(weather: Reading, now: string, t: TFunction, format: Format): string {
   const source = t(`air.source.${weather.kind === 'density' ? 'meter' : weather.source}`, {
     name: weather.stationName ?? '',
     distance: format.quantity('distanceKm', weather.stationDistanceKm ?? 0),

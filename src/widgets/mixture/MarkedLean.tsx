@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isMarkedLean, richnessLimits } from '../../core/learning/floor';
-import { isSameEngine } from '../../core/records/pick';
+import { isSameType } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
 import { useModel } from '../../state/model';
 import { useKnown } from '../../state/trusted';
@@ -11,7 +11,7 @@ export function MarkedLean({ tune, kartId }: { tune: Tune; kartId: string }) {
   const { t } = useTranslation();
   const model = useModel();
   const known = useKnown(kartId);
-  if (!known.kart || !isSameEngine(known.kart, tune)) return null;
+  if (!known.kart || !isSameType(known.kart, tune)) return null;
   return (
     isMarkedLean(tune, richnessLimits(known.runs, false, model).leanMark, model) && (
       <Banner

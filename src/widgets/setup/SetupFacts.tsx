@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { averageSpeedKmh } from '../../core/lap';
-import type { Engine, Fuel } from '../../core/records/tune';
+import type { EngineType, FuelMix } from '../../core/records/tune';
 import type { Quantity } from '../../core/units/quantities';
 import { Facts } from '../../ui/Facts';
 import { Panel } from '../../ui/Panel';
@@ -19,14 +19,14 @@ function useQuantityFact() {
     };
 }
 
-export function EnginePanel({ setup }: { setup: Engine & Fuel }) {
+export function EnginePanel({ setup }: { setup: EngineType & FuelMix }) {
   const { t } = useTranslation();
   const fact = useQuantityFact();
   return (
     <Panel label={t('setup.engineAndFuel')}>
       <Facts
         facts={[
-          { label: t('terms.field.engineId'), value: engineName(setup, t) },
+          { label: t('terms.field.presetId'), value: engineName(setup, t) },
           setup.restrictor && {
             label: t('terms.field.restrictor'),
             value: t(`terms.restrictor.${setup.restrictor}`),

@@ -1,5 +1,5 @@
 import type { Advice } from '../../core/recommend/recommend';
-import { isSameEngine } from '../../core/records/pick';
+import { isSameType } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
 import type { SetupDraft } from '../../core/setupDraft';
 import type { SetupInput } from '../../state/setups';
@@ -12,7 +12,7 @@ export function setupInput(draft: SetupDraft, chosen: Tune | Advice): SetupInput
     ...tune,
     ...(origin && { origin, source: 'recommended' }),
     name,
-    kartId: isSameEngine(tune, draft) ? kartId : null,
+    kartId: isSameType(tune, draft) ? kartId : null,
     lapTimeS,
     maxSpeedKmh,
     track: { name: trackName, lengthM },

@@ -3,5 +3,5 @@ import type { Setup } from '../../core/records/setup';
 import { engineName } from '../tune/names';
 
 /** A setup need not be named; then its engine names it. */
-export const setupName = (setup: Pick<Setup, 'name' | 'engineId' | 'evo'>, t: TFunction) =>
+export const setupName = (setup: Pick<Setup, 'name' | 'presetId' | 'evo'>, t: TFunction) =>
   setup.name || engineName(setup, t);

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
-import { isSameEngine } from '../../core/records/pick';
+import { isSameType } from '../../core/records/pick';
 import type { Track } from '../../core/records/track';
 import { nameKey } from '../../core/records/track';
-import type { Engine } from '../../core/records/tune';
+import type { EngineType } from '../../core/records/tune';
 import { resolveDraft, type SetupDraft, trackFields, withStartingValues } from '../../core/setupDraft';
 import { useModel } from '../../state/model';
 import { startingValues } from '../../state/newSetup';
@@ -22,8 +22,8 @@ export function useSetupDraft(initial: SetupDraft) {
     [],
   );
 
-  async function setEngine(engine: Engine) {
-    if (isSameEngine(engine, draft)) return;
+  async function setEngine(engine: EngineType) {
+    if (isSameType(engine, draft)) return;
     // Advice for one engine says nothing of another, and a kart is one engine.
     update({ ...engine, origin: null, kartId: null, asKnownGood: false });
     if (draft.setupId) return;

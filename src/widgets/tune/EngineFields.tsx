@@ -1,20 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { PRESETS } from '../../catalog/presets';
-import { ENGINE_IDS, type Engine, type EngineId, FAMILIES, type Family } from '../../core/records/tune';
+import { type EngineType, FAMILIES, type Family, PRESET_IDS, type PresetId } from '../../core/records/tune';
 import { Choice } from '../../ui/Choice';
 import { carburetorName } from './names';
 
-const modelsOf = (family: Family) => ENGINE_IDS.filter((id) => PRESETS[id].family === family);
+const modelsOf = (family: Family) => PRESET_IDS.filter((id) => PRESETS[id].family === family);
 
 /** Brand, then model, then whatever that model needs. */
-export function EngineFields({ engine, onChange }: { engine: Engine; onChange: (engine: Engine) => void }) {
+export function EngineFields({
+  engine,
+  onChange,
+}: {
+  engine: EngineType;
+  onChange: (engine: EngineType) => void;
+}) {
   const { t } = useTranslation();
-  const { engineId, evo, restrictor } = engine;
-  const preset = PRESETS[engineId];
+  const { presetId, evo, restrictor } = engine;
+  const preset = PRESETS[presetId];
 
-  function choose(next: EngineId | undefined) {
-    if (!next || next === engineId) return;
-    onChange({ engineId: next, evo: PRESETS[next].evo !== null && (evo || !preset.evo), restrictor: null });
+  function choose(next: PresetId | undefined) {
+    if (!next || next === presetId) return;
+    onChange({ presetId: next, evo: PRESETS[next].evo !== null && (evo || !preset.evo), restrictor: null });
   }
 
   return (
@@ -31,7 +37,7 @@ export function EngineFields({ engine, onChange }: { engine: Engine; onChange: (
         label={t('tune.model')}
         testID="engineId"
         options={modelsOf(preset.family).map((value) => ({ value, label: PRESETS[value].name }))}
-        value={engineId}
+        value={presetId}
         onChange={choose}
         perLine={3}
       />
@@ -42,7 +48,7 @@ export function EngineFields({ engine, onChange }: { engine: Engine; onChange: (
           testID="restrictor"
           options={preset.restrictors.map((value) => ({ value, label: t(`terms.restrictor.${value}`) }))}
           value={restrictor}
-          onChange={(value) => onChange({ engineId, evo, restrictor: value })}
+          onChange={(value) => onChange({ presetId, evo, restrictor: value })}
           error={restrictor ? undefined : t('tune.restrictorNeeded')}
           perLine={1}
         />
@@ -53,7 +59,7 @@ export function EngineFields({ engine, onChange }: { engine: Engine; onChange: (
           testID="evo"
           options={[true, false].map((value) => ({ value, label: carburetorName(value, t) }))}
           value={evo}
-          onChange={(value) => onChange({ engineId, evo: value, restrictor })}
+          onChange={(value) => onChange({ presetId, evo: value, restrictor })}
           hint={t('tune.carburetorHint')}
           perLine={2}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { groovesOf } from '../../core/mixture/needle';
 import { availableMainJets, isAvailable, offeredParts } from '../../core/parts/choices';
 import { RANGES } from '../../core/records/ranges';
-import type { Engine } from '../../core/records/tune';
+import type { EngineType } from '../../core/records/tune';
 import type { JettingDraft } from '../../core/tuneDraft';
 import { useModel } from '../../state/model';
 import { Choice } from '../../ui/Choice';
@@ -16,7 +16,7 @@ const CLIPS = Array.from({ length: RANGES.clip.max }, (_, index) => ({
   label: String(index + 1),
 }));
 
-type Props = { setup: Engine & JettingDraft; onChange: (change: Partial<JettingDraft>) => void };
+type Props = { setup: EngineType & JettingDraft; onChange: (change: Partial<JettingDraft>) => void };
 
 // Each field is drawn again only when its own part changes, so that a stepper answers within a frame.
 type FieldProps<Part extends keyof JettingDraft> = Pick<Props, 'onChange'> & { value: JettingDraft[Part] };
@@ -47,11 +47,11 @@ const Clip = memo(function Clip({ value, needle, onChange }: FieldProps<'clip'> 
 export function JettingFields({ setup, onChange }: Props) {
   const { t } = useTranslation();
   const model = useModel();
-  const { engineId, evo, restrictor } = setup;
+  const { presetId, evo, restrictor } = setup;
   const offered = useMemo(() => {
-    const engine = { engineId, evo, restrictor };
+    const engine = { presetId, evo, restrictor };
     return { ...offeredParts(engine, model), mainJet: availableMainJets(engine, model) };
-  }, [engineId, evo, restrictor, model]);
+  }, [presetId, evo, restrictor, model]);
 
   function size(part: 'mainJet' | 'idleJet' | 'floatWeight') {
     const value = setup[part];

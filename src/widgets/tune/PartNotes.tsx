@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { unknownParts } from '../../core/mixture/needle';
 import { isLegal, RULED_PARTS, type RuledPart, ruleListsOf } from '../../core/parts/legality';
-import type { Engine } from '../../core/records/tune';
+import type { EngineType } from '../../core/records/tune';
 import type { JettingDraft } from '../../core/tuneDraft';
 import { useModel } from '../../state/model';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../useFormat';
 import { partText } from './names';
 
-type Props = { setup: Engine & JettingDraft; parts?: readonly RuledPart[] };
+type Props = { setup: EngineType & JettingDraft; parts?: readonly RuledPart[] };
 
 /** Says which parts are outside the rules, and which the curve has no dimensions for. */
 export function PartNotes({ setup, parts = RULED_PARTS }: Props) {

@@ -1,18 +1,18 @@
 import type { TFunction } from 'i18next';
 import { PRESETS } from '../../catalog/presets';
 import type { JettingField } from '../../core/records/origin';
-import type { Engine, EngineId, Fuel, Jetting } from '../../core/records/tune';
+import type { EngineType, FuelMix, Jetting, PresetId } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';
 
 /** "Rotax Senior Max" */
-export const modelName = (engineId: EngineId) => `${PRESETS[engineId].brand} ${PRESETS[engineId].name}`;
+export const modelName = (presetId: PresetId) => `${PRESETS[presetId].brand} ${PRESETS[presetId].name}`;
 
 /** "Senior Max Evo", or "Aprilia RS 125". */
-export function engineName({ engineId, evo }: Pick<Engine, 'engineId' | 'evo'>, t: TFunction): string {
-  const preset = PRESETS[engineId];
+export function engineName({ presetId, evo }: Pick<EngineType, 'presetId' | 'evo'>, t: TFunction): string {
+  const preset = PRESETS[presetId];
   return preset.evo
     ? t(evo ? 'tune.evoEngine' : 'tune.nonEvoEngine', { name: preset.name })
-    : modelName(engineId);
+    : modelName(presetId);
 }
 
 export const carburetorName = (evo: boolean, t: TFunction) =>
@@ -30,7 +30,7 @@ export const needleText = ({ needle, clip }: Pick<Jetting, 'needle' | 'clip'>, t
   t('tune.needleAndClip', { needle, clip });
 
 /** The placeholders of a sentence about fuel. */
-export const fuelWords = ({ fuelDensity, oilPercent }: Fuel, format: Format) => ({
+export const fuelWords = ({ fuelDensity, oilPercent }: FuelMix, format: Format) => ({
   fuel: format.quantity('fuelDensity', fuelDensity),
   oil: format.quantity('oilPercent', oilPercent),
 });

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { LoggedField } from '../../core/mixture/changes';
-import { ENGINE_IDS, RESTRICTORS } from '../../core/records/tune';
+import { PRESET_IDS, RESTRICTORS } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';
 import { carburetorName, modelName } from './names';
 
@@ -15,9 +15,9 @@ export function valueText(field: LoggedField, stored: string, format: Format, t:
       return carburetorName(stored === 'true', t);
     case 'pressureKind':
       return t(stored === 'local' ? 'terms.pressureKind.local' : 'terms.pressureKind.seaLevel');
-    case 'engineId': {
-      const engineId = ENGINE_IDS.find((id) => id === stored);
-      return engineId ? modelName(engineId) : stored;
+    case 'presetId': {
+      const presetId = PRESET_IDS.find((id) => id === stored);
+      return presetId ? modelName(presetId) : stored;
     }
     case 'restrictor': {
       const restrictor = RESTRICTORS.find((id) => id === stored);

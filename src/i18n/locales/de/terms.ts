@@ -1,7 +1,7 @@
 export const terms = {
   field: {
     name: 'Name',
-    engineId: 'Motor',
+    presetId: 'Motor',
     family: 'Marke',
     evo: 'Vergaser',
     restrictor: 'Drossel',

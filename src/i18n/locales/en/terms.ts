@@ -2,7 +2,7 @@
 export const terms = {
   field: {
     name: 'Name',
-    engineId: 'Engine',
+    presetId: 'Engine',
     family: 'Brand',
     evo: 'Carburetor',
     restrictor: 'Restrictor',

@@ -1,7 +1,7 @@
 export const terms = {
   field: {
     name: 'Nombre',
-    engineId: 'Motor',
+    presetId: 'Motor',
     family: 'Marca',
     evo: 'Carburador',
     restrictor: 'Restrictor',

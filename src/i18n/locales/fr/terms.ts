@@ -1,7 +1,7 @@
 export const terms = {
   field: {
     name: 'Nom',
-    engineId: 'Moteur',
+    presetId: 'Moteur',
     family: 'Marque',
     evo: 'Carburateur',
     restrictor: 'Bride',

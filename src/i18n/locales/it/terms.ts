@@ -1,7 +1,7 @@
 export const terms = {
   field: {
     name: 'Nome',
-    engineId: 'Motore',
+    presetId: 'Motore',
     family: 'Marca',
     evo: 'Carburatore',
     restrictor: 'Restrittore',
