@@ -1,4 +1,4 @@
-import type { Steps } from '../core/logbook/steps';
+import type { Steps } from '../core/steps';
 import { WriteCancelled } from './write';
 
 /** Long work in progress. Awaiting it between chunks lets the screen draw, and throws once it is cancelled. */

@@ -1,5 +1,6 @@
 import { localPressureOf } from '../air/pressure';
 import { MODEL } from '../fixtures/tunes';
+import { finish } from '../steps';
 import { withAssumptionsNoted } from './assumptions';
 import { readNumber } from './cells';
 import { recognise } from './columns';
@@ -7,7 +8,6 @@ import { writeDate } from './dates';
 import { COLUMN_NAMES } from './fields';
 import { planImport } from './plan';
 import { readSheet } from './sheet';
-import { finish } from './steps';
 
 const CONTEXT = { ids: new Set(), karts: [], tracks: [], model: MODEL, now: '2026-06-01T00:00:00.000Z' };
 const plan = (...lines) =>

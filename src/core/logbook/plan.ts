@@ -2,6 +2,7 @@ import type { Model } from '../model';
 import { isSameType } from '../records/pick';
 import { nameKey } from '../records/track';
 import type { EngineType } from '../records/tune';
+import { eachInSteps, type Steps, stretch } from '../steps';
 import type { UnitId } from '../units/units';
 import { Collector, type Existing, type NewRecords } from './collect';
 import { type Entry, idOfEntry } from './entry';
@@ -19,7 +20,6 @@ import { type Above, type Known, readEntry } from './readEntry';
 import { RowReader, type SheetContext } from './rowReader';
 import type { Sheet } from './sheet';
 import { firstSpellings } from './spellings';
-import { eachInSteps, type Steps, stretch } from './steps';
 import { survey } from './survey';
 
 type ImportContext = Existing & { model: Model; now: string };

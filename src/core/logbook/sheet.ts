@@ -1,9 +1,9 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
+import type { Steps } from '../steps';
 import { type Column, matchColumns, recognise } from './columns';
 import { checkAgainstValues } from './columnValues';
 import { LOGBOOK_LIMITS } from './limits';
-import type { Steps } from './steps';
 import { isBlank } from './words';
 
 /** `line` is the row's number as a spreadsheet shows it. */

@@ -1,3 +1,4 @@
+import { eachInSteps, type Steps } from '../steps';
 import { bareNumbers } from '../typing/numbers';
 import type { UnitId } from '../units/units';
 import { valuesIn } from './cells';
@@ -5,7 +6,6 @@ import { type Column, unitsFor } from './columns';
 import { DATE_ORDERS, type DateOrder, readDate } from './dates';
 import { isNumberField } from './fields';
 import type { Sheet, SheetRow } from './sheet';
-import { eachInSteps, type Steps } from './steps';
 
 /** What whole columns leave open. Where more than one reading is left and it matters, the user is asked. */
 export type Survey = { units: UnitId[][]; dateOrders: DateOrder[] };
