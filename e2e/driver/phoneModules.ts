@@ -59,6 +59,10 @@ export function mockNativeModules(phone: Phone, launchUrl: string | null) {
   jest.doMock('@react-native-documents/picker', () => ({
     errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
     isErrorWithCode: (error: object) => 'code' in error,
+    async saveDocuments({ sourceUris, fileName }: { sourceUris: string[]; fileName: string }) {
+      phone.saved = { name: fileName, text: written.get(decodeURI(sourceUris[0] ?? '')) ?? '' };
+      return [{ error: null }];
+    },
     async pick() {
       if (!phone.picked) throw Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
       const { name, content } = phone.picked;

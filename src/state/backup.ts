@@ -29,7 +29,7 @@ const SET_ASIDE = { key: 'setAside', schema: BackupSchema };
 const isDamaged = () => useDatabaseStatus.getState().state === 'damaged';
 
 /** Says itself how it went. */
-export async function exportBackup(): Promise<void> {
+export async function exportBackup(way: 'save' | 'share' = 'save'): Promise<void> {
   const { db, files, now } = services();
   try {
     const exportedAt = timestamp();
@@ -41,8 +41,11 @@ export async function exportBackup(): Promise<void> {
       return postNotice({ code: overLimit ? 'backupTooLarge' : 'backupFailed' }, { tone: 'error' });
     }
     const name = `carb-tuner-backup-${writeDay(now())}.json`;
-    const saved = await files.save({ name, mimeType: 'application/json', text });
-    if (saved && (await saveSettings({ lastBackupAt: exportedAt }))) postNotice({ code: 'backupSaved' });
+    const delivery = await files[way]({ name, mimeType: 'application/json', text });
+    if (delivery === 'cancelled') return;
+    // On a full disk the date cannot be noted, but the backup is made all the same.
+    await saveSettings({ lastBackupAt: exportedAt });
+    postNotice({ code: delivery === 'saved' ? 'backupSaved' : 'backupHandedOver' });
   } catch (error) {
     watchForDamage(error);
     postNotice({ code: 'backupFailed' }, { tone: 'error' });

@@ -20,7 +20,7 @@ export async function exportCsv(
   for (const [index, text] of texts.entries()) {
     const part = texts.length > 1 ? `-${index + 1}-of-${texts.length}` : '';
     const name = `carb-tuner-${options.table}-${day}${part}.csv`;
-    if (!(await files.save({ name, mimeType: 'text/csv', text }))) return 'cancelled';
+    if ((await files.save({ name, mimeType: 'text/csv', text })) === 'cancelled') return 'cancelled';
   }
   return 'saved';
 }

@@ -17,6 +17,7 @@ export type NoticeCode =
   | 'targetRaised'
   | 'targetDropped'
   | 'backupSaved'
+  | 'backupHandedOver'
   | 'backupFailed'
   | 'backupTooLarge'
   | 'restored';

@@ -41,6 +41,14 @@ export function BackupPanel() {
           onPress={() => runExport(exportBackup)}
           testID="export-backup"
         />
+        {services().files.canShare && (
+          <Button
+            icon="share"
+            label={t('data.backup.share')}
+            onPress={() => runExport(() => exportBackup('share'))}
+            testID="share-backup"
+          />
+        )}
         <Button
           icon="upload"
           label={t(restore.busy ? 'data.backup.working' : 'data.backup.restore')}

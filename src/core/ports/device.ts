@@ -14,11 +14,22 @@ export type Network = {
 
 export type PickedFile = { name: string; sizeBytes: number; bytes(): Promise<Uint8Array> };
 
+export type OutgoingFile = { name: string; mimeType: string; text: string };
+
+/** `handedOver`: the browser or another app has the file, and does not say what became of it. */
+export type Delivery = 'saved' | 'handedOver' | 'cancelled';
+
 export type Files = {
   /** Null when the user cancels. */
   pick(): Promise<PickedFile | null>;
-  /** A download in the browser, the share sheet on a phone. False when the user cancels. */
-  save(file: { name: string; mimeType: string; text: string }): Promise<boolean>;
+  /** Empty when the user cancels. */
+  pickSeveral(): Promise<PickedFile[]>;
+  /** The system's Save dialog on a phone, a download in a browser. */
+  save(file: OutgoingFile): Promise<Delivery>;
+  /** The share sheet. Where there is none, or it refuses the file, a download. */
+  share(file: OutgoingFile): Promise<Delivery>;
+  /** False where `share` does the same as `save`, so that one button is enough. */
+  canShare: boolean;
 };
 
 export type Sharing = {
@@ -27,3 +38,9 @@ export type Sharing = {
   /** The share sheet on a phone, the clipboard in a browser. */
   shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
 };
+
+/**
+ * On an iPhone or iPad, whether the browser app runs from the home screen, where its data is kept, or in a
+ * tab, where it is not. Null on all other devices, and in the phone app.
+ */
+export type HomeScreen = 'added' | 'notAdded' | null;

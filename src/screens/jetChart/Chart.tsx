@@ -77,7 +77,7 @@ export function Chart({ name, request, onEnterAir }: Props) {
     );
     const text = pitCardHtml({ language: i18n.language, title, subtitle, chart: table, warnings, notes });
     try {
-      await services().files.save({
+      await services().files.share({
         name: `${t('chart.fileName', { name: title.slice(0, FILE_NAME_LENGTH) })}.html`,
         mimeType: 'text/html',
         text,

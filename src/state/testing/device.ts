@@ -39,6 +39,16 @@ export async function startDevice(folder = ':memory:', idPrefix = 'id') {
     });
   };
 
+  const pick = async () => ({
+    name: 'file',
+    sizeBytes: device.picked.length,
+    bytes: async () => device.picked,
+  });
+  const save: Ports['files']['save'] = async (file) => {
+    device.saved.push(file);
+    return 'saved';
+  };
+
   const ports: Ports = {
     openDatabase,
     keepStorage: async () => true,
@@ -47,10 +57,7 @@ export async function startDevice(folder = ':memory:', idPrefix = 'id') {
       return new Date(clock);
     },
     newId: () => `${idPrefix}-${++ids}`,
-    files: {
-      pick: async () => ({ name: 'file', sizeBytes: device.picked.length, bytes: async () => device.picked }),
-      save: async (file) => device.saved.push(file) > 0,
-    },
+    files: { pick, pickSeveral: async () => [await pick()], save, share: save, canShare: true },
     navigator: { open: unused, back: unused, home: unused },
     location: { current: unused, openSettings: null },
     network: { watch: unused },

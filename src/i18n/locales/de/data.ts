@@ -16,6 +16,8 @@ export const data = {
     targetDropped: 'Ziel entfernt',
     targetRaised: 'Ziel fetter gestellt, passend zu den Läufen',
     backupSaved: 'Backup erstellt. Bewahre eine Kopie außerhalb dieses Geräts auf.',
+    backupHandedOver:
+      'Backup erstellt. Prüfe, ob die Datei angekommen ist, und bewahre eine Kopie außerhalb dieses Geräts auf.',
     backupFailed: 'Das Backup ließ sich nicht erstellen. Prüfe den freien Speicher und versuche es erneut.',
     backupTooLarge:
       'Hier ist mehr, als in ein Backup passt. Exportiere Setups und Läufe als Tabellen, lösche die ältesten und versuche es erneut.',
@@ -27,6 +29,7 @@ export const data = {
     last: 'Letztes Backup: {{age}}',
     why: 'Deine Daten liegen nur auf diesem Gerät. Eine Datei enthält alles und bringt es auf ein anderes Handy.',
     export: 'Jetzt sichern',
+    share: 'Backup senden',
     restore: 'Backup einspielen',
     working: 'Einen Moment…',
     notKept:

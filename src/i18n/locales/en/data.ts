@@ -15,6 +15,8 @@ export const data = {
     targetDropped: 'Target removed',
     targetRaised: 'Target made richer, to match the runs',
     backupSaved: 'Backup made. Keep a copy somewhere other than this device.',
+    backupHandedOver:
+      'Backup made. Check that the file arrived, and keep a copy somewhere other than this device.',
     backupFailed: 'The backup could not be made. Check that there is free storage and try again.',
     backupTooLarge:
       'There is more here than one backup can hold. Export your setups and runs as spreadsheets, delete the oldest, and try again.',
@@ -26,6 +28,7 @@ export const data = {
     last: 'Last backup: {{age}}',
     why: 'Your data is on this device only. One file holds all of it, and moves it to another phone.',
     export: 'Back up now',
+    share: 'Send a backup',
     restore: 'Restore a backup',
     working: 'Working…',
     notKept:

@@ -15,6 +15,8 @@ export const data = {
     targetDropped: 'Objetivo quitado',
     targetRaised: 'Objetivo enriquecido, según las tandas',
     backupSaved: 'Copia hecha. Guárdala fuera de este dispositivo.',
+    backupHandedOver:
+      'Copia hecha. Comprueba que el archivo ha llegado y guárdalo fuera de este dispositivo.',
     backupFailed: 'No se pudo hacer la copia. Comprueba que hay espacio y reinténtalo.',
     backupTooLarge:
       'Hay más datos de los que caben en una copia. Exporta reglajes y tandas a hojas de cálculo, elimina los más antiguos y reinténtalo.',
@@ -26,6 +28,7 @@ export const data = {
     last: 'Última copia: {{age}}',
     why: 'Tus datos solo están en este dispositivo. Un archivo los contiene todos y los lleva a otro móvil.',
     export: 'Hacer copia',
+    share: 'Enviar una copia',
     restore: 'Restaurar una copia',
     working: 'Trabajando…',
     notKept:

@@ -16,6 +16,8 @@ export const data = {
     targetDropped: 'Cible retirée',
     targetRaised: 'Cible enrichie, d’après les roulages',
     backupSaved: 'Sauvegarde faite. Gardez-en une copie ailleurs que sur cet appareil.',
+    backupHandedOver:
+      'Sauvegarde faite. Vérifiez que le fichier est arrivé et gardez-en une copie ailleurs que sur cet appareil.',
     backupFailed: 'La sauvegarde a échoué. Vérifiez l’espace libre et réessayez.',
     backupTooLarge:
       'Il y a plus de données qu’une sauvegarde n’en contient. Exportez réglages et roulages vers un tableur, supprimez les plus anciens et réessayez.',
@@ -27,6 +29,7 @@ export const data = {
     last: 'Dernière sauvegarde : {{age}}',
     why: 'Vos données ne sont que sur cet appareil. Un seul fichier les contient toutes et les transfère sur un autre téléphone.',
     export: 'Sauvegarder',
+    share: 'Envoyer une sauvegarde',
     restore: 'Restaurer une sauvegarde',
     working: 'En cours…',
     notKept:

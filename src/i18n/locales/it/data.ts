@@ -16,6 +16,8 @@ export const data = {
     targetDropped: 'Obiettivo rimosso',
     targetRaised: 'Obiettivo ingrassato, in base ai turni',
     backupSaved: 'Backup fatto. Tienine una copia fuori da questo dispositivo.',
+    backupHandedOver:
+      'Backup fatto. Controlla che il file sia arrivato e tienine una copia fuori da questo dispositivo.',
     backupFailed: 'Impossibile fare il backup. Controlla lo spazio libero e riprova.',
     backupTooLarge:
       'Qui c’è più di quanto stia in un backup. Esporta setup e turni come fogli di calcolo, elimina i più vecchi e riprova.',
@@ -27,6 +29,7 @@ export const data = {
     last: 'Ultimo backup: {{age}}',
     why: 'I tuoi dati sono solo su questo dispositivo. Un file li contiene tutti e li porta su un altro telefono.',
     export: 'Fai il backup',
+    share: 'Invia un backup',
     restore: 'Ripristina un backup',
     working: 'Un momento…',
     notKept:

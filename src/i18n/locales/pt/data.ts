@@ -16,6 +16,7 @@ export const data = {
     targetDropped: 'Alvo removido',
     targetRaised: 'Alvo enriquecido, conforme as saídas',
     backupSaved: 'Backup feito. Guarde uma cópia fora deste dispositivo.',
+    backupHandedOver: 'Backup feito. Confira se o arquivo chegou e guarde uma cópia fora deste dispositivo.',
     backupFailed: 'Não foi possível fazer o backup. Verifique o espaço livre e tente de novo.',
     backupTooLarge:
       'Há mais dados do que cabem num backup. Exporte acertos e saídas como planilhas, apague os mais antigos e tente de novo.',
@@ -27,6 +28,7 @@ export const data = {
     last: 'Último backup: {{age}}',
     why: 'Os seus dados estão só neste dispositivo. Um arquivo contém tudo e leva tudo para outro telefone.',
     export: 'Fazer backup',
+    share: 'Enviar um backup',
     restore: 'Restaurar um backup',
     working: 'Um momento…',
     notKept:

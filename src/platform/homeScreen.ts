@@ -1,0 +1,3 @@
+import type { HomeScreen } from '../core/ports/device';
+
+export const homeScreen: HomeScreen = null;
