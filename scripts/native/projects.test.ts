@@ -65,6 +65,12 @@ describe('the Android project', () => {
     );
   });
 
+  test('a link that comes before the script runs is kept for getInitialURL', () => {
+    expect(read('android/app/src/main/java/app/carbtuner/MainActivity.kt')).toMatch(
+      /override fun onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)\s+super\.onNewIntent\(intent\)/,
+    );
+  });
+
   test('every resource that is referred to exists', () => {
     const files = filesUnder('android/app/src/main').filter((path) => /\.(xml|png)$/.test(path));
     const documents = files.filter((path) => path.endsWith('.xml'));
@@ -101,6 +107,22 @@ describe('the iOS project', () => {
       '[RCTLinkingManager application:',
     );
     expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
+  test('React Native is built from source, for the private headers that react-native-navigation reads', () => {
+    expect(read('node_modules/react-native-navigation/ReactNativeNavigation.podspec')).toContain(
+      'Headers/Private/React-Core',
+    );
+    expect(read('ios/Podfile')).toMatch(/^ENV\['RCT_USE_PREBUILT_RNCORE'\] = '0'$.+use_react_native!/ms);
+  });
+
+  // The App Store goes by the calls that are linked, not by those that are made.
+  test.each([
+    ['requestWhenInUseAuthorization', 'NSLocationWhenInUseUsageDescription'],
+    ['requestAlwaysAuthorization', 'NSLocationAlwaysAndWhenInUseUsageDescription'],
+  ])("the location library's %s has its permission text", (call, key) => {
+    expect(read('node_modules/@react-native-community/geolocation/ios/RNCGeolocation.mm')).toContain(call);
+    expect(info[key]).toContain('never leaves this device');
   });
 
   test('every file and object that the project refers to exists', () => {
