@@ -15,6 +15,7 @@ const TEST_CODE = ['\\.test\\.tsx?$', '/(testing|fixtures)/'];
 
 /** Packages with native code that the browser build lacks, or that a port hides. */
 const DEVICE_PACKAGES = [
+  'react-native-ble-manager',
   'react-native-navigation',
   'react-native-share',
   '@react-native-community',

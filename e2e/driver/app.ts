@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { performance } from 'node:perf_hooks';
 import type { Position } from '../../src/core/ports/device';
+import type { Paddock, TestSensor } from './bluetooth/paddock';
 
 export type Words = string | RegExp;
 
@@ -48,6 +49,8 @@ export type Device = {
     setOffline(offline: boolean): Promise<void>;
     /** What the file picker returns from now on. Null cancels it. */
     setPickedFile(file: TestFile | null): Promise<void>;
+    /** The sensors in range from now on. Call it before the app first uses Bluetooth. */
+    setSensors(nearby: TestSensor[], bluetooth?: Paddock['bluetooth']): Promise<void>;
     /** The clock runs on from this time. */
     setClock(isoTime: string): Promise<void>;
   };

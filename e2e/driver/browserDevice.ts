@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { Device, SavedFile, Shown, TestFile } from './app';
+import { replaceWebBluetooth } from './bluetooth/webBluetooth';
 
 declare global {
   var shownElements: Element[];
@@ -115,6 +116,10 @@ export async function openBrowser(page: Page, site: string): Promise<Device> {
       },
       async setPickedFile(file) {
         picked = file;
+      },
+      async setSensors(nearby, bluetooth = 'on') {
+        await page.addInitScript(replaceWebBluetooth, { nearby, bluetooth });
+        await page.evaluate(replaceWebBluetooth, { nearby, bluetooth });
       },
       async setClock(isoTime) {
         const offsetMs = Date.parse(isoTime) - Date.now();

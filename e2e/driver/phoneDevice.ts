@@ -168,6 +168,9 @@ export async function openPhone(): Promise<Device & { close(): Promise<void> }> 
       async setPickedFile(file) {
         phone.picked = file;
       },
+      async setSensors(nearby, bluetooth = 'on') {
+        phone.paddock = { nearby, bluetooth };
+      },
       async setClock(isoTime) {
         const offset = Date.parse(isoTime) - realNow();
         Date.now = () => realNow() + offset;

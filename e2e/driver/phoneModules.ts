@@ -1,6 +1,8 @@
 import { jest } from '@jest/globals';
 import type { Position } from '../../src/core/ports/device';
 import type { SavedFile, TestFile } from './app';
+import { nativeBleManager } from './bluetooth/bleManager';
+import type { Paddock } from './bluetooth/paddock';
 
 /** The phone around the app. It outlasts a restart. */
 export type Phone = {
@@ -8,6 +10,7 @@ export type Phone = {
   position: Position | 'denied';
   offline: boolean;
   picked: TestFile | null;
+  paddock?: Paddock;
   saved?: SavedFile;
   shared?: string;
 };
@@ -96,7 +99,8 @@ export function mockNativeModules(phone: Phone, launchUrl: string | null) {
     useSafeAreaInsets: () => insets,
   }));
 
-  const { BackHandler, Dimensions, Linking, Share } = require('react-native');
+  const { BackHandler, Dimensions, Linking, NativeModules, Share } = require('react-native');
+  NativeModules.BleManager = nativeBleManager(() => phone.paddock ?? { nearby: [], bluetooth: 'on' });
   const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
   Linking.getInitialURL = async () => launchUrl;

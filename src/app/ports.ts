@@ -17,6 +17,7 @@ export const ports: Ports = {
   files,
   sharing,
   stations: new BundledStationSource(importedObservations),
+  loadSensors: async () => (await import('../platform/sensors/driver')).sensors,
   openDatabase,
   keepStorage,
   now: () => new Date(Date.now()),

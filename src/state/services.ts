@@ -1,5 +1,6 @@
 import type { Files, Location, Network, Sharing } from '../core/ports/device';
 import type { Navigator } from '../core/ports/navigator';
+import type { Sensors } from '../core/ports/sensor';
 import type { Database, OpenDatabase } from '../core/ports/sql';
 import type { StationSource } from '../core/ports/stations';
 
@@ -10,6 +11,7 @@ export type Services = {
   files: Files;
   sharing: Sharing;
   stations: StationSource;
+  loadSensors(): Promise<Sensors>;
   openDatabase: OpenDatabase;
   /** Asks the system never to clear the app's data by itself, and says whether it agreed. */
   keepStorage(): Promise<boolean>;

@@ -51,6 +51,7 @@ export async function startDevice(folder = ':memory:', idPrefix = 'id') {
 
   const ports: Ports = {
     openDatabase,
+    loadSensors: () => Promise.reject(new Error('This test has set up no sensor')),
     keepStorage: async () => true,
     now: () => {
       clock += 60_000;
