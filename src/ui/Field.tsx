@@ -1,15 +1,31 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
-export type FieldProps = { label: string; hint?: string; error?: string; testID?: string };
+export type FieldProps = {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** A small button after the label. */
+  aside?: ReactNode;
+  testID?: string;
+};
 
 /** A control with its label above, and its error or hint below. The error's test id is `<testID>-error`. */
-export function Field({ label, hint, error, testID, children }: FieldProps & { children: ReactNode }) {
+export function Field({ label, hint, error, aside, testID, children }: FieldProps & { children: ReactNode }) {
+  const name = <Text variant="smallStrong">{label}</Text>;
   return (
     <Stack gap="xs">
-      <Text variant="smallStrong">{label}</Text>
+      {aside ? (
+        <Inline gap="none" style={styles.head}>
+          {name}
+          {aside}
+        </Inline>
+      ) : (
+        name
+      )}
       {children}
       {error ? (
         <Inline role="alert" testID={testID && `${testID}-error`}>
@@ -26,3 +42,5 @@ export function Field({ label, hint, error, testID, children }: FieldProps & { c
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ head: { alignItems: 'flex-end' } });
