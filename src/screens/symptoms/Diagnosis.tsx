@@ -49,8 +49,10 @@ export function Diagnosis({ band, fault }: Props) {
         text={t(`guide.cure.${band}.${fault}`)}
         testID="diagnosis"
       />
+      {band === 'high' && <Banner text={t('guide.quietEvo')} />}
       <Panel label={t('guide.notJetting')} testID="other-causes">
         <Text>{t(`guide.otherCauses.${band}.${fault}`)}</Text>
+        <Text>{t('guide.everyJet')}</Text>
       </Panel>
       <TrialPreview band={band} fault={fault} />
     </>

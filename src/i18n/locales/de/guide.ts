@@ -60,5 +60,9 @@ export const guide = {
       rich: 'Ein schmutziger oder nasser Luftfilter, eine verrußte Kerze, eine schwache Batterie, ein kalter Motor oder ein geschlossen klemmender Auslassschieber.',
     },
   },
+  quietEvo:
+    'Ein magerer Evo patscht nicht immer. Er verliert vielleicht nur Drehzahl oder wird heiß, also prüfe vor dem Abmagern die Kerze.',
+  everyJet:
+    'Stottert er mit jeder Düse gleich, liegt es nicht an der Bedüsung. Prüfe Zündung, Auslassschieber und Kraftstoffzufuhr.',
   preview: 'Auf der Kurve',
 };

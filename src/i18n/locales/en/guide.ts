@@ -60,5 +60,9 @@ export const guide = {
       rich: 'A dirty or wet air filter, a fouled plug, a weak battery, a cold engine, or a power valve stuck shut.',
     },
   },
+  quietEvo:
+    'A lean Evo may not pop. It may only lose top revs or run hot, so read the plug before going leaner.',
+  everyJet:
+    'A stumble that is the same on every jet is not jetting. Check the ignition, the power valve and the fuel supply.',
   preview: 'On the curve',
 } as const;

@@ -57,5 +57,9 @@ export const guide = {
       rich: 'Filtro de aire sucio o mojado, bujía engrasada, batería floja, motor frío o válvula de escape atascada en cerrado.',
     },
   },
+  quietEvo:
+    'Un Evo pobre puede no petardear. Quizá solo pierda vueltas o se caliente, así que mira la bujía antes de empobrecer.',
+  everyJet:
+    'Un fallo que es igual con todos los chiclés no es de carburación. Revisa el encendido, la válvula de escape y la alimentación.',
   preview: 'En la curva',
 };

@@ -60,5 +60,9 @@ export const guide = {
       rich: 'Un filtre à air sale ou mouillé, une bougie encrassée, une batterie faible, un moteur froid ou une valve d’échappement bloquée fermée.',
     },
   },
+  quietEvo:
+    'Un Evo pauvre ne pétarade pas toujours. Il peut seulement perdre du régime ou chauffer\u00a0: lisez la bougie avant d’appauvrir.',
+  everyJet:
+    'Des ratés identiques avec tous les gicleurs ne viennent pas de la carburation. Vérifiez l’allumage, la valve d’échappement et l’arrivée d’essence.',
   preview: 'Sur la courbe',
 };

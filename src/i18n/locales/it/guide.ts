@@ -66,5 +66,9 @@ export const guide = {
       rich: 'Filtro aria sporco o bagnato, candela imbrattata, batteria debole, motore freddo o valvola di scarico bloccata chiusa.',
     },
   },
+  quietEvo:
+    'Un Evo magro può non scoppiettare. Può solo perdere allungo o scaldare, quindi guarda la candela prima di smagrire.',
+  everyJet:
+    'Se perde colpi allo stesso modo con ogni getto, non è la carburazione. Controlla accensione, valvola di scarico e alimentazione.',
   preview: 'Sulla curva',
 };

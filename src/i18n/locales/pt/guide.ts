@@ -60,5 +60,9 @@ export const guide = {
       rich: 'Filtro de ar sujo ou molhado, vela suja, bateria fraca, motor frio ou válvula de escape presa fechada.',
     },
   },
+  quietEvo:
+    'Um Evo pobre pode não estourar. Pode só perder rotação ou esquentar, então olhe a vela antes de empobrecer.',
+  everyJet:
+    'Uma falha que é igual com todos os giclês não é carburação. Verifique a ignição, a válvula de escape e a alimentação.',
   preview: 'Na curva',
 };
