@@ -11,6 +11,7 @@ export const NATIVE_MODULES = [
   '@react-native-community/geolocation',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  'react-native-ble-manager',
   'react-native-localize',
   'react-native-navigation',
   'react-native-safe-area-context',

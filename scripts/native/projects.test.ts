@@ -32,12 +32,24 @@ describe('the Android project', () => {
     return [...granted].sort();
   }
 
-  test("a release asks only for location and the network's state, the libraries' manifests included", () => {
+  test("a release asks only for location, Bluetooth and the network's state, the libraries' manifests included", () => {
     expect(permissions('release')).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'ACCESS_NETWORK_STATE',
+      'BLUETOOTH',
+      'BLUETOOTH_ADMIN',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
     ]);
+  });
+
+  test('a Bluetooth scan is declared never to find a position', () => {
+    const flags = [...libraryManifests, manifest('main')]
+      .flatMap((path) => elements(path, 'uses-permission'))
+      .filter((element) => element.getAttribute('android:name').endsWith('BLUETOOTH_SCAN'))
+      .map((element) => element.getAttribute('android:usesPermissionFlags'));
+    expect(flags).toEqual(['neverForLocation']);
   });
 
   test('only a debug build can reach the network, whatever a Maven dependency asks for', () => {
@@ -123,6 +135,11 @@ describe('the iOS project', () => {
   ])("the location library's %s has its permission text", (call, key) => {
     expect(read('node_modules/@react-native-community/geolocation/ios/RNCGeolocation.mm')).toContain(call);
     expect(info[key]).toContain('never leaves this device');
+  });
+
+  test('Bluetooth has the text that its library needs to start, and no use in the background', () => {
+    expect(info.NSBluetoothAlwaysUsageDescription).toContain('sensor');
+    expect(info.UIBackgroundModes).toBeUndefined();
   });
 
   test('every file and object that the project refers to exists', () => {
