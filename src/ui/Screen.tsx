@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { useTextScale } from './textScale';
@@ -57,7 +58,7 @@ export function Screen(props: ScreenProps) {
   const place = !aside ? null : wide ? 'beside' : pinAside && roomy ? 'pinned' : 'inline';
   const width = place === 'beside' ? styles.page : styles.column;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={props.testID}>
+    <AboveKeyboard style={styles.screen} testID={props.testID}>
       <View role="banner" style={[styles.header, sides, { paddingTop: insets.top }]}>
         <View style={[styles.titleBar, width]}>
           {leading}
@@ -98,7 +99,7 @@ export function Screen(props: ScreenProps) {
           </View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

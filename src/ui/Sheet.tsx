@@ -1,6 +1,7 @@
 import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { OnTop } from './onTop';
 import { Scroller } from './Scroller';
@@ -34,8 +35,7 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const wide = useWide();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <AboveKeyboard
       style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top + (wide ? SPACE.xl : SPACE.s) }]}
     >
       <Pressable
@@ -64,7 +64,7 @@ export function SheetFrame({
         {notice}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
@@ -79,7 +79,10 @@ export function Sheet(props: SheetProps) {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <SheetFrame {...props} />
+      {/* On Android a Modal is a window of its own, which unlike the screen reaches under the navigation bar. */}
+      <SafeAreaProvider>
+        <SheetFrame {...props} />
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,4 +1,6 @@
+import { use } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { DoneLabel } from './doneLabel';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -61,6 +63,7 @@ export function Stepper({ label, hint, error, testID, text, unit, down, up, sign
           aria-label={unit ? `${label} (${unit})` : label}
           aria-invalid={Boolean(error)}
           autoComplete="off"
+          inputAccessoryViewButtonLabel={use(DoneLabel)}
           autoCorrect={false}
           selectTextOnFocus
           maxLength={24}

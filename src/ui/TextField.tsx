@@ -1,4 +1,6 @@
+import { use } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { DoneLabel } from './doneLabel';
 import { Field, type FieldProps } from './Field';
 import { useScaledText } from './textScale';
 import { CONTROL, FONTS, RADIUS, SPACE, themedStyles, useColours } from './theme';
@@ -16,6 +18,7 @@ export function TextField({ label, hint, error, onChange, hideLabel, ...rest }: 
   const input = (
     <TextInput
       autoComplete="off"
+      inputAccessoryViewButtonLabel={use(DoneLabel)}
       {...rest}
       aria-label={label}
       aria-invalid={Boolean(error)}

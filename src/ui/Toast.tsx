@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -14,10 +15,11 @@ type Props = {
 
 export function Toast({ text, failure, action, closeLabel, onClose }: Props) {
   const styles = useStyles();
+  // A browser reads it out for its role. A phone has to be told.
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
     <View
       role={failure ? 'alert' : 'status'}
-      aria-live="polite"
       testID="notice"
       style={[styles.toast, failure && styles.failure]}
     >
