@@ -1,17 +1,19 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { postNotice } from '../state/notices';
 import { services } from '../state/services';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';
 import { Text } from '../ui/Text';
 import { Page } from '../widgets/Page';
 import { useBusy } from '../widgets/useBusy';
+import { isMissingScript } from './missingScript';
+import { ReloadButton } from './ReloadOffer';
 
 const backUp = () =>
   import('../state/backup').then(
     ({ exportBackup }) => exportBackup(),
-    () => postNotice({ code: 'backupFailed' }, { tone: 'error' }),
+    // ReloadOffer says why the script did not come.
+    () => {},
   );
 
 /** Takes the place of a screen that threw. The other screens and the database are unaffected. */
@@ -19,8 +21,18 @@ export function Crashed({ error, resetErrorBoundary, isHome }: FallbackProps & {
   const { t } = useTranslation();
   const [busy, run] = useBusy();
   const { navigator } = services();
+  const page = { title: t('common.appName'), exit: isHome ? 'none' : 'back' } as const;
+  if (isMissingScript(error)) {
+    return (
+      <Page {...page}>
+        <Message icon="info" title={t('start.missing')} text={t('start.missingText')} testID="missing-script">
+          <ReloadButton />
+        </Message>
+      </Page>
+    );
+  }
   return (
-    <Page title={t('common.appName')} exit={isHome ? 'none' : 'back'}>
+    <Page {...page}>
       <Message icon="warning" title={t('data.crashed.title')} text={t('data.crashed.text')} testID="crashed">
         {!isHome && (
           <Button

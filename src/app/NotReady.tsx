@@ -1,5 +1,7 @@
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isDiskFull } from '../core/ports/sql';
+import { reload } from '../platform/updates';
 import { start } from '../state/start';
 import type { DatabaseStatus } from '../state/status';
 import { Button } from '../ui/Button';
@@ -9,6 +11,24 @@ import { Text } from '../ui/Text';
 import { ports } from './ports';
 
 const Damaged = lazy(() => import('./Damaged'));
+
+// A browser's SQLite remembers that it failed to open for as long as the page lives.
+const retry = reload ?? (() => start(ports));
+
+function Failed({ detail }: { detail: string }) {
+  const { t } = useTranslation();
+  const cause = isDiskFull(detail) ? 'full' : 'noStorage';
+  return (
+    <Message icon="warning" title={t(`start.${cause}`)} text={t(`start.${cause}Text`)} testID="no-storage">
+      <Button kind="primary" label={t('start.retry')} onPress={retry} testID="retry" />
+      {cause === 'noStorage' && (
+        <Text variant="small" tone="quiet" centred selectable>
+          {detail}
+        </Text>
+      )}
+    </Message>
+  );
+}
 
 /** Shown in place of any screen while the database cannot be used. */
 export function NotReady({ status }: { status: DatabaseStatus }) {
@@ -31,19 +51,7 @@ export function NotReady({ status }: { status: DatabaseStatus }) {
           <Damaged detail={status.detail} />
         </Suspense>
       )}
-      {status.state === 'failed' && (
-        <Message
-          icon="warning"
-          title={t('start.noStorage')}
-          text={t('start.noStorageText')}
-          testID="no-storage"
-        >
-          <Button kind="primary" label={t('start.retry')} onPress={() => start(ports)} testID="retry" />
-          <Text variant="small" tone="quiet" centred selectable>
-            {status.detail}
-          </Text>
-        </Message>
-      )}
+      {status.state === 'failed' && <Failed detail={status.detail} />}
     </Screen>
   );
 }

@@ -4,8 +4,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { driver } from '../platform/navigation/driver';
 import { textZoom } from '../platform/textZoom';
 import { useStore } from '../state/store';
+import { DoneLabel } from '../ui/doneLabel';
 import { TextScaleProvider } from '../ui/textScale';
 import { ThemeProvider, useColours, useScheme } from '../ui/theme';
+import { ReloadOffer } from './ReloadOffer';
 
 function Surround() {
   const { language } = useTranslation().i18n;
@@ -19,12 +21,16 @@ function Surround() {
 }
 
 export function Providers({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
   const theme = useStore((state) => state.preferences.theme);
   return (
     <ThemeProvider theme={theme}>
       <Surround />
       <TextScaleProvider zoom={textZoom}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <DoneLabel value={t('common.done')}>{children}</DoneLabel>
+          <ReloadOffer />
+        </SafeAreaProvider>
       </TextScaleProvider>
     </ThemeProvider>
   );

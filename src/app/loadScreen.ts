@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { RouteName, RouteParams } from '../core/routes';
+import { dismissMissingScript } from './missingScript';
 import { SCREENS } from './screens';
 
 type Screens<Names extends RouteName> = { [Name in Names]?: ComponentType<RouteParams[Name]> };
@@ -9,7 +10,11 @@ export const loadedScreens: Screens<RouteName> = {};
 
 export async function loadScreen<Name extends RouteName>(name: Name): Promise<void> {
   const screens: Screens<Name> = loadedScreens;
-  screens[name] = await SCREENS[name]();
+  screens[name] = await SCREENS[name]().catch((error) => {
+    // It is explained in the screen's place, if that is ever opened.
+    dismissMissingScript(error);
+    throw error;
+  });
 }
 
 /** Leaves the first screen time to run its queries and draw. */
@@ -22,7 +27,6 @@ const pause = (ms: number) => new Promise((resume) => setTimeout(resume, ms));
 export async function prefetchScreens(): Promise<void> {
   await pause(FIRST_PAUSE_MS);
   for (const name of Object.keys(SCREENS).filter((key): key is RouteName => key in SCREENS)) {
-    // A failure is shown if that screen is ever opened.
     await loadScreen(name).catch(() => {});
     await pause(PAUSE_MS);
   }

@@ -1,4 +1,4 @@
-import type { TakeUpdate } from './updates';
+import type * as phone from './updates';
 
 /** How long a start may be held up by a new build that is already on its way. */
 const DOWNLOAD_WAIT_MS = 3000;
@@ -7,7 +7,7 @@ const DOWNLOAD_WAIT_MS = 3000;
  * The service worker keeps one whole build. A new one downloads beside it and takes over only here, before
  * anything is drawn and with no other tab open, so nobody is reloaded mid-form or loses a screen's script.
  */
-export const takeUpdate: TakeUpdate = async (alone) => {
+export const takeUpdate: phone.TakeUpdate = async (alone) => {
   if (process.env.NODE_ENV !== 'production' || !('serviceWorker' in navigator)) return;
   const workers = navigator.serviceWorker;
   // A browser that forbids site data refuses both calls, and the start-up screen says so.
@@ -47,3 +47,10 @@ function look(registration: ServiceWorkerRegistration): void {
 function lookWheneverShown(registration: ServiceWorkerRegistration): void {
   document.addEventListener('visibilitychange', () => document.hidden || look(registration));
 }
+
+export const reload: typeof phone.reload = () => location.reload();
+
+export const watchMissingScripts: typeof phone.watchMissingScripts = (listener) =>
+  addEventListener('vite:preloadError', (event) => {
+    if ('payload' in event && event.payload instanceof Error) listener(event.payload);
+  });

@@ -16,3 +16,7 @@ export type Database = Sql & {
 
 /** Opens or creates the named file. `onWaiting` is called when another tab has to close first. */
 export type OpenDatabase = (name: string, onWaiting: () => void) => Promise<Database>;
+
+/** SQLite's words, and a browser's own when it has no room to set up SQLite's files. */
+export const isDiskFull = (error: unknown) =>
+  /disk is full|quota|no space|not enough space/i.test(String(error));

@@ -4,5 +4,11 @@ export const start = {
   noStorage: 'Storage is not available',
   noStorageText:
     'Nothing has been changed. Check that the device has free space. In a browser, leave private mode, allow site data, and use an address that starts with https or is on this computer.',
+  full: 'This device is out of storage',
+  fullText: 'Nothing has been changed. Free some space, then try again.',
+  missing: 'Reload to carry on',
+  missingText:
+    'Part of the app could not be loaded, most likely because a new version has replaced it. Reload while you have a connection. Everything you saved is safe.',
+  reload: 'Reload',
   retry: 'Try again',
 } as const;
