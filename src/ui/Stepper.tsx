@@ -41,7 +41,7 @@ const Key = memoControl(function Key({ label, icon, ...tap }: KeyProps) {
 });
 
 /** A number that can be typed or stepped. Its keys' test ids are `<testID>-down`, `-up` and `-sign`. */
-export function Stepper({ label, hint, error, testID, text, unit, down, up, sign, ...input }: Props) {
+export function Stepper({ label, hint, error, aside, testID, text, unit, down, up, sign, ...input }: Props) {
   const styles = useStyles();
   const key = (action: StepperKey | undefined, icon: IconName, id: string) =>
     action && (
@@ -54,7 +54,7 @@ export function Stepper({ label, hint, error, testID, text, unit, down, up, sign
       />
     );
   return (
-    <Field label={label} hint={hint} error={error} testID={testID}>
+    <Field label={label} hint={hint} error={error} aside={aside} testID={testID}>
       <View style={[styles.frame, Boolean(error) && styles.invalid]}>
         <TextInput
           {...input}

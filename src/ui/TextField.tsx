@@ -13,7 +13,7 @@ type Props = FieldProps &
     hideLabel?: boolean;
   };
 
-export function TextField({ label, hint, error, onChange, hideLabel, ...rest }: Props) {
+export function TextField({ label, hint, error, aside, onChange, hideLabel, ...rest }: Props) {
   const styles = useStyles();
   const input = (
     <TextInput
@@ -29,7 +29,7 @@ export function TextField({ label, hint, error, onChange, hideLabel, ...rest }: 
   );
   if (hideLabel) return input;
   return (
-    <Field label={label} hint={hint} error={error} testID={rest.testID}>
+    <Field label={label} hint={hint} error={error} aside={aside} testID={rest.testID}>
       {input}
     </Field>
   );
