@@ -19,6 +19,29 @@ test('Back, Forward and reload follow the screens', async ({ app, page }) => {
   await expect(page).toHaveURL(/#\/$/);
 });
 
+test('reload keeps the tab, only that tab is in the page, and two Backs leave from any', async ({
+  app,
+  page,
+  site,
+}) => {
+  const tabs = ['open-board', 'open-simulation', 'open-logbook', 'open-garage'];
+  for (const tab of tabs) {
+    await page.getByTestId(tab).click();
+    await page.reload();
+    await app.selected(tab);
+    for (const id of [...tabs, 'open-preferences']) await expect(page.getByTestId(id)).toHaveCount(1);
+    await expect(page.getByTestId('new-setup')).toHaveCount(tab === 'open-simulation' ? 1 : 0);
+  }
+  await page.goto(`${site}#/`);
+  await app.sees(EMPTY_HOME);
+  await app.openLink('board');
+  await expect(page).toHaveURL(/#\/today$/);
+  await page.goBack();
+  await app.sees(EMPTY_HOME);
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
+});
+
 test('a link that leads nowhere leaves the screen and the history as they were', async ({ app, page }) => {
   await app.tap('open-preferences');
   await page.evaluate(() => location.assign('#/nowhere'));

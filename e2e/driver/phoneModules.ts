@@ -96,6 +96,7 @@ export function mockNativeModules(phone: Phone, launchUrl: string | null) {
   const insets = { top: 47, right: 0, bottom: 34, left: 0 };
   jest.doMock('react-native-safe-area-context', () => ({
     SafeAreaProvider: ({ children }: { children: unknown }) => children,
+    SafeAreaInsetsContext: require('react').createContext(insets),
     useSafeAreaInsets: () => insets,
   }));
 

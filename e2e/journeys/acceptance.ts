@@ -103,7 +103,7 @@ journey('check 10: an edit moves the preview at once, and is logged', async (app
 
 journey('check 11: an unavailable jet is neither offered nor recommended', async (app) => {
   await createSetup(app, 'Known good', { mainJet: '130', reference: true });
-  await app.tap('open-preferences');
+  await app.tap('open-garage');
   await app.tap('open-parts');
   await app.tap('part-130');
   await app.selected('part-130', false);

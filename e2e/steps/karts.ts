@@ -23,7 +23,7 @@ export async function addKart(app, { name, mainJet, engine }) {
   await app.tap({ id: 'known-good', having: name });
   await app.tap('confirm');
   await app.count({ id: 'open-kart', having: name }, 1);
-  await app.back();
+  await app.tap('open-simulation');
 }
 
 /** The board with one Senior, whose known-good 125 is right for this air. */

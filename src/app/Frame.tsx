@@ -1,20 +1,23 @@
 import { ErrorBoundary } from 'react-error-boundary';
-import type { Route } from '../core/routes';
+import { PRESENTATION, type Route } from '../core/routes';
 import { useDatabaseStatus } from '../state/status';
 import { OnTop } from '../ui/onTop';
 import { Crashed } from './Crashed';
 import { NotReady } from './NotReady';
 import { RouteScreen } from './RouteScreen';
+import { Tabs } from './Tabs';
 
 /** One open route: its screen, or the reason why no screen can be shown. */
 export function Frame({ route, isTop }: { route: Route; isTop: boolean }) {
   const status = useDatabaseStatus();
   if (status.state !== 'ready') return isTop ? <NotReady status={status} /> : null;
-  return (
-    <ErrorBoundary fallbackRender={(fallback) => <Crashed {...fallback} isHome={route.name === 'home'} />}>
+  const isTab = PRESENTATION[route.name] === 'tab';
+  const screen = (
+    <ErrorBoundary key={route.name} fallbackRender={(fallback) => <Crashed {...fallback} isHome={isTab} />}>
       <OnTop value={isTop}>
         <RouteScreen name={route.name} params={route.params} />
       </OnTop>
     </ErrorBoundary>
   );
+  return isTab ? <Tabs current={route.name}>{screen}</Tabs> : screen;
 }

@@ -1,8 +1,10 @@
 import { startI18n } from '../i18n/language';
 import { driver } from '../platform/navigation/driver';
+import { openOn } from '../platform/navigation/stack';
 import { takeUpdate } from '../platform/updates';
 import { start } from '../state/start';
 import { useDatabaseStatus } from '../state/status';
+import { useStore } from '../state/store';
 import { Frame } from './Frame';
 import { followLanguage } from './language';
 import { loadScreen, prefetchScreens } from './loadScreen';
@@ -16,8 +18,20 @@ const alone = new Promise<boolean>((resolve) =>
   useDatabaseStatus.subscribe(({ state }) => state !== 'opening' && resolve(state !== 'waiting')),
 );
 
-// The first screen is drawn once, in the user's own language and theme.
-const ready = Promise.all([alone.then(followLanguage), takeUpdate(alone), loadScreen('home')]);
+const openingTab = () => (useStore.getState().karts.length > 0 ? 'today' : 'simulation');
 
-driver.start({ Providers, Frame }, ready);
+// The database may also open long after the start: once another window lets it go, or from a backup.
+useDatabaseStatus.subscribe(({ state }) => state === 'ready' && openOn(openingTab()));
+
+// Both load while the database opens, since only that can tell which is wanted. A failure shows on the screen.
+const loading = { today: loadScreen('today').catch(() => {}), simulation: loadScreen('simulation') };
+
+// The first screen is drawn once, in the user's own language and theme.
+const ready = Promise.all([
+  alone.then(followLanguage),
+  takeUpdate(alone),
+  alone.then(() => loading[openingTab()]),
+]);
+
+driver.start({ Providers, Frame }, ready, openingTab);
 ready.then(prefetchScreens);

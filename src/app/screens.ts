@@ -1,12 +1,14 @@
 import type { ComponentType } from 'react';
 import type { RouteName, RouteParams } from '../core/routes';
-import { HomeScreen } from '../screens/home/HomeScreen';
+import { SimulationScreen } from '../screens/simulation/SimulationScreen';
 
-/** Home comes with the first script. Every other screen is fetched when it is first needed. */
+/** What a fresh install opens on comes with the first script. Every other screen is fetched when it is first needed. */
 export const SCREENS: { [Name in RouteName]: () => Promise<ComponentType<RouteParams[Name]>> } = {
   weather: async () => (await import('../screens/weather/WeatherScreen')).WeatherScreen,
-  home: async () => HomeScreen,
-  board: async () => (await import('../screens/board/BoardScreen')).BoardScreen,
+  simulation: async () => SimulationScreen,
+  today: async () => (await import('../screens/today/TodayScreen')).TodayScreen,
+  logbook: async () => (await import('../screens/logbook/LogbookScreen')).LogbookScreen,
+  garage: async () => (await import('../screens/garage/GarageScreen')).GarageScreen,
   kart: async () => (await import('../screens/kart/KartScreen')).KartScreen,
   run: async () => (await import('../screens/run/RunScreen')).RunScreen,
   wizard: async () => (await import('../screens/wizard/WizardScreen')).WizardScreen,

@@ -19,6 +19,11 @@ test('reads the slash that some apps add before the query', () => {
   expect(readRoutePath('setup/?setupId=1')).toEqual({ name: 'setup', params: { setupId: '1' } });
 });
 
+test('reads the names that links of the first release carry', () => {
+  expect(readRoutePath('board')).toEqual({ name: 'today', params: {} });
+  expect(readRoutePath('home')).toEqual({ name: 'simulation', params: {} });
+});
+
 test.each(['', 'nowhere', 'constructor', 'setup', 'setup?setupId=', 'setup?id=1', 'setup?setupId=%E0%A4%A'])(
   'refuses %j',
   (path) => expect(readRoutePath(path)).toBeNull(),

@@ -8,11 +8,17 @@ export function routePath<Name extends RouteName>(name: Name, params: RouteParam
   return query ? `${name}?${query}` : name;
 }
 
+/** Names that links and bookmarks made by an earlier release still carry. */
+const FORMER_NAMES = new Map<string, RouteName>([
+  ['home', 'simulation'],
+  ['board', 'today'],
+]);
+
 /** Null for an unknown screen, a missing parameter or a broken escape. */
 export function readRoutePath(path: string): Route | null {
   const [, name = '', query = ''] = /^(\w+)\/?(?:\?(.*))?$/.exec(path) ?? [];
   const params = readQuery(query);
-  const route = params && { name, params };
+  const route = params && { name: FORMER_NAMES.get(name) ?? name, params };
   return route && isRoute(route) ? route : null;
 }
 

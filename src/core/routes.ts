@@ -1,6 +1,9 @@
 /** Every screen and its parameters. Parameters are text, so that each route is also a link. */
 export type RouteParams = {
-  home: Record<never, string>;
+  today: Record<never, string>;
+  simulation: Record<never, string>;
+  logbook: Record<never, string>;
+  garage: Record<never, string>;
   /** Creates a setup, or edits the one named. */
   wizard: { setupId?: string; kartId?: string };
   setup: { setupId: string };
@@ -11,7 +14,6 @@ export type RouteParams = {
   compare: { setupIds?: string };
   parts: Record<never, string>;
   rules: Record<never, string>;
-  board: Record<never, string>;
   kart: { kartId: string };
   run: { runId: string };
   share: { setupId: string };
@@ -30,9 +32,18 @@ export type RouteParams = {
 export type RouteName = keyof RouteParams;
 export type Route = { [Name in RouteName]: { name: Name; params: RouteParams[Name] } }[RouteName];
 
-/** A page joins the stack, a modal covers it, and a sheet rises over a screen that stays in view. */
-export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
-  home: 'page',
+export const TABS = ['today', 'simulation', 'logbook', 'garage'] as const satisfies RouteName[];
+export type TabName = (typeof TABS)[number];
+
+/**
+ * A tab lies under everything else. A page joins the stack, a modal covers it, and a sheet rises over a screen
+ * that stays in view.
+ */
+export const PRESENTATION: Record<RouteName, 'tab' | 'page' | 'modal' | 'sheet'> = {
+  today: 'tab',
+  simulation: 'tab',
+  logbook: 'tab',
+  garage: 'tab',
   wizard: 'modal',
   setup: 'page',
   adapt: 'modal',
@@ -40,7 +51,6 @@ export const PRESENTATION: Record<RouteName, 'page' | 'modal' | 'sheet'> = {
   compare: 'page',
   parts: 'page',
   rules: 'page',
-  board: 'page',
   kart: 'page',
   run: 'modal',
   share: 'page',

@@ -18,11 +18,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Info from 'lucide-react-native/icons/info';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Minus from 'lucide-react-native/icons/minus';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -36,6 +38,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Upload from 'lucide-react-native/icons/upload';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
@@ -51,17 +54,19 @@ export const ICONS = {
   clock: Clock,
   close: X,
   collapse: ChevronUp,
-  compare: ChartSpline,
+  compare: GitCompareArrows,
   download: Download,
   duplicate: Copy,
   edit: Pencil,
   expand: ChevronDown,
   filter: ListFilter,
+  garage: Warehouse,
   guide: Stethoscope,
   help: CircleQuestionMark,
   hide: EyeOff,
   info: Info,
   location: LocateFixed,
+  logbook: NotebookText,
   more: EllipsisVertical,
   next: ArrowRight,
   offline: WifiOff,
@@ -75,6 +80,7 @@ export const ICONS = {
   share: Share2,
   show: Eye,
   sign: Diff,
+  simulation: ChartSpline,
   subtract: Minus,
   track: MapPin,
   undo: Undo2,

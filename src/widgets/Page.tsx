@@ -17,9 +17,9 @@ export function HelpButton({ topic, testID = 'open-help' }: { topic: HelpTopic; 
   return <IconButton icon="help" label={t('common.help')} onPress={open} testID={testID} />;
 }
 
-type PageProps = Omit<ScreenProps, 'leading' | 'notice'> & {
+export type PageProps = Omit<ScreenProps, 'leading' | 'notice'> & {
   help?: HelpTopic;
-  /** A page goes `back`, a modal has `close`, and home has `none`. */
+  /** A page goes `back`, a modal has `close`, and a tab has `none`. */
   exit?: 'back' | 'close' | 'none';
   onExit?: () => void;
 };

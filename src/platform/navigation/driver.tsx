@@ -6,12 +6,15 @@ import { sharing } from '../sharing';
 import {
   countKept,
   type Entry,
-  HOME,
   type NavigationDriver,
   navigator,
+  openOn,
   openPath,
+  ROOT,
+  screensOf,
   setStack,
   stack,
+  tabOf,
   topOf,
 } from './stack';
 
@@ -63,12 +66,13 @@ const menusGone = () => new Promise(requestAnimationFrame);
 
 /** Sends one command towards the wanted stack. False when there is nothing to do. */
 async function step(): Promise<boolean> {
-  const kept = countKept(shown);
+  const wanted = screensOf(stack.getState());
+  const kept = countKept(shown, wanted);
   const leavingModal = shown
     .slice(kept)
-    .filter((entry, index) => isModal(entry, shown[kept + index - 1] ?? HOME))
+    .filter((entry, index) => isModal(entry, topOf(shown.slice(0, kept + index))))
     .at(-1);
-  const next = stack.getState()[kept];
+  const next = wanted[kept];
   const below = topOf(shown);
 
   if (leavingModal) {
@@ -80,7 +84,7 @@ async function step(): Promise<boolean> {
     await Navigation.popTo(topOf(shown).id);
   } else if (next) {
     shown = [...shown, next];
-    if (next === HOME) await Navigation.setRoot({ root: stackOf(HOME) });
+    if (next.id === ROOT) await Navigation.setRoot({ root: stackOf(next) });
     else if (isModal(next, below)) {
       await menusGone();
       await Navigation.showModal(isSheet(next) ? sheetOf(next) : stackOf(next));
@@ -104,12 +108,13 @@ function openLink(url: string | null): void {
 }
 
 export const driver: NavigationDriver = {
-  start({ Providers, Frame }, ready) {
+  start({ Providers, Frame }, ready, openingTab) {
     Navigation.registerComponent(FRAME, () => ({ entry }: { entry: Entry }) => {
-      const isTop = useStore(stack, (entries) => topOf(entries).id === entry.id);
+      const isTop = useStore(stack, (entries) => topOf(screensOf(entries)).id === entry.id);
+      const route = useStore(stack, (entries) => (entry.id === ROOT ? tabOf(entries) : entry.route));
       return (
         <Providers>
-          <Frame route={entry.route} isTop={isTop} />
+          <Frame route={route} isTop={isTop} />
         </Providers>
       );
     });
@@ -119,6 +124,7 @@ export const driver: NavigationDriver = {
     Navigation.events().registerAppLaunchedListener(async () => {
       const [url] = await Promise.all([Linking.getInitialURL(), ready]);
       shown = [];
+      openOn(openingTab());
       openLink(url);
       stopFollowing?.();
       stopFollowing = stack.subscribe(catchUp);
@@ -135,7 +141,7 @@ export const driver: NavigationDriver = {
     Linking.addEventListener('url', ({ url }) => openLink(url));
 
     BackHandler.addEventListener('hardwareBackPress', () => {
-      if (topOf(stack.getState()) === HOME) return false;
+      if (stack.getState().length === 1) return false;
       navigator.back();
       return true;
     });

@@ -3,7 +3,16 @@ import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
 import { PRESENTATION } from '../../core/routes';
 import { followHistory } from './history.web';
-import { type Entry, type NavigationDriver, navigator, stack, topOf, type Views } from './stack';
+import {
+  type Entry,
+  type NavigationDriver,
+  navigator,
+  openOn,
+  screensOf,
+  stack,
+  topOf,
+  type Views,
+} from './stack';
 
 /** Not painted, but it keeps its layout and the place that it was scrolled to. */
 const PUT_AWAY: CSSProperties = {
@@ -48,13 +57,16 @@ const Layer = memo(function Layer({ Frame, entry, isTop, isSheet, inView }: Laye
   );
 });
 
-/** The top page or modal, and the sheets over it. Home waits under them, so going back draws nothing anew. */
+/**
+ * The top page or modal, and the sheets over it. A tab that is a list waits under them, so going back draws
+ * nothing anew. Today does not: its fields would be in the page twice under any form that asks for air.
+ */
 function Layers({ Frame }: Pick<Views, 'Frame'>) {
-  const entries = useStore(stack);
+  const entries = screensOf(useStore(stack));
   const page = entries.map(({ route }) => PRESENTATION[route.name] === 'sheet').lastIndexOf(false);
   return entries.map(
     (entry, index) =>
-      (index === 0 || index >= page) && (
+      ((index === 0 && entry.route.name !== 'today') || index >= page) && (
         <Layer
           key={entry.id}
           Frame={Frame}
@@ -68,9 +80,10 @@ function Layers({ Frame }: Pick<Views, 'Frame'>) {
 }
 
 export const driver: NavigationDriver = {
-  async start({ Providers, Frame }, ready) {
-    followHistory();
+  async start({ Providers, Frame }, ready, openingTab) {
     await ready;
+    openOn(openingTab());
+    followHistory();
     createRoot(document.getElementById('root') ?? document.body).render(
       <Providers>
         <Layers Frame={Frame} />

@@ -1,13 +1,13 @@
 import { PRESENTATION } from '../../core/routes';
-import { countKept, type Entry, HOME, pathOf, setStack, stack, topOf, withPath } from './stack';
+import { countKept, type Entry, pathOf, setStack, stack, topOf, withPath } from './stack';
 
 // Each entry of the browser's history holds the whole stack up to it, so Back, Forward and reload only read it.
-const recorded = (): readonly Entry[] | null => history.state?.entries ?? null;
+const recorded = (): readonly Entry[] | null => history.state?.stack ?? null;
 
-const linkedPath = () => location.hash.replace(/^#\/?/, '') || pathOf(HOME);
+const linkedPath = () => location.hash.replace(/^#\/?/, '');
 
 function record(method: 'pushState' | 'replaceState', entries: readonly Entry[]): void {
-  history[method]({ entries }, '', entries.length > 1 ? `#/${pathOf(topOf(entries))}` : '#/');
+  history[method]({ stack: entries }, '', entries.length > 1 ? `#/${pathOf(topOf(entries))}` : '#/');
 }
 
 /** `history.go` answers later, and whatever is pushed meanwhile would be lost. */
@@ -15,28 +15,30 @@ let rewinding = false;
 
 function catchUp(): void {
   if (rewinding) return;
-  const shown = recorded() ?? [HOME];
-  const kept = countKept(shown);
-  if (kept < shown.length) {
+  const wanted = stack.getState();
+  const shown = recorded() ?? [];
+  // The first entry that differs is written over, so changing tabs never waits for the browser.
+  const depthKept = Math.min(countKept(shown, wanted) + 1, Math.max(shown.length, 1), wanted.length);
+  if (depthKept < shown.length) {
     rewinding = true;
-    history.go(kept - shown.length);
+    history.go(depthKept - shown.length);
     return;
   }
-  const wanted = stack.getState();
-  for (let depth = kept + 1; depth <= wanted.length; depth++) record('pushState', wanted.slice(0, depth));
+  record('replaceState', wanted.slice(0, depthKept));
+  for (let depth = depthKept + 1; depth <= wanted.length; depth++)
+    record('pushState', wanted.slice(0, depth));
 }
 
 /** The address was typed or linked to, so the browser has made an entry that holds no stack. */
 function adoptAddress(): void {
   const before = stack.getState();
-  const after = withPath(before, linkedPath());
-  if (after === before) {
-    // It leads nowhere new: take the entry back, so that history and the stack stay equally deep.
+  const after = linkedPath() ? withPath(before, linkedPath()) : before.slice(0, 1);
+  if (after.length > before.length) record('replaceState', after);
+  else {
+    // It leads no deeper: take the entry back, so that history and the stack stay equally deep.
     rewinding = true;
     history.back();
-    return;
   }
-  record('replaceState', after);
   setStack(after);
 }
 
@@ -48,9 +50,8 @@ export function followHistory(): void {
     const firstSheet = reloaded.findIndex(({ route }) => PRESENTATION[route.name] === 'sheet');
     setStack(firstSheet === -1 ? reloaded : reloaded.slice(0, firstSheet));
   } else {
-    // Home goes beneath a deep link, for Back to lead to.
-    setStack(withPath([HOME], linkedPath()));
-    record('replaceState', [HOME]);
+    // The opening tab goes beneath a deep link, for Back to lead to.
+    setStack(withPath(stack.getState(), linkedPath()));
   }
 
   addEventListener('popstate', () => {

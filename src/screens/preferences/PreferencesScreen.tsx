@@ -25,8 +25,6 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 
 const AUTO = 'auto';
 
-const open = (name: 'parts' | 'rules' | 'tracks' | 'receive') => () => services().navigator.open(name, {});
-
 export function PreferencesScreen() {
   const { t } = useTranslation();
   const preferences = useStore((state) => state.preferences);
@@ -34,21 +32,11 @@ export function PreferencesScreen() {
     <Page title={t('preferences.title')} help="preferences" testID="preferences">
       <Panel rows>
         <Row
-          icon="parts"
-          label={t('parts.title')}
-          detail={t('preferences.partsDetail')}
-          onPress={open('parts')}
-          testID="open-parts"
+          icon="paste"
+          label={t('preferences.receive')}
+          onPress={() => services().navigator.open('receive', {})}
+          testID="open-receive"
         />
-        <Row
-          icon="board"
-          label={t('parts.rulesTitle')}
-          detail={t('preferences.rulesDetail')}
-          onPress={open('rules')}
-          testID="open-rules"
-        />
-        <Row icon="track" label={t('preferences.tracks')} onPress={open('tracks')} testID="open-tracks" />
-        <Row icon="paste" label={t('preferences.receive')} onPress={open('receive')} testID="open-receive" />
       </Panel>
       <Panel label={t('preferences.display')}>
         <Choice

@@ -1,7 +1,5 @@
 export const home = {
-  title: 'Simulation',
   new: 'Neues Setup',
-  board: 'Teamtafel',
   empty: 'Noch keine Setups',
   whyReference:
     'Beginne mit einem Setup, das sicher gut lief: Als Referenz überträgt die App damit dein eigenes Gemisch auf jede Luft.',

@@ -1,7 +1,5 @@
 export const home = {
-  title: 'Simulation',
   new: 'New setup',
-  board: 'Team board',
   empty: 'No setups yet',
   whyReference:
     'Start with a setup that you know ran right: as your reference, it lets the app carry your own mixture into any air.',

@@ -1,7 +1,5 @@
 export const home = {
-  title: 'Simulación',
   new: 'Nuevo reglaje',
-  board: 'Pizarra',
   empty: 'Aún no hay reglajes',
   whyReference:
     'Empieza con un reglaje que sepas que fue bien: como referencia, permite a la app llevar tu propia mezcla a cualquier aire.',

@@ -1,7 +1,5 @@
 export const home = {
-  title: 'Simulation',
   new: 'Nouveau réglage',
-  board: 'Tableau',
   empty: 'Aucun réglage',
   whyReference:
     'Commencez par un réglage qui marchait bien : comme référence, il permet à l’appli de transposer votre carburation à n’importe quel air.',

@@ -16,6 +16,7 @@ export { preferences } from './preferences';
 export { setup } from './setup';
 export { share } from './share';
 export { start } from './start';
+export { tabs } from './tabs';
 export { terms } from './terms';
 export { tune } from './tune';
 export { wizard } from './wizard';

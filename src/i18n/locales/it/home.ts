@@ -1,7 +1,5 @@
 export const home = {
-  title: 'Simulazione',
   new: 'Nuovo setup',
-  board: 'Lavagna',
   empty: 'Ancora nessun setup',
   whyReference:
     'Parti da un setup che sai che andava bene: come riferimento, permette all’app di portare la tua carburazione in qualsiasi aria.',

@@ -1,7 +1,5 @@
 export const home = {
-  title: 'Simulação',
   new: 'Novo acerto',
-  board: 'Quadro',
   empty: 'Ainda sem acertos',
   whyReference:
     'Comece com um acerto que sabe que andou bem: como referência, permite ao app levar a sua mistura para qualquer ar.',

@@ -8,14 +8,14 @@ import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { PEN_COUNT } from '../../ui/chart/lines';
-import { Columns, Stack } from '../../ui/Layout';
+import { Stack } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
 import { useContentStyle } from '../../ui/Screen';
 import { SPACE, useWide } from '../../ui/theme';
 import { ExampleBanner } from '../../widgets/Example';
-import { Page } from '../../widgets/Page';
 import { SetupMenu } from '../../widgets/setup/SetupMenu';
 import { setupCurves } from '../../widgets/setup/setupCurves';
+import { TabPage } from '../../widgets/TabPage';
 import { FilterBar } from './FilterBar';
 import { clearFilter, isFiltering, useHomeFilter } from './filter';
 import { HomeGraph } from './HomeGraph';
@@ -25,10 +25,9 @@ import { Welcome } from './Welcome';
 /** As many rows as a tall phone shows. */
 const SCREENFUL = 6;
 
-const open = (name: 'compare' | 'help' | 'preferences' | 'wizard' | 'board') => () =>
-  services().navigator.open(name, {});
+const open = (name: 'compare' | 'wizard') => () => services().navigator.open(name, {});
 
-export function HomeScreen() {
+export function SimulationScreen() {
   const { t } = useTranslation();
   const wide = useWide();
   const contentStyle = useContentStyle();
@@ -63,44 +62,32 @@ export function HomeScreen() {
   const graph = loaded && !empty && <HomeGraph curves={curves} more={more} filtering={filtering} />;
 
   return (
-    <Page
-      title={t('home.title')}
-      exit="none"
+    <TabPage
+      title={t('tabs.simulation')}
       testID="home"
       scroll={empty}
       aside={wide && graph}
       actions={
-        <>
-          {!empty && (
-            <IconButton
-              icon="compare"
-              label={t('compare.title')}
-              onPress={open('compare')}
-              testID="open-compare"
-            />
-          )}
-          <IconButton icon="help" label={t('common.help')} onPress={open('help')} testID="open-help" />
+        !empty && (
           <IconButton
-            icon="settings"
-            label={t('preferences.title')}
-            onPress={open('preferences')}
-            testID="open-preferences"
+            icon="compare"
+            label={t('compare.title')}
+            onPress={open('compare')}
+            testID="open-compare"
           />
-        </>
+        )
       }
       footer={
-        <Columns>
-          <Button icon="board" label={t('home.board')} onPress={open('board')} testID="open-board" />
-          {loaded && !empty && (
-            <Button
-              kind="primary"
-              icon="add"
-              label={t('home.new')}
-              onPress={open('wizard')}
-              testID="new-setup"
-            />
-          )}
-        </Columns>
+        loaded &&
+        !empty && (
+          <Button
+            kind="primary"
+            icon="add"
+            label={t('home.new')}
+            onPress={open('wizard')}
+            testID="new-setup"
+          />
+        )
       }
     >
       {list.isError && (
@@ -139,7 +126,7 @@ export function HomeScreen() {
         />
       )}
       {menuFor && <SetupMenu setup={menuFor} onClose={() => setMenuFor(null)} />}
-    </Page>
+    </TabPage>
   );
 }
 

@@ -10,7 +10,8 @@ import { Panel } from '../../ui/Panel';
 import { CheckRow, Row } from '../../ui/Row';
 import { useWide } from '../../ui/theme';
 import { AirForm } from '../../widgets/air/AirForm';
-import { Dialog, Page } from '../../widgets/Page';
+import { Dialog } from '../../widgets/Page';
+import { TabPage } from '../../widgets/TabPage';
 import { AddKart } from './AddKart';
 import { AllFitted } from './AllFitted';
 import { DeferredCard } from './DeferredCard';
@@ -21,7 +22,7 @@ import { subjectsOf, useEntries } from './useEntries';
 
 const CARDS_IN_VIEW = 3;
 
-export function BoardScreen() {
+export function TodayScreen() {
   const { t } = useTranslation();
   const wide = useWide();
   const air = useBoardAir();
@@ -55,8 +56,8 @@ export function BoardScreen() {
   );
 
   return (
-    <Page
-      title={t('home.board')}
+    <TabPage
+      title={t('tabs.today')}
       help="board"
       testID="board"
       pinAside
@@ -100,12 +101,12 @@ export function BoardScreen() {
         </Panel>
       )}
       {opened && (
-        <Dialog title={t('home.board')} onClose={() => setOpenId(null)} testID="opened-card">
+        <Dialog title={t('tabs.today')} onClose={() => setOpenId(null)} testID="opened-card">
           <KartCard entry={opened} wet={wet} onDone={() => setOpenId(null)} />
           {wetRow}
         </Dialog>
       )}
       {adding && <AddKart onClose={() => setAdding(false)} />}
-    </Page>
+    </TabPage>
   );
 }

@@ -1,0 +1,6 @@
+export const tabs = {
+  today: 'Heute',
+  simulation: 'Simulation',
+  logbook: 'Logbuch',
+  garage: 'Garage',
+};

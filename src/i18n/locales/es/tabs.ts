@@ -1,0 +1,6 @@
+export const tabs = {
+  today: 'Hoy',
+  simulation: 'Simulación',
+  logbook: 'Registro',
+  garage: 'Garaje',
+};

@@ -1,0 +1,6 @@
+export const tabs = {
+  today: 'Aujourd’hui',
+  simulation: 'Simulation',
+  logbook: 'Carnet',
+  garage: 'Garage',
+};

@@ -1,0 +1,6 @@
+export const tabs = {
+  today: 'Oggi',
+  simulation: 'Simulazione',
+  logbook: 'Registro',
+  garage: 'Garage',
+};

@@ -1,0 +1,6 @@
+export const tabs = {
+  today: 'Hoje',
+  simulation: 'Simulação',
+  logbook: 'Diário',
+  garage: 'Garagem',
+};
