@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { type FieldReading, fieldText, type Offer, readField, toggleSign } from '../core/typing/readField';
@@ -29,6 +29,7 @@ type Props = {
   sizes?: readonly number[];
   label?: string;
   hint?: string;
+  aside?: ReactNode;
   /** A problem that the form found, shown when the number itself is fine. */
   error?: string;
   testID?: string;
@@ -136,6 +137,7 @@ const Input = memo(function Input(props: Props) {
         }
         error={problem()}
         hint={hint}
+        aside={props.aside}
         testID={testID}
         autoFocus={autoFocus}
       />

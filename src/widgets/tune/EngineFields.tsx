@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PRESETS } from '../../catalog/presets';
 import { type EngineType, FAMILIES, type Family, PRESET_IDS, type PresetId } from '../../core/records/tune';
 import { Choice } from '../../ui/Choice';
+import { DrawingButton } from '../drawings/DrawingButton';
 import { carburetorName } from './names';
 
 const modelsOf = (family: Family) => PRESET_IDS.filter((id) => PRESETS[id].family === family);
@@ -56,6 +57,7 @@ export function EngineFields({
       {preset.evo && (
         <Choice
           label={t('terms.field.evo')}
+          aside={<DrawingButton drawing="stamp" />}
           testID="evo"
           options={[true, false].map((value) => ({ value, label: carburetorName(value, t) }))}
           value={evo}

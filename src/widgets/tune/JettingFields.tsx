@@ -7,6 +7,7 @@ import type { EngineType } from '../../core/records/tune';
 import type { JettingDraft } from '../../core/tuneDraft';
 import { useModel } from '../../state/model';
 import { Choice } from '../../ui/Choice';
+import { DrawingButton } from '../drawings/DrawingButton';
 import { QuantityField } from '../QuantityField';
 import { PartNotes } from './PartNotes';
 import { PartPicker } from './PartPicker';
@@ -15,6 +16,14 @@ const CLIPS = Array.from({ length: RANGES.clip.max }, (_, index) => ({
   value: index + 1,
   label: String(index + 1),
 }));
+
+// Made once, since a new element would have its field drawn again.
+const DRAWINGS = {
+  mainJet: <DrawingButton drawing="parts" part="mainJet" />,
+  idleJet: <DrawingButton drawing="parts" part="idleJet" />,
+  floatWeight: <DrawingButton drawing="parts" part="floatWeight" />,
+  airScrewTurns: <DrawingButton drawing="airScrew" />,
+};
 
 type Props = { setup: EngineType & JettingDraft; onChange: (change: Partial<JettingDraft>) => void };
 
@@ -33,6 +42,7 @@ const Clip = memo(function Clip({ value, needle, onChange }: FieldProps<'clip'> 
   return (
     <Choice
       label={t('terms.field.clip')}
+      aside={<DrawingButton drawing="clip" />}
       testID="clip"
       options={CLIPS}
       value={value}
@@ -60,6 +70,7 @@ export function JettingFields({ setup, onChange }: Props) {
       <QuantityField
         required
         field={part}
+        aside={DRAWINGS[part]}
         value={value}
         onChange={(next) => onChange({ [part]: next })}
         sizes={free ? undefined : offered[part]}
@@ -81,6 +92,7 @@ export function JettingFields({ setup, onChange }: Props) {
       <QuantityField
         required
         field="airScrewTurns"
+        aside={DRAWINGS.airScrewTurns}
         value={setup.airScrewTurns}
         onChange={(airScrewTurns) => onChange({ airScrewTurns })}
         hint={t('tune.airScrewHint')}

@@ -5,6 +5,7 @@ import { TEXT_LIMITS } from '../../core/records/ranges';
 import { Choice } from '../../ui/Choice';
 import { Stack } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';
+import { DrawingButton } from '../drawings/DrawingButton';
 
 /** No part can have this name, as part names are upper case. */
 const OTHER = 'other';
@@ -25,6 +26,7 @@ export function PartPicker({ part, offered, value, onChange }: Props) {
     <Stack gap="s">
       <Choice
         label={t(`terms.field.${part}`)}
+        aside={<DrawingButton drawing="parts" part={part} />}
         testID={part}
         options={[
           ...offered.map((name) => ({ value: name, label: name })),

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { VERDICTS } from '../../core/records/kart';
+import { Beside } from '../../ui/Layout';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { PlugTip } from './PlugTip';
+
+export function PlugDrawing() {
+  const { t } = useTranslation();
+  return (
+    <Panel>
+      {VERDICTS.map((verdict) => (
+        <Beside key={verdict} lead={<PlugTip verdict={verdict} size={116} />} testID="legend">
+          <Text variant="heading" tone={verdict}>
+            {t(`terms.verdict.${verdict}`)}
+          </Text>
+          <Text variant="small">{t(`drawings.plug.${verdict}`)}</Text>
+        </Beside>
+      ))}
+    </Panel>
+  );
+}
