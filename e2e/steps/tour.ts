@@ -2,10 +2,8 @@ import type { App } from '../driver/app';
 import { typeFields } from './air';
 import { doubtfulShare, pickLogbook, TEAM_LOGBOOK } from './data';
 import { MILD_AIR, reviewFromWeatherStep, THIN_AIR } from './setups';
-
-/** Called on each screen and state, once the element with this test id is there. */
-type Visit = (name: string, waitFor: string) => Promise<void>;
-type Tour = (app: App, visit: Visit) => Promise<void>;
+import { drawings } from './tour/drawings';
+import type { Tour } from './tour/tour';
 
 const LONG_NAME = 'Winter cup final with the spare engine, new piston and the long exhaust, second driver';
 
@@ -188,4 +186,4 @@ const data: Tour = async (app, visit) => {
 };
 
 /** Every screen and state, in walks that each start on a fresh install and work in any language. */
-export const TOURS = { empty, wizard, setups, raceDay, settings, data };
+export const TOURS = { empty, wizard, setups, raceDay, settings, data, drawings };
