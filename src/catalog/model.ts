@@ -10,16 +10,17 @@ export type ModelSettings = {
   law: Law;
   /** Only the parts that the user has toggled or added. */
   parts?: readonly Part[];
-  /** Null until the user edits the lists. */
-  rules?: Rules | null;
+  rules?: Rules;
+  wetJets?: number;
 };
 
-export function buildModel({ law, parts = [], rules }: ModelSettings): Model {
+export function buildModel({ law, parts = [], rules = DEFAULT_RULES, wetJets = 0 }: ModelSettings): Model {
   return {
     law,
     presets: PRESETS,
     needles: NEEDLES,
     stock: { rotax: buildStock('rotax', parts), aprilia: buildStock('aprilia', parts) },
-    rules: rules ?? DEFAULT_RULES,
+    rules,
+    wetJets,
   };
 }

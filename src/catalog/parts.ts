@@ -16,9 +16,6 @@ export const CATALOGUE: Record<PartKind, readonly string[]> = {
   atomizer: [...sizes(258, 272, 'DP'), 'FN266'],
 };
 
-/** Main jets are mostly sold in sizes that end in 0, 2, 5 or 8. */
-export const isUsualMainJet = (size: number): boolean => [0, 2, 5, 8].includes(size % 10);
-
 /** The catalogue with the user's toggles applied and their own parts added at the end. */
 export function buildStock(family: Family, overrides: readonly Part[]): Stock {
   const listed = (kind: PartKind) =>

@@ -44,8 +44,8 @@ function aprilia(name: string): Preset {
 }
 
 export const PRESETS: Record<PresetId, Preset> = {
-  'rotax-senior': rotax('Senior Max', [130, 'estimate'], [170, 'estimate']),
-  'rotax-junior': rotax('Junior Max', [130, 'estimate'], [170, 'estimate']),
+  'rotax-senior': rotax('Senior Max', [130, 'estimate'], [172, 'estimate']),
+  'rotax-junior': rotax('Junior Max', [130, 'estimate'], [172, 'estimate']),
   'rotax-mini': rotax('Mini Max', [118, 'estimate'], [168, 'weak'], ['exhaust20', 'exhaust22', 'intake19']),
   'rotax-micro': rotax(
     'Micro Max',

@@ -1,5 +1,5 @@
+import { recommend } from './answer/answer';
 import type { Model } from './model';
-import { recommend } from './recommend/recommend';
 import { adaptSource, chooseSource, confirmedOrigin, type Source } from './recommend/source';
 import { exampleId } from './records/exampleId';
 import { NO_RUN_DETAILS, type Run, type Verdict } from './records/kart';

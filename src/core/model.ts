@@ -1,10 +1,10 @@
 import { STANDARD_PRESSURE_HPA } from './air/pressure';
 import type { PartKind, Rules } from './records/parts';
-import type { Reading } from './records/reading';
+import { allFrom, type Reading } from './records/reading';
 import type { EngineType, Family, Jetting, Law, PresetId, Restrictor, Tune } from './records/tune';
 
 /** Stamped on each recommendation. Raise it when the same input would give another answer. */
-export const MODEL_VERSION = 1;
+export const MODEL_VERSION = 2;
 
 /** No baseline is official. A `weak` one rests on less than the others and gets a stronger notice. */
 export type PresetStatus = 'estimate' | 'weak';
@@ -41,6 +41,8 @@ export type Model = {
   needles: ReadonlyMap<string, Needle>;
   stock: Record<Family, Stock>;
   rules: Rules;
+  /** The team's own allowance for rain, in jet sizes. */
+  wetJets: number;
 };
 
 const BASELINE_FUEL_DENSITY = 0.75;
@@ -53,7 +55,7 @@ const BASELINE_WEATHER: Reading = {
   pressureHpa: STANDARD_PRESSURE_HPA,
   pressureKind: 'local',
   altitudeM: 0,
-  source: 'manual',
+  origins: allFrom('typed'),
   stationName: null,
   stationDistanceKm: null,
   observedAt: null,
@@ -73,6 +75,8 @@ export function baselineTune(engine: EngineType, model: Model): Tune {
     restrictor: engine.restrictor,
     fuelDensity: BASELINE_FUEL_DENSITY,
     oilPercent: model.presets[engine.presetId].oilPercent,
+    ethanolPercent: null,
+    fuelId: null,
     ...baselineOf(engine, model).jetting,
     weather: BASELINE_WEATHER,
   };

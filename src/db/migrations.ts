@@ -1,8 +1,8 @@
 import type { Database, Sql } from '../core/ports/sql';
-import { SCHEMA_1 } from './schema1';
+import { SCHEMA } from './schema';
 
 /** Entry n takes a database from version n to n + 1. A released entry is never edited. */
-const MIGRATIONS: readonly (readonly string[])[] = [SCHEMA_1];
+const MIGRATIONS: readonly (readonly string[])[] = [[], SCHEMA];
 
 export class NewerDatabaseError extends Error {}
 
@@ -18,7 +18,6 @@ export async function migrate(db: Database, { migrations = MIGRATIONS, fill }: O
   const version = await schemaVersion(db);
   if (version > migrations.length) throw new NewerDatabaseError(`Database version ${version}`);
 
-  await db.run('PRAGMA foreign_keys = ON');
   // Android gives SQLite no folder for temporary files.
   await db.run('PRAGMA temp_store = MEMORY');
   if (version === migrations.length) return;

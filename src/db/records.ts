@@ -1,119 +1,125 @@
-import * as v from 'valibot';
+import { type Kind, type Revision, revisionsOf, type Stamped, type Stored } from '../core/facts/kinds';
+import type { Link } from '../core/facts/links';
+import { packBrief } from '../core/facts/runBrief';
 import type { Sql, SqlValue } from '../core/ports/sql';
 import { parseStored } from './damage';
-import type { Stored, Table } from './tables';
 
 /** Rows a statement. Each statement is a round trip to SQLite's thread, which costs more than a row. */
-const BATCH = 500;
+export const BATCH = 500;
 
 /** Matches any value of a list that is bound, as JSON, to one parameter. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 export class MissingRecordError extends Error {}
 
-export type Row = { data: string };
-
-const plainColumns = (table: Table) => ['id', ...table.links.map((link) => link.field)];
-
-export const columnsOf = (table: Table) => [...plainColumns(table), 'data'].join(', ');
-
-export function fromRow<Item>({ data, ...columns }: Row): Item {
-  return { ...parseStored(data), ...columns };
-}
-
-/** Everything is checked on its way in, so the database holds nothing that a restore would refuse. */
-function toRow(table: Table, item: Stored): SqlValue[] {
-  const data: Record<string, unknown> = v.parse(table.schema, item);
-  const columns = plainColumns(table).map((column) => {
-    const value = data[column];
-    data[column] = undefined;
-    return typeof value === 'string' ? value : null;
-  });
-  return [...columns, JSON.stringify(data)];
+export function batchesOf<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH) }, (_, at) =>
+    items.slice(at * BATCH, (at + 1) * BATCH),
+  );
 }
 
 /** `clauses` is what follows FROM: fixed text only, with every value in `params`. */
-export async function selectRecords<Item extends Stored>(
+export async function selectRecords<Each extends Kind>(
   sql: Sql,
-  table: Table<Item>,
-  clauses: string,
+  kind: Each,
+  clauses = '',
   params: readonly SqlValue[] = [],
-): Promise<Item[]> {
-  const rows = await sql.run<Row>(`SELECT ${columnsOf(table)} FROM ${table.name} ${clauses}`, params);
-  return rows.map(fromRow<Item>);
+): Promise<Stored[Each][]> {
+  const rows = await sql.run<{ data: string }>(`SELECT data FROM ${kind} ${clauses}`, params);
+  return rows.map(({ data }) => parseStored(data));
 }
 
-export async function findRecord<Item extends Stored>(sql: Sql, table: Table<Item>, id: string) {
-  const [item] = await selectRecords(sql, table, 'WHERE id = ?', [id]);
+export async function selectStamped<Each extends Kind>(
+  sql: Sql,
+  kind: Each,
+  clauses = '',
+  params: readonly SqlValue[] = [],
+): Promise<Stamped<Stored[Each]>[]> {
+  const rows = await sql.run<{ data: string; stamps: string }>(
+    `SELECT data, stamps FROM ${kind} ${clauses}`,
+    params,
+  );
+  return rows.map(({ data, stamps }) => ({ fact: parseStored(data), stamps: parseStored(stamps) }));
+}
+
+export async function findRecord<Each extends Kind>(
+  sql: Sql,
+  kind: Each,
+  id: string,
+): Promise<Stored[Each] | null> {
+  const [item] = await selectRecords(sql, kind, 'WHERE id = ?', [id]);
   return item ?? null;
 }
 
-export async function requireRecord<Item extends Stored>(sql: Sql, table: Table<Item>, id: string) {
-  const item = await findRecord(sql, table, id);
-  if (!item) throw new MissingRecordError(`No ${id} in ${table.name}`);
+export async function requireRecord<Each extends Kind>(
+  sql: Sql,
+  kind: Each,
+  id: string,
+): Promise<Stored[Each]> {
+  const item = await findRecord(sql, kind, id);
+  if (!item) throw new MissingRecordError(`No ${id} in ${kind}`);
   return item;
 }
 
+/** By id, without those that do not exist. */
+export async function findStamped<Each extends Kind>(sql: Sql, kind: Each, ids: readonly string[]) {
+  const found = new Map<string, Stamped<Stored[Each]>>();
+  for (const batch of batchesOf(ids)) {
+    for (const row of await selectStamped(sql, kind, `WHERE id ${IN_LIST}`, [JSON.stringify(batch)]))
+      found.set(row.fact.id, row);
+  }
+  return found;
+}
+
 /** In the order of `ids`, without those that do not exist. */
-export async function findRecords<Item extends Stored>(sql: Sql, table: Table<Item>, ids: readonly string[]) {
-  const found = await selectRecords(sql, table, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
-  const byId = new Map(found.map((item) => [item.id, item]));
-  return ids.flatMap((id) => byId.get(id) ?? []);
-}
-
-/** Reads a whole table in the order it was written, a batch at a time. */
-export async function eachBatch<Item extends Stored>(
+export async function findRecords<Each extends Kind>(
   sql: Sql,
-  table: Table<Item>,
-  visit: (items: Item[]) => void | Promise<void>,
-): Promise<void> {
-  for (let after = 0; ; ) {
-    const rows = await sql.run<Row & { cursor: number }>(
-      `SELECT rowid AS cursor, ${columnsOf(table)} FROM ${table.name} WHERE rowid > ? ORDER BY rowid LIMIT ${BATCH}`,
-      [after],
-    );
-    const last = rows.at(-1);
-    if (!last) return;
-    await visit(rows.map(({ cursor: _, ...row }) => fromRow<Item>(row)));
-    after = last.cursor;
-  }
+  kind: Each,
+  ids: readonly string[],
+): Promise<Stored[Each][]> {
+  const found = await findStamped(sql, kind, ids);
+  return ids.flatMap((id) => found.get(id) ?? []).map(({ fact }) => fact);
 }
 
-/** Runs a statement for each batch of records. It is given their values as a VALUES clause. */
-async function withValues(
+export async function missingIds(sql: Sql, kind: Kind, ids: readonly string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const rows = await sql.run<{ value: string }>(
+    `SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM ${kind} WHERE ${kind}.id = value)`,
+    [JSON.stringify([...new Set(ids)])],
+  );
+  return rows.map(({ value }) => value);
+}
+
+/** The records that have this link to any of `ids`. */
+export async function findLinking(
   sql: Sql,
-  table: Table,
-  items: readonly Stored[],
-  statement: (values: string) => string,
-) {
-  const placeholders = `(${plainColumns(table).fill('?').join(', ')}, ?)`;
-  for (let start = 0; start < items.length; start += BATCH) {
-    const batch = items.slice(start, start + BATCH);
-    await sql.run(
-      statement(`VALUES ${batch.map(() => placeholders).join(', ')}`),
-      batch.flatMap((item) => toRow(table, item)),
-    );
-  }
+  { from, key, list }: Link,
+  ids: readonly string[],
+): Promise<Stamped[]> {
+  if (ids.length === 0) return [];
+  const condition = list
+    ? `EXISTS (SELECT 1 FROM json_each(${key}) WHERE value ${IN_LIST})`
+    : `${key} ${IN_LIST}`;
+  return selectStamped(sql, from, `WHERE ${condition} ORDER BY +rowid`, [JSON.stringify(ids)]);
 }
 
-export const insertRecords = <Item extends Stored>(sql: Sql, table: Table<Item>, items: readonly Item[]) =>
-  withValues(sql, table, items, (values) => `INSERT INTO ${table.name} (${columnsOf(table)}) ${values}`);
-
-/** Writes whole records over those with their ids. */
-export function rewriteRecords<Item extends Stored>(sql: Sql, table: Table<Item>, items: readonly Item[]) {
-  const [, ...assignments] = [...plainColumns(table), 'data'].map((name, at) => `${name} = column${at + 1}`);
-  const update = `UPDATE ${table.name} SET ${assignments.join(', ')}`;
-  return withValues(sql, table, items, (values) => `${update} FROM (${values}) WHERE id = column1`);
-}
-
-/** Changes the fields given, and returns the record as it was. */
-export async function updateRecord<Item extends Stored>(
-  sql: Sql,
-  table: Table<Item>,
-  id: string,
-  fields: Partial<NoInfer<Item>>,
-): Promise<Item> {
-  const before = await requireRecord(sql, table, id);
-  await rewriteRecords(sql, table, [{ ...before, ...fields, id }]);
-  return before;
+/** Makes one batch of rows of one kind what their revisions say. Only `Edit` calls it. */
+export async function writeRows(sql: Sql, kind: Kind, revisions: readonly Revision[]): Promise<void> {
+  const gone = revisions.filter(({ after }) => !after).map(({ id }) => id);
+  if (gone.length > 0) await sql.run(`DELETE FROM ${kind} WHERE id ${IN_LIST}`, [JSON.stringify(gone)]);
+  const rowOf = ({ fact, stamps }: Stamped) => [fact.id, JSON.stringify(fact), JSON.stringify(stamps)];
+  const rows =
+    kind === 'runs'
+      ? revisionsOf(kind, revisions).flatMap(({ after }) =>
+          after ? [[...rowOf(after), JSON.stringify(packBrief(after.fact))]] : [],
+        )
+      : revisions.flatMap(({ after }) => (after ? [rowOf(after)] : []));
+  if (rows.length === 0) return;
+  const columns = kind === 'runs' ? ['data', 'stamps', 'brief'] : ['data', 'stamps'];
+  const placeholders = `(?${', ?'.repeat(columns.length)})`;
+  await sql.run(
+    `INSERT INTO ${kind} (id, ${columns.join(', ')}) VALUES ${rows.map(() => placeholders).join(', ')}
+      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`,
+    rows.flat(),
+  );
 }

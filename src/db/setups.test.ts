@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import type { Database } from '../core/ports/sql';
 import { services } from '../state/services';
-import { createSetup, updateSetup } from '../state/setups';
+import { createSetup, updateSetup } from '../state/setups/setups';
 import { dump } from '../state/testing/actions';
 import { startDevice } from '../state/testing/device';
 import { fillSeason, KART, TUNE } from '../state/testing/season';

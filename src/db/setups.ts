@@ -1,10 +1,8 @@
 import type { Sql } from '../core/ports/sql';
-import { confirmedOrigin } from '../core/recommend/source';
-import type { Setup } from '../core/records/setup';
+import type { StoredSetup } from '../core/records/setup';
 import type { PresetId } from '../core/records/tune';
-import { columnsOf, fromRow, type Row, requireRecord, selectRecords, updateRecord } from './records';
-import { readSettings } from './settings';
-import { CHANGES, NOTES, SETUPS } from './tables';
+import { parseStored } from './damage';
+import { selectRecords } from './records';
 
 export type SetupFilter = {
   /** Each word must start a word of the name, track, kart, engine or main jet. */
@@ -17,7 +15,7 @@ export type SetupFilter = {
 };
 
 /** `next` is passed back to get the following page, and is null on the last. */
-export type SetupPage = { setups: Setup[]; next: string | null };
+export type SetupPage = { setups: StoredSetup[]; next: string | null };
 
 /** Quoted, so that nothing the user types is read as FTS5's own syntax. */
 function searchExpression(search: string): string {
@@ -51,19 +49,19 @@ export async function listSetups(
   // A position is too large for a JavaScript number, so it travels as text.
   narrow(`${order} < CAST(? AS INTEGER)`, after);
 
-  const rows = await sql.run<Row & { cursor: string }>(
-    `SELECT CAST(position AS TEXT) AS cursor, ${columnsOf(SETUPS)} FROM ${source}
+  const rows = await sql.run<{ data: string; cursor: string }>(
+    `SELECT CAST(position AS TEXT) AS cursor, data FROM ${source}
      WHERE ${conditions.join(' AND ')} ORDER BY ${order} DESC LIMIT ${limit + 1}`,
     params,
   );
   const page = rows.slice(0, limit);
   return {
-    setups: page.map(({ cursor: _, ...row }) => fromRow<Setup>(row)),
+    setups: page.map(({ data }) => parseStored(data)),
     next: rows.length > limit ? (page.at(-1)?.cursor ?? null) : null,
   };
 }
 
-export async function newestSetup(sql: Sql, filter: SetupFilter = {}): Promise<Setup | null> {
+export async function newestSetup(sql: Sql, filter: SetupFilter = {}): Promise<StoredSetup | null> {
   return (await listSetups(sql, filter, 1)).setups[0] ?? null;
 }
 
@@ -76,28 +74,10 @@ export async function enginesInUse(sql: Sql, presetIds: readonly PresetId[]): Pr
   return rows.map((row) => row.value);
 }
 
-export async function findReference(sql: Sql): Promise<Setup | null> {
-  return (await selectRecords(sql, SETUPS, 'WHERE isReference = 1'))[0] ?? null;
-}
-
-/** A reference or known-good setup becomes its own source: later edits are judged against it as it is now. */
-export async function confirmSetup(sql: Sql, id: string, fields: Partial<Setup>): Promise<Setup> {
-  const { preferences } = await readSettings(sql);
-  const origin = confirmedOrigin(await requireRecord(sql, SETUPS, id), preferences.law);
-  return updateRecord(sql, SETUPS, id, { ...fields, origin });
-}
-
-/** Null leaves no reference. */
-export async function markReference(sql: Sql, id: string | null): Promise<void> {
-  const current = await findReference(sql);
-  if (current) await updateRecord(sql, SETUPS, current.id, { isReference: false });
-  if (id) await confirmSetup(sql, id, { isReference: true, hidden: false });
-}
-
 /** Newest first. */
 export const listNotes = (sql: Sql, setupId: string) =>
-  selectRecords(sql, NOTES, 'WHERE setupId = ? ORDER BY createdAt DESC, rowid DESC', [setupId]);
+  selectRecords(sql, 'notes', 'WHERE setupId = ? ORDER BY createdAt DESC, rowid DESC', [setupId]);
 
 /** Newest edit first, and the fields of one edit in the order they were logged. */
 export const listChanges = (sql: Sql, setupId: string) =>
-  selectRecords(sql, CHANGES, 'WHERE setupId = ? ORDER BY at DESC, rowid', [setupId]);
+  selectRecords(sql, 'changes', 'WHERE setupId = ? ORDER BY at DESC, rowid', [setupId]);

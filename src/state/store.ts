@@ -1,62 +1,50 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { buildModel } from '../catalog/model';
+import { buildRules } from '../catalog/rules';
+import type { Revision } from '../core/facts/kinds';
+import { type Facts, type Paddock, paddockOf, setupOf } from '../core/facts/paddock';
+import type { Model } from '../core/model';
 import type { Sql } from '../core/ports/sql';
-import type { Kart } from '../core/records/kart';
 import { type Settings, SettingsSchema } from '../core/records/settings';
 import type { Setup } from '../core/records/setup';
-import type { Track } from '../core/records/track';
-import { listKarts } from '../db/karts';
-import { type LatestAir, latestAir } from '../db/latestAir';
-import { selectRecords } from '../db/records';
-import { type RunHistories, readRunHistories } from '../db/runHistories';
+import { factsAfter, NO_FACTS, readFacts } from '../db/facts';
 import { readSettings } from '../db/settings';
-import { findReference } from '../db/setups';
-import { SETUPS } from '../db/tables';
-import { listTracks } from '../db/tracks';
 
-/** Everything that is small and wanted at once. It is a copy of the database, which only `write` changes. */
-export type Store = Settings & {
-  reference: Setup | null;
-  tracks: Track[];
-  karts: Kart[];
-  /** The setups that the karts name as known-good. */
-  knownGood: Setup[];
-  runHistories: RunHistories;
-  latestAir: LatestAir | null;
-};
+/** Everything that is wanted at once: a copy of part of the database, which only a write changes, and what follows from it. */
+export type Store = Settings & Facts & { paddock: Paddock; model: Model; reference: Setup | null };
 
-export const useStore = create<Store>(() => ({
-  ...v.parse(SettingsSchema, {}),
-  reference: null,
-  tracks: [],
-  karts: [],
-  knownGood: [],
-  runHistories: new Map(),
-  latestAir: null,
-}));
-
-export async function readStore(sql: Sql, lastHistories: RunHistories): Promise<Store> {
-  const [settings, reference, tracks, karts, knownGood] = await Promise.all([
-    readSettings(sql),
-    findReference(sql),
-    listTracks(sql),
-    listKarts(sql),
-    selectRecords(sql, SETUPS, 'WHERE id IN (SELECT knownGoodSetupId FROM karts)'),
-  ]);
-  const runHistories = await readRunHistories(sql, lastHistories);
+/** What has not changed since `last` keeps its identity, so only what shows a change is worked out and drawn again. */
+function storeOf(settings: Settings, facts: Facts, last?: Store): Store {
+  const paddock = paddockOf(facts);
+  const stored = facts.provenSetups.find(({ id }) => id === paddock.reference?.setupId);
+  const reference = stored ? setupOf(stored, facts.fuels, paddock.reference) : null;
+  const next = replaceEqualDeep(last, { ...facts, ...settings, paddock, reference });
+  const {
+    team: { law, wetJets },
+    parts,
+    rules,
+  } = next;
+  const sameModel =
+    last?.model.law === law && last.model.wetJets === wetJets && last.parts === parts && last.rules === rules;
   return {
-    ...settings,
-    reference,
-    tracks,
-    karts,
-    knownGood,
-    runHistories,
-    latestAir: await latestAir(sql, settings),
+    ...next,
+    model: sameModel ? last.model : buildModel({ law, wetJets, parts, rules: buildRules(rules) }),
   };
 }
 
-/** What has not changed keeps its identity, so only the components that show a change draw again. */
+export const useStore = create<Store>(() => storeOf(v.parse(SettingsSchema, {}), NO_FACTS));
+
+export async function readStore(sql: Sql): Promise<Store> {
+  const [settings, facts] = await Promise.all([readSettings(sql), readFacts(sql)]);
+  return storeOf(settings, facts);
+}
+
+export async function storeAfter(sql: Sql, last: Store, revisions: readonly Revision[]): Promise<Store> {
+  return storeOf(await readSettings(sql), await factsAfter(sql, last, revisions), last);
+}
+
 export function showStore(next: Store): void {
-  useStore.setState((current) => replaceEqualDeep(current, next), true);
+  useStore.setState(next, true);
 }

@@ -1,5 +1,5 @@
+import { type Request, recommendMainJet } from '../answer/answer';
 import type { Model } from '../model';
-import { type Request, recommendMainJet } from '../recommend/recommend';
 import { RANGES } from '../records/ranges';
 import type { Reading } from '../records/reading';
 

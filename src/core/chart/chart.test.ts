@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { computeAir } from '../air/density';
+import { recommend } from '../answer/answer';
 import {
   adapting,
   air,
@@ -12,7 +13,6 @@ import {
   tune,
   withJets,
 } from '../fixtures/tunes';
-import { recommend } from '../recommend/recommend';
 import { UNIT_SYSTEMS } from '../records/preferences';
 import { changeOver } from './changeOver';
 import { CHART_AXES, jetChart } from './jetChart';

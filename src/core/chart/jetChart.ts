@@ -1,6 +1,6 @@
 import { localPressureOf, seaLevelPressureOf } from '../air/pressure';
+import { type Request, recommend } from '../answer/answer';
 import type { Model } from '../model';
-import { type Request, recommend } from '../recommend/recommend';
 import type { UnitSystem } from '../records/preferences';
 import { RANGES } from '../records/ranges';
 import type { Reading } from '../records/reading';

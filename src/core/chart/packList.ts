@@ -1,6 +1,6 @@
+import { recommendMainJet } from '../answer/answer';
 import { percentOf } from '../mixture/richness';
 import type { Model } from '../model';
-import { recommendMainJet } from '../recommend/recommend';
 import type { MeasuredRequest } from './jetChart';
 
 /** Finer than any jet's span of temperature, which is over 1 °C even for the largest under `classic`. */

@@ -1,44 +1,33 @@
-import { richnessIndex } from '../mixture/richness';
-import type { Model } from '../model';
-import { type Run, VERDICTS } from '../records/kart';
-
-export type Judged = Pick<Run, 'tune' | 'verdict' | 'wet'>;
+import { VERDICTS, type Verdict } from '../records/run';
 
 /** Engines wear and are rebuilt, so only this many of the latest dry runs count. */
 export const RUNS_COUNTED = 30;
-
 /** A mixture within this share of the optimum feels right. */
 export const RIGHT_WITHIN = 0.02;
-
 /** The chance of a verdict, by how many classes it is off. */
 const VERDICT_ODDS = [0.9, 0.07, 0.003];
 
-/** Candidate optima, as shares of the first run's richness. Most engines start a little rich. */
+/** Candidate optima, as shares of the first run's mixture. Most engines start a little rich. */
 const GRID = Array.from({ length: 201 }, (_, step) => {
   const share = 0.7 + step * 0.0025;
   return { share, prior: share >= 0.88 && share <= 1.04 ? 1 : 0.03 };
 });
 
-/** The runs that teach, newest first like `runs`. Rain changes what feels right, so wet runs do not. */
-export const teachingRuns = <Item extends Judged>(runs: readonly Item[]) =>
-  runs.filter(({ wet }) => !wet).slice(0, RUNS_COUNTED);
+/** On the scale of `mixtureOf`. The optimum lies from `low` to `high` with a chance of 80%. */
+export type Estimate = { mixture: number; low: number; high: number; runs: number };
 
-/** Richness indexes. The optimum lies from `low` to `high` with a chance of 80%. */
-export type Estimate = { richness: number; low: number; high: number; runs: number };
-
-/** The full-throttle richness that the verdicts point to, by Bayes' rule. `runs` is newest first. */
-export function estimateRichness(runs: readonly Judged[], model: Model): Estimate | null {
-  const seen = teachingRuns(runs).map(({ tune, verdict }) => ({
-    richness: richnessIndex(tune, model),
-    said: VERDICTS.indexOf(verdict),
-  }));
-  const first = seen.at(-1);
+/** The full-throttle mixture that the verdicts point to, by Bayes' rule. `runs` is oldest first. */
+export function estimateMixture(runs: readonly { mixture: number; verdict: Verdict }[]): Estimate | null {
+  const seen = runs
+    .slice(-RUNS_COUNTED)
+    .map(({ mixture, verdict }) => ({ mixture, said: VERDICTS.indexOf(verdict) }));
+  const [first] = seen;
   if (!first) return null;
   const weighed = GRID.map(({ share, prior }) => {
-    const optimum = share * first.richness;
+    const optimum = share * first.mixture;
     let weight = prior;
-    for (const { richness, said } of seen) {
-      const off = richness / optimum - 1;
+    for (const { mixture, said } of seen) {
+      const off = mixture / optimum - 1;
       const truly = off < -RIGHT_WITHIN ? 0 : off > RIGHT_WITHIN ? 2 : 1;
       weight *= VERDICT_ODDS[Math.abs(truly - said)] ?? 0;
     }
@@ -53,5 +42,5 @@ export function estimateRichness(runs: readonly Judged[], model: Model): Estimat
     }
     return Number.NaN;
   }
-  return { richness: quantile(0.5), low: quantile(0.1), high: quantile(0.9), runs: seen.length };
+  return { mixture: quantile(0.5), low: quantile(0.1), high: quantile(0.9), runs: seen.length };
 }

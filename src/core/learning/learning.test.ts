@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { recommend } from '../answer/answer';
 import { density, MODEL, tune } from '../fixtures/tunes';
-import { recommend } from '../recommend/recommend';
 import { chooseSource } from '../recommend/source';
 import { VERDICTS } from '../records/kart';
 import { estimateRichness } from './estimate';

@@ -1,8 +1,7 @@
 import { airDensityOf } from '../air/density';
 import type { Model } from '../model';
-import { JETTING_FIELDS } from '../records/origin';
 import type { Change } from '../records/setup';
-import type { Band, Tune } from '../records/tune';
+import { type Band, JETTING_FIELDS, type Tune } from '../records/tune';
 import { bandDeltas, type PerBand } from './curve';
 import { richnessDelta } from './richness';
 
@@ -12,6 +11,7 @@ const TUNE_FIELDS = [
   'restrictor',
   'fuelDensity',
   'oilPercent',
+  'ethanolPercent',
   ...JETTING_FIELDS,
 ] as const;
 const AIR_FIELDS = ['temperatureC', 'humidityPct', 'pressureHpa', 'pressureKind', 'altitudeM'] as const;

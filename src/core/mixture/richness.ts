@@ -1,6 +1,6 @@
 import { airDensityOf } from '../air/density';
 import { baselineTune, type Model } from '../model';
-import type { FuelMix, Law, Tune } from '../records/tune';
+import type { FuelFigures, Law, Tune } from '../records/tune';
 
 /**
  * How strongly the mixture follows the densities of air and fuel. Suction in the venturi goes with air
@@ -9,21 +9,30 @@ import type { FuelMix, Law, Tune } from '../records/tune';
  */
 const LAW_EXPONENT: Record<Law, number> = { venturi: 0.5, classic: 1 };
 
-export type Conditions = FuelMix & { airDensity: number };
+const ETHANOL_G_PER_ML = 0.789;
+/** The mass of air that burns a unit mass of each. */
+const AIR_PER_FUEL = { petrol: 14.7, ethanol: 9 };
 
-export function conditionsOf({
-  weather,
-  fuelDensity,
-  oilPercent,
-}: FuelMix & Pick<Tune, 'weather'>): Conditions {
-  return { airDensity: airDensityOf(weather), fuelDensity, oilPercent };
+export type Conditions = Pick<FuelFigures, 'fuelDensity' | 'oilPercent'> &
+  Partial<Pick<FuelFigures, 'ethanolPercent'>> & { airDensity: number };
+
+export function conditionsOf(tune: FuelFigures & Pick<Tune, 'weather'>): Conditions {
+  const { weather, fuelDensity, oilPercent, ethanolPercent } = tune;
+  return { airDensity: airDensityOf(weather), fuelDensity, oilPercent, ethanolPercent };
+}
+
+/** Ethanol burns less air than petrol, so the same flow of a blend is leaner. */
+function airPerFuel({ ethanolPercent, fuelDensity }: Conditions): number {
+  const byMass = (ETHANOL_G_PER_ML * (ethanolPercent ?? 0)) / 100 / fuelDensity;
+  return AIR_PER_FUEL.petrol * (1 - byMass) + AIR_PER_FUEL.ethanol * byMass;
 }
 
 /** How much richer the same parts run in `to` than in `from`, at every throttle opening. */
 export function conditionsRatio(from: Conditions, to: Conditions, law: Law): number {
   const densities = (from.airDensity / to.airDensity) * (to.fuelDensity / from.fuelDensity);
   // Oil takes the place of petrol in the jet, so more oil is leaner.
-  return densities ** LAW_EXPONENT[law] * ((100 + from.oilPercent) / (100 + to.oilPercent));
+  const petrol = (100 + from.oilPercent) / (100 + to.oilPercent);
+  return densities ** LAW_EXPONENT[law] * petrol * (airPerFuel(to) / airPerFuel(from));
 }
 
 /** The jet, unrounded, that keeps the source's full-throttle mixture. Flow goes with the jet's area. */
@@ -34,6 +43,18 @@ export function idealMainJet(
 ): number {
   return source.mainJet / Math.sqrt(conditionsRatio(source, now, law));
 }
+
+const STANDARD: Conditions = { airDensity: 1.225, fuelDensity: 0.75, oilPercent: 2 };
+
+/** The mixture at full throttle, on a scale that owes nothing to any preset. More is richer. */
+export const mixtureIn = (conditions: Conditions, mainJet: number, law: Law): number =>
+  mainJet ** 2 * conditionsRatio(STANDARD, conditions, law);
+
+export const mixtureOf = (tune: Tune, law: Law): number => mixtureIn(conditionsOf(tune), tune.mainJet, law);
+
+/** The jet, unrounded, that gives a mixture. */
+export const jetFor = (mixture: number, conditions: Conditions, law: Law): number =>
+  Math.sqrt(mixture / conditionsRatio(STANDARD, conditions, law));
 
 /** The mixture at full throttle, where 1 is the engine's baseline and more is richer. */
 export function richnessIndex(tune: Tune, model: Model): number {

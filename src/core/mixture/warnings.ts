@@ -1,5 +1,5 @@
 import type { Model } from '../model';
-import type { Snapshot } from '../records/origin';
+import type { Basis } from '../records/basis';
 import type { Band, Law, Tune } from '../records/tune';
 import { bandDeltas } from './curve';
 
@@ -19,12 +19,8 @@ export type LeanWarning = {
   law: Law;
 };
 
-/** From full throttle down. `against` comes from `warningSource`, or is a recommendation's snapshot. */
-export function leanWarnings(
-  tune: Tune,
-  against: Pick<Snapshot, 'kind' | 'tune'>,
-  model: Model,
-): LeanWarning[] {
+/** From full throttle down. */
+export function leanWarnings(tune: Tune, against: Pick<Basis, 'kind' | 'tune'>, model: Model): LeanWarning[] {
   const allowance = against.kind === 'baseline' ? BASELINE_ALLOWANCE_PCT : 0;
   const chosen = bandDeltas(tune, against.tune, model);
   const venturi =
@@ -39,11 +35,9 @@ export function leanWarnings(
   });
 }
 
-/** Of several mixtures to compare with, the one that finds the tune most dangerously lean, or else the first. */
-export function strictest(tune: Tune, first: Snapshot, others: readonly Snapshot[], model: Model): Snapshot {
-  // No mixture is 100% lean, so a danger outranks any caution.
-  const weigh = ({ level, leanPct }: LeanWarning) =>
-    ({ note: 0, caution: leanPct, danger: 100 + leanPct })[level];
-  const gravity = (against: Snapshot) => Math.max(0, ...leanWarnings(tune, against, model).map(weigh));
-  return others.reduce((worst, other) => (gravity(other) > gravity(worst) ? other : worst), first);
-}
+/** Orders sets of warnings. No mixture is 100% lean, so a danger outranks any caution. */
+export const gravityOf = (warnings: readonly LeanWarning[]): number =>
+  Math.max(
+    0,
+    ...warnings.map(({ level, leanPct }) => ({ note: 0, caution: leanPct, danger: 100 + leanPct })[level]),
+  );

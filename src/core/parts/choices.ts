@@ -1,3 +1,4 @@
+import { remembered } from '../mixture/remembered';
 import type { Model, Stock } from '../model';
 import type { PartKind, RuleLists } from '../records/parts';
 import type { EngineType } from '../records/tune';
@@ -19,19 +20,25 @@ export function isAvailable(
   return part === 'floatWeight' || stockOf(engine, model)[part].get(canonicalPartName(value)) !== false;
 }
 
-/** Smallest first. */
-export function availableMainJets(engine: EngineType, model: Model): number[] {
-  return atHand(stockOf(engine, model).mainJet)
+const sizesIn = remembered((listed: Stock['mainJet']): readonly number[] =>
+  atHand(listed)
     .map(Number)
-    .sort((a, b) => a - b);
-}
+    .sort((a, b) => a - b),
+);
+
+/** Smallest first. */
+export const availableMainJets = (engine: EngineType, model: Model) =>
+  sizesIn(stockOf(engine, model).mainJet, model);
+
+/** Main jets are mostly sold in sizes that end in 0, 2, 5 or 8. */
+export const isUsualMainJet = (size: number): boolean => [0, 2, 5, 8].includes(size % 10);
 
 /** What pickers offer and recommendations choose from: the parts that are both legal and at hand. */
 export function offeredParts(engine: EngineType, model: Model): RuleLists {
   const legal = ruleListsOf(engine, model);
   const stock = stockOf(engine, model);
   const offered = <Value extends string | number>(part: PartKind, allowed: Value[], stocked: Value[]) =>
-    allowed.length === 0 ? stocked : allowed.filter((value) => isAvailable(engine, part, value, model));
+    allowed.length === 0 ? stocked : allowed.filter((value) => stock[part].get(canonicalPartName(value)));
   return {
     needle: offered('needle', legal.needle, atHand(stock.needle)),
     atomizer: offered('atomizer', legal.atomizer, atHand(stock.atomizer)),

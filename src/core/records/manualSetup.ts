@@ -1,12 +1,3 @@
-/** The bookkeeping of a setup that comes from outside: it vouches for nothing, and is not the reference. */
-export const manualSetup = (id: string, at: string) =>
-  ({
-    id,
-    isReference: false,
-    hidden: false,
-    source: 'manual',
-    origin: null,
-    parentId: null,
-    createdAt: at,
-    updatedAt: at,
-  }) as const;
+/** The bookkeeping of a setup that comes from outside. */
+export const manualSetup = (id: string, createdAt: string) =>
+  ({ id, hidden: false, advised: null, parentId: null, createdAt }) as const;

@@ -1,21 +1,42 @@
-import type { EngineType, FuelMix, Jetting, Tune } from './tune';
+import {
+  type EngineType,
+  type FuelFigures,
+  type FuelMix,
+  JETTING_FIELDS,
+  type Jetting,
+  type Tune,
+} from './tune';
+
+export const typeOf = ({ presetId, evo, restrictor }: EngineType): EngineType => ({
+  presetId,
+  evo,
+  restrictor,
+});
 
 export function jettingOf(parts: Jetting): Jetting {
   const { mainJet, idleJet, needle, clip, atomizer, airScrewTurns, floatWeight } = parts;
   return { mainJet, idleJet, needle, clip, atomizer, airScrewTurns, floatWeight };
 }
 
-/** The tune alone, without the rest of the setup that holds it. */
-export function tuneOf(tune: Tune): Tune {
-  const { presetId, evo, restrictor, fuelDensity, oilPercent, weather } = tune;
-  return { presetId, evo, restrictor, fuelDensity, oilPercent, ...jettingOf(tune), weather };
+export function fuelOf({ fuelDensity, oilPercent, ethanolPercent, fuelId }: FuelMix): FuelMix {
+  return { fuelDensity, oilPercent, ethanolPercent, fuelId };
 }
 
-export const fuelOf = ({ fuelDensity, oilPercent }: FuelMix): FuelMix => ({ fuelDensity, oilPercent });
+/** The tune alone, without the rest of the record that holds it. */
+export const tuneOf = (tune: Tune): Tune => ({
+  ...typeOf(tune),
+  ...fuelOf(tune),
+  ...jettingOf(tune),
+  weather: tune.weather,
+});
 
-/** `b` may be a form's, with blanks. */
-export const isSameFuel = (a: FuelMix, b: Record<keyof FuelMix, number | null>) =>
-  a.fuelDensity === b.fuelDensity && a.oilPercent === b.oilPercent;
+/** By their figures. `b` may be a form's, with blanks. */
+export const isSameFuel = (a: FuelFigures, b: Record<keyof FuelFigures, number | null>) =>
+  a.fuelDensity === b.fuelDensity &&
+  a.oilPercent === b.oilPercent &&
+  (a.ethanolPercent ?? 0) === (b.ethanolPercent ?? 0);
+
+export const isSameJetting = (a: Jetting, b: Jetting) => JETTING_FIELDS.every((part) => a[part] === b[part]);
 
 /** Jetting carries over only between engines that agree in all three. */
 export function isSameType(a: EngineType, b: EngineType): boolean {

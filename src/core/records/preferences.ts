@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { LAWS, PRESET_IDS } from './tune';
+import { PRESET_IDS } from './tune';
 
 export const LANGUAGES = ['en', 'es', 'it', 'de', 'fr', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -15,7 +15,6 @@ export const PreferencesSchema = v.object({
   theme: v.picklist(THEMES),
   units: v.picklist(UNIT_SYSTEMS),
   defaultEngineId: v.nullable(v.picklist(PRESET_IDS)),
-  law: v.picklist(LAWS),
 });
 export type Preferences = v.InferOutput<typeof PreferencesSchema>;
 
@@ -24,5 +23,4 @@ export const DEFAULT_PREFERENCES: Preferences = {
   theme: 'system',
   units: 'metric',
   defaultEngineId: null,
-  law: 'venturi',
 };

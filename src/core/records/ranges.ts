@@ -13,6 +13,7 @@ export const RANGES = {
   airDensity: { min: 0.6, max: 1.52 },
   fuelDensity: { min: 0.7, max: 0.78 },
   oilPercent: { min: 0, max: 5 },
+  ethanolPercent: { min: 0, max: 30 },
   mainJet: { min: 100, max: 200 },
   idleJet: { min: 20, max: 90 },
   clip: { min: 1, max: 5 },
@@ -30,14 +31,16 @@ export type RangedField = keyof typeof RANGES;
 
 export const TEXT_LIMITS = { name: 120, part: 20, note: 10_000 } as const;
 
-export const ranged = (field: RangedField) =>
-  v.pipe(
-    v.number(),
-    v.minValue<number, number>(RANGES[field].min),
-    v.maxValue<number, number>(RANGES[field].max),
-  );
+// One check each, where a pipe would take three: a season's file holds half a million numbers.
+export const between = (min: number, max: number) =>
+  v.custom<number>((value) => typeof value === 'number' && value >= min && value <= max);
 
-export const whole = (field: RangedField) => v.pipe(ranged(field), v.integer());
+export const wholeBetween = (min: number, max: number) =>
+  v.custom<number>((value) => typeof value === 'number' && value >= min && value <= max && value % 1 === 0);
+
+export const ranged = (field: RangedField) => between(RANGES[field].min, RANGES[field].max);
+
+export const whole = (field: RangedField) => wholeBetween(RANGES[field].min, RANGES[field].max);
 
 export const IdSchema = v.pipe(v.string(), v.regex(/^[\w.:-]{1,64}$/));
 

@@ -1,26 +1,35 @@
 import * as v from 'valibot';
-import { OriginSchema } from './origin';
+import { AdvisedSchema } from './basis';
 import { FiniteSchema, IdSchema, InstantSchema, NameSchema, NoteTextSchema, ranged } from './ranges';
-import { BANDS, TuneSchema } from './tune';
+import { BANDS, type FuelFigures, JETTING_FIELDS, type Jetting, StoredTuneSchema } from './tune';
 
+/** A worksheet. It vouches for nothing: that takes a proof. */
 export const SetupSchema = v.object({
   id: IdSchema,
   name: NameSchema,
-  ...TuneSchema.entries,
+  ...StoredTuneSchema.entries,
+  /** Null for jetting that was entered by hand. */
+  advised: v.nullable(AdvisedSchema),
   trackId: v.nullable(IdSchema),
   /** Kept here and not on the shared track, so that one driver's figures never overwrite another's. */
   lapTimeS: v.nullable(ranged('lapTimeS')),
   maxSpeedKmh: v.nullable(ranged('maxSpeedKmh')),
   kartId: v.nullable(IdSchema),
-  isReference: v.boolean(),
   hidden: v.boolean(),
-  source: v.picklist(['manual', 'recommended']),
-  origin: v.nullable(OriginSchema),
   parentId: v.nullable(IdSchema),
   createdAt: InstantSchema,
-  updatedAt: InstantSchema,
 });
-export type Setup = v.InferOutput<typeof SetupSchema>;
+export type StoredSetup = v.InferOutput<typeof SetupSchema>;
+
+/** A setup as it is shown: a whole tune. */
+export type Setup = StoredSetup & FuelFigures & { isReference: boolean };
+
+/** Who chose a setup's parts. Advice is `edited` once any part differs from what was advised. */
+export function authorshipOf(setup: Jetting & Pick<Setup, 'advised'>): 'manual' | 'recommended' | 'edited' {
+  const { advised } = setup;
+  if (!advised) return 'manual';
+  return JETTING_FIELDS.every((part) => setup[part] === advised.jetting[part]) ? 'recommended' : 'edited';
+}
 
 export const NoteSchema = v.object({
   id: IdSchema,

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ranged, TEXT_LIMITS, whole } from './ranges';
+import { between, IdSchema, ranged, TEXT_LIMITS, whole } from './ranges';
 import { ReadingSchema } from './reading';
 
 export const PRESET_IDS = [
@@ -45,10 +45,16 @@ export const EngineTypeSchema = v.object({
 });
 export type EngineType = v.InferOutput<typeof EngineTypeSchema>;
 
-export const FuelMixSchema = v.object({
+export const FuelFiguresSchema = v.object({
   fuelDensity: ranged('fuelDensity'),
   oilPercent: ranged('oilPercent'),
+  /** By volume. Null where it has not been stated, which counts as none. */
+  ethanolPercent: v.nullable(ranged('ethanolPercent')),
 });
+export type FuelFigures = v.InferOutput<typeof FuelFiguresSchema>;
+
+/** A fuel's figures, and the fuel that they were taken from. A baseline's or a stranger's have none. */
+export const FuelMixSchema = v.object({ ...FuelFiguresSchema.entries, fuelId: v.nullable(IdSchema) });
 export type FuelMix = v.InferOutput<typeof FuelMixSchema>;
 
 export const JettingSchema = v.object({
@@ -70,3 +76,19 @@ export const TuneSchema = v.object({
   weather: ReadingSchema,
 });
 export type Tune = v.InferOutput<typeof TuneSchema>;
+
+/** Stored facts only name their fuel, so that correcting a fuel corrects all that ran on it. */
+export const StoredTuneSchema = v.object({
+  ...EngineTypeSchema.entries,
+  fuelId: IdSchema,
+  ...JettingSchema.entries,
+  weather: ReadingSchema,
+});
+export type StoredTune = v.InferOutput<typeof StoredTuneSchema>;
+
+export const JettingFieldSchema = v.keyof(JettingSchema);
+export const JETTING_FIELDS = JettingFieldSchema.options;
+export type JettingField = v.InferOutput<typeof JettingFieldSchema>;
+
+/** An accepted estimate lies between two jets, so its size need not be a real one. */
+export const FractionalJetSchema = between(10, 1000);

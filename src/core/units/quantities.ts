@@ -45,6 +45,7 @@ const SHOWN: Record<Quantity, Record<UnitSystem, ShownUnit>> = {
   // Race fuel is sold by specific gravity everywhere, which is the same number as g/ml.
   fuelDensity: either(shown('gPerMl', 3, 0.005)),
   oilPercent: either(shown('percent', 2, 0.25)),
+  ethanolPercent: either(shown('percent', 1, 5)),
   mainJet: count,
   idleJet: count,
   clip: count,

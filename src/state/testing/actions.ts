@@ -1,21 +1,28 @@
 import { DEFAULT_RULES } from '../../catalog/rules';
 import { dumpEverything } from '../../db/backup/dump';
 import type { Backup } from '../../db/backup/format';
-import { restoreBackup } from '../backup';
-import { boardAirSaver } from '../boardAir';
-import { discardDraft } from '../draft';
-import { loadExample, removeExample } from '../example';
-import { createKart, deleteKart, recordFitted, renameKart, setKnownGood, setTarget } from '../karts';
-import { confirmImport, openLogbook, previewImport } from '../logbookImport';
-import { addNote, deleteNote, editNote } from '../notes';
-import { deletePart, keepOnlyParts, resetRules, saveParts, saveRules } from '../parts';
-import { deleteRun, logRun, updateRun } from '../runs';
+import { restoreBackup } from '../backup/backup';
+import { loadExample, removeExample } from '../example/example';
+import { boardAirSaver } from '../here/boardAir';
+import { saveWetTrack } from '../here/wetTrack';
+import { createKart, deleteKart, recordFitted, renameKart, setKnownGood, setTarget } from '../karts/karts';
+import { confirmImport, openLogbook, previewImport } from '../logbook/import';
+import { deletePart, keepOnlyParts, resetRules, saveParts, saveRules } from '../parts/parts';
+import { saveSettings, setPreferences } from '../preferences/preferences';
+import { deleteRun, logRun, updateRun } from '../runs/runs';
 import { services } from '../services';
-import { saveSettings, setPreferences } from '../settings';
-import { createSetup, deleteSetup, duplicateSetup, setHidden, setReference, updateSetup } from '../setups';
-import { saveSharedSetup } from '../sharedSetups';
-import { deleteTrack, renameTrack } from '../tracks';
-import { saveWetTrack } from '../wetTrack';
+import { discardDraft } from '../setups/draft';
+import { addNote, deleteNote, editNote } from '../setups/notes';
+import {
+  createSetup,
+  deleteSetup,
+  duplicateSetup,
+  setHidden,
+  setReference,
+  updateSetup,
+} from '../setups/setups';
+import { saveSharedSetup } from '../setups/shared';
+import { deleteTrack, renameTrack } from '../tracks/tracks';
 import { AIR, TUNE } from './season';
 
 export const dump = () => services().db.transaction((sql) => dumpEverything(sql, AIR.observedAt));

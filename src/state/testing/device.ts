@@ -5,9 +5,9 @@ import { open } from '@op-engineering/op-sqlite';
 import type { OpenDatabase } from '../../core/ports/sql';
 import { TABLES } from '../../db/tables';
 import { asDatabase } from '../../platform/sqlite';
-import { useNotices } from '../notices';
+import { useNotices } from '../actions/notices';
+import { type Ports, start } from '../database/start';
 import { services } from '../services';
-import { type Ports, start } from '../start';
 
 const unused = (): never => {
   throw new Error('This test has no such port');

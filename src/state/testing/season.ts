@@ -4,12 +4,12 @@ import type { Kart, Run } from '../../core/records/kart';
 import type { Reading } from '../../core/records/reading';
 import { insertRecords } from '../../db/records';
 import { KARTS, RUNS } from '../../db/tables';
-import { addNote } from '../notes';
-import { saveParts, saveRules } from '../parts';
-import { saveSettings, setPreferences } from '../settings';
-import { createSetup, duplicateSetup, setHidden, updateSetup } from '../setups';
+import { write } from '../actions/write';
+import { saveParts, saveRules } from '../parts/parts';
+import { saveSettings, setPreferences } from '../preferences/preferences';
+import { addNote } from '../setups/notes';
+import { createSetup, duplicateSetup, setHidden, updateSetup } from '../setups/setups';
 import { useStore } from '../store';
-import { write } from '../write';
 
 const AT = '2026-05-02T07:00:00.000Z';
 

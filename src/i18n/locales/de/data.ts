@@ -1,28 +1,4 @@
 export const data = {
-  notice: {
-    saveFailed: 'Das ließ sich nicht speichern, und nichts wurde geändert. Versuche es erneut.',
-    storageFull:
-      'Der Speicher dieses Geräts ist voll, daher wurde nichts gespeichert. Schaffe Platz und versuche es erneut.',
-    recordMissing: 'Das wurde gelöscht, daher wurde nichts geändert.',
-    draftFailed: 'Dein unfertiges Setup ließ sich nicht ablegen. Speichere es, bevor du die App schließt.',
-    undone: 'Rückgängig gemacht',
-    setupDeleted: 'Setup gelöscht',
-    noteDeleted: 'Notiz gelöscht',
-    trackDeleted: 'Strecke gelöscht',
-    trackRenamed: 'Strecke umbenannt',
-    partDeleted: 'Teil entfernt',
-    partsChanged: 'Teile geändert',
-    rulesReset: 'Regellisten zurückgesetzt',
-    targetDropped: 'Ziel entfernt',
-    targetRaised: 'Ziel fetter gestellt, passend zu den Läufen',
-    backupSaved: 'Backup erstellt. Bewahre eine Kopie außerhalb dieses Geräts auf.',
-    backupHandedOver:
-      'Backup erstellt. Prüfe, ob die Datei angekommen ist, und bewahre eine Kopie außerhalb dieses Geräts auf.',
-    backupFailed: 'Das Backup ließ sich nicht erstellen. Prüfe den freien Speicher und versuche es erneut.',
-    backupTooLarge:
-      'Hier ist mehr, als in ein Backup passt. Exportiere Setups und Läufe als Tabellen, lösche die ältesten und versuche es erneut.',
-    restored: 'Backup eingespielt',
-  },
   backup: {
     title: 'Backup',
     never: 'Auf diesem Gerät noch kein Backup erstellt',

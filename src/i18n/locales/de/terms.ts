@@ -7,6 +7,7 @@ export const terms = {
     restrictor: 'Drossel',
     fuelDensity: 'Kraftstoffdichte',
     oilPercent: 'Öl',
+    ethanolPercent: 'Ethanol',
     mainJet: 'Hauptdüse',
     idleJet: 'Leerlaufdüse',
     needle: 'Nadel',

@@ -1,27 +1,4 @@
 export const data = {
-  notice: {
-    saveFailed: 'That could not be saved, and nothing was changed. Try again.',
-    storageFull: 'This device is out of storage, so nothing was saved. Free some space and try again.',
-    recordMissing: 'That has been deleted, so nothing was changed.',
-    draftFailed: 'Your unfinished setup could not be stored. Save it before you close the app.',
-    undone: 'Undone',
-    setupDeleted: 'Setup deleted',
-    noteDeleted: 'Note deleted',
-    trackDeleted: 'Track deleted',
-    trackRenamed: 'Track renamed',
-    partDeleted: 'Part removed',
-    partsChanged: 'Parts updated',
-    rulesReset: 'Rule lists reset',
-    targetDropped: 'Target removed',
-    targetRaised: 'Target made richer, to match the runs',
-    backupSaved: 'Backup made. Keep a copy somewhere other than this device.',
-    backupHandedOver:
-      'Backup made. Check that the file arrived, and keep a copy somewhere other than this device.',
-    backupFailed: 'The backup could not be made. Check that there is free storage and try again.',
-    backupTooLarge:
-      'There is more here than one backup can hold. Export your setups and runs as spreadsheets, delete the oldest, and try again.',
-    restored: 'Backup restored',
-  },
   backup: {
     title: 'Backup',
     never: 'No backup made on this device yet',

@@ -8,6 +8,7 @@ export const terms = {
     restrictor: 'Restrictor',
     fuelDensity: 'Fuel density',
     oilPercent: 'Oil',
+    ethanolPercent: 'Ethanol',
     mainJet: 'Main jet',
     idleJet: 'Idle jet',
     needle: 'Needle',

@@ -1,27 +1,4 @@
 export const data = {
-  notice: {
-    saveFailed: 'No se pudo guardar y no ha cambiado nada. Reinténtalo.',
-    storageFull: 'El dispositivo no tiene espacio y no se guardó nada. Libera espacio y reinténtalo.',
-    recordMissing: 'Eso se ha eliminado, así que no ha cambiado nada.',
-    draftFailed: 'No se pudo conservar tu reglaje sin terminar. Guárdalo antes de cerrar la app.',
-    undone: 'Deshecho',
-    setupDeleted: 'Reglaje eliminado',
-    noteDeleted: 'Nota eliminada',
-    trackDeleted: 'Circuito eliminado',
-    trackRenamed: 'Circuito renombrado',
-    partDeleted: 'Pieza quitada',
-    partsChanged: 'Piezas actualizadas',
-    rulesReset: 'Listas restablecidas',
-    targetDropped: 'Objetivo quitado',
-    targetRaised: 'Objetivo enriquecido, según las tandas',
-    backupSaved: 'Copia hecha. Guárdala fuera de este dispositivo.',
-    backupHandedOver:
-      'Copia hecha. Comprueba que el archivo ha llegado y guárdalo fuera de este dispositivo.',
-    backupFailed: 'No se pudo hacer la copia. Comprueba que hay espacio y reinténtalo.',
-    backupTooLarge:
-      'Hay más datos de los que caben en una copia. Exporta reglajes y tandas a hojas de cálculo, elimina los más antiguos y reinténtalo.',
-    restored: 'Copia restaurada',
-  },
   backup: {
     title: 'Copia de seguridad',
     never: 'Aún no se ha hecho ninguna copia en este dispositivo',

@@ -7,6 +7,7 @@ export const terms = {
     restrictor: 'Restrictor',
     fuelDensity: 'Densidad del combustible',
     oilPercent: 'Aceite',
+    ethanolPercent: 'Etanol',
     mainJet: 'Chiclé de alta',
     idleJet: 'Chiclé de baja',
     needle: 'Aguja',

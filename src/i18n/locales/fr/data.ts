@@ -1,28 +1,4 @@
 export const data = {
-  notice: {
-    saveFailed: 'L’enregistrement a échoué, et rien n’a changé. Réessayez.',
-    storageFull:
-      'Cet appareil n’a plus de place, rien n’a donc été enregistré. Libérez de l’espace et réessayez.',
-    recordMissing: 'Cet élément a été supprimé, rien n’a donc changé.',
-    draftFailed: 'Votre réglage en cours n’a pas pu être conservé. Enregistrez-le avant de fermer l’appli.',
-    undone: 'Annulé',
-    setupDeleted: 'Réglage supprimé',
-    noteDeleted: 'Note supprimée',
-    trackDeleted: 'Circuit supprimé',
-    trackRenamed: 'Circuit renommé',
-    partDeleted: 'Pièce retirée',
-    partsChanged: 'Pièces mises à jour',
-    rulesReset: 'Listes réinitialisées',
-    targetDropped: 'Cible retirée',
-    targetRaised: 'Cible enrichie, d’après les roulages',
-    backupSaved: 'Sauvegarde faite. Gardez-en une copie ailleurs que sur cet appareil.',
-    backupHandedOver:
-      'Sauvegarde faite. Vérifiez que le fichier est arrivé et gardez-en une copie ailleurs que sur cet appareil.',
-    backupFailed: 'La sauvegarde a échoué. Vérifiez l’espace libre et réessayez.',
-    backupTooLarge:
-      'Il y a plus de données qu’une sauvegarde n’en contient. Exportez réglages et roulages vers un tableur, supprimez les plus anciens et réessayez.',
-    restored: 'Sauvegarde restaurée',
-  },
   backup: {
     title: 'Sauvegarde',
     never: 'Aucune sauvegarde faite sur cet appareil',

@@ -7,6 +7,7 @@ export const terms = {
     restrictor: 'Bride',
     fuelDensity: 'Densité du carburant',
     oilPercent: 'Huile',
+    ethanolPercent: 'Éthanol',
     mainJet: 'Gicleur principal',
     idleJet: 'Gicleur de ralenti',
     needle: 'Aiguille',

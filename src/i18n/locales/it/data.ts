@@ -1,28 +1,4 @@
 export const data = {
-  notice: {
-    saveFailed: 'Impossibile salvare, e non è cambiato nulla. Riprova.',
-    storageFull:
-      'Lo spazio su questo dispositivo è esaurito, quindi non è stato salvato nulla. Libera spazio e riprova.',
-    recordMissing: 'È stato eliminato, quindi non è cambiato nulla.',
-    draftFailed: 'Impossibile conservare il setup incompleto. Salvalo prima di chiudere l’app.',
-    undone: 'Annullato',
-    setupDeleted: 'Setup eliminato',
-    noteDeleted: 'Nota eliminata',
-    trackDeleted: 'Pista eliminata',
-    trackRenamed: 'Pista rinominata',
-    partDeleted: 'Pezzo rimosso',
-    partsChanged: 'Pezzi aggiornati',
-    rulesReset: 'Elenchi ripristinati',
-    targetDropped: 'Obiettivo rimosso',
-    targetRaised: 'Obiettivo ingrassato, in base ai turni',
-    backupSaved: 'Backup fatto. Tienine una copia fuori da questo dispositivo.',
-    backupHandedOver:
-      'Backup fatto. Controlla che il file sia arrivato e tienine una copia fuori da questo dispositivo.',
-    backupFailed: 'Impossibile fare il backup. Controlla lo spazio libero e riprova.',
-    backupTooLarge:
-      'Qui c’è più di quanto stia in un backup. Esporta setup e turni come fogli di calcolo, elimina i più vecchi e riprova.',
-    restored: 'Backup ripristinato',
-  },
   backup: {
     title: 'Backup',
     never: 'Ancora nessun backup su questo dispositivo',

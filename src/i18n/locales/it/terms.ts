@@ -7,6 +7,7 @@ export const terms = {
     restrictor: 'Restrittore',
     fuelDensity: 'Densità benzina',
     oilPercent: 'Olio',
+    ethanolPercent: 'Etanolo',
     mainJet: 'Getto del massimo',
     idleJet: 'Getto del minimo',
     needle: 'Spillo',

@@ -1,27 +1,4 @@
 export const data = {
-  notice: {
-    saveFailed: 'Não foi possível guardar, e nada foi alterado. Tente de novo.',
-    storageFull:
-      'Este dispositivo está sem espaço, por isso nada foi guardado. Libere espaço e tente de novo.',
-    recordMissing: 'Isso foi apagado, por isso nada foi alterado.',
-    draftFailed: 'Não foi possível conservar o acerto inacabado. Guarde-o antes de fechar o app.',
-    undone: 'Desfeito',
-    setupDeleted: 'Acerto apagado',
-    noteDeleted: 'Nota apagada',
-    trackDeleted: 'Pista apagada',
-    trackRenamed: 'Pista renomeada',
-    partDeleted: 'Peça removida',
-    partsChanged: 'Peças atualizadas',
-    rulesReset: 'Listas repostas',
-    targetDropped: 'Alvo removido',
-    targetRaised: 'Alvo enriquecido, conforme as saídas',
-    backupSaved: 'Backup feito. Guarde uma cópia fora deste dispositivo.',
-    backupHandedOver: 'Backup feito. Confira se o arquivo chegou e guarde uma cópia fora deste dispositivo.',
-    backupFailed: 'Não foi possível fazer o backup. Verifique o espaço livre e tente de novo.',
-    backupTooLarge:
-      'Há mais dados do que cabem num backup. Exporte acertos e saídas como planilhas, apague os mais antigos e tente de novo.',
-    restored: 'Backup restaurado',
-  },
   backup: {
     title: 'Backup',
     never: 'Ainda sem backup neste dispositivo',

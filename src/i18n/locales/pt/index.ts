@@ -1,3 +1,4 @@
+export { actions } from './actions';
 export { adapt } from './adapt';
 export { advice } from './advice';
 export { air } from './air';

@@ -7,6 +7,7 @@ export const terms = {
     restrictor: 'Restritor',
     fuelDensity: 'Densidade do combustível',
     oilPercent: 'Óleo',
+    ethanolPercent: 'Etanol',
     mainJet: 'Giclê de alta',
     idleJet: 'Giclê de baixa',
     needle: 'Agulha',

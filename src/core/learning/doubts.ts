@@ -1,0 +1,58 @@
+import type { RunBrief } from '../facts/runBrief';
+
+/** In °C. These are judgement. */
+export const EXHAUST_OVER_USUAL_C = 50;
+export const EXHAUST_FALL_C = 30;
+
+/** Why a run's exhaust peak suggests that it was lean, and the temperature that it was compared with. */
+export type Doubt = { cause: 'overLimit' | 'overUsual' | 'fellWhenLeaned'; againstC: number };
+
+type Probed = RunBrief & { exhaustTempC: number };
+
+function medianOf(sorted: readonly number[]): number | null {
+  const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
+  return low === undefined || high === undefined ? null : (low + high) / 2;
+}
+
+function insertInOrder(sorted: number[], value: number): void {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((sorted[middle] ?? value) < value) low = middle + 1;
+    else high = middle;
+  }
+  sorted.splice(low, 0, value);
+}
+
+function doubtAbout(
+  run: Probed,
+  sameDay: readonly Probed[],
+  limitC: number | null,
+  usualC: number | null,
+): Doubt | null {
+  if (limitC !== null && run.exhaustTempC > limitC) return { cause: 'overLimit', againstC: limitC };
+  if (usualC !== null && run.exhaustTempC > usualC + EXHAUST_OVER_USUAL_C)
+    return { cause: 'overUsual', againstC: usualC };
+  // Detonation puts the heat into the piston, so the exhaust cools as the jet gets smaller. So does rain.
+  const onRicherJets = sameDay.filter((other) => other.mainJet > run.mainJet && (other.wet || !run.wet));
+  const hottestC = onRicherJets.reduce((most, other) => Math.max(most, other.exhaustTempC), 0);
+  return run.exhaustTempC < hottestC - EXHAUST_FALL_C
+    ? { cause: 'fellWhenLeaned', againstC: hottestC }
+    : null;
+}
+
+/** The Right and Rich runs of one engine to ask "Was it lean?" about, by id. `runs` is oldest first. */
+export function doubtsAbout(runs: readonly RunBrief[], limitC: number | null): Map<string, Doubt> {
+  const probed = runs.filter((run): run is Probed => run.exhaustTempC !== null);
+  const days = new Map<number, Probed[]>(probed.map(({ day }) => [day, []]));
+  for (const run of probed) days.get(run.day)?.push(run);
+  const doubts = new Map<string, Doubt>();
+  const whenRight: number[] = [];
+  for (const run of probed) {
+    if (run.verdict === null || run.verdict === 'lean') continue;
+    const doubt = !run.notLean && doubtAbout(run, days.get(run.day) ?? [], limitC, medianOf(whenRight));
+    if (doubt) doubts.set(run.id, doubt);
+    else if (run.verdict === 'right' && !run.wet) insertInOrder(whenRight, run.exhaustTempC);
+  }
+  return doubts;
+}

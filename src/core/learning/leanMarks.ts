@@ -1,0 +1,26 @@
+import type { RunBrief } from '../facts/runBrief';
+
+/** A lean mark bars every mixture up to this much richer than its own. */
+export const BARRED_SHARE = 0.01;
+/** The same jet in the same air is the same mixture, whatever rounding makes of it. */
+const ROUNDING = 1e-9;
+
+/** A run and how rich it was: its mixture or, where its air is unknown, its jet. */
+export type Mark = { run: RunBrief; level: number };
+
+/** Both by the clock and by the order of entry, since clocks go wrong. */
+const follows = (run: RunBrief, earlier: RunBrief) =>
+  run.atMs >= earlier.atMs &&
+  run.entered >= earlier.entered &&
+  (run.atMs > earlier.atMs || run.entered > earlier.entered);
+
+/** The richest of the `lean` runs that no `good` run at or below its level has followed. */
+export function gravestMark(lean: readonly Mark[], good: readonly Mark[]): Mark | null {
+  const latestFirst = [...good].reverse();
+  const stands = (mark: Mark) =>
+    !latestFirst.some(({ run, level }) => level <= mark.level * (1 + ROUNDING) && follows(run, mark.run));
+  return lean.reduceRight<Mark | null>(
+    (gravest, mark) => (mark.level > (gravest?.level ?? 0) && stands(mark) ? mark : gravest),
+    null,
+  );
+}

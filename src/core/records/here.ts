@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import { IdSchema, InstantSchema, ranged } from './ranges';
+import { ReadingSchema } from './reading';
+
+/** The one current place, and the one current reading. */
+export const HereSchema = v.object({
+  trackId: v.nullable(IdSchema),
+  /** Of a place that is no track. A track's altitude is its own. */
+  altitudeM: v.nullable(ranged('altitudeM')),
+  /** When the user last said that they are here. */
+  confirmedAt: v.nullable(InstantSchema),
+  weather: v.nullable(ReadingSchema),
+  wetSince: v.nullable(InstantSchema),
+});
+export type Here = v.InferOutput<typeof HereSchema>;
+
+export const NOWHERE: Here = {
+  trackId: null,
+  altitudeM: null,
+  confirmedAt: null,
+  weather: null,
+  wetSince: null,
+};

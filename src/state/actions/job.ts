@@ -1,0 +1,33 @@
+import type { Steps } from '../../core/steps';
+import { WriteCancelled } from './write';
+
+/** Long work in progress. Awaiting it between chunks lets the screen draw, and throws once it is cancelled. */
+export type Pace = (fraction: number) => Promise<void>;
+
+/** Work goes on for this long before the screen gets a turn. */
+const SLICE_MS = 12;
+
+export function startJob(onProgress: (fraction: number) => void): { pace: Pace; cancel: () => void } {
+  let cancelled = false;
+  let sliceEnd = performance.now() + SLICE_MS;
+  return {
+    cancel() {
+      cancelled = true;
+    },
+    async pace(fraction) {
+      if (!cancelled && performance.now() > sliceEnd) {
+        onProgress(fraction);
+        await new Promise((resume) => setTimeout(resume, 0));
+        sliceEnd = performance.now() + SLICE_MS;
+      }
+      if (cancelled) throw new WriteCancelled();
+    },
+  };
+}
+
+export async function runSteps<Result>(steps: Steps<Result>, pace: Pace): Promise<Result> {
+  for (let step = steps.next(); ; step = steps.next()) {
+    await pace(step.done ? 1 : step.value);
+    if (step.done) return step.value;
+  }
+}

@@ -1,0 +1,26 @@
+import { writeDay } from '../../core/logbook/dates';
+import { csvFiles, csvHeader, csvRows, type ExportOptions } from '../../core/logbook/export';
+import { eachEntryBatch } from '../../db/logbook';
+import type { Pace } from '../actions/job';
+import { services } from '../services';
+
+export async function exportCsv(
+  options: ExportOptions,
+  pace: Pace,
+): Promise<'saved' | 'cancelled' | 'empty'> {
+  const { db, files, now } = services();
+  const csv = csvFiles(csvHeader(options));
+  await eachEntryBatch(db, options.table, async (entries, fraction) => {
+    await pace(fraction);
+    csv.add(csvRows(entries, options), entries.length);
+  });
+  const texts = csv.texts();
+  if (texts.length === 0) return 'empty';
+  const day = writeDay(now());
+  for (const [index, text] of texts.entries()) {
+    const part = texts.length > 1 ? `-${index + 1}-of-${texts.length}` : '';
+    const name = `carb-tuner-${options.table}-${day}${part}.csv`;
+    if ((await files.save({ name, mimeType: 'text/csv', text })) === 'cancelled') return 'cancelled';
+  }
+  return 'saved';
+}

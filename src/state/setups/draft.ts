@@ -1,0 +1,42 @@
+import type * as v from 'valibot';
+import { readSetting, writeDocument } from '../../db/settings';
+import { postNotice } from '../actions/notices';
+import { type Edit, write } from '../actions/write';
+import { services } from '../services';
+
+const KEY = 'wizardDraft';
+
+/** Short, because a phone gives no reliable warning before it ends an app. */
+const PAUSE_MS = 200;
+
+let pending: { draft: unknown; timer: ReturnType<typeof setTimeout> } | undefined;
+
+/** Stores the waiting draft now. No screen shows the draft, so nothing is refreshed. */
+export async function flushDraft(): Promise<void> {
+  if (!pending) return;
+  const { draft, timer } = pending;
+  pending = undefined;
+  clearTimeout(timer);
+  await services()
+    .db.transaction((sql) => writeDocument(sql, KEY, draft))
+    .catch(() => postNotice({ code: 'draftFailed' }, { tone: 'error' }));
+}
+
+/** Keeps the unfinished wizard, as any JSON value. Call it on every change: it writes a few times a second. */
+export function saveDraft(draft: unknown): void {
+  pending = { draft, timer: pending?.timer ?? setTimeout(flushDraft, PAUSE_MS) };
+}
+
+/** Null when there is no draft, or none that fits `schema`. */
+export async function loadDraft<Draft>(schema: v.GenericSchema<unknown, Draft>): Promise<Draft | null> {
+  await flushDraft();
+  return readSetting(services().db, { key: KEY, schema });
+}
+
+/** Part of the write that ends the wizard, so that the draft stays if that fails. Flush it first. */
+export const clearDraft = ({ sql }: Edit) => writeDocument(sql, KEY, null);
+
+export async function discardDraft(): Promise<boolean> {
+  await flushDraft();
+  return write(clearDraft);
+}

@@ -1,0 +1,150 @@
+import { changesBetween } from '../../core/mixture/changes';
+import { withFuel } from '../../core/records/fuel';
+import { manualSetup } from '../../core/records/manualSetup';
+import { TEXT_LIMITS } from '../../core/records/ranges';
+import type { Setup, StoredSetup } from '../../core/records/setup';
+import type { Track } from '../../core/records/track';
+import type { Tune } from '../../core/records/tune';
+import { remove } from '../../db/edit/remove';
+import { findRecord, requireRecord } from '../../db/records';
+import { act } from '../actions/act';
+import { type Edit, preview, type Work } from '../actions/write';
+import { storedTuneOf } from '../fuels/chooseFuel';
+import { markReference, proveSetup } from '../proofs/proofs';
+import { services } from '../services';
+import { useStore } from '../store';
+import { chooseTrack } from '../tracks/tracks';
+import { clearDraft, flushDraft } from './draft';
+
+type Details = Pick<Setup, 'name' | 'lapTimeS' | 'maxSpeedKmh' | 'kartId' | 'advised' | 'parentId'>;
+
+/** A detail that is left out is empty on a new setup and unchanged on an edited one. */
+export type SetupInput = Tune &
+  Partial<Details> & {
+    /** Found by name, whatever its case, or created. Null or a blank name means no track. */
+    track?: (Pick<Track, 'name'> & Partial<Pick<Track, 'lengthM'>>) | null;
+  };
+
+export type SaveOptions = {
+  asReference?: boolean;
+  /** Of the kart that `kartId` names. */
+  asKnownGood?: boolean;
+  /** The user mistyped, so the proofs that were made from this setup take its new values. */
+  proofFollows?: boolean;
+  /** Clears the wizard's draft in the same transaction. */
+  fromDraft?: boolean;
+};
+
+async function fieldsOf(edit: Edit, input: SetupInput, before: Details & Pick<Setup, 'trackId'>) {
+  const { name, lapTimeS, maxSpeedKmh, kartId, advised, parentId } = { ...before, ...input };
+  const { track, weather } = input;
+  const altitudeM = weather.kind === 'measured' ? weather.altitudeM : null;
+  const chosenId = track?.name.trim() ? await chooseTrack(edit, { ...track, altitudeM }) : null;
+  const trackId = track === undefined ? before.trackId : chosenId;
+  return {
+    ...(await storedTuneOf(edit, input)),
+    name: name.trim(),
+    lapTimeS,
+    maxSpeedKmh,
+    kartId,
+    advised,
+    parentId,
+    trackId,
+  };
+}
+
+async function proveAsAsked(edit: Edit, id: string, { kartId }: Pick<Setup, 'kartId'>, options: SaveOptions) {
+  if (options.asReference) await markReference(edit, id);
+  if (options.asKnownGood && kartId) await proveSetup(edit, kartId, id);
+}
+
+async function save({ name }: SetupInput, { fromDraft }: SaveOptions, work: Work): Promise<boolean> {
+  if (fromDraft) await flushDraft();
+  const whole: Work = async (edit) => {
+    await work(edit);
+    if (fromDraft) await clearDraft(edit);
+  };
+  return act({ code: 'setupSaved', name }, whole, { quiet: true });
+}
+
+/** Returns the new setup's id, or null if it could not be saved. */
+export async function createSetup(input: SetupInput, options: SaveOptions = {}): Promise<string | null> {
+  const id = services().newId();
+  const saved = await save(input, options, async (edit) => {
+    const blank = {
+      ...manualSetup(id, edit.at),
+      name: '',
+      lapTimeS: null,
+      maxSpeedKmh: null,
+      kartId: null,
+      trackId: null,
+    };
+    const fields = await fieldsOf(edit, input, blank);
+    await edit.add('setups', [{ ...blank, ...fields }]);
+    await proveAsAsked(edit, id, fields, options);
+  });
+  return saved ? id : null;
+}
+
+async function editSetup(edit: Edit, id: string, input: SetupInput, options: SaveOptions): Promise<void> {
+  const { fuels, reference, model, proofs } = useStore.getState();
+  const before = await requireRecord(edit.sql, 'setups', id);
+  const after = await fieldsOf(edit, input, before);
+  await edit.change('setups', id, after);
+  const entries = changesBetween(withFuel(before, fuels), input, reference, model);
+  await edit.add(
+    'changes',
+    entries.map((entry) => ({ ...entry, id: edit.newId(), setupId: id, at: edit.at })),
+  );
+  if (options.proofFollows) {
+    const tune = await storedTuneOf(edit, input);
+    await edit.changeAll(
+      'proofs',
+      proofs.filter(({ setupId }) => setupId === id).map((proof) => ({ ...tune, id: proof.id })),
+    );
+  }
+  await proveAsAsked(edit, id, after, options);
+}
+
+export const updateSetup = (id: string, input: SetupInput, options: SaveOptions = {}) =>
+  save(input, options, (edit) => editSetup(edit, id, input, options));
+
+export const previewSetupEdit = (id: string, input: SetupInput, options: SaveOptions) =>
+  preview((edit) => editSetup(edit, id, input, options));
+
+/** Returns the copy's id, or null if it could not be saved. Notes and the log stay with the original. */
+export async function duplicateSetup(id: string, name: string): Promise<string | null> {
+  const copyId = services().newId();
+  const saved = await act({ code: 'setupDuplicated', name }, async (edit) => {
+    const original = await requireRecord(edit.sql, 'setups', id);
+    const own = {
+      id: copyId,
+      name: name.slice(0, TEXT_LIMITS.name),
+      hidden: false,
+      parentId: id,
+      createdAt: edit.at,
+    };
+    await edit.add('setups', [{ ...original, ...own }]);
+  });
+  return saved ? copyId : null;
+}
+
+/** An action on one setup, which its message names. */
+function actOn(id: string, code: 'setupDeleted' | 'setupHidden' | 'setupShown', work: Work) {
+  let setup: StoredSetup | null = null;
+  const named: Work = async (edit) => {
+    setup = await findRecord(edit.sql, 'setups', id);
+    await work(edit);
+  };
+  return act(() => ({ code, name: setup?.name }), named, { quiet: code !== 'setupDeleted' });
+}
+
+export const setHidden = (id: string, hidden: boolean) =>
+  actOn(id, hidden ? 'setupHidden' : 'setupShown', (edit) => edit.change('setups', id, { hidden }));
+
+/** Deleting the reference leaves none. An engine's proof holds its own values, and stays. */
+export const deleteSetup = (id: string) =>
+  actOn(id, 'setupDeleted', async (edit) => {
+    if (useStore.getState().reference?.id === id) await markReference(edit, null);
+    await remove(edit, 'setups', [id]);
+  });
