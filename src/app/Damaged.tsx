@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openBackup } from '../state/backup';
-import { start, startInNewFile } from '../state/start';
+import { openBackup } from '../state/backup/backup';
+import { start, startInNewFile } from '../state/database/start';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';
 import { Text } from '../ui/Text';

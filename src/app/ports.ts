@@ -7,8 +7,8 @@ import { navigator } from '../platform/navigation/stack';
 import { network } from '../platform/network';
 import { sharing } from '../platform/sharing';
 import { keepStorage } from '../platform/storage';
-import { importedObservations } from '../state/observations';
-import type { Ports } from '../state/start';
+import type { Ports } from '../state/database/start';
+import { importedObservations } from '../state/stations/observations';
 
 export const ports: Ports = {
   navigator,

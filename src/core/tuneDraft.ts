@@ -7,7 +7,12 @@ import { type EngineType, type FuelMix, FuelMixSchema, type Jetting, JettingSche
 /** A number as a form holds it: null when blank, NaN when it is no number, and not yet checked for range. */
 export const DraftNumberSchema = v.nullable(v.union([v.number(), v.nan()]));
 
-export const FuelDraftSchema = v.object({ fuelDensity: DraftNumberSchema, oilPercent: DraftNumberSchema });
+export const FuelDraftSchema = v.object({
+  fuelDensity: DraftNumberSchema,
+  oilPercent: DraftNumberSchema,
+  ethanolPercent: DraftNumberSchema,
+  fuelId: FuelMixSchema.entries.fuelId,
+});
 export type FuelDraft = v.InferOutput<typeof FuelDraftSchema>;
 
 export const JettingDraftSchema = v.object({

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { exportBackup, openBackup, openSetAside } from '../state/backup';
+import { exportBackup, openBackup, openSetAside } from '../state/backup/backup';
+import { useStorageKept } from '../state/database/status';
 import { services } from '../state/services';
-import { useStorageKept } from '../state/status';
 import { useStore } from '../state/store';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

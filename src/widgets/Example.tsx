@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { Menu } from './Menu';
 import { useBusy } from './useBusy';
 
-const actions = () => import('../state/example');
+const actions = () => import('../state/example/example');
 
 export function LoadExample() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isSameType } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
 import type { EngineType } from '../core/records/tune';
-import { useSetupList } from '../state/queries';
+import { useSetupList } from '../state/setups/queries';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';

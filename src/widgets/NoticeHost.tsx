@@ -1,8 +1,9 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { dismissNotice, useNotices } from '../state/notices';
+import { dismissNotice, useNotices } from '../state/actions/notices';
 import { Toast } from '../ui/Toast';
+import { noticeText } from './actions/messageText';
 
 /** Long enough to read in a hurry. A failure, or an offer to undo, stays until it is dismissed or replaced. */
 const SHOWN_MS = 5000;
@@ -29,11 +30,10 @@ export function NoticeHost() {
   }, [notice]);
 
   if (!notice) return null;
-  const { message, undo } = notice;
-  const done = 'text' in message ? message.text : t(`data.notice.${message.code}`);
+  const { undo } = notice;
   return (
     <Toast
-      text={message.also ? `${done}. ${t(`data.notice.${message.also}`)}` : done}
+      text={noticeText(notice, t)}
       failure={notice.tone === 'error'}
       action={undo && { label: t('common.undo'), onPress: undo, testID: 'undo' }}
       closeLabel={t('common.close')}

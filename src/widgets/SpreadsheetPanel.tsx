@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ExportOptions } from '../core/logbook/export';
-import { postNotice } from '../state/notices';
-import { pickLogbook } from '../state/pickedLogbook';
+import { postNotice } from '../state/actions/notices';
+import { pickLogbook } from '../state/logbook/picked';
 import { services } from '../state/services';
 import { Button } from '../ui/Button';
 import { Choice } from '../ui/Choice';
@@ -34,7 +34,7 @@ export function SpreadsheetPanel() {
     const options: ExportOptions = { table, units: format.units, decimalMark: mark === 'comma' ? ',' : '.' };
     try {
       const outcome = await job.run(async (pace) => {
-        const { exportCsv } = await import('../state/logbookExport');
+        const { exportCsv } = await import('../state/logbook/export');
         return exportCsv(options, pace);
       });
       if (outcome === 'saved' || outcome === 'empty')

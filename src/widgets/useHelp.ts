@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Help } from '../i18n/help/load';
 import { loadHelp } from '../i18n/help/load';
 import { languageOf } from '../i18n/language';
-import { queryClient } from '../state/queryClient';
+import { queryClient } from '../state/database/queryClient';
 
 /** The help texts in the current language, which load on first use. Undefined until then. */
 export function useHelp(): Help | undefined {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { type Pace, startJob } from '../state/job';
-import { WriteCancelled } from '../state/write';
+import { type Pace, startJob } from '../state/actions/job';
+import { WriteCancelled } from '../state/actions/write';
 
 /**
  * Long work with its progress. Starting more, or leaving the screen, cancels what is under way.

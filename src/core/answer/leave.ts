@@ -25,9 +25,11 @@ const TRIMS = [
 
 /** The tune with the fitted clip and air screw, each where its band allows. A clip goes with its needle. */
 export function withTrimLeft(best: Tune, fitted: Jetting, basis: Basis, model: Model): Tune {
-  return TRIMS.reduce((tune, { part, band }) => {
-    if (tune[part] === fitted[part] || (part === 'clip' && tune.needle !== fitted.needle)) return tune;
+  let tune = best;
+  for (const { part, band } of TRIMS) {
+    if (tune[part] === fitted[part] || (part === 'clip' && tune.needle !== fitted.needle)) continue;
     const left = { ...tune, [part]: fitted[part] };
-    return isWithin(deltasFromBasis(left, basis, model)[band], TRIM_STAYS) ? left : tune;
-  }, best);
+    if (isWithin(deltasFromBasis(left, basis, model)[band], TRIM_STAYS)) tune = left;
+  }
+  return tune;
 }

@@ -1,4 +1,4 @@
-import { type EngineFacts, nameOf, type Paddock } from '../facts/paddock';
+import { nameOf, type Paddock } from '../facts/paddock';
 import type { Model } from '../model';
 import { isSameType } from '../records/pick';
 import type { EngineType } from '../records/tune';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import type { Advice } from '../../core/answer/answer';
 import { isElsewhere } from '../../core/atTrack';
-import type { Advice } from '../../core/recommend/recommend';
 import type { Setup } from '../../core/records/setup';
 import { type SetupDraft, trackFields } from '../../core/setupDraft';
 import { services } from '../../state/services';
-import { createSetup } from '../../state/setups';
+import { createSetup } from '../../state/setups/setups';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { useWide } from '../../ui/theme';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Recommendation } from '../../core/recommend/recommend';
+import type { Recommendation } from '../../core/answer/answer';
 import { restsOnSample } from '../../core/recommend/standing';
 import { Flag } from '../../ui/Flag';
 import { Beside } from '../../ui/Layout';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
-import { useGraphSetups, useSetupsById } from '../../state/queries';
+import { useGraphSetups, useSetupsById } from '../../state/setups/queries';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { PEN_COUNT } from '../../ui/chart/lines';

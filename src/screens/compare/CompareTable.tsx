@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { bandDeltas } from '../../core/mixture/curve';
 import { BANDS } from '../../core/records/tune';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { LineSample } from '../../ui/chart/lines';
 import { Later } from '../../ui/Later';
 import { Text } from '../../ui/Text';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetupList } from '../../state/queries';
+import { useSetupList } from '../../state/setups/queries';
 import { Button } from '../../ui/Button';
 import { PEN_COUNT } from '../../ui/chart/lines';
 import { Panel } from '../../ui/Panel';

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { recommend } from '../../core/answer/answer';
 import { CHART_AXES, type ChartAxis, jetChart, type MeasuredRequest } from '../../core/chart/jetChart';
 import { packList } from '../../core/chart/packList';
-import { recommend } from '../../core/recommend/recommend';
 import { clampToRange, inRange } from '../../core/units/quantities';
-import { useModel } from '../../state/model';
-import { postNotice } from '../../state/notices';
+import { postNotice } from '../../state/actions/notices';
+import { useModel } from '../../state/answers/model';
 import { services } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import type { Request } from '../../core/recommend/recommend';
+import type { Request } from '../../core/answer/answer';
 import { engineRequest, setupRequest } from '../../core/recommend/standing';
 import type { RouteParams } from '../../core/routes';
-import { useModel } from '../../state/model';
-import { useSetup } from '../../state/queries';
+import { useModel } from '../../state/answers/model';
+import { useSetup } from '../../state/setups/queries';
 import { useStore } from '../../state/store';
 import { useKnown } from '../../state/trusted';
 

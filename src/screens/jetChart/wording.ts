@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
+import type { Recommendation } from '../../core/answer/answer';
 import type { ChartCell, JetChart, MeasuredReading, MeasuredRequest } from '../../core/chart/jetChart';
 import type { PackList } from '../../core/chart/packList';
-import type { Recommendation } from '../../core/recommend/recommend';
 import { restsOnSample } from '../../core/recommend/standing';
 import type { Law } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';

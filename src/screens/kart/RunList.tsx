@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Run } from '../../core/records/kart';
-import { useRuns } from '../../state/runs';
+import { useRuns } from '../../state/runs/runs';
 import { services } from '../../state/services';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';

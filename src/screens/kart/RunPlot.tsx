@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { richnessIndex } from '../../core/mixture/richness';
 import { type Run, VERDICTS } from '../../core/records/kart';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { LineChart } from '../../ui/chart/LineChart';
 import { Inline } from '../../ui/Layout';
 import { Text } from '../../ui/Text';

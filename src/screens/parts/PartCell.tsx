@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Part } from '../../core/records/parts';
-import { saveParts } from '../../state/parts';
+import { saveParts } from '../../state/parts/parts';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { useTextScale } from '../../ui/textScale';

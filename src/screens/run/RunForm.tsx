@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { writeDate } from '../../core/logbook/dates';
 import { PLUG_COLOURS, type Run, VERDICTS } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
-import { deleteRun, updateRun } from '../../state/runs';
+import { deleteRun, updateRun } from '../../state/runs/runs';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { Choice } from '../../ui/Choice';

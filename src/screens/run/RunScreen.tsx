@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
-import { useRun } from '../../state/runs';
+import { useRun } from '../../state/runs/runs';
 import { Message } from '../../ui/Message';
 import { Page } from '../../widgets/Page';
 import { RunForm } from './RunForm';

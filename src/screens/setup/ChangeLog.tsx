@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LOGGED_FIELDS } from '../../core/mixture/changes';
 import type { Change } from '../../core/records/setup';
 import { mixtureSide } from '../../i18n/format';
-import { useChanges } from '../../state/queries';
+import { useChanges } from '../../state/setups/queries';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { routePath } from '../../core/routePath';
 import { writeShareCode } from '../../core/sharing/shareCode';
-import { postNotice } from '../../state/notices';
-import { useSetup } from '../../state/queries';
+import { postNotice } from '../../state/actions/notices';
 import { services } from '../../state/services';
+import { useSetup } from '../../state/setups/queries';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';

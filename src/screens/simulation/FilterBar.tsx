@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEnginesInUse } from '../../state/queries';
+import { useEnginesInUse } from '../../state/setups/queries';
 import { useStore } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';

@@ -5,7 +5,7 @@ import { airDensityOf } from '../../core/air/density';
 import { richnessDelta } from '../../core/mixture/richness';
 import { isSample } from '../../core/records/reading';
 import type { Setup } from '../../core/records/setup';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { IconButton } from '../../ui/Button';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { SetupFilter } from '../../state/queries';
+import type { SetupFilter } from '../../state/setups/queries';
 
 export type HomeFilter = Required<Pick<SetupFilter, 'search' | 'kartId' | 'presetId' | 'trackId'>>;
 

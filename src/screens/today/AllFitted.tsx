@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { recordFitted } from '../../state/karts';
+import { recordFitted } from '../../state/karts/karts';
 import { Button } from '../../ui/Button';
 import type { Entry } from './useEntries';
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { PartChange } from '../../core/recommend/recommend';
+import type { PartChange } from '../../core/answer/answer';
 import { restsOnSample } from '../../core/recommend/standing';
 import type { Reading } from '../../core/records/reading';
 import { timestamp } from '../../state/services';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWetTrack } from '../../state/here/wetTrack';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
-import { useWetTrack } from '../../state/wetTrack';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
 import { Message } from '../../ui/Message';

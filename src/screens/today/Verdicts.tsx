@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { restsOnSample } from '../../core/recommend/standing';
 import { type Kart, VERDICTS, type Verdict } from '../../core/records/kart';
-import { logRun } from '../../state/runs';
+import { logRun } from '../../state/runs/runs';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Columns, Stack } from '../../ui/Layout';

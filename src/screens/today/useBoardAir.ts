@@ -14,7 +14,7 @@ import { isExample } from '../../core/records/exampleId';
 import { isSample, type Reading } from '../../core/records/reading';
 import type { Track } from '../../core/records/track';
 import { aged } from '../../core/weather/age';
-import { boardAirSaver } from '../../state/boardAir';
+import { boardAirSaver } from '../../state/here/boardAir';
 import { timestamp } from '../../state/services';
 import { type Store, useStore } from '../../state/store';
 import { subjectsOf } from './useEntries';

@@ -1,15 +1,15 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { type Recommendation, type Request, recommend } from '../../core/answer/answer';
 import type { Model } from '../../core/model';
-import { type Recommendation, type Request, recommend } from '../../core/recommend/recommend';
 import { engineRequest } from '../../core/recommend/standing';
 import type { Kart } from '../../core/records/kart';
 import { isSameType } from '../../core/records/pick';
 import type { Reading } from '../../core/records/reading';
 import type { Setup } from '../../core/records/setup';
-import type { Fit } from '../../state/karts';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
+import type { Fit } from '../../state/karts/karts';
 import { useStore } from '../../state/store';
 import { knownOf, type Team } from '../../state/trusted';
 

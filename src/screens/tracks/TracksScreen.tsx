@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { Track } from '../../core/records/track';
 import { useStore } from '../../state/store';
-import { deleteTrack, renameTrack } from '../../state/tracks';
+import { deleteTrack, renameTrack } from '../../state/tracks/tracks';
 import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';

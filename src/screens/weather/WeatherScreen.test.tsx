@@ -8,7 +8,7 @@ import type { StationSource } from '../../core/ports/stations';
 import { ObservationSchema } from '../../core/weather/observation';
 import { startI18n } from '../../i18n/language';
 import { services } from '../../state/services';
-import { watchStationAir } from '../../state/stationAir';
+import { watchStationAir } from '../../state/stations/stationAir';
 import { startDevice } from '../../state/testing/device';
 import { WeatherScreen } from './WeatherScreen';
 

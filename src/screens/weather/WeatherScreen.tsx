@@ -6,7 +6,7 @@ import type { Reading } from '../../core/records/reading';
 import { inRange } from '../../core/units/quantities';
 import { altitudeChoices, distanceKm, NEARBY_KM, stationWeather } from '../../core/weather/stationWeather';
 import { services, timestamp } from '../../state/services';
-import { acceptStationAir, useStationAir } from '../../state/stationAir';
+import { acceptStationAir, useStationAir } from '../../state/stations/stationAir';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
 import { Message } from '../../ui/Message';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Advice } from '../../core/recommend/recommend';
+import type { Advice } from '../../core/answer/answer';
 import { isSameType } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
 import { Button } from '../../ui/Button';

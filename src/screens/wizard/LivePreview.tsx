@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chooseSource } from '../../core/recommend/source';
 import type { Setup } from '../../core/records/setup';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { useTrusted } from '../../state/trusted';
 import { Inline, Stack } from '../../ui/Layout';
 import { sourceLabel } from '../../widgets/advice/sourceName';

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
+import type { Advice } from '../../core/answer/answer';
 import { isElsewhere } from '../../core/atTrack';
-import type { Advice } from '../../core/recommend/recommend';
 import type { Setup } from '../../core/records/setup';
 import type { Tune } from '../../core/records/tune';
 import { type SetupDraft, type Step, trackFields } from '../../core/setupDraft';
-import { discardDraft, saveDraft } from '../../state/draft';
 import { services } from '../../state/services';
-import { createSetup, updateSetup } from '../../state/setups';
+import { discardDraft, saveDraft } from '../../state/setups/draft';
+import { createSetup, updateSetup } from '../../state/setups/setups';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

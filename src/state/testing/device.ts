@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { open } from '@op-engineering/op-sqlite';
+import { KINDS } from '../../core/facts/kinds';
 import type { OpenDatabase } from '../../core/ports/sql';
-import { TABLES } from '../../db/tables';
 import { asDatabase } from '../../platform/sqlite';
 import { useNotices } from '../actions/notices';
 import { type Ports, start } from '../database/start';
@@ -82,7 +82,7 @@ export async function inFolder(work: (folder: string) => Promise<void>): Promise
 /** Every stored row, read without the code under test. */
 export async function storedRows() {
   const rows: Record<string, Record<string, unknown>[]> = {};
-  for (const name of [...TABLES.map((table) => table.name), 'settings']) {
+  for (const name of [...KINDS, 'settings']) {
     const found = await services().db.run(`SELECT * FROM ${name} ORDER BY 1`);
     rows[name] = found.map(({ position: _, data, ...row }) => ({ ...row, data: JSON.parse(String(data)) }));
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Advice, Recommendation } from '../../core/recommend/recommend';
+import type { Advice, Recommendation } from '../../core/answer/answer';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
 import { Text } from '../../ui/Text';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Recommendation } from '../../core/recommend/recommend';
+import type { Recommendation } from '../../core/answer/answer';
 import { restsOnSample } from '../../core/recommend/standing';
 import { RANGES } from '../../core/records/ranges';
 import { Banner } from '../../ui/Banner';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Recommendation } from '../../core/recommend/recommend';
+import type { Recommendation } from '../../core/answer/answer';
 import { Text } from '../../ui/Text';
 import { Delta } from '../mixture/Delta';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Recommendation, Request } from '../../core/recommend/recommend';
-import { useModel } from '../../state/model';
+import type { Recommendation, Request } from '../../core/answer/answer';
+import { useModel } from '../../state/answers/model';
 import { Beside, Inline, Stack } from '../../ui/Layout';
 import { Divider, Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Split } from '../../core/recommend/split';
+import type { Split } from '../../core/answer/split';
 import { roundTo } from '../../core/units/quantities';
 import { Inline, Stack } from '../../ui/Layout';
 import { Divider } from '../../ui/Panel';

@@ -1,9 +1,9 @@
-import { type Request, recommend } from '../../core/recommend/recommend';
+import { type Request, recommend } from '../../core/answer/answer';
 import { engineRequest, setupRequest } from '../../core/recommend/standing';
 import type { Setup } from '../../core/records/setup';
 import { typeOf } from '../../core/setupDraft';
 import { resolveFuel } from '../../core/tuneDraft';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { useKnown } from '../../state/trusted';
 import type { DraftForm } from '../setup/useSetupDraft';
 

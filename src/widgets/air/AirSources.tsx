@@ -4,7 +4,7 @@ import { AIR_MODES, type AirDraft, airDraftFrom, withMetar, withMode } from '../
 import { aged } from '../../core/weather/age';
 import { type Metar, metarTime } from '../../core/weather/metar';
 import { services, timestamp } from '../../state/services';
-import { askForStationAir, watchStationAir } from '../../state/stationAir';
+import { askForStationAir, watchStationAir } from '../../state/stations/stationAir';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Columns, Stack } from '../../ui/Layout';

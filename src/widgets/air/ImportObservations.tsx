@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OBSERVATION_LIMITS } from '../../core/weather/fileLimits';
-import { type ImportOutcome, importObservations } from '../../state/observations';
+import { type ImportOutcome, importObservations } from '../../state/stations/observations';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BACKUP_LIMITS, type OpenedBackup, type RestoreRefusal } from '../../state/backup';
+import { BACKUP_LIMITS, type OpenedBackup, type RestoreRefusal } from '../../state/backup/backup';
 import { Banner } from '../../ui/Banner';
 import { useBusy } from '../useBusy';
 import { useFormat } from '../useFormat';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { type RestoreMode, type RestoreOffer, restoreBackup } from '../../state/backup';
+import { type RestoreMode, type RestoreOffer, restoreBackup } from '../../state/backup/backup';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Inline, Stack } from '../../ui/Layout';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { LeanWarning } from '../../core/mixture/warnings';
 import type { Snapshot } from '../../core/records/origin';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { Banner } from '../../ui/Banner';
 import { sourceName } from '../advice/sourceName';
 import { useFormat } from '../useFormat';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isMarkedLean, richnessLimits } from '../../core/learning/floor';
 import { isSameType } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { useKnown } from '../../state/trusted';
 import { Banner } from '../../ui/Banner';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BAND_RANGES, mixtureCurve } from '../../core/mixture/curve';
 import { remembered } from '../../core/mixture/remembered';
 import { BANDS, type Tune } from '../../core/records/tune';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { CHART_INSET, LineChart, type Point } from '../../ui/chart/LineChart';
 import { LineSample, type Pen } from '../../ui/chart/lines';
 import { Inline, Stack } from '../../ui/Layout';

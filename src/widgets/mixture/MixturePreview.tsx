@@ -1,6 +1,6 @@
 import { bandDeltas } from '../../core/mixture/curve';
 import type { Tune } from '../../core/records/tune';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { Stack } from '../../ui/Layout';
 import { useWide } from '../../ui/theme';
 import { BandDeltas } from './Delta';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
 import { services } from '../../state/services';
-import { deleteSetup, duplicateSetup, setHidden, setReference } from '../../state/setups';
+import { deleteSetup, duplicateSetup, setHidden, setReference } from '../../state/setups/setups';
 import { useKartTrusting } from '../../state/trusted';
 import { Menu } from '../Menu';
 import { setupName } from './setupName';

@@ -1,8 +1,8 @@
-import type { Advice } from '../../core/recommend/recommend';
+import type { Advice } from '../../core/answer/answer';
 import { isSameType } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
 import type { SetupDraft } from '../../core/setupDraft';
-import type { SetupInput } from '../../state/setups';
+import type { SetupInput } from '../../state/setups/setups';
 
 /** What to store for a draft: its own values, or the advice that the user accepted in their place. */
 export function setupInput(draft: SetupDraft, chosen: Tune | Advice): SetupInput {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { leanWarnings } from '../../core/mixture/warnings';
 import { type SourceSetup, warningSource } from '../../core/recommend/source';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { useTrusted } from '../../state/trusted';
 
 /** A setup's lean warnings and what they compare it with. */

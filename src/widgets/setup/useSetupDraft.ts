@@ -4,9 +4,9 @@ import type { Track } from '../../core/records/track';
 import { nameKey } from '../../core/records/track';
 import type { EngineType } from '../../core/records/tune';
 import { resolveDraft, type SetupDraft, trackFields, withStartingValues } from '../../core/setupDraft';
-import { useModel } from '../../state/model';
-import { startingValues } from '../../state/newSetup';
+import { useModel } from '../../state/answers/model';
 import { timestamp } from '../../state/services';
+import { startingValues } from '../../state/setups/newSetup';
 import { useStore } from '../../state/store';
 
 /** A setup as it is being filled in, with what it amounts to so far. */

@@ -5,7 +5,7 @@ import { availableMainJets, isAvailable, offeredParts } from '../../core/parts/c
 import { RANGES } from '../../core/records/ranges';
 import type { EngineType } from '../../core/records/tune';
 import type { JettingDraft } from '../../core/tuneDraft';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { Choice } from '../../ui/Choice';
 import { DrawingButton } from '../drawings/DrawingButton';
 import { QuantityField } from '../QuantityField';

@@ -3,7 +3,7 @@ import { unknownParts } from '../../core/mixture/needle';
 import { isLegal, RULED_PARTS, type RuledPart, ruleListsOf } from '../../core/parts/legality';
 import type { EngineType } from '../../core/records/tune';
 import type { JettingDraft } from '../../core/tuneDraft';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../useFormat';
 import { partText } from './names';
