@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Kart } from '../core/records/kart';
-import { setKnownGood } from '../state/karts/karts';
+import { setKnownGood } from '../state/proofs/proofs';
 
-/** Makes a setup the kart's known-good one, and says so, along with the end of a target. */
+/** Makes a proof of a setup for the kart's engine, and says so. */
 export function useNameKnownGood() {
   const { t } = useTranslation();
-  return ({ id, target }: Kart, setupId: string) =>
-    setKnownGood(id, setupId, { text: t('board.knownGoodSet'), also: target ? 'targetDropped' : undefined });
+  return ({ id, name }: Kart, setupId: string) =>
+    setKnownGood(id, setupId, { text: t('board.knownGoodSet'), name });
 }

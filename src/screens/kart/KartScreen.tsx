@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { engineRequest } from '../../core/recommend/standing';
+import { standingOf } from '../../core/answer/standing';
 import type { Kart } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { RouteParams } from '../../core/routes';
+import { useKartFacts } from '../../state/answers/facts';
 import { useModel } from '../../state/answers/model';
 import { deleteKart, renameKart } from '../../state/karts/karts';
 import { services } from '../../state/services';
-import { useKnown } from '../../state/trusted';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
 import { TextField } from '../../ui/TextField';
 import { KnownGoodChoice } from '../../widgets/KnownGoodChoice';
+import { FittedDialog } from '../../widgets/karts/FittedDialog';
 import { Page } from '../../widgets/Page';
-import { engineName, needleText } from '../../widgets/tune/names';
+import { needleText } from '../../widgets/tune/names';
 import { useNameKnownGood } from '../../widgets/useNameKnownGood';
-import { FittedDialog } from './FittedDialog';
 import { Learning } from './Learning';
 import { RunList } from './RunList';
 
@@ -27,7 +27,6 @@ function Name({ kart }: { kart: Kart }) {
   return (
     <TextField
       label={t('terms.field.name')}
-      hint={engineName(kart, t)}
       value={name}
       onChange={(next) => {
         setName(next);
@@ -42,10 +41,10 @@ function Name({ kart }: { kart: Kart }) {
 export function KartScreen({ kartId }: RouteParams['kart']) {
   const { t } = useTranslation();
   const model = useModel();
-  const known = useKnown(kartId);
+  const facts = useKartFacts(kartId);
   const nameKnownGood = useNameKnownGood();
   const [correcting, setCorrecting] = useState(false);
-  const { kart } = known;
+  const kart = facts?.kart;
   const { navigator } = services();
   if (!kart)
     return (
@@ -54,10 +53,14 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
       </Page>
     );
 
-  const { fitted, source } = engineRequest(kart, known, model);
-  const inKart = fitted ?? known.knownGood;
+  const { fitted: inKart, proof } = standingOf(facts, model);
   return (
-    <Page title={kart.name} help="board" testID="kart" aside={<Learning kart={kart} runs={known.runs} />}>
+    <Page
+      title={kart.name}
+      help="board"
+      testID="kart"
+      aside={<Learning facts={facts} engineId={kart.engineId} />}
+    >
       <Panel rows>
         <Row
           icon="parts"
@@ -79,14 +82,14 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
           testID="new-kart-setup"
         />
       </Panel>
-      <RunList kartId={kartId} />
+      <RunList engineId={kart.engineId} />
       <Panel>
         <Name kart={kart} />
         <KnownGoodChoice
-          engine={kart}
+          engine={facts.type}
           kartId={kartId}
-          value={kart.knownGoodSetupId}
-          onChange={({ id }) => id !== kart.knownGoodSetupId && nameKnownGood(kart, id)}
+          value={proof?.setupId ?? null}
+          onChange={({ id }) => id !== proof?.setupId && nameKnownGood(kart, id)}
         />
       </Panel>
       <Button
@@ -96,9 +99,7 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
         onPress={async () => (await deleteKart(kartId, { text: t('board.kartDeleted') })) && navigator.back()}
         testID="delete-kart"
       />
-      {correcting && (
-        <FittedDialog kartId={kartId} tune={fitted ?? source.tune} onClose={() => setCorrecting(false)} />
-      )}
+      {correcting && <FittedDialog facts={facts} name={kart.name} onClose={() => setCorrecting(false)} />}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Run } from '../../core/records/kart';
+import type { Run } from '../../core/records/run';
 import { useRuns } from '../../state/runs/runs';
 import { services } from '../../state/services';
 import { Panel } from '../../ui/Panel';
@@ -17,12 +17,12 @@ function RunRow({ run }: { run: Run }) {
     format.dateTime(run.at),
     run.wet && t('logbook.answer.wet'),
     run.lapTimeS && format.quantity('lapTimeS', run.lapTimeS),
-    ...caveatTags(run.tune.weather, t),
+    ...(run.weather ? caveatTags(run.weather, t) : []),
   ];
   return (
     <Row
-      tone={run.verdict}
-      label={`${t(`terms.verdict.${run.verdict}`)} · ${run.tune.mainJet}`}
+      tone={run.verdict ?? 'ink'}
+      label={[run.verdict && t(`terms.verdict.${run.verdict}`), run.mainJet].filter(Boolean).join(' · ')}
       detail={details.filter(Boolean).join(' · ')}
       onPress={() => services().navigator.open('run', { runId: run.id })}
       testID="run-row"
@@ -30,10 +30,10 @@ function RunRow({ run }: { run: Run }) {
   );
 }
 
-export function RunList({ kartId }: { kartId: string }) {
+export function RunList({ engineId }: { engineId: string }) {
   const { t } = useTranslation();
   const [count, setCount] = useState(RUNS_A_PAGE);
-  const runs = useRuns(kartId, count + 1) ?? [];
+  const runs = useRuns(engineId, count + 1) ?? [];
   if (runs.length === 0) return null;
   return (
     <Panel rows label={t('data.list.runs')}>

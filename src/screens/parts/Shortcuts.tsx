@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUsualMainJet } from '../../catalog/parts';
+import { isUsualMainJet } from '../../core/parts/choices';
 import { inRange } from '../../core/units/quantities';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
 import { RULED_PARTS, type RuledPart } from '../../core/parts/legality';
-import { RulesSchema } from '../../core/records/parts';
 import { useModel } from '../../state/answers/model';
-import { resetRules, saveRules } from '../../state/parts/parts';
+import { resetRules, saveRules } from '../../state/parts/rules';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -22,11 +20,11 @@ export function RulesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const { rules } = useModel();
-  const edited = useStore((state) => state.rules !== null);
+  const edited = useStore((state) => state.rules.length > 0);
   const [evo, setEvo] = useState(true);
   const side = evo ? 'evo' : 'nonEvo';
-  const save = (part: RuledPart, values: (string | number)[]) =>
-    saveRules(v.parse(RulesSchema, { ...rules, [side]: { ...rules[side], [part]: [...new Set(values)] } }));
+  const save = (part: RuledPart, value: string | number, legal: boolean) =>
+    saveRules([{ carburetor: side, part, value, legal }]);
 
   return (
     <Page title={t('parts.rulesTitle')} help="parts" testID="rules">
@@ -53,17 +51,12 @@ export function RulesScreen() {
                   selected
                   icon="close"
                   label={partText(part, value, format, t)}
-                  onPress={() =>
-                    save(
-                      part,
-                      values.filter((other) => other !== value),
-                    )
-                  }
+                  onPress={() => save(part, value, false)}
                   testID={`rule-${part}-${value}`}
                 />
               ))}
             </Inline>
-            <AddPart kind={part} testID={`rule-${part}`} onAdd={(value) => save(part, [...values, value])} />
+            <AddPart kind={part} testID={`rule-${part}`} onAdd={(value) => save(part, value, true)} />
           </Panel>
         );
       })}
