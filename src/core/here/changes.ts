@@ -1,0 +1,25 @@
+import { type Here, NOWHERE } from '../records/here';
+import type { Reading } from '../records/reading';
+import type { Track } from '../records/track';
+import { isAirOf, type Place, todayOf } from './today';
+
+export const placeAt = (track: Track): Place => ({ track, altitudeM: track.altitudeM });
+
+export const isSamePlace = (a: Place, b: Place) => a.track?.id === b.track?.id && a.altitudeM === b.altitudeM;
+
+/** The user says that they are at this place now. Air and rain stay only if they were already there today. */
+export function arrived(here: Here, place: Place, tracks: readonly Track[], now: string): Here {
+  const today = todayOf(here, tracks, now);
+  const stayed = isSamePlace(today.place, place);
+  return {
+    ...NOWHERE,
+    ...(place.track ? { trackId: place.track.id } : { altitudeM: place.altitudeM }),
+    confirmedAt: now,
+    weather: stayed ? today.weather : null,
+    wetSince: stayed && today.wet ? now : null,
+  };
+}
+
+/** Where a reading was taken: at the place that it is said to be from, or else just at its own altitude. */
+export const placeOfAir = (weather: Reading, said: Place): Place =>
+  weather.kind === 'density' || isAirOf(said, weather) ? said : { track: null, altitudeM: weather.altitudeM };
