@@ -1,25 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import type { Recommendation } from '../../core/answer/answer';
-import { restsOnSample } from '../../core/recommend/standing';
+import type { Advice, Answer } from '../../core/answer/answer';
 import { RANGES } from '../../core/records/ranges';
 import { Banner } from '../../ui/Banner';
 import { LeanWarnings } from '../mixture/LeanWarnings';
 import { partText } from '../tune/names';
 import { useFormat } from '../useFormat';
 
+type Props = {
+  answer: Answer;
+  /** The parts on show: unless given, those to go out with. */
+  advice?: Advice | null;
+};
+
 /** Everything that must be known before the advice is followed, the gravest first. */
-export function AdviceNotes({ recommendation }: { recommendation: Recommendation }) {
+export function AdviceNotes({ answer, advice = answer.toRun }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { source, mainJet, advice, presetStatus } = recommendation;
+  const { mainJet, presetStatus, restsOnSample } = answer;
+  const { passedOver, followsRuns, changedSinceProof } = answer.standing;
   const ideal = format.number(mainJet.ideal, 1);
   // A lean low band is told below, with its remedy.
   const grave = advice?.warnings.filter(({ level }) => level !== 'note') ?? [];
   return (
     <>
-      {restsOnSample(source) && (
-        <Banner tone="caution" testID="rests-on-sample" text={t('advice.restsOnSample')} />
-      )}
+      {restsOnSample && <Banner tone="caution" testID="rests-on-sample" text={t('advice.restsOnSample')} />}
       {mainJet.outOfRange && (
         <Banner
           tone="caution"
@@ -27,7 +31,7 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
           text={t('advice.outOfRange', { ideal, ...RANGES.mainJet })}
         />
       )}
-      {mainJet.jetToGet !== null && (
+      {mainJet.jetToGet !== null && !(answer.leave && advice === answer.toRun) && (
         <Banner
           tone={advice ? 'caution' : 'lean'}
           testID="jet-to-get"
@@ -35,8 +39,18 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
           text={t(advice ? 'advice.onlyRichJets' : 'advice.noSafeJet')}
         />
       )}
-      {advice && <LeanWarnings warnings={grave} against={advice.warnedAgainst} />}
-      {mainJet.heldRicher && <Banner testID="held-richer" text={t('board.heldRicher')} />}
+      {advice && <LeanWarnings judgement={{ ...advice, warnings: grave }} mainJet={advice.jetting.mainJet} />}
+      {changedSinceProof.length > 0 && (
+        <Banner
+          tone="caution"
+          testID="changed-since-proof"
+          text={t('advice.changedSinceProof', {
+            pieces: changedSinceProof.map((piece) => t(`advice.piece.${piece}`)).join(', '),
+          })}
+        />
+      )}
+      {followsRuns && <Banner testID="follows-runs" text={t('advice.followsRuns')} />}
+      {mainJet.heldRicher && <Banner testID="held-richer" text={t('advice.heldRicher')} />}
       {advice?.remaining.map(({ band, deltaPct, remedy }) => (
         <Banner
           key={band}
@@ -71,7 +85,7 @@ export function AdviceNotes({ recommendation }: { recommendation: Recommendation
           tone="caution"
           testID="starting-point"
           title={t(`advice.preset.${presetStatus}`)}
-          text={[t('advice.startingPoint'), source.passedOver && t(`advice.passedOver.${source.passedOver}`)]
+          text={[t('advice.startingPoint'), passedOver && t(`advice.passedOver.${passedOver}`)]
             .filter(Boolean)
             .join(' ')}
         />

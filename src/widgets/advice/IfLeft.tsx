@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import type { Recommendation } from '../../core/answer/answer';
+import type { Outcome } from '../../core/answer/answer';
 import { Text } from '../../ui/Text';
 import { Delta } from '../mixture/Delta';
 
-/** How the fitted jet would run today. What the tuner felt on track outranks the comparison with the source. */
-export function IfLeft({ tune, deltas, markedLean }: Recommendation['ifLeft']) {
+/** How a jet would run if it stayed in. What the tuner felt on track outranks the sum. */
+export function IfLeft({ tune, deltas, markedLean }: Outcome) {
   const { t } = useTranslation();
   return (
     <Text variant="small" testID="if-left">
       {t('advice.ifLeft', { jet: tune.mainJet })}{' '}
       {markedLean ? (
         <Text variant="smallStrong" tone="lean">
-          {t('board.markedLean')}
+          {t('mixture.ranLean')}
         </Text>
       ) : (
-        <Delta pct={deltas.high} variant="smallStrong" />
+        <Delta pct={deltas.high} mainJet={tune.mainJet} variant="smallStrong" />
       )}
     </Text>
   );

@@ -29,7 +29,7 @@ function Line({
   );
 }
 
-/** The sum from the source's jet to the ideal one, cause by cause. */
+/** The sum from the jet that the answer starts from to the ideal one, cause by cause. */
 export function Working({ split }: { split: Split }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -44,7 +44,7 @@ export function Working({ split }: { split: Split }) {
     <Stack gap="xs" testID="working">
       <Line
         strong
-        label={t('advice.sourceJet')}
+        label={t('advice.startingJet')}
         value={format.number(split.fromJet, 1)}
         testID="working-from"
       />

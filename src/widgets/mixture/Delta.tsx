@@ -5,16 +5,25 @@ import { mixtureSide } from '../../i18n/format';
 import { Inline, Stack } from '../../ui/Layout';
 import { Text, type TextVariant } from '../../ui/Text';
 import { useFormat } from '../useFormat';
+import { mixtureText } from './mixtureText';
 
-type Props = { pct: number | null; variant?: TextVariant; centred?: boolean; testID?: string };
+type Props = {
+  pct: number | null;
+  /** Given for a difference at full throttle, which is then said in jet sizes first. */
+  mainJet?: number;
+  variant?: TextVariant;
+  centred?: boolean;
+  testID?: string;
+};
 
 /** A richness difference in its colour and with its word; a dash when there is nothing to compare with. */
-export function Delta({ pct, variant = 'strong', ...rest }: Props) {
+export function Delta({ pct, mainJet, variant = 'strong', ...rest }: Props) {
+  const { t } = useTranslation();
   const format = useFormat();
   const side = pct === null ? 'same' : mixtureSide(pct);
   return (
     <Text {...rest} variant={variant} tone={side === 'same' ? 'quiet' : side}>
-      {pct === null ? '—' : format.mixture(pct)}
+      {pct === null ? '—' : mainJet ? mixtureText(mainJet, pct, format, t) : format.mixture(pct)}
     </Text>
   );
 }

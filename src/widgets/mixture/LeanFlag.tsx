@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import type { LeanWarning } from '../../core/mixture/warnings';
+import type { Judgement } from '../../core/answer/judge';
 import { Flag } from '../../ui/Flag';
 import { gravest } from './LeanWarnings';
 
 /** The gravest warning in a few words, for where there is no room for its banner. */
-export function LeanFlag({ warnings = [] }: { warnings?: readonly LeanWarning[] }) {
+export function LeanFlag({ judgement }: { judgement: Judgement | null | undefined }) {
   const { t } = useTranslation();
-  const level = gravest(warnings)?.level;
-  if (!level || level === 'note') return null;
+  if (!judgement) return null;
+  const level = gravest(judgement.warnings)?.level;
+  if (level === 'danger') return <Flag tone="lean" text={t('mixture.level.danger')} testID="flag-danger" />;
+  if (judgement.markedLean)
+    return <Flag tone="lean" text={t('mixture.markedLean')} testID="flag-marked-lean" />;
+  if (level === 'caution')
+    return <Flag tone="caution" text={t('mixture.level.caution')} testID="flag-caution" />;
   return (
-    <Flag
-      tone={level === 'danger' ? 'lean' : 'caution'}
-      text={t(`mixture.level.${level}`)}
-      testID={`flag-${level}`}
-    />
+    judgement.leanWithoutAir && (
+      <Flag tone="caution" text={t('mixture.leanWithoutAir')} testID="flag-lean-without-air" />
+    )
   );
 }

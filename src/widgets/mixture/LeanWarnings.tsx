@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import type { Judgement } from '../../core/answer/judge';
 import type { LeanWarning } from '../../core/mixture/warnings';
-import type { Snapshot } from '../../core/records/origin';
 import { useModel } from '../../state/answers/model';
 import { Banner } from '../../ui/Banner';
-import { sourceName } from '../advice/sourceName';
+import { basisName } from '../advice/basisName';
 import { useFormat } from '../useFormat';
+import { mixtureText } from './mixtureText';
 
 const TONES = { note: 'info', caution: 'caution', danger: 'lean' } as const;
 
@@ -14,24 +15,48 @@ export const gravest = (warnings: readonly LeanWarning[]) =>
   warnings.find(({ level }) => level === 'caution') ??
   warnings[0];
 
-/** One banner for all the lean bands, as grave as the worst of them. */
-export function LeanWarnings({ warnings, against }: { warnings: readonly LeanWarning[]; against: Snapshot }) {
+/** All that a judgement holds against a tune with this main jet. The lean bands share one banner, as grave as the worst. */
+export function LeanWarnings({ judgement, mainJet }: { judgement: Judgement; mainJet: number }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { law } = useModel();
+  const { warnings, against, markedLean, leanWithoutAir } = judgement;
   const worst = gravest(warnings);
-  if (!worst) return null;
-  const sentences: string[] = [
-    ...warnings.map(({ band, leanPct }) => t(`mixture.leanIn.${band}`, { amount: format.percent(leanPct) })),
-    t('mixture.against', { source: sourceName(against, t) }),
-  ];
-  if (worst.law !== law) sentences.push(t('mixture.byVenturi'));
+  const bands = warnings.map(({ band, leanPct }) =>
+    t(`mixture.leanIn.${band}`, {
+      amount: band === 'high' ? mixtureText(mainJet, -leanPct, format, t) : format.percent(leanPct),
+    }),
+  );
   return (
-    <Banner
-      testID={`lean-${worst.level}`}
-      tone={TONES[worst.level]}
-      title={t(`mixture.level.${worst.level}`)}
-      text={sentences.join(' ')}
-    />
+    <>
+      {worst && (
+        <Banner
+          testID={`lean-${worst.level}`}
+          tone={TONES[worst.level]}
+          title={t(`mixture.level.${worst.level}`)}
+          text={[
+            ...bands,
+            t('mixture.against', { basis: basisName(against, t) }),
+            ...(worst.law === law ? [] : [t('mixture.byVenturi')]),
+          ].join(' ')}
+        />
+      )}
+      {markedLean && (
+        <Banner
+          tone="lean"
+          testID="marked-lean"
+          title={t('mixture.markedLean')}
+          text={t('mixture.markedLeanDetail')}
+        />
+      )}
+      {leanWithoutAir && (
+        <Banner
+          tone="caution"
+          testID="lean-without-air"
+          title={t('mixture.leanWithoutAir')}
+          text={t('mixture.leanWithoutAirDetail')}
+        />
+      )}
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import { PRESETS } from '../../catalog/presets';
-import type { JettingField } from '../../core/records/origin';
-import type { EngineType, FuelMix, Jetting, PresetId } from '../../core/records/tune';
+import type { EngineType, FuelFigures, Jetting, JettingField, PresetId } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';
 
 /** "Rotax Senior Max" */
@@ -29,8 +28,22 @@ export function partText(part: JettingField, value: string | number, format: For
 export const needleText = ({ needle, clip }: Pick<Jetting, 'needle' | 'clip'>, t: TFunction) =>
   t('tune.needleAndClip', { needle, clip });
 
-/** The placeholders of a sentence about fuel. */
-export const fuelWords = ({ fuelDensity, oilPercent }: FuelMix, format: Format) => ({
-  fuel: format.quantity('fuelDensity', fuelDensity),
-  oil: format.quantity('oilPercent', oilPercent),
-});
+/** "Kart", or for an Aprilia, "Bike". */
+export const vehicleName = ({ presetId }: Pick<EngineType, 'presetId'>, t: TFunction) =>
+  t(`tune.vehicle.${PRESETS[presetId].family}`);
+
+/** "E10" */
+export const blendName = (ethanolPercent: number, format: Format) =>
+  `E${format.bare('ethanolPercent', ethanolPercent)}`;
+
+/** "0.750 g/ml · 2% oil", and with any ethanol, "· E10". */
+export const fuelText = (
+  { fuelDensity, oilPercent, ethanolPercent }: FuelFigures,
+  format: Format,
+  t: TFunction,
+) =>
+  [
+    format.quantity('fuelDensity', fuelDensity),
+    t('tune.withOil', { oil: format.quantity('oilPercent', oilPercent) }),
+    ...(ethanolPercent ? [blendName(ethanolPercent, format)] : []),
+  ].join(' · ');

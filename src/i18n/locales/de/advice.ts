@@ -1,21 +1,12 @@
 export const advice = {
-  source: {
-    setup: 'Setup „{{name}}“',
-    target: 'gelerntes Ziel von „{{name}}“',
-    knownGood: 'bewährtes Setup „{{name}}“',
-    reference: 'Referenz „{{name}}“',
-    baseline: 'Basisbedüsung für {{name}}',
-    confirmed: '„{{name}}“, wie von dir bestätigt',
-  },
   recommended: 'Empfohlen',
-  from: 'Grundlage: {{source}}',
-  tracedBack: 'Aus der Grundlage jenes Setups berechnet, damit nichts abdriftet: {{source}}.',
+  from: 'Grundlage: {{basis}}',
+  tracedBack: 'Aus der Grundlage jenes Setups berechnet, damit sich Rundungen nicht summieren.',
   ideal: 'Ideal {{ideal}}',
   ifLeft: 'Bleibt die {{jet}} drin:',
   change: '{{part}} {{from}} → {{to}}',
   jetsAtHand: 'Vorhandene Düsen und übrige Teile',
   working: 'Rechenweg · Regel {{law}}',
-  sourceJet: 'Düse der Grundlage',
   idealJet: 'Ideale Düse',
   cause: {
     temperature: 'Temperatur',
@@ -24,6 +15,8 @@ export const advice = {
     air: 'Luftdichte',
     fuel: 'Kraftstoff',
     oil: 'Öl',
+    ethanol: 'Ethanol',
+    wet: 'Nasse Strecke',
   },
   outOfRange:
     'Die ideale Düse, {{ideal}}, liegt außerhalb der Größen, die die App abdeckt ({{min}}–{{max}}).',
@@ -44,6 +37,7 @@ export const advice = {
     leanerNeedle: 'eine magerere Nadel',
     largerIdleJet: 'eine größere Leerlaufdüse',
     smallerIdleJet: 'eine kleinere Leerlaufdüse',
+    noneLegal: 'keine, die das Reglement erlaubt',
   },
   replaced: {
     illegal: '{{part}}: {{from}} ist in der Rotax Max Challenge nicht erlaubt, daher wird {{to}} verwendet.',
@@ -66,5 +60,19 @@ export const advice = {
   carburetorJet: '{{carburetor}}: {{jet}}',
   restsOnSample: 'Aus erfundenen Daten. Bedüse nicht danach.',
   baseline: 'Basis',
-  target: 'Ziel',
+  basis: {
+    setup: 'Setup „{{name}}“',
+    knownGood: 'bewährtes Setup „{{name}}“',
+    reference: 'Referenz „{{name}}“',
+    baseline: 'Basisbedüsung für {{name}}',
+    estimate: 'Schätzung aus den Läufen von „{{name}}“',
+  },
+  estimate: 'Schätzung',
+  startingJet: 'Düse der Grundlage',
+  heldRicher: 'Fetter gehalten, weil ein Lauf zu mager war.',
+  followsRuns: 'Die Läufe zeigen jetzt fetter als die übernommene Schätzung, daher gelten die Läufe.',
+  changedSinceProof:
+    'Geändert, seit sich die Bedüsung bewährt hat: {{pieces}}. Beginne fett und prüfe die Kerze.',
+  piece: { slide: 'Schieber', exhaust: 'Auspuff', airbox: 'Airbox', plug: 'Zündkerze' },
+  canStay: 'Die {{jet}} in {{name}} passt gut genug und kann bleiben.',
 };

@@ -12,8 +12,20 @@ export const mixture = {
   leanIn: {
     low: 'Der untere Bereich ist {{amount}} zu mager.',
     mid: 'Der mittlere Bereich ist {{amount}} zu mager.',
-    high: 'Vollgas ist {{amount}} zu mager.',
+    high: 'Vollgas ist {{amount}}.',
   },
-  against: 'Verglichen mit: {{source}}.',
+  against: 'Verglichen mit: {{basis}}.',
   byVenturi: 'Das ergibt die Regel Venturi, auch wenn Klassisch weniger zeigt.',
+  ranLean: 'lief zu mager',
+  markedLean: 'Gefahr: Das lief schon zu mager',
+  markedLeanDetail: 'Dieser Motor lief mit diesem oder einem fetteren Gemisch zu mager.',
+  leanWithoutAir: 'Achtung: Diese Düse lief schon mager',
+  leanWithoutAirDetail:
+    'Dieser Motor lief mit dieser oder einer größeren Düse zu mager, bei unbekannter Luft. Trage die Luft bei jenem Lauf nach.',
+  sizes: {
+    lean_one: '{{count}} Größe zu mager ({{amount}})',
+    lean_other: '{{count}} Größen zu mager ({{amount}})',
+    rich_one: '{{count}} Größe zu fett ({{amount}})',
+    rich_other: '{{count}} Größen zu fett ({{amount}})',
+  },
 };

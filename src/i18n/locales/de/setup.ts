@@ -16,7 +16,7 @@ export const setup = {
   againstReference: 'Gegenüber der Referenz:',
   index: 'Gemischindex {{index}}',
   savedOn: 'Gespeichert am {{date}}.',
-  recommendedOn: 'Empfohlen am {{date}} nach der Regel {{law}}. Grundlage: {{source}}.',
+  recommendedOn: 'Empfohlen am {{date}} nach der Regel {{law}}. Grundlage: {{basis}}.',
   air: 'Luft',
   engineAndFuel: 'Motor und Kraftstoff',
   averageSpeed: 'Durchschnittstempo',
@@ -36,4 +36,5 @@ export const setup = {
   },
   inBand: { low: 'im unteren Bereich', mid: 'im mittleren Bereich', high: 'bei Vollgas' },
   toReference: 'Gegenüber der Referenz: {{before}} → {{after}}',
+  editedByHand: 'Von Hand geändert. Die Empfehlung vom {{date}} war: {{parts}}.',
 };

@@ -17,4 +17,10 @@ export const tune = {
   notLegal: 'In der Rotax Max Challenge nicht erlaubt',
   notLegalDetail: '{{part}}: {{value}}. Die Regelliste erlaubt {{legal}}.',
   unknownPart: '{{part}}: Die Maße von {{value}} sind unbekannt, daher zeigt die Kurve das Standardteil.',
+  vehicle: { rotax: 'Kart', aprilia: 'Motorrad' },
+  fuel: 'Kraftstoff',
+  withOil: '{{oil}} Öl',
+  ethanolShare: 'Ethanolanteil',
+  ethanolHint: 'Steht an der Zapfsäule. Ohne Wahl gilt E0.',
+  phbh: 'Viele RS 125 haben einen Dellorto PHBH mit 28 mm. Diese Werte gelten für den VHSB 34, nicht für ihn.',
 };

@@ -8,8 +8,20 @@ export const mixture = {
   leanIn: {
     low: 'The low range is {{amount}} lean.',
     mid: 'The mid range is {{amount}} lean.',
-    high: 'Full throttle is {{amount}} lean.',
+    high: 'Full throttle is {{amount}}.',
   },
-  against: 'Compared with: {{source}}.',
+  against: 'Compared with: {{basis}}.',
   byVenturi: 'The Venturi law finds this, though Classic shows less.',
+  ranLean: 'it ran lean',
+  markedLean: 'Danger: this has run lean',
+  markedLeanDetail: 'This engine ran lean on this mixture, or on a richer one.',
+  leanWithoutAir: 'Caution: this jet has run lean',
+  leanWithoutAirDetail:
+    'This engine ran lean on this jet or a larger one, in air that is not known. Add the air to that run in the Logbook.',
+  sizes: {
+    lean_one: '{{count}} size lean ({{amount}})',
+    lean_other: '{{count}} sizes lean ({{amount}})',
+    rich_one: '{{count}} size rich ({{amount}})',
+    rich_other: '{{count}} sizes rich ({{amount}})',
+  },
 } as const;

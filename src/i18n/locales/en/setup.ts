@@ -16,7 +16,7 @@ export const setup = {
   againstReference: 'Against the reference:',
   index: 'Richness index {{index}}',
   savedOn: 'Saved {{date}}.',
-  recommendedOn: 'Recommended {{date}} by the {{law}} law. Source: {{source}}.',
+  recommendedOn: 'Recommended {{date}} by the {{law}} law, from: {{basis}}.',
   air: 'Air',
   engineAndFuel: 'Engine and fuel',
   averageSpeed: 'Average speed',
@@ -36,4 +36,5 @@ export const setup = {
   },
   inBand: { low: 'in the low range', mid: 'in the mid range', high: 'at full throttle' },
   toReference: 'Against the reference: {{before}} → {{after}}',
+  editedByHand: 'Edited by hand. The advice of {{date}} was: {{parts}}.',
 } as const;

@@ -17,4 +17,10 @@ export const tune = {
   notLegal: 'Not legal in Rotax Max Challenge',
   notLegalDetail: '{{part}}: {{value}}. The rule list allows {{legal}}.',
   unknownPart: '{{part}}: the dimensions of {{value}} are not known, so the curve shows the standard part.',
+  vehicle: { rotax: 'Kart', aprilia: 'Bike' },
+  fuel: 'Fuel',
+  withOil: '{{oil}} oil',
+  ethanolShare: 'Ethanol share',
+  ethanolHint: 'The pump says which. With none chosen, it counts as E0.',
+  phbh: 'Many RS 125s carry a 28 mm Dellorto PHBH. These figures are for the VHSB 34, and do not apply to it.',
 } as const;

@@ -1,21 +1,12 @@
 export const advice = {
-  source: {
-    setup: 'reglaje «{{name}}»',
-    target: 'objetivo aprendido de «{{name}}»',
-    knownGood: 'reglaje bueno «{{name}}»',
-    reference: 'referencia «{{name}}»',
-    baseline: 'base de {{name}}',
-    confirmed: '«{{name}}» tal como lo confirmaste',
-  },
   recommended: 'Recomendado',
-  from: 'Origen: {{source}}',
-  tracedBack: 'Calculado desde el origen de ese reglaje, para no acumular error: {{source}}.',
+  from: 'Parte de: {{basis}}',
+  tracedBack: 'Calculado desde el punto de partida de ese reglaje, para no acumular redondeos.',
   ideal: 'Ideal {{ideal}}',
   ifLeft: 'Si dejas el {{jet}}:',
   change: '{{part}} {{from}} → {{to}}',
   jetsAtHand: 'Chiclés disponibles y demás piezas',
   working: 'El cálculo · ley {{law}}',
-  sourceJet: 'Chiclé de origen',
   idealJet: 'Chiclé ideal',
   cause: {
     temperature: 'Temperatura',
@@ -24,6 +15,8 @@ export const advice = {
     air: 'Densidad del aire',
     fuel: 'Combustible',
     oil: 'Aceite',
+    ethanol: 'Etanol',
+    wet: 'Pista mojada',
   },
   outOfRange: 'El chiclé ideal, {{ideal}}, queda fuera de las medidas de la app ({{min}}–{{max}}).',
   get: 'Consigue un {{jet}}',
@@ -43,6 +36,7 @@ export const advice = {
     leanerNeedle: 'una aguja más pobre',
     largerIdleJet: 'un chiclé de baja mayor',
     smallerIdleJet: 'un chiclé de baja menor',
+    noneLegal: 'ninguna que permita el reglamento',
   },
   replaced: {
     illegal: '{{part}}: {{from}} no es legal en el Rotax Max Challenge, así que se usa {{to}}.',
@@ -62,5 +56,20 @@ export const advice = {
   carburetorJet: '{{carburetor}}: {{jet}}',
   restsOnSample: 'De datos inventados. No carbures con ello.',
   baseline: 'Base',
-  target: 'Objetivo',
+  basis: {
+    setup: 'reglaje «{{name}}»',
+    knownGood: 'reglaje bueno «{{name}}»',
+    reference: 'referencia «{{name}}»',
+    baseline: 'base de {{name}}',
+    estimate: 'estimación de las tandas de «{{name}}»',
+  },
+  estimate: 'Estimación',
+  startingJet: 'Chiclé de partida',
+  heldRicher: 'Se mantiene más rico, porque una tanda fue pobre.',
+  followsRuns:
+    'Las tandas apuntan ahora más rico que la estimación que aceptaste, así que se siguen las tandas.',
+  changedSinceProof:
+    'Cambiado desde que se comprobó la carburación: {{pieces}}. Empieza rico y mira la bujía.',
+  piece: { slide: 'campana', exhaust: 'escape', airbox: 'caja de aire', plug: 'bujía' },
+  canStay: 'El {{jet}} de {{name}} está lo bastante cerca para dejarlo.',
 };

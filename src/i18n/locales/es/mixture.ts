@@ -12,8 +12,20 @@ export const mixture = {
   leanIn: {
     low: 'La zona baja va un {{amount}} pobre.',
     mid: 'La zona media va un {{amount}} pobre.',
-    high: 'A fondo va un {{amount}} pobre.',
+    high: 'A fondo va {{amount}}.',
   },
-  against: 'Comparado con: {{source}}.',
+  against: 'Comparado con: {{basis}}.',
   byVenturi: 'Lo detecta la ley Venturi, aunque la Clásica muestra menos.',
+  ranLean: 'fue pobre',
+  markedLean: 'Peligro: esto ya fue pobre',
+  markedLeanDetail: 'Este motor fue pobre con esta mezcla, o con una más rica.',
+  leanWithoutAir: 'Cuidado: este chiclé ya fue pobre',
+  leanWithoutAirDetail:
+    'Este motor fue pobre con este chiclé o uno mayor, con un aire que no se conoce. Añade el aire a esa tanda.',
+  sizes: {
+    lean_one: '{{count}} punto pobre ({{amount}})',
+    lean_other: '{{count}} puntos pobre ({{amount}})',
+    rich_one: '{{count}} punto rica ({{amount}})',
+    rich_other: '{{count}} puntos rica ({{amount}})',
+  },
 };

@@ -16,7 +16,7 @@ export const setup = {
   againstReference: 'Frente a la referencia:',
   index: 'Índice de riqueza {{index}}',
   savedOn: 'Guardado el {{date}}.',
-  recommendedOn: 'Recomendado el {{date}} con la ley {{law}}. Origen: {{source}}.',
+  recommendedOn: 'Recomendado el {{date}} con la ley {{law}}, a partir de: {{basis}}.',
   air: 'Aire',
   engineAndFuel: 'Motor y combustible',
   averageSpeed: 'Velocidad media',
@@ -36,4 +36,5 @@ export const setup = {
   },
   inBand: { low: 'en la zona baja', mid: 'en la zona media', high: 'a fondo' },
   toReference: 'Frente a la referencia: {{before}} → {{after}}',
+  editedByHand: 'Editado a mano. El consejo del {{date}} era: {{parts}}.',
 };

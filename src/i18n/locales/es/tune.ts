@@ -18,4 +18,10 @@ export const tune = {
   notLegalDetail: '{{part}}: {{value}}. La lista permite {{legal}}.',
   unknownPart:
     '{{part}}: no se conocen las medidas de {{value}}, así que la curva muestra la pieza estándar.',
+  vehicle: { rotax: 'Kart', aprilia: 'Moto' },
+  fuel: 'Combustible',
+  withOil: '{{oil}} de aceite',
+  ethanolShare: 'Proporción de etanol',
+  ethanolHint: 'Lo indica el surtidor. Si no eliges, cuenta como E0.',
+  phbh: 'Muchas RS 125 llevan un Dellorto PHBH de 28 mm. Estas cifras son del VHSB 34 y no valen para él.',
 };

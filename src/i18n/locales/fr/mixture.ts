@@ -12,8 +12,20 @@ export const mixture = {
   leanIn: {
     low: 'Le bas est trop pauvre de {{amount}}.',
     mid: 'La mi-ouverture est trop pauvre de {{amount}}.',
-    high: 'Le plein gaz est trop pauvre de {{amount}}.',
+    high: 'À plein gaz : {{amount}}.',
   },
-  against: 'Comparé à : {{source}}.',
+  against: 'Comparé à : {{basis}}.',
   byVenturi: 'La loi Venturi le détecte, même si la Classique indique moins.',
+  ranLean: 'c’était pauvre',
+  markedLean: 'Danger : cela a déjà tourné pauvre',
+  markedLeanDetail: 'Ce moteur a tourné pauvre avec ce mélange, ou avec un plus riche.',
+  leanWithoutAir: 'Attention : ce gicleur a déjà tourné pauvre',
+  leanWithoutAirDetail:
+    'Ce moteur a tourné pauvre avec ce gicleur ou un plus gros, dans un air inconnu. Ajoutez l’air à ce roulage.',
+  sizes: {
+    lean_one: '{{count}} point trop pauvre ({{amount}})',
+    lean_other: '{{count}} points trop pauvre ({{amount}})',
+    rich_one: '{{count}} point trop riche ({{amount}})',
+    rich_other: '{{count}} points trop riche ({{amount}})',
+  },
 };

@@ -16,7 +16,7 @@ export const setup = {
   againstReference: 'Par rapport à la référence :',
   index: 'Indice de richesse {{index}}',
   savedOn: 'Enregistré le {{date}}.',
-  recommendedOn: 'Conseillé le {{date}} par la loi {{law}}. Source : {{source}}.',
+  recommendedOn: 'Conseillé le {{date}} par la loi {{law}}, à partir de : {{basis}}.',
   air: 'Air',
   engineAndFuel: 'Moteur et carburant',
   averageSpeed: 'Vitesse moyenne',
@@ -36,4 +36,5 @@ export const setup = {
   },
   inBand: { low: 'en bas', mid: 'à mi-ouverture', high: 'à plein gaz' },
   toReference: 'Par rapport à la référence : {{before}} → {{after}}',
+  editedByHand: 'Modifié à la main. Le conseil du {{date}} était : {{parts}}.',
 };

@@ -12,8 +12,20 @@ export const mixture = {
   leanIn: {
     low: 'Ai bassi è magra di {{amount}}.',
     mid: 'Ai medi è magra di {{amount}}.',
-    high: 'A tutto gas è magra di {{amount}}.',
+    high: 'A tutto gas: {{amount}}.',
   },
-  against: 'Confronto con: {{source}}.',
+  against: 'Confronto con: {{basis}}.',
   byVenturi: 'Lo rileva la legge Venturi, anche se la Classica indica meno.',
+  ranLean: 'era magra',
+  markedLean: 'Pericolo: così ha già girato magro',
+  markedLeanDetail: 'Questo motore ha girato magro con questa carburazione, o con una più grassa.',
+  leanWithoutAir: 'Attenzione: questo getto ha già girato magro',
+  leanWithoutAirDetail:
+    'Questo motore ha girato magro con questo getto o uno più grande, in un’aria non nota. Aggiungi l’aria a quel turno.',
+  sizes: {
+    lean_one: '{{count}} punto magra ({{amount}})',
+    lean_other: '{{count}} punti magra ({{amount}})',
+    rich_one: '{{count}} punto grassa ({{amount}})',
+    rich_other: '{{count}} punti grassa ({{amount}})',
+  },
 };

@@ -16,7 +16,7 @@ export const setup = {
   againstReference: 'Rispetto al riferimento:',
   index: 'Indice di ricchezza {{index}}',
   savedOn: 'Salvato il {{date}}.',
-  recommendedOn: 'Consigliato il {{date}} con la legge {{law}}. Origine: {{source}}.',
+  recommendedOn: 'Consigliato il {{date}} con la legge {{law}}, partendo da: {{basis}}.',
   air: 'Aria',
   engineAndFuel: 'Motore e benzina',
   averageSpeed: 'Velocità media',
@@ -36,4 +36,5 @@ export const setup = {
   },
   inBand: { low: 'ai bassi', mid: 'ai medi', high: 'a tutto gas' },
   toReference: 'Rispetto al riferimento: {{before}} → {{after}}',
+  editedByHand: 'Modificato a mano. Il consiglio del {{date}} era: {{parts}}.',
 };

@@ -17,4 +17,10 @@ export const tune = {
   notLegal: 'Non ammesso nel Rotax Max Challenge',
   notLegalDetail: '{{part}}: {{value}}. L’elenco ammette {{legal}}.',
   unknownPart: '{{part}}: le misure di {{value}} non sono note, quindi la curva mostra il pezzo standard.',
+  vehicle: { rotax: 'Kart', aprilia: 'Moto' },
+  fuel: 'Benzina',
+  withOil: 'olio al {{oil}}',
+  ethanolShare: 'Quota di etanolo',
+  ethanolHint: 'È scritto sulla pompa. Se non scegli, vale E0.',
+  phbh: 'Molte RS 125 montano un Dellorto PHBH da 28 mm. Questi valori sono per il VHSB 34 e non valgono per quello.',
 };

@@ -12,8 +12,20 @@ export const mixture = {
   leanIn: {
     low: 'Em baixa está {{amount}} pobre.',
     mid: 'Na faixa média está {{amount}} pobre.',
-    high: 'A fundo está {{amount}} pobre.',
+    high: 'A fundo está {{amount}}.',
   },
-  against: 'Comparado com: {{source}}.',
+  against: 'Comparado com: {{basis}}.',
   byVenturi: 'A lei Venturi indica isto, embora a Clássica mostre menos.',
+  ranLean: 'ficou pobre',
+  markedLean: 'Perigo: isto já andou pobre',
+  markedLeanDetail: 'Este motor andou pobre com esta mistura, ou com uma mais rica.',
+  leanWithoutAir: 'Atenção: este giclê já andou pobre',
+  leanWithoutAirDetail:
+    'Este motor andou pobre com este giclê ou um maior, num ar desconhecido. Acrescente o ar a essa saída.',
+  sizes: {
+    lean_one: '{{count}} ponto pobre ({{amount}})',
+    lean_other: '{{count}} pontos pobre ({{amount}})',
+    rich_one: '{{count}} ponto rica ({{amount}})',
+    rich_other: '{{count}} pontos rica ({{amount}})',
+  },
 };

@@ -16,7 +16,7 @@ export const setup = {
   againstReference: 'Em relação à referência:',
   index: 'Índice de riqueza {{index}}',
   savedOn: 'Guardado em {{date}}.',
-  recommendedOn: 'Recomendado em {{date}} pela lei {{law}}. Origem: {{source}}.',
+  recommendedOn: 'Recomendado em {{date}} pela lei {{law}}, a partir de: {{basis}}.',
   air: 'Ar',
   engineAndFuel: 'Motor e combustível',
   averageSpeed: 'Velocidade média',
@@ -36,4 +36,5 @@ export const setup = {
   },
   inBand: { low: 'em baixa', mid: 'na faixa média', high: 'a fundo' },
   toReference: 'Em relação à referência: {{before}} → {{after}}',
+  editedByHand: 'Editado à mão. A recomendação de {{date}} era: {{parts}}.',
 };

@@ -17,4 +17,10 @@ export const tune = {
   notLegal: 'Não permitido no Rotax Max Challenge',
   notLegalDetail: '{{part}}: {{value}}. A lista permite {{legal}}.',
   unknownPart: '{{part}}: as medidas de {{value}} não são conhecidas, por isso a curva mostra a peça padrão.',
+  vehicle: { rotax: 'Kart', aprilia: 'Moto' },
+  fuel: 'Combustível',
+  withOil: '{{oil}} de óleo',
+  ethanolShare: 'Teor de etanol',
+  ethanolHint: 'Vem indicado na bomba. Sem escolha, conta como E0.',
+  phbh: 'Muitas RS 125 têm um Dellorto PHBH de 28 mm. Estes valores são do VHSB 34 e não valem para ele.',
 };
