@@ -31,7 +31,7 @@ export const Chip = memoControl(function Chip({
   ...rest
 }: Props) {
   const styles = useStyles();
-  const tone = selected ? 'onAccent' : 'ink';
+  const tone = selected ? 'ground' : 'ink';
   return (
     <Tap
       {...rest}
@@ -73,5 +73,5 @@ const useStyles = themedStyles((colours) => ({
   compact: { minHeight: COMPACT_CONTROL },
   grow: { flexGrow: 1 },
   equal: { paddingHorizontal: SPACE.xs },
-  selected: { backgroundColor: colours.accent, borderColor: colours.onAccent },
+  selected: { backgroundColor: colours.ink, borderColor: colours.ink },
 }));

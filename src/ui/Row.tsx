@@ -57,9 +57,7 @@ export function CheckRow({ value, onChange, testID, flush, ...text }: CheckProps
       testID={testID}
       style={[styles.row, flush && styles.flush]}
     >
-      <View style={[styles.box, value && styles.ticked]}>
-        {value && <Icon name="check" tone="onAccent" />}
-      </View>
+      <View style={[styles.box, value && styles.ticked]}>{value && <Icon name="check" tone="ground" />}</View>
       <RowText {...text} />
     </Tap>
   );
@@ -85,5 +83,5 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.outline,
     backgroundColor: colours.panel,
   },
-  ticked: { backgroundColor: colours.accent, borderColor: colours.onAccent },
+  ticked: { backgroundColor: colours.ink, borderColor: colours.ink },
 }));

@@ -42,9 +42,9 @@ export const StepBar = memo(function StepBar({ step: current, blockedAt, onGo }:
             index > reach && styles.ahead,
           ]}
         >
-          <Icon name={STEP_ICONS[step]} tone={step === current ? 'onAccent' : 'ink'} size={20} />
+          <Icon name={STEP_ICONS[step]} tone={step === current ? 'ground' : 'ink'} size={20} />
           {wide && (
-            <Text variant="smallStrong" tone={step === current ? 'onAccent' : 'ink'} maxScale={1.3}>
+            <Text variant="smallStrong" tone={step === current ? 'ground' : 'ink'} maxScale={1.3}>
               {t(`wizard.step.${step}`)}
             </Text>
           )}
@@ -69,6 +69,6 @@ const useStyles = themedStyles((colours) => ({
     borderTopRightRadius: 4,
   },
   reached: { borderColor: colours.ink },
-  current: { backgroundColor: colours.accent },
+  current: { backgroundColor: colours.ink },
   ahead: { opacity: 0.4 },
 }));
