@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
+import { inUnits } from '../../i18n/help/inUnits';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { SheetPage } from '../../widgets/Page';
+import { useFormat } from '../../widgets/useFormat';
 import { useHelp } from '../../widgets/useHelp';
 
 export function HelpTopicScreen({ topic }: RouteParams['helpTopic']) {
   const { t } = useTranslation();
+  const format = useFormat();
   const help = useHelp();
   // A link can name anything.
   const found = help && new Map(Object.entries(help)).get(topic);
@@ -18,7 +21,7 @@ export function HelpTopicScreen({ topic }: RouteParams['helpTopic']) {
           <Text variant="heading" role="heading" aria-level={2}>
             {heading}
           </Text>
-          <Text>{text}</Text>
+          <Text>{inUnits(text, format)}</Text>
         </Stack>
       ))}
     </SheetPage>
