@@ -1,6 +1,8 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { startI18n } from '../../i18n/language';
 import { NotSureButton } from './NotSureButton';
+// Compiled here, so that the first press does not wait for Babel.
+import './NotSure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -10,7 +12,7 @@ jest.mock(
 beforeAll(startI18n);
 
 async function tap(...ids) {
-  for (const id of ids) await userEvent.press(await screen.findByTestId(id));
+  for (const id of ids) fireEvent.press(await screen.findByTestId(id));
 }
 
 async function open(evo) {
