@@ -1,4 +1,4 @@
-import type { Verdict } from '../records/kart';
+import type { Verdict } from '../records/run';
 
 /** What the driver can be asked, and the replies to choose from. */
 export const REPLIES = {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type Fault, trialFor } from '../../core/mixture/symptoms';
 import { baselineTune } from '../../core/model';
 import type { Band } from '../../core/records/tune';
-import { useModel } from '../../state/model';
+import { useModel } from '../../state/answers/model';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Panel } from '../../ui/Panel';

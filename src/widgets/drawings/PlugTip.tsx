@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import type { Verdict } from '../../core/records/kart';
+import type { Verdict } from '../../core/records/run';
 import { COLOURS } from '../../ui/theme';
 
 const DEPOSITS = {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Verdict } from '../../core/records/kart';
+import type { Verdict } from '../../core/records/run';
 import { nextStep, type Question, REPLIES, type Reply } from '../../core/verdict/notSure';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
