@@ -35,6 +35,7 @@ function tableOf(kind: Kind): string {
 export const SCHEMA = [
   'CREATE TABLE settings (key TEXT PRIMARY KEY NOT NULL, data TEXT NOT NULL)',
   ...KINDS.map(tableOf),
+  'CREATE TABLE wayBack (data TEXT NOT NULL)',
   'CREATE INDEX setupsByTrack ON setups (trackId, position)',
   'CREATE INDEX setupsByKart ON setups (kartId, position)',
   'CREATE INDEX setupsByPreset ON setups (presetId, position)',
@@ -47,6 +48,8 @@ export const SCHEMA = [
   'CREATE INDEX runsByEngine ON runs (engineId, at, brief)',
   'CREATE INDEX runsByKart ON runs (kartId, at)',
   'CREATE INDEX runsByTrack ON runs (trackId, at)',
+  'CREATE INDEX runsByFuel ON runs (fuelId)',
+  'CREATE INDEX setupsByFuel ON setups (fuelId)',
   'CREATE INDEX deletionsByRecord ON deletions (recordId)',
   ...SETUP_SEARCH,
 ];

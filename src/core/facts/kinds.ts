@@ -64,6 +64,8 @@ export type Stored = { [Each in Kind]: v.InferOutput<(typeof SCHEMAS)[Each]> };
 export type Fact = { id: string; [key: string]: unknown };
 export type Stamped<Item = Fact> = { fact: Item; stamps: Stamps };
 
+export const keyOf = (kind: Kind, id: string) => `${kind} ${id}`;
+
 /** One record before and after an action. Null where it did not exist. */
 export type Revision = { kind: Kind; id: string; before: Stamped | null; after: Stamped | null };
 
@@ -89,7 +91,7 @@ export const fieldOf = (kind: Kind, key: string): string => SHARED_FIELDS[kind]?
 
 /** For values that have passed their schema, which puts their keys in order. */
 export const isSameValue = (a: unknown, b: unknown) =>
-  a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+  a === b || (typeof a === 'object' && a !== null && b != null && JSON.stringify(a) === JSON.stringify(b));
 
 export const keysThatDiffer = (a: Fact, b: Fact): string[] =>
   Object.keys({ ...a, ...b }).filter((key) => !isSameValue(a[key], b[key]));

@@ -1,34 +1,41 @@
-import * as v from 'valibot';
+import { KINDS, type Kind, type Records, recordsFrom, type Stamped } from '../../core/facts/kinds';
 import type { Sql } from '../../core/ports/sql';
-import { eachBatch, insertRecords } from '../records';
-import { readSettings, writeSettings } from '../settings';
-import { CHANGES, KARTS, NOTES, RUNS, SETUPS, type Stored, TABLES, type Table, TRACKS } from '../tables';
-import { APP, type Backup, BackupSettingsSchema, FORMAT } from './format';
+import type { OnProgress } from '../edit/edit';
+import { BATCH, selectStamped } from '../records';
+import { readSettings } from '../settings';
+import type { Backup } from './format';
 
-async function everyRecord<Item extends Stored>(sql: Sql, table: Table<Item>): Promise<Item[]> {
-  const all: Item[] = [];
-  await eachBatch(sql, table, (items) => void all.push(...items));
-  return all;
+async function perKind(sql: Sql, figure: string): Promise<(kind: Kind) => number> {
+  const [row] = await sql.run(
+    `SELECT ${KINDS.map((kind) => `(SELECT ${figure} FROM ${kind}) AS ${kind}`).join(', ')}`,
+  );
+  return (kind) => Number(row?.[kind] ?? 0);
 }
 
-/** Run it in a transaction, so that no write falls between two lists. */
-export async function dumpEverything(sql: Sql, exportedAt: string): Promise<Backup> {
-  return {
-    app: APP,
-    format: FORMAT,
-    exportedAt,
-    settings: v.parse(BackupSettingsSchema, await readSettings(sql)),
-    tracks: await everyRecord(sql, TRACKS),
-    karts: await everyRecord(sql, KARTS),
-    setups: await everyRecord(sql, SETUPS),
-    notes: await everyRecord(sql, NOTES),
-    changes: await everyRecord(sql, CHANGES),
-    runs: await everyRecord(sql, RUNS),
-  };
+export const countRecords = (sql: Sql) => perKind(sql, 'count(*)');
+
+/** Every record, in the order written. Run it in a transaction, so that no write falls between two lists. */
+export async function readRecords(sql: Sql, onProgress?: OnProgress): Promise<Records> {
+  const lastRow = await perKind(sql, 'max(rowid)');
+  const total = KINDS.reduce((sum, kind) => sum + lastRow(kind), 0);
+  const lists = new Map<Kind, Stamped[]>(KINDS.map((kind) => [kind, []]));
+  let done = 0;
+  for (const [kind, list] of lists) {
+    for (let row = 0; row < lastRow(kind); row += BATCH) {
+      list.push(
+        ...(await selectStamped(sql, kind, 'WHERE rowid > ? AND rowid <= ? ORDER BY rowid', [
+          row,
+          row + BATCH,
+        ])),
+      );
+      await onProgress?.((done + row) / total);
+    }
+    done += lastRow(kind);
+  }
+  return recordsFrom((kind) => lists.get(kind) ?? []);
 }
 
-export async function replaceEverything(sql: Sql, backup: Backup): Promise<void> {
-  for (const table of [...TABLES].reverse()) await sql.run(`DELETE FROM ${table.name}`);
-  for (const table of TABLES) await insertRecords<Stored>(sql, table, backup[table.name]);
-  await writeSettings(sql, backup.settings);
+export async function dumpEverything(sql: Sql, exportedAt: string, onProgress?: OnProgress): Promise<Backup> {
+  const { preferences, here } = await readSettings(sql);
+  return { exportedAt, settings: { preferences, here }, records: await readRecords(sql, onProgress) };
 }

@@ -1,41 +1,37 @@
 import * as v from 'valibot';
+import { KINDS, type Records, type Stamped } from '../../core/facts/kinds';
 import { InstantSchema } from '../../core/records/ranges';
 import { SettingsSchema } from '../../core/records/settings';
-import { CHANGES, KARTS, NOTES, RUNS, SETUPS, TRACKS } from '../tables';
+import type { Steps } from '../../core/steps';
+import { batchesOf } from '../records';
 
 export const APP = 'carb-tuner';
 
 /** Raise it when a record changes shape, teach `readBackup` the old one, and add a fixture of the new. */
-export const FORMAT = 1;
+export const FORMAT = 2;
 
-/** `records` applies to each list but the change log, which grows by a row for every edited value. */
-export const BACKUP_LIMITS = { bytes: 50 * 1024 * 1024, records: 100_000 } as const;
+/** `records` applies to each list but those that grow unasked, such as the change log. */
+export const BACKUP_LIMITS = { bytes: 100 * 1024 * 1024, records: 100_000 } as const;
+export const UNLIMITED_LISTS: readonly string[] = ['changes', 'readings', 'deletions'];
 
-/** What is true of one device stays on it. */
-export const BackupSettingsSchema = v.omit(SettingsSchema, ['lastBackupAt', 'setAsideAt']);
-
-export const BackupSchema = v.object({
-  app: v.literal(APP),
-  format: v.literal(FORMAT),
+export const BackupHeadSchema = v.object({
   exportedAt: InstantSchema,
-  settings: BackupSettingsSchema,
-  tracks: v.array(TRACKS.schema),
-  karts: v.array(KARTS.schema),
-  setups: v.array(SETUPS.schema),
-  notes: v.array(NOTES.schema),
-  changes: v.array(CHANGES.schema),
-  runs: v.array(RUNS.schema),
+  /** Null in a file that holds only a part of the data, such as one weekend. That can only be merged. */
+  settings: v.nullable(v.pick(SettingsSchema, ['preferences', 'here'])),
 });
-export type Backup = v.InferOutput<typeof BackupSchema>;
+export type Backup = v.InferOutput<typeof BackupHeadSchema> & { records: Records };
 
 /** One record a line, so that the file can be read, searched and compared. */
-export function backupText(backup: Backup): string {
-  const entries = Object.entries(backup).map(([key, value]) => {
-    const json =
-      Array.isArray(value) && value.length > 0
-        ? `[\n${value.map((record) => JSON.stringify(record)).join(',\n')}\n]`
-        : JSON.stringify(value);
-    return `"${key}": ${json}`;
-  });
+export function* backupText({ exportedAt, settings, records }: Backup): Steps<string> {
+  const head = Object.entries({ app: APP, format: FORMAT, exportedAt, settings });
+  const entries = head.map(([key, value]) => `"${key}": ${JSON.stringify(value)}`);
+  for (const [place, kind] of KINDS.entries()) {
+    const parts: string[] = [];
+    for (const batch of batchesOf<Stamped>(records[kind])) {
+      parts.push(batch.map(({ fact, stamps }) => `\n${JSON.stringify({ ...fact, stamps })}`).join());
+      yield place / KINDS.length;
+    }
+    entries.push(`"${kind}": [${parts.join()}\n]`);
+  }
   return `{\n${entries.join(',\n')}\n}\n`;
 }

@@ -5,13 +5,15 @@ import {
   isSameValue,
   KINDS,
   type Kind,
+  keyOf,
   type Revision,
   type Stored,
 } from '../../core/facts/kinds';
 import { LINKS, targetsOf } from '../../core/facts/links';
-import { everyStamp, type Stamp, stampsOf } from '../../core/facts/stamps';
+import { everyStamp, type Stamp, stampsOf, timeOf } from '../../core/facts/stamps';
 import type { Sql } from '../../core/ports/sql';
 import { batchesOf, findStamped, MissingRecordError, missingIds, writeRows } from '../records';
+import { tick } from './clock';
 
 /** Called after each batch with the share that is done. It may throw, to call the work off. */
 export type OnProgress = (fraction: number) => Promise<void>;
@@ -25,7 +27,7 @@ export class Edit {
 
   constructor(
     readonly sql: Sql,
-    readonly stamp: Stamp,
+    public stamp: Stamp,
     /** The time of day, as records store it. */
     readonly at: string,
     readonly newId: () => string,
@@ -118,9 +120,18 @@ export class Edit {
     }
   }
 
+  /** So that whatever is done from now on counts as later than all that another device has sent. */
+  async moveClockPast(stamp: Stamp): Promise<void> {
+    if (stamp >= this.stamp) this.stamp = await tick(this.sql, timeOf(stamp) + 1, this.newId);
+  }
+
+  revisions(): Revision[] {
+    return [...this.revised.values()];
+  }
+
   /** All that has changed. It throws if a record now lacks one that it cannot do without. */
   async finish(): Promise<Revision[]> {
-    const revisions = [...this.revised.values()];
+    const revisions = this.revisions();
     for (const link of LINKS.filter(({ hold }) => hold !== 'loose')) {
       const targets = revisions
         .filter(({ kind }) => kind === link.from)
@@ -134,10 +145,14 @@ export class Edit {
   }
 
   private note(revision: Revision): void {
-    const key = `${revision.kind} ${revision.id}`;
+    const key = keyOf(revision.kind, revision.id);
     const first = this.revised.get(key);
     const whole = first ? { ...revision, before: first.before } : revision;
     if (whole.before || whole.after) this.revised.set(key, whole);
     else this.revised.delete(key);
   }
+}
+
+export async function beginEdit(sql: Sql, now: Date, newId: () => string): Promise<Edit> {
+  return new Edit(sql, await tick(sql, now.getTime(), newId), now.toISOString(), newId);
 }

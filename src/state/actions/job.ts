@@ -4,6 +4,15 @@ import { WriteCancelled } from './write';
 /** Long work in progress. Awaiting it between chunks lets the screen draw, and throws once it is cancelled. */
 export type Pace = (fraction: number) => Promise<void>;
 
+/** For work that nobody watches or cancels. */
+export const UNWATCHED: Pace = async () => {};
+
+/** The pace of one part of the work. */
+export const stage =
+  (pace: Pace, from: number, to: number): Pace =>
+  (fraction) =>
+    pace(from + (to - from) * fraction);
+
 /** Work goes on for this long before the screen gets a turn. */
 const SLICE_MS = 12;
 

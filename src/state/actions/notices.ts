@@ -31,6 +31,7 @@ export type NoticeCode =
   | 'backupHandedOver'
   | 'backupFailed'
   | 'backupTooLarge'
+  | 'wentBack'
   | 'restored';
 
 /** A code, or text that the caller has already translated. `name` is what the action was done to. */

@@ -1,9 +1,8 @@
 import { type Move, movesBetween } from '../../core/answer/moves';
 import type { Revision } from '../../core/facts/kinds';
-import type { Sql } from '../../core/ports/sql';
+import { isDiskFull, type Sql } from '../../core/ports/sql';
 import { createQueue } from '../../core/queue';
-import { tick } from '../../db/edit/clock';
-import { Edit } from '../../db/edit/edit';
+import { beginEdit, type Edit } from '../../db/edit/edit';
 import { InUseError } from '../../db/edit/remove';
 import { CannotUndoError } from '../../db/edit/undo';
 import { MissingRecordError } from '../../db/records';
@@ -29,15 +28,14 @@ export function causeOf(error: unknown): NoticeCode {
   if (error instanceof MissingRecordError) return 'recordMissing';
   if (error instanceof CannotUndoError) return 'cannotUndo';
   if (error instanceof InUseError) return 'inUse';
-  return /disk is full|SQLITE_FULL|quota/i.test(String(error)) ? 'storageFull' : 'saveFailed';
+  return isDiskFull(error) ? 'storageFull' : 'saveFailed';
 }
 
 const sayWhy = (code: NoticeCode) => postNotice({ code }, { tone: 'error' });
 
 async function perform(sql: Sql, work: Work): Promise<Effect> {
-  const { newId } = services();
-  const now = services().now();
-  const edit = new Edit(sql, await tick(sql, now.getTime(), newId), now.toISOString(), newId);
+  const { now, newId } = services();
+  const edit = await beginEdit(sql, now(), newId);
   await work(edit);
   const revisions = await edit.finish();
   const before = useStore.getState();

@@ -19,6 +19,7 @@ export const actions = {
     backupTooLarge:
       'Hier ist mehr, als in ein Backup passt. Exportiere Setups und Läufe als Tabellen, lösche die ältesten und versuche es erneut.',
     restored: 'Backup eingespielt',
+    wentBack: 'Die Daten sind wieder wie vorher',
     trackSaved: 'Strecke gespeichert',
     rulesChanged: 'Regeln geändert',
     cannotUndo: 'Das lässt sich nicht zurücknehmen: Etwas Späteres baut darauf auf oder hat es geändert.',

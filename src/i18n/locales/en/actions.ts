@@ -18,6 +18,7 @@ export const actions = {
     backupTooLarge:
       'There is more here than one backup can hold. Export your setups and runs as spreadsheets, delete the oldest, and try again.',
     restored: 'Backup restored',
+    wentBack: 'The data is back as it was',
     trackSaved: 'Track saved',
     rulesChanged: 'Rules changed',
     cannotUndo: 'That cannot be undone: something done since rests on it or has changed it.',

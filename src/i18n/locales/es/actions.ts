@@ -18,6 +18,7 @@ export const actions = {
     backupTooLarge:
       'Hay más datos de los que caben en una copia. Exporta reglajes y tandas a hojas de cálculo, elimina los más antiguos y reinténtalo.',
     restored: 'Copia restaurada',
+    wentBack: 'Los datos vuelven a estar como antes',
     trackSaved: 'Circuito guardado',
     rulesChanged: 'Reglas cambiadas',
     cannotUndo: 'No se puede deshacer: algo posterior depende de ello o lo ha cambiado.',

@@ -19,6 +19,7 @@ export const actions = {
     backupTooLarge:
       'Il y a plus de données qu’une sauvegarde n’en contient. Exportez réglages et roulages vers un tableur, supprimez les plus anciens et réessayez.',
     restored: 'Sauvegarde restaurée',
+    wentBack: 'Les données sont revenues comme avant',
     trackSaved: 'Circuit enregistré',
     rulesChanged: 'Règles modifiées',
     cannotUndo: 'Impossible d’annuler : une action ultérieure en dépend ou l’a modifié.',

@@ -19,6 +19,7 @@ export const actions = {
     backupTooLarge:
       'Qui c’è più di quanto stia in un backup. Esporta setup e turni come fogli di calcolo, elimina i più vecchi e riprova.',
     restored: 'Backup ripristinato',
+    wentBack: 'I dati sono tornati com’erano',
     trackSaved: 'Pista salvata',
     rulesChanged: 'Regole modificate',
     cannotUndo: 'Non si può annullare: qualcosa fatto dopo ne dipende o lo ha cambiato.',

@@ -18,6 +18,7 @@ export const actions = {
     backupTooLarge:
       'Há mais dados do que cabem num backup. Exporte acertos e saídas como planilhas, apague os mais antigos e tente de novo.',
     restored: 'Backup restaurado',
+    wentBack: 'Os dados voltaram a ser como eram',
     trackSaved: 'Pista salva',
     rulesChanged: 'Regras alteradas',
     cannotUndo: 'Não é possível desfazer: algo feito depois depende disso ou o alterou.',

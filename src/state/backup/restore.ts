@@ -1,0 +1,151 @@
+import {
+  FACT_KINDS,
+  isFactKind,
+  isSameValue,
+  KINDS,
+  type Kind,
+  keyOf,
+  type Records,
+  type Revision,
+} from '../../core/facts/kinds';
+import { everyStamp, type Stamp } from '../../core/facts/stamps';
+import { type Namesakes, namesakesIn } from '../../core/merge/namesakes';
+import type { Sql } from '../../core/ports/sql';
+import { countRecords } from '../../db/backup/dump';
+import type { Backup } from '../../db/backup/format';
+import { planMerge } from '../../db/backup/merge';
+import { planReplacement } from '../../db/backup/replace';
+import { keepWayBack, planWayBack, readWayBack } from '../../db/backup/wayBack';
+import { beginEdit } from '../../db/edit/edit';
+import { CannotUndoError } from '../../db/edit/undo';
+import { factsAfter } from '../../db/facts';
+import { writeSettings } from '../../db/settings';
+import { act } from '../actions/act';
+import { type Pace, stage, UNWATCHED } from '../actions/job';
+import { postNotice } from '../actions/notices';
+import { type Edit, type Effect, preview } from '../actions/write';
+import { startInNewFile } from '../database/start';
+import { useDatabaseStatus } from '../database/status';
+import { joinPair } from '../joins/joins';
+import { services } from '../services';
+import { useStore } from '../store';
+
+/** `joins` says, by the id in the file, which namesakes are one. Unless told, those that are alike are. */
+export type Restore =
+  | { mode: 'merge'; backup: Backup; joins?: Readonly<Record<string, boolean>> }
+  | { mode: 'replace'; backup: Backup }
+  | { mode: 'back' };
+
+export type RestoreEffect = Effect & { namesakes: Namesakes[] };
+
+export const isJoined = ({ theirId, alike }: Namesakes, joins?: Readonly<Record<string, boolean>>) =>
+  joins?.[theirId] ?? alike;
+
+const isDamaged = () => useDatabaseStatus.getState().state === 'damaged';
+
+/** How many records of each kind are here. A damaged database has none that can be used. */
+export const countHere = async (): Promise<(kind: Kind) => number> =>
+  isDamaged() ? () => 0 : countRecords(services().db);
+
+async function holdsFacts(sql: Sql): Promise<boolean> {
+  const count = await countRecords(sql);
+  return FACT_KINDS.some((kind) => count(kind) > 0);
+}
+
+function lastStampIn(records: Records): Stamp {
+  let last = '';
+  for (const kind of KINDS) {
+    for (const { stamps } of records[kind])
+      for (const stamp of everyStamp(stamps)) if (stamp > last) last = stamp;
+  }
+  return last;
+}
+
+async function plan(
+  edit: Edit,
+  restore: Restore,
+  pace: Pace,
+): Promise<{ revisions: Revision[] } & Pick<Backup, 'settings'>> {
+  if (restore.mode === 'back') {
+    const { former, settings } = await readWayBack(edit.sql);
+    return { ...(await planWayBack(edit.sql, former)), settings };
+  }
+  const { records, settings } = restore.backup;
+  await edit.moveClockPast(lastStampIn(records));
+  return restore.mode === 'merge'
+    ? { revisions: await planMerge(edit.sql, records, pace), settings: null }
+    : { revisions: await planReplacement(edit.sql, records, pace), settings };
+}
+
+async function apply(edit: Edit, restore: Restore, pace: Pace) {
+  const { revisions, settings } = await plan(edit, restore, stage(pace, 0, 0.3));
+  await edit.write(revisions, stage(pace, 0.3, 1));
+  if (settings) await writeSettings(edit.sql, settings);
+  if (restore.mode !== 'merge') return { settings, namesakes: [] };
+  const before = useStore.getState();
+  const namesakes = namesakesIn(
+    before,
+    await factsAfter(
+      edit.sql,
+      before,
+      revisions.filter(({ kind }) => kind !== 'runs'),
+    ),
+  );
+  for (const { kind, ourId, theirId, alike } of namesakes.filter((pair) => isJoined(pair, restore.joins))) {
+    // Where either will do, both phones choose the same.
+    const [keptId, otherId] = alike && theirId < ourId ? [theirId, ourId] : [ourId, theirId];
+    await joinPair(edit, { kind, keptId, otherId });
+  }
+  return { settings, namesakes };
+}
+
+export async function previewRestore(
+  restore: Restore,
+  pace: Pace = UNWATCHED,
+): Promise<RestoreEffect | null> {
+  let namesakes: Namesakes[] = [];
+  const effect = await preview(async (edit) => {
+    ({ namesakes } = await apply(edit, restore, pace));
+  });
+  return effect && { ...effect, namesakes };
+}
+
+async function restoreIntoNewFile(restore: Restore, pace: Pace): Promise<boolean> {
+  const { now, newId } = services();
+  const restored = await startInNewFile(
+    async (sql) => void (await apply(await beginEdit(sql, now(), newId), restore, pace)),
+  );
+  if (restored) postNotice({ code: 'restored' });
+  return restored;
+}
+
+export function restoreBackup(restore: Restore, pace: Pace = UNWATCHED): Promise<boolean> {
+  if (isDamaged()) return restoreIntoNewFile(restore, pace);
+  let formerSettings: Backup['settings'] = null;
+  let restoredAt: string | undefined;
+
+  async function work(edit: Edit): Promise<void> {
+    const { preferences, here } = useStore.getState();
+    const hadFacts = await holdsFacts(edit.sql);
+    const { settings } = await apply(edit, restore, stage(pace, 0, 0.9));
+    formerSettings = settings && { preferences, here };
+    const former = edit.revisions();
+    if (!hadFacts || !former.some(({ kind }) => isFactKind(kind))) return;
+    restoredAt = edit.at;
+    await keepWayBack(edit.sql, { at: restoredAt, former, settings: formerSettings }, stage(pace, 0.9, 1));
+  }
+
+  async function takeBack(edit: Edit, made: readonly Revision[]): Promise<void> {
+    const { revisions, whole } = await planWayBack(edit.sql, made);
+    const left = new Map(made.map(({ kind, id, after }) => [keyOf(kind, id), after?.fact]));
+    const untouched = revisions.every(({ kind, id, before }) =>
+      isSameValue(before?.fact, left.get(keyOf(kind, id))),
+    );
+    if (!whole || !untouched) throw new CannotUndoError();
+    await edit.write(revisions);
+    if (formerSettings) await writeSettings(edit.sql, formerSettings);
+    if (useStore.getState().restoredAt === restoredAt) await keepWayBack(edit.sql, null);
+  }
+
+  return act({ code: restore.mode === 'back' ? 'wentBack' : 'restored' }, work, { takeBack });
+}
