@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openBackup } from '../state/backup/backup';
 import { start, startInNewFile } from '../state/database/start';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';
@@ -21,8 +20,8 @@ export default function Damaged({ detail }: { detail: string }) {
       <Button
         kind="primary"
         icon="upload"
-        label={t(restore.busy ? 'data.backup.working' : 'data.backup.restore')}
-        onPress={() => restore.open(openBackup)}
+        label={t('data.backup.restore')}
+        onPress={() => restore.open()}
         testID="restore-backup"
       />
       <RestoreOutcome {...restore} />

@@ -23,6 +23,7 @@ export const SCREENS: { [Name in RouteName]: () => Promise<ComponentType<RoutePa
   rules: async () => (await import('../screens/rules/RulesScreen')).RulesScreen,
   tracks: async () => (await import('../screens/tracks/TracksScreen')).TracksScreen,
   preferences: async () => (await import('../screens/preferences/PreferencesScreen')).PreferencesScreen,
+  recent: async () => (await import('../screens/recent/RecentScreen')).RecentScreen,
   help: async () => (await import('../screens/help/HelpScreen')).HelpScreen,
   helpTopic: async () => (await import('../screens/helpTopic/HelpTopicScreen')).HelpTopicScreen,
   symptoms: async () => (await import('../screens/symptoms/SymptomsScreen')).SymptomsScreen,

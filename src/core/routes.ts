@@ -22,6 +22,7 @@ export type RouteParams = {
   importCsv: Record<never, string>;
   tracks: Record<never, string>;
   preferences: Record<never, string>;
+  recent: Record<never, string>;
   help: Record<never, string>;
   helpTopic: { topic: string };
   symptoms: Record<never, string>;
@@ -58,6 +59,7 @@ export const PRESENTATION: Record<RouteName, 'tab' | 'page' | 'modal' | 'sheet'>
   importCsv: 'modal',
   tracks: 'page',
   preferences: 'page',
+  recent: 'sheet',
   help: 'page',
   helpTopic: 'sheet',
   symptoms: 'page',

@@ -9,23 +9,35 @@ type Props = {
   text: string;
   failure: boolean;
   action?: { label: string; onPress: () => void; testID: string };
+  /** Where a tap on the text leads. */
+  more?: { hint: string; onPress: () => void; testID: string };
   closeLabel: string;
   onClose: () => void;
 };
 
-export function Toast({ text, failure, action, closeLabel, onClose }: Props) {
+export function Toast({ text, failure, action, more, closeLabel, onClose }: Props) {
   const styles = useStyles();
   // A browser reads it out for its role. A phone has to be told.
   useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
+  const words = (
+    <Text variant="smallStrong" tone="ground" style={styles.text}>
+      {text}
+    </Text>
+  );
   return (
     <View
       role={failure ? 'alert' : 'status'}
       testID="notice"
       style={[styles.toast, failure && styles.failure]}
     >
-      <Text variant="smallStrong" tone="ground" style={styles.text}>
-        {text}
-      </Text>
+      {more ? (
+        <Tap accessibilityHint={more.hint} onPress={more.onPress} testID={more.testID} style={styles.more}>
+          <Icon name="clock" tone="ground" size={20} />
+          {words}
+        </Tap>
+      ) : (
+        words
+      )}
       {action && (
         <Tap onPress={action.onPress} testID={action.testID} style={styles.action}>
           <Text variant="smallStrong" tone="onAccent">
@@ -53,6 +65,7 @@ const useStyles = themedStyles((colours) => ({
   },
   failure: { backgroundColor: colours.lean },
   text: { flex: 1, paddingRight: SPACE.s },
+  more: { flex: 1, minHeight: COMPACT_CONTROL, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   action: {
     minHeight: COMPACT_CONTROL,
     justifyContent: 'center',

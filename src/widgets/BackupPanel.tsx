@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { exportBackup, openBackup, openSetAside } from '../state/backup/backup';
+import { exportBackup } from '../state/backup/backup';
 import { useStorageKept } from '../state/database/status';
 import { services } from '../state/services';
 import { useStore } from '../state/store';
@@ -9,16 +9,17 @@ import { Columns, Stack } from '../ui/Layout';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { RestoreOutcome, useRestore } from './backup/RestoreOutcome';
-import { useBusy } from './useBusy';
+import { WayBack } from './backup/WayBack';
+import { JobProgress } from './JobProgress';
 import { useFormat } from './useFormat';
+import { useJob } from './useJob';
 
 export function BackupPanel() {
   const { t } = useTranslation();
   const format = useFormat();
   const lastBackupAt = useStore((state) => state.lastBackupAt);
-  const setAsideAt = useStore((state) => state.setAsideAt);
   const storageKept = useStorageKept();
-  const [exporting, runExport] = useBusy();
+  const { fraction, run, cancel } = useJob();
   const restore = useRestore();
 
   return (
@@ -37,36 +38,30 @@ export function BackupPanel() {
       <Columns minWidth={200}>
         <Button
           icon="download"
-          label={t(exporting ? 'data.backup.working' : 'data.backup.export')}
-          onPress={() => runExport(exportBackup)}
+          label={t('data.backup.export')}
+          onPress={() => run((pace) => exportBackup('save', pace))}
           testID="export-backup"
         />
         {services().files.canShare && (
           <Button
             icon="share"
             label={t('data.backup.share')}
-            onPress={() => runExport(() => exportBackup('share'))}
+            onPress={() => run((pace) => exportBackup('share', pace))}
             testID="share-backup"
           />
         )}
         <Button
           icon="upload"
-          label={t(restore.busy ? 'data.backup.working' : 'data.backup.restore')}
-          onPress={() => restore.open(openBackup)}
+          label={t('data.backup.restore')}
+          onPress={() => restore.open()}
           testID="restore-backup"
         />
       </Columns>
+      {fraction ? (
+        <JobProgress label={t('data.backup.working')} fraction={fraction} onCancel={cancel} />
+      ) : null}
       <RestoreOutcome {...restore} />
-      {setAsideAt !== null && (
-        <Button
-          kind="quiet"
-          compact
-          icon="undo"
-          label={t('data.backup.setAside', { when: format.dateTime(setAsideAt) })}
-          onPress={() => restore.open(openSetAside)}
-          testID="restore-set-aside"
-        />
-      )}
+      <WayBack />
     </Panel>
   );
 }

@@ -1,7 +1,9 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
+import { useRecentActions } from '../state/actions/act';
 import { dismissNotice, useNotices } from '../state/actions/notices';
+import { services } from '../state/services';
 import { Toast } from '../ui/Toast';
 import { noticeText } from './actions/messageText';
 
@@ -11,12 +13,17 @@ const SHOWN_MS = 5000;
 /** Screens under a sheet stay mounted, so only the host that mounted last shows the notice. */
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
+const openRecent = () => services().navigator.open('recent', {});
+
 /** `Page`, `SheetPage` and `Dialog` each hold one. */
 export function NoticeHost() {
   const { t } = useTranslation();
   const id = useId();
   const onTop = useHosts(({ ids }) => ids.at(-1) === id);
   const notice = useNotices((state) => (onTop ? state.notice : null));
+  const hasEarlier = useRecentActions(
+    ({ actions }) => notice !== null && actions.some(({ undo }) => undo !== notice.undo),
+  );
 
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -36,6 +43,9 @@ export function NoticeHost() {
       text={noticeText(notice, t)}
       failure={notice.tone === 'error'}
       action={undo && { label: t('common.undo'), onPress: undo, testID: 'undo' }}
+      more={
+        hasEarlier ? { hint: t('actions.recent'), onPress: openRecent, testID: 'notice-recent' } : undefined
+      }
       closeLabel={t('common.close')}
       onClose={() => dismissNotice(notice.id)}
     />

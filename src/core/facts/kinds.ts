@@ -93,6 +93,10 @@ export const fieldOf = (kind: Kind, key: string): string => SHARED_FIELDS[kind]?
 export const isSameValue = (a: unknown, b: unknown) =>
   a === b || (typeof a === 'object' && a !== null && b != null && JSON.stringify(a) === JSON.stringify(b));
 
+/** Whether it is more than a change of stamps or other bookkeeping. */
+export const changesFact = ({ kind, before, after }: Revision) =>
+  isFactKind(kind) && !isSameValue(before?.fact, after?.fact);
+
 export const keysThatDiffer = (a: Fact, b: Fact): string[] =>
   Object.keys({ ...a, ...b }).filter((key) => !isSameValue(a[key], b[key]));
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PRESETS } from '../../catalog/presets';
 import { LANGUAGES, type Language, THEMES, UNIT_SYSTEMS } from '../../core/records/preferences';
-import { LAWS, PRESET_IDS } from '../../core/records/tune';
+import { PRESET_IDS } from '../../core/records/tune';
 import { setPreferences } from '../../state/preferences/preferences';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { BackupPanel } from '../../widgets/BackupPanel';
 import { Page } from '../../widgets/Page';
 import { SpreadsheetPanel } from '../../widgets/SpreadsheetPanel';
+import { LawChoice } from './LawChoice';
 
 /** Each in its own language, so that it can be found from any other. */
 const LANGUAGE_NAMES: Record<Language, string> = {
@@ -31,6 +32,12 @@ export function PreferencesScreen() {
   return (
     <Page title={t('preferences.title')} help="preferences" testID="preferences">
       <Panel rows>
+        <Row
+          icon="undo"
+          label={t('actions.recent')}
+          onPress={() => services().navigator.open('recent', {})}
+          testID="open-recent"
+        />
         <Row
           icon="paste"
           label={t('preferences.receive')}
@@ -71,16 +78,7 @@ export function PreferencesScreen() {
         />
       </Panel>
       <Panel label={t('preferences.jetting')}>
-        <Choice
-          compact
-          label={t('preferences.law')}
-          testID="law"
-          options={LAWS.map((value) => ({ value, label: t(`terms.law.${value}`) }))}
-          value={preferences.law}
-          onChange={(law) => setPreferences({ law })}
-          hint={t(`preferences.lawHint.${preferences.law}`)}
-          perLine={2}
-        />
+        <LawChoice />
         <Choice<(typeof PRESET_IDS)[number] | typeof AUTO>
           compact
           label={t('preferences.defaultEngine')}

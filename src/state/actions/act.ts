@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { isLeaner } from '../../core/answer/moves';
-import { isFactKind, type Revision } from '../../core/facts/kinds';
+import { changesFact, type Revision } from '../../core/facts/kinds';
 import { undoRevisions } from '../../db/edit/undo';
 import { timestamp } from '../services';
 import { dismissNotice, type NoticeMessage, postNotice, useNotices } from './notices';
@@ -54,7 +54,7 @@ export function act(
   { quiet, takeBack = undoRevisions }: Options = {},
 ) {
   function onDone({ revisions, moves }: Effect) {
-    if (!revisions.some(({ kind }) => isFactKind(kind))) return;
+    if (!revisions.some(changesFact)) return;
     const id = ++lastId;
     const said = typeof message === 'function' ? message() : message;
     const undo = undoOf(id, (edit) => takeBack(edit, revisions));

@@ -1,6 +1,6 @@
 import {
+  changesFact,
   FACT_KINDS,
-  isFactKind,
   isSameValue,
   KINDS,
   type Kind,
@@ -130,7 +130,7 @@ export function restoreBackup(restore: Restore, pace: Pace = UNWATCHED): Promise
     const { settings } = await apply(edit, restore, stage(pace, 0, 0.9));
     formerSettings = settings && { preferences, here };
     const former = edit.revisions();
-    if (!hadFacts || !former.some(({ kind }) => isFactKind(kind))) return;
+    if (!hadFacts || !former.some(changesFact)) return;
     restoredAt = edit.at;
     await keepWayBack(edit.sql, { at: restoredAt, former, settings: formerSettings }, stage(pace, 0.9, 1));
   }

@@ -1,21 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BACKUP_LIMITS, type OpenedBackup, type RestoreRefusal } from '../../state/backup/backup';
+import type { Kind } from '../../core/facts/kinds';
+import type { PickedFile } from '../../core/ports/device';
+import { BACKUP_LIMITS, type Backup, openBackup, type RestoreRefusal } from '../../state/backup/open';
+import { countHere } from '../../state/backup/restore';
+import { watchForDamage } from '../../state/database/status';
+import { services } from '../../state/services';
 import { Banner } from '../../ui/Banner';
-import { useBusy } from '../useBusy';
+import { JobProgress } from '../JobProgress';
 import { useFormat } from '../useFormat';
+import { useJob } from '../useJob';
 import { RestorePreview } from './RestorePreview';
+
+type Opened = { backup: Backup; here: (kind: Kind) => number } | { refusal: RestoreRefusal };
 
 /** Holds the backup that the user has opened, for `RestoreOutcome` to show. */
 export function useRestore() {
-  const [opened, setOpened] = useState<OpenedBackup | null>(null);
-  const [busy, run] = useBusy();
-  const open = (source: () => Promise<OpenedBackup | null>) =>
-    run(async () => {
-      setOpened(null);
-      setOpened(await source());
-    });
-  return { opened, busy, open, close: () => setOpened(null) };
+  const [opened, setOpened] = useState<Opened | null>(null);
+  const job = useJob();
+  /** Without a file, it asks for one. */
+  async function open(given?: PickedFile) {
+    setOpened(null);
+    try {
+      const file = given ?? (await services().files.pick());
+      const reading = file && (await job.run((pace) => openBackup(file, pace)));
+      if (reading) setOpened(reading.ok ? { backup: reading.backup, here: await countHere() } : reading);
+    } catch (error) {
+      watchForDamage(error);
+      setOpened({ refusal: { code: 'unreadable' } });
+    }
+  }
+  return { opened, job, open, close: () => setOpened(null) };
 }
 
 function Refusal({ refusal }: { refusal: RestoreRefusal }) {
@@ -24,7 +39,7 @@ function Refusal({ refusal }: { refusal: RestoreRefusal }) {
   const text = t(`data.refusal.${refusal.code}`, {
     megabytes: format.number(BACKUP_LIMITS.bytes / 2 ** 20),
     limit: format.number(BACKUP_LIMITS.records),
-    list: 'list' in refusal ? t(`data.list.${refusal.list}`) : '',
+    list: 'list' in refusal ? t(`merge.list.${refusal.list}`) : '',
     position: 'position' in refusal ? format.number(refusal.position) : '',
     field: 'field' in refusal ? refusal.field : '',
   });
@@ -32,8 +47,14 @@ function Refusal({ refusal }: { refusal: RestoreRefusal }) {
 }
 
 /** The preview of a good file, or why a bad one was refused. */
-export function RestoreOutcome({ opened, close }: ReturnType<typeof useRestore>) {
+export function RestoreOutcome({ opened, job, close }: ReturnType<typeof useRestore>) {
+  const { t } = useTranslation();
+  if (job.fraction !== null)
+    return <JobProgress label={t('merge.reading')} fraction={job.fraction} onCancel={job.cancel} />;
   if (!opened) return null;
-  if ('refusal' in opened) return <Refusal refusal={opened.refusal} />;
-  return <RestorePreview offer={opened.offer} onClose={close} />;
+  return 'refusal' in opened ? (
+    <Refusal refusal={opened.refusal} />
+  ) : (
+    <RestorePreview {...opened} onClose={close} />
+  );
 }

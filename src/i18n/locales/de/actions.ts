@@ -37,4 +37,6 @@ export const actions = {
   leaner: 'Magerer als vorher:',
   richer: 'Fetter als vorher:',
   moved: { mainJet: '{{name}}: {{from}} → {{to}}', clip: '{{name}}: Clip {{from}} → {{to}}' },
+  recent: 'Letzte Aktionen',
+  noneYet: 'Was du änderst, steht hier, bis du die App schließt. Jeder Schritt lässt sich zurücknehmen.',
 };

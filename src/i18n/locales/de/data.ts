@@ -12,32 +12,13 @@ export const data = {
       'Dieser Browser hat nicht zugesagt, deine Daten zu behalten, und kann sie bei Platzmangel löschen. Installiere die App auf dem Startbildschirm und sichere oft.',
     setAside: 'Zurück zu den Daten vom {{when}}',
   },
-  list: {
-    setups: 'Setups',
-    notes: 'Notizen',
-    changes: 'Änderungen',
-    tracks: 'Strecken',
-    karts: 'Karts',
-    runs: 'Läufe',
-  },
   restore: {
     title: 'Dieses Backup einspielen?',
     made: 'Erstellt am {{when}}',
-    inBackup: 'Backup',
-    here: 'Jetzt',
-    after: 'Danach',
-    row: '{{list}}: {{inBackup}} im Backup, {{here}} jetzt hier, {{after}} danach',
     mode: 'Was mit den vorhandenen Daten geschieht',
     merge: 'Ergänzen',
     replace: 'Ersetzen',
-    mergeText:
-      'Fügt hinzu, was diesem Gerät fehlt, und entfernt nichts. Deine Einstellungen, Teile und Regeln bleiben, wie sie sind. Vorhandene Läufe, Ziele und die Wahl des bewährten Setups bleiben auch, aber neue Läufe können ein Ziel fetter stellen.',
     nothingNew: 'Alles aus diesem Backup ist schon hier.',
-    updated_one: '{{count}} Setup oder Kart wurde im Backup später geändert und übernimmt diese Änderung.',
-    updated_other:
-      '{{count}} Setups oder Karts wurden im Backup später geändert und übernehmen diese Änderungen.',
-    replaceText:
-      'Das Backup ersetzt alles hier, auch die Einstellungen. Der jetzige Stand wird beiseitegelegt, sodass du zurückkannst.',
     confirm: { merge: 'Meine Daten ergänzen', replace: 'Meine Daten ersetzen', fresh: 'Einspielen' },
   },
   refusal: {
@@ -58,8 +39,6 @@ export const data = {
     missingValue: '{{list}}, Eintrag {{position}}: „{{field}}“ fehlt.',
     duplicate: '{{list}}, Eintrag {{position}}: Er hat dieselbe ID wie ein früherer Eintrag.',
     brokenLink: '{{list}}, Eintrag {{position}}: „{{field}}“ nennt etwas, das nicht im Backup ist.',
-    secondReference:
-      '{{list}}, Eintrag {{position}}: Er ist eine zweite Referenz, und es kann nur eine geben.',
   },
   newer: {
     title: 'Carb Tuner aktualisieren',

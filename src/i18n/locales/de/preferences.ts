@@ -25,4 +25,11 @@ export const preferences = {
   defaultEngine: 'Standardmotor',
   referenceEngine: 'Wie die Referenz',
   privacy: 'Alles bleibt auf diesem Gerät. Die App sammelt nichts und greift nicht aufs Netz zu.',
+  useLaw: 'Zu {{law}} wechseln',
+  lawWarning: {
+    classic:
+      'Alle Antworten ändern sich. In heißer oder dünner Luft ergibt dieses Gesetz kleinere Düsen, bis hin zum Klemmer.',
+    venturi:
+      'Alle Antworten ändern sich. In kalter oder dichter Luft ergibt dieses Gesetz kleinere Düsen als das jetzige.',
+  },
 };

@@ -36,4 +36,6 @@ export const actions = {
   leaner: 'Leaner than before:',
   richer: 'Richer than before:',
   moved: { mainJet: '{{name}}: {{from}} → {{to}}', clip: '{{name}}: clip {{from}} → {{to}}' },
+  recent: 'Recent actions',
+  noneYet: 'What you change is listed here until you close the app, and each step can be undone.',
 } as const;

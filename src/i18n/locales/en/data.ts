@@ -12,31 +12,13 @@ export const data = {
       'This browser has not promised to keep your data, and may clear it when space runs low. Install the app to your home screen, and back up often.',
     setAside: 'Go back to the data of {{when}}',
   },
-  list: {
-    setups: 'Setups',
-    notes: 'Notes',
-    changes: 'Change log',
-    tracks: 'Tracks',
-    karts: 'Karts',
-    runs: 'Runs',
-  },
   restore: {
     title: 'Restore this backup?',
     made: 'Made {{when}}',
-    inBackup: 'Backup',
-    here: 'Here now',
-    after: 'After',
-    row: '{{list}}: {{inBackup}} in the backup, {{here}} here now, {{after}} afterwards',
     mode: 'What to do with the data that is here',
     merge: 'Merge',
     replace: 'Replace',
-    mergeText:
-      'Adds what this device lacks and removes nothing. Your preferences, parts and rules stay as they are. Runs, targets and known-good choices that are already here stay too, but added runs can make a target richer.',
     nothingNew: 'Everything in this backup is already here.',
-    updated_one: '{{count}} setup or kart was changed later in the backup, and takes that change.',
-    updated_other: '{{count}} setups or karts were changed later in the backup, and take those changes.',
-    replaceText:
-      'The backup takes the place of everything here, preferences included. What is here now is set aside, so you can go back.',
     confirm: { merge: 'Merge into my data', replace: 'Replace my data', fresh: 'Restore' },
   },
   refusal: {
@@ -55,7 +37,6 @@ export const data = {
     missingValue: '{{list}}, entry {{position}}: “{{field}}” is missing.',
     duplicate: '{{list}}, entry {{position}}: it has the same id as an earlier entry.',
     brokenLink: '{{list}}, entry {{position}}: “{{field}}” names something that is not in the backup.',
-    secondReference: '{{list}}, entry {{position}}: it is a second reference, and there can be only one.',
   },
   newer: {
     title: 'Update Carb Tuner',

@@ -24,4 +24,11 @@ export const preferences = {
   defaultEngine: 'Default engine',
   referenceEngine: 'Same as the reference',
   privacy: 'Everything stays on this device. The app collects nothing and makes no network calls.',
+  useLaw: 'Switch to {{law}}',
+  lawWarning: {
+    classic:
+      'Every answer changes. In hot or thin air this law gives smaller jets, which can be lean enough to seize an engine.',
+    venturi:
+      'Every answer changes. In cold or dense air this law gives smaller jets than the one you have now.',
+  },
 } as const;

@@ -36,4 +36,6 @@ export const actions = {
   leaner: 'Más pobre que antes:',
   richer: 'Más rico que antes:',
   moved: { mainJet: '{{name}}: {{from}} → {{to}}', clip: '{{name}}: clip {{from}} → {{to}}' },
+  recent: 'Acciones recientes',
+  noneYet: 'Lo que cambies aparece aquí hasta que cierres la app, y cada paso se puede deshacer.',
 };

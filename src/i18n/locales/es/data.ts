@@ -12,31 +12,13 @@ export const data = {
       'Este navegador no garantiza conservar tus datos y puede borrarlos si falta espacio. Instala la app en la pantalla de inicio y haz copias a menudo.',
     setAside: 'Volver a los datos de {{when}}',
   },
-  list: {
-    setups: 'Reglajes',
-    notes: 'Notas',
-    changes: 'Historial',
-    tracks: 'Circuitos',
-    karts: 'Karts',
-    runs: 'Tandas',
-  },
   restore: {
     title: '¿Restaurar esta copia?',
     made: 'Hecha el {{when}}',
-    inBackup: 'Copia',
-    here: 'Ahora',
-    after: 'Después',
-    row: '{{list}}: {{inBackup}} en la copia, {{here}} ahora, {{after}} después',
     mode: 'Qué hacer con los datos actuales',
     merge: 'Combinar',
     replace: 'Sustituir',
-    mergeText:
-      'Añade lo que falta en este dispositivo y no quita nada. Tus preferencias, piezas y reglamento no cambian. Las tandas, los objetivos y la elección del reglaje bueno que ya están aquí se mantienen, pero las tandas añadidas pueden enriquecer un objetivo.',
     nothingNew: 'Todo lo de esta copia ya está aquí.',
-    updated_one: '{{count}} reglaje o kart es más reciente en la copia y se actualiza.',
-    updated_other: '{{count}} reglajes o karts son más recientes en la copia y se actualizan.',
-    replaceText:
-      'La copia sustituye a todo, preferencias incluidas. Lo actual se aparta para que puedas volver.',
     confirm: { merge: 'Combinar con mis datos', replace: 'Sustituir mis datos', fresh: 'Restaurar' },
   },
   refusal: {
@@ -55,7 +37,6 @@ export const data = {
     missingValue: '{{list}}, entrada {{position}}: falta «{{field}}».',
     duplicate: '{{list}}, entrada {{position}}: tiene el mismo id que una anterior.',
     brokenLink: '{{list}}, entrada {{position}}: «{{field}}» nombra algo que no está en la copia.',
-    secondReference: '{{list}}, entrada {{position}}: es una segunda referencia, y solo puede haber una.',
   },
   newer: {
     title: 'Actualiza Carb Tuner',

@@ -24,4 +24,10 @@ export const preferences = {
   defaultEngine: 'Motor por defecto',
   referenceEngine: 'El de la referencia',
   privacy: 'Todo se queda en este dispositivo. La app no recoge nada ni se conecta a la red.',
+  useLaw: 'Cambiar a {{law}}',
+  lawWarning: {
+    classic:
+      'Cambian todas las respuestas. Con aire caliente o poco denso esta ley da chiclés menores, que pueden llegar a gripar un motor.',
+    venturi: 'Cambian todas las respuestas. Con aire frío o denso esta ley da chiclés menores que la actual.',
+  },
 };

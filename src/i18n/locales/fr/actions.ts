@@ -37,4 +37,7 @@ export const actions = {
   leaner: 'Plus pauvre qu’avant :',
   richer: 'Plus riche qu’avant :',
   moved: { mainJet: '{{name}} : {{from}} → {{to}}', clip: '{{name}} : cran {{from}} → {{to}}' },
+  recent: 'Actions récentes',
+  noneYet:
+    'Les modifications restent listées ici jusqu’à la fermeture de l’app, et chacune peut être annulée.',
 };

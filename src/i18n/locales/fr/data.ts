@@ -12,33 +12,13 @@ export const data = {
       'Ce navigateur ne garantit pas de garder vos données et peut les effacer s’il manque de place. Installez l’appli sur l’écran d’accueil et sauvegardez souvent.',
     setAside: 'Revenir aux données du {{when}}',
   },
-  list: {
-    setups: 'Réglages',
-    notes: 'Notes',
-    changes: 'Historique',
-    tracks: 'Circuits',
-    karts: 'Karts',
-    runs: 'Roulages',
-  },
   restore: {
     title: 'Restaurer cette sauvegarde ?',
     made: 'Faite le {{when}}',
-    inBackup: 'Fichier',
-    here: 'Ici',
-    after: 'Après',
-    row: '{{list}} : {{inBackup}} dans la sauvegarde, {{here}} ici, {{after}} ensuite',
     mode: 'Que faire des données présentes',
     merge: 'Fusionner',
     replace: 'Remplacer',
-    mergeText:
-      'Ajoute ce qui manque à cet appareil et ne retire rien. Vos préférences, pièces et règles restent telles quelles. Les roulages, cibles et choix de réglage éprouvé déjà présents restent aussi, mais les roulages ajoutés peuvent enrichir une cible.',
     nothingNew: 'Tout le contenu de cette sauvegarde est déjà là.',
-    updated_one:
-      '{{count}} réglage ou kart a été modifié plus tard dans la sauvegarde et reprend cette modification.',
-    updated_other:
-      '{{count}} réglages ou karts ont été modifiés plus tard dans la sauvegarde et reprennent ces modifications.',
-    replaceText:
-      'La sauvegarde remplace tout, préférences comprises. Les données actuelles sont mises de côté, pour pouvoir y revenir.',
     confirm: { merge: 'Fusionner mes données', replace: 'Remplacer mes données', fresh: 'Restaurer' },
   },
   refusal: {
@@ -60,8 +40,6 @@ export const data = {
     missingValue: '{{list}}, entrée {{position}} : il manque « {{field}} ».',
     duplicate: '{{list}}, entrée {{position}} : elle a le même identifiant qu’une entrée précédente.',
     brokenLink: '{{list}}, entrée {{position}} : « {{field}} » désigne un élément absent de la sauvegarde.',
-    secondReference:
-      '{{list}}, entrée {{position}} : c’est une seconde référence, et il ne peut y en avoir qu’une.',
   },
   newer: {
     title: 'Mettez Carb Tuner à jour',

@@ -24,4 +24,11 @@ export const preferences = {
   defaultEngine: 'Moteur par défaut',
   referenceEngine: 'Comme la référence',
   privacy: 'Tout reste sur cet appareil. L’appli ne collecte rien et n’utilise pas le réseau.',
+  useLaw: 'Passer à {{law}}',
+  lawWarning: {
+    classic:
+      'Toutes les réponses changent. Dans un air chaud ou peu dense, cette loi donne des gicleurs plus petits, au risque de serrer un moteur.',
+    venturi:
+      'Toutes les réponses changent. Dans un air froid ou dense, cette loi donne des gicleurs plus petits que l’actuelle.',
+  },
 };

@@ -37,4 +37,6 @@ export const actions = {
   leaner: 'Più magro di prima:',
   richer: 'Più grasso di prima:',
   moved: { mainJet: '{{name}}: {{from}} → {{to}}', clip: '{{name}}: tacca {{from}} → {{to}}' },
+  recent: 'Azioni recenti',
+  noneYet: 'Ciò che cambi resta elencato qui finché non chiudi l’app, e ogni passo si può annullare.',
 };

@@ -12,32 +12,13 @@ export const data = {
       'Questo browser non garantisce di conservare i tuoi dati e può cancellarli se manca spazio. Installa l’app nella schermata Home e fai spesso il backup.',
     setAside: 'Torna ai dati del {{when}}',
   },
-  list: {
-    setups: 'Setup',
-    notes: 'Note',
-    changes: 'Modifiche',
-    tracks: 'Piste',
-    karts: 'Kart',
-    runs: 'Turni',
-  },
   restore: {
     title: 'Ripristinare questo backup?',
     made: 'Fatto il {{when}}',
-    inBackup: 'Backup',
-    here: 'Ora',
-    after: 'Dopo',
-    row: '{{list}}: {{inBackup}} nel backup, {{here}} qui ora, {{after}} dopo',
     mode: 'Cosa fare dei dati presenti',
     merge: 'Unisci',
     replace: 'Sostituisci',
-    mergeText:
-      'Aggiunge ciò che manca a questo dispositivo e non toglie nulla. Preferenze, pezzi e regole restano come sono. Turni, obiettivi e scelte del setup collaudato già presenti restano, ma i turni aggiunti possono ingrassare un obiettivo.',
     nothingNew: 'Tutto il contenuto di questo backup è già qui.',
-    updated_one: '{{count}} setup o kart è stato modificato più tardi nel backup e prende quella modifica.',
-    updated_other:
-      '{{count}} setup o kart sono stati modificati più tardi nel backup e prendono quelle modifiche.',
-    replaceText:
-      'Il backup sostituisce tutto, preferenze comprese. I dati attuali vengono messi da parte, così puoi tornare indietro.',
     confirm: { merge: 'Unisci ai miei dati', replace: 'Sostituisci i miei dati', fresh: 'Ripristina' },
   },
   refusal: {
@@ -57,7 +38,6 @@ export const data = {
     missingValue: '{{list}}, voce {{position}}: manca «{{field}}».',
     duplicate: '{{list}}, voce {{position}}: ha lo stesso id di una voce precedente.',
     brokenLink: '{{list}}, voce {{position}}: «{{field}}» indica qualcosa che non è nel backup.',
-    secondReference: '{{list}}, voce {{position}}: è un secondo riferimento, e può essercene uno solo.',
   },
   newer: {
     title: 'Aggiorna Carb Tuner',

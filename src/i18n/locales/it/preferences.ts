@@ -24,4 +24,11 @@ export const preferences = {
   defaultEngine: 'Motore predefinito',
   referenceEngine: 'Come il riferimento',
   privacy: 'Tutto resta su questo dispositivo. L’app non raccoglie nulla e non usa la rete.',
+  useLaw: 'Passa a {{law}}',
+  lawWarning: {
+    classic:
+      'Cambiano tutte le risposte. Con aria calda o rarefatta questa legge dà getti più piccoli, che possono far grippare un motore.',
+    venturi:
+      'Cambiano tutte le risposte. Con aria fredda o densa questa legge dà getti più piccoli di quella attuale.',
+  },
 };

@@ -36,4 +36,6 @@ export const actions = {
   leaner: 'Mais pobre do que antes:',
   richer: 'Mais rico do que antes:',
   moved: { mainJet: '{{name}}: {{from}} → {{to}}', clip: '{{name}}: trava {{from}} → {{to}}' },
+  recent: 'Ações recentes',
+  noneYet: 'O que você mudar fica listado aqui até fechar o app, e cada passo pode ser desfeito.',
 };

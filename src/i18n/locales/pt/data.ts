@@ -12,32 +12,13 @@ export const data = {
       'Este navegador não garante manter os seus dados e pode apagá-los se faltar espaço. Instale o app na tela inicial e faça backups frequentes.',
     setAside: 'Voltar aos dados de {{when}}',
   },
-  list: {
-    setups: 'Acertos',
-    notes: 'Notas',
-    changes: 'Histórico',
-    tracks: 'Pistas',
-    karts: 'Karts',
-    runs: 'Saídas',
-  },
   restore: {
     title: 'Restaurar este backup?',
     made: 'Feito em {{when}}',
-    inBackup: 'Backup',
-    here: 'Agora',
-    after: 'Depois',
-    row: '{{list}}: {{inBackup}} no backup, {{here}} aqui agora, {{after}} depois',
     mode: 'O que fazer com os dados atuais',
     merge: 'Juntar',
     replace: 'Substituir',
-    mergeText:
-      'Adiciona o que falta neste dispositivo e não remove nada. As suas preferências, peças e regras ficam como estão. As saídas, os alvos e a escolha do acerto comprovado que já estão aqui também ficam, mas as saídas adicionadas podem enriquecer um alvo.',
     nothingNew: 'Tudo o que há neste backup já está aqui.',
-    updated_one: '{{count}} acerto ou kart foi alterado mais tarde no backup e recebe essa alteração.',
-    updated_other:
-      '{{count}} acertos ou karts foram alterados mais tarde no backup e recebem essas alterações.',
-    replaceText:
-      'O backup substitui tudo, incluindo as preferências. Os dados atuais ficam de reserva, para poder voltar atrás.',
     confirm: { merge: 'Juntar aos meus dados', replace: 'Substituir os meus dados', fresh: 'Restaurar' },
   },
   refusal: {
@@ -58,7 +39,6 @@ export const data = {
     missingValue: '{{list}}, item {{position}}: falta “{{field}}”.',
     duplicate: '{{list}}, item {{position}}: tem o mesmo id de um item anterior.',
     brokenLink: '{{list}}, item {{position}}: “{{field}}” indica algo que não está no backup.',
-    secondReference: '{{list}}, item {{position}}: é uma segunda referência, e só pode haver uma.',
   },
   newer: {
     title: 'Atualize o Carb Tuner',

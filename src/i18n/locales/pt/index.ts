@@ -12,6 +12,7 @@ export { guide } from './guide';
 export { home } from './home';
 export { input } from './input';
 export { logbook } from './logbook';
+export { merge } from './merge';
 export { mixture } from './mixture';
 export { notSure } from './notSure';
 export { parts } from './parts';

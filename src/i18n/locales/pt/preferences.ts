@@ -24,4 +24,10 @@ export const preferences = {
   defaultEngine: 'Motor padrão',
   referenceEngine: 'Como a referência',
   privacy: 'Tudo fica neste dispositivo. O app não recolhe nada e não usa a rede.',
+  useLaw: 'Mudar para {{law}}',
+  lawWarning: {
+    classic:
+      'Todas as respostas mudam. Com ar quente ou rarefeito, esta lei dá giclês menores, que podem travar um motor.',
+    venturi: 'Todas as respostas mudam. Com ar frio ou denso, esta lei dá giclês menores do que a atual.',
+  },
 };
