@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native/pure';
 import fc from 'fast-check';
 import { BackHandler, Linking, Text } from 'react-native';
 import { Navigation } from 'react-native-navigation';
@@ -18,19 +18,56 @@ const settled = (action) =>
     await new Promise(setImmediate);
   });
 
-test('the native side follows any burst of calls, Back, swipes and links', async () => {
+function launch() {
   const onBack = jest.spyOn(BackHandler, 'addEventListener');
-  Linking.getInitialURL = async () => 'carbtuner://parts';
+  Linking.getInitialURL = async () => null;
   mockNativeComponents();
+  const onLaunch = jest.spyOn(Navigation.events(), 'registerAppLaunchedListener');
   const onFrame = jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation((draw) => draw());
   const app = render(
     <ApplicationMock entryPoint={() => driver.start(views, Promise.resolve(), () => 'today')} />,
   );
-  const shown = () => app.getAllByTestId('screen').map((screen) => screen.props.children);
-  const pressBack = onBack.mock.calls[0][1];
-  const follow = Linking.addEventListener.mock.calls[0][1];
+  return {
+    onFrame,
+    shown: () => app.getAllByTestId('screen').map((screen) => screen.props.children),
+    pressBack: onBack.mock.calls[0][1],
+    follow: Linking.addEventListener.mock.calls[0][1],
+    remakeActivity: onLaunch.mock.calls[0][0],
+  };
+}
 
+// The library's mock, like a process, can be started only once.
+let phone: ReturnType<typeof launch>;
+beforeAll(async () => {
+  phone = launch();
   await settled(() => {});
+}, 60_000);
+
+// NavigationModule.handle drops a command while there is no activity or it is finishing, and never settles it.
+test('a command that died with its activity does not hold up the next activity', async () => {
+  const { shown, remakeActivity, onFrame } = phone;
+  jest.spyOn(Navigation, 'push').mockImplementationOnce(() => new Promise(() => {}));
+  await settled(() => navigator.open('parts', {}));
+  expect(shown()).toEqual(['today']);
+  await settled(remakeActivity);
+  expect(shown()).toEqual(['today', 'parts']);
+
+  // No frames come without an activity, so this modal is still waiting for its own when the next one starts.
+  onFrame.mockImplementationOnce(() => {});
+  await settled(() => navigator.open('wizard', {}));
+  const lateFrame = onFrame.mock.lastCall[0];
+  await settled(remakeActivity);
+  await settled(lateFrame);
+  expect(shown()).toEqual(['today', 'parts', 'wizard']);
+
+  await settled(navigator.home);
+  expect(shown()).toEqual(['today']);
+}, 60_000);
+
+test('the native side follows any burst of calls, Back, swipes and links', async () => {
+  const { shown, pressBack, follow, onFrame } = phone;
+  Linking.getInitialURL = async () => 'carbtuner://parts';
+  await settled(phone.remakeActivity);
   expect(shown()).toEqual(['today', 'parts']);
 
   await settled(() => Navigation.pop(topOf(stack.getState()).id));

@@ -22,7 +22,10 @@ const FRAME = 'Frame';
 
 /** What the native side shows. Empty while it has no root. */
 let shown: readonly Entry[] = [];
-let commands = Promise.resolve();
+
+/** Each activity has its own, since Android never answers a command that was sent to one that is gone. */
+type Queue = { last: Promise<void> };
+let queue: Queue | undefined;
 
 const isSheet = (entry: Entry) => PRESENTATION[entry.route.name] === 'sheet';
 
@@ -65,7 +68,8 @@ function sheetOf(entry: Entry): Layout {
 const menusGone = () => new Promise(requestAnimationFrame);
 
 /** Sends one command towards the wanted stack. False when there is nothing to do. */
-async function step(): Promise<boolean> {
+async function step(own: Queue): Promise<boolean> {
+  if (own !== queue) return false;
   const wanted = screensOf(stack.getState());
   const kept = countKept(shown, wanted);
   const leavingModal = shown
@@ -78,7 +82,7 @@ async function step(): Promise<boolean> {
   if (leavingModal) {
     shown = shown.slice(0, shown.indexOf(leavingModal));
     await menusGone();
-    await Navigation.dismissModal(leavingModal.id);
+    if (own === queue) await Navigation.dismissModal(leavingModal.id);
   } else if (kept < shown.length) {
     shown = shown.slice(0, kept);
     await Navigation.popTo(topOf(shown).id);
@@ -87,7 +91,7 @@ async function step(): Promise<boolean> {
     if (next.id === ROOT) await Navigation.setRoot({ root: stackOf(next) });
     else if (isModal(next, below)) {
       await menusGone();
-      await Navigation.showModal(isSheet(next) ? sheetOf(next) : stackOf(next));
+      if (own === queue) await Navigation.showModal(isSheet(next) ? sheetOf(next) : stackOf(next));
     } else await Navigation.push(below.id, { component: component(next) });
   } else {
     return false;
@@ -97,8 +101,10 @@ async function step(): Promise<boolean> {
 
 /** One command at a time: iOS drops a transition that starts during another. */
 function catchUp(): void {
-  commands = commands
-    .then(step)
+  const own = queue;
+  if (!own) return;
+  own.last = own.last
+    .then(() => step(own))
     .then((moved) => (moved ? catchUp() : undefined))
     .catch((error) => console.error('Navigation failed', error));
 }
@@ -120,16 +126,16 @@ export const driver: NavigationDriver = {
     });
 
     // Android sends this again whenever it has rebuilt the activity under a running app.
-    let stopFollowing: (() => void) | undefined;
     Navigation.events().registerAppLaunchedListener(async () => {
+      queue = undefined;
       const [url] = await Promise.all([Linking.getInitialURL(), ready]);
       shown = [];
+      queue = { last: Promise.resolve() };
       openOn(openingTab());
       openLink(url);
-      stopFollowing?.();
-      stopFollowing = stack.subscribe(catchUp);
       catchUp();
     });
+    stack.subscribe(catchUp);
 
     // The swipe from the edge on iOS is the one way to close a screen that does not pass through the stack.
     Navigation.events().registerScreenPoppedListener(({ componentId }) => {
