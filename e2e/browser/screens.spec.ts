@@ -1,9 +1,18 @@
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import { expect } from '@playwright/test';
 import { LANGUAGES } from '../../src/core/records/preferences';
 import { axeFaults } from '../driver/axeFaults';
 import { test } from '../driver/browserTest';
 import { layoutFaults } from '../driver/layoutFaults';
-import { TOURS } from '../steps/tour';
+
+/** Whatever a file in the folder exports is a walk. `tour.ts` holds what they share. */
+const TOURS = readdirSync('e2e/steps/tour')
+  .map((file) => basename(file, '.ts'))
+  .filter((area) => area !== 'tour')
+  .flatMap((area) =>
+    Object.entries(require(`../steps/tour/${area}`)).map(([walk, tour]) => ({ area, walk, tour })),
+  );
 
 /** `SHOTS=<folder>` also saves a picture of each screen, and of each further screenful of it. */
 const SHOTS = process.env.SHOTS;
@@ -45,8 +54,8 @@ for (const { name, width, height, locale, colorScheme, axe, fontPx } of SETTINGS
   test.describe(name, () => {
     test.use({ viewport: { width, height }, locale, colorScheme });
 
-    for (const [walk, tour] of Object.entries(TOURS)) {
-      test(`${walk}: nothing is split or cut off${axe ? ', and axe finds nothing' : ''}`, async ({
+    for (const { area, walk, tour } of TOURS) {
+      test(`tour/${area}, ${walk}: nothing is split or cut off${axe ? ', and axe finds nothing' : ''}`, async ({
         app,
         page,
       }) => {
