@@ -1,14 +1,23 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { PRESENTATION, type Route } from '../core/routes';
-import { useDatabaseStatus } from '../state/status';
+import { useDatabaseStatus } from '../state/database/status';
 import { OnTop } from '../ui/onTop';
+import { TapGuard } from '../ui/TapGuard';
 import { Crashed } from './Crashed';
 import { NotReady } from './NotReady';
 import { RouteScreen } from './RouteScreen';
 import { Tabs } from './Tabs';
 
+type Props = { route: Route; isTop: boolean };
+
 /** One open route: its screen, or the reason why no screen can be shown. */
-export function Frame({ route, isTop }: { route: Route; isTop: boolean }) {
+export const Frame = (props: Props) => (
+  <TapGuard>
+    <Content {...props} />
+  </TapGuard>
+);
+
+function Content({ route, isTop }: Props) {
   const status = useDatabaseStatus();
   if (status.state !== 'ready') return isTop ? <NotReady status={status} /> : null;
   const isTab = PRESENTATION[route.name] === 'tab';

@@ -32,6 +32,7 @@ const Key = memoControl(function Key({ label, icon, ...tap }: KeyProps) {
   return (
     <Tap
       {...tap}
+      repeats
       aria-label={label}
       style={[styles.key, isSign && styles.signKey, tap.disabled && styles.spent]}
     >

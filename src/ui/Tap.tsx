@@ -1,14 +1,17 @@
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { isSecondTap, noteFirstTap } from './doubleTap';
 
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
+  /** For a stepper's or a keypad's key, on which quick taps all count. */
+  repeats?: boolean;
 };
 
 type KeyEvent = { nativeEvent: { key: string }; preventDefault(): void };
 
-/** The base of everything that can be pressed: it shows the press, and answers the keyboard. */
-export function Tap({ style, role = 'button', onPress, ...rest }: Props) {
+/** The base of everything that can be pressed: it shows the press, answers the keyboard, and takes a double tap as one. */
+export function Tap({ style, role = 'button', onPress, repeats, ...rest }: Props) {
   // A browser presses only buttons with the space bar, yet that is the key for a radio, switch or checkbox.
   const keys = role !== 'button' && {
     onKeyDown(event: KeyEvent) {
@@ -22,7 +25,11 @@ export function Tap({ style, role = 'button', onPress, ...rest }: Props) {
       {...rest}
       {...keys}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (isSecondTap(event)) return;
+        if (!repeats) noteFirstTap(event);
+        onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

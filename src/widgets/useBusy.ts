@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-/** Runs one piece of work at a time, so that a double tap saves once. */
+/** Runs one piece of work at a time, however long it takes. */
 export function useBusy(): [busy: boolean, run: (work: () => Promise<unknown>) => Promise<void>] {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
