@@ -8,7 +8,7 @@ declare global {
 }
 
 /** Runs in the page. */
-function describePage(): Shown {
+export function describePage(): Shown {
   globalThis.shownElements = [];
   function describe(element: Element): Shown {
     const is = (name: string) => element.getAttribute(`aria-${name}`) === 'true';

@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { jest } from '@jest/globals';
 import type { Device, Shown } from './app';
-import { mockNativeModules, type Phone } from './phoneModules';
+import type { Phone } from './phone/phone';
+import { mockNativeModules } from './phoneModules';
 
 type Library = typeof import('@testing-library/react-native/pure');
 type Instance = ReturnType<ReturnType<Library['render']>['getByTestId']>;
@@ -62,9 +63,16 @@ function launch(phone: Phone, link?: string) {
   };
 }
 
-export async function openPhone(): Promise<Device & { close(): Promise<void> }> {
+export async function openPhone(state: Partial<Phone> = {}): Promise<Device & { close(): Promise<void> }> {
   const dataFolder = mkdtempSync(join(tmpdir(), 'carb-tuner-'));
-  const phone: Phone = { dataFolder, position: 'denied', offline: false, picked: null };
+  const phone: Phone = {
+    system: 'ios',
+    dataFolder,
+    position: 'denied',
+    offline: false,
+    picked: null,
+    ...state,
+  };
   const realNow = Date.now;
   const laidOut = new WeakSet<Instance>();
   let running = launch(phone);

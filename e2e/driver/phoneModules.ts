@@ -1,27 +1,18 @@
 import { jest } from '@jest/globals';
-import type { Position } from '../../src/core/ports/device';
-import type { SavedFile, TestFile } from './app';
 import { nativeBleManager } from './bluetooth/bleManager';
-import type { Paddock } from './bluetooth/paddock';
+import { mockDocumentPicker } from './phone/documentPicker';
+import { mockFileSystem } from './phone/fileSystem';
+import { mockGeolocation } from './phone/geolocation';
+import type { Phone } from './phone/phone';
+import { mockSafeArea } from './phone/safeArea';
+import { mockShareSheet } from './phone/shareSheet';
 
-/** The phone around the app. It outlasts a restart. */
-export type Phone = {
-  dataFolder: string;
-  position: Position | 'denied';
-  offline: boolean;
-  picked: TestFile | null;
-  paddock?: Paddock;
-  saved?: SavedFile;
-  shared?: string;
-};
-
-/** Stands in for each package that has native code, as its types describe it, for one run of the app. */
+/** Stands in for each package that has native code, as its source behaves, for one run of the app. */
 export function mockNativeModules(phone: Phone, launchUrl: string | null) {
   const onNetwork = new Set<() => void>();
   const onUrl = new Set<(event: { url: string }) => void>();
   const onBack = new Set<() => boolean>();
   const databases = new Set<{ close(): void }>();
-  const written = new Map<string, string>();
   const listen = <Listener>(listeners: Set<Listener>, listener: Listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
@@ -34,15 +25,6 @@ export function mockNativeModules(phone: Phone, launchUrl: string | null) {
       const database = sqlite.open({ ...options, location: phone.dataFolder });
       databases.add(database);
       return database;
-    },
-  }));
-
-  jest.doMock('@react-native-community/geolocation', () => ({
-    setRNConfiguration() {},
-    getCurrentPosition(found: (fix: object) => void, failed: (error: object) => void) {
-      if (phone.position === 'denied') return failed({ code: 1 });
-      const { lat, lon, altitudeM } = phone.position;
-      found({ coords: { latitude: lat, longitude: lon, altitude: altitudeM } });
     },
   }));
 
@@ -59,48 +41,18 @@ export function mockNativeModules(phone: Phone, launchUrl: string | null) {
     },
   }));
 
-  jest.doMock('@react-native-documents/picker', () => ({
-    errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
-    isErrorWithCode: (error: object) => 'code' in error,
-    async saveDocuments({ sourceUris, fileName }: { sourceUris: string[]; fileName: string }) {
-      phone.saved = { name: fileName, text: written.get(decodeURI(sourceUris[0] ?? '')) ?? '' };
-      return [{ error: null }];
-    },
-    async pick() {
-      if (!phone.picked) throw Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
-      const { name, content } = phone.picked;
-      return [{ uri: 'content://picked', name, size: Buffer.byteLength(content) }];
-    },
-  }));
-
-  jest.doMock('@dr.pogodin/react-native-fs', () => ({
-    CachesDirectoryPath: '/caches',
-    readFile: async (_: string, encoding: BufferEncoding) =>
-      Buffer.from(phone.picked?.content ?? '').toString(encoding),
-    writeFile: async (path: string, text: string) => void written.set(`file://${path}`, text),
-  }));
-
-  jest.doMock('react-native-share', () => ({
-    async open({ url }: { url: string }) {
-      const text = written.get(decodeURI(url));
-      if (text === undefined) throw new Error(`No file at ${url}`);
-      phone.saved = { name: decodeURI(url).replace(/.*\//, ''), text };
-      return { success: true };
-    },
-  }));
+  const disk = mockFileSystem();
+  mockDocumentPicker(phone, disk);
+  mockShareSheet(phone, disk);
+  mockSafeArea(phone);
+  const askedForLocation = mockGeolocation(phone);
 
   jest.doMock('react-native-localize', () => ({
     getLocales: () => [{ languageCode: 'en', countryCode: 'GB', languageTag: 'en-GB', isRTL: false }],
   }));
 
-  const insets = { top: 47, right: 0, bottom: 34, left: 0 };
-  jest.doMock('react-native-safe-area-context', () => ({
-    SafeAreaProvider: ({ children }: { children: unknown }) => children,
-    SafeAreaInsetsContext: require('react').createContext(insets),
-    useSafeAreaInsets: () => insets,
-  }));
-
-  const { BackHandler, Dimensions, Linking, NativeModules, Share } = require('react-native');
+  const { BackHandler, Dimensions, Linking, NativeModules, Platform, Share } = require('react-native');
+  Platform.OS = phone.system;
   NativeModules.BleManager = nativeBleManager(() => phone.paddock ?? { nearby: [], bluetooth: 'on' });
   const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
@@ -112,5 +64,5 @@ export function mockNativeModules(phone: Phone, launchUrl: string | null) {
     return { action: 'sharedAction' };
   };
 
-  return { onNetwork, onUrl, onBack, databases };
+  return { onNetwork, onUrl, onBack, databases, askedForLocation };
 }
