@@ -40,6 +40,8 @@ export type Model = {
   presets: Record<PresetId, Preset>;
   needles: ReadonlyMap<string, Needle>;
   stock: Record<Family, Stock>;
+  /** How many there are of each main jet that has been counted, fitted ones included. */
+  jetCounts: Record<Family, ReadonlyMap<number, number>>;
   rules: Rules;
   /** The team's own allowance for rain, in jet sizes. */
   wetJets: number;

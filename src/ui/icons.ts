@@ -1,6 +1,8 @@
 // One import an icon: Metro would bundle the whole set from the index.
 
+import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Check from 'lucide-react-native/icons/check';
@@ -14,15 +16,19 @@ import Copy from 'lucide-react-native/icons/copy';
 import Diff from 'lucide-react-native/icons/diff';
 import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Engine from 'lucide-react-native/icons/engine';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Fuel from 'lucide-react-native/icons/fuel';
 import Gauge from 'lucide-react-native/icons/gauge';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Info from 'lucide-react-native/icons/info';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Merge from 'lucide-react-native/icons/merge';
 import Minus from 'lucide-react-native/icons/minus';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -58,13 +64,16 @@ export const ICONS = {
   download: Download,
   duplicate: Copy,
   edit: Pencil,
+  engine: Engine,
   expand: ChevronDown,
   filter: ListFilter,
+  fuel: Fuel,
   garage: Warehouse,
   guide: Stethoscope,
   help: CircleQuestionMark,
   hide: EyeOff,
   info: Info,
+  join: Merge,
   location: LocateFixed,
   logbook: NotebookText,
   more: EllipsisVertical,
@@ -72,9 +81,11 @@ export const ICONS = {
   offline: WifiOff,
   parts: Wrench,
   paste: ClipboardPaste,
+  premix: FlaskConical,
   recommend: Gauge,
   reference: Star,
   remove: Trash,
+  retire: Archive,
   search: Search,
   settings: Settings,
   share: Share2,
@@ -82,6 +93,7 @@ export const ICONS = {
   sign: Diff,
   simulation: ChartSpline,
   subtract: Minus,
+  swap: ArrowLeftRight,
   track: MapPin,
   undo: Undo2,
   upload: Upload,

@@ -10,6 +10,7 @@ export const QUANTITY_RANGES = {
   densityAltitudeM: { min: -2300, max: 6800 },
   vapourPressureHpa: { min: 0, max: 125 },
   distanceKm: { min: 0, max: 20_040 },
+  petrolL: { min: 0.1, max: 250 },
 } as const;
 
 export type Quantity = keyof typeof QUANTITY_RANGES;
@@ -46,6 +47,7 @@ const SHOWN: Record<Quantity, Record<UnitSystem, ShownUnit>> = {
   fuelDensity: either(shown('gPerMl', 3, 0.005)),
   oilPercent: either(shown('percent', 2, 0.25)),
   ethanolPercent: either(shown('percent', 1, 5)),
+  petrolL: either(shown('litre', 2, 1), shown('gallon', 2, 0.5)),
   mainJet: count,
   idleJet: count,
   clip: count,

@@ -44,6 +44,10 @@ export const UNITS = {
   gPerL: scaled('g/l', 0.001),
   lbPerGal: scaled('lb/gal', 0.1198264),
   gram: scaled('g'),
+  litre: scaled('l'),
+  gallon: scaled('US gal', 3.785412),
+  millilitre: scaled('ml'),
+  fluidOunce: scaled('US fl oz', 29.57353),
   second: scaled('s'),
   rpm: scaled('rpm'),
   /** Parts of petrol to one of oil, as in 50:1. */

@@ -8,6 +8,7 @@ export const terms = {
     fuelDensity: 'Kraftstoffdichte',
     oilPercent: 'Öl',
     ethanolPercent: 'Ethanol',
+    petrolL: 'Benzin',
     mainJet: 'Hauptdüse',
     idleJet: 'Leerlaufdüse',
     needle: 'Nadel',

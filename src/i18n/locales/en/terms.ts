@@ -9,6 +9,7 @@ export const terms = {
     fuelDensity: 'Fuel density',
     oilPercent: 'Oil',
     ethanolPercent: 'Ethanol',
+    petrolL: 'Petrol',
     mainJet: 'Main jet',
     idleJet: 'Idle jet',
     needle: 'Needle',

@@ -8,6 +8,7 @@ export const terms = {
     fuelDensity: 'Densidad del combustible',
     oilPercent: 'Aceite',
     ethanolPercent: 'Etanol',
+    petrolL: 'Gasolina',
     mainJet: 'Chiclé de alta',
     idleJet: 'Chiclé de baja',
     needle: 'Aguja',

@@ -8,6 +8,7 @@ export const terms = {
     fuelDensity: 'Densité du carburant',
     oilPercent: 'Huile',
     ethanolPercent: 'Éthanol',
+    petrolL: 'Essence',
     mainJet: 'Gicleur principal',
     idleJet: 'Gicleur de ralenti',
     needle: 'Aiguille',

@@ -8,6 +8,7 @@ export const terms = {
     fuelDensity: 'Densità benzina',
     oilPercent: 'Olio',
     ethanolPercent: 'Etanolo',
+    petrolL: 'Benzina',
     mainJet: 'Getto del massimo',
     idleJet: 'Getto del minimo',
     needle: 'Spillo',

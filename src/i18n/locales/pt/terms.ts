@@ -8,6 +8,7 @@ export const terms = {
     fuelDensity: 'Densidade do combustível',
     oilPercent: 'Óleo',
     ethanolPercent: 'Etanol',
+    petrolL: 'Gasolina',
     mainJet: 'Giclê de alta',
     idleJet: 'Giclê de baixa',
     needle: 'Agulha',
