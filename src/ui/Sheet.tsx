@@ -1,10 +1,12 @@
 import { type ReactNode, use } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { OnTop } from './onTop';
 import { Scroller } from './Scroller';
+import { Tap } from './Tap';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { RADIUS, SPACE, themedStyles, useWide } from './theme';
 
@@ -38,7 +40,8 @@ export function SheetFrame({
     <AboveKeyboard
       style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top + (wide ? SPACE.xl : SPACE.s) }]}
     >
-      <Pressable
+      <Tap
+        role="none"
         aria-hidden
         accessible={false}
         tabIndex={-1}
@@ -81,7 +84,9 @@ export function Sheet(props: SheetProps) {
     >
       {/* On Android a Modal is a window of its own, which unlike the screen reaches under the navigation bar. */}
       <SafeAreaProvider>
-        <SheetFrame {...props} />
+        <TapGuard>
+          <SheetFrame {...props} />
+        </TapGuard>
       </SafeAreaProvider>
     </Modal>
   );
