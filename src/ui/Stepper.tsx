@@ -8,25 +8,35 @@ import { memoControl } from './memoControl';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { useScaledText } from './textScale';
-import { CONTROL, FONTS, RADIUS, SPACE, themedStyles } from './theme';
+import { COMPACT_CONTROL, CONTROL, FONTS, RADIUS, SPACE, themedStyles } from './theme';
 
 /** A key beside the number. Without `onPress` it is disabled. */
 export type StepperKey = { label: string; onPress?: () => void };
 
-type Props = FieldProps &
+type Keys = {
+  down?: StepperKey;
+  up?: StepperKey;
+  /** For number pads that have no minus key. */
+  sign?: StepperKey;
+  testID?: string;
+};
+
+type Figure = { label: string; text: string; unit?: string };
+
+export type NumberProps = Keys &
+  Figure &
   Pick<TextInputProps, 'inputMode' | 'onBlur' | 'onFocus' | 'autoFocus'> & {
-    text: string;
     onChangeText: (text: string) => void;
-    unit?: string;
-    down?: StepperKey;
-    up?: StepperKey;
-    /** For number pads that have no minus key. */
-    sign?: StepperKey;
   };
 
-type KeyProps = Required<StepperKey> & { icon: IconName; disabled: boolean; testID?: string };
+type KeyProps = Required<StepperKey> & {
+  icon: IconName;
+  disabled: boolean;
+  narrow?: boolean;
+  testID?: string;
+};
 
-const Key = memoControl(function Key({ label, icon, ...tap }: KeyProps) {
+const Key = memoControl(function Key({ label, icon, narrow, ...tap }: KeyProps) {
   const styles = useStyles();
   const isSign = icon === 'sign';
   return (
@@ -34,50 +44,85 @@ const Key = memoControl(function Key({ label, icon, ...tap }: KeyProps) {
       {...tap}
       repeats
       aria-label={label}
-      style={[styles.key, isSign && styles.signKey, tap.disabled && styles.spent]}
+      style={[
+        styles.key,
+        (narrow || isSign) && styles.narrow,
+        isSign && styles.signKey,
+        tap.disabled && styles.spent,
+      ]}
     >
       <Icon name={icon} size={isSign ? 18 : 24} />
     </Tap>
   );
 });
 
-/** A number that can be typed or stepped. Its keys' test ids are `<testID>-down`, `-up` and `-sign`. */
-export function Stepper({ label, hint, error, aside, testID, text, unit, down, up, sign, ...input }: Props) {
-  const styles = useStyles();
+/** The keys beside a number. Their test ids are `<testID>-down`, `-up` and `-sign`. */
+export function StepperKeys({ down, up, sign, narrow, testID }: Keys & { narrow?: boolean }) {
   const key = (action: StepperKey | undefined, icon: IconName, id: string) =>
     action && (
       <Key
         label={action.label}
         icon={icon}
+        narrow={narrow}
         disabled={!action.onPress}
         onPress={() => action.onPress?.()}
         testID={testID && `${testID}-${id}`}
       />
     );
   return (
+    <>
+      {key(sign, 'sign', 'sign')}
+      {key(down, 'subtract', 'down')}
+      {key(up, 'add', 'up')}
+    </>
+  );
+}
+
+export function NumberInput({
+  label,
+  text,
+  unit,
+  invalid,
+  style,
+  ...input
+}: Figure & TextInputProps & { invalid: boolean }) {
+  return (
+    <TextInput
+      {...input}
+      value={text}
+      aria-label={unit ? `${label} (${unit})` : label}
+      aria-invalid={invalid}
+      autoComplete="off"
+      inputAccessoryViewButtonLabel={use(DoneLabel)}
+      autoCorrect={false}
+      selectTextOnFocus
+      maxLength={24}
+      {...useScaledText([useStyles().input, style], 1.2)}
+    />
+  );
+}
+
+/** The style of the box around a number and its keys. */
+export function useFrame(invalid: boolean) {
+  const styles = useStyles();
+  return [styles.frame, invalid && styles.invalid];
+}
+
+/** A number that can be typed or stepped. */
+export function Stepper({ hint, error, aside, down, up, sign, ...input }: FieldProps & NumberProps) {
+  const styles = useStyles();
+  const { label, unit, testID } = input;
+  const invalid = Boolean(error);
+  return (
     <Field label={label} hint={hint} error={error} aside={aside} testID={testID}>
-      <View style={[styles.frame, Boolean(error) && styles.invalid]}>
-        <TextInput
-          {...input}
-          value={text}
-          testID={testID}
-          aria-label={unit ? `${label} (${unit})` : label}
-          aria-invalid={Boolean(error)}
-          autoComplete="off"
-          inputAccessoryViewButtonLabel={use(DoneLabel)}
-          autoCorrect={false}
-          selectTextOnFocus
-          maxLength={24}
-          {...useScaledText(styles.input, 1.2)}
-        />
+      <View style={useFrame(invalid)}>
+        <NumberInput {...input} invalid={invalid} />
         {unit ? (
           <Text tone="quiet" aria-hidden maxScale={1.2} style={styles.unit}>
             {unit}
           </Text>
         ) : null}
-        {key(sign, 'sign', 'sign')}
-        {key(down, 'subtract', 'down')}
-        {key(up, 'add', 'up')}
+        <StepperKeys down={down} up={up} sign={sign} testID={testID} />
       </View>
     </Field>
   );
@@ -115,6 +160,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.sunken,
     outlineOffset: -3,
   },
-  signKey: { width: 44, backgroundColor: colours.panel, borderColor: colours.hairline },
+  narrow: { width: COMPACT_CONTROL },
+  signKey: { backgroundColor: colours.panel, borderColor: colours.hairline },
   spent: { opacity: 0.35 },
 }));

@@ -8,5 +8,6 @@ export function indexStations(snapshot: unknown, imported: readonly Observation[
   const bundled = v.safeParse(ObservationsSchema, snapshot, { abortEarly: true });
   const all = [...(bundled.success ? bundled.output : []), ...imported];
   const real = all.filter(({ sample }) => !sample);
-  return nearestAmong(newestPerStation(real.length > 0 ? real : all));
+  const stations = newestPerStation(real.length > 0 ? real : all);
+  return { stations, search: nearestAmong(stations) };
 }

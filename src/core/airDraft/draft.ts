@@ -1,22 +1,13 @@
 import * as v from 'valibot';
-import { relativeFromDensity } from '../air/density';
-import { dewPointFromHumidity } from '../air/humidity';
-import {
-  isSample,
-  PRESSURE_KINDS,
-  type PressureKind,
-  ProvenanceSchema,
-  type Reading,
-} from '../records/reading';
+import { IdSchema, InstantSchema, NameSchema, ranged } from '../records/ranges';
+import { ORIGINS, PRESSURE_KINDS, type PressureKind, ProvenanceSchema } from '../records/reading';
 import type { Track } from '../records/track';
-import { reportedHumidity } from '../weather/dewPoint';
-import type { Metar } from '../weather/metar';
 import { PRESSURE_KIND_MATTERS_ABOVE_M } from './pressureCheck';
 
 /** The ways to give the air, each named for the field that sets it apart, with the fields it asks for. */
 export const AIR_MODE_FIELDS = {
-  humidityPct: ['temperatureC', 'humidityPct', 'pressureHpa', 'altitudeM'],
-  dewPointC: ['temperatureC', 'dewPointC', 'pressureHpa', 'altitudeM'],
+  humidityPct: ['temperatureC', 'humidityPct', 'pressureHpa'],
+  dewPointC: ['temperatureC', 'dewPointC', 'pressureHpa'],
   relativeAirDensityPct: ['relativeAirDensityPct'],
   densityAltitudeM: ['densityAltitudeM'],
 } as const;
@@ -24,165 +15,126 @@ export type AirMode = keyof typeof AIR_MODE_FIELDS;
 export type AirField = (typeof AIR_MODE_FIELDS)[AirMode][number];
 export const AIR_MODES = ['humidityPct', 'dewPointC', 'relativeAirDensityPct', 'densityAltitudeM'] as const;
 
-const value = v.fallback(v.nullable(v.pipe(v.number(), v.finite())), null);
-const kind = v.nullable(v.picklist(PRESSURE_KINDS));
+export const isDensityField = (field: AirField) =>
+  field === 'relativeAirDensityPct' || field === 'densityAltitudeM';
+
+/** Where the air is: a track, or with no id a bare altitude. A form cannot change an altitude that it has. */
+export type AirPlace = Pick<Track, 'altitudeM' | 'pressureKind'> & { id: string | null; name: string | null };
 
 /** Metric. Null is blank. NaN is text that is no number, and is stored as blank. */
-const ValuesSchema = v.object({
-  temperatureC: value,
-  humidityPct: value,
-  dewPointC: value,
-  pressureHpa: value,
-  altitudeM: value,
-  relativeAirDensityPct: value,
-  densityAltitudeM: value,
+const value = v.fallback(v.nullable(v.pipe(v.number(), v.finite())), null);
+const origin = v.picklist(ORIGINS);
+const kind = v.picklist(PRESSURE_KINDS);
+const trackId = v.nullable(IdSchema);
+const { observedAt, caveats, stationDistanceKm } = ProvenanceSchema.entries;
+
+const EntrySchema = v.object({ value, origin, at: observedAt, caveats });
+export type Entry = v.InferOutput<typeof EntrySchema>;
+
+const KeptSchema = v.object({
+  trackId,
+  altitudeM: ranged('altitudeM'),
+  moisture: v.nullable(v.object({ dewPointC: v.number(), origin, at: InstantSchema })),
+  pressure: v.nullable(v.object({ pressureHpa: ranged('pressureHpa'), kind, origin, at: InstantSchema })),
 });
-type Values = v.InferOutput<typeof ValuesSchema>;
+export type Kept = v.InferOutput<typeof KeptSchema>;
+
+const ReportSchema = v.object({
+  name: v.nullable(NameSchema),
+  distanceKm: stationDistanceKm,
+  elevationM: value,
+  /** It is used without a question near this altitude: the station's, or where the user has said they are. */
+  holdsNearM: value,
+});
+export type Report = v.InferOutput<typeof ReportSchema>;
 
 /** The air form's whole state. */
 export const AirDraftSchema = v.object({
   mode: v.picklist(AIR_MODES),
-  values: ValuesSchema,
-  /** The kind of a typed pressure, as the user or their track gave it. */
-  pressureKind: kind,
-  /** The user stands by a pressure that looks like the other kind. */
-  confirmed: v.boolean(),
-  /** What the fields were filled from, which holds for those that have not been changed since. */
-  filled: v.nullable(
-    v.object({ values: ValuesSchema, pressureKind: kind, airDensity: value, provenance: ProvenanceSchema }),
-  ),
+  entries: v.object({
+    temperatureC: EntrySchema,
+    humidityPct: EntrySchema,
+    dewPointC: EntrySchema,
+    pressureHpa: EntrySchema,
+    relativeAirDensityPct: EntrySchema,
+    densityAltitudeM: EntrySchema,
+  }),
+  pressure: v.object({
+    /** Null leaves it to the place. */
+    kind: v.nullable(kind),
+    /** The user named the kind, as opposed to a report or a sensor. */
+    named: v.boolean(),
+    /** Beyond doubt at any altitude, as a report's is, or at the one where the user stood by it. */
+    settled: v.union([v.boolean(), v.number()]),
+  }),
+  /** An altitude belongs to the track that it was given for, or to no track. */
+  altitude: v.object({ value, trackId }),
+  /** The station of the entries that came from one. */
+  report: v.nullable(ReportSchema),
+  /** A blank humidity or pressure is taken from `kept`, or else assumed. Otherwise it is missing. */
+  assumes: v.boolean(),
+  kept: v.nullable(KeptSchema),
+  /** Set for a record's air, whose time and altitude stand. */
+  recorded: v.nullable(v.object({ observedAt })),
+  /** A stored density, which going through its figure and back would round. */
+  exactDensity: value,
+  /** Figures typed without a long pause are one reading, from when the first was begun. */
+  typing: v.nullable(v.object({ since: InstantSchema, last: InstantSchema })),
 });
 export type AirDraft = v.InferOutput<typeof AirDraftSchema>;
 
-const NO_VALUES: Values = {
-  temperatureC: null,
-  humidityPct: null,
-  dewPointC: null,
-  pressureHpa: null,
-  altitudeM: null,
-  relativeAirDensityPct: null,
-  densityAltitudeM: null,
+export const BLANK: Entry = { value: null, origin: 'typed', at: null, caveats: [] };
+
+type Start = {
+  /** Of a place that is no track. */
+  altitudeM?: number | null;
+  /** For air that is added to something past. */
+  observedAt?: string;
+  assumes?: boolean;
 };
 
-type Place = Pick<Track, 'altitudeM' | 'pressureKind'>;
-
-/** Near sea level nobody was asked for the kind, so there is no choice to carry on. */
-const chosenKind = ({ altitudeM, pressureKind }: Place) =>
-  altitudeM !== null && altitudeM > PRESSURE_KIND_MATTERS_ABOVE_M ? pressureKind : null;
-
-/**
- * Where a reading was taken. A station's kind of pressure says nothing of the team's barometer. A sea-level
- * figure at a wrong altitude gives a wrong jet, so that kind is asked again unless the team is `stillThere`.
- */
-export function placeOfReading(weather: Reading | undefined, stillThere: boolean): Place | null {
-  if (weather?.kind !== 'measured') return null;
-  const { altitudeM, source, pressureKind } = weather;
-  // The example's place is made up too. A sample station's reading is moved to the user's real altitude.
-  if (source === 'manual' && isSample(weather)) return null;
-  const holds = source === 'manual' && (stillThere || pressureKind === 'local');
-  return { altitudeM, pressureKind: holds ? pressureKind : null };
-}
-
-/** An empty form, or one with a track's altitude and pressure kind. */
-export function blankAirDraft(place?: Place | null): AirDraft {
-  const blank: AirDraft = {
-    mode: 'humidityPct',
-    values: NO_VALUES,
-    pressureKind: null,
-    confirmed: false,
-    filled: null,
-  };
-  return place ? atPlace(blank, place) : blank;
-}
-
-/** Takes a track's altitude and pressure kind, and keeps the readings. */
-export function atPlace(draft: AirDraft, place: Place): AirDraft {
-  return { ...withValue(draft, 'altitudeM', place.altitudeM), pressureKind: chosenKind(place) };
-}
-
-/** A form that resolves to exactly this weather until something in it is changed. */
-export function airDraftFrom(weather: Reading, previous = blankAirDraft()): AirDraft {
-  const provenance = v.parse(ProvenanceSchema, weather);
-  if (weather.kind === 'density') {
-    const { airDensity } = weather;
-    const relativeAirDensityPct = relativeFromDensity(airDensity);
-    const values = { ...NO_VALUES, altitudeM: previous.values.altitudeM, relativeAirDensityPct };
-    const filled = { values, pressureKind: null, airDensity, provenance };
-    return { ...previous, mode: 'relativeAirDensityPct', values, filled };
-  }
-  const { temperatureC, humidityPct, pressureHpa, altitudeM, pressureKind } = weather;
-  const values = { ...NO_VALUES, temperatureC, humidityPct, pressureHpa, altitudeM };
+export function blankAirDraft({ altitudeM = null, observedAt, assumes = false }: Start = {}): AirDraft {
   return {
     mode: 'humidityPct',
-    values,
-    pressureKind: weather.source === 'manual' ? chosenKind(weather) : previous.pressureKind,
-    confirmed: false,
-    filled: { values, pressureKind, airDensity: null, provenance },
+    entries: {
+      temperatureC: BLANK,
+      humidityPct: BLANK,
+      dewPointC: BLANK,
+      pressureHpa: BLANK,
+      relativeAirDensityPct: BLANK,
+      densityAltitudeM: BLANK,
+    },
+    pressure: { kind: null, named: false, settled: false },
+    altitude: { value: altitudeM, trackId: null },
+    report: null,
+    assumes,
+    kept: null,
+    recorded: observedAt ? { observedAt } : null,
+    exactDensity: null,
+    typing: null,
   };
 }
 
-/** Blanks what the report lacks, so that it is never mixed with earlier air. A METAR has no altitude. */
-export function withMetar(
-  draft: AirDraft,
-  metar: Metar,
-  age: Pick<Reading, 'observedAt' | 'caveats'>,
-): AirDraft {
-  const { temperatureC, humidityPct, seaLevelPressureHpa: pressureHpa } = metar;
-  const values = { ...NO_VALUES, temperatureC, humidityPct, pressureHpa, altitudeM: draft.values.altitudeM };
-  const provenance = {
-    source: 'metar',
-    stationName: metar.station,
-    stationDistanceKm: null,
-    ...age,
-  } as const;
-  const filled = { values, pressureKind: 'seaLevel', airDensity: null, provenance } as const;
-  return { ...draft, mode: 'humidityPct', values, confirmed: false, filled };
-}
-
-export function withValue(draft: AirDraft, field: AirField, next: number | null): AirDraft {
-  const confirmed = draft.confirmed && field !== 'pressureHpa' && field !== 'altitudeM';
-  return { ...draft, values: { ...draft.values, [field]: next }, confirmed };
-}
-
-/** Once the user has named its kind, a filled-in pressure counts as typed. */
-export function withPressureKind(draft: AirDraft, pressureKind: PressureKind): AirDraft {
-  if (pressureKind === pressureKindOf(draft)) return draft;
-  const filled = draft.filled && { ...draft.filled, values: { ...draft.filled.values, pressureHpa: null } };
-  return { ...draft, pressureKind, confirmed: false, filled };
-}
-
-/** Humidity and dew point say the same thing, so switching between them carries the value over. */
-export function withMode(draft: AirDraft, mode: AirMode): AirDraft {
-  const { temperatureC, humidityPct, dewPointC } = draft.values;
-  const values = { ...draft.values };
-  if (draft.mode === 'humidityPct' && mode === 'dewPointC') {
-    values.dewPointC =
-      temperatureC === null || humidityPct === null ? null : dewPointFromHumidity(temperatureC, humidityPct);
-  } else if (draft.mode === 'dewPointC' && mode === 'humidityPct') {
-    values.humidityPct = reportedHumidity(temperatureC, dewPointC);
-  }
-  return { ...draft, mode, values };
-}
-
-export const isAsFilled = ({ values, filled }: AirDraft, field: AirField) =>
-  values[field] !== null && values[field] === filled?.values[field];
+export const trackIdOf = (place: AirPlace | null) => place?.id ?? null;
 
 /** Null where the user still has to say. */
-export function pressureKindOf(draft: AirDraft): PressureKind | null {
-  const { filled, values } = draft;
-  const typed = filled?.provenance.source === 'manual';
-  if (filled && isAsFilled(draft, 'pressureHpa') && (!typed || isAsFilled(draft, 'altitudeM'))) {
-    return filled.pressureKind;
-  }
-  const nearSeaLevel = values.altitudeM !== null && values.altitudeM <= PRESSURE_KIND_MATTERS_ABOVE_M;
-  return nearSeaLevel ? 'local' : draft.pressureKind;
+export function altitudeOf({ altitude, recorded }: AirDraft, place: AirPlace | null): number | null {
+  const own = altitude.trackId === trackIdOf(place) ? altitude.value : null;
+  return (recorded ? own : null) ?? place?.altitudeM ?? own;
 }
 
-/** Nothing but the altitude has been entered. */
-export const hasNoReading = ({ mode, values }: AirDraft) =>
-  AIR_MODE_FIELDS[mode].every((field) => field === 'altitudeM' || values[field] === null);
+/** Null where the user still has to say. */
+export function pressureKindOf(draft: AirDraft, place: AirPlace | null): PressureKind | null {
+  const altitudeM = altitudeOf(draft, place);
+  const nearSeaLevel = altitudeM !== null && altitudeM <= PRESSURE_KIND_MATTERS_ABOVE_M;
+  return draft.pressure.kind ?? (nearSeaLevel ? 'local' : (place?.pressureKind ?? null));
+}
 
-/** Whether a figure has changed, and not only the place or the way in which the air is given. */
-export const isNewReading = (before: AirDraft, { mode, values }: AirDraft) =>
-  mode === before.mode &&
-  AIR_MODE_FIELDS[mode].some((field) => field !== 'altitudeM' && values[field] !== before.values[field]);
+/** What a track may remember. A station's kind of pressure says nothing of the team's barometer. */
+export const namedPressureKind = ({ pressure }: AirDraft) => (pressure.named ? pressure.kind : null);
+
+/** The entries that the form shows and that are not blank. */
+export const givenEntries = ({ mode, entries }: AirDraft) =>
+  AIR_MODE_FIELDS[mode].map((field) => entries[field]).filter((entry) => entry.value !== null);
+
+export const hasNoReading = (draft: AirDraft) => givenEntries(draft).length === 0;

@@ -1,4 +1,9 @@
-import { type PressureReading, seaLevelPressureOf } from '../air/pressure';
+import {
+  localPressureOf,
+  type PressureReading,
+  STANDARD_PRESSURE_HPA,
+  seaLevelPressureOf,
+} from '../air/pressure';
 import type { PressureKind } from '../records/reading';
 import { inRange } from '../units/quantities';
 import { UNITS } from '../units/units';
@@ -16,7 +21,7 @@ export function isPlausible(reading: PressureReading): boolean {
 /** Why a pressure cannot be used as it stands, and the one-tap ways out. */
 export type PressureDoubt = {
   seaLevelHpa: number;
-  /** The other kind, where the value is plausible as that. */
+  /** The other kind, where the value looks like that. */
   likelyKind: PressureKind | null;
   /** The pressure in hPa, where the number is plausible as mmHg. */
   fromMmHg: number | null;
@@ -24,13 +29,27 @@ export type PressureDoubt = {
   confirmable: boolean;
 };
 
+const MAX_SILENTLY_LEAN = 0.01;
+
+const fromStandard = (reading: PressureReading) =>
+  Math.abs(seaLevelPressureOf(reading) - STANDARD_PRESSURE_HPA);
+
+/** The other kind, where only that is plausible, or where it is the likelier and the mix-up would run lean. */
+function likelierKind(reading: PressureReading): PressureKind | null {
+  if (reading.altitudeM <= PRESSURE_KIND_MATTERS_ABOVE_M) return null;
+  const pressureKind = reading.pressureKind === 'local' ? 'seaLevel' : 'local';
+  const other = { ...reading, pressureKind } as const;
+  // The mixture follows the square root of the density, and so of the pressure.
+  const leanBy = 1 - Math.sqrt(localPressureOf(reading) / localPressureOf(other));
+  const risky = fromStandard(other) < fromStandard(reading) && leanBy > MAX_SILENTLY_LEAN;
+  const possible = inRange('seaLevelPressureHpa', seaLevelPressureOf(other));
+  return (risky && possible) || (isPlausible(other) && !isPlausible(reading)) ? pressureKind : null;
+}
+
 export function doubtPressure(reading: PressureReading): PressureDoubt | null {
-  if (isPlausible(reading)) return null;
   const seaLevelHpa = seaLevelPressureOf(reading);
   const confirmable = inRange('seaLevelPressureHpa', seaLevelHpa);
-  const otherKind = reading.pressureKind === 'local' ? 'seaLevel' : 'local';
-  const kindMatters = reading.altitudeM > PRESSURE_KIND_MATTERS_ABOVE_M;
-  const likelyKind = kindMatters && isPlausible({ ...reading, pressureKind: otherKind }) ? otherKind : null;
+  const likelyKind = likelierKind(reading);
   if (confirmable && !likelyKind) return null;
   const pressureHpa = UNITS.mmHg.toMetric(reading.pressureHpa);
   const fromMmHg = isPlausible({ ...reading, pressureHpa }) ? pressureHpa : null;

@@ -3,94 +3,155 @@ import type { PressureReading } from '../air/pressure';
 import type { Provenance, Reading } from '../records/reading';
 import { inRange } from '../units/quantities';
 import { reportedHumidity } from '../weather/dewPoint';
-import { AIR_MODE_FIELDS, type AirDraft, type AirField, isAsFilled, pressureKindOf } from './draft';
+import { isOtherHeight } from '../weather/height';
+import {
+  AIR_MODE_FIELDS,
+  type AirDraft,
+  type AirField,
+  type AirPlace,
+  altitudeOf,
+  givenEntries,
+  isDensityField,
+  pressureKindOf,
+} from './draft';
+import { type Figure, standIns } from './kept';
 import { doubtPressure, type PressureDoubt } from './pressureCheck';
 
+type Field = AirField | 'altitudeM';
+
 export type AirProblem =
-  | { code: 'missing' | 'outOfRange'; field: AirField }
-  | { code: 'dewPointAboveTemperature' | 'pressureKindMissing' }
-  | ({ code: 'pressureDoubt' } & PressureDoubt);
+  | { code: 'missing' | 'notANumber' | 'outOfRange'; field: Field }
+  | { code: 'dewPointAboveTemperature' | 'pressureKindMissing' | 'stationElsewhere' }
+  | ({ code: 'pressureDoubt'; reading: PressureReading } & PressureDoubt);
 
 export type ResolvedAir = { ok: true; weather: Reading } | { ok: false; problems: AirProblem[] };
 
-function usable({ values }: AirDraft, field: AirField): number | null {
-  const value = values[field];
-  return value !== null && inRange(field, value) ? value : null;
+const usable = (field: Field, value: number | null) =>
+  value !== null && inRange(field, value) ? value : null;
+
+export const usableValue = ({ entries }: AirDraft, field: AirField) => usable(field, entries[field].value);
+
+function valueProblems(field: Field, value: number | null, required: boolean): AirProblem[] {
+  if (value === null) return required ? [{ code: 'missing', field }] : [];
+  return inRange(field, value) ? [] : [{ code: Number.isNaN(value) ? 'notANumber' : 'outOfRange', field }];
 }
 
-/** The draft's pressure, once its value, kind and altitude are all known. */
-export function pressureReadingOf(draft: AirDraft): PressureReading | null {
-  const pressureHpa = usable(draft, 'pressureHpa');
-  const altitudeM = usable(draft, 'altitudeM');
-  const pressureKind = pressureKindOf(draft);
+/** The pressure that was entered, once its value, kind and altitude are all known. */
+export function pressureReadingOf(draft: AirDraft, place: AirPlace | null): PressureReading | null {
+  const pressureHpa = usableValue(draft, 'pressureHpa');
+  const altitudeM = usable('altitudeM', altitudeOf(draft, place));
+  const pressureKind = pressureKindOf(draft, place);
   return pressureHpa === null || altitudeM === null || !pressureKind
     ? null
     : { pressureHpa, pressureKind, altitudeM };
 }
 
-function pressureProblems(draft: AirDraft): AirProblem[] {
-  if (usable(draft, 'pressureHpa') === null || usable(draft, 'altitudeM') === null) return [];
-  const reading = pressureReadingOf(draft);
+function pressureProblems(draft: AirDraft, place: AirPlace | null): AirProblem[] {
+  if (usableValue(draft, 'pressureHpa') === null) return [];
+  const reading = pressureReadingOf(draft, place);
   if (!reading) return [{ code: 'pressureKindMissing' }];
   const doubt = doubtPressure(reading);
-  // A report states its kind, and a stored reading was settled when it was typed.
-  const reported = draft.filled?.provenance.source !== 'manual';
-  const settled = isAsFilled(draft, 'pressureHpa') && (reported || isAsFilled(draft, 'altitudeM'));
-  if (!doubt || (doubt.confirmable && (draft.confirmed || settled))) return [];
-  return [{ code: 'pressureDoubt', ...doubt }];
+  const { settled } = draft.pressure;
+  if (!doubt || (doubt.confirmable && (settled === true || settled === reading.altitudeM))) return [];
+  return [{ code: 'pressureDoubt', reading, ...doubt }];
+}
+
+/** The report that some field still shows a figure of. */
+const reportInUse = (draft: AirDraft) =>
+  givenEntries(draft).some(({ origin }) => origin === 'station') ? draft.report : null;
+
+function problemsOf(draft: AirDraft, place: AirPlace | null): AirProblem[] {
+  const { mode, entries } = draft;
+  const problems = AIR_MODE_FIELDS[mode].flatMap((field, index) =>
+    valueProblems(field, entries[field].value, index === 0 || !draft.assumes),
+  );
+  if (isDensityField(mode)) return problems;
+
+  const [temperatureC, dewPointC] = [usableValue(draft, 'temperatureC'), usableValue(draft, 'dewPointC')];
+  const both = mode === 'dewPointC' && temperatureC !== null && dewPointC !== null;
+  if (both && reportedHumidity(temperatureC, dewPointC) === null) {
+    problems.push({ code: 'dewPointAboveTemperature' });
+  }
+  const altitudeM = altitudeOf(draft, place);
+  const ofAltitude = valueProblems('altitudeM', altitudeM, true);
+  if (altitudeM === null || ofAltitude.length > 0) return [...problems, ...ofAltitude];
+  const report = reportInUse(draft);
+  if (report && isOtherHeight(report.holdsNearM ?? report.elevationM ?? 0, altitudeM)) {
+    problems.push({ code: 'stationElsewhere' });
+  }
+  return [...problems, ...pressureProblems(draft, place)];
 }
 
 /**
- * A reading stays a report's for as long as its pressure is, because a track must not learn its pressure kind
- * from a report. It stays marked for as long as its temperature or pressure is the one that was marked.
+ * A reading is as old as its oldest figure. It carries the marks of all but its humidity, which moves the jet
+ * too little to spoil it.
  */
-function provenanceOf(draft: AirDraft, now: string): Provenance {
-  const typed: Provenance = {
-    source: 'manual',
-    stationName: null,
-    stationDistanceKm: null,
-    observedAt: now,
-    caveats: [],
+function timeAndMarks(draft: AirDraft): Pick<Provenance, 'observedAt' | 'caveats'> {
+  const given = givenEntries(draft);
+  const { humidityPct, dewPointC } = draft.entries;
+  const weighty = given.filter((entry) => entry !== humidityPct && entry !== dewPointC);
+  const oldest = given.flatMap(({ at }) => at ?? []).sort()[0] ?? null;
+  return {
+    observedAt: draft.recorded ? draft.recorded.observedAt : oldest,
+    caveats: [...new Set(weighty.flatMap(({ caveats }) => caveats))],
   };
-  if (!draft.filled) return typed;
-  const { provenance } = draft.filled;
-  const untouched = AIR_MODE_FIELDS[draft.mode].every((field) => isAsFilled(draft, field));
-  if (untouched) return provenance;
-  if (AIR_MODE_FIELDS[draft.mode].length === 1) return typed;
-  const keepsPressure = isAsFilled(draft, 'pressureHpa');
-  if (keepsPressure && provenance.source !== 'manual') return provenance;
-  return keepsPressure || isAsFilled(draft, 'temperatureC')
-    ? { ...typed, caveats: provenance.caveats }
-    : typed;
 }
 
-/** The weather that a form describes, or all that stands in the way. `now` stamps a typed reading. */
-export function resolveAir(draft: AirDraft, now: string): ResolvedAir {
-  const { mode, values } = draft;
-  const problems = AIR_MODE_FIELDS[mode].flatMap((field): AirProblem[] =>
-    usable(draft, field) === null ? [{ code: values[field] === null ? 'missing' : 'outOfRange', field }] : [],
-  );
-  const provenance = provenanceOf(draft, now);
-
-  if (mode === 'relativeAirDensityPct' || mode === 'densityAltitudeM') {
-    const figure = usable(draft, mode);
+/** Of a draft that has no problems. */
+function readingOf(draft: AirDraft, place: AirPlace | null): Reading | null {
+  const { mode, entries } = draft;
+  const { observedAt, caveats } = timeAndMarks(draft);
+  const figure = entries[mode].value;
+  if (isDensityField(mode)) {
+    if (figure === null) return null;
     const toDensity = mode === 'densityAltitudeM' ? densityFromDensityAltitude : densityFromRelative;
-    const stored = isAsFilled(draft, mode) ? draft.filled?.airDensity : null;
-    const airDensity = stored ?? (figure === null ? null : toDensity(figure));
-    if (airDensity === null) return { ok: false, problems };
-    return { ok: true, weather: { kind: 'density', airDensity, ...provenance } };
+    const airDensity = draft.exactDensity ?? toDensity(figure);
+    const provenance = { stationName: null, stationDistanceKm: null, observedAt, caveats };
+    return { kind: 'density', airDensity, enteredAs: mode, ...provenance };
   }
 
-  const temperatureC = usable(draft, 'temperatureC');
-  const moisture = usable(draft, mode);
-  const humidityPct = mode === 'dewPointC' ? reportedHumidity(temperatureC, moisture) : moisture;
-  if (temperatureC !== null && moisture !== null && humidityPct === null) {
-    problems.push({ code: 'dewPointAboveTemperature' });
-  }
-  problems.push(...pressureProblems(draft));
-  const pressure = pressureReadingOf(draft);
-  if (problems.length > 0 || temperatureC === null || humidityPct === null || !pressure) {
-    return { ok: false, problems };
-  }
-  return { ok: true, weather: { kind: 'measured', temperatureC, humidityPct, ...pressure, ...provenance } };
+  const temperatureC = entries.temperatureC.value;
+  const altitudeM = altitudeOf(draft, place);
+  if (temperatureC === null || altitudeM === null) return null;
+  const standIn = standIns(draft, place, temperatureC);
+  const humidityPct = mode === 'dewPointC' ? reportedHumidity(temperatureC, figure) : figure;
+  const humidity: Figure =
+    humidityPct === null ? standIn.humidityPct : { value: humidityPct, origin: entries[mode].origin };
+  const entered = pressureReadingOf(draft, place);
+  const pressure: typeof standIn.pressureHpa = entered
+    ? { value: entered.pressureHpa, kind: entered.pressureKind, origin: entries.pressureHpa.origin }
+    : standIn.pressureHpa;
+  const origins = {
+    temperatureC: entries.temperatureC.origin,
+    humidityPct: humidity.origin,
+    pressureHpa: pressure.origin,
+  };
+  const keptFrom = {
+    ...(humidity.keptFrom && { humidityPct: humidity.keptFrom }),
+    ...(pressure.keptFrom && { pressureHpa: pressure.keptFrom }),
+  };
+  const station = Object.values(origins).includes('station') ? draft.report : null;
+  const otherHeight = isOtherHeight(reportInUse(draft)?.elevationM ?? altitudeM, altitudeM);
+  return {
+    kind: 'measured',
+    temperatureC,
+    humidityPct: humidity.value,
+    pressureHpa: pressure.value,
+    pressureKind: pressure.kind,
+    altitudeM,
+    ...(mode === 'dewPointC' && figure !== null && { dewPointC: figure }),
+    origins,
+    ...(Object.keys(keptFrom).length > 0 && { keptFrom }),
+    stationName: station?.name ?? null,
+    stationDistanceKm: station?.distanceKm ?? null,
+    observedAt,
+    caveats: otherHeight && !caveats.includes('distant') ? [...caveats, 'distant'] : caveats,
+  };
+}
+
+/** The reading that a form describes at this place, or all that stands in the way. */
+export function resolveAir(draft: AirDraft, place: AirPlace | null): ResolvedAir {
+  const problems = problemsOf(draft, place);
+  const weather = problems.length === 0 ? readingOf(draft, place) : null;
+  return weather ? { ok: true, weather } : { ok: false, problems };
 }

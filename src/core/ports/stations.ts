@@ -27,4 +27,6 @@ export type NearestObservation = Observation & {
 export type StationSource = {
   /** The nearest station with a usable report, however far away. Null when there is no valid data. */
   nearest(lat: number, lon: number): Promise<NearestObservation | null>;
+  /** From a source that can look a station up by its ICAO code, which tells how high a pasted METAR was taken. */
+  byCode?(id: string): Promise<Observation | null>;
 };

@@ -77,13 +77,14 @@ function checked(field: Quantity, value: number): FieldReading {
 /**
  * Reads a number as people type it, in any language, and returns it in the storage unit.
  * `stored` is the value that the field was filled from. Text that still shows it returns it exactly, so that
- * rounding for display never makes a value drift.
+ * rounding for display never makes a value drift. `decimalMark` is that of the user's language, where it is known.
  */
 export function readField(
   field: Quantity,
   text: string,
   units: UnitSystem,
   stored?: number | null,
+  decimalMark?: string,
 ): FieldReading {
   const plain = plainText(text);
   if (!plain) return { ok: false, problem: { code: 'empty' } };
@@ -97,7 +98,9 @@ export function readField(
   const { numbers, named } = split(field, plain, units);
   const readings = numbers.map((typed) => inUnit(field, typed, named ?? unitOf(field, units).id, units));
   const [first, second] = readings.filter(({ value }) => inRange(field, value));
-  if (second) return { ok: false, problem: { code: 'ambiguous' }, offer: first };
+  // "5,280" ft can only be thousands to someone whose decimal mark is the point.
+  const grouped = decimalMark && !plain.includes(decimalMark) && unitOf(field, units).decimals === 0;
+  if (second && !grouped) return { ok: false, problem: { code: 'ambiguous' }, offer: first };
   const chosen = first ?? readings[0];
   if (!chosen) return { ok: false, problem: { code: 'notANumber' } };
 

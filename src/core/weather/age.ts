@@ -4,11 +4,17 @@ const HOUR_MS = 3_600_000;
 
 export const STALE_AFTER_HOURS = 3;
 
+const hoursSince = (at: string, now: string) => (Date.parse(now) - Date.parse(at)) / HOUR_MS;
+
 /** A time well ahead of the clock is as little to be trusted as an old one. */
-function isStale(observedAt: string, now: string): boolean {
-  const hours = (Date.parse(now) - Date.parse(observedAt)) / HOUR_MS;
-  return hours > STALE_AFTER_HOURS || hours < -1;
-}
+const isAhead = (at: string, now: string) => hoursSince(at, now) < -1;
+
+export const isStale = (at: string, now: string) =>
+  hoursSince(at, now) > STALE_AFTER_HOURS || isAhead(at, now);
+
+/** By the device's own calendar. */
+export const isEarlierToday = (at: string, now: string) =>
+  new Date(at).toDateString() === new Date(now).toDateString() && !isAhead(at, now);
 
 /** The provenance of a reading that is taken into use at `now`. */
 export function aged<Reading extends Pick<Provenance, 'observedAt' | 'caveats'>>(

@@ -97,6 +97,8 @@ export function readMetar(text: string): MetarReading {
     text
       .toUpperCase()
       .replace(/=/g, ' = ')
+      // What a sentence or a chat message puts around a report. A point between digits is the report's own.
+      .replace(/[;!?()[\]<>*_`'‘’«»„…]|\.(?!\d)/g, ' ')
       .replace(/[\s",“”\u200b]+/g, ' '),
   );
   const [report, ...others] = found.filter(({ forecast }) => !forecast);

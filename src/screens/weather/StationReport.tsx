@@ -3,8 +3,9 @@ import type { Position } from '../../core/ports/device';
 import type { Observation } from '../../core/ports/stations';
 import type { Reading } from '../../core/records/reading';
 import { pressureOf } from '../../core/weather/observation';
-import { type altitudeChoices, distanceKm } from '../../core/weather/stationWeather';
+import { type altitudeChoices, distanceKm, type FormPlace } from '../../core/weather/stationWeather';
 import { timestamp } from '../../state/services';
+import { Banner } from '../../ui/Banner';
 import { Chip } from '../../ui/Chip';
 import { Inline, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
@@ -39,43 +40,63 @@ export function StationReport({ station, weather }: { station: Observation; weat
   );
 }
 
-type AltitudeProps = {
+type AltitudeProps = ReturnType<typeof altitudeChoices> & {
   station: Observation;
-  choices: ReturnType<typeof altitudeChoices>;
+  place: FormPlace;
   value: number | null;
   onChange: (altitudeM: number | null) => void;
 };
 
-export function TrackAltitude({ station, choices, value, onChange }: AltitudeProps) {
+/** The altitude that the report is carried to. Where the user may not be at the form's place, a question. */
+export function TrackAltitude({ station, place, choices, ask, value, onChange }: AltitudeProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const height = (metres: number) => format.quantity('altitudeM', metres);
   const selected = choices.find(({ altitudeM }) => altitudeM === value);
+  const chips = (
+    <Inline wrap role="radiogroup" aria-label={t('air.sheet.trackAltitude')}>
+      {choices.map((choice) => (
+        <Chip
+          key={choice.source}
+          compact
+          grow={ask}
+          role="radio"
+          label={
+            choice.source === 'form' && place.name
+              ? `${place.name}, ${height(choice.altitudeM)}`
+              : t(`air.sheet.altitudeFrom.${choice.source}`, { altitude: height(choice.altitudeM) })
+          }
+          selected={choice === selected}
+          onPress={() => onChange(choice.altitudeM)}
+          testID={`altitude-from-${choice.source}`}
+        />
+      ))}
+    </Inline>
+  );
   return (
     <Stack gap="s">
-      <QuantityField
-        required
-        field="altitudeM"
-        label={t('air.sheet.trackAltitude')}
-        hint={t(`air.sheet.altitudeHint.${pressureOf(station).pressureKind}`)}
-        value={value}
-        onChange={onChange}
-        testID="station-altitudeM"
-      />
-      <Inline wrap role="radiogroup" aria-label={t('air.sheet.trackAltitude')}>
-        {choices.map((choice) => (
-          <Chip
-            key={choice.source}
-            compact
-            role="radio"
-            label={t(`air.sheet.altitudeFrom.${choice.source}`, {
-              altitude: format.quantity('altitudeM', choice.altitudeM),
-            })}
-            selected={choice === selected}
-            onPress={() => onChange(choice.altitudeM)}
-            testID={`altitude-from-${choice.source}`}
-          />
-        ))}
-      </Inline>
+      {ask && (
+        <Banner
+          tone="caution"
+          title={t('air.where.title')}
+          text={t('air.where.sheet')}
+          testID="where-are-you"
+        >
+          {chips}
+        </Banner>
+      )}
+      {place.canLeave && (
+        <QuantityField
+          required={!ask}
+          field="altitudeM"
+          label={t('air.sheet.trackAltitude')}
+          hint={t(`air.sheet.altitudeHint.${pressureOf(station).pressureKind}`)}
+          value={value}
+          onChange={onChange}
+          testID="station-altitudeM"
+        />
+      )}
+      {!ask && chips}
     </Stack>
   );
 }

@@ -1,40 +1,56 @@
 import { useTranslation } from 'react-i18next';
-import type { Reading } from '../../core/records/reading';
+import type { Observation } from '../../core/ports/stations';
+import { isSample, type MeasuredReading } from '../../core/records/reading';
 import { STALE_AFTER_HOURS } from '../../core/weather/age';
+import { isOtherHeight } from '../../core/weather/height';
 import { NEARBY_KM } from '../../core/weather/stationWeather';
 import { timestamp } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { Stack } from '../../ui/Layout';
 import { useFormat } from '../../widgets/useFormat';
 
-const ORDER = ['distant', 'sample', 'stale'] as const;
+type Props = {
+  station: Observation;
+  weather: MeasuredReading;
+  /** The user has passed over a nearby station. */
+  nearerExists: boolean;
+};
 
-/** Why a report should not be jetted from. `nearerExists` when the user has passed over a nearby station. */
-export function StationWarnings({ weather, nearerExists }: { weather: Reading; nearerExists: boolean }) {
+/** Why a report should not be jetted from. */
+export function StationWarnings({ station, weather, nearerExists }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const caveats = ORDER.filter((caveat) => weather.caveats.includes(caveat));
-  if (caveats.length === 0) return null;
+  const distanceKm = weather.stationDistanceKm ?? 0;
+  const warnings = (
+    [
+      distanceKm > NEARBY_KM && 'distant',
+      isOtherHeight(station.elevationM, weather.altitudeM) && 'height',
+      isSample(weather) && 'sample',
+      weather.caveats.includes('stale') && 'stale',
+    ] as const
+  ).filter((warning) => warning !== false);
+  if (warnings.length === 0) return null;
   const figures = {
-    name: weather.stationName ?? '',
-    distance: format.quantity('distanceKm', weather.stationDistanceKm ?? 0),
+    name: station.siteName,
+    distance: format.quantity('distanceKm', distanceKm),
     limit: format.quantity('distanceKm', NEARBY_KM),
-    age: format.age(weather.observedAt ?? timestamp(), timestamp()),
+    height: format.quantity('altitudeM', Math.abs(station.elevationM - weather.altitudeM)),
+    age: format.age(station.time, timestamp()),
     hours: STALE_AFTER_HOURS,
   };
   return (
     <Stack gap="s">
-      {caveats.map((caveat) => (
+      {warnings.map((warning) => (
         <Banner
-          key={caveat}
+          key={warning}
           tone="caution"
           title={t(
-            caveat === 'distant' && nearerExists
+            warning === 'distant' && nearerExists
               ? 'air.sheet.thisOneDistant'
-              : `air.sheet.caveat.${caveat}.title`,
+              : `air.sheet.caveat.${warning}.title`,
           )}
-          text={t(`air.sheet.caveat.${caveat}.text`, figures)}
-          testID={`station-${caveat}`}
+          text={t(`air.sheet.caveat.${warning}.text`, figures)}
+          testID={`station-${warning}`}
         />
       ))}
     </Stack>

@@ -1,18 +1,26 @@
-import { useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import type { StationAir } from '../../core/airDraft/report';
 import type { Observation } from '../../core/ports/stations';
-import type { Reading } from '../../core/records/reading';
+import { isRealAir } from '../../core/records/reading';
 import { inRange } from '../../core/units/quantities';
-import { altitudeChoices, distanceKm, NEARBY_KM, stationWeather } from '../../core/weather/stationWeather';
+import {
+  altitudeChoices,
+  distanceKm,
+  type FormPlace,
+  NEARBY_KM,
+  stationWeather,
+} from '../../core/weather/stationWeather';
 import { services, timestamp } from '../../state/services';
 import { acceptStationAir, useStationAir } from '../../state/stations/stationAir';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
+import { Text } from '../../ui/Text';
 import { useColours } from '../../ui/theme';
-import { ImportObservations } from '../../widgets/air/ImportObservations';
 import { SheetPage } from '../../widgets/Page';
+import { RealReports } from './RealReports';
 import { OtherStations, StationReport, TrackAltitude } from './StationReport';
 import { StationWarnings } from './StationWarnings';
 import { type Search, useNearestStations } from './useNearestStations';
@@ -43,83 +51,111 @@ function NoReport({ state, onRetry }: { state: Exclude<Search['state'], 'found'>
           testID="open-settings"
         />
       )}
-      <Button label={t('air.sheet.retry')} onPress={onRetry} testID="retry-station" />
+      {state !== 'none' && <Button label={t('air.sheet.retry')} onPress={onRetry} testID="retry-station" />}
     </Message>
   );
 }
 
 /** A report with anything against it can be accepted, but never by the main button. */
-function Actions({ weather, disabled }: { weather: Reading | null; disabled: boolean }) {
+function Actions({ air, ready }: { air: StationAir | null; ready: boolean }) {
   const { t } = useTranslation();
-  const sound = weather?.caveats.length === 0;
+  const sound = air?.weather.caveats.length === 0;
   return (
-    <Columns>
-      {weather && (
-        <Button
-          kind={sound ? 'primary' : 'secondary'}
-          label={t(sound ? 'air.sheet.use' : 'air.sheet.useAnyway')}
-          disabled={disabled}
-          onPress={() => acceptStationAir(weather)}
-          testID={sound ? 'use-station' : 'use-station-anyway'}
-        />
+    <>
+      {air && !ready && (
+        <Text variant="smallStrong" tone="lean" centred testID="station-blocked">
+          {t('air.where.first')}
+        </Text>
       )}
-      {!sound && (
-        <Button
-          kind="primary"
-          label={t('air.sheet.typeInstead')}
-          onPress={() => services().navigator.back()}
-          testID="type-instead"
-        />
-      )}
-    </Columns>
+      <Columns>
+        {air && (
+          <Button
+            kind={sound ? 'primary' : 'secondary'}
+            label={t(sound ? 'air.sheet.use' : 'air.sheet.useAnyway')}
+            disabled={!ready}
+            onPress={() => acceptStationAir(air)}
+            testID={sound ? 'use-station' : 'use-station-anyway'}
+          />
+        )}
+        {!sound && (
+          <Button
+            kind="primary"
+            label={t('air.sheet.typeInstead')}
+            onPress={() => services().navigator.back()}
+            testID="type-instead"
+          />
+        )}
+      </Columns>
+    </>
   );
 }
 
-export function WeatherScreen() {
+function Sheet({ place }: { place: FormPlace }) {
   const { t } = useTranslation();
   const [search, searchAgain] = useNearestStations();
-  const [formAltitudeM] = useState(() => useStationAir.getState().request?.altitudeM ?? null);
   const [picked, setPicked] = useState<Observation | null>(null);
-  const [typedAltitudeM, setTypedAltitudeM] = useState<number | null>();
+  const [saidAltitudeM, setSaidAltitudeM] = useState<number | null>();
 
   function report() {
     if (search.state !== 'found') {
-      return { weather: null, ready: false, body: <NoReport state={search.state} onRetry={searchAgain} /> };
+      return { air: null, ready: false, head: <NoReport state={search.state} onRetry={searchAgain} /> };
     }
-    const { position, nearest } = search;
-    const stations = [nearest, ...search.alternatives];
-    const station = stations.find((candidate) => candidate === picked) ?? nearest;
-    const choices = altitudeChoices(station, position, formAltitudeM);
-    const altitudeM = typedAltitudeM === undefined ? (choices[0]?.altitudeM ?? null) : typedAltitudeM;
+    const { position, best, stations } = search;
+    const station = stations.find((candidate) => candidate === picked) ?? best;
+    const { choices, ask } = altitudeChoices(station, position, place);
+    const usual = ask ? null : (choices[0]?.altitudeM ?? null);
+    const open = ask || !place.fixed;
+    const altitudeM = open && saidAltitudeM !== undefined ? saidAltitudeM : usual;
     const ready = altitudeM !== null && inRange('altitudeM', altitudeM);
     const weather = stationWeather(station, position, ready ? altitudeM : station.elevationM, timestamp());
-    const body = (
+    const altitude = (
+      <TrackAltitude {...{ station, place, choices, ask }} value={altitudeM} onChange={setSaidAltitudeM} />
+    );
+    const head = (
       <>
-        <StationWarnings weather={weather} nearerExists={distanceKm(nearest, position) <= NEARBY_KM} />
+        {ask && altitude}
+        <StationWarnings
+          station={station}
+          weather={weather}
+          nearerExists={distanceKm(best, position) <= NEARBY_KM}
+        />
+      </>
+    );
+    const body = (
+      <Fragment key="report">
         <StationReport station={station} weather={weather} />
-        <TrackAltitude station={station} choices={choices} value={altitudeM} onChange={setTypedAltitudeM} />
+        {open && !ask && altitude}
         <OtherStations
           stations={stations.filter((other) => other !== station)}
           position={position}
           onPick={setPicked}
         />
-      </>
+      </Fragment>
     );
-    return { weather, ready, body };
+    return { air: { weather, elevationM: station.elevationM }, ready, head, body };
   }
 
-  const { weather, ready, body } = report();
+  const { air, ready, head, body } = report();
+  const located = search.state !== 'denied' && search.state !== 'unavailable';
+  const real = located && <RealReports key="real" onImported={searchAgain} />;
   return (
     <SheetPage
       title={t('air.nearestStation')}
       help="stations"
-      footer={<Actions weather={weather} disabled={!ready} />}
+      footer={<Actions air={air} ready={ready} />}
       testID="weather-sheet"
     >
-      {body}
-      {search.state !== 'denied' && (
-        <ImportObservations onImported={searchAgain} testID="sheet-import-observations" />
-      )}
+      {head}
+      {air && isRealAir(air.weather) ? [body, real] : [real, body]}
     </SheetPage>
   );
+}
+
+export function WeatherScreen() {
+  const [place] = useState(useStationAir.getState().request);
+  // Opened by a reload or a link, the sheet has no form to give its air to.
+  useEffect(() => {
+    if (!place) services().navigator.back();
+  }, [place]);
+  return place && <Sheet place={place} />;
 }

@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { Position } from '../../core/ports/device';
 import type { Observation } from '../../core/ports/stations';
-import { services } from '../../state/services';
+import { offeredStations } from '../../core/weather/stationWeather';
+import { services, timestamp } from '../../state/services';
 
 export type Search =
-  | { state: 'locating' | 'denied' | 'unavailable' | 'noData' }
-  | { state: 'found'; position: Position; nearest: Observation; alternatives: Observation[] };
+  | { state: 'locating' | 'denied' | 'unavailable' | 'noData' | 'none' }
+  | { state: 'found'; position: Position; best: Observation; stations: Observation[] };
 
 async function search(): Promise<Search> {
   const { location, stations } = services();
@@ -15,7 +16,8 @@ async function search(): Promise<Search> {
   const found = await stations.nearest(position.lat, position.lon).catch(() => null);
   if (!found) return { state: 'noData' };
   const { alternatives = [], ...nearest } = found;
-  return { state: 'found', position, nearest, alternatives };
+  const offered = offeredStations([nearest, ...alternatives], position, timestamp());
+  return offered[0] ? { state: 'found', position, best: offered[0], stations: offered } : { state: 'none' };
 }
 
 /** Searches when the sheet opens, and again on request. */

@@ -1,11 +1,13 @@
 import { create } from 'zustand';
-import type { Reading } from '../../core/records/reading';
+import type { StationAir } from '../../core/airDraft/report';
+import type { Observation } from '../../core/ports/stations';
+import type { FormPlace } from '../../core/weather/stationWeather';
 import { services } from '../services';
 
-type Request = { formId: string; altitudeM: number | null };
+type Request = FormPlace & { formId: string };
 
 /** What passes between an air form and the weather sheet. After a page reload the sheet has no request. */
-export const useStationAir = create<{ request: Request | null; accepted: Reading | null }>(() => ({
+export const useStationAir = create<{ request: Request | null; accepted: StationAir | null }>(() => ({
   request: null,
   accepted: null,
 }));
@@ -15,14 +17,20 @@ export function askForStationAir(request: Request): void {
   services().navigator.open('weather', {});
 }
 
-export function acceptStationAir(accepted: Reading): void {
+export function acceptStationAir(accepted: StationAir): void {
   useStationAir.setState({ accepted });
   useStationAir.setState({ request: null, accepted: null });
   services().navigator.back();
 }
 
 /** Calls `take` with the air that the user accepts for this form. Returns a function that stops it. */
-export const watchStationAir = (formId: string, take: (weather: Reading) => void) =>
+export const watchStationAir = (formId: string, take: (air: StationAir) => void) =>
   useStationAir.subscribe(({ request, accepted }) => {
-    if (accepted && (request?.formId ?? formId) === formId) take(accepted);
+    if (accepted && request?.formId === formId) take(accepted);
   });
+
+/** Null for a station that the app has no report of. */
+export const stationByCode = async (id: string): Promise<Observation | null> =>
+  (await services()
+    .stations.byCode?.(id)
+    .catch(() => null)) ?? null;

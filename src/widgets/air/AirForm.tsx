@@ -1,111 +1,93 @@
 import { useTranslation } from 'react-i18next';
-import { localFromSeaLevel, STANDARD_PRESSURE_HPA } from '../../core/air/pressure';
 import {
+  AIR_MODE_FIELDS,
   type AirDraft,
   type AirField,
-  airDraftFrom,
-  atPlace,
   hasNoReading,
-  pressureKindOf,
-  withValue,
+  isDensityField,
+  trackIdOf,
 } from '../../core/airDraft/draft';
+import { withAltitude, withValue } from '../../core/airDraft/edit';
+import { shownDraft } from '../../core/airDraft/fromReading';
+import { withRestAssumed } from '../../core/airDraft/kept';
 import { resolveAir } from '../../core/airDraft/resolve';
+import type { Reading } from '../../core/records/reading';
 import type { Track } from '../../core/records/track';
 import { timestamp } from '../../state/services';
-import { useStore } from '../../state/store';
+import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { QuantityField } from '../QuantityField';
+import { useFormat } from '../useFormat';
 import { AirSources } from './AirSources';
 import { AirValues } from './AirValues';
-import { EarlierAir } from './EarlierAir';
-import { PressureKindField } from './PressureKindField';
-import { TrackButton } from './TrackButton';
+import { type AirProps, airInput, type OnElsewhere, standInFor } from './airInput';
+import { PlaceFields } from './PlaceFields';
+import { PressureDoubt, PressureKindField } from './PressureKindField';
+import { ReportElsewhere } from './ReportElsewhere';
+import { TodaysAir } from './TodaysAir';
 
-type Props = {
-  draft: AirDraft;
-  onChange: (draft: AirDraft) => void;
-  trackId?: string | null;
-  /** Offers the known tracks. It is called after `onChange` has been given the track's altitude. */
-  onTrack?: (track: Track) => void;
+type Props = AirProps & {
+  /** Lets the user choose another track, or none. The draft comes with it, since both can change at once. */
+  onPlace?: (track: Track | null, draft: AirDraft) => void;
+  /** Today's reading at this same place. It is offered, and kept from when the rest is assumed. */
+  today?: Reading | null;
   /** Shows each blank field as an error, once the user has tried to go on. */
   showMissing?: boolean;
   /** Starts in the temperature field, which saves a tap where typing the air is all there is to do. */
   autoFocus?: boolean;
 };
 
-/** Where a stepper starts in a blank field. */
-const STARTS = {
-  temperatureC: 20,
-  humidityPct: 50,
-  dewPointC: 10,
-  altitudeM: 0,
-  relativeAirDensityPct: 100,
-  densityAltitudeM: 0,
-};
-
-function pressureStart(draft: AirDraft): number {
-  const altitudeM = pressureKindOf(draft) === 'local' ? draft.values.altitudeM : 0;
-  return Math.round(localFromSeaLevel(STANDARD_PRESSURE_HPA, altitudeM || 0));
-}
-
-/** Today's air, from wherever the tuner has it. `resolveAir` turns its draft into a `Weather`. */
-export function AirForm({ draft, onChange, trackId, onTrack, showMissing, autoFocus }: Props) {
+/** The air of a setup or a run, from wherever the tuner has it. `resolveAir` turns its draft into a reading. */
+export function AirForm({ onPlace, today = null, showMissing, autoFocus, ...air }: Props) {
+  const { draft, place, onChange } = air;
   const { t } = useTranslation();
-  const track = useStore((state) => state.tracks.find(({ id }) => id === trackId));
-  const resolved = resolveAir(draft, timestamp());
+  const format = useFormat();
+  const resolved = resolveAir(draft, place);
   const problems = resolved.ok ? [] : resolved.problems;
+  const missing = problems.flatMap((problem) => (problem.code === 'missing' ? problem.field : []));
+  const onElsewhere: OnElsewhere | undefined =
+    onPlace && ((altitudeM, next) => onPlace(null, withAltitude(next, null, altitudeM)));
 
-  function errorOf(field: AirField): string | undefined {
-    if (field === 'dewPointC') {
-      return problems.some(({ code }) => code === 'dewPointAboveTemperature')
-        ? t('air.dewPointAbove')
-        : undefined;
-    }
-    if (field === 'relativeAirDensityPct' || field === 'densityAltitudeM') return undefined;
-    const { filled, values } = draft;
-    const lacking = filled?.provenance.source === 'metar' && filled.values[field] === null;
-    return lacking && values[field] === null ? t(`air.metar.lacks.${field}`) : undefined;
+  function hintOf(field: AirField): string | undefined {
+    if (isDensityField(field)) return t(`air.hint.${field}`);
+    const standIn = draft.assumes && draft.entries[field].value === null && standInFor(air, field);
+    if (!standIn) return undefined;
+    const value = format.quantity(field, standIn.value);
+    if (standIn.keptFrom)
+      return t('air.hint.kept', { value, age: format.age(standIn.keptFrom, timestamp()) });
+    return t(field === 'pressureHpa' ? 'air.hint.assumedPressure' : 'air.hint.assumed', { value });
   }
 
-  const input = (field: AirField, hint?: string) => (
+  const [first, ...rest] = AIR_MODE_FIELDS[draft.mode].map((field) => (
     <QuantityField
       key={field}
-      field={field}
-      value={draft.values[field]}
-      onChange={(value) => onChange(withValue(draft, field, value))}
-      start={field === 'pressureHpa' ? pressureStart(draft) : STARTS[field]}
-      required={showMissing}
-      error={errorOf(field)}
-      hint={hint}
+      {...airInput(air, field, problems, t)}
+      onChange={(value) => onChange(withValue(draft, field, value, timestamp()))}
+      required={showMissing && missing.includes(field)}
+      hint={hintOf(field)}
       autoFocus={autoFocus && field === 'temperatureC'}
     />
-  );
-
-  function pickTrack(picked: Track) {
-    if (picked.altitudeM !== null) onChange(atPlace(draft, picked));
-    onTrack?.(picked);
-  }
+  ));
 
   return (
     <Stack testID="air-form">
-      <Stack gap="s">
-        <AirSources draft={draft} onChange={onChange} />
-        {onTrack && <TrackButton track={track} onPick={pickTrack} />}
-      </Stack>
-      {draft.mode === 'relativeAirDensityPct' && input(draft.mode, t('air.relativeHint'))}
-      {draft.mode === 'densityAltitudeM' && input(draft.mode, t('air.densityAltitudeHint'))}
-      {(draft.mode === 'humidityPct' || draft.mode === 'dewPointC') && (
-        <>
-          {input('temperatureC')}
-          {input(draft.mode)}
-          {input('pressureHpa')}
-          {input('altitudeM')}
-          <PressureKindField draft={draft} onChange={onChange} problems={problems} />
-        </>
+      <AirSources {...air} onElsewhere={onElsewhere} />
+      <ReportElsewhere {...air} problems={problems} onElsewhere={onElsewhere} />
+      {first}
+      <PlaceFields {...air} onPlace={onPlace} showMissing={showMissing} />
+      {rest}
+      <PressureKindField {...air} problems={problems} />
+      <PressureDoubt {...air} problems={problems} />
+      {rest.length > 0 && missing.some((field) => field === draft.mode || field === 'pressureHpa') && (
+        <Button
+          label={t('air.assume')}
+          onPress={() => onChange(withRestAssumed(draft, place, today, timestamp()))}
+          testID="assume-air"
+        />
       )}
-      {hasNoReading(draft) && (
-        <EarlierAir track={track} onUse={(weather) => onChange(airDraftFrom(weather, draft))} />
+      {today && !draft.recorded && hasNoReading(draft) && (
+        <TodaysAir weather={today} onUse={(weather) => onChange(shownDraft(weather, trackIdOf(place)))} />
       )}
       {resolved.ok && (
         <Panel>

@@ -1,14 +1,16 @@
-import { useEffect, useId, useState } from 'react';
+import { type ReactNode, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AIR_MODES, type AirDraft, airDraftFrom, withMetar, withMode } from '../../core/airDraft/draft';
-import { aged } from '../../core/weather/age';
-import { type Metar, metarTime } from '../../core/weather/metar';
+import { AIR_MODES, type AirDraft, altitudeOf } from '../../core/airDraft/draft';
+import { withAltitude, withMode } from '../../core/airDraft/edit';
+import { type StationAir, withMetar, withStation } from '../../core/airDraft/report';
+import type { Metar } from '../../core/weather/metar';
 import { services, timestamp } from '../../state/services';
-import { askForStationAir, watchStationAir } from '../../state/stations/stationAir';
+import { askForStationAir, stationByCode, watchStationAir } from '../../state/stations/stationAir';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Columns, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
+import type { AirProps, OnElsewhere } from './airInput';
 import { ImportObservations } from './ImportObservations';
 import { MetarBox } from './MetarBox';
 
@@ -18,45 +20,64 @@ function useConnected(): boolean {
   return connected;
 }
 
+type Props = AirProps & {
+  onElsewhere?: OnElsewhere;
+  /** Controls that take the station button's place, which then joins the other ways. */
+  lead?: ReactNode[];
+};
+
 /** Every way to fill the form other than its usual three numbers. */
-export function AirSources({ draft, onChange }: { draft: AirDraft; onChange: (draft: AirDraft) => void }) {
+export function AirSources({ draft, place, onChange, onElsewhere, lead }: Props) {
   const { t } = useTranslation();
   const formId = useId();
   const connected = useConnected();
   const [open, setOpen] = useState<'ways' | 'metar' | null>(null);
-
-  useEffect(() =>
-    watchStationAir(formId, (weather) => {
-      setOpen(null);
-      onChange(airDraftFrom(weather, draft));
-    }),
-  );
+  const fixed = place?.altitudeM != null;
 
   function fill(next: AirDraft) {
     setOpen(null);
     onChange(next);
   }
 
-  function takeMetar(metar: Metar) {
-    const now = timestamp();
-    fill(withMetar(draft, metar, aged({ observedAt: metarTime(metar.issued, now), caveats: [] }, now)));
+  function takeStation(air: StationAir) {
+    const { altitudeM } = air.weather;
+    const next = withStation(draft, air);
+    if (!fixed) return fill(withAltitude(next, place, altitudeM));
+    if (altitudeM === place.altitudeM) return fill(next);
+    setOpen(null);
+    onElsewhere?.(altitudeM, next);
   }
+  useEffect(() => watchStationAir(formId, takeStation));
 
-  const openStations = () => askForStationAir({ formId, altitudeM: draft.values.altitudeM });
+  const takeMetar = async (metar: Metar) =>
+    fill(withMetar(draft, metar, await stationByCode(metar.station), timestamp()));
+
+  const openStations = () =>
+    askForStationAir({
+      formId,
+      name: place?.name ?? null,
+      altitudeM: place?.altitudeM ?? altitudeOf(draft, place),
+      fixed,
+      canLeave: !fixed || onElsewhere !== undefined,
+    });
+
+  const station = (
+    <Button
+      compact
+      icon={connected ? 'location' : 'offline'}
+      label={t(connected ? 'air.nearestStation' : 'air.noConnection')}
+      disabled={!connected}
+      onPress={openStations}
+      testID="nearest-station"
+    />
+  );
   return (
     <Stack gap="s">
-      <Columns>
+      <Columns minWidth={lead ? 90 : undefined}>
+        {lead ?? station}
         <Button
           compact
-          icon={connected ? 'location' : 'offline'}
-          label={t(connected ? 'air.nearestStation' : 'air.noConnection')}
-          disabled={!connected}
-          onPress={openStations}
-          testID="nearest-station"
-        />
-        <Button
-          compact
-          icon={open ? 'collapse' : 'expand'}
+          icon={lead ? undefined : open ? 'collapse' : 'expand'}
           label={t('air.otherWays')}
           onPress={() => setOpen(open ? null : 'ways')}
           testID="other-ways"
@@ -64,6 +85,14 @@ export function AirSources({ draft, onChange }: { draft: AirDraft; onChange: (dr
       </Columns>
       {open === 'ways' && (
         <Panel>
+          {lead && station}
+          <Button
+            compact
+            icon="paste"
+            label={t('air.metar.paste')}
+            onPress={() => setOpen('metar')}
+            testID="paste-metar"
+          />
           <Choice
             compact
             perLine={2}
@@ -72,13 +101,6 @@ export function AirSources({ draft, onChange }: { draft: AirDraft; onChange: (dr
             value={draft.mode}
             onChange={(mode) => fill(withMode(draft, mode))}
             testID="airMode"
-          />
-          <Button
-            compact
-            icon="paste"
-            label={t('air.metar.paste')}
-            onPress={() => setOpen('metar')}
-            testID="paste-metar"
           />
           <ImportObservations onImported={openStations} testID="import-observations" />
         </Panel>

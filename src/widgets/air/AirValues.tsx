@@ -5,7 +5,7 @@ import {
   densityAltitudeFromDensity,
   relativeFromDensity,
 } from '../../core/air/density';
-import type { Reading } from '../../core/records/reading';
+import type { Origins, Reading } from '../../core/records/reading';
 import type { Quantity } from '../../core/units/quantities';
 import { STALE_AFTER_HOURS } from '../../core/weather/age';
 import { timestamp } from '../../state/services';
@@ -14,7 +14,7 @@ import { type Fact, Facts } from '../../ui/Facts';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../useFormat';
-import { airSource } from './airText';
+import { airSource, assumedPart } from './airText';
 
 type Props = {
   weather: Reading;
@@ -46,16 +46,24 @@ export function AirFacts({ weather, brief }: Props) {
   if (brief || weather.kind === 'density') return <Facts facts={densities} />;
 
   const air = computeAir(weather);
+  const marked = (quantity: keyof Origins, shown: Fact): Fact =>
+    weather.origins[quantity] === 'assumed'
+      ? { ...shown, label: `${shown.label} (${t('air.mark.assumed')})`, tone: 'quiet' }
+      : shown;
   return (
     <Facts
       facts={[
         fact('temperatureC', weather.temperatureC),
-        fact('humidityPct', weather.humidityPct),
-        fact('pressureHpa', air.localPressureHpa, t('air.values.localPressure'), 'localPressureHpa'),
+        marked('humidityPct', fact('humidityPct', weather.humidityPct)),
+        marked(
+          'pressureHpa',
+          fact('pressureHpa', air.localPressureHpa, t('air.values.localPressure'), 'localPressureHpa'),
+        ),
         ...densities,
         fact('altitudeM', weather.altitudeM),
-        fact('seaLevelPressureHpa', air.seaLevelPressureHpa),
-        air.dewPointC !== null && fact('dewPointC', air.dewPointC),
+        marked('pressureHpa', fact('seaLevelPressureHpa', air.seaLevelPressureHpa)),
+        air.dewPointC !== null &&
+          marked('humidityPct', fact('dewPointC', weather.dewPointC ?? air.dewPointC)),
         fact('airDensity', air.dryAirDensity, t('air.values.dryAirDensity'), 'dryAirDensity'),
         fact('vapourPressureHpa', air.vapourPressureHpa),
       ]}
@@ -68,11 +76,13 @@ export function AirValues({ weather, brief }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const caveats = weather.caveats.map((caveat) => t(`air.caveat.${caveat}`, { hours: STALE_AFTER_HOURS }));
+  const assumed = assumedPart(weather);
   return (
     <Stack>
       <AirFacts weather={weather} brief={brief} />
       <Text variant="small" tone="quiet" testID="air-source">
         {airSource(weather, timestamp(), t, format)}
+        {assumed && ` · ${t(`air.assumed.${assumed}`)}`}
       </Text>
       {caveats.length > 0 && <Banner tone="caution" text={caveats.join(' ')} testID="air-caveats" />}
     </Stack>

@@ -8,8 +8,10 @@ import { Stack } from '../../ui/Layout';
 import { useBusy } from '../useBusy';
 import { useFormat } from '../useFormat';
 
+type Props = { label?: string; onImported: () => void; testID: string };
+
 /** The button, and what came of the last file. */
-export function ImportObservations({ onImported, testID }: { onImported: () => void; testID: string }) {
+export function ImportObservations({ label, onImported, testID }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [busy, run] = useBusy();
@@ -26,7 +28,7 @@ export function ImportObservations({ onImported, testID }: { onImported: () => v
       <Button
         compact
         icon="upload"
-        label={t(busy ? 'air.import.busy' : 'air.import.action')}
+        label={busy ? t('air.import.busy') : (label ?? t('air.import.action'))}
         onPress={() => run(pickFile)}
         testID={testID}
       />

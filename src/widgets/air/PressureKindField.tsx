@@ -1,34 +1,77 @@
 import { useTranslation } from 'react-i18next';
-import { localPressureOf, type PressureReading, seaLevelPressureOf } from '../../core/air/pressure';
-import { type AirDraft, pressureKindOf, withPressureKind, withValue } from '../../core/airDraft/draft';
-import {
-  isPlausible,
-  PRESSURE_KIND_MATTERS_ABOVE_M,
-  type PressureDoubt,
-} from '../../core/airDraft/pressureCheck';
+import { localPressureOf, seaLevelPressureOf } from '../../core/air/pressure';
+import { altitudeOf, isDensityField, pressureKindOf } from '../../core/airDraft/draft';
+import { withPressureConfirmed, withPressureKind, withValue } from '../../core/airDraft/edit';
+import { isPlausible, PRESSURE_KIND_MATTERS_ABOVE_M } from '../../core/airDraft/pressureCheck';
 import { type AirProblem, pressureReadingOf } from '../../core/airDraft/resolve';
 import { RANGES } from '../../core/records/ranges';
-import { PRESSURE_KINDS } from '../../core/records/reading';
 import { UNITS } from '../../core/units/units';
+import { timestamp } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Inline, Stack } from '../../ui/Layout';
 import { HelpButton } from '../Page';
 import { useFormat } from '../useFormat';
+import type { AirProps } from './airInput';
 
-type Props = { draft: AirDraft; onChange: (draft: AirDraft) => void };
+type Props = AirProps & { problems: readonly AirProblem[] };
 
-function Doubt({
-  draft,
-  onChange,
-  reading,
-  doubt,
-}: Props & { reading: PressureReading; doubt: PressureDoubt }) {
+/** In the order in which the question names them. */
+export const KINDS_AS_ASKED = ['seaLevel', 'local'] as const;
+
+/** Whether the form is high enough for the kind to matter, and has or needs a pressure of its own. */
+export const asksPressureKind = ({ draft, place }: AirProps) =>
+  (altitudeOf(draft, place) ?? 0) > PRESSURE_KIND_MATTERS_ABOVE_M &&
+  !isDensityField(draft.mode) &&
+  (draft.entries.pressureHpa.value !== null || !draft.assumes);
+
+export function PressureKindField({ problems, ...air }: Props) {
+  const { draft, place, onChange } = air;
   const { t } = useTranslation();
   const format = useFormat();
-  const { likelyKind, fromMmHg } = doubt;
+  if (!asksPressureKind(air)) return null;
+  const has = (code: AirProblem['code']) => problems.some((problem) => problem.code === code);
+  const reading = pressureReadingOf(draft, place);
+  return (
+    <Inline gap="none">
+      <Stack grow>
+        <Choice
+          perLine={2}
+          label={t('air.blocked.pressureKindMissing')}
+          options={KINDS_AS_ASKED.map((kind) => ({ value: kind, label: t(`air.pressure.from.${kind}`) }))}
+          value={pressureKindOf(draft, place)}
+          onChange={(kind) => onChange(withPressureKind(draft, kind))}
+          error={has('pressureKindMissing') ? t('air.pressure.kindMissing') : undefined}
+          hint={
+            reading?.pressureKind === 'seaLevel' && !has('pressureDoubt')
+              ? t('air.pressure.atTrack', {
+                  pressure: format.quantity('pressureHpa', localPressureOf(reading)),
+                })
+              : t('air.pressure.kindHint')
+          }
+          testID="pressureKind"
+        />
+      </Stack>
+      <HelpButton topic="pressureKinds" testID="help-pressure-kinds" />
+    </Inline>
+  );
+}
+
+/** What to do about a pressure that looks like the other kind, or cannot be right. */
+export function PressureDoubt({ draft, place, onChange, problems }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
   const pressure = (hpa: number) => format.quantity('pressureHpa', hpa);
+  const doubt = problems.find((problem) => problem.code === 'pressureDoubt');
+  if (!doubt) {
+    const reading = isDensityField(draft.mode) ? null : pressureReadingOf(draft, place);
+    if (!reading || isPlausible(reading)) return null;
+    const text = t('air.pressure.unusual', { pressure: pressure(seaLevelPressureOf(reading)) });
+    return <Banner tone="caution" text={text} testID="pressure-unusual" />;
+  }
+
+  const { reading, likelyKind, fromMmHg } = doubt;
   const text = likelyKind
     ? t(`air.pressure.looksLike.${likelyKind}`, {
         pressure: pressure(reading.pressureHpa),
@@ -56,7 +99,7 @@ function Doubt({
             typed: format.withUnit(format.number(reading.pressureHpa, 1, 0), UNITS.mmHg.symbol),
             value: pressure(fromMmHg),
           })}
-          onPress={() => onChange(withValue(draft, 'pressureHpa', fromMmHg))}
+          onPress={() => onChange(withValue(draft, 'pressureHpa', fromMmHg, timestamp()))}
           testID="read-as-mmHg"
         />
       )}
@@ -65,64 +108,10 @@ function Doubt({
           compact
           kind="quiet"
           label={t(`air.pressure.keepAs.${reading.pressureKind}`)}
-          onPress={() => onChange({ ...draft, confirmed: true })}
+          onPress={() => onChange(withPressureConfirmed(draft, place))}
           testID="confirm-pressure"
         />
       )}
     </Banner>
-  );
-}
-
-/** Which kind the pressure is, wherever that matters, and what to do about one that cannot be right. */
-export function PressureKindField({
-  draft,
-  onChange,
-  problems,
-}: Props & { problems: readonly AirProblem[] }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const reading = pressureReadingOf(draft);
-  const doubt = problems.find((problem) => problem.code === 'pressureDoubt');
-  const hint =
-    reading?.pressureKind === 'seaLevel' && !doubt
-      ? t('air.pressure.atTrack', { pressure: format.quantity('pressureHpa', localPressureOf(reading)) })
-      : t('air.pressure.kindHint');
-  return (
-    <>
-      {(draft.values.altitudeM ?? 0) > PRESSURE_KIND_MATTERS_ABOVE_M && (
-        <Inline gap="none">
-          <Stack grow>
-            <Choice
-              perLine={2}
-              label={t('terms.field.pressureKind')}
-              options={PRESSURE_KINDS.map((kind) => ({
-                value: kind,
-                label: t(`terms.pressureKind.${kind}`),
-              }))}
-              value={pressureKindOf(draft)}
-              onChange={(kind) => onChange(withPressureKind(draft, kind))}
-              error={
-                problems.some(({ code }) => code === 'pressureKindMissing')
-                  ? t('air.pressure.kindMissing')
-                  : undefined
-              }
-              hint={hint}
-              testID="pressureKind"
-            />
-          </Stack>
-          <HelpButton topic="pressureKinds" testID="help-pressure-kinds" />
-        </Inline>
-      )}
-      {reading && doubt && <Doubt draft={draft} onChange={onChange} reading={reading} doubt={doubt} />}
-      {reading && !doubt && !isPlausible(reading) && (
-        <Banner
-          tone="caution"
-          text={t('air.pressure.unusual', {
-            pressure: format.quantity('pressureHpa', seaLevelPressureOf(reading)),
-          })}
-          testID="pressure-unusual"
-        />
-      )}
-    </>
   );
 }

@@ -4,24 +4,31 @@ export const air = {
   otherWays: 'Andere Wege',
   meterShows: 'Was dein Messgerät zeigt',
   pickTrack: 'Strecke wählen',
-  atTrack: 'Strecke: {{name}}',
   earlier: 'Letzte Luft nehmen ({{age}})',
-  relativeHint: '100% ist trockene Luft bei 15 °C und 1013,25 hPa. Nimm immer dasselbe Messgerät.',
-  densityAltitudeHint: 'Einschließlich Feuchte. Nimm immer dasselbe Messgerät.',
-  dewPointAbove: 'Der Taupunkt kann nicht über der Temperatur liegen.',
   pressure: {
-    kindMissing: 'Wähle, welche Art von Luftdruck das ist.',
-    kindHint: 'Vor Ort: ein Barometer an der Strecke. Meereshöhe: Wetterbericht oder Handy-App.',
+    kindMissing: 'Wähle eines. In dieser Höhe ergeben sie verschiedene Düsen.',
+    kindHint:
+      'Apps, Wetterberichte und Flughäfen nennen den Druck auf Meereshöhe, ein Gerät an der Strecke den Druck vor Ort.',
     atTrack: 'In dieser Höhe sind das {{pressure}} an der Strecke.',
     unusual: 'Das sind {{pressure}} auf Meereshöhe, was ungewöhnlich ist. Prüfe Luftdruck und Höhe.',
     looksLike: {
-      local: '{{pressure}} sieht nach einem Barometer an der Strecke aus, nicht nach Druck auf Meereshöhe.',
-      seaLevel:
-        '{{pressure}} sieht nach Druck auf Meereshöhe aus, nicht nach einem Barometer auf {{altitude}}.',
+      local:
+        '{{pressure}} sieht nach einem Gerät auf {{altitude}} aus, nicht nach einer Wetter-App. Verwechselt ergibt das eine zu kleine Düse.',
+      seaLevel: '{{pressure}} sieht nach einer Wetter-App aus, nicht nach einem Gerät auf {{altitude}}.',
     },
-    useAs: { local: 'Als Druck vor Ort nehmen', seaLevel: 'Als Druck auf Meereshöhe nehmen' },
-    keepAs: { local: 'Es ist wirklich vor Ort', seaLevel: 'Es ist wirklich Meereshöhe' },
+    useAs: {
+      local: 'Er ist vom Gerät vor Ort',
+      seaLevel: 'Er ist aus einer Wetter-App',
+    },
+    keepAs: {
+      local: 'Er ist wirklich vom Gerät',
+      seaLevel: 'Er ist wirklich aus einer Wetter-App',
+    },
     outOfRange: 'Auf Meereshöhe sind das {{pressure}}. Erlaubt sind {{min}} bis {{max}}.',
+    from: {
+      seaLevel: 'Wetter-App',
+      local: 'Gerät vor Ort',
+    },
   },
   metar: {
     paste: 'METAR einfügen',
@@ -61,21 +68,28 @@ export const air = {
   values: {
     localPressure: 'Druck vor Ort',
     dryAirDensity: 'Trockenluftdichte',
-    summary: '{{temperature}} · {{humidity}} · {{pressure}} vor Ort',
-    densitySummary: '{{relative}} relative Luftdichte',
+    local: '{{value}} vor Ort',
+    dewPointC: 'Taupunkt {{value}}',
+    relativeAirDensityPct: '{{value}} relative Luftdichte',
+    densityAltitudeM: '{{value}} Dichtehöhe',
   },
   source: {
-    manual: 'Eingegeben',
-    meter: 'Vom Messgerät eingegeben',
+    meter: 'Vom Messgerät',
     station: '{{name}}, {{distance}} entfernt',
     metar: 'METAR von {{name}}',
-    withAge: '{{source}} · {{age}}',
+    typed: 'Eingegeben',
+    density: 'Vom Messgerät eingegeben',
+    someStation: 'Von einer Station',
   },
-  caveatTag: { stale: 'alter Messwert', sample: 'Beispieldaten', distant: 'ferne Station' },
+  caveatTag: {
+    stale: 'alter Messwert',
+    sample: 'Beispieldaten',
+    distant: 'ferne Station',
+  },
   caveat: {
     stale: 'Diese Luft war bei der Auswahl über {{hours}} Stunden alt.',
     sample: 'Diese Luft ist ein erfundenes Beispiel. Bedüse nicht danach.',
-    distant: 'Diese Luft stammt von einer Station, die zu weit von der Strecke entfernt ist.',
+    distant: 'Diese Luft stammt von einer Station, die für die Strecke zu fern, zu hoch oder zu tief liegt.',
   },
   sheet: {
     locating: 'Nächste Station wird gesucht…',
@@ -107,7 +121,11 @@ export const air = {
       },
       sample: {
         title: 'Beispieldaten',
-        text: 'Diese Werte sind erfunden. Importiere Messwerte, um echte zu bekommen.',
+        text: 'Diese Werte sind erfunden. Bedüse nicht danach.',
+      },
+      height: {
+        title: 'Station in anderer Höhe',
+        text: 'Zwischen dir und {{name}} liegen {{height}} Höhe, die Temperatur kann dort also ganz anders sein.',
       },
     },
     thisOneDistant: 'Ferne Station',
@@ -126,5 +144,79 @@ export const air = {
         'Der Druck wird auf diese Höhe umgerechnet. Ein Handy kann um zig Meter danebenliegen, also korrigiere sie, wenn du es besser weißt.',
       local: 'Diese Station meldet ihren eigenen Druck vor Ort, der unverändert verwendet wird.',
     },
+    none: {
+      title: 'Keine Station in der Nähe',
+      text: 'Die App hat noch keine echten Meldungen. Hole sie in zwei Schritten oder gib die Temperatur ein.',
+    },
+  },
+  assume: 'Leere Felder schätzen',
+  hint: {
+    relativeAirDensityPct: '100% ist trockene Luft bei 15 °C und 1013,25 hPa. Nimm immer dasselbe Messgerät.',
+    densityAltitudeM: 'Einschließlich Feuchte. Nimm immer dasselbe Messgerät.',
+    assumed: 'Geschätzt: {{value}}',
+    assumedPressure: 'Geschätzt: {{value}} auf Meereshöhe',
+    kept: 'Von der letzten Messung ({{age}}): {{value}}',
+  },
+  short: {
+    temperatureC: 'Temp.',
+    humidityPct: 'Feuchte',
+    dewPointC: 'Taupkt.',
+    pressureHpa: 'Druck',
+  },
+  mark: {
+    assumed: 'geschätzt',
+    kept: 'von {{time}}',
+    station: 'Station',
+    meter: 'Sensor',
+  },
+  assumed: {
+    humidityPct: 'Feuchte geschätzt',
+    pressureHpa: 'Druck geschätzt',
+    both: 'Feuchte und Druck geschätzt',
+  },
+  kept: {
+    humidityPct: 'Feuchte von {{time}}',
+    pressureHpa: 'Druck von {{time}}',
+  },
+  place: {
+    altitudeOf: 'Höhe von {{name}}',
+    recorded: 'Diese Luft wurde auf {{recorded}} erfasst, ihre Strecke ist aber {{place}}.',
+  },
+  where: {
+    title: 'Wo bist du?',
+    known:
+      '{{name}} liegt auf {{elevation}}, als Ort ist {{place}} eingestellt. Die falsche Höhe ergibt die falsche Düse.',
+    unknown:
+      'Die App kennt die Höhe von {{name}} nicht. Als Ort ist {{place}} eingestellt: Bestätige oder ändere ihn.',
+    sheet: 'Diese Höhen liegen weit auseinander, und die falsche ergibt die falsche Düse. Wähle deine.',
+    first: 'Gib zuerst deine Höhe an.',
+    nearStation: 'Bei {{name}}, {{elevation}}',
+    atPlace: '{{place}} stimmt',
+  },
+  blocked: {
+    missing: {
+      temperatureC: 'Gib die Temperatur ein.',
+      humidityPct: 'Gib die Luftfeuchte ein oder lass sie schätzen.',
+      dewPointC: 'Gib den Taupunkt ein oder lass ihn schätzen.',
+      pressureHpa: 'Gib den Luftdruck ein oder lass ihn schätzen.',
+      altitudeM: 'Gib die Höhe ein.',
+      relativeAirDensityPct: 'Gib die relative Luftdichte ein.',
+      densityAltitudeM: 'Gib die Dichtehöhe ein.',
+    },
+    field: '{{label}}: {{reason}}',
+    dewPointAboveTemperature: 'Der Taupunkt kann nicht über der Temperatur liegen.',
+    pressureKindMissing: 'Ist der Druck aus einer Wetter-App oder von einem Gerät vor Ort?',
+    stationElsewhere: 'Die Meldung stammt vielleicht aus einer anderen Höhe. Gib an, wo du bist.',
+    pressureDoubt: {
+      local: '{{pressure}} sieht nach einem Gerät vor Ort aus, nicht nach einer App. Gib an, was stimmt.',
+      seaLevel: '{{pressure}} sieht nach einer App aus, nicht nach einem Gerät vor Ort. Gib an, was stimmt.',
+      impossible: '{{pressure}} kann in dieser Höhe nicht stimmen. Prüfe beides.',
+    },
+  },
+  real: {
+    title: 'Heutige Meldungen holen',
+    text: 'Die NOAA sammelt die letzte Meldung von über 4000 Flughäfen in einer kleinen Datei.',
+    download: '1. Im Browser herunterladen',
+    pick: '2. Geladene Datei wählen',
   },
 };

@@ -4,24 +4,31 @@ export const air = {
   otherWays: 'Otras formas',
   meterShows: 'Qué muestra tu medidor',
   pickTrack: 'Elegir circuito',
-  atTrack: 'Circuito: {{name}}',
   earlier: 'Usar el aire de {{age}}',
-  relativeHint: '100% es aire seco a 15 °C y 1013,25 hPa. Usa siempre el mismo medidor.',
-  densityAltitudeHint: 'Con la humedad incluida. Usa siempre el mismo medidor.',
-  dewPointAbove: 'El punto de rocío no puede superar la temperatura.',
   pressure: {
-    kindMissing: 'Elige qué tipo de presión es.',
-    kindHint: 'Local es un barómetro en el circuito. A nivel del mar es una previsión o una app.',
+    kindMissing: 'Elige una. A esta altitud dan resultados distintos.',
+    kindHint:
+      'Apps, previsiones y aeropuertos dan la presión a nivel del mar. Un medidor en el circuito da la local.',
     atTrack: 'A esta altitud son {{pressure}} en el circuito.',
     unusual: 'Son {{pressure}} a nivel del mar, algo poco habitual. Revisa la presión y la altitud.',
     looksLike: {
-      local: '{{pressure}} parece de un barómetro en el circuito, no una presión a nivel del mar.',
-      seaLevel:
-        '{{pressure}} parece una presión a nivel del mar, no lo que marca un barómetro a {{altitude}}.',
+      local:
+        '{{pressure}} parece de un medidor a {{altitude}}, no de una app del tiempo. Confundirlos empobrece la mezcla.',
+      seaLevel: '{{pressure}} parece de una app del tiempo, no lo que marca un medidor a {{altitude}}.',
     },
-    useAs: { local: 'Usar como presión local', seaLevel: 'Usar como nivel del mar' },
-    keepAs: { local: 'Sí que es local', seaLevel: 'Sí que es a nivel del mar' },
+    useAs: {
+      local: 'Es de un medidor aquí',
+      seaLevel: 'Es de una app del tiempo',
+    },
+    keepAs: {
+      local: 'Sí que es de un medidor',
+      seaLevel: 'Sí que es de una app del tiempo',
+    },
     outOfRange: 'A nivel del mar son {{pressure}}. Debe estar entre {{min}} y {{max}}.',
+    from: {
+      seaLevel: 'App del tiempo',
+      local: 'Medidor aquí',
+    },
   },
   metar: {
     paste: 'Pegar un METAR',
@@ -61,21 +68,28 @@ export const air = {
   values: {
     localPressure: 'Presión local',
     dryAirDensity: 'Densidad del aire seco',
-    summary: '{{temperature}} · {{humidity}} · {{pressure}} local',
-    densitySummary: '{{relative}} de densidad relativa',
+    local: '{{value}} local',
+    dewPointC: 'punto de rocío {{value}}',
+    relativeAirDensityPct: '{{value}} de densidad relativa',
+    densityAltitudeM: '{{value}} de altitud de densidad',
   },
   source: {
-    manual: 'Escrito a mano',
-    meter: 'Copiado de un medidor',
+    meter: 'De un medidor',
     station: '{{name}}, a {{distance}}',
     metar: 'METAR de {{name}}',
-    withAge: '{{source}} · {{age}}',
+    typed: 'Escrito a mano',
+    density: 'Copiado de un medidor',
+    someStation: 'De una estación',
   },
-  caveatTag: { stale: 'lectura antigua', sample: 'datos de muestra', distant: 'estación lejana' },
+  caveatTag: {
+    stale: 'lectura antigua',
+    sample: 'datos de muestra',
+    distant: 'estación lejana',
+  },
   caveat: {
     stale: 'Este aire tenía más de {{hours}} horas cuando se eligió.',
     sample: 'Este aire es una muestra inventada. No carbures con él.',
-    distant: 'Este aire es de una estación demasiado lejana para el circuito.',
+    distant: 'Este aire es de una estación demasiado lejana, alta o baja para el circuito.',
   },
   sheet: {
     locating: 'Buscando la estación más cercana…',
@@ -107,7 +121,11 @@ export const air = {
       },
       sample: {
         title: 'Datos de muestra',
-        text: 'Estos valores son inventados. Importa observaciones para tener datos reales.',
+        text: 'Estos valores son inventados. No carbures con ellos.',
+      },
+      height: {
+        title: 'Estación a otra altitud',
+        text: 'Hay {{height}} de desnivel hasta {{name}}, así que su temperatura puede ser muy distinta de la tuya.',
       },
     },
     thisOneDistant: 'Estación lejana',
@@ -126,5 +144,78 @@ export const air = {
         'La presión se lleva a esta altitud. Un móvil puede fallar decenas de metros: corrígela si la conoces.',
       local: 'Esta estación da su propia presión local, que se usa tal cual.',
     },
+    none: {
+      title: 'Ninguna estación cercana',
+      text: 'La app aún no tiene informes reales. Consíguelos en dos pasos o escribe la temperatura.',
+    },
+  },
+  assume: 'Suponer lo que dejé en blanco',
+  hint: {
+    relativeAirDensityPct: '100% es aire seco a 15 °C y 1013,25 hPa. Usa siempre el mismo medidor.',
+    densityAltitudeM: 'Con la humedad incluida. Usa siempre el mismo medidor.',
+    assumed: 'Supuesto: {{value}}',
+    assumedPressure: 'Supuesto: {{value}} a nivel del mar',
+    kept: 'De la última lectura ({{age}}): {{value}}',
+  },
+  short: {
+    temperatureC: 'Temp.',
+    humidityPct: 'Humedad',
+    dewPointC: 'Rocío',
+    pressureHpa: 'Presión',
+  },
+  mark: {
+    assumed: 'supuesta',
+    kept: 'de {{time}}',
+    station: 'estación',
+    meter: 'sensor',
+  },
+  assumed: {
+    humidityPct: 'humedad supuesta',
+    pressureHpa: 'presión supuesta',
+    both: 'humedad y presión supuestas',
+  },
+  kept: {
+    humidityPct: 'humedad de las {{time}}',
+    pressureHpa: 'presión de las {{time}}',
+  },
+  place: {
+    altitudeOf: 'Altitud de {{name}}',
+    recorded: 'Este aire se registró a {{recorded}}, pero su circuito es {{place}}.',
+  },
+  where: {
+    title: '¿Dónde estás?',
+    known:
+      '{{name}} está a {{elevation}} y tu lugar es {{place}}. Con la altitud equivocada, la carburación también lo está.',
+    unknown: 'La app no sabe a qué altitud está {{name}}. Tu lugar es {{place}}: confírmalo o cámbialo.',
+    sheet: 'Estas altitudes son muy distintas, y la equivocada falsea la carburación. Elige la tuya.',
+    first: 'Indica primero tu altitud.',
+    nearStation: 'Cerca de {{name}}, {{elevation}}',
+    atPlace: '{{place}} es correcto',
+  },
+  blocked: {
+    missing: {
+      temperatureC: 'Escribe la temperatura.',
+      humidityPct: 'Escribe la humedad o deja que se suponga.',
+      dewPointC: 'Escribe el punto de rocío o deja que se suponga.',
+      pressureHpa: 'Escribe la presión o deja que se suponga.',
+      altitudeM: 'Escribe la altitud.',
+      relativeAirDensityPct: 'Escribe la densidad relativa del aire.',
+      densityAltitudeM: 'Escribe la altitud de densidad.',
+    },
+    field: '{{label}}: {{reason}}',
+    dewPointAboveTemperature: 'El punto de rocío no puede superar la temperatura.',
+    pressureKindMissing: '¿La presión es de una app del tiempo o de un medidor aquí?',
+    stationElsewhere: 'El informe puede ser de otra altitud. Indica dónde estás.',
+    pressureDoubt: {
+      local: '{{pressure}} parece de un medidor aquí, no de una app. Indica cuál es.',
+      seaLevel: '{{pressure}} parece de una app, no de un medidor aquí. Indica cuál es.',
+      impossible: '{{pressure}} no es posible a esta altitud. Revisa ambas.',
+    },
+  },
+  real: {
+    title: 'Obtener los informes de hoy',
+    text: 'La NOAA reúne el último informe de más de 4000 aeropuertos en un archivo pequeño.',
+    download: '1. Descárgalo en tu navegador',
+    pick: '2. Elige el archivo descargado',
   },
 };

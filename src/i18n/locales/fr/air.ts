@@ -4,25 +4,32 @@ export const air = {
   otherWays: 'Autres moyens',
   meterShows: 'Ce qu’affiche votre appareil',
   pickTrack: 'Choisir un circuit',
-  atTrack: 'Circuit : {{name}}',
   earlier: 'Reprendre l’air relevé {{age}}',
-  relativeHint: '100 % correspond à de l’air sec à 15 °C et 1013,25 hPa. Utilisez toujours le même appareil.',
-  densityAltitudeHint: 'Humidité comprise. Utilisez toujours le même appareil.',
-  dewPointAbove: 'Le point de rosée ne peut pas dépasser la température.',
   pressure: {
-    kindMissing: 'Choisissez le type de cette pression.',
-    kindHint: 'Locale : un baromètre sur le circuit. Niveau de la mer : la météo ou une appli.',
+    kindMissing: 'Choisissez. À cette altitude, le gicleur en dépend.',
+    kindHint:
+      'Applis, prévisions et aéroports donnent la pression au niveau de la mer. Un appareil sur le circuit donne la pression locale.',
     atTrack: 'À cette altitude, cela fait {{pressure}} sur le circuit.',
     unusual:
       'Cela fait {{pressure}} au niveau de la mer, ce qui est inhabituel. Vérifiez la pression et l’altitude.',
     looksLike: {
-      local: '{{pressure}} ressemble à un baromètre sur le circuit, pas à une pression au niveau de la mer.',
-      seaLevel:
-        '{{pressure}} ressemble à une pression au niveau de la mer, pas à un baromètre à {{altitude}}.',
+      local:
+        '{{pressure}} semble venir d’un appareil à {{altitude}}, pas d’une appli météo. Les confondre donne un gicleur trop petit.',
+      seaLevel: '{{pressure}} semble venir d’une appli météo, pas d’un appareil à {{altitude}}.',
     },
-    useAs: { local: 'La prendre comme locale', seaLevel: 'La prendre au niveau de la mer' },
-    keepAs: { local: 'Elle est bien locale', seaLevel: 'Elle est bien au niveau de la mer' },
+    useAs: {
+      local: 'Elle vient d’un appareil ici',
+      seaLevel: 'Elle vient d’une appli météo',
+    },
+    keepAs: {
+      local: 'Elle vient bien d’un appareil',
+      seaLevel: 'Elle vient bien d’une appli météo',
+    },
     outOfRange: 'Au niveau de la mer, cela fait {{pressure}}. Il faut entre {{min}} et {{max}}.',
+    from: {
+      seaLevel: 'Appli météo',
+      local: 'Appareil ici',
+    },
   },
   metar: {
     paste: 'Coller un METAR',
@@ -63,21 +70,29 @@ export const air = {
   values: {
     localPressure: 'Pression locale',
     dryAirDensity: 'Densité de l’air sec',
-    summary: '{{temperature}} · {{humidity}} · {{pressure}} locale',
-    densitySummary: '{{relative}} de densité relative',
+    local: '{{value}} locale',
+    dewPointC: 'point de rosée {{value}}',
+    relativeAirDensityPct: '{{value}} de densité relative',
+    densityAltitudeM: '{{value}} d’altitude-densité',
   },
   source: {
-    manual: 'Saisi',
-    meter: 'Saisi depuis un appareil',
+    meter: 'D’un appareil',
     station: '{{name}}, à {{distance}}',
     metar: 'METAR de {{name}}',
-    withAge: '{{source}} · {{age}}',
+    typed: 'Saisi',
+    density: 'Saisi depuis un appareil',
+    someStation: 'D’une station',
   },
-  caveatTag: { stale: 'relevé ancien', sample: 'données d’exemple', distant: 'station éloignée' },
+  caveatTag: {
+    stale: 'relevé ancien',
+    sample: 'données d’exemple',
+    distant: 'station éloignée',
+  },
   caveat: {
     stale: 'Cet air datait de plus de {{hours}} heures quand il a été choisi.',
     sample: 'Cet air est un exemple inventé. Ne réglez pas d’après lui.',
-    distant: 'Cet air vient d’une station trop éloignée pour valoir sur le circuit.',
+    distant:
+      'Cet air vient d’une station trop éloignée, trop haute ou trop basse pour valoir sur le circuit.',
   },
   sheet: {
     locating: 'Recherche de la station la plus proche…',
@@ -109,7 +124,11 @@ export const air = {
       },
       sample: {
         title: 'Données d’exemple',
-        text: 'Ces valeurs sont inventées. Importez des relevés pour en avoir de vraies.',
+        text: 'Ces valeurs sont inventées. Ne réglez pas d’après elles.',
+      },
+      height: {
+        title: 'Station à une autre altitude',
+        text: '{{height}} de dénivelé vous séparent de {{name}} : sa température peut être très différente de la vôtre.',
       },
     },
     thisOneDistant: 'Station éloignée',
@@ -128,5 +147,80 @@ export const air = {
         'La pression est ramenée à cette altitude. Un téléphone peut se tromper de dizaines de mètres : corrigez-la si vous la connaissez.',
       local: 'Cette station donne sa propre pression locale, utilisée telle quelle.',
     },
+    none: {
+      title: 'Aucune station proche',
+      text: 'L’appli n’a pas encore de vrais relevés. Obtenez-les en deux étapes ou saisissez la température.',
+    },
+  },
+  assume: 'Estimer ce qui est resté vide',
+  hint: {
+    relativeAirDensityPct:
+      '100 % correspond à de l’air sec à 15 °C et 1013,25 hPa. Utilisez toujours le même appareil.',
+    densityAltitudeM: 'Humidité comprise. Utilisez toujours le même appareil.',
+    assumed: 'Estimation : {{value}}',
+    assumedPressure: 'Estimation : {{value}} au niveau de la mer',
+    kept: 'Du dernier relevé ({{age}}) : {{value}}',
+  },
+  short: {
+    temperatureC: 'Temp.',
+    humidityPct: 'Humidité',
+    dewPointC: 'Rosée',
+    pressureHpa: 'Pression',
+  },
+  mark: {
+    assumed: 'estimée',
+    kept: 'de {{time}}',
+    station: 'station',
+    meter: 'capteur',
+  },
+  assumed: {
+    humidityPct: 'humidité estimée',
+    pressureHpa: 'pression estimée',
+    both: 'humidité et pression estimées',
+  },
+  kept: {
+    humidityPct: 'humidité de {{time}}',
+    pressureHpa: 'pression de {{time}}',
+  },
+  place: {
+    altitudeOf: 'Altitude de {{name}}',
+    recorded: 'Cet air a été relevé à {{recorded}}, mais son circuit est {{place}}.',
+  },
+  where: {
+    title: 'Où êtes-vous ?',
+    known:
+      '{{name}} est à {{elevation}} et votre lieu est {{place}}. Une mauvaise altitude donne un mauvais gicleur.',
+    unknown: 'L’appli ignore l’altitude de {{name}}. Votre lieu est {{place}} : confirmez-le ou changez-le.',
+    sheet:
+      'Ces altitudes sont très différentes, et la mauvaise donne un mauvais gicleur. Choisissez la vôtre.',
+    first: 'Indiquez d’abord votre altitude.',
+    nearStation: 'Près de {{name}}, {{elevation}}',
+    atPlace: '{{place}}, c’est exact',
+  },
+  blocked: {
+    missing: {
+      temperatureC: 'Saisissez la température.',
+      humidityPct: 'Saisissez l’humidité ou faites-la estimer.',
+      dewPointC: 'Saisissez le point de rosée ou faites-le estimer.',
+      pressureHpa: 'Saisissez la pression ou faites-la estimer.',
+      altitudeM: 'Saisissez l’altitude.',
+      relativeAirDensityPct: 'Saisissez la densité relative de l’air.',
+      densityAltitudeM: 'Saisissez l’altitude-densité.',
+    },
+    field: '{{label}} : {{reason}}',
+    dewPointAboveTemperature: 'Le point de rosée ne peut pas dépasser la température.',
+    pressureKindMissing: 'La pression vient-elle d’une appli météo ou d’un appareil ici ?',
+    stationElsewhere: 'Le relevé vient peut-être d’une autre altitude. Indiquez où vous êtes.',
+    pressureDoubt: {
+      local: '{{pressure}} semble venir d’un appareil ici, pas d’une appli. Précisez.',
+      seaLevel: '{{pressure}} semble venir d’une appli, pas d’un appareil ici. Précisez.',
+      impossible: '{{pressure}} est impossible à cette altitude. Vérifiez les deux.',
+    },
+  },
+  real: {
+    title: 'Obtenir les relevés du jour',
+    text: 'La NOAA réunit le dernier relevé de plus de 4000 aéroports dans un petit fichier.',
+    download: '1. Le télécharger dans le navigateur',
+    pick: '2. Choisir le fichier téléchargé',
   },
 };

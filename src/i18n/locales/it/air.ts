@@ -4,24 +4,31 @@ export const air = {
   otherWays: 'Altri modi',
   meterShows: 'Cosa mostra il tuo strumento',
   pickTrack: 'Scegli una pista',
-  atTrack: 'Pista: {{name}}',
   earlier: 'Usa l’ultima aria ({{age}})',
-  relativeHint: '100% è aria secca a 15 °C e 1013,25 hPa. Usa sempre lo stesso strumento.',
-  densityAltitudeHint: 'Umidità compresa. Usa sempre lo stesso strumento.',
-  dewPointAbove: 'Il punto di rugiada non può superare la temperatura.',
   pressure: {
-    kindMissing: 'Scegli di che tipo è questa pressione.',
-    kindHint: 'Locale è un barometro in pista. Livello del mare è una previsione o un’app del telefono.',
+    kindMissing: 'Scegline una. A questa quota danno getti diversi.',
+    kindHint:
+      'App, previsioni e aeroporti danno la pressione al livello del mare. Un barometro in pista dà quella locale.',
     atTrack: 'A questa quota sono {{pressure}} in pista.',
     unusual: 'Sono {{pressure}} al livello del mare, un valore insolito. Controlla pressione e altitudine.',
     looksLike: {
-      local: '{{pressure}} sembra un barometro in pista, non una pressione al livello del mare.',
-      seaLevel:
-        '{{pressure}} sembra una pressione al livello del mare, non ciò che segna un barometro a {{altitude}}.',
+      local:
+        '{{pressure}} sembra di un barometro a {{altitude}}, non di un’app meteo. Confonderli dà un getto troppo piccolo.',
+      seaLevel: '{{pressure}} sembra di un’app meteo, non ciò che segna un barometro a {{altitude}}.',
     },
-    useAs: { local: 'Usala come pressione locale', seaLevel: 'Usala come livello del mare' },
-    keepAs: { local: 'È davvero locale', seaLevel: 'È davvero al livello del mare' },
+    useAs: {
+      local: 'È di un barometro qui',
+      seaLevel: 'È di un’app meteo',
+    },
+    keepAs: {
+      local: 'È davvero di un barometro',
+      seaLevel: 'È davvero di un’app meteo',
+    },
     outOfRange: 'Al livello del mare sono {{pressure}}. Deve essere tra {{min}} e {{max}}.',
+    from: {
+      seaLevel: 'App meteo',
+      local: 'Barometro qui',
+    },
   },
   metar: {
     paste: 'Incolla un METAR',
@@ -61,21 +68,28 @@ export const air = {
   values: {
     localPressure: 'Pressione locale',
     dryAirDensity: 'Densità dell’aria secca',
-    summary: '{{temperature}} · {{humidity}} · {{pressure}} locale',
-    densitySummary: '{{relative}} di densità relativa',
+    local: '{{value}} locale',
+    dewPointC: 'punto di rugiada {{value}}',
+    relativeAirDensityPct: '{{value}} di densità relativa',
+    densityAltitudeM: '{{value}} di altitudine di densità',
   },
   source: {
-    manual: 'Inserita a mano',
-    meter: 'Inserita da uno strumento',
+    meter: 'Da uno strumento',
     station: '{{name}}, a {{distance}}',
     metar: 'METAR di {{name}}',
-    withAge: '{{source}} · {{age}}',
+    typed: 'Inserita a mano',
+    density: 'Inserita da uno strumento',
+    someStation: 'Da una stazione',
   },
-  caveatTag: { stale: 'lettura vecchia', sample: 'dati di esempio', distant: 'stazione lontana' },
+  caveatTag: {
+    stale: 'lettura vecchia',
+    sample: 'dati di esempio',
+    distant: 'stazione lontana',
+  },
   caveat: {
     stale: 'Quest’aria aveva più di {{hours}} ore quando è stata scelta.',
     sample: 'Quest’aria è un esempio inventato. Non usarla per carburare.',
-    distant: 'Quest’aria viene da una stazione troppo lontana per valere in pista.',
+    distant: 'Quest’aria viene da una stazione troppo lontana, alta o bassa per valere in pista.',
   },
   sheet: {
     locating: 'Ricerca della stazione più vicina…',
@@ -107,7 +121,11 @@ export const air = {
       },
       sample: {
         title: 'Dati di esempio',
-        text: 'Questi valori sono inventati. Importa le osservazioni per averne di reali.',
+        text: 'Questi valori sono inventati. Non usarli per carburare.',
+      },
+      height: {
+        title: 'Stazione a un’altra quota',
+        text: 'Tra te e {{name}} ci sono {{height}} di dislivello: la sua temperatura può essere molto diversa dalla tua.',
       },
     },
     thisOneDistant: 'Stazione lontana',
@@ -126,5 +144,78 @@ export const air = {
         'La pressione viene riportata a questa quota. Un telefono può sbagliare di decine di metri: correggila se la conosci meglio.',
       local: 'Questa stazione dà la propria pressione locale, che viene usata così com’è.',
     },
+    none: {
+      title: 'Nessuna stazione vicina',
+      text: 'L’app non ha ancora bollettini reali. Ottienili in due passi o inserisci la temperatura.',
+    },
+  },
+  assume: 'Stima ciò che ho lasciato vuoto',
+  hint: {
+    relativeAirDensityPct: '100% è aria secca a 15 °C e 1013,25 hPa. Usa sempre lo stesso strumento.',
+    densityAltitudeM: 'Umidità compresa. Usa sempre lo stesso strumento.',
+    assumed: 'Stima: {{value}}',
+    assumedPressure: 'Stima: {{value}} al livello del mare',
+    kept: 'Dall’ultima lettura ({{age}}): {{value}}',
+  },
+  short: {
+    temperatureC: 'Temp.',
+    humidityPct: 'Umidità',
+    dewPointC: 'Rugiada',
+    pressureHpa: 'Press.',
+  },
+  mark: {
+    assumed: 'stimata',
+    kept: 'ore {{time}}',
+    station: 'stazione',
+    meter: 'sensore',
+  },
+  assumed: {
+    humidityPct: 'umidità stimata',
+    pressureHpa: 'pressione stimata',
+    both: 'umidità e pressione stimate',
+  },
+  kept: {
+    humidityPct: 'umidità delle {{time}}',
+    pressureHpa: 'pressione delle {{time}}',
+  },
+  place: {
+    altitudeOf: 'Altitudine di {{name}}',
+    recorded: 'Quest’aria è stata registrata a {{recorded}}, ma la sua pista è {{place}}.',
+  },
+  where: {
+    title: 'Dove sei?',
+    known:
+      '{{name}} è a {{elevation}} e il tuo luogo è {{place}}. Con la quota sbagliata il getto è sbagliato.',
+    unknown: 'L’app non conosce la quota di {{name}}. Il tuo luogo è {{place}}: confermalo o cambialo.',
+    sheet: 'Queste quote sono molto diverse, e quella sbagliata dà il getto sbagliato. Scegli la tua.',
+    first: 'Indica prima la tua quota.',
+    nearStation: 'Vicino a {{name}}, {{elevation}}',
+    atPlace: '{{place}} è giusto',
+  },
+  blocked: {
+    missing: {
+      temperatureC: 'Inserisci la temperatura.',
+      humidityPct: 'Inserisci l’umidità o falla stimare.',
+      dewPointC: 'Inserisci il punto di rugiada o fallo stimare.',
+      pressureHpa: 'Inserisci la pressione o falla stimare.',
+      altitudeM: 'Inserisci l’altitudine.',
+      relativeAirDensityPct: 'Inserisci la densità relativa dell’aria.',
+      densityAltitudeM: 'Inserisci l’altitudine di densità.',
+    },
+    field: '{{label}}: {{reason}}',
+    dewPointAboveTemperature: 'Il punto di rugiada non può superare la temperatura.',
+    pressureKindMissing: 'La pressione è di un’app meteo o di un barometro qui?',
+    stationElsewhere: 'Il bollettino potrebbe essere di un’altra quota. Indica dove sei.',
+    pressureDoubt: {
+      local: '{{pressure}} sembra di un barometro qui, non di un’app. Indica quale.',
+      seaLevel: '{{pressure}} sembra di un’app, non di un barometro qui. Indica quale.',
+      impossible: '{{pressure}} non è possibile a questa quota. Controlla entrambe.',
+    },
+  },
+  real: {
+    title: 'Scarica i bollettini di oggi',
+    text: 'La NOAA raccoglie l’ultimo bollettino di oltre 4000 aeroporti in un piccolo file.',
+    download: '1. Scaricalo nel browser',
+    pick: '2. Scegli il file scaricato',
   },
 };

@@ -1,0 +1,63 @@
+import type { Origins } from '../records/reading';
+import { type AirDraft, type AirField, type AirPlace, BLANK, type Entry, trackIdOf } from './draft';
+import { typingSince, withValue } from './edit';
+import { keptToday } from './kept';
+import { resolveAir } from './resolve';
+
+/** Moves what was entered before this spell of typing out of the fields, to be kept where it may be. */
+function beginReading(draft: AirDraft, place: AirPlace, now: string): AirDraft {
+  const since = typingSince(draft, now);
+  const { temperatureC, humidityPct, dewPointC, pressureHpa } = draft.entries;
+  if (temperatureC.at === since) return draft;
+  const current = (entry: Entry) => (entry.at === since ? entry : BLANK);
+  const last = resolveAir(draft, place);
+  return {
+    ...draft,
+    entries: {
+      ...draft.entries,
+      humidityPct: current(humidityPct),
+      dewPointC: current(dewPointC),
+      pressureHpa: current(pressureHpa),
+    },
+    // The next pressure is of the kind that the track remembers, or else of the one last typed here.
+    pressure: {
+      ...draft.pressure,
+      kind: pressureHpa.origin === 'typed' && !place.pressureKind ? draft.pressure.kind : null,
+    },
+    kept: keptToday(last.ok ? last.weather : null, trackIdOf(place), now),
+  };
+}
+
+/** Typing in Today's form, where a temperature after a pause is a new reading and not a correction. */
+export function withLiveValue(
+  draft: AirDraft,
+  place: AirPlace,
+  field: AirField,
+  value: number | null,
+  now: string,
+): AirDraft {
+  return withValue(field === 'temperatureC' ? beginReading(draft, place, now) : draft, field, value, now);
+}
+
+export type MeterAir = Record<keyof Origins, { value: number; at: string } | null>;
+
+/** Takes a sensor's figures into every field that the user has not typed in. Its pressure is local. */
+export function withMeter(draft: AirDraft, air: MeterAir): AirDraft {
+  const take = (field: keyof Origins): Entry => {
+    const [entry, measured] = [draft.entries[field], air[field]];
+    const typed = entry.origin === 'typed' && entry.value !== null;
+    return typed || !measured ? entry : { ...measured, origin: 'meter', caveats: [] };
+  };
+  const pressureHpa = take('pressureHpa');
+  return {
+    ...draft,
+    entries: {
+      ...draft.entries,
+      temperatureC: take('temperatureC'),
+      humidityPct: take('humidityPct'),
+      pressureHpa,
+    },
+    pressure:
+      pressureHpa.origin === 'meter' ? { kind: 'local', named: false, settled: true } : draft.pressure,
+  };
+}

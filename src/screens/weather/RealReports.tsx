@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { NOAA_REPORTS_URL } from '../../core/weather/noaaFiles';
+import { Button } from '../../ui/Button';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { ImportObservations } from '../../widgets/air/ImportObservations';
+
+/** The two steps to fresh reports. The user's browser does the download, since the app never goes online. */
+export function RealReports({ onImported }: { onImported: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Panel label={t('air.real.title')} testID="real-reports">
+      <Text variant="small">{t('air.real.text')}</Text>
+      <Button
+        compact
+        icon="download"
+        label={t('air.real.download')}
+        onPress={() => Linking.openURL(NOAA_REPORTS_URL)}
+        testID="download-observations"
+      />
+      <ImportObservations
+        label={t('air.real.pick')}
+        onImported={onImported}
+        testID="sheet-import-observations"
+      />
+    </Panel>
+  );
+}
