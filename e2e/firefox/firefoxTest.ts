@@ -4,7 +4,7 @@ import { type App, appOn, type Device, type Shown } from '../driver/app';
 import { describePage } from '../driver/browserDevice';
 import { BUILT_APP, serve } from '../driver/serve';
 
-/** It looks, taps and types, and has none of the device's controls. */
+/** It looks, taps and types, and cannot set the device. */
 function driverOn(page: Page): App {
   const handleOf = ({ key }: Shown) => page.evaluateHandle((index) => shownElements[index] as Element, key);
   const device: Pick<Device, 'look' | 'press' | 'fill'> = {
@@ -16,7 +16,8 @@ function driverOn(page: Page): App {
       await page.keyboard.type(text);
     },
   };
-  return appOn(device as Device);
+  const leaveField = () => page.evaluate(() => document.querySelector<HTMLElement>(':focus')?.blur());
+  return appOn({ ...device, controls: { leaveField } } as Device);
 }
 
 type Fixtures = { host: Awaited<ReturnType<typeof serve>>; openTab(): Promise<{ page: Page; app: App }> };

@@ -10,7 +10,7 @@ import { isMissingScript } from './missingScript';
 import { ReloadButton } from './ReloadOffer';
 
 const backUp = () =>
-  import('../state/backup').then(
+  import('../state/backup/backup').then(
     ({ exportBackup }) => exportBackup(),
     // ReloadOffer says why the script did not come.
     () => {},
