@@ -1,13 +1,15 @@
 import * as v from 'valibot';
-import { AirDraftSchema, airDraftFrom } from './airDraft/draft';
+import { type AirDraft, AirDraftSchema, type AirPlace } from './airDraft/draft';
+import { airDraftFrom } from './airDraft/fromReading';
 import { resolveAir } from './airDraft/resolve';
+import { isPossibleLap } from './lap';
 import type { Model } from './model';
-import { OriginSchema } from './records/origin';
-import { jettingOf } from './records/pick';
+import { AdvisedSchema } from './records/basis';
+import { fuelOf, jettingOf, typeOf } from './records/pick';
 import { IdSchema } from './records/ranges';
 import { type Setup, SetupSchema } from './records/setup';
-import { type Track, TrackSchema } from './records/track';
-import { type EngineType, EngineTypeSchema, type FuelMix, type Jetting, type Tune } from './records/tune';
+import { nameKey, type Track, TrackSchema } from './records/track';
+import { EngineTypeSchema, type FuelMix, type Jetting } from './records/tune';
 import {
   DraftNumberSchema,
   FuelDraftSchema,
@@ -27,62 +29,53 @@ export const SetupDraftSchema = v.object({
   step: v.picklist(STEPS),
   name: v.string(),
   kartId: v.nullable(IdSchema),
+  /** The user has said that it is for none of the karts. */
+  forNoKart: v.boolean(),
   ...EngineTypeSchema.entries,
   ...FuelDraftSchema.entries,
   ...JettingDraftSchema.entries,
   air: AirDraftSchema,
+  trackId: v.nullable(IdSchema),
+  /** As typed. It names a new track, unless `trackId` names a known one. */
   trackName: v.string(),
+  /** For a track that has none. */
   lengthM: DraftNumberSchema,
   lapTimeS: DraftNumberSchema,
   maxSpeedKmh: DraftNumberSchema,
   /** Of a recommendation that the user has taken up to edit. */
-  origin: v.nullable(OriginSchema),
+  advised: v.nullable(AdvisedSchema),
   asReference: v.boolean(),
   asKnownGood: v.boolean(),
+  asTodaysAir: v.boolean(),
 });
 export type SetupDraft = v.InferOutput<typeof SetupDraftSchema>;
 
-export const typeOf = ({ presetId, evo, restrictor }: EngineType): EngineType => ({
-  presetId,
-  evo,
-  restrictor,
-});
-
-export const fuelAndPartsOf = (tune: Tune): FuelMix & Jetting => ({
-  fuelDensity: tune.fuelDensity,
-  oilPercent: tune.oilPercent,
-  ...jettingOf(tune),
-});
-
-export const trackFields = (track?: Track) => ({
-  trackName: track?.name ?? '',
-  lengthM: track?.lengthM ?? null,
-});
+export const fuelAndPartsOf = (tune: FuelMix & Jetting) => ({ ...fuelOf(tune), ...jettingOf(tune) });
 
 export const UNFILLED = {
   setupId: null,
   step: 'engine',
   name: '',
+  forNoKart: false,
+  trackName: '',
+  lengthM: null,
   lapTimeS: null,
   maxSpeedKmh: null,
-  origin: null,
+  advised: null,
   asReference: false,
   asKnownGood: false,
+  asTodaysAir: false,
 } as const;
 
-export function draftOfSetup(setup: Setup, track?: Track): SetupDraft {
-  const { id, name, kartId, lapTimeS, maxSpeedKmh, weather } = setup;
+export function draftOfSetup(setup: Setup): SetupDraft {
+  const { id: setupId, name, kartId, trackId, lapTimeS, maxSpeedKmh, weather } = setup;
+  const details = { setupId, name, kartId, trackId, lapTimeS, maxSpeedKmh };
   return {
     ...UNFILLED,
     ...typeOf(setup),
     ...fuelAndPartsOf(setup),
-    ...trackFields(track),
-    setupId: id,
-    name,
-    kartId,
-    lapTimeS,
-    maxSpeedKmh,
-    air: airDraftFrom(weather),
+    ...details,
+    air: airDraftFrom(weather, null),
   };
 }
 
@@ -98,6 +91,24 @@ export function withStartingValues<Draft extends Partial<Record<keyof (FuelMix &
   return { ...draft, ...Object.fromEntries(untouched) };
 }
 
+/** The air is said to be of this track, and so gives up any altitude of its own. */
+export const atTrack = ({ id, name }: Track, air: AirDraft) => ({
+  trackId: id,
+  trackName: name,
+  air: { ...air, altitude: { value: null, trackId: id } },
+});
+
+export const trackOf = ({ trackId, trackName }: SetupDraft, tracks: readonly Track[]) =>
+  tracks.find(({ id }) => id === trackId) ??
+  tracks.find(({ name }) => nameKey(name) === nameKey(trackName)) ??
+  null;
+
+/** Air that was given its own altitude keeps it, whatever track is then named. Other air takes the track's. */
+function placeOf({ altitude }: AirDraft, track: Track | null): AirPlace | null {
+  const hasOwn = altitude.trackId === null && altitude.value !== null;
+  return track && hasOwn ? { id: null, name: track.name, altitudeM: null, pressureKind: null } : track;
+}
+
 const LapSchema = v.object({
   lengthM: TrackSchema.entries.lengthM,
   lapTimeS: SetupSchema.entries.lapTimeS,
@@ -105,21 +116,40 @@ const LapSchema = v.object({
 });
 
 /** What the draft amounts to so far, and the first step that stands in the way of saving it. */
-export function resolveDraft(draft: SetupDraft, model: Model, now: string) {
+export function resolveDraft(draft: SetupDraft, tracks: readonly Track[], model: Model) {
   const fuel = resolveFuel(draft);
   const jetting = resolveJetting(draft, model);
-  const air = resolveAir(draft.air, now);
+  const track = trackOf(draft, tracks);
+  const trackName = track?.name ?? draft.trackName.trim();
+  const lengthM = track?.lengthM ?? draft.lengthM;
+  const lapTooFast = Boolean(draft.lapTimeS && !isPossibleLap(draft.lapTimeS, lengthM || null));
+  const place = placeOf(draft.air, track);
+  const air = resolveAir(draft.air, place);
   const weather = air.ok ? air.weather : null;
   const complete: Record<Step, boolean> = {
     engine: fuel !== null && isEngineComplete(draft, model),
     carburetor: jetting !== null,
     weather: weather !== null,
     // A length is kept on the track, so it needs one.
-    track: v.is(LapSchema, draft) && (draft.lengthM === null || draft.trackName.trim() !== ''),
+    track: v.is(LapSchema, { ...draft, lengthM }) && !lapTooFast && (lengthM === null || trackName !== ''),
     review: true,
   };
   const blockedAt = STEPS.find((step) => !complete[step]) ?? null;
   const parts = fuel && jetting && { ...typeOf(draft), ...fuel, ...jetting };
-  return { parts, weather, complete, blockedAt, tune: parts && weather && { ...parts, weather } };
+  const tune = parts && weather && { ...parts, weather };
+  return {
+    fuel,
+    parts,
+    track,
+    trackName,
+    lengthM,
+    lapTooFast,
+    place,
+    air,
+    weather,
+    complete,
+    blockedAt,
+    tune,
+  };
 }
 export type ResolvedDraft = ReturnType<typeof resolveDraft>;

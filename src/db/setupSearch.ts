@@ -20,7 +20,8 @@ export const SETUP_SEARCH = [
     SELECT s.position, s.id, s.trackId, s.kartId, concat_ws(' ',
       s.data ->> 'name', tracks.data ->> 'name', karts.data ->> 'name', s.data ->> 'mainJet',
       s.presetId, replace(s.presetId, '12', ' 12'), iif(s.presetId LIKE 'rotax%', 'max', NULL),
-      iif(s.data ->> 'evo', 'evo', NULL)) AS words
+      iif(s.data ->> 'evo', 'evo', iif(s.presetId LIKE 'rotax%', 'nonevo', NULL)),
+      s.data ->> 'needle', s.data ->> 'atomizer') AS words
     FROM setups s LEFT JOIN tracks ON tracks.id = s.trackId LEFT JOIN karts ON karts.id = s.kartId`,
   `CREATE TRIGGER setupAdded AFTER INSERT ON setups BEGIN
     UPDATE setups SET position = (

@@ -5,7 +5,7 @@ import { parseStored } from './damage';
 import { selectRecords } from './records';
 
 export type SetupFilter = {
-  /** Each word must start a word of the name, track, kart, engine or main jet. */
+  /** Each word must start a word of the name, track, kart, engine, main jet, needle or atomizer. */
   search?: string;
   kartId?: string | null;
   presetId?: PresetId | null;
@@ -17,9 +17,15 @@ export type SetupFilter = {
 /** `next` is passed back to get the following page, and is null on the last. */
 export type SetupPage = { setups: StoredSetup[]; next: string | null };
 
+/** "non-Evo" in each language, whole or half typed. It is indexed as one word, so that "Evo" does not find it. */
+const NON_EVO = /\b(?:non?|n[aã]o|ohne)[\s-]+e(?:vo?)?\b/gi;
+
 /** Quoted, so that nothing the user types is read as FTS5's own syntax. */
 function searchExpression(search: string): string {
-  const words = search.replaceAll('\0', ' ').split(/[\s"]+/);
+  const words = search
+    .replaceAll('\0', ' ')
+    .replace(NON_EVO, 'nonevo')
+    .split(/[\s"]+/);
   return words.flatMap((word) => (word ? `"${word}"*` : [])).join(' ');
 }
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { SharedSetup } from '../core/sharing/shareCode';
-import { Flag } from '../ui/Flag';
 import { Inline, Stack } from '../ui/Layout';
 import { Plate } from '../ui/Plate';
 import { Text } from '../ui/Text';
+import { AirFlags } from './setup/AirFlags';
 import { setupName } from './setup/setupName';
 import { engineName } from './tune/names';
 
@@ -17,7 +17,7 @@ export function SharedHeading({ setup }: { setup: SharedSetup }) {
   ].filter(Boolean);
   return (
     <Inline gap="m">
-      <Plate size="small" value={String(setup.mainJet)} testID="shared-main-jet" />
+      <Plate plain size="small" value={String(setup.mainJet)} testID="shared-main-jet" />
       <Stack gap="none" grow>
         <Text variant="heading">{setupName(setup, t)}</Text>
         {details.length > 0 && (
@@ -25,9 +25,7 @@ export function SharedHeading({ setup }: { setup: SharedSetup }) {
             {details.join(' · ')}
           </Text>
         )}
-        {setup.weather.caveats.map((caveat) => (
-          <Flag key={caveat} tone="caution" text={t(`home.caveat.${caveat}`)} />
-        ))}
+        <AirFlags weather={setup.weather} />
       </Stack>
     </Inline>
   );

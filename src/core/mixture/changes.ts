@@ -17,7 +17,12 @@ const TUNE_FIELDS = [
 const AIR_FIELDS = ['temperatureC', 'humidityPct', 'pressureHpa', 'pressureKind', 'altitudeM'] as const;
 
 /** `airDensity` stands for the whole reading when either side is a bare density. */
-export const LOGGED_FIELDS = [...TUNE_FIELDS, ...AIR_FIELDS, 'airDensity'] as const;
+const MIXTURE_FIELDS = [...TUNE_FIELDS, ...AIR_FIELDS, 'airDensity'] as const;
+/** Logged too, though they enter no sum. */
+export const DETAIL_FIELDS = ['name', 'track', 'fuel', 'lapTimeS', 'maxSpeedKmh'] as const;
+type DetailField = (typeof DETAIL_FIELDS)[number];
+
+export const LOGGED_FIELDS = [...MIXTURE_FIELDS, ...DETAIL_FIELDS] as const;
 export type LoggedField = (typeof LOGGED_FIELDS)[number];
 
 export type ChangeEntry = Omit<Change, 'id' | 'setupId' | 'at'> & { field: LoggedField };
@@ -44,6 +49,19 @@ function bandMovedMost(deltas: PerBand): Band {
   const upper = beats('mid', 'high') ? 'mid' : 'high';
   return beats('low', upper) ? 'low' : upper;
 }
+
+export type Details = Record<DetailField, Value>;
+
+export const detailChanges = (before: Details, after: Details): ChangeEntry[] =>
+  DETAIL_FIELDS.filter((field) => before[field] !== after[field]).map((field) => ({
+    field,
+    oldValue: String(before[field] ?? ''),
+    newValue: String(after[field] ?? ''),
+    richnessDelta: 0,
+    band: 'high',
+    referenceDeltaBefore: null,
+    referenceDeltaAfter: null,
+  }));
 
 /** One log entry for each edited field. They are applied in turn, so each shows its own effect. */
 export function changesBetween(

@@ -1,22 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import type { Advice } from '../../core/answer/answer';
-import { isElsewhere } from '../../core/atTrack';
 import type { Setup } from '../../core/records/setup';
-import { type SetupDraft, trackFields } from '../../core/setupDraft';
-import { services } from '../../state/services';
+import type { SetupDraft } from '../../core/setupDraft';
+import { showAllSetups } from '../../state/setups/filter';
 import { createSetup } from '../../state/setups/setups';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { useWide } from '../../ui/theme';
 import { AcceptButtons } from '../../widgets/advice/AcceptButtons';
 import { AdviceCurve } from '../../widgets/advice/AdviceCurve';
+import { AdviceDetails } from '../../widgets/advice/AdviceDetails';
 import { AdviceNotes } from '../../widgets/advice/AdviceNotes';
-import { AdviceDetails, Answer } from '../../widgets/advice/RecommendationCard';
+import { Recommendation } from '../../widgets/advice/Recommendation';
 import { useAdvice } from '../../widgets/advice/useAdvice';
-import { AirForm } from '../../widgets/air/AirForm';
 import { ChangeOver } from '../../widgets/ChangeOver';
 import { Page } from '../../widgets/Page';
+import { KartChoice } from '../../widgets/setup/KartChoice';
 import { KartFuel } from '../../widgets/setup/KartFuel';
+import { AsTodaysAir, SetupAir, useCanBeTodaysAir } from '../../widgets/setup/SetupAir';
 import { SetupNameField } from '../../widgets/setup/SetupNameField';
 import { setupInput } from '../../widgets/setup/setupInput';
 import { setupName } from '../../widgets/setup/setupName';
@@ -32,65 +33,55 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
   const { t } = useTranslation();
   const wide = useWide();
   const form = useSetupDraft(initial);
-  const { draft, weather, track, update, setEngine, setTrack } = form;
-  const { request, recommendation, withCarburetor } = useAdvice(form, adapted);
+  const { draft, trackName, update, setEngine } = form;
+  const asked = useAdvice(form, { from: adapted });
+  const asTodaysAir = useCanBeTodaysAir(form) && draft.asTodaysAir;
   const [busy, run] = useBusy();
 
   const save = (advice: Advice) =>
     run(async () => {
-      const placed = isElsewhere(weather, track) ? { ...draft, ...trackFields() } : draft;
-      if (await createSetup({ ...setupInput(placed, advice), parentId: adapted?.id ?? null }))
-        services().navigator.home();
+      const input = { ...setupInput(form, advice), parentId: adapted?.id ?? null };
+      if (await createSetup(input, { asTodaysAir })) showAllSetups();
     });
 
-  const details = request && recommendation && (
+  const details = asked && (
     <Stack gap="l">
       <Stack>
-        <AdviceNotes recommendation={recommendation} />
-        <ChangeOver request={request} />
+        <AdviceNotes answer={asked.answer} advice={asked.answer.advice} />
+        <ChangeOver facts={asked.facts} question={asked.question} />
       </Stack>
-      <AdviceDetails recommendation={recommendation} />
-      <AdviceCurve recommendation={recommendation} />
+      <AdviceDetails asked={asked} />
+      <AdviceCurve answer={asked.answer} />
     </Stack>
   );
 
   return (
     <Page
       title={t(adapted ? 'adapt.title' : 'adapt.quickTitle')}
-      help="adapt"
+      help={adapted ? 'adapt' : 'presets'}
       exit="close"
       testID="adapt-screen"
       pinAside
       aside={
         <>
           <Stack gap="xs">
-            {recommendation ? (
-              <Answer recommendation={recommendation} />
+            {asked ? (
+              <Recommendation asked={asked} trackName={trackName} />
             ) : (
               <AwaitingAir name={adapted ? setupName(adapted, t) : engineName(draft, t)} />
             )}
-            {recommendation && !wide && <AnswerFlags recommendation={recommendation} />}
+            {asked && !wide && <AnswerFlags answer={asked.answer} />}
           </Stack>
           {wide && details}
         </>
       }
-      footer={
-        <AcceptButtons
-          recommendation={recommendation}
-          withCarburetor={withCarburetor}
-          onAccept={save}
-          disabled={busy}
-        />
-      }
+      footer={<AcceptButtons form={form} asked={asked} onAccept={save} disabled={busy} />}
     >
       {!adapted && <EngineFields engine={draft} onChange={setEngine} />}
+      <KartChoice form={form} withFuel />
       <KartFuel form={form} />
-      <AirForm
-        draft={draft.air}
-        onChange={(air) => update({ air })}
-        trackId={track?.id ?? null}
-        onTrack={setTrack}
-      />
+      <SetupAir form={form} />
+      <AsTodaysAir form={form} />
       {!wide && details}
       <Panel label={t('adapt.fuelAndName')}>
         <FuelFields fuel={draft} onChange={update} />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Recommendation } from '../../core/answer/answer';
-import { restsOnSample } from '../../core/recommend/standing';
+import type { Answer } from '../../core/answer/answer';
 import { Flag } from '../../ui/Flag';
 import { Beside } from '../../ui/Layout';
 import { Plate } from '../../ui/Plate';
@@ -24,15 +23,15 @@ export function AwaitingAir({ name }: { name: string }) {
 
 /** The gravest notes in a few words, since on a phone the notes themselves lie below the form. */
 export function AnswerFlags({
-  recommendation: { advice, mainJet, presetStatus, source },
+  answer: { advice, mainJet, presetStatus, restsOnSample },
 }: {
-  recommendation: Recommendation;
+  answer: Answer;
 }) {
   const { t } = useTranslation();
   return (
     <>
-      <LeanFlag warnings={advice?.warnings} />
-      {restsOnSample(source) && <Flag tone="caution" text={t('advice.restsOnSample')} />}
+      <LeanFlag judgement={advice} />
+      {restsOnSample && <Flag tone="caution" text={t('advice.restsOnSample')} />}
       {mainJet.jetToGet !== null && (
         <Flag tone={advice ? 'caution' : 'lean'} text={t('advice.get', { jet: mainJet.jetToGet })} />
       )}

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isSameType } from '../../core/records/pick';
 import type { RouteParams } from '../../core/routes';
 import { useGraphSetups, useSetupsById } from '../../state/setups/queries';
-import { useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { PEN_COUNT } from '../../ui/chart/lines';
 import { Message } from '../../ui/Message';
@@ -12,23 +13,35 @@ import { useWide } from '../../ui/theme';
 import { MixtureGraph } from '../../widgets/mixture/MixtureGraph';
 import { Page } from '../../widgets/Page';
 import { setupCurves } from '../../widgets/setup/setupCurves';
+import { useReference } from '../../widgets/setup/useReference';
 import { CompareTable } from './CompareTable';
 import { SetupChooser } from './SetupChooser';
 
-/** With nothing chosen, it opens on the newest setups, so that there is something to see at once. */
 const COLUMNS_AT_FIRST = 3;
+
+/** The setups beside the reference. Where those asked for make no comparison, the newest fill it up. */
+function firstChoice(asked: string[], newest: string[], referenceId?: string): string[] {
+  const columns = [...new Set(referenceId ? [referenceId, ...asked] : asked)];
+  const filled =
+    columns.length > 1 ? columns : [...new Set([...columns, ...newest])].slice(0, COLUMNS_AT_FIRST);
+  return filled.filter((id) => id !== referenceId).slice(0, PEN_COUNT);
+}
 
 export function CompareScreen({ setupIds }: RouteParams['compare']) {
   const { t } = useTranslation();
   const wide = useWide();
-  const reference = useStore((state) => state.reference);
+  const reference = useReference();
   const newest = useGraphSetups({}, COLUMNS_AT_FIRST).data?.setups ?? [];
-  const [picked, setPicked] = useState(setupIds?.split(',').slice(0, PEN_COUNT));
+  const [picked, setPicked] = useState<string[]>();
   const [choosing, setChoosing] = useState(false);
 
-  const chosen = (picked ?? newest.map(({ id }) => id))
-    .filter((id) => id !== reference?.id)
-    .slice(0, picked ? PEN_COUNT : COLUMNS_AT_FIRST - (reference ? 1 : 0));
+  const chosen =
+    picked ??
+    firstChoice(
+      setupIds?.split(',') ?? [],
+      newest.map(({ id }) => id),
+      reference?.id,
+    );
   const { data: setups = [], isFetching } = useSetupsById(chosen);
   const curves = setupCurves(reference, setups, t);
   const [first, ...others] = curves;
@@ -60,6 +73,9 @@ export function CompareScreen({ setupIds }: RouteParams['compare']) {
           <Text variant="small" tone="quiet">
             {t(reference ? 'compare.againstReference' : 'compare.againstFirst')}
           </Text>
+          {others.some(({ tune }) => !isSameType(tune, first.tune)) && (
+            <Banner testID="other-engines" text={t('mixture.otherEngines')} />
+          )}
           <CompareTable curves={[first, ...others]} />
         </>
       ) : (

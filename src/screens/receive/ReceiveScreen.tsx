@@ -1,48 +1,45 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { leanWarnings } from '../../core/mixture/warnings';
-import { chooseSource } from '../../core/recommend/source';
 import { readShare, type SharedSetup } from '../../core/sharing/shareCode';
-import { postNotice } from '../../state/actions/notices';
 import { useModel } from '../../state/answers/model';
 import { services } from '../../state/services';
+import { showAllSetups } from '../../state/setups/filter';
 import { useSetup } from '../../state/setups/queries';
 import { saveSharedSetup, sharedSetupId } from '../../state/setups/shared';
-import { useTrusted } from '../../state/trusted';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
 import { TextField } from '../../ui/TextField';
-import { sourceLabel } from '../../widgets/advice/sourceName';
+import { basisLabel } from '../../widgets/advice/basisName';
 import { AirValues } from '../../widgets/air/AirValues';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
 import { MixturePreview } from '../../widgets/mixture/MixturePreview';
 import { Page } from '../../widgets/Page';
 import { SharedHeading } from '../../widgets/SharedSetup';
 import { EnginePanel, TrackPanel } from '../../widgets/setup/SetupFacts';
+import { useJudgement } from '../../widgets/setup/useJudgement';
 import { JettingFacts } from '../../widgets/tune/JettingFacts';
 import { PartNotes } from '../../widgets/tune/PartNotes';
 import { useBusy } from '../../widgets/useBusy';
 
-/** The setup is judged only by what the receiver trusts: their reference, or else the baseline. */
+/** The setup is judged by the receiver's own facts, as if they had typed it. */
 function SharedPreview({ setup }: { setup: SharedSetup }) {
   const { t } = useTranslation();
-  const model = useModel();
-  const trusted = useTrusted(null);
-  const { snapshot: own } = useMemo(() => chooseSource(setup, trusted, model), [setup, trusted, model]);
+  const judgement = useJudgement(setup);
+  const { against } = judgement;
   return (
     <>
       <Panel testID="shared-setup">
         <SharedHeading setup={setup} />
         <JettingFacts jetting={setup} />
       </Panel>
-      <LeanWarnings warnings={leanWarnings(setup, own, model)} against={own} />
+      <LeanWarnings judgement={judgement} mainJet={setup.mainJet} />
       <PartNotes setup={setup} />
       <Panel>
         <MixturePreview
           subject={{ name: t('share.sharedSetup'), tune: setup }}
-          against={{ name: sourceLabel(own, t), tune: own.tune }}
+          against={{ name: basisLabel(against, t), tune: against.tune }}
         />
       </Panel>
     </>
@@ -80,9 +77,7 @@ export function ReceiveScreen({ code }: { code?: string }) {
   const { navigator } = services();
 
   async function save() {
-    if (!reading.ok || !id || !(await saveSharedSetup(id, reading.setup))) return;
-    postNotice({ text: t('share.saved') });
-    navigator.home();
+    if (reading.ok && id && (await saveSharedSetup(id, reading.setup))) showAllSetups();
   }
 
   return (

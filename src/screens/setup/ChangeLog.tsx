@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LOGGED_FIELDS } from '../../core/mixture/changes';
+import { DETAIL_FIELDS } from '../../core/mixture/changes';
 import type { Change } from '../../core/records/setup';
 import { mixtureSide } from '../../i18n/format';
 import { useChanges } from '../../state/setups/queries';
@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
-import { valueText } from '../../widgets/tune/valueText';
+import { changeText } from '../../widgets/tune/valueText';
 import { useFormat } from '../../widgets/useFormat';
 
 const FIRST_SHOWN = 8;
@@ -18,24 +18,19 @@ function Entry({ change }: { change: Change }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { richnessDelta, band, referenceDeltaBefore, referenceDeltaAfter } = change;
-  const field = LOGGED_FIELDS.find((logged) => logged === change.field);
-  const shown = (value: string) => (field ? valueText(field, value, format, t) : value);
+  const isDetail = DETAIL_FIELDS.some((field) => field === change.field);
   const side = mixtureSide(richnessDelta);
   return (
     <Stack gap="none" accessible testID="change">
-      <Text variant="strong">
-        {t('advice.change', {
-          part: field ? t(`terms.field.${field}`) : change.field,
-          from: shown(change.oldValue),
-          to: shown(change.newValue),
-        })}
-      </Text>
-      <Text variant="smallStrong" tone={side === 'same' ? 'quiet' : side}>
-        {t(`setup.moved.${side}`, {
-          delta: format.signedPercent(richnessDelta),
-          band: t(`setup.inBand.${band}`),
-        })}
-      </Text>
+      <Text variant="strong">{changeText(change, format, t)}</Text>
+      {!isDetail && (
+        <Text variant="smallStrong" tone={side === 'same' ? 'quiet' : side}>
+          {t(`setup.moved.${side}`, {
+            delta: format.signedPercent(richnessDelta),
+            band: t(`setup.inBand.${band}`),
+          })}
+        </Text>
+      )}
       {referenceDeltaBefore !== null && referenceDeltaAfter !== null && (
         <Text variant="small" tone="quiet">
           {t('setup.toReference', {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
 import type { RouteParams } from '../../core/routes';
+import { isSameTune } from '../../core/setupProofs';
 import { services } from '../../state/services';
 import { useSetup } from '../../state/setups/queries';
 import { useStore } from '../../state/store';
@@ -17,18 +18,23 @@ import { MissingSetup } from '../../widgets/setup/MissingSetup';
 import { EnginePanel, TrackPanel } from '../../widgets/setup/SetupFacts';
 import { SetupMenu } from '../../widgets/setup/SetupMenu';
 import { setupName } from '../../widgets/setup/setupName';
+import { useReference } from '../../widgets/setup/useReference';
+import { vehicleName } from '../../widgets/tune/names';
 import { ChangeLog } from './ChangeLog';
 import { Notes } from './Notes';
 import { Summary } from './Summary';
 
 function Curves({ setup }: { setup: Setup }) {
   const { t } = useTranslation();
-  const reference = useStore((state) => state.reference);
+  const reference = useReference();
+  const isProof = setup.isReference && reference && isSameTune(setup, reference);
   const named = (tune: Setup) => ({ name: setupName(tune, t), tune });
   return (
     <Panel>
       <MixturePreview
-        subject={setup.isReference ? null : named(setup)}
+        subject={
+          isProof ? null : setup.isReference ? { name: t('wizard.edited'), tune: setup } : named(setup)
+        }
         against={reference && named(reference)}
       />
     </Panel>
@@ -105,7 +111,7 @@ export function SetupScreen({ setupId }: RouteParams['setup']) {
             <Row
               icon="board"
               label={kart.name}
-              detail={t('terms.field.kart')}
+              detail={vehicleName(setup, t)}
               onPress={() => navigator.open('kart', { kartId: kart.id })}
               testID="open-kart"
             />
@@ -124,7 +130,14 @@ export function SetupScreen({ setupId }: RouteParams['setup']) {
         <Notes setupId={setupId} />
         <ChangeLog setupId={setupId} />
       </Later>
-      {menuOpen && <SetupMenu setup={setup} onClose={() => setMenuOpen(false)} onDeleted={navigator.back} />}
+      {menuOpen && (
+        <SetupMenu
+          setup={setup}
+          onClose={() => setMenuOpen(false)}
+          onDeleted={navigator.back}
+          onDuplicated={(copyId) => navigator.open('setup', { setupId: copyId })}
+        />
+      )}
     </Page>
   );
 }

@@ -1,80 +1,75 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { richnessDelta, richnessIndex } from '../../core/mixture/richness';
 import { isSample } from '../../core/records/reading';
-import type { Setup } from '../../core/records/setup';
-import { useModel } from '../../state/answers/model';
-import { setReference } from '../../state/setups/setups';
-import { useStore } from '../../state/store';
-import { useKartTrusting } from '../../state/trusted';
+import { authorshipOf, type Setup } from '../../core/records/setup';
+import { JETTING_FIELDS } from '../../core/records/tune';
+import type { Format } from '../../i18n/format';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { Beside } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
-import { sourceName } from '../../widgets/advice/sourceName';
-import { Delta } from '../../widgets/mixture/Delta';
+import { basisName } from '../../widgets/advice/basisName';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
-import { MarkedLean } from '../../widgets/mixture/MarkedLean';
-import { useLeanWarnings } from '../../widgets/setup/useLeanWarnings';
+import { FirstRun } from '../../widgets/setup/FirstRun';
+import { ReferenceDelta } from '../../widgets/setup/ReferenceDelta';
+import { useJudgement } from '../../widgets/setup/useJudgement';
 import { JettingFacts } from '../../widgets/tune/JettingFacts';
-import { engineName } from '../../widgets/tune/names';
+import { engineName, partText } from '../../widgets/tune/names';
 import { PartNotes } from '../../widgets/tune/PartNotes';
 import { useFormat } from '../../widgets/useFormat';
-import { useNameKnownGood } from '../../widgets/useNameKnownGood';
+import { ProofNote } from './ProofNote';
+
+/** Who chose the parts, and when. */
+function authorshipText(setup: Setup, format: Format, t: TFunction): string {
+  const { advised } = setup;
+  const date = format.date(setup.createdAt);
+  if (!advised) return t('setup.savedOn', { date });
+  if (authorshipOf(setup) === 'recommended') {
+    return t('setup.recommendedOn', {
+      date,
+      basis: basisName(advised.basis, t),
+      law: t(`terms.law.${advised.law}`),
+    });
+  }
+  const parts = JETTING_FIELDS.filter((part) => setup[part] !== advised.jetting[part]).map(
+    (part) => `${t(`terms.field.${part}`)} ${partText(part, advised.jetting[part], format, t)}`,
+  );
+  return t('setup.editedByHand', { date, parts: parts.join(', ') });
+}
 
 /** The jetting, where it came from, and anything wrong with it. */
 export function Summary({ setup }: { setup: Setup }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const model = useModel();
-  const reference = useStore((state) => state.reference);
-  const lean = useLeanWarnings(setup);
-  const { origin, isReference } = setup;
-  const advised = setup.source === 'recommended' && origin && origin.kind !== 'confirmed';
-  const kart = useKartTrusting(setup.id);
-  const nameKnownGood = useNameKnownGood();
-
-  const confirmAgain = () => (kart ? nameKnownGood(kart, setup.id) : setReference(setup.id));
-
+  const { advised, isReference, mainJet } = setup;
   return (
     <Panel>
       <Beside
         lead={
-          <Plate caption={t('terms.field.mainJet')} value={String(setup.mainJet)} testID="fact-mainJet" />
+          <Plate plain caption={t('terms.field.mainJet')} value={String(mainJet)} testID="fact-mainJet" />
         }
       >
         <Text variant="heading">{engineName(setup, t)}</Text>
-        {isReference && <Text variant="strong">{t('terms.reference')}</Text>}
-        {!isReference && (
+        {isReference ? (
+          <Text variant="strong">{t('terms.reference')}</Text>
+        ) : (
           <Text variant="small">
-            {t('setup.againstReference')}{' '}
-            <Delta pct={reference && richnessDelta(setup, reference, model)} variant="smallStrong" />
+            {t('setup.againstReference')} <ReferenceDelta tune={setup} variant="smallStrong" />
           </Text>
         )}
-        <Text variant="small" tone="quiet">
-          {t('setup.index', { index: format.number(richnessIndex(setup, model), 3) })}
-        </Text>
       </Beside>
-      {lean && <LeanWarnings {...lean} />}
-      {(isReference || kart) && Boolean(lean?.warnings.length) && (
-        <Button compact label={t('setup.confirmAgain')} onPress={confirmAgain} testID="confirm-reference" />
-      )}
-      {setup.kartId && <MarkedLean tune={setup} kartId={setup.kartId} />}
-      {origin && isSample(origin.tune.weather) && !isSample(setup.weather) && (
+      <LeanWarnings judgement={useJudgement(setup)} mainJet={mainJet} />
+      <ProofNote setup={setup} />
+      {advised && isSample(advised.basis.tune.weather) && !isSample(setup.weather) && (
         <Banner tone="caution" testID="rests-on-sample" text={t('advice.restsOnSample')} />
       )}
       <PartNotes setup={setup} />
       <JettingFacts jetting={setup} />
       <Text variant="small" tone="quiet" testID="setup-origin">
-        {advised
-          ? t('setup.recommendedOn', {
-              date: format.date(setup.createdAt),
-              source: sourceName(origin, t),
-              law: t(`terms.law.${origin.law}`),
-            })
-          : t('setup.savedOn', { date: format.date(setup.createdAt) })}
+        {authorshipText(setup, format, t)}
       </Text>
+      <FirstRun setup={setup} />
     </Panel>
   );
 }

@@ -14,6 +14,7 @@ import { TextField } from '../../ui/TextField';
 import { Page } from '../../widgets/Page';
 import { SharedHeading } from '../../widgets/SharedSetup';
 import { setupName } from '../../widgets/setup/setupName';
+import { useFuelName } from '../../widgets/tune/useFuelName';
 import { useFormat } from '../../widgets/useFormat';
 import { messageOf } from './message';
 import { QR_CAPACITY, QrCode } from './QrCode';
@@ -23,11 +24,12 @@ export function ShareScreen({ setupId }: { setupId: string }) {
   const format = useFormat();
   const { data: setup, isPending } = useSetup(setupId);
   const track = useStore((state) => state.tracks.find(({ id }) => id === setup?.trackId));
+  const fuelName = useFuelName(setup?.fuelId);
   const page = { title: t('share.title'), help: 'sharing', testID: 'share-screen' } as const;
   if (!setup) return <Page {...page}>{!isPending && <Message icon="info" title={t('share.gone')} />}</Page>;
 
   const { sharing } = services();
-  const shared = { ...setup, trackName: track?.name ?? '' };
+  const shared = { ...setup, fuelName, trackName: track?.name ?? '' };
   const link = sharing.linkBase() + routePath('receive', { code: writeShareCode(shared) });
 
   async function send(text: string) {

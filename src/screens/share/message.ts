@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { JETTING_FIELDS } from '../../core/records/origin';
+import { JETTING_FIELDS } from '../../core/records/tune';
 import type { SharedSetup } from '../../core/sharing/shareCode';
 import type { Format } from '../../i18n/format';
 import { airSummary } from '../../widgets/air/airText';
@@ -7,9 +7,16 @@ import { setupName } from '../../widgets/setup/setupName';
 import { engineName, partText } from '../../widgets/tune/names';
 
 /** A message that is of use to someone without the app too. */
-export function messageOf(setup: SharedSetup, link: string, format: Format, t: TFunction): string {
+export function messageOf(
+  setup: SharedSetup & { fuelName: string },
+  link: string,
+  format: Format,
+  t: TFunction,
+): string {
   const line = (label: string, value: string) => t('share.text.line', { label, value });
-  const quantities = (fields: readonly ('fuelDensity' | 'oilPercent' | 'lapTimeS' | 'maxSpeedKmh')[]) =>
+  const quantities = (
+    fields: readonly ('fuelDensity' | 'oilPercent' | 'ethanolPercent' | 'lapTimeS' | 'maxSpeedKmh')[],
+  ) =>
     fields.flatMap((field) => {
       const value = setup[field];
       return value === null ? [] : line(t(`terms.field.${field}`), format.quantity(field, value));
@@ -21,7 +28,8 @@ export function messageOf(setup: SharedSetup, link: string, format: Format, t: T
       ? [line(t('terms.field.restrictor'), t(`terms.restrictor.${setup.restrictor}`))]
       : []),
     ...JETTING_FIELDS.map((part) => line(t(`terms.field.${part}`), partText(part, setup[part], format, t))),
-    ...quantities(['fuelDensity', 'oilPercent']),
+    ...(setup.fuelName ? [line(t('tune.fuel'), setup.fuelName)] : []),
+    ...quantities(['fuelDensity', 'oilPercent', 'ethanolPercent']),
     line(t('setup.air'), airSummary(setup.weather, t, format)),
     ...quantities(['lapTimeS', 'maxSpeedKmh']),
     '',

@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { setFilter, useListFilter } from '../../state/setups/filter';
 import { useEnginesInUse } from '../../state/setups/queries';
 import { useStore } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';
@@ -9,7 +10,6 @@ import { Inline, Stack } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';
 import { Dialog } from '../../widgets/Page';
 import { modelName } from '../../widgets/tune/names';
-import { useHomeFilter } from './filter';
 
 const ALL = 'all';
 
@@ -32,7 +32,7 @@ function useFacets() {
 
 export const FilterBar = memo(function FilterBar() {
   const { t } = useTranslation();
-  const filter = useHomeFilter();
+  const filter = useListFilter();
   const facets = useFacets();
   const [choosing, setChoosing] = useState(false);
   const close = () => setChoosing(false);
@@ -50,7 +50,7 @@ export const FilterBar = memo(function FilterBar() {
             inputMode="search"
             autoCorrect={false}
             value={filter.search}
-            onChange={(search) => useHomeFilter.setState({ search })}
+            onChange={(search) => setFilter({ search })}
             testID="search"
           />
         </Stack>
@@ -70,7 +70,7 @@ export const FilterBar = memo(function FilterBar() {
               selected
               icon="close"
               label={label}
-              onPress={() => useHomeFilter.setState({ [key]: null })}
+              onPress={() => setFilter({ [key]: null })}
               testID={`clear-${key}`}
             />
           ))}
@@ -92,7 +92,7 @@ export const FilterBar = memo(function FilterBar() {
                 testID={`filter-${key}`}
                 options={[{ value: ALL, label: t('home.all') }, ...options]}
                 value={filter[key] ?? ALL}
-                onChange={(value) => useHomeFilter.setState({ [key]: value === ALL ? null : value })}
+                onChange={(value) => setFilter({ [key]: value === ALL ? null : value })}
               />
             ))}
         </Dialog>

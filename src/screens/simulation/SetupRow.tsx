@@ -2,10 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { airDensityOf } from '../../core/air/density';
-import { richnessDelta } from '../../core/mixture/richness';
 import { isSample } from '../../core/records/reading';
 import type { Setup } from '../../core/records/setup';
-import { useModel } from '../../state/answers/model';
+import { isSameTune, proofsOf } from '../../core/setupProofs';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { IconButton } from '../../ui/Button';
@@ -17,29 +16,36 @@ import { Plate } from '../../ui/Plate';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
-import { Delta } from '../../widgets/mixture/Delta';
 import { LeanFlag } from '../../widgets/mixture/LeanFlag';
+import { AirFlags } from '../../widgets/setup/AirFlags';
+import { ReferenceDelta } from '../../widgets/setup/ReferenceDelta';
 import { setupName } from '../../widgets/setup/setupName';
-import { useLeanWarnings } from '../../widgets/setup/useLeanWarnings';
+import { useJudgement } from '../../widgets/setup/useJudgement';
 import { engineName, needleText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 
 type Props = { setup: Setup; pen?: Pen; tag?: string; onMenu: (setup: Setup) => void };
 
 /** Apart from the row, which then is not drawn again each time that its kart is refitted. */
-const Warning = ({ setup }: Pick<Props, 'setup'>) => <LeanFlag warnings={useLeanWarnings(setup)?.warnings} />;
+function Warnings({ setup }: Pick<Props, 'setup'>) {
+  const { t } = useTranslation();
+  const differs = useStore(({ paddock }) =>
+    proofsOf(setup.id, paddock).some((proof) => !isSameTune(proof, setup)),
+  );
+  return (
+    <>
+      <LeanFlag judgement={useJudgement(setup)} />
+      {differs && <Flag tone="caution" text={t('setup.differsFromProof')} testID="flag-differs" />}
+    </>
+  );
+}
 
 export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const model = useModel();
-  const reference = useStore((state) => state.reference);
   const track = useStore((state) => state.tracks.find(({ id }) => id === setup.trackId)?.name);
   const name = setupName(setup, t);
-  // Advice from made-up data is made up too, whatever air it was for.
-  const caveats = new Set(setup.weather.caveats);
-  if (setup.origin && isSample(setup.origin.tune.weather)) caveats.add('sample');
   const place = [setup.name ? engineName(setup, t) : format.dateTime(setup.createdAt), track];
 
   return (
@@ -51,7 +57,7 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
         style={styles.content}
       >
         <Stack gap="xs" style={styles.lead}>
-          <Plate size="small" value={String(setup.mainJet)} plain={!setup.isReference} />
+          <Plate size="small" value={String(setup.mainJet)} plain />
           {pen !== undefined && <LineSample pen={pen} tag={tag} />}
           {setup.hidden && <Icon name="hide" tone="quiet" size={18} />}
         </Stack>
@@ -67,11 +73,14 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
           </Text>
           <Inline wrap style={styles.status}>
             {setup.isReference ? (
-              <Text variant="strong" testID="reference-mark">
-                {t('terms.reference')}
-              </Text>
+              <Inline gap="xs">
+                <Icon name="reference" size={18} />
+                <Text variant="strong" testID="reference-mark">
+                  {t('terms.reference')}
+                </Text>
+              </Inline>
             ) : (
-              <Delta pct={reference && richnessDelta(setup, reference, model)} testID="setup-delta" />
+              <ReferenceDelta tune={setup} />
             )}
             {setup.hidden && (
               <Text variant="small" tone="quiet">
@@ -79,10 +88,11 @@ export const SetupRow = memo(function SetupRow({ setup, pen, tag, onMenu }: Prop
               </Text>
             )}
           </Inline>
-          <Warning setup={setup} />
-          {[...caveats].map((caveat) => (
-            <Flag key={caveat} tone="caution" text={t(`home.caveat.${caveat}`)} />
-          ))}
+          <Warnings setup={setup} />
+          <AirFlags
+            weather={setup.weather}
+            restsOnSample={setup.advised !== null && isSample(setup.advised.basis.tune.weather)}
+          />
         </Stack>
       </Tap>
       <IconButton

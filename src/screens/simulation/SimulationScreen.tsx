@@ -3,21 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Setup } from '../../core/records/setup';
 import { services } from '../../state/services';
+import { clearFilter, isFiltering, useListFilter } from '../../state/setups/filter';
 import { useGraphSetups, useSetupList } from '../../state/setups/queries';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { PEN_COUNT } from '../../ui/chart/lines';
-import { Stack } from '../../ui/Layout';
+import { Columns, Stack } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
 import { useContentStyle } from '../../ui/Screen';
 import { SPACE, useWide } from '../../ui/theme';
-import { ExampleBanner } from '../../widgets/Example';
+import { FirstRun } from '../../widgets/setup/FirstRun';
 import { SetupMenu } from '../../widgets/setup/SetupMenu';
 import { setupCurves } from '../../widgets/setup/setupCurves';
+import { useReference } from '../../widgets/setup/useReference';
 import { TabPage } from '../../widgets/TabPage';
 import { FilterBar } from './FilterBar';
-import { clearFilter, isFiltering, useHomeFilter } from './filter';
 import { HomeGraph } from './HomeGraph';
 import { SetupRow } from './SetupRow';
 import { Welcome } from './Welcome';
@@ -25,15 +26,16 @@ import { Welcome } from './Welcome';
 /** As many rows as a tall phone shows. */
 const SCREENFUL = 6;
 
-const open = (name: 'compare' | 'wizard') => () => services().navigator.open(name, {});
+const open = (name: 'adapt' | 'compare' | 'wizard') => () => services().navigator.open(name, {});
 
 export function SimulationScreen() {
   const { t } = useTranslation();
   const wide = useWide();
   const contentStyle = useContentStyle();
-  const filter = useHomeFilter();
+  const filter = useListFilter();
   const filtering = isFiltering(filter);
   const reference = useStore((state) => state.reference);
+  const proven = useReference();
   const list = useSetupList(filter);
   // One more than there are pens, since the reference may be among them. A search hides a phone's graph.
   const graphed = useGraphSetups(wide ? filter : { ...filter, search: '' }, PEN_COUNT + 1).data;
@@ -50,10 +52,11 @@ export function SimulationScreen() {
     return justListed ? all.slice(0, SCREENFUL) : all;
   }, [list.data, reference, filtering, justListed]);
   const curves = useMemo(
-    () => setupCurves(reference?.hidden ? null : reference, graphed?.setups ?? [], t),
-    [reference, graphed, t],
+    () => setupCurves(proven?.hidden ? null : proven, graphed?.setups ?? [], t),
+    [proven, graphed, t],
   );
 
+  const newest = list.data?.[0];
   const loaded = list.data !== undefined;
   const empty = loaded && rows.length === 0 && !filtering && !list.isPlaceholderData;
   const more = Boolean(
@@ -80,13 +83,16 @@ export function SimulationScreen() {
       footer={
         loaded &&
         !empty && (
-          <Button
-            kind="primary"
-            icon="add"
-            label={t('home.new')}
-            onPress={open('wizard')}
-            testID="new-setup"
-          />
+          <Columns>
+            <Button icon="air" label={t('adapt.quickTitle')} onPress={open('adapt')} testID="quick-jet" />
+            <Button
+              kind="primary"
+              icon="add"
+              label={t('home.new')}
+              onPress={open('wizard')}
+              testID="new-setup"
+            />
+          </Columns>
         )
       }
     >
@@ -112,10 +118,12 @@ export function SimulationScreen() {
           contentContainerStyle={[contentStyle, styles.rows]}
           ListHeaderComponent={
             <Stack gap="s">
-              <ExampleBanner />
+              {newest && !filtering && <FirstRun setup={newest} />}
               <FilterBar />
               {!wide && !filter.search && graph}
-              {!reference && <Banner testID="no-reference" text={t('home.noReference')} />}
+              {!reference && newest?.advised?.basis.kind !== 'baseline' && (
+                <Banner testID="no-reference" text={t('home.noReference')} />
+              )}
             </Stack>
           }
           ListEmptyComponent={
@@ -125,7 +133,7 @@ export function SimulationScreen() {
           }
         />
       )}
-      {menuFor && <SetupMenu setup={menuFor} onClose={() => setMenuFor(null)} />}
+      {menuFor && <SetupMenu setup={menuFor} onClose={() => setMenuFor(null)} onDuplicated={clearFilter} />}
     </TabPage>
   );
 }

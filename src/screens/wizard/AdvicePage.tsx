@@ -1,14 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import type { Advice } from '../../core/answer/answer';
+import type { SetupInHand } from '../../core/answer/inHand';
 import { isSameType } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
+import { Panel } from '../../ui/Panel';
 import { AcceptButtons } from '../../widgets/advice/AcceptButtons';
 import { AdviceCurve } from '../../widgets/advice/AdviceCurve';
-import { AdviceDetails, RecommendationCard } from '../../widgets/advice/RecommendationCard';
+import { AdviceDetails } from '../../widgets/advice/AdviceDetails';
+import { AdviceNotes } from '../../widgets/advice/AdviceNotes';
+import { Recommendation } from '../../widgets/advice/Recommendation';
 import { useAdvice } from '../../widgets/advice/useAdvice';
+import { ChangeOver } from '../../widgets/ChangeOver';
 import { Page } from '../../widgets/Page';
+import { KartChoice } from '../../widgets/setup/KartChoice';
 import { KartFuel } from '../../widgets/setup/KartFuel';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 
@@ -20,24 +27,21 @@ type Props = {
   onBack: () => void;
 };
 
+/** An adaptation is worked out again from the setup that it was adapted from, so that repeating this never drifts. */
+const adaptation = (saved: Setup | null, { draft }: DraftForm): SetupInHand | null =>
+  saved?.advised?.basis.kind === 'setup' && isSameType(saved, draft) ? saved : null;
+
 /** What "Recommend" leads to: the advice, to accept as it is or to edit first. */
 export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
   const { t } = useTranslation();
-  // A recommended setup is worked out again from its own source, so that repeating this never drifts.
-  const again =
-    saved?.source === 'recommended' && saved.origin?.kind !== 'baseline' && isSameType(saved, form.draft);
-  const { request, recommendation, withCarburetor } = useAdvice(form, again ? saved : null);
-  const advice = recommendation?.advice;
+  const { draft, tune, trackName, update } = form;
+  const ranRight =
+    tune && (draft.asReference || draft.asKnownGood) ? { ...tune, name: draft.name, advised: null } : null;
+  const asked = useAdvice(form, { entered: tune, from: ranRight ?? adaptation(saved, form) });
+  const advice = asked?.answer.advice;
 
   function edit() {
-    if (advice)
-      form.update({
-        ...advice.jetting,
-        origin: advice.origin,
-        step: 'carburetor',
-        asReference: false,
-        asKnownGood: false,
-      });
+    if (advice) update({ ...advice.jetting, advised: advice.advised, step: 'carburetor' });
     onBack();
   }
 
@@ -49,20 +53,23 @@ export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
       testID="advice"
       aside={
         <>
+          <KartChoice form={form} />
           <KartFuel form={form} />
-          {request && recommendation && (
-            <RecommendationCard request={request} recommendation={recommendation} />
+          {asked && (
+            <Panel testID="recommendation">
+              <Recommendation asked={asked} trackName={trackName} />
+              <AdviceNotes answer={asked.answer} advice={asked.answer.advice} />
+              {ranRight && (
+                <Banner testID="ran-right" text={t('wizard.ranRight', { jet: ranRight.mainJet })} />
+              )}
+              <ChangeOver facts={asked.facts} question={asked.question} />
+            </Panel>
           )}
         </>
       }
       footer={
         <>
-          <AcceptButtons
-            recommendation={recommendation}
-            withCarburetor={withCarburetor}
-            onAccept={onAccept}
-            disabled={busy}
-          />
+          <AcceptButtons form={form} asked={asked} onAccept={onAccept} disabled={busy} />
           <Columns minWidth={70}>
             <Button
               compact
@@ -72,21 +79,23 @@ export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
               onPress={onBack}
               testID="back"
             />
-            <Button
-              compact
-              kind="quiet"
-              icon="edit"
-              label={t('wizard.editFirst')}
-              disabled={!advice}
-              onPress={edit}
-              testID="edit-advice"
-            />
+            {!ranRight && (
+              <Button
+                compact
+                kind="quiet"
+                icon="edit"
+                label={t('wizard.editFirst')}
+                disabled={!advice}
+                onPress={edit}
+                testID="edit-advice"
+              />
+            )}
           </Columns>
         </>
       }
     >
-      {recommendation && <AdviceDetails recommendation={recommendation} />}
-      {recommendation && <AdviceCurve recommendation={recommendation} />}
+      {asked && <AdviceDetails asked={asked} />}
+      {asked && <AdviceCurve answer={asked.answer} />}
     </Page>
   );
 }

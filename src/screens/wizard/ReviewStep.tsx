@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { isSameType } from '../../core/records/pick';
+import { judge } from '../../core/answer/judge';
 import type { Setup } from '../../core/records/setup';
 import type { Tune } from '../../core/records/tune';
-import { useStore } from '../../state/store';
-import { Choice } from '../../ui/Choice';
+import { useModel } from '../../state/answers/model';
+import { Banner } from '../../ui/Banner';
 import { Beside, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Plate } from '../../ui/Plate';
@@ -11,25 +11,24 @@ import { CheckRow } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { AirValues } from '../../widgets/air/AirValues';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
-import { MarkedLean } from '../../widgets/mixture/MarkedLean';
+import { KartChoice } from '../../widgets/setup/KartChoice';
 import { KartFuel } from '../../widgets/setup/KartFuel';
+import { AsTodaysAir } from '../../widgets/setup/SetupAir';
 import { EnginePanel, TrackPanel } from '../../widgets/setup/SetupFacts';
 import { SetupNameField } from '../../widgets/setup/SetupNameField';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
+import { CarburetorField } from '../../widgets/tune/EngineFields';
 import { JettingFacts } from '../../widgets/tune/JettingFacts';
 import { engineName } from '../../widgets/tune/names';
 import { PartNotes } from '../../widgets/tune/PartNotes';
-import { useDraftWarnings } from './useDraftWarnings';
-
-const NO_KART = 'none';
+import { baselineJetIn } from './baselineJet';
 
 type Props = { form: DraftForm; tune: Tune; saved: Setup | null };
 
 function Belonging({ form, saved }: Omit<Props, 'tune'>) {
-  const { draft, update } = form;
+  const { draft, facts, update } = form;
   const { t } = useTranslation();
-  const karts = useStore((state) => state.karts).filter((kart) => isSameType(kart, draft));
-  const kart = karts.find(({ id }) => id === draft.kartId);
+  const { kart, proofs } = facts;
   return (
     <Stack gap="s">
       <SetupNameField form={form} />
@@ -43,38 +42,27 @@ function Belonging({ form, saved }: Omit<Props, 'tune'>) {
           testID="as-reference"
         />
       )}
-      {karts.length > 0 && (
-        <Choice
-          compact
-          label={t('terms.field.kart')}
-          testID="kartId"
-          options={[
-            ...karts.map(({ id, name }) => ({ value: id, label: name })),
-            { value: NO_KART, label: t('common.none') },
-          ]}
-          value={kart?.id ?? NO_KART}
-          onChange={(value) => update({ kartId: value === NO_KART ? null : value })}
-        />
-      )}
-      {(!saved || draft.asKnownGood) && <KartFuel form={form} handsOver={draft.asKnownGood} />}
-      {kart && kart.knownGoodSetupId !== saved?.id && (
+      <KartChoice form={form} />
+      {!saved && <KartFuel form={form} />}
+      {kart && (!saved || proofs[0]?.setupId !== saved.id) && (
         <CheckRow
           flush
           label={t('wizard.asKnownGood', { kart: kart.name })}
-          detail={kart.target ? t('wizard.endsTarget') : undefined}
+          detail={proofs[0]?.kind === 'estimate' ? t('wizard.replacesEstimate') : undefined}
           value={draft.asKnownGood}
           onChange={(asKnownGood) => update({ asKnownGood })}
           testID="as-known-good"
         />
       )}
+      <AsTodaysAir form={form} />
     </Stack>
   );
 }
 
 export function ReviewStep({ form, tune, saved }: Props) {
   const { t } = useTranslation();
-  const { draft } = form;
-  const lean = useDraftWarnings(draft, tune, saved);
+  const model = useModel();
+  const { draft, facts, trackName, lengthM, setEngine } = form;
   return (
     <>
       <Panel>
@@ -84,8 +72,12 @@ export function ReviewStep({ form, tune, saved }: Props) {
             {t('wizard.twoWays')}
           </Text>
         </Beside>
-        {lean && <LeanWarnings {...lean} />}
-        {draft.kartId && <MarkedLean tune={tune} kartId={draft.kartId} />}
+        <LeanWarnings judgement={judge(tune, facts, model)} mainJet={tune.mainJet} />
+        {baselineJetIn(form) === 'untouched' && (
+          <Banner tone="caution" testID="name-carburetor" text={t('wizard.whyCarburetor')}>
+            <CarburetorField engine={draft} onChange={setEngine} />
+          </Banner>
+        )}
         <PartNotes setup={tune} />
         <JettingFacts jetting={tune} />
       </Panel>
@@ -94,7 +86,7 @@ export function ReviewStep({ form, tune, saved }: Props) {
         <AirValues weather={tune.weather} />
       </Panel>
       <EnginePanel setup={tune} />
-      <TrackPanel {...draft} name={draft.trackName.trim()} />
+      <TrackPanel {...draft} name={trackName} lengthM={lengthM} />
     </>
   );
 }

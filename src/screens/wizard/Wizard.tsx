@@ -1,29 +1,28 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
-import type { Advice } from '../../core/answer/answer';
-import { isElsewhere } from '../../core/atTrack';
 import type { Setup } from '../../core/records/setup';
-import type { Tune } from '../../core/records/tune';
-import { type SetupDraft, type Step, trackFields } from '../../core/setupDraft';
+import type { SetupDraft, Step } from '../../core/setupDraft';
 import { services } from '../../state/services';
 import { discardDraft, saveDraft } from '../../state/setups/draft';
-import { createSetup, updateSetup } from '../../state/setups/setups';
-import { useStore } from '../../state/store';
+import { showAllSetups } from '../../state/setups/filter';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { useWide } from '../../ui/theme';
 import { Menu } from '../../widgets/Menu';
 import { Page } from '../../widgets/Page';
-import { setupInput } from '../../widgets/setup/setupInput';
+import { SetupAir } from '../../widgets/setup/SetupAir';
 import { useSetupDraft } from '../../widgets/setup/useSetupDraft';
-import { useBusy } from '../../widgets/useBusy';
 import { AdvicePage } from './AdvicePage';
+import { baselineJetIn } from './baselineJet';
 import { LivePreview } from './LivePreview';
+import { CarburetorDialog, ProofDialog } from './questions';
 import { ReviewStep } from './ReviewStep';
 import { StepBar } from './StepBar';
-import { CarburetorStep, EngineStep, TrackStep, WeatherStep } from './steps';
+import { CarburetorStep, EngineStep } from './steps';
+import { TrackStep } from './TrackStep';
+import { useWizardSave } from './useWizardSave';
 import { WizardFooter } from './WizardFooter';
 
 type Props = {
@@ -39,11 +38,11 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
   const { t } = useTranslation();
   const wide = useWide();
   const form = useSetupDraft(initial);
-  const { draft, tune, weather, track, update } = form;
+  const { draft, tune, update } = form;
   const { step } = draft;
   const [advising, setAdvising] = useState(false);
   const [leaving, setLeaving] = useState(false);
-  const [busy, run] = useBusy();
+  const [naming, setNaming] = useState(false);
   const { navigator } = services();
 
   const [touched, setTouched] = useState(onStartOver !== undefined);
@@ -52,33 +51,15 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
     if (touched) saveDraft(draft);
   }, [touched, draft]);
 
-  const go = useLatestCallback((next: Step) => {
-    // The last track was only a guess, and air from another height shows that it was wrong.
-    const moved = step === 'weather' && !saved && isElsewhere(weather, track);
-    update({ step: next, ...(moved && trackFields()) });
-  });
+  const go = useLatestCallback((next: Step) => update({ step: next }));
 
-  const save = (chosen: Tune | Advice) =>
-    run(async () => {
-      const input = setupInput(draft, chosen);
-      // Only jetting that the user has run can be known to be right.
-      const own = chosen === tune;
-      const options = {
-        fromDraft: true,
-        asReference: own && draft.asReference,
-        asKnownGood: own && draft.asKnownGood,
-      };
-      // Advice has never been run, so it must not take the place of a setup that has been proven.
-      const proven = saved?.isReference || useStore.getState().knownGood.some(({ id }) => id === saved?.id);
-      const saving =
-        saved && !(proven && input.origin)
-          ? updateSetup(saved.id, input, options)
-          : createSetup({ ...input, parentId: saved?.id ?? null }, options);
-      if (await saving) {
-        if (initial.kartId && !saved) navigator.back();
-        else navigator.home();
-      }
-    });
+  const fromKart = initial.kartId !== null && !saved && !onStartOver;
+  const { busy, proofQuestion, saveOwn, saveAdvice } = useWizardSave(
+    form,
+    saved,
+    fromKart ? navigator.back : showAllSetups,
+  );
+  const proofDialog = proofQuestion && <ProofDialog {...proofQuestion} />;
 
   const exit = () => (touched ? setLeaving(true) : navigator.back());
 
@@ -87,7 +68,16 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
 
   if (advising)
     return (
-      <AdvicePage form={form} saved={saved} busy={busy} onAccept={save} onBack={() => setAdvising(false)} />
+      <>
+        <AdvicePage
+          form={form}
+          saved={saved}
+          busy={busy}
+          onAccept={saveAdvice}
+          onBack={() => setAdvising(false)}
+        />
+        {proofDialog}
+      </>
     );
   return (
     <Page
@@ -106,7 +96,7 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
           busy={busy}
           onGo={go}
           onExit={exit}
-          onSave={() => tune && save(tune)}
+          onSave={() => (baselineJetIn(form) === 'advised' ? setNaming(true) : saveOwn())}
           onRecommend={() => setAdvising(true)}
         />
       }
@@ -118,10 +108,14 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
       )}
       {step === 'engine' && <EngineStep form={form} />}
       {step === 'carburetor' && <CarburetorStep form={form} />}
-      {step === 'weather' && <WeatherStep form={form} />}
+      {step === 'weather' && <SetupAir form={form} />}
       {!wide && (step === 'engine' || step === 'weather') && <Panel>{preview}</Panel>}
       {step === 'track' && <TrackStep form={form} />}
       {step === 'review' && tune && <ReviewStep form={form} tune={tune} saved={saved} />}
+      {proofDialog}
+      {naming && (
+        <CarburetorDialog form={form} busy={busy} onSave={saveOwn} onClose={() => setNaming(false)} />
+      )}
       {leaving && (
         <Menu
           title={t('wizard.leave')}

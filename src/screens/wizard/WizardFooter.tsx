@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { STEPS, type Step } from '../../core/setupDraft';
 import { Button, IconButton } from '../../ui/Button';
+import { Flag } from '../../ui/Flag';
 import { Columns, Inline, Stack } from '../../ui/Layout';
+import { blockerText } from '../../widgets/setup/blockerText';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
+import { carburetorName } from '../../widgets/tune/names';
+import { useFormat } from '../../widgets/useFormat';
+import { baselineJetIn } from './baselineJet';
 
 type Props = {
   form: DraftForm;
@@ -14,57 +19,74 @@ type Props = {
 };
 
 /** A saved setup can be saved again from any step, so that one change takes few taps. */
-export function WizardFooter({
-  form: { draft, complete, blockedAt },
-  busy,
-  onGo,
-  onExit,
-  onSave,
-  onRecommend,
-}: Props) {
+export function WizardFooter({ form, busy, onGo, onExit, onSave, onRecommend }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { draft, blockedAt } = form;
   const at = STEPS.indexOf(draft.step);
   const [previous, next] = [STEPS[at - 1], STEPS[at + 1]];
   const editing = draft.setupId !== null;
-  const decided = editing || draft.origin !== null || draft.asReference || draft.asKnownGood;
+  const decided = editing || draft.advised !== null || draft.asReference || draft.asKnownGood;
+  const stuck = blockedAt !== null && STEPS.indexOf(blockedAt) <= at;
+  const blocker = blockedAt && (stuck || editing) && blockerText(form, blockedAt, format, t);
+  const saveLabel =
+    !next && baselineJetIn(form) === 'untouched'
+      ? t('wizard.saveFor', { carburetor: carburetorName(draft.evo, t) })
+      : t(editing || draft.advised ? 'common.save' : 'wizard.saveManual');
   return (
-    <Inline gap="xs">
-      <IconButton
-        icon="back"
-        label={t('common.back')}
-        onPress={previous ? () => onGo(previous) : onExit}
-        testID="back"
-      />
-      <Stack grow>
-        <Columns minWidth={100}>
-          {(editing || !next) && (
+    <>
+      {blocker && (
+        <>
+          <Flag centred tone="caution" text={blocker} testID="blocker" />
+          {blockedAt !== draft.step && (
             <Button
-              kind={decided && !next ? 'primary' : 'secondary'}
-              label={t(editing || draft.origin ? 'common.save' : 'wizard.saveManual')}
-              disabled={busy || blockedAt !== null}
-              onPress={onSave}
-              testID="save-manual"
+              compact
+              icon="edit"
+              label={t(`wizard.step.${blockedAt}`)}
+              onPress={() => onGo(blockedAt)}
+              testID="go-to-blocker"
             />
           )}
-          {next ? (
-            <Button
-              kind="primary"
-              label={t('common.next')}
-              disabled={!complete[draft.step]}
-              onPress={() => onGo(next)}
-              testID="next"
-            />
-          ) : (
-            <Button
-              kind={decided ? 'secondary' : 'primary'}
-              label={t('wizard.recommend')}
-              disabled={blockedAt !== null}
-              onPress={onRecommend}
-              testID="recommend"
-            />
-          )}
-        </Columns>
-      </Stack>
-    </Inline>
+        </>
+      )}
+      <Inline gap="xs">
+        <IconButton
+          icon="back"
+          label={t('common.back')}
+          onPress={previous ? () => onGo(previous) : onExit}
+          testID="back"
+        />
+        <Stack grow>
+          <Columns minWidth={100}>
+            {(editing || !next) && (
+              <Button
+                kind={decided && !next ? 'primary' : 'secondary'}
+                label={saveLabel}
+                disabled={busy || blockedAt !== null}
+                onPress={onSave}
+                testID="save-manual"
+              />
+            )}
+            {next ? (
+              <Button
+                kind="primary"
+                label={t('common.next')}
+                disabled={stuck}
+                onPress={() => onGo(next)}
+                testID="next"
+              />
+            ) : (
+              <Button
+                kind={decided ? 'secondary' : 'primary'}
+                label={t('wizard.recommend')}
+                disabled={blockedAt !== null}
+                onPress={onRecommend}
+                testID="recommend"
+              />
+            )}
+          </Columns>
+        </Stack>
+      </Inline>
+    </>
   );
 }

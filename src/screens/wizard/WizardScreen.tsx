@@ -6,7 +6,6 @@ import { draftOfSetup, type SetupDraft, SetupDraftSchema } from '../../core/setu
 import { discardDraft, loadDraft } from '../../state/setups/draft';
 import { newSetupDraft } from '../../state/setups/newSetup';
 import { loadSetup } from '../../state/setups/queries';
-import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Page } from '../../widgets/Page';
@@ -22,15 +21,7 @@ type Opening = { fresh: Start | null; unfinished: Start | null };
 async function freshStart({ setupId, kartId }: RouteParams['wizard']): Promise<Start | null> {
   if (!setupId) return { draft: await newSetupDraft(kartId), saved: null };
   const saved = await loadSetup(setupId);
-  return (
-    saved && {
-      saved,
-      draft: draftOfSetup(
-        saved,
-        useStore.getState().tracks.find(({ id }) => id === saved.trackId),
-      ),
-    }
-  );
+  return saved && { saved, draft: draftOfSetup(saved) };
 }
 
 async function unfinishedStart(): Promise<Start | null> {

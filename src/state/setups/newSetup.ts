@@ -1,71 +1,89 @@
 import { blankAirDraft } from '../../core/airDraft/draft';
-import { baselineTune } from '../../core/model';
-import { engineRequest } from '../../core/recommend/standing';
-import { isExample, unlessExample } from '../../core/records/exampleId';
-import type { Kart } from '../../core/records/kart';
-import { isSameType } from '../../core/records/pick';
+import { withUsableParts } from '../../core/answer/replace';
+import { standingOf } from '../../core/answer/standing';
+import { type EngineFacts, factsFor } from '../../core/facts/paddock';
+import { availableMainJets, isAvailable } from '../../core/parts/choices';
+import { RULED_PARTS } from '../../core/parts/legality';
+import { jettingOf, typeOf } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
-import type { Track } from '../../core/records/track';
-import type { EngineType } from '../../core/records/tune';
-import { fuelAndPartsOf, type SetupDraft, trackFields, typeOf, UNFILLED } from '../../core/setupDraft';
+import type { EngineType, Tune } from '../../core/records/tune';
+import { fuelAndPartsOf, type SetupDraft, UNFILLED } from '../../core/setupDraft';
 import { currentModel } from '../answers/model';
+import { currentToday } from '../here/today';
 import { useStore } from '../store';
-import { knownOf } from '../trusted';
 import { loadLastSetup } from './queries';
 
-const lastOwnSetup = async (filter?: Parameters<typeof loadLastSetup>[0]) =>
-  unlessExample(await loadLastSetup(filter));
-
-const ownReference = () => unlessExample(useStore.getState().reference);
-
-/** That engine's last fuel, oil and parts, or else its baseline's. */
-export async function startingValues(engine: EngineType) {
-  const last = await lastOwnSetup({ presetId: engine.presetId, evo: engine.evo });
-  return fuelAndPartsOf(last ?? baselineTune(engine, currentModel()));
+/** A form never offers a part that is struck out. A main jet gives way to the next richer one. */
+export function withPartsAtHand(tune: Tune): Tune {
+  const model = currentModel();
+  const size = Math.round(tune.mainJet);
+  const atHand = RULED_PARTS.every((part) => isAvailable(tune, part, tune[part], model));
+  return {
+    ...(atHand ? tune : withUsableParts(tune, model)),
+    mainJet: availableMainJets(tune, model).find((jet) => jet >= size) ?? size,
+  };
 }
 
-/** The fuel and parts that the board takes the kart to have. */
-function valuesInKart(kart: Kart) {
-  const { fitted, source } = engineRequest(kart, knownOf(useStore.getState(), kart.id), currentModel());
-  return fuelAndPartsOf(fitted ?? source.tune);
+/** That engine's last fuel, oil and parts, or else those of its proof or baseline. */
+export async function startingValues(type: EngineType, facts = factsFor(useStore.getState().paddock, type)) {
+  const last = await loadLastSetup({ presetId: type.presetId, evo: type.evo });
+  const tune = last ?? standingOf(facts, currentModel()).basis.tune;
+  return { ...fuelAndPartsOf(withPartsAtHand(tune)), ...facts.fuel };
 }
 
 /** The default engine, or else the reference's, with the carburetor that it last had. Evo at first. */
-async function startingEngine(): Promise<EngineType> {
-  const { preferences } = useStore.getState();
-  const reference = ownReference();
+export async function startingEngine(): Promise<EngineType> {
+  const { preferences, paddock } = useStore.getState();
+  const { reference } = paddock;
+  const owned = paddock.karts.map(({ type }) => type);
   const presetId =
-    preferences.defaultEngineId ?? reference?.presetId ?? (await lastOwnSetup())?.presetId ?? 'rotax-senior';
-  const known = reference?.presetId === presetId ? reference : await lastOwnSetup({ presetId });
+    preferences.defaultEngineId ??
+    (reference ?? (await loadLastSetup()) ?? owned[0])?.presetId ??
+    'rotax-senior';
+  const known = [reference, await loadLastSetup({ presetId }), ...owned].find(
+    (type) => type?.presetId === presetId,
+  );
   return { presetId, evo: known?.evo ?? currentModel().presets[presetId].evo !== null, restrictor: null };
 }
 
-/** Only a track remembers the kind of pressure; without one the user is asked again. */
-export function placeOf({ weather }: Setup, track?: Track) {
-  if (track?.altitudeM != null) return track;
-  return weather.kind === 'measured' ? { altitudeM: weather.altitudeM, pressureKind: null } : null;
+/** The current place, with no air. */
+function hereWithoutAir(assumes: boolean) {
+  const { track, altitudeM } = currentToday().place;
+  return { trackId: track?.id ?? null, air: blankAirDraft({ altitudeM: track ? null : altitudeM, assumes }) };
 }
 
-/** The reference's kart, if no other could be meant: advice from its setup must heed its runs. */
-function onlyKartOf(engine: EngineType): Kart | undefined {
-  const [kart, another] = useStore.getState().karts.filter((it) => isSameType(it, engine) && !isExample(it));
-  return !another && kart?.id === ownReference()?.kartId ? kart : undefined;
+/** A setup that is made for a kart records what is in it. */
+function ofKart(facts: EngineFacts) {
+  const { fitted } = standingOf(facts, currentModel());
+  return {
+    ...(fitted && jettingOf(fitted)),
+    kartId: facts.kart?.id ?? null,
+    asKnownGood: facts.proofs.length === 0,
+  };
 }
 
-/** Where a new setup starts: the last place and parts, but never earlier air. */
 export async function newSetupDraft(kartId?: string): Promise<SetupDraft> {
-  const { karts, tracks } = useStore.getState();
-  const kart = karts.find(({ id }) => id === kartId);
-  const engine = kart ? typeOf(kart) : await startingEngine();
-  const last = await lastOwnSetup();
-  const track = tracks.find(({ id }) => id === last?.trackId);
+  const facts = useStore.getState().paddock.karts.find(({ kart }) => kart?.id === kartId);
+  const type = facts?.type ?? (await startingEngine());
   return {
     ...UNFILLED,
-    ...engine,
-    ...(kart ? valuesInKart(kart) : await startingValues(engine)),
-    ...trackFields(track),
-    kartId: (kart ?? onlyKartOf(engine))?.id ?? null,
-    asKnownGood: kart?.knownGoodSetupId === null,
-    air: blankAirDraft(last && placeOf(last, track)),
+    ...type,
+    ...(await startingValues(type, facts)),
+    ...hereWithoutAir(false),
+    ...(facts ? ofKart(facts) : { kartId: null }),
+  };
+}
+
+/** Where adapting a setup starts or, with none, asking for a starting jet. A temperature is all the air it needs. */
+export async function adaptationDraft(setup: Setup | null): Promise<SetupDraft> {
+  if (!setup) return { ...(await newSetupDraft()), ...hereWithoutAir(true) };
+  const { fuel } = factsFor(useStore.getState().paddock, setup);
+  return {
+    ...UNFILLED,
+    ...typeOf(setup),
+    ...fuelAndPartsOf(setup),
+    ...fuel,
+    ...hereWithoutAir(true),
+    kartId: setup.kartId,
   };
 }

@@ -1,16 +1,20 @@
-import { changesBetween } from '../../core/mixture/changes';
+import { changesBetween, detailChanges } from '../../core/mixture/changes';
 import { withFuel } from '../../core/records/fuel';
 import { manualSetup } from '../../core/records/manualSetup';
+import { isSameType } from '../../core/records/pick';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { Setup, StoredSetup } from '../../core/records/setup';
 import type { Track } from '../../core/records/track';
 import type { Tune } from '../../core/records/tune';
+import { isSameTune, proofsOf } from '../../core/setupProofs';
 import { remove } from '../../db/edit/remove';
 import { findRecord, requireRecord } from '../../db/records';
 import { act } from '../actions/act';
+import type { NoticeMessage } from '../actions/notices';
 import { type Edit, preview, type Work } from '../actions/write';
 import { storedTuneOf } from '../fuels/chooseFuel';
-import { markReference, proveSetup } from '../proofs/proofs';
+import { makeTodaysAir } from '../here/here';
+import { addProof, markReference, proveSetup } from '../proofs/proofs';
 import { services } from '../services';
 import { useStore } from '../store';
 import { chooseTrack } from '../tracks/tracks';
@@ -31,6 +35,9 @@ export type SaveOptions = {
   asKnownGood?: boolean;
   /** The user mistyped, so the proofs that were made from this setup take its new values. */
   proofFollows?: boolean;
+  asTodaysAir?: boolean;
+  /** Advice that was worked out from this setup, and is saved as another. */
+  beside?: SetupInput;
   /** Clears the wizard's draft in the same transaction. */
   fromDraft?: boolean;
 };
@@ -53,9 +60,26 @@ async function fieldsOf(edit: Edit, input: SetupInput, before: Details & Pick<Se
   };
 }
 
-async function proveAsAsked(edit: Edit, id: string, { kartId }: Pick<Setup, 'kartId'>, options: SaveOptions) {
+async function addSetup(edit: Edit, id: string, input: SetupInput): Promise<StoredSetup> {
+  const blank = {
+    ...manualSetup(id, edit.at),
+    name: '',
+    lapTimeS: null,
+    maxSpeedKmh: null,
+    kartId: null,
+    trackId: null,
+  };
+  const setup = { ...blank, ...(await fieldsOf(edit, input, blank)) };
+  await edit.add('setups', [setup]);
+  return setup;
+}
+
+/** All that a setup's form changes beside the setup itself and a proof that follows it. */
+async function doAsAsked(edit: Edit, { id, kartId, trackId, weather }: StoredSetup, options: SaveOptions) {
   if (options.asReference) await markReference(edit, id);
   if (options.asKnownGood && kartId) await proveSetup(edit, kartId, id);
+  if (options.asTodaysAir) await makeTodaysAir(edit, weather, trackId);
+  if (options.beside) await addSetup(edit, edit.newId(), { ...options.beside, parentId: id });
 }
 
 async function save({ name }: SetupInput, { fromDraft }: SaveOptions, work: Work): Promise<boolean> {
@@ -70,40 +94,42 @@ async function save({ name }: SetupInput, { fromDraft }: SaveOptions, work: Work
 /** Returns the new setup's id, or null if it could not be saved. */
 export async function createSetup(input: SetupInput, options: SaveOptions = {}): Promise<string | null> {
   const id = services().newId();
-  const saved = await save(input, options, async (edit) => {
-    const blank = {
-      ...manualSetup(id, edit.at),
-      name: '',
-      lapTimeS: null,
-      maxSpeedKmh: null,
-      kartId: null,
-      trackId: null,
-    };
-    const fields = await fieldsOf(edit, input, blank);
-    await edit.add('setups', [{ ...blank, ...fields }]);
-    await proveAsAsked(edit, id, fields, options);
-  });
+  const saved = await save(input, options, async (edit) =>
+    doAsAsked(edit, await addSetup(edit, id, input), options),
+  );
   return saved ? id : null;
 }
 
+/** A setup with the names and figures that the log keeps in place of ids. */
+async function asLogged({ sql }: Edit, setup: StoredSetup) {
+  const fuel = await requireRecord(sql, 'fuels', setup.fuelId);
+  const track = setup.trackId === null ? null : await findRecord(sql, 'tracks', setup.trackId);
+  return { ...withFuel(setup, [fuel]), fuel: fuel.name, track: track?.name ?? '' };
+}
+
 async function editSetup(edit: Edit, id: string, input: SetupInput, options: SaveOptions): Promise<void> {
-  const { fuels, reference, model, proofs } = useStore.getState();
-  const before = await requireRecord(edit.sql, 'setups', id);
-  const after = await fieldsOf(edit, input, before);
-  await edit.change('setups', id, after);
-  const entries = changesBetween(withFuel(before, fuels), input, reference, model);
+  const { paddock, model } = useStore.getState();
+  const stored = await requireRecord(edit.sql, 'setups', id);
+  const edited = { ...stored, ...(await fieldsOf(edit, input, stored)) };
+  await edit.change('setups', id, edited);
+  const [before, after] = [await asLogged(edit, stored), await asLogged(edit, edited)];
+  const entries = [
+    ...changesBetween(before, after, paddock.reference, model),
+    ...detailChanges(before, after),
+  ];
   await edit.add(
     'changes',
     entries.map((entry) => ({ ...entry, id: edit.newId(), setupId: id, at: edit.at })),
   );
   if (options.proofFollows) {
     const tune = await storedTuneOf(edit, input);
+    const following = proofsOf(id, paddock).filter((proof) => isSameTune(proof, before));
     await edit.changeAll(
       'proofs',
-      proofs.filter(({ setupId }) => setupId === id).map((proof) => ({ ...tune, id: proof.id })),
+      following.map((proof) => ({ ...tune, id: proof.id })),
     );
   }
-  await proveAsAsked(edit, id, after, options);
+  await doAsAsked(edit, edited, options);
 }
 
 export const updateSetup = (id: string, input: SetupInput, options: SaveOptions = {}) =>
@@ -111,6 +137,19 @@ export const updateSetup = (id: string, input: SetupInput, options: SaveOptions 
 
 export const previewSetupEdit = (id: string, input: SetupInput, options: SaveOptions) =>
   preview((edit) => editSetup(edit, id, input, options));
+
+/** What was being tried ran right: each proof that the setup has left behind gets a new one after it. */
+export const proveAgain = (id: string, message: NoticeMessage) =>
+  act(message, async (edit) => {
+    const { paddock, fuels } = useStore.getState();
+    const setup = await requireRecord(edit.sql, 'setups', id);
+    for (const proof of proofsOf(id, paddock)) {
+      if (isSameTune(proof, withFuel(setup, fuels))) continue;
+      if (proof.kind === 'reference') await markReference(edit, id);
+      else if (isSameType(proof, setup))
+        await addProof(edit, setup, { kind: 'knownGood', engineId: proof.engineId, setupId: id });
+    }
+  });
 
 /** Returns the copy's id, or null if it could not be saved. Notes and the log stay with the original. */
 export async function duplicateSetup(id: string, name: string): Promise<string | null> {

@@ -33,7 +33,10 @@ type Props = {
   onProbe?: (x: number) => void;
 };
 
-export const CHART_INSET = { left: 36, right: 20, top: 8, bottom: 20 };
+export const CHART_INSET = { left: 36, right: 28, top: 8, bottom: 20 };
+
+/** Letters make room for each other, so a stroke this long ties each to the end of its line. */
+const LEADER = 16;
 
 export function LineChart(props: Props) {
   const {
@@ -64,12 +67,8 @@ export function LineChart(props: Props) {
     (point) => x(point.x),
     (point) => y(point.y),
   ).digits(1);
-  const tagHeights = spread(
-    lines.map(({ points }) => y(points.at(-1)?.y ?? low)),
-    13,
-    top + 4,
-    bottom,
-  );
+  const ends = lines.map(({ points }) => y(points.at(-1)?.y ?? low));
+  const tagHeights = spread(ends, 13, top + 4, bottom);
   const lettering = { fontFamily: FONTS.bold, fontSize: 12, fill: colours.quiet };
   const touch = (event: GestureResponderEvent) => onProbe?.(x.invert(event.nativeEvent.locationX));
 
@@ -121,9 +120,25 @@ export function LineChart(props: Props) {
                 {...strokeOf(pen, colours)}
               />
               {tag && (
-                <SvgText x={right + 5} y={(tagHeights[index] ?? 0) + 4} {...lettering} fill={colours.ink}>
-                  {tag}
-                </SvgText>
+                <>
+                  <Line
+                    x1={right + 2}
+                    y1={ends[index]}
+                    x2={right + LEADER}
+                    y2={tagHeights[index]}
+                    stroke={strokeOf(pen, colours).stroke}
+                    strokeWidth={1.5}
+                    testID="graph-leader"
+                  />
+                  <SvgText
+                    x={right + LEADER + 2}
+                    y={(tagHeights[index] ?? 0) + 4}
+                    {...lettering}
+                    fill={strokeOf(pen, colours).stroke}
+                  >
+                    {tag}
+                  </SvgText>
+                </>
               )}
             </Fragment>
           ))}

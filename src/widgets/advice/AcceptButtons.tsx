@@ -1,56 +1,50 @@
 import { useTranslation } from 'react-i18next';
-import type { Advice, Recommendation } from '../../core/answer/answer';
+import type { Advice } from '../../core/answer/answer';
 import { Button } from '../../ui/Button';
-import { Columns } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
-import { carburetorName } from '../tune/names';
+import { Flag } from '../../ui/Flag';
+import { blockerText } from '../setup/blockerText';
+import type { DraftForm } from '../setup/useSetupDraft';
+import { useFormat } from '../useFormat';
+import { CarburetorQuestion } from './CarburetorQuestion';
+import type { FormAdvice } from './useAdvice';
 
 type Props = {
-  recommendation: Recommendation | null;
-  /** The answer for the same engine and air with the other carburetor. */
-  withCarburetor: (evo: boolean) => Recommendation | null;
+  form: DraftForm;
+  asked: FormAdvice | null;
   onAccept: (advice: Advice) => void;
   disabled: boolean;
 };
 
-/** A Rotax baseline is accepted by naming the carburetor, since an Evo jet would seize the older one. */
-export function AcceptButtons({ recommendation, withCarburetor, onAccept, disabled }: Props) {
+/** Saves the advice, or says what stands in the way. */
+export function AcceptButtons({ form, asked, onAccept, disabled }: Props) {
   const { t } = useTranslation();
-  if (!recommendation?.confirmCarburetor) {
-    const advice = recommendation?.advice;
+  const format = useFormat();
+  const accept = (advice: Advice | null | undefined) => advice && onAccept(advice);
+  if (asked?.answer.confirmCarburetor) {
     return (
+      <CarburetorQuestion
+        jetFor={(evo) => asked.withCarburetor(evo)?.jetting.mainJet}
+        onName={(evo) => accept(asked.withCarburetor(evo))}
+        disabled={disabled}
+      />
+    );
+  }
+  const advice = asked?.answer.advice;
+  const blocker =
+    blockerText(form, 'engine', format, t) ??
+    blockerText(form, 'weather', format, t) ??
+    t(form.needsKart ? 'wizard.chooseKart' : 'advice.noSafeJet');
+  return (
+    <>
+      {!advice && <Flag centred tone="caution" text={blocker} testID="blocker" />}
       <Button
         kind="primary"
         icon="check"
         label={advice ? t('advice.accept', { jet: advice.jetting.mainJet }) : t('common.save')}
         disabled={disabled || !advice}
-        onPress={() => advice && onAccept(advice)}
+        onPress={() => accept(advice)}
         testID="confirm"
       />
-    );
-  }
-  return (
-    <>
-      <Text variant="smallStrong" centred>
-        {t('advice.nameCarburetor')}
-      </Text>
-      <Columns>
-        {[true, false].map((evo) => {
-          const advice = withCarburetor(evo)?.advice;
-          return (
-            <Button
-              key={String(evo)}
-              label={t('advice.carburetorJet', {
-                carburetor: carburetorName(evo, t),
-                jet: advice?.jetting.mainJet ?? '—',
-              })}
-              disabled={disabled || !advice}
-              onPress={() => advice && onAccept(advice)}
-              testID={`confirm-evo-${evo}`}
-            />
-          );
-        })}
-      </Columns>
     </>
   );
 }

@@ -1,30 +1,24 @@
-import { type Request, recommend } from '../../core/answer/answer';
-import { engineRequest, setupRequest } from '../../core/recommend/standing';
-import type { Setup } from '../../core/records/setup';
-import { typeOf } from '../../core/setupDraft';
-import { resolveFuel } from '../../core/tuneDraft';
+import { answer, type Question } from '../../core/answer/answer';
+import { factsFor } from '../../core/facts/paddock';
 import { useModel } from '../../state/answers/model';
-import { useKnown } from '../../state/trusted';
+import { useStore } from '../../state/store';
+import { useTodayOf } from '../setup/SetupAir';
 import type { DraftForm } from '../setup/useSetupDraft';
 
-/** The advice for a draft's engine, fuel and air: from the setup being adapted, or else the best source there is. */
-export function useAdvice({ draft, weather, complete }: DraftForm, adapted: Setup | null) {
+/** The answer for a form's engine, fuel and air. Null while one of them, or the kart, is still to be given. */
+export function useAdvice(form: DraftForm, about: Pick<Question, 'from' | 'entered'>) {
   const model = useModel();
-  const known = useKnown(draft.kartId);
-  const fuel = resolveFuel(draft);
-
-  function requestFor(evo: boolean): Request | null {
-    if (!fuel || !weather || !complete.engine) return null;
-    const standing = adapted
-      ? setupRequest(adapted, known, model)
-      : engineRequest({ ...typeOf(draft), evo }, known, model);
-    return { ...standing, weather, ...fuel };
-  }
-
-  function withCarburetor(evo: boolean) {
-    const request = requestFor(evo);
-    return request && recommend(request, model);
-  }
-
-  return { request: requestFor(draft.evo), recommendation: withCarburetor(draft.evo), withCarburetor };
+  const paddock = useStore((state) => state.paddock);
+  const wet = useTodayOf(form)?.wet;
+  const { draft, facts, fuel, weather, complete, needsKart } = form;
+  if (!weather || !complete.engine || needsKart) return null;
+  const question = { ...about, weather, fuel, wet };
+  return {
+    facts,
+    question,
+    answer: answer(facts, question, model),
+    withCarburetor: (evo: boolean) => answer(factsFor(paddock, { ...draft, evo }), question, model).advice,
+  };
 }
+
+export type FormAdvice = NonNullable<ReturnType<typeof useAdvice>>;

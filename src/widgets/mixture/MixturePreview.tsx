@@ -1,7 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { bandDeltas } from '../../core/mixture/curve';
+import { isSameType } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
 import { useModel } from '../../state/answers/model';
 import { Stack } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
 import { useWide } from '../../ui/theme';
 import { BandDeltas } from './Delta';
 import { type Curve, Legend, MixtureGraph } from './MixtureGraph';
@@ -18,6 +21,7 @@ type Props = {
 
 /** One mixture against another: both curves, and the difference in each band. */
 export function MixturePreview({ subject, against, compact }: Props) {
+  const { t } = useTranslation();
   const model = useModel();
   const wide = useWide();
   const small = compact && !wide;
@@ -29,6 +33,11 @@ export function MixturePreview({ subject, against, compact }: Props) {
       <Legend curves={curves} />
       <MixtureGraph curves={curves} bare={small} height={small ? 104 : wide ? 300 : 180} />
       <BandDeltas deltas={subject && against && bandDeltas(subject.tune, against.tune, model)} />
+      {!small && subject && against && !isSameType(subject.tune, against.tune) && (
+        <Text variant="small" tone="quiet" centred testID="other-engines">
+          {t('mixture.otherEngines')}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -1,26 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { fuelOf, isSameFuel } from '../../core/records/pick';
-import { useStore } from '../../state/store';
+import { isSameFuel } from '../../core/records/pick';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Text } from '../../ui/Text';
-import { fuelWords } from '../tune/names';
+import { fuelText } from '../tune/names';
 import { useFormat } from '../useFormat';
 import type { DraftForm } from './useSetupDraft';
 
-type Props = { form: DraftForm /** Saving gives the kart this form's fuel. */; handsOver?: boolean };
-
-/** The fuel is chosen before the kart is, so advice could be for another fuel than the board's. */
-export function KartFuel({ form: { draft, update }, handsOver }: Props) {
+/** The fuel is chosen before the kart is, so advice could be for another fuel than Today's. */
+export function KartFuel({ form: { draft, facts, update } }: { form: DraftForm }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const kart = useStore((state) => state.karts.find(({ id }) => id === draft.kartId));
-  if (!kart?.fitted || isSameFuel(kart.fitted.tune, draft)) return null;
-  const fuel = fuelOf(kart.fitted.tune);
-  const text = t('wizard.kartFuel', { kart: kart.name, ...fuelWords(fuel, format) });
+  const { kart, fuel } = facts;
+  if (!kart || !fuel || isSameFuel(fuel, draft)) return null;
   return (
-    <Banner tone="caution" text={text} testID="kart-fuel">
-      {handsOver && <Text variant="small">{t('wizard.kartTakesFuel')}</Text>}
+    <Banner
+      tone="caution"
+      text={t('wizard.kartFuel', { kart: kart.name, fuel: fuelText(fuel, format, t) })}
+      testID="kart-fuel"
+    >
       <Button compact label={t('wizard.useKartFuel')} onPress={() => update(fuel)} testID="use-kart-fuel" />
     </Banner>
   );

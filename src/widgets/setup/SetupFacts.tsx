@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { averageSpeedKmh } from '../../core/lap';
+import { averageSpeedKmh, isPossibleLap } from '../../core/lap';
 import type { EngineType, FuelMix } from '../../core/records/tune';
 import type { Quantity } from '../../core/units/quantities';
 import { Facts } from '../../ui/Facts';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { engineName } from '../tune/names';
+import { useFuelName } from '../tune/useFuelName';
 import { useFormat } from '../useFormat';
 
 function useQuantityFact() {
@@ -22,6 +23,7 @@ function useQuantityFact() {
 export function EnginePanel({ setup }: { setup: EngineType & FuelMix }) {
   const { t } = useTranslation();
   const fact = useQuantityFact();
+  const fuelName = useFuelName(setup.fuelId);
   return (
     <Panel label={t('setup.engineAndFuel')}>
       <Facts
@@ -31,8 +33,10 @@ export function EnginePanel({ setup }: { setup: EngineType & FuelMix }) {
             label: t('terms.field.restrictor'),
             value: t(`terms.restrictor.${setup.restrictor}`),
           },
+          fuelName !== '' && { label: t('tune.fuel'), value: fuelName, testID: 'fact-fuel' },
           fact('fuelDensity', setup.fuelDensity),
           fact('oilPercent', setup.oilPercent),
+          fact('ethanolPercent', setup.ethanolPercent),
         ]}
       />
     </Panel>
@@ -51,7 +55,8 @@ export function TrackPanel({ name, lengthM, lapTimeS, maxSpeedKmh }: Lap) {
     fact('lapTimeS', lapTimeS),
     fact('maxSpeedKmh', maxSpeedKmh),
     lengthM !== null &&
-      lapTimeS !== null && {
+      lapTimeS !== null &&
+      isPossibleLap(lapTimeS, lengthM) && {
         label: t('setup.averageSpeed'),
         value: format.quantity('maxSpeedKmh', averageSpeedKmh(lengthM, lapTimeS)),
         testID: 'fact-averageSpeed',

@@ -1,18 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
+import { setReference } from '../../state/proofs/proofs';
 import { services } from '../../state/services';
-import { deleteSetup, duplicateSetup, setHidden, setReference } from '../../state/setups/setups';
-import { useKartTrusting } from '../../state/trusted';
+import { deleteSetup, duplicateSetup, setHidden } from '../../state/setups/setups';
 import { Menu } from '../Menu';
 import { setupName } from './setupName';
 
-type Props = { setup: Setup; onClose: () => void; onDeleted?: () => void };
+type Props = {
+  setup: Setup;
+  onClose: () => void;
+  onDeleted?: () => void;
+  onDuplicated: (copyId: string) => void;
+};
 
-export function SetupMenu({ setup, onClose, onDeleted }: Props) {
+export function SetupMenu({ setup, onClose, onDeleted, onDuplicated }: Props) {
   const { t } = useTranslation();
   const { id, isReference, hidden } = setup;
   const name = setupName(setup, t);
-  const kart = useKartTrusting(id);
+
+  async function duplicate() {
+    const copyId = await duplicateSetup(id, t('setup.copyName', { name }));
+    if (copyId) onDuplicated(copyId);
+  }
+
   return (
     <Menu
       title={name}
@@ -34,7 +44,7 @@ export function SetupMenu({ setup, onClose, onDeleted }: Props) {
           icon: 'duplicate',
           label: t('setup.duplicate'),
           testID: 'duplicate',
-          onPress: () => duplicateSetup(id, t('setup.copyName', { name })),
+          onPress: duplicate,
         },
         {
           icon: hidden ? 'show' : 'hide',
@@ -46,7 +56,7 @@ export function SetupMenu({ setup, onClose, onDeleted }: Props) {
           icon: 'remove',
           danger: true,
           label: t('common.delete'),
-          detail: kart && t('board.losesKnownGood', { name: kart.name }),
+          detail: isReference ? t('setup.leavesNoReference') : undefined,
           testID: 'delete',
           onPress: async () => (await deleteSetup(id)) && onDeleted?.(),
         },

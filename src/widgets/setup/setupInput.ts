@@ -1,16 +1,21 @@
 import type { Advice } from '../../core/answer/answer';
 import { isSameType } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
-import type { SetupDraft } from '../../core/setupDraft';
 import type { SetupInput } from '../../state/setups/setups';
+import type { DraftForm } from './useSetupDraft';
 
-/** What to store for a draft: its own values, or the advice that the user accepted in their place. */
-export function setupInput(draft: SetupDraft, chosen: Tune | Advice): SetupInput {
-  const { name, kartId, lapTimeS, maxSpeedKmh, trackName, lengthM } = draft;
-  const { tune, origin } = 'tune' in chosen ? chosen : { tune: chosen, origin: draft.origin };
+/** What to store for a form: its own values, or the advice that the user accepted in their place. */
+export function setupInput(
+  { draft, facts, trackName, lengthM }: DraftForm,
+  chosen: Tune | Advice,
+): SetupInput {
+  const { name, lapTimeS, maxSpeedKmh } = draft;
+  const { tune, advised } = 'tune' in chosen ? chosen : { tune: chosen, advised: draft.advised };
+  // Advice and proofs rest on the facts of the kart that was meant, named or not.
+  const kartId = advised || draft.asKnownGood ? (facts.kart?.id ?? null) : draft.kartId;
   return {
     ...tune,
-    ...(origin && { origin, source: 'recommended' }),
+    ...(advised && { advised }),
     name,
     kartId: isSameType(tune, draft) ? kartId : null,
     lapTimeS,

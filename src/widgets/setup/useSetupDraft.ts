@@ -1,21 +1,23 @@
 import { useCallback, useMemo, useState } from 'react';
-import { isSameType } from '../../core/records/pick';
-import type { Track } from '../../core/records/track';
-import { nameKey } from '../../core/records/track';
+import { kartsOfType } from '../../core/facts/paddock';
+import { isSameType, jettingOf } from '../../core/records/pick';
 import type { EngineType } from '../../core/records/tune';
-import { resolveDraft, type SetupDraft, trackFields, withStartingValues } from '../../core/setupDraft';
+import { resolveDraft, type SetupDraft, withStartingValues } from '../../core/setupDraft';
+import { useFactsFor } from '../../state/answers/facts';
 import { useModel } from '../../state/answers/model';
-import { timestamp } from '../../state/services';
 import { startingValues } from '../../state/setups/newSetup';
 import { useStore } from '../../state/store';
 
 /** A setup as it is being filled in, with what it amounts to so far. */
 export function useSetupDraft(initial: SetupDraft) {
   const model = useModel();
+  const tracks = useStore((state) => state.tracks);
   const [draft, setDraft] = useState(initial);
-  const resolved = useMemo(() => resolveDraft(draft, model, timestamp()), [draft, model]);
-  const track = useStore((state) =>
-    state.tracks.find(({ name }) => nameKey(name) === nameKey(draft.trackName)),
+  const resolved = useMemo(() => resolveDraft(draft, tracks, model), [draft, tracks, model]);
+  const facts = useFactsFor(draft);
+  const karts = kartsOfType(
+    useStore((state) => state.paddock),
+    draft,
   );
   const update = useCallback(
     (change: Partial<SetupDraft>) => setDraft((current) => ({ ...current, ...change })),
@@ -24,20 +26,25 @@ export function useSetupDraft(initial: SetupDraft) {
 
   async function setEngine(engine: EngineType) {
     if (isSameType(engine, draft)) return;
-    // Advice for one engine says nothing of another, and a kart is one engine.
-    update({ ...engine, origin: null, kartId: null, asKnownGood: false });
-    if (draft.setupId) return;
+    // Advice for one engine says nothing of another, and a kart has one engine.
+    update({ ...engine, advised: null, kartId: null, forNoKart: false, asKnownGood: false });
+    if (draft.setupId && !draft.advised) return;
     const [before, after] = await Promise.all([startingValues(draft), startingValues(engine)]);
-    setDraft((current) => withStartingValues(current, before, after));
+    setDraft((current) => ({
+      ...withStartingValues(current, before, after),
+      ...(draft.advised && jettingOf(after)),
+    }));
   }
 
   return {
     draft,
     ...resolved,
-    track,
+    facts,
+    /** Those whose engine matches. */
+    karts,
+    needsKart: karts.length > 1 && !facts.kart && !draft.forNoKart,
     update,
     setEngine,
-    setTrack: (next?: Track) => update(trackFields(next)),
   };
 }
 

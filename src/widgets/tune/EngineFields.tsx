@@ -1,20 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { PRESETS } from '../../catalog/presets';
+import { typeOf } from '../../core/records/pick';
 import { type EngineType, FAMILIES, type Family, PRESET_IDS, type PresetId } from '../../core/records/tune';
+import { Banner } from '../../ui/Banner';
 import { Choice } from '../../ui/Choice';
 import { DrawingButton } from '../drawings/DrawingButton';
 import { carburetorName } from './names';
 
 const modelsOf = (family: Family) => PRESET_IDS.filter((id) => PRESETS[id].family === family);
 
+type Props = { engine: EngineType; onChange: (engine: EngineType) => void };
+
+export function CarburetorField({ engine, onChange }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Choice
+      label={t('terms.field.evo')}
+      aside={<DrawingButton drawing="stamp" />}
+      testID="evo"
+      options={[true, false].map((value) => ({ value, label: carburetorName(value, t) }))}
+      value={engine.evo}
+      onChange={(evo) => onChange({ ...typeOf(engine), evo })}
+      hint={t('tune.carburetorHint')}
+      perLine={2}
+    />
+  );
+}
+
 /** Brand, then model, then whatever that model needs. */
-export function EngineFields({
-  engine,
-  onChange,
-}: {
-  engine: EngineType;
-  onChange: (engine: EngineType) => void;
-}) {
+export function EngineFields({ engine, onChange }: Props) {
   const { t } = useTranslation();
   const { presetId, evo, restrictor } = engine;
   const preset = PRESETS[presetId];
@@ -54,18 +68,8 @@ export function EngineFields({
           perLine={1}
         />
       )}
-      {preset.evo && (
-        <Choice
-          label={t('terms.field.evo')}
-          aside={<DrawingButton drawing="stamp" />}
-          testID="evo"
-          options={[true, false].map((value) => ({ value, label: carburetorName(value, t) }))}
-          value={evo}
-          onChange={(value) => onChange({ presetId, evo: value, restrictor })}
-          hint={t('tune.carburetorHint')}
-          perLine={2}
-        />
-      )}
+      {preset.evo && <CarburetorField engine={engine} onChange={onChange} />}
+      {presetId === 'aprilia-rs125' && <Banner tone="caution" testID="phbh" text={t('tune.phbh')} />}
     </>
   );
 }

@@ -1,6 +1,12 @@
 export const adapt = {
   title: 'An heute anpassen',
   quickTitle: 'Eine Düse zum Start',
-  awaitingAir: 'Gib die heutige Luft ein, dann erscheint hier die Düse.',
+  awaitingAir: 'Hier erscheint die Düse. Temperatur und Höhe genügen.',
   fuelAndName: 'Kraftstoff und Name',
+  firstRun: {
+    title: 'Als Nächstes: die {{jet}} einbauen und testen',
+    text: 'Sag danach unter Heute, ob es mager, richtig oder fett lief. So lernt die App deinen Motor kennen.',
+    fitted: { rotax: 'Ist drin: mein Kart anlegen', aprilia: 'Ist drin: mein Motorrad anlegen' },
+    added: '{{name}} angelegt. Sag nach dem Lauf hier, wie es war.',
+  },
 };

@@ -1,5 +1,5 @@
 export const home = {
-  new: 'Neues Setup',
+  'new': 'Neues Setup',
   empty: 'Noch keine Setups',
   whyReference:
     'Beginne mit einem Setup, das sicher gut lief: Als Referenz überträgt die App damit dein eigenes Gemisch auf jede Luft.',
@@ -15,7 +15,12 @@ export const home = {
   hidden: 'Im Diagramm ausgeblendet',
   someDrawn: '{{lines}} Linien sind gezeichnet. Filtere Setups oder blende sie aus, um andere zu sehen.',
   nothingDrawn: 'Nichts zu zeichnen: Diese Setups sind ausgeblendet oder herausgefiltert.',
-  caveat: { stale: 'Alte Wettermeldung', sample: 'Beispielwetter', distant: 'Ferne Station' },
+  caveat: {
+    stale: 'Alte Wettermeldung',
+    sample: 'Beispielwetter',
+    distant: 'Ferne Station',
+    assumed: 'Luft teils angenommen',
+  },
   failed: 'Deine Setups ließen sich nicht lesen',
   retry: 'Erneut versuchen',
   loadExample: 'Beispielwochenende ansehen',

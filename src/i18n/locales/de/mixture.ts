@@ -28,4 +28,7 @@ export const mixture = {
     rich_one: '{{count}} Größe zu fett ({{amount}})',
     rich_other: '{{count}} Größen zu fett ({{amount}})',
   },
+  otherEngine: 'anderer Motor',
+  otherEngines:
+    'Das sind verschiedene Motoren. Jeder wird an seiner eigenen Basis gemessen, die Prozente sind also nur ein Anhalt.',
 };

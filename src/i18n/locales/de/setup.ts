@@ -37,4 +37,8 @@ export const setup = {
   inBand: { low: 'im unteren Bereich', mid: 'im mittleren Bereich', high: 'bei Vollgas' },
   toReference: 'Gegenüber der Referenz: {{before}} → {{after}}',
   editedByHand: 'Von Hand geändert. Die Empfehlung vom {{date}} war: {{parts}}.',
+  differsFromProof: 'Weicht vom Bewährten ab',
+  proofStands: 'Antworten gehen weiter von dem aus, was richtig lief.',
+  provenAgain: 'Antworten gehen jetzt von diesen Werten aus',
+  leavesNoReference: 'Danach hast du keine Referenz mehr.',
 };

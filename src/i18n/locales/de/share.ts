@@ -29,7 +29,6 @@ export const share = {
   caution: 'Es passte zu einem fremden Motor in der Luft unten. Speichern ändert deine Referenz nicht.',
   sharedSetup: 'Geteiltes Setup',
   save: 'Setup speichern',
-  saved: 'Setup gespeichert',
   alreadySaved: 'Du hast dieses Setup schon gespeichert.',
   openSaved: 'Öffnen',
 };

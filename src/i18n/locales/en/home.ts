@@ -1,5 +1,5 @@
 export const home = {
-  new: 'New setup',
+  'new': 'New setup',
   empty: 'No setups yet',
   whyReference:
     'Start with a setup that you know ran right: as your reference, it lets the app carry your own mixture into any air.',
@@ -15,7 +15,12 @@ export const home = {
   hidden: 'Hidden from the graph',
   someDrawn: '{{lines}} lines are drawn. Filter or hide setups to see others.',
   nothingDrawn: 'Nothing to draw: these setups are hidden or filtered out.',
-  caveat: { stale: 'Old weather report', sample: 'Sample weather', distant: 'Distant station' },
+  caveat: {
+    stale: 'Old weather report',
+    sample: 'Sample weather',
+    distant: 'Distant station',
+    assumed: 'Air partly assumed',
+  },
   failed: 'Your setups could not be read',
   retry: 'Try again',
   loadExample: 'Look around an example weekend',

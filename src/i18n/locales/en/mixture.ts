@@ -24,4 +24,7 @@ export const mixture = {
     rich_one: '{{count}} size rich ({{amount}})',
     rich_other: '{{count}} sizes rich ({{amount}})',
   },
+  otherEngine: 'different engine',
+  otherEngines:
+    'These are different engines. Each is measured from its own baseline, so the percentages are only a rough guide.',
 } as const;

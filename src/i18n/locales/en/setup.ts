@@ -37,4 +37,8 @@ export const setup = {
   inBand: { low: 'in the low range', mid: 'in the mid range', high: 'at full throttle' },
   toReference: 'Against the reference: {{before}} → {{after}}',
   editedByHand: 'Edited by hand. The advice of {{date}} was: {{parts}}.',
+  differsFromProof: 'Differs from its proof',
+  proofStands: 'Answers still start from what ran right.',
+  provenAgain: 'Answers now start from these values',
+  leavesNoReference: 'You will then have no reference.',
 } as const;

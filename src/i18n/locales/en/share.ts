@@ -28,7 +28,6 @@ export const share = {
   caution: 'It suited someone else’s engine in the air below. Saving it does not change your reference.',
   sharedSetup: 'Shared setup',
   save: 'Save to my setups',
-  saved: 'Setup saved',
   alreadySaved: 'You have saved this setup already.',
   openSaved: 'Open it',
 } as const;

@@ -1,6 +1,12 @@
 export const adapt = {
   title: 'Adaptar a hoy',
   quickTitle: 'Un chiclé de partida',
-  awaitingAir: 'Introduce el aire de hoy y el chiclé aparecerá aquí.',
+  awaitingAir: 'El chiclé aparece aquí. Bastan la temperatura y la altitud.',
   fuelAndName: 'Combustible y nombre',
+  firstRun: {
+    title: 'Ahora: monta el {{jet}} y pruébalo',
+    text: 'Después, di en Hoy si fue pobre, bien o rico. Así la app aprende tu motor.',
+    fitted: { rotax: 'Ya está montado: añadir mi kart', aprilia: 'Ya está montado: añadir mi moto' },
+    added: '{{name}} añadido. Tras rodar, di aquí cómo fue.',
+  },
 };

@@ -1,5 +1,5 @@
 export const home = {
-  new: 'Nuevo reglaje',
+  'new': 'Nuevo reglaje',
   empty: 'Aún no hay reglajes',
   whyReference:
     'Empieza con un reglaje que sepas que fue bien: como referencia, permite a la app llevar tu propia mezcla a cualquier aire.',
@@ -15,7 +15,12 @@ export const home = {
   hidden: 'Oculto en la gráfica',
   someDrawn: 'Se dibujan {{lines}} líneas. Filtra u oculta reglajes para ver otros.',
   nothingDrawn: 'Nada que dibujar: estos reglajes están ocultos o filtrados.',
-  caveat: { stale: 'Parte meteorológico antiguo', sample: 'Tiempo de muestra', distant: 'Estación lejana' },
+  caveat: {
+    stale: 'Parte meteorológico antiguo',
+    sample: 'Tiempo de muestra',
+    distant: 'Estación lejana',
+    assumed: 'Aire en parte supuesto',
+  },
   failed: 'No se pudieron leer tus reglajes',
   retry: 'Reintentar',
   loadExample: 'Ver un fin de semana de ejemplo',

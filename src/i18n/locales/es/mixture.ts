@@ -28,4 +28,7 @@ export const mixture = {
     rich_one: '{{count}} punto rica ({{amount}})',
     rich_other: '{{count}} puntos rica ({{amount}})',
   },
+  otherEngine: 'otro motor',
+  otherEngines:
+    'Son motores distintos. Cada uno se mide desde su propia base, así que los porcentajes son solo orientativos.',
 };

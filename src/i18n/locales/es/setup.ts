@@ -37,4 +37,8 @@ export const setup = {
   inBand: { low: 'en la zona baja', mid: 'en la zona media', high: 'a fondo' },
   toReference: 'Frente a la referencia: {{before}} → {{after}}',
   editedByHand: 'Editado a mano. El consejo del {{date}} era: {{parts}}.',
+  differsFromProof: 'Difiere de lo comprobado',
+  proofStands: 'Las respuestas siguen partiendo de lo que fue bien.',
+  provenAgain: 'Las respuestas parten ahora de estos valores',
+  leavesNoReference: 'Te quedarás sin referencia.',
 };

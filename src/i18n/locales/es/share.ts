@@ -28,7 +28,6 @@ export const share = {
   caution: 'Le fue bien al motor de otra persona con el aire de abajo. Guardarlo no cambia tu referencia.',
   sharedSetup: 'Reglaje compartido',
   save: 'Guardar en mis reglajes',
-  saved: 'Reglaje guardado',
   alreadySaved: 'Ya has guardado este reglaje.',
   openSaved: 'Abrirlo',
 };

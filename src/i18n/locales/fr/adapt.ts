@@ -1,6 +1,12 @@
 export const adapt = {
   title: 'Adapter au jour',
   quickTitle: 'Un gicleur de départ',
-  awaitingAir: 'Saisissez l’air du jour, et le gicleur s’affiche ici.',
+  awaitingAir: 'Le gicleur s’affiche ici. La température et l’altitude suffisent.',
   fuelAndName: 'Carburant et nom',
+  firstRun: {
+    title: 'Ensuite : montez le {{jet}} et essayez-le',
+    text: 'Dites ensuite dans Aujourd’hui si c’était pauvre, bon ou riche. L’appli apprend ainsi votre moteur.',
+    fitted: { rotax: 'Il est monté : ajouter mon kart', aprilia: 'Il est monté : ajouter ma moto' },
+    added: '{{name}} ajouté. Après un roulage, dites ici comment c’était.',
+  },
 };

@@ -1,5 +1,5 @@
 export const home = {
-  new: 'Nouveau réglage',
+  'new': 'Nouveau réglage',
   empty: 'Aucun réglage',
   whyReference:
     'Commencez par un réglage qui marchait bien : comme référence, il permet à l’appli de transposer votre carburation à n’importe quel air.',
@@ -15,7 +15,12 @@ export const home = {
   hidden: 'Masqué sur le graphique',
   someDrawn: '{{lines}} courbes sont tracées. Filtrez ou masquez des réglages pour en voir d’autres.',
   nothingDrawn: 'Rien à tracer : ces réglages sont masqués ou filtrés.',
-  caveat: { stale: 'Relevé météo ancien', sample: 'Météo d’exemple', distant: 'Station éloignée' },
+  caveat: {
+    stale: 'Relevé météo ancien',
+    sample: 'Météo d’exemple',
+    distant: 'Station éloignée',
+    assumed: 'Air en partie supposé',
+  },
   failed: 'Impossible de lire vos réglages',
   retry: 'Réessayer',
   loadExample: 'Voir un week-end d’exemple',

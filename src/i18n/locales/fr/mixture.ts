@@ -28,4 +28,7 @@ export const mixture = {
     rich_one: '{{count}} point trop riche ({{amount}})',
     rich_other: '{{count}} points trop riche ({{amount}})',
   },
+  otherEngine: 'autre moteur',
+  otherEngines:
+    'Ce sont des moteurs différents. Chacun est mesuré depuis sa propre base : les pourcentages ne sont qu’indicatifs.',
 };

@@ -37,4 +37,8 @@ export const setup = {
   inBand: { low: 'en bas', mid: 'à mi-ouverture', high: 'à plein gaz' },
   toReference: 'Par rapport à la référence : {{before}} → {{after}}',
   editedByHand: 'Modifié à la main. Le conseil du {{date}} était : {{parts}}.',
+  differsFromProof: 'Diffère de ce qui est éprouvé',
+  proofStands: 'Les réponses partent toujours de ce qui allait bien.',
+  provenAgain: 'Les réponses partent désormais de ces valeurs',
+  leavesNoReference: 'Vous n’aurez alors plus de référence.',
 };

@@ -29,7 +29,6 @@ export const share = {
     'Il convenait au moteur d’un autre, dans l’air ci-dessous. L’enregistrer ne change pas votre référence.',
   sharedSetup: 'Réglage partagé',
   save: 'Ajouter à mes réglages',
-  saved: 'Réglage enregistré',
   alreadySaved: 'Vous avez déjà enregistré ce réglage.',
   openSaved: 'L’ouvrir',
 };

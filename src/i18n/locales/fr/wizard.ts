@@ -4,9 +4,10 @@ export const wizard = {
   edited: 'Ce réglage',
   sameAir: 'Celui-ci, même air',
   carburetorOf: 'Dellorto VHSB 34 · {{engine}}',
-  trackOptional: 'Tout ceci est facultatif et ne change pas la carburation.',
+  trackOptional: 'Tout ceci est facultatif.',
   trackName: 'Nom du circuit',
-  trackElsewhere: '{{name}} est enregistré à {{altitude}}. Enregistrer lui donnera l’altitude de cet air.',
+  trackElsewhere:
+    '{{name}} est à {{altitude}}, mais cet air vaut pour {{own}}. Le circuit garde son altitude.',
   lengthNeedsName: 'Nommez le circuit pour garder sa longueur.',
   lapHint: 'En secondes, ou en minutes et secondes comme 1:02,35.',
   average: 'Vitesse moyenne {{speed}}.',
@@ -27,8 +28,26 @@ export const wizard = {
   unfinishedDetail:
     'Vous avez du travail non enregistré sur « {{name}} ». Terminez-le ou abandonnez-le d’abord.',
   resume: 'Le terminer',
-  kartFuel: '{{kart}} utilise un autre carburant : {{fuel}} avec {{oil}} d’huile.',
-  useKartFuel: 'Utiliser le carburant du kart',
-  endsTarget: 'Cela met fin à sa cible apprise.',
-  kartTakesFuel: 'En enregistrant, le kart passe au carburant de ce réglage.',
+  kartFuel: '{{kart}} roule avec un autre carburant : {{fuel}}.',
+  useKartFuel: 'Utiliser ce carburant',
+  replacesEstimate: 'Il remplace l’estimation que vous avez acceptée.',
+  whyKart: 'Chacun a sa preuve et ses roulages, et le conseil les suit.',
+  chooseKart: 'Choisissez pour lequel c’est, ou aucun.',
+  asTodaysAir: 'J’y suis en ce moment : en faire l’air du jour',
+  check: 'Vérifiez ce champ : {{field}}.',
+  lapTooFast: 'Aucun tour n’est si rapide. Pour les minutes et secondes, tapez deux-points : 1:02.',
+  useAltitude: 'Prendre {{altitude}} pour cet air',
+  tracksLength: 'Longueur du circuit. Touchez pour modifier le circuit.',
+  whyCarburetor:
+    'Ce gicleur vient du réglage de base et doit convenir à votre carburateur : un gicleur Evo est trop pauvre de 40 % dans l’ancien.',
+  saveFor: 'Enregistrer : {{carburetor}}',
+  ranRight:
+    'Vous avez dit que le {{jet}} allait bien : le conseil en part, et il est enregistré comme éprouvé.',
+  proof: {
+    title: 'Ce réglage est éprouvé. Pourquoi le changer ?',
+    trying: 'J’essaie quelque chose',
+    tryingDetail: 'Seul le réglage change. Les réponses partent toujours de ce qui allait bien.',
+    mistyped: 'J’avais mal saisi',
+    mistypedDetail: 'Ce sont ces valeurs qui allaient bien. Les réponses en partiront.',
+  },
 };

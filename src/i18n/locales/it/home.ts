@@ -1,5 +1,5 @@
 export const home = {
-  new: 'Nuovo setup',
+  'new': 'Nuovo setup',
   empty: 'Ancora nessun setup',
   whyReference:
     'Parti da un setup che sai che andava bene: come riferimento, permette all’app di portare la tua carburazione in qualsiasi aria.',
@@ -15,7 +15,12 @@ export const home = {
   hidden: 'Nascosto nel grafico',
   someDrawn: 'Sono tracciate {{lines}} linee. Filtra o nascondi dei setup per vederne altri.',
   nothingDrawn: 'Niente da tracciare: questi setup sono nascosti o filtrati.',
-  caveat: { stale: 'Bollettino meteo vecchio', sample: 'Meteo di esempio', distant: 'Stazione lontana' },
+  caveat: {
+    stale: 'Bollettino meteo vecchio',
+    sample: 'Meteo di esempio',
+    distant: 'Stazione lontana',
+    assumed: 'Aria in parte presunta',
+  },
   failed: 'Impossibile leggere i tuoi setup',
   retry: 'Riprova',
   loadExample: 'Guarda un weekend di esempio',

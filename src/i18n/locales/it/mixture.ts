@@ -28,4 +28,7 @@ export const mixture = {
     rich_one: '{{count}} punto grassa ({{amount}})',
     rich_other: '{{count}} punti grassa ({{amount}})',
   },
+  otherEngine: 'motore diverso',
+  otherEngines:
+    'Sono motori diversi. Ognuno è misurato dalla propria base, quindi le percentuali sono solo indicative.',
 };

@@ -37,4 +37,8 @@ export const setup = {
   inBand: { low: 'ai bassi', mid: 'ai medi', high: 'a tutto gas' },
   toReference: 'Rispetto al riferimento: {{before}} → {{after}}',
   editedByHand: 'Modificato a mano. Il consiglio del {{date}} era: {{parts}}.',
+  differsFromProof: 'Diverso da quello collaudato',
+  proofStands: 'Le risposte partono ancora da ciò che andava bene.',
+  provenAgain: 'Ora le risposte partono da questi valori',
+  leavesNoReference: 'Resterai senza riferimento.',
 };

@@ -29,7 +29,6 @@ export const share = {
     'Andava bene sul motore di un altro, con l’aria qui sotto. Salvarlo non cambia il tuo riferimento.',
   sharedSetup: 'Setup condiviso',
   save: 'Salva tra i miei setup',
-  saved: 'Setup salvato',
   alreadySaved: 'Hai già salvato questo setup.',
   openSaved: 'Aprilo',
 };

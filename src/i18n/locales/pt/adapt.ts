@@ -1,6 +1,12 @@
 export const adapt = {
   title: 'Adaptar a hoje',
   quickTitle: 'Um giclê inicial',
-  awaitingAir: 'Informe o ar de hoje e o giclê aparece aqui.',
+  awaitingAir: 'O giclê aparece aqui. Bastam a temperatura e a altitude.',
   fuelAndName: 'Combustível e nome',
+  firstRun: {
+    title: 'Agora: monte o {{jet}} e teste',
+    text: 'Depois, diga em Hoje se andou pobre, certo ou rico. Assim o app aprende o seu motor.',
+    fitted: { rotax: 'Já montei: adicionar o meu kart', aprilia: 'Já montei: adicionar a minha moto' },
+    added: '{{name}} adicionado. Depois de andar, diga aqui como foi.',
+  },
 };

@@ -1,5 +1,5 @@
 export const home = {
-  new: 'Novo acerto',
+  'new': 'Novo acerto',
   empty: 'Ainda sem acertos',
   whyReference:
     'Comece com um acerto que sabe que andou bem: como referência, permite ao app levar a sua mistura para qualquer ar.',
@@ -15,7 +15,12 @@ export const home = {
   hidden: 'Oculto no gráfico',
   someDrawn: 'Há {{lines}} linhas desenhadas. Filtre ou oculte acertos para ver outros.',
   nothingDrawn: 'Nada para desenhar: estes acertos estão ocultos ou filtrados.',
-  caveat: { stale: 'Boletim antigo', sample: 'Tempo de exemplo', distant: 'Estação distante' },
+  caveat: {
+    stale: 'Boletim antigo',
+    sample: 'Tempo de exemplo',
+    distant: 'Estação distante',
+    assumed: 'Ar em parte presumido',
+  },
   failed: 'Não foi possível ler os seus acertos',
   retry: 'Tentar de novo',
   loadExample: 'Ver um fim de semana de exemplo',

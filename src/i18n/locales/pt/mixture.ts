@@ -28,4 +28,7 @@ export const mixture = {
     rich_one: '{{count}} ponto rica ({{amount}})',
     rich_other: '{{count}} pontos rica ({{amount}})',
   },
+  otherEngine: 'outro motor',
+  otherEngines:
+    'São motores diferentes. Cada um é medido a partir da sua base, por isso as porcentagens são só indicativas.',
 };

@@ -37,4 +37,8 @@ export const setup = {
   inBand: { low: 'em baixa', mid: 'na faixa média', high: 'a fundo' },
   toReference: 'Em relação à referência: {{before}} → {{after}}',
   editedByHand: 'Editado à mão. A recomendação de {{date}} era: {{parts}}.',
+  differsFromProof: 'Difere do comprovado',
+  proofStands: 'As respostas continuam a partir do que andou bem.',
+  provenAgain: 'As respostas partem agora destes valores',
+  leavesNoReference: 'Você ficará sem referência.',
 };

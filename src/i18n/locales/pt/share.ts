@@ -28,7 +28,6 @@ export const share = {
   caution: 'Serviu no motor de outra pessoa, no ar abaixo. Guardá-lo não muda a sua referência.',
   sharedSetup: 'Acerto recebido',
   save: 'Guardar nos meus acertos',
-  saved: 'Acerto guardado',
   alreadySaved: 'Já guardou este acerto.',
   openSaved: 'Abrir',
 };

@@ -1,0 +1,22 @@
+import { isRealAir } from '../../core/records/reading';
+import type { Setup } from '../../core/records/setup';
+import { aged } from '../../core/weather/age';
+import { act } from '../actions/act';
+import type { NoticeMessage } from '../actions/notices';
+import { addFitting } from '../fittings/fittings';
+import { makeTodaysAir } from '../here/here';
+import { currentToday } from '../here/today';
+import { addKart } from '../karts/newKart';
+
+/**
+ * Adds a kart that carries a setup's parts, which have yet to be run and so prove nothing. While the setup's air
+ * is fresh and Today has none, it becomes today's.
+ */
+export const fitInNewKart = (setup: Setup, name: string, message: NoticeMessage) =>
+  act(message, async (edit) => {
+    const kart = await addKart(edit, name, setup, setup);
+    await addFitting(edit, kart.engineId, setup, setup.weather);
+    await edit.change('setups', setup.id, { kartId: kart.id });
+    if (!currentToday().weather && isRealAir(aged(setup.weather, edit.at)))
+      await makeTodaysAir(edit, setup.weather, setup.trackId);
+  });

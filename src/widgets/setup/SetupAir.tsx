@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { altitudeOf } from '../../core/airDraft/draft';
+import { isRealAir } from '../../core/records/reading';
+import { atTrack } from '../../core/setupDraft';
+import { aged } from '../../core/weather/age';
+import { useNow } from '../../state/here/clock';
+import { useToday } from '../../state/here/today';
+import { CheckRow } from '../../ui/Row';
+import { AirForm } from '../air/AirForm';
+import type { DraftForm } from './useSetupDraft';
+
+type Props = { form: DraftForm };
+
+/** Today, if this is a new setup at today's place. */
+export function useTodayOf({ draft, place, track }: DraftForm) {
+  const today = useToday();
+  const here =
+    (!track || track.id === today.place.track?.id) && altitudeOf(draft.air, place) === today.place.altitudeM;
+  return here && !draft.setupId ? today : null;
+}
+
+/** A setup's own place and air. Today's air is on offer, and nothing here changes it. */
+export function SetupAir({ form }: Props) {
+  const { draft, place, update } = form;
+  return (
+    <AirForm
+      draft={draft.air}
+      onChange={(air) => update({ air })}
+      place={place}
+      onPlace={(track, air) => update(track ? atTrack(track, air) : { trackId: null, trackName: '', air })}
+      today={useTodayOf(form)?.weather ?? null}
+    />
+  );
+}
+
+/** Whether a form's air could become today's: it is a new setup's, fresh, and not today's already. */
+export function useCanBeTodaysAir({ draft, weather }: DraftForm): boolean {
+  const now = useNow();
+  const today = useToday();
+  return (
+    !draft.setupId &&
+    weather !== null &&
+    isRealAir(aged(weather, now)) &&
+    weather.observedAt !== today.weather?.observedAt
+  );
+}
+
+export function AsTodaysAir({ form }: Props) {
+  const { t } = useTranslation();
+  return (
+    useCanBeTodaysAir(form) && (
+      <CheckRow
+        flush
+        label={t('wizard.asTodaysAir')}
+        value={form.draft.asTodaysAir}
+        onChange={(asTodaysAir) => form.update({ asTodaysAir })}
+        testID="as-todays-air"
+      />
+    )
+  );
+}
