@@ -1,16 +1,18 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { airDensityOf } from '../air/density';
-import { adapting, anyAir, anyFuel, anyLaw, anyModel, anyTune, MODEL, SEEDED } from '../fixtures/tunes';
+import { bareFacts } from '../facts/paddock';
+import { adapted, kartFacts } from '../fixtures/engines';
+import { anyAir, anyFuel, anyLaw, anyModel, anyTune, MODEL, SEEDED } from '../fixtures/tunes';
 import { bandDeltas } from '../mixture/curve';
 import { groovesOf } from '../mixture/needle';
 import { richnessIndex } from '../mixture/richness';
 import { availableMainJets } from '../parts/choices';
 import { illegalParts } from '../parts/legality';
-import { JETTING_FIELDS, OriginSchema } from '../records/origin';
-import { jettingOf } from '../records/pick';
-import { TuneSchema } from '../records/tune';
-import { recommend } from './answer';
+import { AdvisedSchema } from '../records/basis';
+import { jettingOf, typeOf } from '../records/pick';
+import { JETTING_FIELDS, TuneSchema } from '../records/tune';
+import { answer } from './answer';
 
 const holds = (...args) => fc.assert(fc.property(...args), SEEDED);
 
@@ -19,11 +21,14 @@ const withoutRules = anyLaw.map((law) => ({ ...MODEL, law, rules: { evo: FREE, n
 
 /** Saves the recommendation as the app would, through JSON. Air with no safe jet leaves the setup as it was. */
 function adapt(setup, weather, model) {
-  const { advice } = recommend(adapting(setup, weather), model);
-  return advice ? JSON.parse(JSON.stringify({ ...advice.tune, origin: advice.origin })) : setup;
+  const { advice } = adapted(setup, weather, model);
+  return advice ? JSON.parse(JSON.stringify({ ...advice.tune, advised: advice.advised })) : setup;
 }
 
-const jettingIn = (setup, weather, model) => recommend(adapting(setup, weather), model).advice?.jetting;
+const jettingIn = (setup, weather, model) => adapted(setup, weather, model).advice?.jetting;
+
+const onFuel = (setup, weather, fuel, model) =>
+  answer(bareFacts(setup, null), { weather, fuel, from: { ...setup, name: '', advised: null } }, model);
 
 test('denser air never gets a smaller jet', () => {
   holds(anyTune, anyAir, anyAir, anyModel, (from, one, other, model) => {
@@ -81,7 +86,7 @@ test('over any chain of edits and adaptations, a detour changes nothing and the 
 
 test('advice is available, legal, storable, never over 3% lean, and states a lean mid band', () => {
   holds(anyTune, anyAir, anyFuel, anyModel, (from, weather, fuel, model) => {
-    const { advice, mainJet } = recommend({ ...adapting(from, weather), ...fuel }, model);
+    const { advice, mainJet } = onFuel(from, weather, fuel, model);
     if (!advice)
       return expect(availableMainJets(from, model).filter((jet) => jet >= mainJet.jetToGet)).toEqual([]);
     const deltas = bandDeltas(advice.tune, from, model);
@@ -89,7 +94,7 @@ test('advice is available, legal, storable, never over 3% lean, and states a lea
     expect(availableMainJets(from, model)).toContain(advice.jetting.mainJet);
     expect(illegalParts(advice.tune, model)).toEqual([]);
     expect(advice.jetting.clip).toBeLessThanOrEqual(groovesOf(advice.jetting.needle, model));
-    expect(v.is(TuneSchema, advice.tune) && v.is(OriginSchema, advice.origin)).toBe(true);
+    expect(v.is(TuneSchema, advice.tune) && v.is(AdvisedSchema, advice.advised)).toBe(true);
     expect(deltas.high).toBeGreaterThanOrEqual(-3);
     expect(advice.deltas.mid).toBe(deltas.mid);
     expect(advice.remaining.some(({ band, deltaPct }) => band === 'mid' && deltaPct < 0)).toBe(
@@ -98,18 +103,25 @@ test('advice is available, legal, storable, never over 3% lean, and states a lea
   });
 });
 
-test('a lower bound on richness holds for the real jet', () => {
-  holds(anyTune, anyAir, fc.integer({ min: 90, max: 110 }), anyModel, (from, weather, percent, model) => {
-    const minRichness = (richnessIndex(from, model) * percent) / 100;
-    const { advice, mainJet } = recommend({ ...adapting(from, weather), minRichness }, model);
-    const tune = advice?.tune ?? { ...from, weather, mainJet: mainJet.jetToGet };
-    expect(richnessIndex(tune, model)).toBeGreaterThan(minRichness);
+test('a lean mark holds for the real jet in any air', () => {
+  holds(anyTune, anyAir, fc.integer({ min: -6, max: 6 }), anyModel, (drawn, weather, sizes, model) => {
+    const from = { ...drawn, ...kartFacts().fuel };
+    const lean = { ...from, mainJet: from.mainJet + sizes };
+    const facts = kartFacts({
+      engine: typeOf(from),
+      proofs: [from],
+      fitted: from,
+      runs: [{ ...lean, verdict: 'lean' }],
+    });
+    const { toRun, mainJet } = answer(facts, { weather }, model);
+    const tune = toRun?.tune ?? { ...from, weather, mainJet: mainJet.jetToGet };
+    expect(richnessIndex(tune, model)).toBeGreaterThan(1.01 * richnessIndex(lean, model));
   });
 });
 
 test('the shares sum to the whole change of jet', () => {
   holds(anyTune, anyAir, anyFuel, anyModel, (from, weather, fuel, model) => {
-    const { split, mainJet } = recommend({ ...adapting(from, weather), ...fuel }, model);
+    const { split, mainJet } = onFuel(from, weather, fuel, model);
     expect(split.shares.reduce((sum, { jets }) => sum + jets, 0)).toBeCloseTo(split.total, 9);
     expect(from.mainJet + split.total).toBeCloseTo(mainJet.ideal, 9);
   });
