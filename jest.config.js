@@ -17,6 +17,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}', '<rootDir>/e2e/journeys/*.ts'],
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|test-results)/'],
+  // A global is slow to reach from inside Jest's sandbox, and the sums use this in every loop.
+  sandboxInjectedGlobals: ['Math'],
   setupFiles: ['<rootDir>/e2e/driver/navigationMock.ts'],
   moduleNameMapper: {
     '^@op-engineering/op-sqlite$': '<rootDir>/node_modules/@op-engineering/op-sqlite/node/dist/index.js',

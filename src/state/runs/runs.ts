@@ -43,7 +43,7 @@ export const logRuns = (runs: readonly NewRun[], message: NoticeMessage) =>
     for (const { parts, details, ...entrant } of runs) {
       const { id: kartId, engineId, fuelId } = await kartOf(edit, entrant);
       const type = typeOf(await requireRecord(edit.sql, 'engines', engineId));
-      await addFitting(edit, engineId, parts, details.weather);
+      if (!entrant.facts.kart) await addFitting(edit, engineId, parts, details.weather);
       const own = { id: edit.newId(), entered: edit.stamp, kartId, engineId, fuelId };
       await edit.add('runs', [
         { ...NO_RUN_DETAILS, ...localTime(edit.at), ...type, ...jettingOf(parts), ...own, ...details },

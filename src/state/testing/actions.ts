@@ -1,80 +1,114 @@
-import { DEFAULT_RULES } from '../../catalog/rules';
-import { dumpEverything } from '../../db/backup/dump';
+import { nameOf } from '../../core/facts/paddock';
+import { withFuel } from '../../core/records/fuel';
 import type { Backup } from '../../db/backup/format';
-import { restoreBackup } from '../backup/backup';
-import { loadExample, removeExample } from '../example/example';
-import { boardAirSaver } from '../here/boardAir';
-import { saveWetTrack } from '../here/wetTrack';
-import { createKart, deleteKart, recordFitted, renameKart, setKnownGood, setTarget } from '../karts/karts';
-import { confirmImport, openLogbook, previewImport } from '../logbook/import';
-import { deletePart, keepOnlyParts, resetRules, saveParts, saveRules } from '../parts/parts';
-import { saveSettings, setPreferences } from '../preferences/preferences';
-import { deleteRun, logRun, updateRun } from '../runs/runs';
-import { services } from '../services';
+import { restoreBackup } from '../backup/restore';
+import { recordFitted } from '../fittings/fittings';
+import { joinRecords } from '../joins/joins';
+import { createKart, deleteKart, renameKart } from '../karts/karts';
+import { deletePart, keepOnlyParts, saveParts } from '../parts/parts';
+import { resetRules, saveRules } from '../parts/rules';
+import { setPreferences, setTeamChoices } from '../preferences/preferences';
+import { acceptEstimate, dropProof, setKnownGood, setReference } from '../proofs/proofs';
+import { deleteRun, logRuns, updateRun } from '../runs/runs';
 import { discardDraft } from '../setups/draft';
 import { addNote, deleteNote, editNote } from '../setups/notes';
-import {
-  createSetup,
-  deleteSetup,
-  duplicateSetup,
-  setHidden,
-  setReference,
-  updateSetup,
-} from '../setups/setups';
-import { saveSharedSetup } from '../setups/shared';
-import { deleteTrack, renameTrack } from '../tracks/tracks';
-import { AIR, TUNE } from './season';
+import { createSetup, deleteSetup, duplicateSetup, setHidden, updateSetup } from '../setups/setups';
+import { useStore } from '../store';
+import { deleteTrack, updateTrack } from '../tracks/tracks';
+import { merge, replace } from './phones';
+import { AIR, SAID, TUNE } from './season';
 
-export const dump = () => services().db.transaction((sql) => dumpEverything(sql, AIR.observedAt));
-
-/** What an action is aimed at. `choice` picks among the records there are, and varies the values. */
-export async function aim(choice: number, backup: Backup) {
-  const now = await dump();
-  const pick = (list: { id: string }[]) => list[choice % list.length]?.id ?? 'gone';
+/**
+ * What an action is aimed at, among the records that are `here`. `choice` picks them and varies the values. `backup` is
+ * another phone's.
+ */
+export function aim(choice: number, { records }: Backup, backup: Backup) {
+  let state = choice;
+  /** Zero always gives the first. */
+  function oneOf<const Item>(items: readonly Item[], otherwise: Item): Item {
+    state = (state * 48_271) % 0x7fffffff;
+    return items[state % items.length] ?? otherwise;
+  }
+  const idsIn = (list: readonly { fact: { id: string } }[]) => list.map(({ fact }) => fact.id);
+  const pick = (list: readonly { fact: { id: string } }[], but?: string) =>
+    oneOf(
+      idsIn(list).filter((id) => id !== but),
+      'gone',
+    );
+  const { paddock, fuels } = useStore.getState();
+  const [kart, track, setup] = [pick(records.karts), pick(records.tracks), pick(records.setups)];
+  const tune = {
+    ...TUNE,
+    mainJet: oneOf([131, 118, 123, 124, 125, 126, 127, 128, 130], 0),
+    clip: oneOf([3, 3, 3, 1, 5], 0),
+    oilPercent: oneOf([2, 2, 2, 4], 0),
+    weather: { ...AIR, temperatureC: oneOf([20, 20, 5, 33], 0) },
+  };
+  const stored = records.setups.find(({ fact }) => fact.id === setup);
   return {
-    setup: pick(now.setups),
-    note: pick(now.notes),
-    track: pick(now.tracks),
-    kart: pick(now.karts),
-    run: pick(now.runs),
-    name: ['Lonato', 'genk', 'LE MANS'][choice % 3] ?? '',
-    tune: { ...TUNE, mainJet: 131 + (choice % 40), weather: { ...AIR, temperatureC: choice % 40 } },
+    oneOf,
+    kart,
+    track,
+    setup,
+    saved: stored ? withFuel(stored.fact, fuels) : tune,
+    otherKart: pick(records.karts, kart),
+    otherTrack: pick(records.tracks, track),
+    engine: pick(records.engines),
+    fuel: pick(records.fuels),
+    note: pick(records.notes),
+    run: pick(records.runs),
+    proof: pick(records.proofs.filter(({ fact }) => fact.engineId)),
+    /** One, or none. */
+    entrants: oneOf(
+      paddock.entrants.map((facts) => [{ facts, name: nameOf(facts) }]),
+      [],
+    ),
+    name: oneOf(['Lonato', 'genk', 'LE MANS', 'DD2 5'], ''),
+    verdict: oneOf(['lean', 'right', 'rich', 'rich', null], null),
+    tune,
     backup,
-    logbook: await logbookOf(120 + (choice % 40), 'Wackersdorf'),
   };
 }
 
-type Aim = Awaited<ReturnType<typeof aim>>;
+export type Aim = ReturnType<typeof aim>;
 
-const SAID = { text: 'done' };
 const OWN_PART = { family: 'rotax', kind: 'needle', value: 'X99' } as const;
-const ALL_MARKS = { asReference: true, asKnownGood: true, fromDraft: true };
+const jet = (size: number, available: boolean) =>
+  ({ family: 'rotax', kind: 'mainJet', value: String(size), available }) as const;
 
-const EXAMPLE_WORDS = { track: 'Example', practice: String, morning: 'Cold', rain: 'Wet', note: 'Slow' };
-
-const pace = async () => {};
-
-async function logbookOf(jet: number, track: string) {
-  const bytes = Buffer.from(
-    `Date,Engine,Track,Main jet,Temp °C,Humidity,Local pressure hPa,Altitude m,Notes\n2026-04-23,Senior Evo,${track},${jet},20,50,1004,40,Dry`,
+function logRun({ entrants, tune, track, verdict, oneOf }: Aim) {
+  const details = {
+    trackId: track,
+    verdict,
+    weather: oneOf([tune.weather, tune.weather, tune.weather, null], null),
+    wet: oneOf([false, false, false, true], false),
+    exhaustTempC: oneOf([null, null, 620, 700], null),
+  };
+  return logRuns(
+    entrants.map((entrant) => ({ ...entrant, parts: tune, details })),
+    SAID,
   );
-  const reading = await openLogbook(
-    { name: 'log.csv', sizeBytes: bytes.length, bytes: async () => bytes },
-    pace,
-  );
-  if (!reading.ok) throw new Error(reading.refusal.code);
-  return (await previewImport(reading.sheet, {}, pace)).records;
 }
 
 /**
  * Every user action that writes. Each is tried with a failure at every statement, and in random sequences.
  * The result is truthy when the action succeeded.
  */
-export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
+export const ACTIONS = {
   'create a setup': (at) => createSetup({ ...at.tune, track: { name: at.name } }),
-  'create the reference': (at) => createSetup({ ...at.tune, kartId: at.kart, parentId: at.setup }, ALL_MARKS),
-  'edit a setup': (at) => updateSetup(at.setup, { ...at.tune, track: { name: at.name, lengthM: 1200 } }),
-  'take a setup off its kart': (at) => updateSetup(at.setup, { ...at.tune, kartId: null }),
+  'create the reference': (at) =>
+    createSetup(
+      { ...at.tune, kartId: at.kart, parentId: at.setup },
+      { asReference: true, asKnownGood: true, fromDraft: true },
+    ),
+  'edit a setup': (at) =>
+    updateSetup(at.setup, {
+      ...at.tune,
+      weather: { ...AIR, altitudeM: 40 },
+      track: { name: at.name, lengthM: 1200 },
+    }),
+  'add a lap time': (at) => updateSetup(at.setup, { ...at.saved, lapTimeS: at.tune.mainJet / 2 }),
+  'correct a mistyped setup': (at) => updateSetup(at.setup, at.tune, { proofFollows: true }),
   'duplicate a setup': (at) => duplicateSetup(at.setup, at.name),
   'set the reference': (at) => setReference(at.setup),
   'clear the reference': () => setReference(null),
@@ -83,40 +117,52 @@ export const ACTIONS: Record<string, (at: Aim) => Promise<unknown>> = {
   'add a note': (at) => addNote(at.setup, at.name),
   'edit a note': (at) => editNote(at.note, at.name),
   'delete a note': (at) => deleteNote(at.note),
-  'rename a track': (at) => renameTrack(at.track, 'le mans'),
+  'edit a track': (at) => updateTrack(at.track, { name: at.name, altitudeM: at.oneOf([120, 0, 1600], 0) }),
+  'join tracks': (at) => joinRecords({ kind: 'tracks', keptId: at.track, otherId: at.otherTrack }, SAID),
   'delete a track': (at) => deleteTrack(at.track),
-  'switch parts': () => saveParts([{ ...OWN_PART, available: false }]),
-  'strike out all parts': () => keepOnlyParts([{ ...OWN_PART, available: true }], () => false),
+  'switch a jet': (at) => saveParts([jet(at.tune.mainJet, at.oneOf([false, true], false))]),
+  'keep the even jets': () =>
+    keepOnlyParts(
+      [123, 124, 125, 126, 127].map((size) => jet(size, true)),
+      (size) => Number(size) % 2 === 0,
+    ),
   'delete a part': () => deletePart(OWN_PART),
-  'edit the rules': () => saveRules(DEFAULT_RULES),
+  'edit the rules': (at) =>
+    saveRules([
+      {
+        carburetor: 'evo',
+        part: 'needle',
+        value: at.oneOf(['K98', 'K57'], ''),
+        legal: at.oneOf([false, true], false),
+      },
+    ]),
   'reset the rules': () => resetRules(),
-  'change a preference': () => setPreferences({ law: 'classic' }),
-  'forget the board air': () => saveSettings({ boardAir: null }),
+  'change the law': (at) => setTeamChoices({ law: at.oneOf(['classic', 'venturi'], 'venturi') }, SAID),
+  'change a preference': () => setPreferences({ theme: 'dark' }),
   'discard the draft': () => discardDraft(),
-  'import a logbook': (at) => confirmImport(at.logbook, { text: 'imported' }, pace),
-  'add a kart': (at) => createKart(at.name, at.tune, null),
+  'add a kart': (at) => createKart(at.name, at.tune, at.oneOf([at.setup, null], null)),
   'name a known-good setup': (at) => setKnownGood(at.kart, at.setup, SAID),
   'rename a kart': (at) => renameKart(at.kart, at.name),
+  'join karts': (at) => joinRecords({ kind: 'karts', keptId: at.kart, otherId: at.otherKart }, SAID),
   'delete a kart': (at) => deleteKart(at.kart, SAID),
-  'accept a target': (at) =>
-    setTarget(at.kart, { richness: 0.9, law: 'venturi', lastRun: at.tune, acceptedAt: AIR.observedAt }, SAID),
-  'record what is fitted': (at) => recordFitted([{ kartId: at.kart, tune: at.tune }], SAID),
-  'tick the wet track': () => saveWetTrack(true),
-  'enter the board air': (at) => boardAirSaver()(at.tune.weather, at.track, false),
-  'log a run': (at) =>
-    logRun({ kartId: at.kart, trackId: at.track, tune: at.tune, verdict: 'lean', wet: false }, SAID),
-  'correct a run': (at) => updateRun(at.run, { note: at.name }, SAID),
+  'accept an estimate': (at) => acceptEstimate(at.engine, SAID),
+  'drop a proof': (at) => dropProof(at.proof, SAID),
+  'record what is fitted': (at) =>
+    recordFitted(
+      at.entrants.map((entrant) => ({ ...entrant, parts: at.tune, weather: AIR })),
+      SAID,
+    ),
+  'log a run': logRun,
+  'correct a run': (at) =>
+    updateRun(
+      at.run,
+      at.oneOf<object>([{ verdict: at.verdict }, { mainJet: at.tune.mainJet }, { note: at.name }], {}),
+      SAID,
+    ),
   'delete a run': (at) => deleteRun(at.run, SAID),
-  'save a shared setup': (at) =>
-    saveSharedSetup(services().newId(), {
-      ...at.tune,
-      name: '',
-      trackName: at.name,
-      lapTimeS: null,
-      maxSpeedKmh: null,
-    }),
-  'load the example': () => loadExample(EXAMPLE_WORDS),
-  'remove the example': () => removeExample(SAID),
-  'merge a backup': (at) => restoreBackup(at.backup, 'merge'),
-  'replace with a backup': (at) => restoreBackup(at.backup, 'replace'),
-};
+  'merge a backup': (at) => merge(at.backup),
+  'replace with a backup': (at) => replace(at.backup),
+  'go back from a restore': () => restoreBackup({ mode: 'back' }),
+} satisfies Record<string, (at: Aim) => Promise<unknown>>;
+
+export type ActionName = keyof typeof ACTIONS;

@@ -1,85 +1,92 @@
-import { DEFAULT_RULES } from '../../catalog/rules';
-import { tune } from '../../core/fixtures/tunes';
-import type { Kart, Run } from '../../core/records/kart';
-import type { Reading } from '../../core/records/reading';
-import { insertRecords } from '../../db/records';
-import { KARTS, RUNS } from '../../db/tables';
-import { write } from '../actions/write';
-import { saveParts, saveRules } from '../parts/parts';
-import { saveSettings, setPreferences } from '../preferences/preferences';
+import { air, tune } from '../../core/fixtures/tunes';
+import type { StoredRun } from '../../core/records/run';
+import type { Tune } from '../../core/records/tune';
+import { recordFitted } from '../fittings/fittings';
+import { createKart } from '../karts/karts';
+import type { Entrant } from '../karts/newKart';
+import { saveParts } from '../parts/parts';
+import { saveRules } from '../parts/rules';
+import { setPreferences } from '../preferences/preferences';
+import { acceptEstimate } from '../proofs/proofs';
+import { logRuns } from '../runs/runs';
 import { addNote } from '../setups/notes';
 import { createSetup, duplicateSetup, setHidden, updateSetup } from '../setups/setups';
 import { useStore } from '../store';
 
-const AT = '2026-05-02T07:00:00.000Z';
-
-export const AIR = {
-  kind: 'measured',
-  temperatureC: 20,
-  humidityPct: 50,
-  pressureHpa: 1004,
-  pressureKind: 'local',
-  altitudeM: 78,
-  source: 'manual',
-  stationName: null,
-  stationDistanceKm: null,
-  observedAt: AT,
-  caveats: [],
-} satisfies Reading;
-
-const ENGINE = { presetId: 'rotax-senior', evo: true, restrictor: null } as const;
-
+export const AIR = air({ observedAt: '2026-05-02T07:00:00.000Z' });
 export const TUNE = tune({ weather: AIR });
+export const SAID = { text: 'done' };
 
-export const KART: Kart = {
-  id: 'kart-7',
-  name: 'Número 7',
-  ...ENGINE,
-  knownGoodSetupId: null,
-  fitted: { tune: TUNE, at: AT },
-  target: { richness: 0.96, law: 'venturi', lastRun: TUNE, acceptedAt: AT },
-  createdAt: AT,
-};
+export function entrant(name: string): Entrant {
+  const facts = useStore.getState().paddock.karts.find(({ kart }) => kart?.name === name);
+  if (!facts) throw new Error(`No kart ${name}`);
+  return { facts, name };
+}
 
-export const RUN: Run = {
-  id: 'run-1',
-  kartId: KART.id,
-  trackId: null,
-  at: AT,
-  tune: TUNE,
-  verdict: 'rich',
-  wet: false,
-  lapTimeS: 54.321,
-  maxSpeedKmh: 118,
-  peakRpm: 13_900,
-  exhaustTempC: 610,
-  waterTempC: 55,
-  plugColour: 'brown',
-  note: 'Four-strokes out of the hairpin',
-};
+/** Adds a kart with a known-good setup, and returns that setup's id. */
+export async function provenKart(name: string, values: Partial<Tune> = {}): Promise<string> {
+  const setupId = (await createSetup({ ...TUNE, ...values, name })) ?? '';
+  await createKart(name, { ...TUNE, ...values }, setupId);
+  return setupId;
+}
+
+export const fit = (name: string, mainJet: number) =>
+  recordFitted([{ ...entrant(name), parts: { ...TUNE, mainJet }, weather: AIR }], SAID);
+
+/** Fits a jet and logs a run on it. Returns the run's id. */
+export async function drive(
+  name: string,
+  mainJet: number,
+  verdict: StoredRun['verdict'],
+  details: Partial<StoredRun> = {},
+) {
+  await fit(name, mainJet);
+  const earlier = entrant(name).facts.runs.map(({ id }) => id);
+  await logRuns(
+    [
+      {
+        ...entrant(name),
+        parts: { ...TUNE, mainJet },
+        details: { trackId: null, weather: AIR, verdict, ...details },
+      },
+    ],
+    SAID,
+  );
+  return entrant(name).facts.runs.find(({ id }) => !earlier.includes(id))?.id ?? '';
+}
+
+export const accept = (name: string) => acceptEstimate(entrant(name).facts.engine?.id ?? '', SAID);
 
 /** Fills the database with some of everything, linked in every way. The reference is also known-good. */
 export async function fillSeason() {
-  await write((sql) => insertRecords(sql, KARTS, [KART]));
-  const heat = { ...TUNE, name: 'Heat 1', kartId: KART.id, track: { name: 'Genk', lengthM: 1360 } };
-  const reference = (await createSetup(heat, { asReference: true, asKnownGood: true })) ?? '';
+  const heat = { ...TUNE, name: 'Heat 1', track: { name: 'Genk', lengthM: 1360 } };
+  const reference = (await createSetup(heat, { asReference: true })) ?? '';
+  await createKart('Número 7', TUNE, reference);
   await updateSetup(reference, { ...heat, mainJet: 128, clip: 2 });
   await addNote(reference, 'Plug tan 🏁');
   const copy = (await duplicateSetup(reference, 'Final')) ?? '';
   await setHidden(copy, true);
-  await createSetup({ ...TUNE, presetId: 'rotax-junior', name: 'Été', track: { name: 'Le Mans' } });
+  await createSetup({
+    ...TUNE,
+    presetId: 'rotax-junior',
+    oilPercent: 3,
+    name: 'Été',
+    track: { name: 'Le Mans' },
+  });
+  await createKart('Blue', TUNE, null);
 
   const trackId = useStore.getState().tracks[0]?.id ?? '';
-  await write((sql) => insertRecords(sql, RUNS, [{ ...RUN, trackId }]));
+  await drive('Número 7', 126, 'rich', {
+    trackId,
+    lapTimeS: 54.321,
+    exhaustTempC: 610,
+    note: 'Four-strokes out of the hairpin',
+  });
   await setPreferences({ units: 'imperial', defaultEngineId: 'rotax-senior' });
   await saveParts([
     { family: 'rotax', kind: 'mainJet', value: '130', available: false },
     { family: 'rotax', kind: 'needle', value: 'X99', available: true },
   ]);
-  await saveRules({ ...DEFAULT_RULES, evo: { ...DEFAULT_RULES.evo, needle: ['K57', 'K98'] } });
-  await saveSettings({
-    boardAir: { weather: AIR, trackId, at: AT },
-    referenceFitting: { setupId: reference, tune: TUNE, at: AT },
-  });
+  await saveRules([{ carburetor: 'evo', part: 'needle', value: 'K98', legal: true }]);
   return { reference, copy, trackId };
 }
