@@ -3,6 +3,8 @@ import type { Reading } from '../records/reading';
 import type { Track } from '../records/track';
 import { isAirOf, type Place, todayOf } from './today';
 
+export const NO_PLACE: Place = { track: null, altitudeM: null };
+
 export const placeAt = (track: Track): Place => ({ track, altitudeM: track.altitudeM });
 
 export const isSamePlace = (a: Place, b: Place) => a.track?.id === b.track?.id && a.altitudeM === b.altitudeM;
@@ -15,7 +17,7 @@ export function arrived(here: Here, place: Place, tracks: readonly Track[], now:
     ...NOWHERE,
     ...(place.track ? { trackId: place.track.id } : { altitudeM: place.altitudeM }),
     confirmedAt: now,
-    weather: stayed ? today.weather : null,
+    ...(stayed && today.weather && { weather: here.weather, readingId: here.readingId }),
     wetSince: stayed && today.wet ? now : null,
   };
 }

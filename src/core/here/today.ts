@@ -28,7 +28,7 @@ export const isAhead = (instant: string | null, now: string) =>
   instant !== null && Date.parse(instant) - Date.parse(now) > CLOCK_SLACK_MS;
 
 /** By the device's calendar. A night's racing goes on past midnight for as long as its air lasts. */
-function isOfToday(instant: string | null, now: string): boolean {
+export function isOfToday(instant: string | null, now: string): boolean {
   if (instant === null || isAhead(instant, now)) return false;
   const [then, present] = [new Date(instant), new Date(now)];
   return (

@@ -10,6 +10,8 @@ export const HereSchema = v.object({
   /** When the user last said that they are here. */
   confirmedAt: v.nullable(InstantSchema),
   weather: v.nullable(ReadingSchema),
+  /** The record that keeps `weather` for the logbook. */
+  readingId: v.nullish(IdSchema, null),
   wetSince: v.nullable(InstantSchema),
 });
 export type Here = v.InferOutput<typeof HereSchema>;
@@ -19,5 +21,6 @@ export const NOWHERE: Here = {
   altitudeM: null,
   confirmedAt: null,
   weather: null,
+  readingId: null,
   wetSince: null,
 };

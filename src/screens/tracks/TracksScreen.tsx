@@ -1,73 +1,55 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { Track } from '../../core/records/track';
 import { useStore } from '../../state/store';
-import { deleteTrack, renameTrack } from '../../state/tracks/tracks';
+import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
-import { TextField } from '../../ui/TextField';
-import { EditButtons } from '../../widgets/EditButtons';
-import { Dialog, Page } from '../../widgets/Page';
+import { Page } from '../../widgets/Page';
+import { TrackDialog } from '../../widgets/tracks/TrackDialog';
 import { useFormat } from '../../widgets/useFormat';
-
-function TrackDialog({ track, onClose }: { track: Track; onClose: () => void }) {
-  const { t } = useTranslation();
-  const [name, setName] = useState(track.name);
-  const closeAfter = async (saving: Promise<boolean>) => (await saving) && onClose();
-  return (
-    <Dialog
-      title={track.name}
-      onClose={onClose}
-      unsaved={name !== track.name}
-      footer={
-        <EditButtons
-          canSave={name.trim() !== ''}
-          onSave={() => closeAfter(renameTrack(track.id, name))}
-          onDelete={() => closeAfter(deleteTrack(track.id))}
-        />
-      }
-    >
-      <TextField
-        label={t('terms.field.name')}
-        hint={t('preferences.trackHint')}
-        value={name}
-        onChange={setName}
-        maxLength={TEXT_LIMITS.name}
-        testID="trackName"
-      />
-    </Dialog>
-  );
-}
 
 export function TracksScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const tracks = useStore((state) => state.tracks);
-  const [editing, setEditing] = useState<Track | null>(null);
-  const figure = (field: 'lengthM' | 'altitudeM', value: number | null) =>
-    value === null ? [] : `${t(`terms.field.${field}`)} ${format.quantity(field, value)}`;
+  const [editing, setEditing] = useState<{ track?: Track } | null>(null);
+  const figuresOf = (track: Track) =>
+    (['altitudeM', 'lengthM'] as const).flatMap((field) =>
+      track[field] === null ? [] : `${t(`terms.field.${field}`)} ${format.quantity(field, track[field])}`,
+    );
   return (
-    <Page title={t('preferences.tracks')} help="track" testID="tracks">
+    <Page
+      title={t('tracks.title')}
+      help="tracks"
+      testID="tracks"
+      footer={
+        <Button
+          kind="primary"
+          icon="add"
+          label={t('tracks.add')}
+          onPress={() => setEditing({})}
+          testID="add-track"
+        />
+      }
+    >
       {tracks.length === 0 ? (
-        <Message icon="track" title={t('preferences.noTracks')} text={t('preferences.noTracksDetail')} />
+        <Message icon="track" title={t('tracks.empty')} text={t('tracks.emptyDetail')} />
       ) : (
         <Panel rows>
           {tracks.map((track) => (
             <Row
               key={track.id}
               label={track.name}
-              detail={[figure('lengthM', track.lengthM), figure('altitudeM', track.altitudeM)]
-                .flat()
-                .join(' · ')}
-              onPress={() => setEditing(track)}
+              detail={figuresOf(track).join(' · ')}
+              onPress={() => setEditing({ track })}
               testID="track-row"
             />
           ))}
         </Panel>
       )}
-      {editing && <TrackDialog track={editing} onClose={() => setEditing(null)} />}
+      {editing && <TrackDialog {...editing} onClose={() => setEditing(null)} />}
     </Page>
   );
 }

@@ -1,19 +1,37 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { type Today, todayOf } from '../../core/here/today';
+import { useSyncExternalStore } from 'react';
+import { isSamePlace } from '../../core/here/changes';
+import { isOfToday, type Today, todayOf } from '../../core/here/today';
 import { timestamp } from '../services';
 import { useStore } from '../store';
 import { useNow } from './clock';
+import { type Form, shownHere, useShown } from './shown';
+
+/** What was typed holds only at its place and on its day. */
+export function currentForm(now: string): Form | null {
+  const { here, form } = shownHere();
+  const { place, toConfirm } = todayOf(here, useStore.getState().tracks, now);
+  return form && !toConfirm && isSamePlace(form.place, place) && isOfToday(form.at, now) ? form : null;
+}
 
 let last: Today | undefined;
 
 /** For code outside React. Whatever has not changed keeps its identity, so it can key a memo. */
 export function currentToday(now = timestamp()): Today {
-  const { here, tracks } = useStore.getState();
-  last = replaceEqualDeep(last, todayOf(here, tracks, now));
+  const { here } = shownHere();
+  const weather = currentForm(now)?.blocked ? null : here.weather;
+  last = replaceEqualDeep(last, todayOf({ ...here, weather }, useStore.getState().tracks, now));
   return last;
 }
 
+function subscribe(listener: () => void) {
+  const stops = [useStore.subscribe(listener), useShown.subscribe(listener)];
+  return () => {
+    for (const stop of stops) stop();
+  };
+}
+
 export function useToday(): Today {
-  const now = useNow();
-  return useStore(() => currentToday(now));
+  useNow();
+  return useSyncExternalStore(subscribe, currentToday);
 }

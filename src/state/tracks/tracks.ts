@@ -35,3 +35,9 @@ export const deleteTrack = (id: string) =>
     { code: 'trackDeleted', name: useStore.getState().tracks.find((track) => track.id === id)?.name },
     (edit) => remove(edit, 'tracks', [id]),
   );
+
+export const addTrack = (track: NamedTrack) =>
+  act({ code: 'trackSaved', name: track.name }, (edit) => chooseTrack(edit, track));
+
+export const trackNamed = (name: string) =>
+  useStore.getState().tracks.find((track) => nameKey(track.name) === nameKey(name));

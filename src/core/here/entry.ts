@@ -1,0 +1,41 @@
+import { assumedExtremes } from '../airDraft/extremes';
+import { type Answer, answer, answerJet, type Question } from '../answer/answer';
+import { standingOf } from '../answer/standing';
+import type { EngineFacts } from '../facts/paddock';
+import type { Model } from '../model';
+import { availableMainJets } from '../parts/choices';
+import type { Jetting } from '../records/tune';
+
+/** One kart on race day: its answer, and what each of its buttons would record. */
+export type Entry = {
+  facts: EngineFacts;
+  /** Null without air. */
+  answer: Answer | null;
+  fitted: Jetting | null;
+  /** What Fitted records. Null when there is nothing to change. */
+  toFit: Jetting | null;
+  /** What a run is logged on: what is fitted or, where that is unknown, the answer on screen. */
+  ranOn: Jetting | null;
+};
+
+export function entryOf(facts: EngineFacts, question: Question | null, model: Model): Entry {
+  const { fitted } = standingOf(facts, model);
+  const given = question && answer(facts, question, model);
+  const toRun = given?.toRun;
+  const toFit = toRun && (!fitted || toRun.changes.length > 0) ? toRun.jetting : null;
+  return { facts, answer: given, fitted, toFit, ranOn: fitted ?? (given?.confirmCarburetor ? null : toFit) };
+}
+
+/** The sizes in the box on either side of this one, smallest first. */
+export function jetsBeside(jet: number, { type }: EngineFacts, model: Model): number[] {
+  const box = availableMainJets(type, model);
+  return [...box.filter((size) => size < jet).slice(-1), ...box.filter((size) => size > jet).slice(0, 1)];
+}
+
+/** The ideal jet in the thinnest and in the densest air that an assumption could be hiding. Null when nothing is assumed. */
+export function assumedSpread(facts: EngineFacts, question: Question, model: Model) {
+  const extremes = assumedExtremes(question.weather);
+  const idealIn = (weather: Question['weather']) =>
+    answerJet(facts, { ...question, weather }, model).need.ideal;
+  return extremes && { from: idealIn(extremes.thinnest), to: idealIn(extremes.densest) };
+}

@@ -1,0 +1,26 @@
+export const tracks = {
+  title: 'Strecken',
+  empty: 'Noch keine Strecken',
+  emptyDetail: 'Eine Strecke merkt sich ihre Höhe, damit du sie nur einmal eingibst.',
+  choose: 'Strecke wählen',
+  add: 'Strecke hinzufügen',
+  edit: '{{name}} bearbeiten',
+  none: 'Keine Strecke',
+  noneDetail: 'Nur eine Höhe',
+  noAltitude: 'noch ohne Höhe',
+  nameMissing: 'Gib der Strecke einen Namen.',
+  nameTaken: 'Du hast schon eine Strecke mit diesem Namen.',
+  usePosition: 'Vom Standort übernehmen',
+  locating: 'Standort wird gesucht…',
+  fromPosition: 'Vom Standort, der etwas abweichen kann. Korrigiere sie, wenn du sie kennst.',
+  position: {
+    denied: 'Die App darf deinen Standort nicht nutzen. Gib die Höhe ein.',
+    unavailable: 'Dein Standort wurde nicht gefunden. Gib die Höhe ein.',
+    noAltitude: 'Dein Standort kam ohne Höhe. Versuche es im Freien oder gib sie ein.',
+  },
+  joinTitle: 'Zu einer Strecke verbinden?',
+  joinText:
+    'Aus {{name}} ({{altitude}}) und {{other}} ({{otherAltitude}}) würde {{other}} ({{kept}}), mit den Setups und Läufen beider.',
+  join: 'Verbinden',
+  joined: 'Strecken verbunden',
+};

@@ -1,0 +1,26 @@
+export const tracks = {
+  title: 'Tracks',
+  empty: 'No tracks yet',
+  emptyDetail: 'A track remembers its altitude, so that you type it only once.',
+  choose: 'Choose a track',
+  add: 'Add a track',
+  edit: 'Edit {{name}}',
+  none: 'No track',
+  noneDetail: 'Just an altitude',
+  noAltitude: 'no altitude yet',
+  nameMissing: 'Give the track a name.',
+  nameTaken: 'You already have a track of this name.',
+  usePosition: 'Take it from my position',
+  locating: 'Finding your position…',
+  fromPosition: 'From your position, which can be some way out. Correct it if you know better.',
+  position: {
+    denied: 'The app may not use your position. Type the altitude.',
+    unavailable: 'Your position could not be found. Type the altitude.',
+    noAltitude: 'Your position came without an altitude. Try in the open, or type it.',
+  },
+  joinTitle: 'Make them one track?',
+  joinText:
+    '{{name}} ({{altitude}}) and {{other}} ({{otherAltitude}}) would become {{other}} ({{kept}}), with the setups and runs of both.',
+  join: 'Join',
+  joined: 'Tracks joined',
+} as const;

@@ -1,0 +1,26 @@
+export const tracks = {
+  title: 'Circuitos',
+  empty: 'Aún no hay circuitos',
+  emptyDetail: 'Un circuito recuerda su altitud, y así solo la escribes una vez.',
+  choose: 'Elegir circuito',
+  add: 'Añadir circuito',
+  edit: 'Editar {{name}}',
+  none: 'Sin circuito',
+  noneDetail: 'Solo una altitud',
+  noAltitude: 'aún sin altitud',
+  nameMissing: 'Dale un nombre al circuito.',
+  nameTaken: 'Ya tienes un circuito con este nombre.',
+  usePosition: 'Tomarla de mi posición',
+  locating: 'Buscando tu posición…',
+  fromPosition: 'De tu posición, que puede desviarse algo. Corrígela si la conoces.',
+  position: {
+    denied: 'La app no tiene permiso para usar tu posición. Escribe la altitud.',
+    unavailable: 'No se encontró tu posición. Escribe la altitud.',
+    noAltitude: 'Tu posición llegó sin altitud. Prueba al aire libre o escríbela.',
+  },
+  joinTitle: '¿Unirlos en un circuito?',
+  joinText:
+    '{{name}} ({{altitude}}) y {{other}} ({{otherAltitude}}) pasarían a ser {{other}} ({{kept}}), con los reglajes y tandas de ambos.',
+  join: 'Unir',
+  joined: 'Circuitos unidos',
+};

@@ -1,0 +1,26 @@
+export const tracks = {
+  title: 'Circuits',
+  empty: 'Aucun circuit',
+  emptyDetail: 'Un circuit retient son altitude : vous ne la saisissez qu’une fois.',
+  choose: 'Choisir un circuit',
+  add: 'Ajouter un circuit',
+  edit: 'Modifier {{name}}',
+  none: 'Pas de circuit',
+  noneDetail: 'Juste une altitude',
+  noAltitude: 'sans altitude',
+  nameMissing: 'Donnez un nom au circuit.',
+  nameTaken: 'Vous avez déjà un circuit de ce nom.',
+  usePosition: 'La prendre de ma position',
+  locating: 'Recherche de votre position…',
+  fromPosition: 'D’après votre position, parfois imprécise. Corrigez-la si vous la connaissez.',
+  position: {
+    denied: 'L’appli n’a pas accès à votre position. Saisissez l’altitude.',
+    unavailable: 'Position introuvable. Saisissez l’altitude.',
+    noAltitude: 'Votre position est sans altitude. Essayez dehors, ou saisissez-la.',
+  },
+  joinTitle: 'En faire un seul circuit ?',
+  joinText:
+    '{{name}} ({{altitude}}) et {{other}} ({{otherAltitude}}) deviendraient {{other}} ({{kept}}), avec les réglages et roulages des deux.',
+  join: 'Réunir',
+  joined: 'Circuits réunis',
+};

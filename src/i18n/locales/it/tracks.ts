@@ -1,0 +1,26 @@
+export const tracks = {
+  title: 'Piste',
+  empty: 'Ancora nessuna pista',
+  emptyDetail: 'Una pista ricorda la sua altitudine, così la scrivi una volta sola.',
+  choose: 'Scegli una pista',
+  add: 'Aggiungi una pista',
+  edit: 'Modifica {{name}}',
+  none: 'Nessuna pista',
+  noneDetail: 'Solo un’altitudine',
+  noAltitude: 'ancora senza altitudine',
+  nameMissing: 'Dai un nome alla pista.',
+  nameTaken: 'Hai già una pista con questo nome.',
+  usePosition: 'Prendila dalla mia posizione',
+  locating: 'Cerco la tua posizione…',
+  fromPosition: 'Dalla tua posizione, che può sbagliare un po’. Correggila se la conosci.',
+  position: {
+    denied: 'L’app non ha il permesso di usare la posizione. Scrivi l’altitudine.',
+    unavailable: 'Posizione non trovata. Scrivi l’altitudine.',
+    noAltitude: 'La posizione è arrivata senza altitudine. Prova all’aperto o scrivila.',
+  },
+  joinTitle: 'Farne una sola pista?',
+  joinText:
+    '{{name}} ({{altitude}}) e {{other}} ({{otherAltitude}}) diventerebbero {{other}} ({{kept}}), con i setup e i turni di entrambe.',
+  join: 'Unisci',
+  joined: 'Piste unite',
+};

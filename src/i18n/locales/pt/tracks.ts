@@ -1,0 +1,26 @@
+export const tracks = {
+  title: 'Pistas',
+  empty: 'Ainda sem pistas',
+  emptyDetail: 'Uma pista guarda a sua altitude, e você só a digita uma vez.',
+  choose: 'Escolher uma pista',
+  add: 'Adicionar uma pista',
+  edit: 'Editar {{name}}',
+  none: 'Sem pista',
+  noneDetail: 'Só uma altitude',
+  noAltitude: 'ainda sem altitude',
+  nameMissing: 'Dê um nome à pista.',
+  nameTaken: 'Você já tem uma pista com este nome.',
+  usePosition: 'Usar a da minha posição',
+  locating: 'Buscando a sua posição…',
+  fromPosition: 'Da sua posição, que pode errar um pouco. Corrija se souber a certa.',
+  position: {
+    denied: 'O app não tem permissão para usar a sua posição. Digite a altitude.',
+    unavailable: 'A sua posição não foi encontrada. Digite a altitude.',
+    noAltitude: 'A sua posição veio sem altitude. Tente ao ar livre ou digite-a.',
+  },
+  joinTitle: 'Juntar em uma só pista?',
+  joinText:
+    '{{name}} ({{altitude}}) e {{other}} ({{otherAltitude}}) passariam a ser {{other}} ({{kept}}), com os acertos e as saídas das duas.',
+  join: 'Juntar',
+  joined: 'Pistas unidas',
+};

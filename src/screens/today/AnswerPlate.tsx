@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { Plate } from '../../ui/Plate';
+
+type Props = { jet: number | null; leave: boolean; size: 'small' | 'large' };
+
+/** Yellow only when there is a jet to change. */
+export function AnswerPlate({ jet, leave, size }: Props) {
+  const { t } = useTranslation();
+  if (jet === null) return <Plate size={size} value="—" plain />;
+  return (
+    <Plate size={size} caption={t(leave ? 'today.leave' : 'today.fit')} value={String(jet)} plain={leave} />
+  );
+}

@@ -1,0 +1,48 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { lazy, Suspense, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
+import type { Question } from '../../core/answer/answer';
+import { Panel } from '../../ui/Panel';
+import { type Gist, gistOf } from './gist';
+import { KartRow } from './KartRow';
+import type { OnRowAction } from './RowKeys';
+import { fit, logVerdict } from './record';
+import type { NamedEntry } from './useEntries';
+
+const KartCard = lazy(async () => ({ default: (await import('./KartCard')).KartCard }));
+
+export function KartRows({
+  entries,
+  question,
+}: {
+  entries: readonly NamedEntry[];
+  question: Question | null;
+}) {
+  const { t } = useTranslation();
+  const [openId, setOpenId] = useState<string | null>(null);
+  const opened = entries.find(({ id }) => id === openId);
+  const gists = useRef<Gist[]>([]);
+  gists.current = replaceEqualDeep(gists.current, entries.map(gistOf));
+
+  const onAction = useLatestCallback<OnRowAction>((id, action) => {
+    const entry = entries.find((each) => each.id === id);
+    if (!entry) return;
+    if (action === 'open') setOpenId(id);
+    else if (action !== 'fitted') logVerdict(entry, action, t);
+    else if (entry.toFit) fit(entry, entry.toFit, t);
+  });
+
+  return (
+    <>
+      <Panel rows>
+        {gists.current.map((gist) => (
+          <KartRow key={gist.id} gist={gist} onAction={onAction} />
+        ))}
+      </Panel>
+      <Suspense>
+        {opened && <KartCard entry={opened} question={question} onClose={() => setOpenId(null)} />}
+      </Suspense>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { VERDICTS, type Verdict } from '../../core/records/run';
+import { memoControl } from '../../ui/memoControl';
+import { Tap } from '../../ui/Tap';
+import { Text } from '../../ui/Text';
+import { COMPACT_CONTROL, RADIUS, SPACE, themedStyles } from '../../ui/theme';
+import { carburetorName } from '../../widgets/tune/names';
+import type { Gist } from './gist';
+
+export type RowAction = 'open' | 'fitted' | Verdict;
+export type OnRowAction = (id: string, action: RowAction) => void;
+
+type KeyProps = {
+  kind: 'fitted' | Verdict;
+  label: string;
+  disabled: boolean;
+  onPress: () => void;
+  testID: string;
+};
+
+/** Narrower than a button, so that four stand beside a plate. */
+const Key = memoControl(function Key({ kind, label, ...tap }: KeyProps) {
+  const styles = useStyles();
+  const tone = kind === 'fitted' ? 'ink' : kind;
+  return (
+    <Tap {...tap} style={[styles.key, tap.disabled ? styles.disabled : styles[kind]]}>
+      <Text variant="smallStrong" tone={tap.disabled ? 'quiet' : tone} centred>
+        {label}
+      </Text>
+    </Tap>
+  );
+});
+
+type Props = Pick<Gist, 'id' | 'canFit' | 'canJudge' | 'evo'> & { onAction: OnRowAction };
+
+/** Each key keeps its place whether or not it can be pressed, so a thumb finds it where it was. */
+export const RowKeys = memo(function RowKeys({ id, canFit, canJudge, evo, onAction }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.keys}>
+      <Key
+        kind="fitted"
+        label={evo === null ? t('today.fitted') : t('today.fittedIn', { carburetor: carburetorName(evo, t) })}
+        disabled={!canFit}
+        onPress={() => onAction(id, 'fitted')}
+        testID={canFit ? 'fitted' : 'nothing-to-fit'}
+      />
+      {evo === null &&
+        VERDICTS.map((verdict) => (
+          <Key
+            key={verdict}
+            kind={verdict}
+            label={t(`terms.verdict.${verdict}`)}
+            disabled={!canJudge}
+            onPress={() => onAction(id, verdict)}
+            testID={`verdict-${verdict}`}
+          />
+        ))}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colours) => ({
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  key: {
+    minHeight: COMPACT_CONTROL,
+    minWidth: COMPACT_CONTROL,
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS,
+    borderWidth: 1.5,
+  },
+  fitted: { backgroundColor: colours.panel, borderColor: colours.ink },
+  lean: { backgroundColor: colours.leanWash, borderColor: colours.leanWash },
+  right: { backgroundColor: colours.rightWash, borderColor: colours.rightWash },
+  rich: { backgroundColor: colours.richWash, borderColor: colours.richWash },
+  disabled: { borderColor: colours.sunken },
+}));

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import type { Engine } from '../../core/records/engine';
+import { act } from '../../state/actions/act';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Inline } from '../../ui/Layout';
+import { DrawingButton } from '../../widgets/drawings/DrawingButton';
+import { carburetorName } from '../../widgets/tune/names';
+
+/** An Evo jet is 40% lean in the older carburetor, and a baseline cannot know which one this is. */
+export function WhichCarburetor({ engine: { id, evo }, name }: { engine: Engine; name: string }) {
+  const { t } = useTranslation();
+  const carburetor = carburetorName(!evo, t);
+  const swap = () =>
+    act({ text: t('today.carburetorSet', { name, carburetor }) }, (edit) =>
+      edit.change('engines', id, { evo: !evo }),
+    );
+  return (
+    <Banner
+      tone="caution"
+      text={t('today.whichCarburetor', { carburetor: carburetorName(evo, t) })}
+      testID="which-carburetor"
+    >
+      <Inline>
+        <Button compact label={t('today.mineIs', { carburetor })} onPress={swap} testID="other-carburetor" />
+        <DrawingButton drawing="stamp" />
+      </Inline>
+    </Banner>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Answer } from '../../core/answer/answer';
+import { isWarnedOf, type Judgement } from '../../core/answer/judge';
+import type { NamedEntry } from './useEntries';
+
+function levelOf(judgement: Judgement | null | undefined) {
+  if (!judgement || !isWarnedOf(judgement)) return null;
+  return judgement.warnings.some(({ level }) => level === 'danger') ? 'danger' : 'caution';
+}
+
+/** The weightiest reason to open the card. */
+function noteOf({ restsOnSample, toRun, standing, basis }: Answer, isKart: boolean) {
+  if (restsOnSample) return 'sample';
+  if (toRun?.replacements.some(({ missing }) => missing)) return 'missingPart';
+  if (standing.changedSinceProof.length > 0) return 'changed';
+  if (basis.kind === 'baseline') return 'baseline';
+  return isKart && basis.kind === 'reference' ? 'reference' : null;
+}
+
+/** All that a row shows. It is small and plain, so that a row whose gist is the same is not drawn again. */
+export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn }: NamedEntry) {
+  return {
+    id,
+    name,
+    answered: answer !== null,
+    jet: answer?.toRun?.jetting.mainJet ?? null,
+    leave: answer?.leave ?? false,
+    fittedJet: fitted?.mainJet ?? null,
+    jetToGet: answer?.leave ? null : (answer?.mainJet.jetToGet ?? null),
+    changes: answer?.toRun?.changes.filter(({ part }) => part !== 'mainJet') ?? [],
+    warning: levelOf(answer?.toRun),
+    warningIfLeft: answer?.toRun && !toFit ? null : levelOf(answer?.ifLeft),
+    note: answer && noteOf(answer, facts.kart !== null),
+    canFit: toFit !== null,
+    canJudge: ranOn !== null,
+    /** The carburetor that Fitted has to name. */
+    evo: answer?.confirmCarburetor ? facts.type.evo : null,
+  } as const;
+}
+export type Gist = ReturnType<typeof gistOf>;

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NO_PLACE, placeAt } from '../../core/here/changes';
+import { isOld } from '../../core/here/today';
+import { airPlaceOf, endNumber, enterAir, useFields } from '../../state/here/air';
+import { choosePlace, forgetWhatIsAhead } from '../../state/here/here';
+import { useToday } from '../../state/here/today';
+import { Button } from '../../ui/Button';
+import { Flag } from '../../ui/Flag';
+import { Stack } from '../../ui/Layout';
+import { CompactAirForm } from '../air/CompactAirForm';
+import { TrackPicker } from '../tracks/TrackPicker';
+import { useFormat } from '../useFormat';
+import { AskAltitude } from './AskAltitude';
+import { PlaceLine } from './PlaceLine';
+import { placeText } from './placeText';
+
+/** The current place and reading, for the top of every screen that advises for today. `autoFocus` starts in the temperature. */
+export function HereAndNow({ autoFocus }: { autoFocus?: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { place, toConfirm, weather, wet } = useToday();
+  const { draft, altitudeM } = useFields();
+  const { track } = place;
+  const [picking, setPicking] = useState(false);
+  // On arrival the temperature is all that is left to give, so the form starts again, in that field.
+  const [arrivals, setArrivals] = useState(0);
+
+  useEffect(() => {
+    if (!weather) forgetWhatIsAhead();
+  }, [weather]);
+
+  function arriveAt(next: typeof place) {
+    choosePlace(next);
+    setArrivals(arrivals + 1);
+  }
+
+  return (
+    <Stack gap="xs" onBlur={endNumber} testID="here">
+      {toConfirm ? (
+        <Stack gap="s">
+          <Button
+            kind="primary"
+            icon="track"
+            label={t('today.samePlace', { place: placeText(place, format) })}
+            onPress={() => arriveAt(place)}
+            testID="same-place"
+          />
+          <Button label={t('today.elsewhere')} onPress={() => setPicking(true)} testID="pick-track" />
+        </Stack>
+      ) : (
+        <>
+          <PlaceLine
+            track={track}
+            altitudeM={altitudeM}
+            observedAt={weather?.observedAt ?? null}
+            wet={wet}
+            onPress={() => setPicking(true)}
+          />
+          {track && altitudeM === null && !weather && <AskAltitude key={track.id} track={track} />}
+          <CompactAirForm
+            key={arrivals}
+            draft={draft}
+            place={airPlaceOf({ track, altitudeM })}
+            onChange={enterAir}
+            onElsewhere={(elsewhereM, moved) => enterAir(moved, { track: null, altitudeM: elsewhereM })}
+            autoFocus={autoFocus || arrivals > 0}
+          />
+          {weather && isOld(weather) && <Flag tone="lean" text={t('today.oldAir')} testID="old-air" />}
+        </>
+      )}
+      {picking && (
+        <TrackPicker
+          trackId={track?.id ?? null}
+          onPick={(picked) => arriveAt(placeAt(picked))}
+          onNone={() => arriveAt(track || toConfirm ? NO_PLACE : place)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Stack>
+  );
+}
