@@ -18,8 +18,9 @@ export function KnownGoodChoice({ engine, kartId, value, onChange }: Props) {
   const setups =
     list.data?.filter((setup) => isSameType(setup, engine) && (!setup.kartId || setup.kartId === kartId)) ??
     [];
+  if (setups.length === 0 && !list.hasNextPage) return null;
   return (
-    <Field label={t('board.knownGood')} hint={value ? undefined : t('board.noKnownGood')}>
+    <Field label={t('garage.proof.knownGood')}>
       <Inline wrap>
         {setups.map((setup) => (
           <Chip

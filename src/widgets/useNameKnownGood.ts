@@ -6,5 +6,5 @@ import { setKnownGood } from '../state/proofs/proofs';
 export function useNameKnownGood() {
   const { t } = useTranslation();
   return ({ id, name }: Kart, setupId: string) =>
-    setKnownGood(id, setupId, { text: t('board.knownGoodSet'), name });
+    setKnownGood(id, setupId, { text: t('garage.proof.knownGoodSet'), name });
 }

@@ -49,7 +49,7 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
   if (!kart)
     return (
       <Page title={t('terms.field.kart')}>
-        <Message icon="search" title={t('board.kartGone')} />
+        <Message icon="search" title={t('garage.gone')} />
       </Page>
     );
 
@@ -64,7 +64,7 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
       <Panel rows>
         <Row
           icon="parts"
-          label={t('board.inIt')}
+          label={t('garage.fitted.title')}
           detail={inKart ? `${inKart.mainJet} · ${needleText(inKart, t)}` : '—'}
           onPress={() => setCorrecting(true)}
           testID="correct-fitted"
@@ -95,8 +95,10 @@ export function KartScreen({ kartId }: RouteParams['kart']) {
       <Button
         kind="danger"
         icon="remove"
-        label={t('board.deleteKart')}
-        onPress={async () => (await deleteKart(kartId, { text: t('board.kartDeleted') })) && navigator.back()}
+        label={t('garage.kart.delete')}
+        onPress={async () =>
+          (await deleteKart(kartId, { text: t('garage.kart.deleted') })) && navigator.back()
+        }
         testID="delete-kart"
       />
       {correcting && <FittedDialog facts={facts} name={kart.name} onClose={() => setCorrecting(false)} />}

@@ -12,14 +12,14 @@ export function Learning({ facts, engineId }: { facts: EngineFacts; engineId: st
   const { t } = useTranslation();
   const model = useModel();
   return (
-    <Panel label={t('board.learning')}>
+    <Panel label={t('garage.learning.title')}>
       {mixtureOnOffer(standingOf(facts, model), model.law) === null ? (
-        <Text tone="quiet">{t('board.noRuns')}</Text>
+        <Text tone="quiet">{t('garage.learning.noRuns')}</Text>
       ) : (
         <Button
           kind="primary"
-          label={t('board.acceptTarget')}
-          onPress={() => acceptEstimate(engineId, { text: t('board.targetSet') })}
+          label={t('garage.learning.accept')}
+          onPress={() => acceptEstimate(engineId, { text: t('garage.learning.accepted') })}
           testID="accept-target"
         />
       )}

@@ -5,7 +5,7 @@ import { useRuns } from '../../state/runs/runs';
 import { services } from '../../state/services';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
-import { caveatTags } from '../../widgets/air/airText';
+import { airMarks } from '../../widgets/air/airText';
 import { useFormat } from '../../widgets/useFormat';
 
 const RUNS_A_PAGE = 10;
@@ -17,7 +17,7 @@ function RunRow({ run }: { run: Run }) {
     format.dateTime(run.at),
     run.wet && t('logbook.answer.wet'),
     run.lapTimeS && format.quantity('lapTimeS', run.lapTimeS),
-    ...(run.weather ? caveatTags(run.weather, t) : []),
+    ...(run.weather ? airMarks(run.weather, t) : []),
   ];
   return (
     <Row
@@ -36,12 +36,12 @@ export function RunList({ engineId }: { engineId: string }) {
   const runs = useRuns(engineId, count + 1) ?? [];
   if (runs.length === 0) return null;
   return (
-    <Panel rows label={t('data.list.runs')}>
+    <Panel rows label={t('garage.runs')}>
       {runs.slice(0, count).map((run) => (
         <RunRow key={run.id} run={run} />
       ))}
       {runs.length > count && (
-        <Row label={t('board.olderRuns')} onPress={() => setCount(count + RUNS_A_PAGE)} />
+        <Row label={t('garage.olderRuns')} onPress={() => setCount(count + RUNS_A_PAGE)} />
       )}
     </Panel>
   );

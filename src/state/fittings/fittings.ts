@@ -1,10 +1,11 @@
 import { isSameJetting, isSameType, jettingOf, typeOf } from '../../core/records/pick';
 import type { Reading } from '../../core/records/reading';
-import type { Jetting } from '../../core/records/tune';
+import type { FuelMix, Jetting } from '../../core/records/tune';
 import { requireRecord } from '../../db/records';
 import { act } from '../actions/act';
 import type { NoticeMessage } from '../actions/notices';
 import type { Edit } from '../actions/write';
+import { fillTank } from '../fuels/chooseFuel';
 import { type Entrant, kartOf } from '../karts/newKart';
 import { useStore } from '../store';
 
@@ -25,10 +26,18 @@ export async function addFitting(
   ]);
 }
 
-export type Fit = Entrant & { parts: Jetting; weather: Reading | null };
+/** `fuel` is what is in the tank, where the user has said that too. */
+export type Fit = Entrant & { parts: Jetting; weather: Reading | null; fuel?: FuelMix };
+
+async function noteFit(edit: Edit, fit: Fit): Promise<void> {
+  const { facts, parts, weather, fuel } = fit;
+  if (facts.engine && !facts.kart) return addFitting(edit, facts.engine.id, parts, weather);
+  const kart = await kartOf(edit, fit);
+  await addFitting(edit, kart.engineId, parts, weather);
+  if (fuel) await fillTank(edit, kart.id, fuel);
+}
 
 export const recordFitted = (fits: readonly Fit[], message: NoticeMessage) =>
   act(message, async (edit) => {
-    for (const fit of fits)
-      await addFitting(edit, (await kartOf(edit, fit)).engineId, fit.parts, fit.weather);
+    for (const fit of fits) await noteFit(edit, fit);
   });

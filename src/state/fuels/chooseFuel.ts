@@ -15,6 +15,9 @@ export async function chooseFuel(edit: Edit, { fuelId, ...mix }: FuelMix): Promi
   return id;
 }
 
+export const fillTank = async (edit: Edit, kartId: string, fuel: FuelMix) =>
+  edit.change('karts', kartId, { fuelId: await chooseFuel(edit, fuel) });
+
 export async function storedTuneOf(edit: Edit, tune: Tune): Promise<StoredTune> {
   return { ...typeOf(tune), fuelId: await chooseFuel(edit, tune), ...jettingOf(tune), weather: tune.weather };
 }

@@ -19,9 +19,12 @@ export async function addEngine(
   return id;
 }
 
-/** A kart comes with its engine. */
-export async function addKart(edit: Edit, name: string, type: EngineType, fuel: FuelMix): Promise<Kart> {
-  const engineId = await addEngine(edit, type);
+export async function addKartAround(
+  edit: Edit,
+  name: string,
+  engineId: string,
+  fuel: FuelMix,
+): Promise<Kart> {
   const kart = {
     id: edit.newId(),
     name: name.trim(),
@@ -32,6 +35,10 @@ export async function addKart(edit: Edit, name: string, type: EngineType, fuel: 
   await edit.add('karts', [kart]);
   return kart;
 }
+
+/** A kart comes with its engine. */
+export const addKart = async (edit: Edit, name: string, type: EngineType, fuel: FuelMix) =>
+  addKartAround(edit, name, await addEngine(edit, type), fuel);
 
 /** One of `paddock.entrants`, with the name that it is shown under. */
 export type Entrant = { facts: EngineFacts; name: string };

@@ -62,6 +62,10 @@ export const setReference = (setupId: string | null) =>
 export const setKnownGood = (kartId: string, setupId: string, message: NoticeMessage) =>
   act(message, (edit) => proveSetup(edit, kartId, setupId));
 
+/** The user says that these parts ran well, with no setup to show for it. */
+export const proveJetting = (engineId: string, tune: StoredTune, message: NoticeMessage) =>
+  act(message, (edit) => addProof(edit, tune, { kind: 'knownGood', engineId, setupId: null }));
+
 /** Makes a proof of what the engine's runs point to. With nothing on offer it does nothing. */
 export const acceptEstimate = (engineId: string, message: NoticeMessage) =>
   act(message, async (edit) => {

@@ -1,54 +1,115 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isSameType } from '../../core/records/pick';
+import { judge } from '../../core/answer/judge';
+import { bareFacts } from '../../core/facts/paddock';
+import { freeName, isNameTaken } from '../../core/garage/names';
 import { TEXT_LIMITS } from '../../core/records/ranges';
-import type { EngineType } from '../../core/records/tune';
-import { isEngineComplete } from '../../core/tuneDraft';
+import type { Tune } from '../../core/records/tune';
 import { useModel } from '../../state/answers/model';
-import { createKart } from '../../state/karts/karts';
+import { createKart, createKartAround } from '../../state/karts/karts';
+import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/Choice';
+import { Flag } from '../../ui/Flag';
 import { TextField } from '../../ui/TextField';
-import { KnownGoodChoice } from '../KnownGoodChoice';
+import { airBlocker } from '../air/airText';
+import { LeanWarnings } from '../mixture/LeanWarnings';
 import { Dialog } from '../Page';
 import { EngineFields } from '../tune/EngineFields';
-import { engineName } from '../tune/names';
+import { FuelFields } from '../tune/FuelFields';
+import { engineName, fuelText } from '../tune/names';
 import { useBusy } from '../useBusy';
+import { useFormat } from '../useFormat';
+import { Folded } from './Folded';
+import { FoundFields } from './FoundFields';
+import { engineTitle, vehicleOf } from './names';
+import { useKartDraft } from './useKartDraft';
+
+const NEW = 'new';
+
+/** Once it is a proof nothing questions it, so a slip such as an Evo jet in the older carburetor shows here. */
+function AgainstBaseline({ tune }: { tune: Tune }) {
+  return <LeanWarnings judgement={judge(tune, bareFacts(tune, null), useModel())} mainJet={tune.mainJet} />;
+}
 
 export function AddKart({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const model = useModel();
-  const [name, setName] = useState('');
-  const [engine, setEngine] = useState<EngineType>({ presetId: 'rotax-senior', evo: true, restrictor: null });
-  const [knownGood, setKnownGood] = useState<(EngineType & { id: string }) | null>(null);
+  const format = useFormat();
+  const karts = useStore((store) => store.karts);
+  const spares = useStore((store) => store.paddock.spares).filter(({ engine }) => !engine?.retired);
+  const [typedName, setName] = useState('');
+  const draft = useKartDraft();
   const [busy, run] = useBusy();
-  const setupId = knownGood && isSameType(knownGood, engine) ? knownGood.id : null;
-  const add = () =>
-    run(async () => (await createKart(name.trim() || engineName(engine, t), engine, setupId)) && onClose());
+  const { shown, told, update } = draft;
+  const { type, spare, setup, fuel } = shown;
+  const usualName = freeName(engineName(type, t), karts);
+  const name = typedName.trim() || usualName;
+  const nameError = !busy && isNameTaken(name, karts) ? t('garage.nameTaken') : undefined;
+  const blocker = nameError ?? (draft.resolvedAir && airBlocker(draft.resolvedAir, t, format));
+  const found = told?.found;
+
+  async function add() {
+    if (!told) return;
+    const added = spare?.engine
+      ? createKartAround(name, spare.engine.id, told.fuel)
+      : createKart(name, type, setup?.id ?? null, told);
+    if (await added) onClose();
+  }
+
   return (
     <Dialog
-      title={t('board.addKart')}
+      title={t(`garage.${vehicleOf(type)}.add`)}
       onClose={onClose}
-      unsaved={name.trim() !== ''}
+      unsaved={typedName.trim() !== '' || draft.touched}
       footer={
-        <Button
-          kind="primary"
-          label={t('common.add')}
-          disabled={busy || !isEngineComplete(engine, model)}
-          onPress={add}
-          testID="confirm"
-        />
+        <>
+          {blocker ? <Flag centred tone="caution" text={blocker} testID="blocker" /> : null}
+          <Button
+            kind="primary"
+            label={t('common.add')}
+            disabled={busy || !told || Boolean(blocker)}
+            onPress={() => run(add)}
+            testID="confirm"
+          />
+        </>
       }
     >
       <TextField
         label={t('terms.field.name')}
-        placeholder={engineName(engine, t)}
-        value={name}
+        placeholder={usualName}
+        value={typedName}
         onChange={setName}
+        error={nameError}
         maxLength={TEXT_LIMITS.name}
         testID="name"
       />
-      <EngineFields engine={engine} onChange={setEngine} />
-      <KnownGoodChoice engine={engine} value={setupId} onChange={setKnownGood} />
+      {spares.length > 0 && (
+        <Choice
+          compact
+          label={t('terms.field.presetId')}
+          testID="spare"
+          options={[
+            { value: NEW, label: t('garage.engine.new') },
+            ...spares.map((facts) => ({ value: facts.engine?.id ?? NEW, label: engineTitle(facts, t) })),
+          ]}
+          value={spare?.engine?.id ?? NEW}
+          onChange={(id) =>
+            update({ spare: spares.find(({ engine }) => engine?.id === id) ?? null, setup: null, parts: {} })
+          }
+        />
+      )}
+      {!spare && (
+        <>
+          <EngineFields engine={type} onChange={(next) => update({ type: next, setup: null })} />
+          <FoundFields {...draft} />
+        </>
+      )}
+      <Folded label={t('tune.fuel')} summary={fuelText(draft.usualFuel, format, t)} testID="other-fuel">
+        <FuelFields fuel={fuel} onChange={draft.updateFuel} />
+      </Folded>
+      {told && found?.weather && found.verdict === 'right' && (
+        <AgainstBaseline tune={{ ...type, ...told.fuel, ...found.parts, weather: found.weather }} />
+      )}
     </Dialog>
   );
 }

@@ -1,49 +1,58 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { standingOf } from '../../core/answer/standing';
-import { jettingOf } from '../../core/records/pick';
-import { type JettingDraft, resolveJetting } from '../../core/tuneDraft';
+import { fuelOf, jettingOf } from '../../core/records/pick';
+import { isRealAir } from '../../core/records/reading';
+import { type FuelDraft, type JettingDraft, resolveFuel, resolveJetting } from '../../core/tuneDraft';
 import { useModel } from '../../state/answers/model';
 import { recordFitted } from '../../state/fittings/fittings';
+import { currentToday } from '../../state/here/today';
 import type { Entrant } from '../../state/karts/newKart';
-import { Button } from '../../ui/Button';
-import { Dialog } from '../Page';
+import { FuelFields } from '../tune/FuelFields';
 import { JettingFields } from '../tune/JettingFields';
+import { FormDialog } from './FormDialog';
 
-/** Says what is in the carburetor. */
+/** Says what is in the carburetor and the tank. */
 export function FittedDialog({ facts, name, onClose }: Entrant & { onClose: () => void }) {
   const { t } = useTranslation();
   const model = useModel();
   const { fitted, basis } = standingOf(facts, model);
-  const [changes, setChanges] = useState<Partial<JettingDraft>>({});
+  const [changes, setChanges] = useState<Partial<FuelDraft & JettingDraft>>({});
+  const update = (change: typeof changes) => setChanges((current) => ({ ...current, ...change }));
   const draft = {
     ...facts.type,
+    ...fuelOf(facts.fuel ?? basis.tune),
     ...jettingOf(fitted ?? basis.tune),
     mainJet: fitted?.mainJet ?? null,
     ...changes,
   };
-  const parts = resolveJetting(draft, model);
+  const [fuel, parts] = [resolveFuel(draft), resolveJetting(draft, model)];
+  const isSpare = facts.engine !== null && facts.kart === null;
 
-  async function save() {
-    if (
-      parts &&
-      (await recordFitted([{ facts, name, parts, weather: null }], { text: t('board.fittedNoted') }))
-    )
-      onClose();
+  /** Another jet went in today. Any other correction leaves the air that the jet went in with. */
+  function airOfFitting() {
+    if (!fitted || draft.mainJet === fitted.mainJet) return fitted?.weather ?? null;
+    const { weather } = currentToday();
+    return weather && isRealAir(weather) ? weather : null;
   }
+
   return (
-    <Dialog
-      title={t('board.inIt')}
+    <FormDialog
+      title={t('garage.fitted.title')}
       onClose={onClose}
       unsaved={Object.keys(changes).length > 0}
-      footer={
-        <Button kind="primary" label={t('common.save')} disabled={!parts} onPress={save} testID="confirm" />
+      onSave={
+        fuel &&
+        parts &&
+        (() =>
+          recordFitted([{ facts, name, parts, fuel, weather: airOfFitting() }], {
+            text: t('garage.fitted.noted'),
+            name,
+          }))
       }
     >
-      <JettingFields
-        setup={draft}
-        onChange={(change) => setChanges((current) => ({ ...current, ...change }))}
-      />
-    </Dialog>
+      <JettingFields setup={draft} onChange={update} />
+      {!isSpare && <FuelFields fuel={draft} onChange={update} />}
+    </FormDialog>
   );
 }
