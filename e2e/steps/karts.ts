@@ -14,19 +14,52 @@ export async function answers(app, expected) {
     await app.sees(new RegExp(words, 'i'), { id: 'board-answer', nth });
 }
 
-export async function addKart(app, { name, mainJet, engine }) {
-  await createSetup(app, `${name} good`, { mainJet, engine });
-  await app.tap('open-board');
-  await app.tap('add-kart');
+export const kartRow = (name = '') => ({ id: 'open-kart', having: name, within: 'garage' });
+
+export async function beginKart(app, name, engine = ['engineId-rotax-senior']) {
+  await app.tap('open-garage');
+  await app.tap({ id: 'add-kart', within: 'garage' });
   await app.type('name', name);
   for (const choice of engine) await app.tap(choice);
-  await app.tap({ id: 'known-good', having: name });
+}
+
+export async function finishKart(app, name) {
   await app.tap('confirm');
-  await app.count({ id: 'open-kart', having: name }, 1);
+  await app.count('confirm', 0);
+  await app.count(kartRow(name), 1);
+}
+
+/** From Simulation and back: a setup in mild air, and a kart that has it as known-good. */
+export async function addKart(app, { name, mainJet, engine }) {
+  await createSetup(app, `${name} good`, { mainJet, engine });
+  await beginKart(app, name, engine);
+  await app.tap({ id: 'known-good', having: name });
+  await finishKart(app, name);
   await app.tap('open-simulation');
 }
 
-/** The board with one Senior, whose known-good 125 is right for this air. */
+/** From any tab to the Garage: a kart that ran well on this jet in mild air. It needs no setup, so it is quicker. */
+export async function addProvenKart(app, { name, mainJet, engine }) {
+  await beginKart(app, name, engine);
+  await app.type('mainJet', mainJet);
+  await app.tap('ran-right');
+  await typeFields(app, MILD_AIR);
+  await finishKart(app, name);
+}
+
+/** From any tab. With one kart it needs no name. */
+export async function openKart(app, name = '') {
+  await app.tap('open-garage');
+  await app.tap(kartRow(name));
+}
+
+/** From a page over any tab. */
+export async function backToToday(app) {
+  await app.back();
+  await app.tap('open-board');
+}
+
+/** Today with one Senior, whose known-good 125 is right for this air. */
 export async function boardInMildAir(app) {
   await addKart(app, KARTS[2]);
   await app.tap('open-board');
@@ -40,19 +73,19 @@ export async function logRun(app, verdict) {
   await app.tap('dismiss-notice');
 }
 
-/** From the board and back. */
-export async function correctFitted(app, fields) {
-  await app.tap('open-kart');
+/** From Today and back. */
+export async function correctFitted(app, fields, name = '') {
+  await openKart(app, name);
   await app.tap('correct-fitted');
   await typeFields(app, fields);
   await app.tap('confirm');
   await app.count('airScrewTurns', 0);
-  await app.back();
+  await backToToday(app);
 }
 
-/** From the board, to the kart's page. */
+/** From any tab, to the kart's page over the Garage. */
 export async function acceptTarget(app) {
-  await app.tap('open-kart');
+  await openKart(app);
   await app.tap('accept-target');
   await app.count('drop-target', 1);
 }
