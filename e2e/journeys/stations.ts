@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { noaaCsv } from '../../src/core/weather/testing/noaaFile';
 import { journey } from '../driver/journey';
-import { openWeatherStep, saveFromWeatherStep } from '../steps/air';
+import { openWeatherStep, saveFromWeatherStep, typeFields } from '../steps/air';
 
 const REPORTS = noaaCsv([
   { id: 'XAAA', lat: 45.5, temperature: 21 },
@@ -28,15 +28,19 @@ journey('sample air can be accepted on purpose, and the setup stays marked', asy
   await app.sees('sample data', 'air-caveats');
 });
 
-journey('with no station within 50 km, the way on is to type', async (app) => {
-  await app.setLocation({ lat: 60, lon: 20, altitudeM: null });
-  await openWeatherStep(app);
-  await app.tap('nearest-station');
-  await app.sees('No nearby station');
-  await app.count('use-station-anyway', 1);
-  await app.tap('type-instead');
-  await app.hasValue('temperatureC', '');
-});
+journey(
+  'with no station within 50 km, none is made up, and the way on is to get real ones or type',
+  async (app) => {
+    await app.setLocation({ lat: 60, lon: 20, altitudeM: null });
+    await openWeatherStep(app);
+    await app.tap('nearest-station');
+    await app.sees('No nearby station');
+    await app.count('download-observations', 1);
+    await app.count('use-station-anyway', 0);
+    await app.tap('type-instead');
+    await app.hasValue('temperatureC', '');
+  },
+);
 
 journey('imported observations give current air, and are kept', async (app) => {
   await app.setClock('2026-05-02T08:00:00Z');
@@ -87,4 +91,34 @@ journey('observations can be imported and used with no connection', async (app) 
   await app.tap('import-observations');
   await app.tap('use-station');
   await app.hasValue('temperatureC', '21');
+});
+
+journey('a station or a METAR from another height asks where you are', async (app) => {
+  await app.setClock('2026-05-02T08:00:00Z');
+  await app.setLocation({ lat: 45.4, lon: 10.3, altitudeM: null });
+  await openWeatherStep(app);
+  await typeFields(app, { altitudeM: '1600' });
+  await app.setPickedFile({ name: 'metars.csv', content: REPORTS });
+  await app.tap('other-ways');
+  await app.tap('import-observations');
+  await app.sees('Where are you?');
+  await app.disabled('use-station');
+  await app.tap('altitude-from-form');
+  await app.sees('1500 m', 'station-height');
+  await app.tap('use-station-anyway');
+  await app.hasValue('altitudeM', '1600');
+  await app.count('air-caveats', 1);
+  await typeFields(app, { temperatureC: '12' });
+  await app.sees('Typed in (Temperature) · XAAA', 'air-source');
+
+  await app.tap('other-ways');
+  await app.tap('paste-metar');
+  await app.type('metar', 'XBBB 020750Z 15004KT 9999 22/13 Q1013.');
+  await app.tap('use-metar');
+  await app.sees('XBBB is at 100 m', 'where-are-you');
+  await app.disabled('next');
+  await app.tap('near-station');
+  await app.hasValue('altitudeM', '100');
+  await app.hasValue('pressureHpa', '1013');
+  await app.disabled('next', false);
 });

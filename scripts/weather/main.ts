@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
-import { fromFolder, fromNoaa, NOAA_CACHE } from './noaa';
+import { NOAA_CACHE } from '../../src/core/weather/noaaFiles';
+import { fromFolder, fromNoaa } from './noaa';
 import { refreshBundle } from './refresh';
 
 const BUNDLE = 'src/catalog/stations/snapshot.refreshed.json';

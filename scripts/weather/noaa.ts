@@ -2,10 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_OBSERVATION_BYTES, OBSERVATION_LIMITS } from '../../src/core/weather/fileLimits';
 
-export const NOAA_CACHE = 'https://aviationweather.gov/data/cache/';
-export const REPORTS_FILE = 'metars.cache.csv.gz';
-export const STATIONS_FILE = 'stations.cache.json.gz';
-
 /** Gives the bytes of one of NOAA's files. */
 export type Fetcher = (name: string) => Promise<Uint8Array>;
 

@@ -1,10 +1,10 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
-import * as v from 'valibot';
-import { TEXT_LIMITS } from '../../src/core/records/ranges';
 import { type FileRefusal, OBSERVATION_LIMITS } from '../../src/core/weather/fileLimits';
+import { REPORTS_FILE, STATIONS_FILE } from '../../src/core/weather/noaaFiles';
+import { withNames } from '../../src/core/weather/observation';
 import { type DropReason, readObservationFile } from '../../src/core/weather/observationFile';
-import { unpackText } from '../../src/core/weather/unpack';
-import { type Fetcher, REPORTS_FILE, STATIONS_FILE } from './noaa';
+import { readStationNames } from '../../src/core/weather/stationNames';
+import type { Fetcher } from './noaa';
 
 /** NOAA lists about 4,500 usable reports. Far fewer means an outage, which must not replace a good bundle. */
 const FEWEST_STATIONS = 1000;
@@ -26,16 +26,10 @@ const DROPS: Record<DropReason, string> = {
   malformed: 'a malformed row',
 };
 
-const StationListSchema = v.array(v.object({ id: v.nullish(v.string()), site: v.nullish(v.string()) }));
-
-function siteNames(bytes: Uint8Array): Map<string, string> {
-  const file = unpackText(bytes);
+function siteNames(bytes: Uint8Array) {
+  const file = readStationNames(bytes);
   if (!file.ok) throw new Error(REFUSALS[file.reason]);
-  const list = v.safeParse(v.pipe(v.string(), v.parseJson(), StationListSchema, v.nonEmpty()), file.text);
-  if (!list.success) throw new Error(REFUSALS.notObservations);
-  return new Map(
-    list.output.map(({ id, site }) => [id ?? '', site?.trim().slice(0, TEXT_LIMITS.name) ?? '']),
-  );
+  return file.names;
 }
 
 function reports(bytes: Uint8Array, now: string) {
@@ -57,10 +51,7 @@ export async function refreshBundle(fetchFile: Fetcher, target: string, now: str
       });
   const { observations, dropped } = await load(REPORTS_FILE, (bytes) => reports(bytes, now));
   const names = await load(STATIONS_FILE, siteNames);
-  const named = observations.map((record) => ({
-    ...record,
-    siteName: names.get(record.id ?? '') || record.siteName,
-  }));
+  const named = withNames(observations, names);
 
   const unfinished = `${target}.part`;
   try {

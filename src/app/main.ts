@@ -1,9 +1,12 @@
+import { unitsOfRegion } from '../core/units/region';
 import { startI18n } from '../i18n/language';
+import { deviceLanguages } from '../platform/deviceLanguages';
 import { driver } from '../platform/navigation/driver';
 import { openOn } from '../platform/navigation/stack';
 import { takeUpdate } from '../platform/updates';
 import { start } from '../state/database/start';
 import { useDatabaseStatus } from '../state/database/status';
+import { startInUnits } from '../state/preferences/firstUnits';
 import { useStore } from '../state/store';
 import { Frame } from './Frame';
 import { followLanguage } from './language';
@@ -26,9 +29,16 @@ useDatabaseStatus.subscribe(({ state }) => state === 'ready' && openOn(openingTa
 // Both load while the database opens, since only that can tell which is wanted. A failure shows on the screen.
 const loading = { today: loadScreen('today').catch(() => {}), simulation: loadScreen('simulation') };
 
-// The first screen is drawn once, in the user's own language and theme.
+// A database that did not open has a screen of its own.
+const takeRegionsUnits = () =>
+  startInUnits(
+    unitsOfRegion(deviceLanguages()[0] ?? '', new Intl.DateTimeFormat().resolvedOptions().timeZone),
+  ).catch(() => {});
+
+// The first screen is drawn once, in the user's own language, units and theme.
 const ready = Promise.all([
   alone.then(followLanguage),
+  alone.then(takeRegionsUnits),
   takeUpdate(alone),
   alone.then(() => loading[openingTab()]),
 ]);

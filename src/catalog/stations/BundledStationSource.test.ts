@@ -16,9 +16,9 @@ const SNAPSHOT = [record('A', 45), record('B', 46), record('C', 47), record('D',
 const sourceOf = (imported, snapshot?) =>
   new BundledStationSource(async () => imported, snapshot && (async () => snapshot));
 
-test('gives the nearest station and the next two', async () => {
+test('gives the nearest station and the next ones', async () => {
   const nearest = await sourceOf([], SNAPSHOT).nearest(46.9, 10);
-  expect([nearest, ...nearest.alternatives].map(({ id }) => id)).toEqual(['C', 'B', 'D']);
+  expect([nearest, ...nearest.alternatives].map(({ id }) => id)).toEqual(['C', 'B', 'D', 'A']);
 });
 
 test('loads nothing until it is asked, and then only once', async () => {
@@ -43,7 +43,7 @@ test("a station's newest report wins, under the name that the bundle gives it", 
   expect(await source.nearest(45, 10)).toMatchObject({
     siteName: 'A Field',
     temperatureC: 25,
-    alternatives: [{ siteName: 'B Field', temperatureC: 20 }, { siteName: 'Ours' }],
+    alternatives: [{ siteName: 'B Field', temperatureC: 20 }, { siteName: 'Ours' }, { id: 'D' }],
   });
 });
 

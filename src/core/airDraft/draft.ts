@@ -68,7 +68,7 @@ export const AirDraftSchema = v.object({
     settled: v.union([v.boolean(), v.number()]),
   }),
   /** An altitude belongs to the track that it was given for, or to no track. */
-  altitude: v.object({ value, trackId }),
+  altitude: v.nullable(v.object({ value, trackId })),
   /** The station of the entries that came from one. */
   report: v.nullable(ReportSchema),
   /** A blank humidity or pressure is taken from `kept`, or else assumed. Otherwise it is missing. */
@@ -105,7 +105,7 @@ export function blankAirDraft({ altitudeM = null, observedAt, assumes = false }:
       densityAltitudeM: BLANK,
     },
     pressure: { kind: null, named: false, settled: false },
-    altitude: { value: altitudeM, trackId: null },
+    altitude: altitudeM === null ? null : { value: altitudeM, trackId: null },
     report: null,
     assumes,
     kept: null,
@@ -119,8 +119,8 @@ export const trackIdOf = (place: AirPlace | null) => place?.id ?? null;
 
 /** Null where the user still has to say. */
 export function altitudeOf({ altitude, recorded }: AirDraft, place: AirPlace | null): number | null {
-  const own = altitude.trackId === trackIdOf(place) ? altitude.value : null;
-  return (recorded ? own : null) ?? place?.altitudeM ?? own;
+  if (altitude?.trackId !== trackIdOf(place)) return place?.altitudeM ?? null;
+  return recorded ? altitude.value : (place?.altitudeM ?? altitude.value);
 }
 
 /** Null where the user still has to say. */

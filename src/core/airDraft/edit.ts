@@ -1,5 +1,6 @@
 import { dewPointFromHumidity } from '../air/humidity';
 import type { PressureKind } from '../records/reading';
+import { isEarlierToday } from '../weather/age';
 import { reportedHumidity } from '../weather/dewPoint';
 import {
   type AirDraft,
@@ -20,10 +21,13 @@ export const typingSince = ({ typing }: AirDraft, now: string) =>
 /** A pressure keeps its kind when its figure is changed, and is open to doubt again. */
 export function withValue(draft: AirDraft, field: AirField, value: number | null, now: string): AirDraft {
   const since = typingSince(draft, now);
+  const keptAt = (draft.kept?.moisture ?? draft.kept?.pressure)?.at ?? now;
+  const anotherDay = field === 'temperatureC' && !draft.recorded && !isEarlierToday(keptAt, now);
   return {
     ...draft,
     entries: { ...draft.entries, [field]: { ...BLANK, value, at: since } },
     pressure: field === 'pressureHpa' ? { ...draft.pressure, settled: false } : draft.pressure,
+    kept: anotherDay ? null : draft.kept,
     exactDensity: null,
     typing: { since, last: now },
   };

@@ -11,6 +11,8 @@ function beginReading(draft: AirDraft, place: AirPlace, now: string): AirDraft {
   if (temperatureC.at === since) return draft;
   const current = (entry: Entry) => (entry.at === since ? entry : BLANK);
   const last = resolveAir(draft, place);
+  // The next pressure is of the kind that the track remembers, or else of the one last typed here.
+  const holdsKind = pressureHpa.at === since || (pressureHpa.origin === 'typed' && !place.pressureKind);
   return {
     ...draft,
     entries: {
@@ -19,11 +21,7 @@ function beginReading(draft: AirDraft, place: AirPlace, now: string): AirDraft {
       dewPointC: current(dewPointC),
       pressureHpa: current(pressureHpa),
     },
-    // The next pressure is of the kind that the track remembers, or else of the one last typed here.
-    pressure: {
-      ...draft.pressure,
-      kind: pressureHpa.origin === 'typed' && !place.pressureKind ? draft.pressure.kind : null,
-    },
+    pressure: holdsKind ? draft.pressure : { ...draft.pressure, kind: null },
     kept: keptToday(last.ok ? last.weather : null, trackIdOf(place), now),
   };
 }

@@ -1,30 +1,22 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { computeAir } from '../air/density';
-import { ReadingSchema } from '../records/reading';
-import { readMetar } from '../weather/metar';
-import {
-  AIR_MODES,
-  AirDraftSchema,
-  airDraftFrom,
-  blankAirDraft,
-  withMetar,
-  withMode,
-  withPressureKind,
-  withValue,
-} from './draft';
+import { air, density } from '../fixtures/tunes';
+import { allFrom, ReadingSchema } from '../records/reading';
+import { AIR_MODES, AirDraftSchema, altitudeOf, blankAirDraft, namedPressureKind } from './draft';
+import { withAltitude, withMode, withPressureConfirmed, withPressureKind } from './edit';
+import { airDraftFrom } from './fromReading';
 import { resolveAir } from './resolve';
+import { at, jetFrom130, NOW, track, typeIn } from './testing/forms';
 
-const NOW = '2026-05-02T08:00:00.000Z';
-const EARLIER = '2026-05-01T08:00:00.000Z';
+const EARLIER = at(9, 0, 1);
 
-const typeIn = (values, draft = blankAirDraft()) =>
-  Object.entries(values).reduce((next, [field, value]) => withValue(next, field, value), draft);
 const typed = (pressureHpa, altitudeM, kind?) => {
   const draft = typeIn({ temperatureC: 20, humidityPct: 50, pressureHpa, altitudeM });
   return kind ? withPressureKind(draft, kind) : draft;
 };
-const resolve = (draft) => resolveAir(draft, NOW);
+const resolve = (draft, place = null) => resolveAir(draft, place);
+const stored = (draft) => v.parse(AirDraftSchema, JSON.parse(JSON.stringify(draft)));
 
 const STATION = {
   kind: 'measured',
@@ -33,7 +25,7 @@ const STATION = {
   pressureHpa: 1025.1,
   pressureKind: 'seaLevel',
   altitudeM: 1656,
-  source: 'station',
+  origins: allFrom('station'),
   stationName: 'Denver',
   stationDistanceKm: 12,
   observedAt: EARLIER,
@@ -44,7 +36,7 @@ describe('the kind of a typed pressure', () => {
   test('is local up to 50 m, and has to be given above', () => {
     expect(resolve(typed(1013, 50)).weather).toMatchObject({
       pressureKind: 'local',
-      source: 'manual',
+      origins: allFrom('typed'),
       observedAt: NOW,
     });
     expect(resolve(typed(1013, 51)).problems).toEqual([{ code: 'pressureKindMissing' }]);
@@ -74,14 +66,15 @@ describe('the kind of a typed pressure', () => {
     const draft = typed(890, 1080, 'seaLevel');
     expect(resolve(draft).problems).toMatchObject([{ likelyKind: 'local', confirmable: true }]);
     expect(resolve(withPressureKind(draft, 'local')).ok).toBe(true);
-    const confirmed = { ...draft, confirmed: true };
+    const confirmed = withPressureConfirmed(draft, null);
     expect(resolve(confirmed).weather.pressureKind).toBe('seaLevel');
-    expect(resolve(withValue(confirmed, 'pressureHpa', 891)).ok).toBe(false);
-    expect(resolve(airDraftFrom(resolve(confirmed).weather)).ok).toBe(true);
+    expect(resolve(typeIn({ pressureHpa: 891 }, confirmed)).ok).toBe(false);
+    expect(resolve(typeIn({ altitudeM: 1100 }, confirmed)).ok).toBe(false);
+    expect(resolve(airDraftFrom(resolve(confirmed).weather, null)).ok).toBe(true);
   });
 
   test('1011 marked local at 1,600 m cannot be confirmed', () => {
-    const { problems } = resolve({ ...typed(1011, 1600, 'local'), confirmed: true });
+    const { problems } = resolve(withPressureConfirmed(typed(1011, 1600, 'local'), null));
     expect(problems).toMatchObject([{ likelyKind: 'seaLevel', confirmable: false }]);
   });
 
@@ -91,20 +84,59 @@ describe('the kind of a typed pressure', () => {
     ]);
   });
 
-  test('comes from the track, unless the track is too low for anyone to have chosen it', () => {
-    const reading = { temperatureC: 20, humidityPct: 50, pressureHpa: 1000 };
-    const high = typeIn(reading, blankAirDraft({ altitudeM: 200, pressureKind: 'seaLevel' }));
-    expect(resolve(high).weather).toMatchObject({ altitudeM: 200, pressureKind: 'seaLevel' });
-    const moved = typeIn(
-      { ...reading, altitudeM: 200 },
-      blankAirDraft({ altitudeM: 0, pressureKind: 'local' }),
-    );
+  test('comes from the track, which learns only a kind that the user named', () => {
+    const draft = typed(1020, null);
+    expect(resolve(draft, track('Hill', 200, 'seaLevel')).weather).toMatchObject({
+      altitudeM: 200,
+      pressureKind: 'seaLevel',
+    });
+    expect([draft, withPressureKind(draft, 'local')].map(namedPressureKind)).toEqual([null, 'local']);
+  });
+
+  test('is asked when air from near sea level is moved up', () => {
+    const moved = typeIn({ altitudeM: 200 }, airDraftFrom(air(), null));
     expect(resolve(moved).problems).toEqual([{ code: 'pressureKindMissing' }]);
   });
 
-  test("is never inherited from a station's report", () => {
-    const retyped = withValue(airDraftFrom({ ...STATION, altitudeM: 200 }), 'pressureHpa', 990);
-    expect(resolve(retyped).problems).toEqual([{ code: 'pressureKindMissing' }]);
+  test("a barometer's figure under a remembered sea level is asked about, and then gives the proven jet", () => {
+    const hill = track('Hill', 450, 'seaLevel');
+    const proven = air({ altitudeM: 450, pressureHpa: 1020, pressureKind: 'seaLevel' });
+    const draft = typed(966.8, null);
+    expect(resolve(draft, hill).problems).toMatchObject([{ likelyKind: 'local', confirmable: true }]);
+    expect(jetFrom130(proven, resolve(withPressureKind(draft, 'local'), hill).weather)).toBe(130);
+  });
+
+  test('835 under sea level at 1,600 m can only be corrected', () => {
+    const denver = track('Denver', 1600, 'seaLevel');
+    expect(resolve(withPressureConfirmed(typed(835, null), denver), denver).problems).toMatchObject([
+      { likelyKind: 'local', confirmable: false },
+    ]);
+  });
+});
+
+describe('the altitude', () => {
+  const draft = typed(1015, 1600, 'seaLevel');
+
+  test("is the track's own, whatever was typed before or after", () => {
+    const lonato = track('Lonato', 120);
+    expect(resolve(draft, lonato).weather.altitudeM).toBe(120);
+    expect(resolve(withAltitude(draft, lonato, 210), lonato).weather.altitudeM).toBe(120);
+  });
+
+  test('is asked for by a track that has none, and the answer serves no other place', () => {
+    const [first, second] = [track('First', null), track('Second', null)];
+    const missing = [{ code: 'missing', field: 'altitudeM' }];
+    const answered = withAltitude(draft, first, 300);
+    expect(resolve(draft, first).problems).toEqual(missing);
+    expect(resolve(answered, first).weather.altitudeM).toBe(300);
+    expect(resolve(answered, second).problems).toEqual(missing);
+    expect(resolve(answered, null).problems).toEqual(missing);
+  });
+
+  test("of a record stands when its track's is edited, and follows a change of track", () => {
+    const recorded = airDraftFrom(STATION, 'Denver');
+    expect(resolve(recorded, track('Denver', 1600)).weather).toEqual(STATION);
+    expect(altitudeOf(recorded, track('Lonato', 120))).toBe(120);
   });
 });
 
@@ -126,36 +158,60 @@ describe('a pit meter', () => {
   });
 });
 
-describe('a filled form', () => {
+describe('stored air', () => {
   test.each([
     STATION,
-    { ...STATION, source: 'manual', altitudeM: 10, stationName: null, stationDistanceKm: null },
-    v.parse(ReadingSchema, { ...STATION, kind: 'density', source: 'manual', airDensity: 1.1234567890123 }),
-  ])('resolves to what filled it, also after being stored: %#', (weather) => {
-    const stored = v.parse(AirDraftSchema, JSON.parse(JSON.stringify(airDraftFrom(weather))));
-    expect(resolve(stored).weather).toEqual(weather);
+    air({ altitudeM: 10 }),
+    air({
+      humidityPct: 50,
+      pressureHpa: 1013.25,
+      pressureKind: 'seaLevel',
+      altitudeM: 900,
+      origins: { ...allFrom('assumed'), temperatureC: 'typed' },
+    }),
+    air({ humidityPct: 43.21, observedAt: NOW, keptFrom: { humidityPct: at(7), pressureHpa: at(8) } }),
+    density(1.1234567890123),
+    { ...density(1.1234567890123), enteredAs: 'densityAltitudeM' },
+  ])('resolves to what it was, also from a stored draft: %#', (weather) => {
+    expect(resolve(stored(airDraftFrom(weather, null))).weather).toEqual(weather);
+  });
+
+  test.each([
+    ['dewPointC', { temperatureC: 20, dewPointC: 9.3, pressureHpa: 1013, altitudeM: 0 }],
+    ['densityAltitudeM', { densityAltitudeM: 1250 }],
+    ['relativeAirDensityPct', { relativeAirDensityPct: 96.5 }],
+  ])('comes back as the %s that was typed', (mode, figures) => {
+    const saved = v.parse(ReadingSchema, resolve(typeIn(figures, withMode(blankAirDraft(), mode))).weather);
+    const draft = airDraftFrom(saved, null);
+    expect(draft.mode).toBe(mode);
+    expect(draft.entries[mode].value).toBeCloseTo(figures[mode], 6);
+  });
+
+  test.each([{ humidityPct: 60 }, { temperatureC: 21, humidityPct: 60, pressureHpa: 1010, altitudeM: 20 }])(
+    'keeps its time when %j is corrected',
+    (figures) => {
+      const draft = typeIn(figures, airDraftFrom(air({ observedAt: EARLIER }), null), at(9, 0, 30));
+      expect(resolve(draft).weather).toMatchObject({ ...figures, observedAt: EARLIER });
+    },
+  );
+
+  test('keeps its date in a draft that is finished two weeks later', () => {
+    const begun = stored(typeIn({ temperatureC: 20, humidityPct: 50 }));
+    const finished = typeIn({ pressureHpa: 1013, altitudeM: 0 }, begun, at(9, 0, 16));
+    expect(resolve(finished).weather.observedAt).toBe(NOW);
   });
 
   test('stays marked until both temperature and pressure are new', () => {
-    const newPressure = withPressureKind(withValue(airDraftFrom(STATION), 'pressureHpa', 830), 'local');
-    expect(resolve(newPressure).weather).toMatchObject({ source: 'manual', caveats: ['stale'] });
-    expect(resolve(withValue(newPressure, 'temperatureC', 25)).weather.caveats).toEqual([]);
-  });
-
-  test('takes nothing from earlier air where a METAR has a gap', () => {
-    const metar = readMetar('KEVB 221447Z 28004KT 10SM SCT030 31/ A3006');
-    const draft = withMetar(typed(1000, 0), metar, { observedAt: EARLIER, caveats: [] });
-    expect(resolve(draft).problems).toEqual([{ code: 'missing', field: 'humidityPct' }]);
-    expect(resolve(withValue(draft, 'humidityPct', 70)).weather).toMatchObject({
-      temperatureC: 31,
-      pressureHpa: 1017.9,
-      pressureKind: 'seaLevel',
-      source: 'metar',
+    const newPressure = withPressureKind(typeIn({ pressureHpa: 830 }, airDraftFrom(STATION, null)), 'local');
+    expect(resolve(newPressure).weather).toMatchObject({
+      origins: { pressureHpa: 'typed' },
+      caveats: ['stale'],
     });
+    expect(resolve(typeIn({ temperatureC: 25 }, newPressure)).weather.caveats).toEqual([]);
   });
 });
 
-test('any form gives a weather that can be stored, or says why not', () => {
+test('any form gives a reading that can be stored, at the altitude of its track, or says why not', () => {
   const around = (min, max) =>
     fc.oneof({ weight: 8, arbitrary: fc.integer({ min, max }) }, fc.constantFrom(null, Number.NaN));
   const values = fc.record({
@@ -170,10 +226,20 @@ test('any form gives a weather that can be stored, or says why not', () => {
   const pressureKind = fc.constantFrom('local', 'seaLevel', null);
   fc.assert(
     fc.property(
-      fc.record({ mode: fc.constantFrom(...AIR_MODES), values, pressureKind, confirmed: fc.boolean() }),
-      (form) => {
-        const draft = { ...form, filled: null };
-        const { ok, weather, problems } = resolve(draft);
+      fc.record({
+        mode: fc.constantFrom(...AIR_MODES),
+        values,
+        pressureKind,
+        confirmed: fc.boolean(),
+        assumes: fc.boolean(),
+      }),
+      fc.constantFrom(null, track('Lonato', 120), track('Denver', 1600, 'local'), track('New', null)),
+      (form, place) => {
+        let draft = typeIn(form.values, withMode(blankAirDraft(form), form.mode));
+        if (form.pressureKind) draft = withPressureKind(draft, form.pressureKind);
+        if (form.confirmed) draft = withPressureConfirmed(draft, place);
+        const { ok, weather, problems } = resolve(draft, place);
+        if (place && weather?.kind === 'measured' && weather.altitudeM !== place.altitudeM) return false;
         const seaLevel = weather?.kind === 'measured' ? computeAir(weather).seaLevelPressureHpa : 1000;
         const sound = ok
           ? v.is(ReadingSchema, weather) && seaLevel >= 850 && seaLevel <= 1085

@@ -79,6 +79,12 @@ test.each(['1,600', '1.600'])('an altitude of %s is not guessed at', (text) => {
   });
 });
 
+test('a thousands mark is read as one where the language has another decimal mark', () => {
+  expect(readField('altitudeM', '5,280', 'imperial', null, '.').value).toBeCloseTo(1609.344);
+  expect(readField('densityAltitudeM', '1.600 m', 'metric', null, ',').value).toBe(1600);
+  expect(readField('altitudeM', '2.500', 'metric', null, '.').problem.code).toBe('ambiguous');
+});
+
 test.each([
   ['temperatureC', '  ', 'empty'],
   ['temperatureC', '-', 'notANumber'],

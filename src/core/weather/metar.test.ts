@@ -66,6 +66,16 @@ test.each([
   expect(metarTime(readMetar(text).issued, now)).toBe(expected);
 });
 
+test.each(['#.', '#...', '#!', '#;', '(#)', 'Here you go: #. See you at 9.', '`#`', '*#*', "'#'", '«#»'])(
+  'a report written as %s keeps its pressure',
+  (message) => {
+    expect(readMetar(message.replace('#', REPORT))).toMatchObject({
+      temperatureC: 29,
+      seaLevelPressureHpa: 1013,
+    });
+  },
+);
+
 test('no damaged report crashes the reader or gives an impossible value', () => {
   const edit = fc.tuple(
     fc.nat(80),

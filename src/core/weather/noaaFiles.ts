@@ -1,3 +1,3 @@
-export const NOAA_CACHE_URL = 'https://aviationweather.gov/data/cache/';
-
-export const NOAA_REPORTS_URL = `${NOAA_CACHE_URL}metars.cache.csv.gz`;
+export const NOAA_CACHE = 'https://aviationweather.gov/data/cache/';
+export const REPORTS_FILE = 'metars.cache.csv.gz';
+export const STATIONS_FILE = 'stations.cache.json.gz';

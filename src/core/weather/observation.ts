@@ -72,3 +72,12 @@ export function newestPerStation(observations: readonly Observation[]): Observat
   }
   return [...newest.values()];
 }
+
+/** Names the stations that are known only by their code. */
+export function withNames(observations: readonly Observation[], names: readonly [string, string][]) {
+  const nameOf = new Map(names);
+  return observations.map((record) => {
+    const siteName = record.siteName === record.id && nameOf.get(record.id);
+    return siteName ? { ...record, siteName } : record;
+  });
+}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { NOAA_REPORTS_URL } from '../../core/weather/noaaFiles';
+import { NOAA_CACHE, REPORTS_FILE, STATIONS_FILE } from '../../core/weather/noaaFiles';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { ImportObservations } from '../../widgets/air/ImportObservations';
 
 /** The two steps to fresh reports. The user's browser does the download, since the app never goes online. */
-export function RealReports({ onImported }: { onImported: () => void }) {
+export function RealReports({ unnamed, onImported }: { unnamed: boolean; onImported: () => void }) {
   const { t } = useTranslation();
   return (
     <Panel label={t('air.real.title')} testID="real-reports">
@@ -16,7 +16,7 @@ export function RealReports({ onImported }: { onImported: () => void }) {
         compact
         icon="download"
         label={t('air.real.download')}
-        onPress={() => Linking.openURL(NOAA_REPORTS_URL)}
+        onPress={() => Linking.openURL(NOAA_CACHE + REPORTS_FILE)}
         testID="download-observations"
       />
       <ImportObservations
@@ -24,6 +24,15 @@ export function RealReports({ onImported }: { onImported: () => void }) {
         onImported={onImported}
         testID="sheet-import-observations"
       />
+      {unnamed && (
+        <Button
+          compact
+          kind="quiet"
+          label={t('air.real.names')}
+          onPress={() => Linking.openURL(NOAA_CACHE + STATIONS_FILE)}
+          testID="download-station-names"
+        />
+      )}
     </Panel>
   );
 }

@@ -2,13 +2,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { HttpResponse, http } from 'msw';
 import { setupServer } from 'msw/node';
+import { Linking } from 'react-native';
 import * as v from 'valibot';
 import { BundledStationSource } from '../../catalog/stations/BundledStationSource';
 import type { StationSource } from '../../core/ports/stations';
 import { ObservationSchema } from '../../core/weather/observation';
 import { startI18n } from '../../i18n/language';
 import { services } from '../../state/services';
-import { watchStationAir } from '../../state/stations/stationAir';
+import { askForStationAir, watchStationAir } from '../../state/stations/stationAir';
 import { startDevice } from '../../state/testing/device';
 import { WeatherScreen } from './WeatherScreen';
 
@@ -43,8 +44,9 @@ async function openSheet(stations: StationSource, fix = HERE, openSettings = nul
   Object.assign(services(), {
     stations,
     location: { current: async () => fix, openSettings },
-    navigator: { back: jest.fn() },
+    navigator: { back: jest.fn(), open: jest.fn() },
   });
+  askForStationAir({ formId: 'form', name: null, altitudeM: null, fixed: false, canLeave: true });
   render(<WeatherScreen />);
 }
 
@@ -71,7 +73,17 @@ test('an HTTP source works through the same screen', async () => {
 
   expect(screen.getByTestId('station-name')).toHaveTextContent('Asked for ?lat=52&lon=-1.2');
   expect(accepted.mock.calls).toMatchObject([
-    [{ temperatureC: 16.4, pressureHpa: 1012.6, pressureKind: 'seaLevel', altitudeM: 140, caveats: [] }],
+    [
+      {
+        weather: {
+          temperatureC: 16.4,
+          pressureHpa: 1012.6,
+          pressureKind: 'seaLevel',
+          altitudeM: 140,
+          caveats: [],
+        },
+      },
+    ],
   ]);
   expect(services().navigator.back).toHaveBeenCalledTimes(1);
 });
@@ -91,6 +103,21 @@ test.each([
   await screen.findByText('Weather data unavailable', {}, PATIENT);
   fireEvent.press(screen.getByTestId('type-instead'));
   expect(services().navigator.back).toHaveBeenCalledTimes(1);
+});
+
+test("far from the sample, no station is offered, and a tap hands NOAA's file to the browser", async () => {
+  Linking.openURL = jest.fn(async () => {});
+  await openSheet(new BundledStationSource(async () => []), {
+    ok: true,
+    position: { lat: 60, lon: 20, altitudeM: null },
+  });
+  await screen.findByText('No nearby station', {}, PATIENT);
+  expect(screen.queryByTestId('use-station-anyway')).toBeNull();
+  expect(Linking.openURL).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByTestId('download-observations'));
+  expect(Linking.openURL.mock.calls).toEqual([
+    ['https://aviationweather.gov/data/cache/metars.cache.csv.gz'],
+  ]);
 });
 
 test('with location denied, a phone offers its settings', async () => {

@@ -137,7 +137,8 @@ function Sheet({ place }: { place: FormPlace }) {
 
   const { air, ready, head, body } = report();
   const located = search.state !== 'denied' && search.state !== 'unavailable';
-  const real = located && <RealReports key="real" onImported={searchAgain} />;
+  const unnamed = search.state === 'found' && search.best.siteName === search.best.id;
+  const real = located && <RealReports key="real" unnamed={unnamed} onImported={searchAgain} />;
   return (
     <SheetPage
       title={t('air.nearestStation')}

@@ -46,6 +46,23 @@ test('a bad file or a failed write keeps what was imported before', async () => 
   expect(await temperatures()).toEqual([['XAAA', 20]]);
 });
 
+test("NOAA's list of stations names the reports imported before and after it", async () => {
+  const device = await startDevice();
+  await importFile(device, noaaCsv([{}, { id: 'XCCC' }]));
+  const list = [
+    { id: 'XAAA', site: 'Alder Field' },
+    { id: 'XBBB', site: 'Birch Field' },
+    { id: 'XCCC', site: null },
+  ];
+  expect(await importFile(device, JSON.stringify(list))).toEqual({ ok: true, named: 2 });
+  await importFile(device, noaaCsv([{ id: 'XBBB' }]));
+  expect((await importedObservations()).map(({ siteName }) => siteName)).toEqual([
+    'Alder Field',
+    'XCCC',
+    'Birch Field',
+  ]);
+});
+
 test('a file over the limit is refused unread', async () => {
   await startDevice();
   const bytes = jest.fn();

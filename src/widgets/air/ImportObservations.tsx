@@ -35,10 +35,14 @@ export function ImportObservations({ label, onImported, testID }: Props) {
       {outcome?.ok && (
         <Banner
           tone="right"
-          text={t('air.import.done', {
-            kept: format.number(outcome.kept),
-            dropped: format.number(outcome.dropped),
-          })}
+          text={
+            'named' in outcome
+              ? t('air.import.named', { named: format.number(outcome.named) })
+              : t('air.import.done', {
+                  kept: format.number(outcome.kept),
+                  dropped: format.number(outcome.dropped),
+                })
+          }
           testID="observations-imported"
         />
       )}

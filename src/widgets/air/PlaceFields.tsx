@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type AirDraft, altitudeOf, isDensityField } from '../../core/airDraft/draft';
 import { withAltitude } from '../../core/airDraft/edit';
 import type { Track } from '../../core/records/track';
+import { inRange } from '../../core/units/quantities';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
@@ -13,7 +14,7 @@ import type { AirProps } from './airInput';
 
 type Props = AirProps & { onPlace?: (track: Track | null, draft: AirDraft) => void; showMissing?: boolean };
 
-/** Where the air is. An altitude is typed only where the place has none of its own. */
+/** Where the air is. A track's altitude cannot be changed here: new air at any other leaves the track. */
 export function PlaceFields({ draft, place, onChange, onPlace, showMissing }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -29,14 +30,19 @@ export function PlaceFields({ draft, place, onChange, onPlace, showMissing }: Pr
     onPlace?.(track, draft);
   }
 
+  function typeAltitude(value: number | null) {
+    if (own === null || draft.recorded) onChange(withAltitude(draft, place, value));
+    else if (value !== own) onPlace?.(null, withAltitude(draft, null, value));
+  }
+
   return (
     <>
-      {matters && own === null && (
+      {matters && (own === null || onPlace) && (
         <QuantityField
           field="altitudeM"
-          label={place?.name ? t('air.place.altitudeOf', { name: place.name }) : undefined}
+          label={place?.id && own === null ? t('air.place.altitudeOf', { name: words }) : undefined}
           value={altitudeM}
-          onChange={(value) => onChange(withAltitude(draft, place, value))}
+          onChange={typeAltitude}
           start={0}
           required={showMissing}
           error={
@@ -61,20 +67,24 @@ export function PlaceFields({ draft, place, onChange, onPlace, showMissing }: Pr
           </Text>
         )
       )}
-      {matters && own !== null && altitudeM !== null && height(altitudeM) !== height(own) && (
-        <Banner
-          tone="caution"
-          text={t('air.place.recorded', { recorded: height(altitudeM), place: words })}
-          testID="recorded-altitude"
-        >
-          <Button
-            compact
-            label={t('input.offerSame', { value: height(own) })}
-            onPress={() => onChange(withAltitude(draft, place, own))}
-            testID="use-track-altitude"
-          />
-        </Banner>
-      )}
+      {matters &&
+        own !== null &&
+        altitudeM !== null &&
+        inRange('altitudeM', altitudeM) &&
+        height(altitudeM) !== height(own) && (
+          <Banner
+            tone="caution"
+            text={t('air.place.recorded', { recorded: height(altitudeM), place: words })}
+            testID="recorded-altitude"
+          >
+            <Button
+              compact
+              label={t('input.offerSame', { value: height(own) })}
+              onPress={() => onChange(withAltitude(draft, place, own))}
+              testID="use-track-altitude"
+            />
+          </Banner>
+        )}
       {picking && (
         <TrackPicker
           trackId={place?.id ?? null}

@@ -5,7 +5,11 @@ export const weather: Topic = {
   sections: [
     {
       heading: 'Was du eingibst',
-      text: 'Temperatur, Luftfeuchte und Luftdruck, an der Strecke im Schatten gemessen, und die Höhe der Strecke. Eine Strecke merkt sich ihre Höhe, sodass dort beim nächsten Mal drei Zahlen genügen. Kalte oder trockene Luft und hoher Druck bedeuten dichtere Luft und verlangen eine größere Düse.',
+      text: 'Die Temperatur im Schatten und die Höhe genügen: Bei echten Meldungen treffen sie die Düse in 99 von 100 Fällen auf eine Nummer genau. Eine Strecke kennt ihre Höhe, dort reicht also eine Zahl. Kalte Luft ist dichter und verlangt eine größere Düse.',
+    },
+    {
+      heading: 'Feuchte und Druck',
+      text: 'Gib sie ein, wenn du sie hast. Bleiben sie leer, gelten die Werte der letzten heutigen Messung an diesem Ort, sonst eine Schätzung: 50% und {{pressureHpa 1013}} auf Meereshöhe. Geschätzte Luft bleibt überall markiert, und die Düse wird vorsichtiger gerundet. Tippe in einem Setup auf „Leere Felder schätzen“.',
     },
     {
       heading: 'Vom Messgerät in der Box',
@@ -13,7 +17,7 @@ export const weather: Topic = {
     },
     {
       heading: 'Was die Werte bedeuten',
-      text: 'Die Luftdichte ist das Gewicht der feuchten Luft, und ihr folgt die Bedüsung. Die relative Luftdichte vergleicht sie mit 1,225 kg/m³. Die Dichtehöhe ist die Höhe, in der die Standardatmosphäre ebenso dicht ist, Feuchte eingerechnet. Die Trockenluftdichte lässt den Wasserdampf weg.',
+      text: 'Die Luftdichte ist das Gewicht der feuchten Luft, und ihr folgt die Bedüsung. Die relative Luftdichte vergleicht sie mit {{airDensity 1.225}}. Die Dichtehöhe ist die Höhe, in der die Standardatmosphäre ebenso dicht ist, Feuchte eingerechnet. Die Trockenluftdichte lässt den Wasserdampf weg.',
     },
     {
       heading: 'Eingabe',
@@ -27,15 +31,15 @@ export const pressureKinds: Topic = {
   sections: [
     {
       heading: 'Zwei Arten',
-      text: 'Den Druck vor Ort atmet der Motor: Ein Barometer oder Messgerät an der Strecke zeigt ihn, oft als Stationsdruck oder absoluten Druck. Wetterberichte, Handy-Apps und Flughafenmeldungen nennen den Druck auf Meereshöhe (QNH), der in jeder Höhe nahe 1013 hPa liegt.',
+      text: 'Den Druck vor Ort atmet der Motor: Ein Barometer oder Messgerät an der Strecke zeigt ihn, oft als Stationsdruck oder absoluten Druck. Wetterberichte, Handy-Apps und Flughafenmeldungen nennen den Druck auf Meereshöhe (QNH), der in jeder Höhe nahe {{pressureHpa 1013}} liegt.',
     },
     {
       heading: 'Warum das zählt',
-      text: 'Auf 1600 m sind 1011 hPa aus dem Wetterbericht etwa 833 hPa an der Strecke. Ein Wetterberichtswert, als Druck vor Ort eingegeben, läuft sehr fett. Ein Barometerwert, als Meereshöhe eingegeben, wird doppelt reduziert und läuft mager.',
+      text: 'Auf {{altitudeM 1600}} sind {{pressureHpa 1011}} aus dem Wetterbericht etwa {{pressureHpa 833}} an der Strecke. Ein Wetterberichtswert, als Druck vor Ort eingegeben, läuft sehr fett. Ein Barometerwert, als Meereshöhe eingegeben, wird doppelt reduziert und läuft mager.',
     },
     {
       heading: 'Was die App tut',
-      text: 'Über 50 m fragt sie, welche Art du eingegeben hast, und die Strecke merkt sich die Antwort. Sieht die Zahl nach der anderen Art aus, hält sie an und bietet die Korrektur an. Weiter unten unterscheiden sich beide kaum.',
+      text: 'Über {{altitudeM 50}} fragt sie, ob der Druck aus einer Wetter-App oder von einem Gerät vor Ort stammt, und die Strecke merkt sich die Antwort. Eine Heimwetterstation oder Uhr, die auch am Berg etwa {{pressureHpa 1013}} zeigt, zählt als App. Sieht die Zahl nach der anderen Art aus, fragt sie nach. Lass den Druck im Zweifel leer.',
     },
   ],
 };
@@ -49,15 +53,15 @@ export const stations: Topic = {
     },
     {
       heading: 'Aktuelle Meldungen holen',
-      text: 'Lade, solange du Empfang hast, im Browser aviationweather.gov/data/cache/metars.cache.csv.gz herunter. Die Datei ist klein und enthält die weltweiten Meldungen der letzten 90 Minuten vom Aviation Weather Center der NOAA. Tippe dann auf „Messwerte importieren“ und wähle sie. Von jeder Station bleibt die neueste Meldung.',
+      text: 'Öffne, solange du Empfang hast, „Nächste Station“ und folge den zwei Schritten: Dein Browser lädt metars.cache.csv.gz vom Aviation Weather Center der NOAA, und du wählst diese Datei. Sie enthält die weltweiten Meldungen der letzten 90 Minuten. Von jeder Station bleibt die neueste.',
     },
     {
       heading: 'Wann einer Station nicht zu trauen ist',
-      text: 'Eine Meldung, die älter als 3 Stunden oder über 50 km entfernt ist, kannst du bewusst verwenden, und das Setup bleibt markiert. Ein Thermometer an der Strecke schlägt jede Station.',
+      text: 'Eine Meldung, die älter als 3 Stunden oder über {{distanceKm 50}} entfernt ist, kannst du bewusst verwenden, und das Setup bleibt markiert. Ein Thermometer an der Strecke schlägt jede Station.',
     },
     {
       heading: 'Höhe',
-      text: 'Der Druck der Station wird auf die Höhe der Strecke umgerechnet. Die App bevorzugt die Höhe deines Handys, die um zig Meter danebenliegen kann. Korrigiere sie, wenn du es besser weißt: 100 m sind etwa 1% Luftdichte.',
+      text: 'Der Druck der Station wird auf die Höhe deiner Strecke umgerechnet. Ohne Strecke bietet die App die Höhe des Handys an, die du korrigieren kannst: {{altitudeM 100}} sind etwa 1% Luftdichte. Liegt die Station oder das Handy mehr als {{altitudeM 200}} über oder unter deinem Ort, fragt sie, wo du bist.',
     },
   ],
 };

@@ -5,7 +5,11 @@ export const weather: Topic = {
   sections: [
     {
       heading: 'What to enter',
-      text: 'Temperature, humidity and pressure, read at the track and in the shade, and the altitude of the track. A track remembers its altitude, so the next reading there is three numbers. Cold, dry or high-pressure air is denser and needs a bigger jet.',
+      text: 'The temperature, read in the shade, and the altitude are enough: on real reports they give the jet within one number 99 times in 100. A track knows its altitude, so there it is one number. Cold air is denser and needs a bigger jet.',
+    },
+    {
+      heading: 'Humidity and pressure',
+      text: 'Type them if you have them. Left blank, they are kept from today’s last reading at this place, or else assumed: 50%, and {{pressureHpa 1013}} at sea level. Assumed air is marked wherever it goes, and the jet is rounded more cautiously. In a setup, tap “Assume what I left blank”.',
     },
     {
       heading: 'From a pit meter',
@@ -13,7 +17,7 @@ export const weather: Topic = {
     },
     {
       heading: 'What the figures mean',
-      text: 'Air density is the weight of the moist air, and is what the jetting follows. Relative air density compares it with 1.225 kg/m³. Density altitude is the height at which the standard atmosphere is as dense, humidity included. Dry-air density leaves the water vapour out.',
+      text: 'Air density is the weight of the moist air, and is what the jetting follows. Relative air density compares it with {{airDensity 1.225}}. Density altitude is the height at which the standard atmosphere is as dense, humidity included. Dry-air density leaves the water vapour out.',
     },
     {
       heading: 'Typing',
@@ -27,15 +31,15 @@ export const pressureKinds: Topic = {
   sections: [
     {
       heading: 'Two kinds',
-      text: 'Local pressure is what the engine breathes: a barometer or pit meter at the track shows it, often as “station” or “absolute” pressure. Forecasts, phone apps and airport reports give sea-level pressure (QNH), which is near 1013 hPa at any height.',
+      text: 'Local pressure is what the engine breathes: a barometer or pit meter at the track shows it, often as “station” or “absolute” pressure. Forecasts, phone apps and airport reports give sea-level pressure (QNH), which is near {{pressureHpa 1013}} at any height.',
     },
     {
       heading: 'Why it matters',
-      text: 'At 1,600 m a forecast of 1011 hPa is about 833 hPa at the track. A forecast entered as local runs very rich. A barometer reading entered as sea level is reduced twice, and runs lean.',
+      text: 'At {{altitudeM 1600}} a forecast of {{pressureHpa 1011}} is about {{pressureHpa 833}} at the track. A forecast entered as local runs very rich. A barometer reading entered as sea level is reduced twice, and runs lean.',
     },
     {
       heading: 'What the app does',
-      text: 'Above 50 m it asks which kind you typed, and the track remembers your answer. If the number looks like the other kind, it stops and offers the correction. Lower down the two hardly differ.',
+      text: 'Above {{altitudeM 50}} it asks whether the pressure is from a weather app or from a meter here, and the track remembers your answer. A home weather station or a watch that shows about {{pressureHpa 1013}} on a hill counts as an app. If the number looks like the other kind, you are asked again. If in doubt, leave the pressure blank.',
     },
   ],
 };
@@ -49,15 +53,15 @@ export const stations: Topic = {
     },
     {
       heading: 'Getting current reports',
-      text: 'While you have signal, download aviationweather.gov/data/cache/metars.cache.csv.gz in your browser. It is small, and holds the last 90 minutes of reports worldwide, from NOAA’s Aviation Weather Center. Then tap “Import observations” and choose it. The newest report of each station is kept.',
+      text: 'While you have signal, open “Nearest station” and follow its two steps: your browser downloads metars.cache.csv.gz from NOAA’s Aviation Weather Center, and you pick that file. It holds the last 90 minutes of reports worldwide. The newest report of each station is kept.',
     },
     {
       heading: 'When not to trust a station',
-      text: 'A report older than 3 hours or from more than 50 km away can be used on purpose, and the setup stays marked. A thermometer at the track beats any station.',
+      text: 'A report older than 3 hours or from more than {{distanceKm 50}} away can be used on purpose, and the setup stays marked. A thermometer at the track beats any station.',
     },
     {
       heading: 'Altitude',
-      text: 'The station’s pressure is carried to the altitude of the track. The app prefers your phone’s altitude, which can be tens of metres out. Correct it if you know better: 100 m is about 1% of air density.',
+      text: 'The station’s pressure is carried to your track’s altitude. With no track, the app offers the phone’s, which you can correct: {{altitudeM 100}} is about 1% of air density. If the station or the phone is over {{altitudeM 200}} above or below your place, you are asked where you are.',
     },
   ],
 };

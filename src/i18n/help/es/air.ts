@@ -5,7 +5,11 @@ export const weather: Topic = {
   sections: [
     {
       heading: 'Qué introducir',
-      text: 'Temperatura, humedad y presión, medidas en el circuito y a la sombra, y la altitud del circuito. Cada circuito recuerda su altitud, así que la siguiente lectura son tres números. El aire frío, seco o con presión alta es más denso y pide un chiclé mayor.',
+      text: 'Bastan la temperatura, medida a la sombra, y la altitud: con partes reales dan el chiclé con un número de margen 99 veces de cada 100. Un circuito conoce su altitud, así que allí es un solo número. El aire frío es más denso y pide un chiclé mayor.',
+    },
+    {
+      heading: 'Humedad y presión',
+      text: 'Escríbelas si las tienes. En blanco, se toman de la última lectura de hoy en este lugar o se suponen: 50% y {{pressureHpa 1013}} a nivel del mar. El aire supuesto queda marcado en todas partes y el chiclé se redondea con más cautela. En un reglaje, toca «Suponer lo que dejé en blanco».',
     },
     {
       heading: 'Con un medidor de box',
@@ -13,7 +17,7 @@ export const weather: Topic = {
     },
     {
       heading: 'Qué significan las cifras',
-      text: 'La densidad del aire es el peso del aire húmedo, y es lo que sigue la carburación. La densidad relativa la compara con 1,225 kg/m³. La altitud de densidad es la altura a la que la atmósfera estándar es igual de densa, con la humedad incluida. La densidad del aire seco excluye el vapor de agua.',
+      text: 'La densidad del aire es el peso del aire húmedo, y es lo que sigue la carburación. La densidad relativa la compara con {{airDensity 1.225}}. La altitud de densidad es la altura a la que la atmósfera estándar es igual de densa, con la humedad incluida. La densidad del aire seco excluye el vapor de agua.',
     },
     {
       heading: 'Al escribir',
@@ -27,15 +31,15 @@ export const pressureKinds: Topic = {
   sections: [
     {
       heading: 'Dos tipos',
-      text: 'La presión local es la que respira el motor: la marca un barómetro en el circuito, a menudo como presión «de estación» o «absoluta». Las previsiones, las apps y los aeropuertos dan la presión a nivel del mar (QNH), cercana a 1013 hPa a cualquier altura.',
+      text: 'La presión local es la que respira el motor: la marca un barómetro en el circuito, a menudo como presión «de estación» o «absoluta». Las previsiones, las apps y los aeropuertos dan la presión a nivel del mar (QNH), cercana a {{pressureHpa 1013}} a cualquier altura.',
     },
     {
       heading: 'Por qué importa',
-      text: 'A 1600 m, una previsión de 1011 hPa son unos 833 hPa en el circuito. Una previsión introducida como local va muy rica. Una lectura de barómetro introducida como nivel del mar se reduce dos veces y va pobre.',
+      text: 'A {{altitudeM 1600}}, una previsión de {{pressureHpa 1011}} son unos {{pressureHpa 833}} en el circuito. Una previsión introducida como local va muy rica. Una lectura de barómetro introducida como nivel del mar se reduce dos veces y va pobre.',
     },
     {
       heading: 'Qué hace la app',
-      text: 'Por encima de 50 m pregunta qué tipo has escrito, y el circuito recuerda la respuesta. Si el número parece del otro tipo, se detiene y ofrece la corrección. Más abajo apenas difieren.',
+      text: 'Por encima de {{altitudeM 50}} pregunta si la presión es de una app del tiempo o de un medidor aquí, y el circuito recuerda la respuesta. Una estación casera o un reloj que marca unos {{pressureHpa 1013}} en altura cuenta como app. Si el número parece del otro tipo, vuelve a preguntar. Si dudas, deja la presión en blanco.',
     },
   ],
 };
@@ -49,15 +53,15 @@ export const stations: Topic = {
     },
     {
       heading: 'Conseguir partes actuales',
-      text: 'Con cobertura, descarga aviationweather.gov/data/cache/metars.cache.csv.gz en tu navegador. Es pequeño y contiene los últimos 90 minutos de partes de todo el mundo, del Aviation Weather Center de la NOAA. Luego toca «Importar observaciones» y elígelo. Se conserva el parte más reciente de cada estación.',
+      text: 'Con cobertura, abre «Estación cercana» y sigue sus dos pasos: tu navegador descarga metars.cache.csv.gz del Aviation Weather Center de la NOAA y tú eliges ese archivo. Contiene los últimos 90 minutos de partes de todo el mundo. Se conserva el más reciente de cada estación.',
     },
     {
       heading: 'Cuándo no fiarse',
-      text: 'Un parte de hace más de 3 horas o a más de 50 km se puede usar a propósito, y el reglaje queda marcado. Un termómetro en el circuito es mejor que cualquier estación.',
+      text: 'Un parte de hace más de 3 horas o a más de {{distanceKm 50}} se puede usar a propósito, y el reglaje queda marcado. Un termómetro en el circuito es mejor que cualquier estación.',
     },
     {
       heading: 'Altitud',
-      text: 'La presión de la estación se lleva a la altitud del circuito. La app prefiere la altitud del móvil, que puede fallar decenas de metros. Corrígela si la conoces: 100 m son cerca de un 1% de densidad.',
+      text: 'La presión de la estación se lleva a la altitud de tu circuito. Sin circuito, la app ofrece la del móvil, que puedes corregir: {{altitudeM 100}} son cerca de un 1% de densidad. Si la estación o el móvil están a más de {{altitudeM 200}} por encima o por debajo de tu lugar, pregunta dónde estás.',
     },
   ],
 };

@@ -5,7 +5,11 @@ export const weather: Topic = {
   sections: [
     {
       heading: 'Que saisir',
-      text: 'La température, l’humidité et la pression, relevées sur le circuit et à l’ombre, et l’altitude du circuit. Un circuit retient son altitude : la fois suivante, trois nombres suffisent. Un air froid, sec ou à haute pression est plus dense et demande un gicleur plus gros.',
+      text: 'La température, relevée à l’ombre, et l’altitude suffisent : sur de vrais relevés, elles donnent le gicleur à un numéro près 99 fois sur 100. Un circuit connaît son altitude : un seul nombre y suffit. L’air froid est plus dense et demande un gicleur plus gros.',
+    },
+    {
+      heading: 'Humidité et pression',
+      text: 'Saisissez-les si vous les avez. Laissées vides, elles sont reprises du dernier relevé du jour à cet endroit, ou estimées : 50 % et {{pressureHpa 1013}} au niveau de la mer. L’air estimé reste marqué partout, et le gicleur est arrondi plus prudemment. Dans un réglage, touchez « Estimer ce qui est resté vide ».',
     },
     {
       heading: 'Avec un appareil de stand',
@@ -13,7 +17,7 @@ export const weather: Topic = {
     },
     {
       heading: 'Ce que disent les valeurs',
-      text: 'La densité de l’air est le poids de l’air humide, et c’est elle que suit la carburation. La densité relative la compare à 1,225 kg/m³. L’altitude-densité est la hauteur où l’atmosphère standard est aussi dense, humidité comprise. La densité de l’air sec exclut la vapeur d’eau.',
+      text: 'La densité de l’air est le poids de l’air humide, et c’est elle que suit la carburation. La densité relative la compare à {{airDensity 1.225}}. L’altitude-densité est la hauteur où l’atmosphère standard est aussi dense, humidité comprise. La densité de l’air sec exclut la vapeur d’eau.',
     },
     {
       heading: 'La saisie',
@@ -27,15 +31,15 @@ export const pressureKinds: Topic = {
   sections: [
     {
       heading: 'Deux types',
-      text: 'La pression locale est celle que respire le moteur : un baromètre ou un appareil de stand l’affiche, souvent comme pression station ou absolue. La météo, les applis et les relevés d’aéroport donnent la pression au niveau de la mer (QNH), proche de 1013 hPa à toute altitude.',
+      text: 'La pression locale est celle que respire le moteur : un baromètre ou un appareil de stand l’affiche, souvent comme pression station ou absolue. La météo, les applis et les relevés d’aéroport donnent la pression au niveau de la mer (QNH), proche de {{pressureHpa 1013}} à toute altitude.',
     },
     {
       heading: 'Pourquoi c’est important',
-      text: 'À 1600 m, une prévision de 1011 hPa fait environ 833 hPa sur le circuit. Une prévision saisie comme locale donne un réglage très riche. Une lecture de baromètre saisie au niveau de la mer est réduite deux fois, et donne un réglage pauvre.',
+      text: 'À {{altitudeM 1600}}, une prévision de {{pressureHpa 1011}} fait environ {{pressureHpa 833}} sur le circuit. Une prévision saisie comme locale donne un réglage très riche. Une lecture de baromètre saisie au niveau de la mer est réduite deux fois, et donne un réglage pauvre.',
     },
     {
       heading: 'Ce que fait l’appli',
-      text: 'Au-dessus de 50 m, elle demande quel type vous avez saisi, et le circuit retient la réponse. Si le nombre ressemble à l’autre type, elle s’arrête et propose la correction. Plus bas, les deux diffèrent à peine.',
+      text: 'Au-dessus de {{altitudeM 50}}, elle demande si la pression vient d’une appli météo ou d’un appareil ici, et le circuit retient la réponse. Une station domestique ou une montre qui affiche environ {{pressureHpa 1013}} en altitude compte comme une appli. Si le nombre ressemble à l’autre type, elle redemande. Dans le doute, laissez la pression vide.',
     },
   ],
 };
@@ -49,15 +53,15 @@ export const stations: Topic = {
     },
     {
       heading: 'Obtenir des relevés récents',
-      text: 'Tant que vous avez du réseau, téléchargez aviationweather.gov/data/cache/metars.cache.csv.gz dans votre navigateur. Il est léger et contient les relevés mondiaux des 90 dernières minutes, de l’Aviation Weather Center de la NOAA. Touchez ensuite « Importer des relevés » et choisissez-le. Le relevé le plus récent de chaque station est gardé.',
+      text: 'Tant que vous avez du réseau, ouvrez « Station la plus proche » et suivez les deux étapes : votre navigateur télécharge metars.cache.csv.gz de l’Aviation Weather Center de la NOAA, puis vous choisissez ce fichier. Il contient les relevés mondiaux des 90 dernières minutes. Le plus récent de chaque station est gardé.',
     },
     {
       heading: 'Quand se méfier d’une station',
-      text: 'Un relevé de plus de 3 heures ou à plus de 50 km peut être utilisé volontairement, et le réglage reste marqué. Un thermomètre sur le circuit vaut mieux que toute station.',
+      text: 'Un relevé de plus de 3 heures ou à plus de {{distanceKm 50}} peut être utilisé volontairement, et le réglage reste marqué. Un thermomètre sur le circuit vaut mieux que toute station.',
     },
     {
       heading: 'Altitude',
-      text: 'La pression de la station est ramenée à l’altitude du circuit. L’appli préfère l’altitude du téléphone, qui peut se tromper de dizaines de mètres. Corrigez-la si vous la connaissez : 100 m font environ 1 % de densité de l’air.',
+      text: 'La pression de la station est ramenée à l’altitude de votre circuit. Sans circuit, l’appli propose celle du téléphone, que vous pouvez corriger : {{altitudeM 100}} font environ 1 % de densité. Si la station ou le téléphone est à plus de {{altitudeM 200}} au-dessus ou au-dessous de votre lieu, elle demande où vous êtes.',
     },
   ],
 };

@@ -5,7 +5,11 @@ export const weather: Topic = {
   sections: [
     {
       heading: 'Cosa inserire',
-      text: 'Temperatura, umidità e pressione, lette in pista e all’ombra, e l’altitudine della pista. Una pista ricorda la sua altitudine, quindi la volta dopo bastano tre numeri. L’aria fredda, secca o ad alta pressione è più densa e vuole un getto più grande.',
+      text: 'Bastano la temperatura, letta all’ombra, e l’altitudine: sui bollettini reali danno il getto entro un numero 99 volte su 100. Una pista conosce la sua altitudine, quindi lì basta un numero. L’aria fredda è più densa e vuole un getto più grande.',
+    },
+    {
+      heading: 'Umidità e pressione',
+      text: 'Inseriscile se le hai. Se restano vuote, vengono riprese dall’ultima lettura di oggi in questo luogo, oppure stimate: 50% e {{pressureHpa 1013}} al livello del mare. L’aria stimata resta segnalata ovunque e il getto viene arrotondato con più prudenza. In un setup, tocca «Stima ciò che ho lasciato vuoto».',
     },
     {
       heading: 'Da uno strumento ai box',
@@ -13,7 +17,7 @@ export const weather: Topic = {
     },
     {
       heading: 'Cosa significano i valori',
-      text: 'La densità dell’aria è il peso dell’aria umida, ed è ciò che la carburazione segue. La densità relativa la confronta con 1,225 kg/m³. L’altitudine di densità è la quota a cui l’atmosfera standard è altrettanto densa, umidità compresa. La densità dell’aria secca esclude il vapore acqueo.',
+      text: 'La densità dell’aria è il peso dell’aria umida, ed è ciò che la carburazione segue. La densità relativa la confronta con {{airDensity 1.225}}. L’altitudine di densità è la quota a cui l’atmosfera standard è altrettanto densa, umidità compresa. La densità dell’aria secca esclude il vapore acqueo.',
     },
     {
       heading: 'Digitare',
@@ -27,15 +31,15 @@ export const pressureKinds: Topic = {
   sections: [
     {
       heading: 'Due tipi',
-      text: 'La pressione locale è quella che respira il motore: la mostra un barometro o uno strumento in pista, spesso come pressione di stazione o assoluta. Previsioni, app e bollettini aeroportuali danno la pressione al livello del mare (QNH), vicina a 1013 hPa a qualsiasi quota.',
+      text: 'La pressione locale è quella che respira il motore: la mostra un barometro o uno strumento in pista, spesso come pressione di stazione o assoluta. Previsioni, app e bollettini aeroportuali danno la pressione al livello del mare (QNH), vicina a {{pressureHpa 1013}} a qualsiasi quota.',
     },
     {
       heading: 'Perché conta',
-      text: 'A 1600 m una previsione di 1011 hPa equivale a circa 833 hPa in pista. Una previsione inserita come locale dà una carburazione molto grassa. Una lettura del barometro inserita come livello del mare viene ridotta due volte, e la dà magra.',
+      text: 'A {{altitudeM 1600}} una previsione di {{pressureHpa 1011}} equivale a circa {{pressureHpa 833}} in pista. Una previsione inserita come locale dà una carburazione molto grassa. Una lettura del barometro inserita come livello del mare viene ridotta due volte, e la dà magra.',
     },
     {
       heading: 'Cosa fa l’app',
-      text: 'Sopra i 50 m chiede quale tipo hai inserito, e la pista ricorda la risposta. Se il numero sembra dell’altro tipo, si ferma e propone la correzione. Più in basso i due quasi coincidono.',
+      text: 'Sopra {{altitudeM 50}} chiede se la pressione è di un’app meteo o di un barometro qui, e la pista ricorda la risposta. Una stazione domestica o un orologio che in quota segna circa {{pressureHpa 1013}} vale come un’app. Se il numero sembra dell’altro tipo, lo chiede di nuovo. Nel dubbio, lascia vuota la pressione.',
     },
   ],
 };
@@ -49,15 +53,15 @@ export const stations: Topic = {
     },
     {
       heading: 'Avere bollettini attuali',
-      text: 'Finché hai campo, scarica aviationweather.gov/data/cache/metars.cache.csv.gz con il browser. È piccolo e contiene i bollettini mondiali degli ultimi 90 minuti, dall’Aviation Weather Center della NOAA. Poi tocca «Importa osservazioni» e sceglilo. Di ogni stazione resta il bollettino più recente.',
+      text: 'Finché hai campo, apri «Stazione più vicina» e segui i due passi: il browser scarica metars.cache.csv.gz dall’Aviation Weather Center della NOAA e tu scegli quel file. Contiene i bollettini mondiali degli ultimi 90 minuti. Di ogni stazione resta il più recente.',
     },
     {
       heading: 'Quando non fidarsi di una stazione',
-      text: 'Un bollettino più vecchio di 3 ore o a più di 50 km si può usare di proposito, e il setup resta segnalato. Un termometro in pista batte qualsiasi stazione.',
+      text: 'Un bollettino più vecchio di 3 ore o a più di {{distanceKm 50}} si può usare di proposito, e il setup resta segnalato. Un termometro in pista batte qualsiasi stazione.',
     },
     {
       heading: 'Altitudine',
-      text: 'La pressione della stazione viene riportata all’altitudine della pista. L’app preferisce l’altitudine del telefono, che può sbagliare di decine di metri. Correggila se la conosci meglio: 100 m sono circa l’1% di densità dell’aria.',
+      text: 'La pressione della stazione viene riportata all’altitudine della tua pista. Senza pista, l’app propone quella del telefono, che puoi correggere: {{altitudeM 100}} sono circa l’1% di densità. Se la stazione o il telefono sono oltre {{altitudeM 200}} sopra o sotto il tuo luogo, chiede dove sei.',
     },
   ],
 };

@@ -5,7 +5,11 @@ export const weather: Topic = {
   sections: [
     {
       heading: 'O que informar',
-      text: 'Temperatura, umidade e pressão, medidas na pista e à sombra, e a altitude da pista. Uma pista memoriza a sua altitude, por isso da próxima vez bastam três números. Ar frio, seco ou com pressão alta é mais denso e pede um giclê maior.',
+      text: 'Bastam a temperatura, medida à sombra, e a altitude: com boletins reais, dão o giclê com um número de margem 99 vezes em 100. Uma pista conhece a sua altitude, por isso lá basta um número. O ar frio é mais denso e pede um giclê maior.',
+    },
+    {
+      heading: 'Umidade e pressão',
+      text: 'Digite-as se as tiver. Em branco, são mantidas da última leitura de hoje neste local, ou supostas: 50% e {{pressureHpa 1013}} ao nível do mar. O ar suposto fica marcado em toda parte, e o giclê é arredondado com mais cautela. Num acerto, toque em “Supor o que deixei em branco”.',
     },
     {
       heading: 'Com um medidor de box',
@@ -13,7 +17,7 @@ export const weather: Topic = {
     },
     {
       heading: 'O que os valores significam',
-      text: 'A densidade do ar é o peso do ar úmido, e é ela que a carburação segue. A densidade relativa compara-a com 1,225 kg/m³. A altitude-densidade é a altura em que a atmosfera padrão tem a mesma densidade, incluindo a umidade. A densidade do ar seco exclui o vapor de água.',
+      text: 'A densidade do ar é o peso do ar úmido, e é ela que a carburação segue. A densidade relativa compara-a com {{airDensity 1.225}}. A altitude-densidade é a altura em que a atmosfera padrão tem a mesma densidade, incluindo a umidade. A densidade do ar seco exclui o vapor de água.',
     },
     {
       heading: 'Digitar',
@@ -27,15 +31,15 @@ export const pressureKinds: Topic = {
   sections: [
     {
       heading: 'Dois tipos',
-      text: 'A pressão local é a que o motor respira: um barômetro ou medidor na pista mostra-a, muitas vezes como pressão de estação ou absoluta. Previsões, apps e boletins de aeroporto dão a pressão ao nível do mar (QNH), que fica perto de 1013 hPa a qualquer altitude.',
+      text: 'A pressão local é a que o motor respira: um barômetro ou medidor na pista mostra-a, muitas vezes como pressão de estação ou absoluta. Previsões, apps e boletins de aeroporto dão a pressão ao nível do mar (QNH), que fica perto de {{pressureHpa 1013}} a qualquer altitude.',
     },
     {
       heading: 'Por que importa',
-      text: 'A 1600 m, uma previsão de 1011 hPa são cerca de 833 hPa na pista. Uma previsão informada como local dá uma mistura muito rica. Uma leitura de barômetro informada como nível do mar é reduzida duas vezes, e dá uma mistura pobre.',
+      text: 'A {{altitudeM 1600}}, uma previsão de {{pressureHpa 1011}} são cerca de {{pressureHpa 833}} na pista. Uma previsão informada como local dá uma mistura muito rica. Uma leitura de barômetro informada como nível do mar é reduzida duas vezes, e dá uma mistura pobre.',
     },
     {
       heading: 'O que o app faz',
-      text: 'Acima de 50 m pergunta que tipo foi digitado, e a pista memoriza a resposta. Se o número parecer do outro tipo, para e propõe a correção. Mais abaixo, os dois quase não diferem.',
+      text: 'Acima de {{altitudeM 50}} pergunta se a pressão é de um app de clima ou de um medidor aqui, e a pista memoriza a resposta. Uma estação caseira ou um relógio que mostra cerca de {{pressureHpa 1013}} na serra conta como app. Se o número parecer do outro tipo, pergunta de novo. Na dúvida, deixe a pressão em branco.',
     },
   ],
 };
@@ -49,15 +53,15 @@ export const stations: Topic = {
     },
     {
       heading: 'Obter boletins atuais',
-      text: 'Enquanto tiver sinal, baixe aviationweather.gov/data/cache/metars.cache.csv.gz no navegador. É pequeno e contém os boletins mundiais dos últimos 90 minutos, do Aviation Weather Center da NOAA. Depois toque em “Importar observações” e escolha-o. Fica o boletim mais recente de cada estação.',
+      text: 'Enquanto tiver sinal, abra “Estação mais próxima” e siga os dois passos: o navegador baixa metars.cache.csv.gz do Aviation Weather Center da NOAA, e você escolhe esse arquivo. Ele contém os boletins mundiais dos últimos 90 minutos. Fica o mais recente de cada estação.',
     },
     {
       heading: 'Quando não confiar numa estação',
-      text: 'Um boletim com mais de 3 horas ou a mais de 50 km pode ser usado de propósito, e o acerto fica marcado. Um termômetro na pista vale mais do que qualquer estação.',
+      text: 'Um boletim com mais de 3 horas ou a mais de {{distanceKm 50}} pode ser usado de propósito, e o acerto fica marcado. Um termômetro na pista vale mais do que qualquer estação.',
     },
     {
       heading: 'Altitude',
-      text: 'A pressão da estação é convertida para a altitude da pista. O app prefere a altitude do telefone, que pode errar por dezenas de metros. Corrija-a se souber o valor: 100 m são cerca de 1% de densidade do ar.',
+      text: 'A pressão da estação é convertida para a altitude da sua pista. Sem pista, o app oferece a do telefone, que você pode corrigir: {{altitudeM 100}} são cerca de 1% de densidade. Se a estação ou o telefone estiver mais de {{altitudeM 200}} acima ou abaixo do seu local, pergunta onde você está.',
     },
   ],
 };

@@ -64,6 +64,7 @@ export const air = {
         'Keine Meldung in der Datei hat brauchbare Werte für Position, Höhe, Zeit, Temperatur, Feuchte und Druck.',
       unreadable: 'Die Datei ließ sich nicht öffnen. Speichere sie auf diesem Gerät und versuche es erneut.',
     },
+    named: 'Importierte Stationsnamen: {{named}}.',
   },
   values: {
     localPressure: 'Druck vor Ort',
@@ -218,5 +219,6 @@ export const air = {
     text: 'Die NOAA sammelt die letzte Meldung von über 4000 Flughäfen in einer kleinen Datei.',
     download: '1. Im Browser herunterladen',
     pick: '2. Geladene Datei wählen',
+    names: 'Für Namen auch diese Datei laden und wählen',
   },
 };

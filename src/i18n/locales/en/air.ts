@@ -64,6 +64,7 @@ export const air = {
         'No report in the file has a usable position, elevation, time, temperature, humidity and pressure.',
       unreadable: 'The file could not be opened. Save it on this device and try again.',
     },
+    named: 'Station names imported: {{named}}.',
   },
   values: {
     localPressure: 'Local pressure',
@@ -218,5 +219,6 @@ export const air = {
     text: 'NOAA keeps the latest report of over 4000 airports in one small file.',
     download: '1. Download it in your browser',
     pick: '2. Pick the downloaded file',
+    names: 'For names, download and pick this file too',
   },
 } as const;

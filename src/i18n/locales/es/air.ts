@@ -64,6 +64,7 @@ export const air = {
         'Ningún parte del archivo tiene posición, altitud, hora, temperatura, humedad y presión válidas.',
       unreadable: 'No se pudo abrir el archivo. Guárdalo en este dispositivo y reinténtalo.',
     },
+    named: 'Nombres de estaciones importados: {{named}}.',
   },
   values: {
     localPressure: 'Presión local',
@@ -217,5 +218,6 @@ export const air = {
     text: 'La NOAA reúne el último informe de más de 4000 aeropuertos en un archivo pequeño.',
     download: '1. Descárgalo en tu navegador',
     pick: '2. Elige el archivo descargado',
+    names: 'Para ver nombres, descarga y elige también este archivo',
   },
 };

@@ -66,6 +66,7 @@ export const air = {
         'Aucun relevé du fichier n’a de position, d’altitude, d’heure, de température, d’humidité et de pression utilisables.',
       unreadable: 'Impossible d’ouvrir le fichier. Enregistrez-le sur cet appareil et réessayez.',
     },
+    named: 'Noms de stations importés : {{named}}.',
   },
   values: {
     localPressure: 'Pression locale',
@@ -222,5 +223,6 @@ export const air = {
     text: 'La NOAA réunit le dernier relevé de plus de 4000 aéroports dans un petit fichier.',
     download: '1. Le télécharger dans le navigateur',
     pick: '2. Choisir le fichier téléchargé',
+    names: 'Pour les noms, télécharger et choisir aussi ce fichier',
   },
 };

@@ -64,6 +64,7 @@ export const air = {
         'Nessun bollettino del file ha posizione, quota, ora, temperatura, umidità e pressione utilizzabili.',
       unreadable: 'Impossibile aprire il file. Salvalo su questo dispositivo e riprova.',
     },
+    named: 'Nomi di stazioni importati: {{named}}.',
   },
   values: {
     localPressure: 'Pressione locale',
@@ -217,5 +218,6 @@ export const air = {
     text: 'La NOAA raccoglie l’ultimo bollettino di oltre 4000 aeroporti in un piccolo file.',
     download: '1. Scaricalo nel browser',
     pick: '2. Scegli il file scaricato',
+    names: 'Per i nomi, scarica e scegli anche questo file',
   },
 };

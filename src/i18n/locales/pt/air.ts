@@ -63,6 +63,7 @@ export const air = {
         'Nenhum boletim do arquivo tem posição, altitude, hora, temperatura, umidade e pressão utilizáveis.',
       unreadable: 'Não foi possível abrir o arquivo. Guarde-o neste dispositivo e tente de novo.',
     },
+    named: 'Nomes de estações importados: {{named}}.',
   },
   values: {
     localPressure: 'Pressão local',
@@ -216,5 +217,6 @@ export const air = {
     text: 'A NOAA reúne o último boletim de mais de 4000 aeroportos em um arquivo pequeno.',
     download: '1. Baixe no seu navegador',
     pick: '2. Escolha o arquivo baixado',
+    names: 'Para ver nomes, baixe e escolha também este arquivo',
   },
 };

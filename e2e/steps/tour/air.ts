@@ -1,0 +1,30 @@
+import { openWeatherStep, typeFields } from '../air';
+import type { Tour } from './tour';
+
+export const air: Tour = async (app, visit) => {
+  await openWeatherStep(app);
+  await app.tap('other-ways');
+  await visit('wizard-other-ways', 'paste-metar');
+  await app.tap('nearest-station');
+  await visit('weather-denied', 'station-denied');
+  await app.setLocation({ lat: 60, lon: 20, altitudeM: null });
+  await app.tap('retry-station');
+  await visit('weather-none', 'station-none');
+  await app.tap('type-instead');
+  await app.setLocation({ lat: 52.05, lon: -1.2, altitudeM: 120 });
+  await app.tap('nearest-station');
+  await visit('weather-station', 'station-name');
+  await app.tap('type-instead');
+  await app.tap('other-ways');
+  await typeFields(app, { temperatureC: '20', altitudeM: '450' });
+  await app.tap('assume-air');
+  await visit('wizard-weather-assumed', 'air-airDensity');
+  await app.tap('nearest-station');
+  await visit('weather-where', 'where-are-you');
+  await app.tap('type-instead');
+  await typeFields(app, { pressureHpa: '966.8' });
+  await app.tap('pressureKind-seaLevel');
+  await visit('wizard-pressure-doubt', 'pressure-doubt');
+  await typeFields(app, { temperatureC: '86', humidityPct: '50', pressureHpa: '1013', altitudeM: '1600' });
+  await visit('wizard-weather-errors', 'temperatureC-error');
+};
