@@ -24,7 +24,7 @@ export function Illustration() {
       <Stack style={{ paddingBottom: 56 }}>
         <Icon name="next" />
       </Stack>
-      {day(0, <Plate caption={t('board.fit')} value="127" />)}
+      {day(0, <Plate caption={t('today.fit')} value="127" />)}
     </Inline>
   );
 }

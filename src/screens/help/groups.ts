@@ -9,7 +9,7 @@ const LISTED: Record<Group, readonly HelpTopic[]> = {
   start: ['reference', 'graph', 'plug', 'presets', 'law'],
   setups: ['engine', 'carburetor', 'track', 'review', 'setup', 'adapt', 'compare'],
   air: ['weather', 'pressureKinds', 'stations', 'metar'],
-  raceDay: ['board', 'jetChart'],
+  raceDay: ['today', 'tracks', 'jetChart'],
   app: ['parts', 'preferences'],
 };
 

@@ -23,5 +23,7 @@ export { share } from './share';
 export { start } from './start';
 export { tabs } from './tabs';
 export { terms } from './terms';
+export { today } from './today';
+export { tracks } from './tracks';
 export { tune } from './tune';
 export { wizard } from './wizard';
