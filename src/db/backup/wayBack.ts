@@ -1,16 +1,22 @@
-import { isSameValue, KINDS, type Kind, keyOf, type Revision } from '../../core/facts/kinds';
+import * as v from 'valibot';
+import { fieldOf, isSameValue, KINDS, type Kind, keyOf, type Revision } from '../../core/facts/kinds';
 import { LINKS, targetsOf } from '../../core/facts/links';
+import { type Stamp, StampSchema, stampOfField } from '../../core/facts/stamps';
 import type { Sql } from '../../core/ports/sql';
 import { parseStored } from '../damage';
 import type { OnProgress } from '../edit/edit';
 import { batchesOf, findLinking, findStamped, missingIds } from '../records';
 import { readSetting, writeSetting, writeSettings } from '../settings';
-import { type Backup, BackupHeadSchema } from './format';
+import { BackupHeadSchema } from './format';
 
-/** Each record that a restore changed, as it was before; and the device's settings, if it replaced those too. */
-export type WayBack = { former: readonly Omit<Revision, 'after'>[]; settings: Backup['settings'] };
+/** The restore's stamp, and the device's settings if it replaced those too. */
+const HEAD = {
+  key: 'wayBack',
+  schema: v.object({ stamp: StampSchema, settings: BackupHeadSchema.entries.settings }),
+};
 
-const FORMER_SETTINGS = { key: 'formerSettings', schema: BackupHeadSchema.entries.settings };
+/** `former` is each record that the restore changed, as it was before. */
+export type WayBack = v.InferOutput<typeof HEAD.schema> & { former: readonly Omit<Revision, 'after'>[] };
 
 /** Keeps it in the database, so that it outlasts the notice and a restart. Null leaves none. */
 export async function keepWayBack(
@@ -25,30 +31,33 @@ export async function keepWayBack(
     await sql.run('INSERT INTO wayBack (rowid, data) VALUES (?, ?)', [place, JSON.stringify(former)]);
     await onProgress?.(place / batches.length);
   }
-  await writeSetting(sql, FORMER_SETTINGS, wayBack?.settings ?? null);
+  await writeSetting(sql, HEAD, wayBack);
   await writeSettings(sql, { restoredAt: wayBack?.at ?? null });
 }
 
-export async function readWayBack(sql: Sql): Promise<WayBack> {
+export async function readWayBack(sql: Sql): Promise<WayBack | null> {
+  const head = await readSetting(sql, HEAD);
   const batches: WayBack['former'][] = [];
   for (;;) {
     const [row] = await sql.run<{ data: string }>('SELECT data FROM wayBack WHERE rowid = ?', [
       batches.length,
     ]);
-    if (!row) return { former: batches.flat(), settings: await readSetting(sql, FORMER_SETTINGS) };
+    if (!row) return head && { ...head, former: batches.flat() };
     batches.push(parseStored(row.data));
   }
 }
 
 /** Leaves out each step that would take away what later work rests on, or bring back a record without its owner. */
-async function spareLinks(sql: Sql, plan: Map<string, Revision>): Promise<void> {
+async function spareLinks(sql: Sql, plan: Map<string, Revision>, restored: Stamp): Promise<void> {
   const stepsIn = (kind: Kind) => [...plan.values()].filter((step) => step.kind === kind);
   for (const link of LINKS) {
     const going = stepsIn(link.to)
       .filter(({ after }) => !after)
       .map(({ id }) => id);
-    for (const { fact } of await findLinking(sql, link, going)) {
-      if (plan.has(keyOf(link.from, fact.id))) continue;
+    for (const { fact, stamps } of await findLinking(sql, link, going)) {
+      const wasLoose =
+        link.hold === 'loose' && stampOfField(stamps, fieldOf(link.from, link.key)) <= restored;
+      if (wasLoose || plan.has(keyOf(link.from, fact.id))) continue;
       for (const key of targetsOf(fact, link).map((id) => keyOf(link.to, id)))
         if (!plan.get(key)?.after) plan.delete(key);
     }
@@ -74,7 +83,7 @@ async function spareLinks(sql: Sql, plan: Map<string, Revision>): Promise<void> 
  */
 export async function planWayBack(
   sql: Sql,
-  former: WayBack['former'],
+  { former, stamp }: WayBack,
 ): Promise<{ revisions: Revision[]; whole: boolean }> {
   const plan = new Map<string, Revision>();
   for (const kind of KINDS) {
@@ -92,7 +101,7 @@ export async function planWayBack(
   const steps = plan.size;
   for (let size = -1; size !== plan.size; ) {
     size = plan.size;
-    await spareLinks(sql, plan);
+    await spareLinks(sql, plan, stamp);
   }
   return { revisions: [...plan.values()], whole: plan.size === steps };
 }

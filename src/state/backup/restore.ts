@@ -15,7 +15,7 @@ import { countRecords } from '../../db/backup/dump';
 import type { Backup } from '../../db/backup/format';
 import { planMerge } from '../../db/backup/merge';
 import { planReplacement } from '../../db/backup/replace';
-import { keepWayBack, planWayBack, readWayBack } from '../../db/backup/wayBack';
+import { keepWayBack, planWayBack, readWayBack, type WayBack } from '../../db/backup/wayBack';
 import { beginEdit } from '../../db/edit/edit';
 import { CannotUndoError } from '../../db/edit/undo';
 import { factsAfter } from '../../db/facts';
@@ -67,8 +67,11 @@ async function plan(
   pace: Pace,
 ): Promise<{ revisions: Revision[] } & Pick<Backup, 'settings'>> {
   if (restore.mode === 'back') {
-    const { former, settings } = await readWayBack(edit.sql);
-    return { ...(await planWayBack(edit.sql, former)), settings };
+    const wayBack = await readWayBack(edit.sql);
+    return {
+      revisions: wayBack ? (await planWayBack(edit.sql, wayBack)).revisions : [],
+      settings: wayBack?.settings ?? null,
+    };
   }
   const { records, settings } = restore.backup;
   await edit.moveClockPast(lastStampIn(records));
@@ -121,30 +124,27 @@ async function restoreIntoNewFile(restore: Restore, pace: Pace): Promise<boolean
 
 export function restoreBackup(restore: Restore, pace: Pace = UNWATCHED): Promise<boolean> {
   if (isDamaged()) return restoreIntoNewFile(restore, pace);
-  let formerSettings: Backup['settings'] = null;
-  let restoredAt: string | undefined;
+  let wayBack: WayBack & { at: string };
 
   async function work(edit: Edit): Promise<void> {
     const { preferences, here } = useStore.getState();
     const hadFacts = await holdsFacts(edit.sql);
     const { settings } = await apply(edit, restore, stage(pace, 0, 0.9));
-    formerSettings = settings && { preferences, here };
     const former = edit.revisions();
-    if (!hadFacts || !former.some(changesFact)) return;
-    restoredAt = edit.at;
-    await keepWayBack(edit.sql, { at: restoredAt, former, settings: formerSettings }, stage(pace, 0.9, 1));
+    wayBack = { at: edit.at, stamp: edit.stamp, former, settings: settings && { preferences, here } };
+    if (hadFacts && former.some(changesFact)) await keepWayBack(edit.sql, wayBack, stage(pace, 0.9, 1));
   }
 
   async function takeBack(edit: Edit, made: readonly Revision[]): Promise<void> {
-    const { revisions, whole } = await planWayBack(edit.sql, made);
+    const { revisions, whole } = await planWayBack(edit.sql, wayBack);
     const left = new Map(made.map(({ kind, id, after }) => [keyOf(kind, id), after?.fact]));
     const untouched = revisions.every(({ kind, id, before }) =>
       isSameValue(before?.fact, left.get(keyOf(kind, id))),
     );
     if (!whole || !untouched) throw new CannotUndoError();
     await edit.write(revisions);
-    if (formerSettings) await writeSettings(edit.sql, formerSettings);
-    if (useStore.getState().restoredAt === restoredAt) await keepWayBack(edit.sql, null);
+    if (wayBack.settings) await writeSettings(edit.sql, wayBack.settings);
+    if (useStore.getState().restoredAt === wayBack.at) await keepWayBack(edit.sql, null);
   }
 
   return act({ code: restore.mode === 'back' ? 'wentBack' : 'restored' }, work, { takeBack });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import type { Backup } from '../../../db/backup/format';
 import { useRecentActions } from '../../actions/act';
-import { type Notice, useNotices } from '../../actions/notices';
+import type { Notice } from '../../actions/notices';
 import { services } from '../../services';
 import { type Store, useStore } from '../../store';
 import { ACTIONS, type ActionName, aim } from '../../testing/actions';
