@@ -1,4 +1,5 @@
-import { nameOf, type Paddock } from '../facts/paddock';
+import { heirsIn, type Revision } from '../facts/kinds';
+import { type EngineFacts, nameOf, type Paddock } from '../facts/paddock';
 import type { Model } from '../model';
 import { isSameType } from '../records/pick';
 import type { EngineType } from '../records/tune';
@@ -20,27 +21,43 @@ const everyEngine = ({ entrants, spares }: Paddock) => [
 const sizeIn = (advice: Advice | null, { mainJet }: Answer, part: Move['part']) =>
   advice?.jetting[part] ?? (part === 'mainJet' ? mainJet.jetToGet : null);
 
-/** Whose jet or clip differs between two states: in today's air or, with none, in that of its proof. */
-export function movesBetween(before: State, after: State, today: Question | null): Move[] {
-  const earlier = everyEngine(before.paddock);
-  return everyEngine(after.paddock).flatMap((facts) => {
-    const { engine, kart, type } = facts;
-    const same = earlier.filter((old) =>
-      engine ? old.engine?.id === engine.id : !old.engine && isSameType(old.type, type),
-    );
-    const old = same.find((other) => other.kart?.id === kart?.id) ?? same[0];
-    if (!old || (old === facts && before.model === after.model)) return [];
-    const question = today ?? { weather: standingOf(old, before.model).basis.tune.weather };
-    const [was, is] = [answer(old, question, before.model), answer(facts, question, after.model)];
-    return (['mainJet', 'clip'] as const).flatMap((part) => {
-      // A fitted part may stay for now although the best one has moved, and that is worth saying too.
-      const moves = (['toRun', 'advice'] as const).flatMap((which): Move[] => {
-        const [from, to] = [sizeIn(was[which], was, part), sizeIn(is[which], is, part)];
-        return from === null || to === null || from === to
-          ? []
-          : [{ name: nameOf(facts), type, part, from, to }];
-      });
-      return moves.find(isLeaner) ?? moves[0] ?? [];
+function movesOf(
+  old: EngineFacts,
+  before: Model,
+  facts: EngineFacts,
+  after: Model,
+  today: Question | null,
+): Move[] {
+  if (old === facts && before === after) return [];
+  const question = today ?? { weather: standingOf(old, before).basis.tune.weather };
+  const [was, is] = [answer(old, question, before), answer(facts, question, after)];
+  return (['mainJet', 'clip'] as const).flatMap((part) => {
+    // A fitted part may stay for now although the best one has moved, and that is worth saying too.
+    const moves = (['toRun', 'advice'] as const).flatMap((which): Move[] => {
+      const [from, to] = [sizeIn(was[which], was, part), sizeIn(is[which], is, part)];
+      return from === null || to === null || from === to
+        ? []
+        : [{ name: nameOf(facts), type: facts.type, part, from, to }];
     });
+    return moves.find(isLeaner) ?? moves[0] ?? [];
+  });
+}
+
+/** Whose jet or clip these revisions have moved: in today's air or, with none, in that of its proof. */
+export function movesBetween(
+  before: State,
+  after: State,
+  revisions: readonly Revision[],
+  today: Question | null,
+): Move[] {
+  const heirOf = heirsIn(revisions);
+  const engines = everyEngine(after.paddock);
+  return everyEngine(before.paddock).flatMap((old) => {
+    const ids = old.engine && [old.engine.id, heirOf('engines', old.engine.id)];
+    const same = engines.filter(({ engine, type }) =>
+      engine ? ids?.includes(engine.id) : !ids && isSameType(old.type, type),
+    );
+    const facts = same.find(({ kart }) => kart?.id === old.kart?.id) ?? same[0];
+    return facts ? movesOf(old, before.model, facts, after.model, today) : [];
   });
 }

@@ -75,6 +75,13 @@ type RevisionOf<Each extends Kind> = { kind: Each; id: string; before: Of<Each>;
 export const revisionsOf = <Each extends Kind>(kind: Each, revisions: readonly Revision[]) =>
   revisions.filter((revision): revision is RevisionOf<Each> => revision.kind === kind);
 
+/** For the id of any record, the id that it goes by after the joins among these revisions. */
+export function heirsIn(revisions: readonly Revision[]): (kind: Kind, id: string) => string {
+  const deletions = revisionsOf('deletions', revisions).flatMap(({ after }) => after?.fact ?? []);
+  const heirs = new Map(deletions.map(({ kind, recordId, into }) => [keyOf(kind, recordId), into]));
+  return (kind, id) => heirs.get(keyOf(kind, id)) ?? id;
+}
+
 const together = (field: string, keys: readonly string[]) => keys.map((key) => [key, field] as const);
 const TUNE = together('tune', [...Object.keys(StoredTuneSchema.entries), 'advised']);
 

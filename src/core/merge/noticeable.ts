@@ -1,23 +1,17 @@
 import {
   changesFact,
   type Fact,
+  heirsIn,
   type Kind,
   keyOf,
   type Revision,
-  revisionsOf,
   type Stamped,
 } from '../facts/kinds';
 import { linksFrom, targetsOf } from '../facts/links';
 
 /** The changes that a person would notice. A join moves records to another id, which is none. */
 export function noticeable(revisions: readonly Revision[]): Revision[] {
-  const heirs = new Map(
-    revisionsOf('deletions', revisions).flatMap(({ after }) =>
-      after?.fact.into ? [[keyOf(after.fact.kind, after.fact.recordId), after.fact.into]] : [],
-    ),
-  );
-  if (heirs.size === 0) return revisions.filter(changesFact);
-  const heirOf = (kind: Kind, id: string) => heirs.get(keyOf(kind, id)) ?? id;
+  const heirOf = heirsIn(revisions);
   function renamed(kind: Kind, record: Stamped): Stamped {
     const fact: Fact = { ...record.fact, id: heirOf(kind, record.fact.id) };
     for (const link of linksFrom(kind).filter(({ list }) => !list)) {

@@ -40,7 +40,7 @@ async function perform(sql: Sql, work: Work): Promise<Effect> {
   const revisions = await edit.finish();
   const before = useStore.getState();
   const store = await storeAfter(sql, before, revisions);
-  return { revisions, store, moves: movesBetween(before, store, todaysQuestion(store)) };
+  return { revisions, store, moves: movesBetween(before, store, revisions, todaysQuestion(store)) };
 }
 
 type Hooks = { onDone?: (effect: Effect) => void; onFailure?: (cause: NoticeCode) => void };
