@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { lazy, Suspense, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOld } from '../../core/here/today';
 import { useToday } from '../../state/here/today';
@@ -7,11 +7,13 @@ import { Columns, Stack } from '../../ui/Layout';
 import { useWide } from '../../ui/theme';
 import { Blocker } from '../../widgets/here/Blocker';
 import { HereAndNow } from '../../widgets/here/HereAndNow';
+import { Shortages } from '../../widgets/karts/Shortages';
 import { TabPage } from '../../widgets/TabPage';
 import { KartRows } from './KartRows';
 import { canFitAll, fitAll, logOuting } from './record';
-import { Start } from './Start';
 import { useEntries } from './useEntries';
+
+const Start = lazy(async () => ({ default: (await import('./Start')).Start }));
 
 let shownBefore = false;
 
@@ -35,7 +37,9 @@ export function TodayScreen() {
   if (entries.length === 0)
     return (
       <TabPage {...page}>
-        <Start />
+        <Suspense>
+          <Start />
+        </Suspense>
       </TabPage>
     );
   return (
@@ -70,6 +74,7 @@ export function TodayScreen() {
       <Stack gap="s">
         {!wide && here}
         <KartRows entries={entries} question={question} />
+        <Shortages question={question} />
       </Stack>
     </TabPage>
   );

@@ -17,7 +17,7 @@ function noteOf({ restsOnSample, toRun, standing, basis }: Answer, isKart: boole
 }
 
 /** All that a row shows. It is small and plain, so that a row whose gist is the same is not drawn again. */
-export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn }: NamedEntry) {
+export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn, short }: NamedEntry) {
   return {
     id,
     name,
@@ -29,7 +29,7 @@ export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn }: NamedE
     changes: answer?.toRun?.changes.filter(({ part }) => part !== 'mainJet') ?? [],
     warning: levelOf(answer?.toRun),
     warningIfLeft: answer?.toRun && !toFit ? null : levelOf(answer?.ifLeft),
-    note: answer && noteOf(answer, facts.kart !== null),
+    note: short ? 'short' : answer && noteOf(answer, facts.kart !== null),
     canFit: toFit !== null,
     canJudge: ranOn !== null,
     /** The carburetor that Fitted has to name. */

@@ -21,8 +21,8 @@ export function fit({ facts, name }: NamedEntry, parts: Jetting, t: TFunction) {
   });
 }
 
-/** A baseline's jet is fitted by its own button, which names the carburetor. */
-const needsItsOwnTap = ({ answer }: NamedEntry) => !answer?.toRun || answer.confirmCarburetor;
+/** All fitted leaves out a jet that the box lacks, and a baseline's, whose own button names the carburetor. */
+const needsItsOwnTap = ({ answer, short }: NamedEntry) => short || !answer?.toRun || answer.confirmCarburetor;
 
 export const canFitAll = (entries: readonly NamedEntry[]) =>
   entries.some((entry) => entry.toFit && !needsItsOwnTap(entry));

@@ -5,21 +5,27 @@ import { nameOf } from '../../core/facts/paddock';
 import { type Entry, entryOf } from '../../core/here/entry';
 import { useModel } from '../../state/answers/model';
 import { useStore } from '../../state/store';
+import { useShortages } from '../../widgets/karts/Shortages';
 import { engineName } from '../../widgets/tune/names';
 
-export type NamedEntry = Entry & { id: string; name: string };
+/** `short`: other karts have all the jets of its size. */
+export type NamedEntry = Entry & { id: string; name: string; short: boolean };
 
 export function useEntries(question: Question | null): NamedEntry[] {
   const { t } = useTranslation();
   const model = useModel();
   const entrants = useStore(({ paddock }) => paddock.entrants);
+  const shortages = useShortages(question);
   return useMemo(
     () =>
       entrants.map((facts) => ({
         ...entryOf(facts, question, model),
         id: facts.kart?.id ?? 'reference',
         name: nameOf(facts) || engineName(facts.type, t),
+        short: shortages.some(({ without }) =>
+          without.some((kart) => kart.facts.kart?.id === facts.kart?.id),
+        ),
       })),
-    [entrants, question, model, t],
+    [entrants, question, model, shortages, t],
   );
 }

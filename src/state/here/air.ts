@@ -102,9 +102,10 @@ export function enterAir(draft: AirDraft, elsewhere?: Place): Promise<boolean> {
   const altitudeM = altitudeOf(draft, airPlaceOf(said));
   if (said.track && altitudeM !== said.altitudeM) return keepAltitude(said.track, altitudeM, { draft });
   const place = { ...said, altitudeM: usable(altitudeM) };
-  const field = AIR_MODE_FIELDS[draft.mode]
-    .filter((each) => !Object.is(draft.entries[each].value, shown.draft.entries[each].value))
-    .join();
+  const field =
+    AIR_MODE_FIELDS[draft.mode].find(
+      (each) => !Object.is(draft.entries[each].value, shown.draft.entries[each].value),
+    ) ?? '';
   const air = resolveAir(draft, airPlaceOf(said));
   return enter(field, { draft, altitudeM }, air.ok ? withAir(hereAt(place, now), air.weather) : null, now);
 }

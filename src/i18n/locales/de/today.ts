@@ -27,6 +27,7 @@ export const today = {
     reference: 'Von deiner Referenz',
     changed: 'Am Motor ist etwas anders',
     missingPart: 'Ein Teil fehlt',
+    short: 'Zu wenige im Kasten',
   },
   howDry: 'Wie war der Lauf mit der {{jet}}?',
   howWet: 'Wie war der Regenlauf mit der {{jet}}?',
@@ -53,5 +54,4 @@ export const today = {
   openChart: 'Düsentabelle',
   empty: 'Welche Düse heute?',
   emptyDetail: 'Füge dein Kart oder Motorrad hinzu. Danach genügt die Temperatur.',
-  addKart: 'Kart oder Motorrad hinzufügen',
 };

@@ -27,6 +27,7 @@ export const today = {
     reference: 'From your reference',
     changed: 'The engine has changed',
     missingPart: 'A part is missing',
+    short: 'Too few in the box',
   },
   howDry: 'How was the run on {{jet}}?',
   howWet: 'How was the wet run on {{jet}}?',
@@ -53,5 +54,4 @@ export const today = {
   openChart: 'Jet chart',
   empty: 'Which jet today?',
   emptyDetail: 'Add your kart or bike. From then on, the temperature is all it takes.',
-  addKart: 'Add a kart or bike',
 } as const;

@@ -27,6 +27,7 @@ export const today = {
     reference: 'De tu referencia',
     changed: 'El motor ha cambiado',
     missingPart: 'Falta una pieza',
+    short: 'No hay bastantes',
   },
   howDry: '¿Cómo fue la tanda con el {{jet}}?',
   howWet: '¿Cómo fue la tanda en mojado con el {{jet}}?',
@@ -52,5 +53,4 @@ export const today = {
   openChart: 'Tabla de chiclés',
   empty: '¿Qué chiclé hoy?',
   emptyDetail: 'Añade tu kart o tu moto. Desde entonces, basta con la temperatura.',
-  addKart: 'Añadir kart o moto',
 };

@@ -27,6 +27,7 @@ export const today = {
     reference: 'D’après la référence',
     changed: 'Le moteur a changé',
     missingPart: 'Il manque une pièce',
+    short: 'Pas assez dans la boîte',
   },
   howDry: 'Comment était le roulage en {{jet}} ?',
   howWet: 'Comment était le roulage sur le mouillé en {{jet}} ?',
@@ -53,5 +54,4 @@ export const today = {
   openChart: 'Table des gicleurs',
   empty: 'Quel gicleur aujourd’hui ?',
   emptyDetail: 'Ajoutez votre kart ou votre moto. Ensuite, la température suffit.',
-  addKart: 'Ajouter un kart ou une moto',
 };

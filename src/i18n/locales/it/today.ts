@@ -27,6 +27,7 @@ export const today = {
     reference: 'Dal tuo riferimento',
     changed: 'Il motore è cambiato',
     missingPart: 'Manca un pezzo',
+    short: 'Non ce ne sono abbastanza',
   },
   howDry: 'Com’è andato il turno con il {{jet}}?',
   howWet: 'Com’è andato il turno sul bagnato con il {{jet}}?',
@@ -52,5 +53,4 @@ export const today = {
   openChart: 'Tabella dei getti',
   empty: 'Che getto oggi?',
   emptyDetail: 'Aggiungi il tuo kart o la tua moto. Da lì in poi basta la temperatura.',
-  addKart: 'Aggiungi kart o moto',
 };

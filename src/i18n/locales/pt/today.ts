@@ -27,6 +27,7 @@ export const today = {
     reference: 'Da sua referência',
     changed: 'O motor mudou',
     missingPart: 'Falta uma peça',
+    short: 'Não há o bastante',
   },
   howDry: 'Como foi a saída com o {{jet}}?',
   howWet: 'Como foi a saída no molhado com o {{jet}}?',
@@ -52,5 +53,4 @@ export const today = {
   openChart: 'Tabela de giclês',
   empty: 'Qual giclê hoje?',
   emptyDetail: 'Adicione seu kart ou sua moto. Daí em diante, basta a temperatura.',
-  addKart: 'Adicionar kart ou moto',
 };
