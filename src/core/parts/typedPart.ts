@@ -1,16 +1,38 @@
 import { TEXT_LIMITS } from '../records/ranges';
 import { readField } from '../typing/readField';
+import type { RuledPart } from './legality';
 import { canonicalPartName } from './names';
 
-/** A part as the user typed it for a list: a catalogue spelling, or a size. Null if it is neither. */
-export function readPart(
-  kind: 'needle' | 'atomizer' | 'mainJet' | 'idleJet' | 'floatWeight',
-  text: string,
-): string | number | null {
-  if (kind === 'needle' || kind === 'atomizer') {
-    const name = canonicalPartName(text);
-    return name && name.length <= TEXT_LIMITS.part ? name : null;
-  }
+/** Marks, and "and" and "or" in the app's languages. */
+const BETWEEN_PARTS = /[;/&+|\n]|\s(?:and|or|und|oder|et|ou|[yeo])\s/i;
+
+function namesIn(text: string): (string | null)[] {
+  // "K 98" is one name, and "K57 K98" is two.
+  const names = text
+    .replace(/(\d)\s+(?=[a-z]+[\s-]?\d)/gi, '$1,')
+    .split(',')
+    .map(canonicalPartName);
+  return names.filter(Boolean).map((name) => (name.length <= TEXT_LIMITS.part ? name : null));
+}
+
+/** A comma is a decimal mark where that gives a size, as in 3,6 g. */
+function sizesIn(kind: 'idleJet' | 'floatWeight', text: string): (number | null)[] {
   const reading = readField(kind, text, 'metric');
-  return reading.ok ? reading.value : null;
+  if (reading.ok) return [reading.value];
+  const pieces = text.split(/,?\s+(?=\d)/);
+  const smaller = pieces.length > 1 ? pieces : text.split(',');
+  return smaller.length > 1 ? smaller.filter(Boolean).flatMap((piece) => sizesIn(kind, piece)) : [null];
+}
+
+/** The parts that a user typed for a list, as the catalogue spells them. Null if there is none, or any is no part. */
+export function readParts(kind: RuledPart, text: string): (string | number)[] | null {
+  const read = text
+    .split(BETWEEN_PARTS)
+    .map((piece) => piece.trim())
+    .filter(Boolean)
+    .flatMap<string | number | null>((piece) =>
+      kind === 'needle' || kind === 'atomizer' ? namesIn(piece) : sizesIn(kind, piece),
+    );
+  const parts = read.filter((part) => part !== null);
+  return parts.length > 0 && parts.length === read.length ? [...new Set(parts)] : null;
 }

@@ -1,107 +1,66 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { standingOf } from '../../core/answer/standing';
+import { fuelNamed } from '../../core/records/fuel';
 import type { Kart } from '../../core/records/kart';
-import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { RouteParams } from '../../core/routes';
 import { useKartFacts } from '../../state/answers/facts';
-import { useModel } from '../../state/answers/model';
-import { deleteKart, renameKart } from '../../state/karts/karts';
+import { deleteKart, outlivesKart } from '../../state/karts/karts';
 import { services } from '../../state/services';
+import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
-import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
-import { TextField } from '../../ui/TextField';
-import { KnownGoodChoice } from '../../widgets/KnownGoodChoice';
-import { FittedDialog } from '../../widgets/karts/FittedDialog';
-import { Page } from '../../widgets/Page';
-import { needleText } from '../../widgets/tune/names';
-import { useNameKnownGood } from '../../widgets/useNameKnownGood';
-import { Learning } from './Learning';
-import { RunList } from './RunList';
+import { isOwnEngine, type OwnEngine, peersOf } from '../../widgets/engines/peers';
+import { SwapDialog } from '../../widgets/engines/SwapDialog';
+import { inOneLine, vehicleOf } from '../../widgets/karts/names';
+import { fuelText } from '../../widgets/tune/names';
+import { useBusy } from '../../widgets/useBusy';
+import { useFormat } from '../../widgets/useFormat';
+import { EnginePage, Gone } from './EnginePage';
+import { KartMenu } from './KartMenu';
+import { KartName } from './KartName';
+import { TankDialog } from './TankDialog';
 
-function Name({ kart }: { kart: Kart }) {
+export function KartPage({ facts, kart }: { facts: OwnEngine; kart: Kart }) {
   const { t } = useTranslation();
-  const [name, setName] = useState(kart.name);
+  const format = useFormat();
+  const swappable = useStore(({ paddock }) => peersOf(facts, [...paddock.spares, ...paddock.karts]).length > 0);
+  const keepsEngine = useStore(({ karts }) => outlivesKart(facts.engine, karts));
+  const [open, setOpen] = useState<'tank' | 'swap' | null>(null);
+  const [, run] = useBusy();
+  const { navigator } = services();
+  const { id: kartId, name } = kart;
+  const vehicle = vehicleOf(facts.type);
+  const fuel = fuelNamed(kart.fuelId, facts.fuels);
+  const remove = async () => (await deleteKart(kartId, { text: t(`garage.${vehicle}.deleted`), name })) && navigator.back();
   return (
-    <TextField
-      label={t('terms.field.name')}
-      value={name}
-      onChange={(next) => {
-        setName(next);
-        if (next.trim()) renameKart(kart.id, next);
-      }}
-      maxLength={TEXT_LIMITS.name}
-      testID="name"
-    />
+    <EnginePage
+      facts={facts}
+      title={name}
+      actions={<KartMenu kart={kart} type={facts.type} />}
+      rows={[
+        <Row key="tank" icon="fuel" label={t('tune.fuel')} detail={inOneLine(fuel.name, fuelText(fuel, format, t))} onPress={() => setOpen('tank')} testID="change-fuel" />,
+        swappable && <Row key="swap" icon="swap" label={t('garage.engine.swap')} onPress={() => setOpen('swap')} testID="swap-engine" />,
+      ]}
+      tools={
+        <Panel rows>
+          <Row icon="chart" label={t('setup.jetChart')} onPress={() => navigator.open('jetChart', { kartId })} testID="open-jet-chart" />
+          <Row icon="add" label={t('home.new')} onPress={() => navigator.open('wizard', { kartId })} testID="new-kart-setup" />
+        </Panel>
+      }
+      testID="kart"
+    >
+      <Panel>
+        <KartName kart={kart} />
+      </Panel>
+      <Button kind="danger" icon="remove" label={t(`garage.${vehicle}.${keepsEngine ? 'deleteAlone' : 'delete'}`)} onPress={() => run(remove)} testID="delete-kart" />
+      {open === 'tank' && <TankDialog kart={kart} fuel={fuel} onClose={() => setOpen(null)} />}
+      {open === 'swap' && <SwapDialog kart={kart} onClose={() => setOpen(null)} />}
+    </EnginePage>
   );
 }
 
 export function KartScreen({ kartId }: RouteParams['kart']) {
-  const { t } = useTranslation();
-  const model = useModel();
   const facts = useKartFacts(kartId);
-  const nameKnownGood = useNameKnownGood();
-  const [correcting, setCorrecting] = useState(false);
-  const kart = facts?.kart;
-  const { navigator } = services();
-  if (!kart)
-    return (
-      <Page title={t('terms.field.kart')}>
-        <Message icon="search" title={t('garage.gone')} />
-      </Page>
-    );
-
-  const { fitted: inKart, proof } = standingOf(facts, model);
-  return (
-    <Page
-      title={kart.name}
-      help="board"
-      testID="kart"
-      aside={<Learning facts={facts} engineId={kart.engineId} />}
-    >
-      <Panel rows>
-        <Row
-          icon="parts"
-          label={t('garage.fitted.title')}
-          detail={inKart ? `${inKart.mainJet} · ${needleText(inKart, t)}` : '—'}
-          onPress={() => setCorrecting(true)}
-          testID="correct-fitted"
-        />
-        <Row
-          icon="chart"
-          label={t('setup.jetChart')}
-          onPress={() => navigator.open('jetChart', { kartId })}
-          testID="open-jet-chart"
-        />
-        <Row
-          icon="add"
-          label={t('home.new')}
-          onPress={() => navigator.open('wizard', { kartId })}
-          testID="new-kart-setup"
-        />
-      </Panel>
-      <RunList engineId={kart.engineId} />
-      <Panel>
-        <Name kart={kart} />
-        <KnownGoodChoice
-          engine={facts.type}
-          kartId={kartId}
-          value={proof?.setupId ?? null}
-          onChange={({ id }) => id !== proof?.setupId && nameKnownGood(kart, id)}
-        />
-      </Panel>
-      <Button
-        kind="danger"
-        icon="remove"
-        label={t('garage.kart.delete')}
-        onPress={async () =>
-          (await deleteKart(kartId, { text: t('garage.kart.deleted') })) && navigator.back()
-        }
-        testID="delete-kart"
-      />
-      {correcting && <FittedDialog facts={facts} name={kart.name} onClose={() => setCorrecting(false)} />}
-    </Page>
-  );
+  return facts?.kart && isOwnEngine(facts) ? <KartPage facts={facts} kart={facts.kart} /> : <Gone />;
 }

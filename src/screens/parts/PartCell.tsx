@@ -7,32 +7,48 @@ import { Text } from '../../ui/Text';
 import { useTextScale } from '../../ui/textScale';
 import { CONTROL, RADIUS, themedStyles } from '../../ui/theme';
 
-/** A compartment of the jet box: full, or struck out. */
-export const PartCell = memo(function PartCell(part: Part) {
+type Props = Part & {
+  count?: number;
+  /** With this, a tap asks for the count in place of striking the part out. */
+  onCount?: (value: string) => void;
+};
+
+/** A compartment of the jet box: full, or struck out. A long name widens it. */
+export const PartCell = memo(function PartCell({ count, onCount, ...part }: Props) {
   const styles = useStyles();
   const { kind, value, available } = part;
   const perLine = Math.round((kind === 'atomizer' ? 4 : 5) / Math.min(useTextScale(), 1.5));
   return (
-    <View style={[styles.slot, { width: `${Math.floor(1000 / perLine) / 10}%` }]}>
+    <View style={[styles.slot, { minWidth: `${Math.floor(1000 / perLine) / 10}%` }]}>
       <Tap
-        role="checkbox"
-        aria-checked={available}
-        onPress={() => saveParts([{ ...part, available: !available }])}
+        role={onCount ? 'button' : 'checkbox'}
+        aria-checked={onCount ? undefined : available}
+        onPress={() => (onCount ? onCount(value) : saveParts([{ ...part, available: !available }]))}
         testID={`part-${value}`}
         style={[styles.cell, available && styles.full]}
       >
-        <Text variant="figure" tone={available ? 'ink' : 'quiet'} centred style={!available && styles.struck}>
+        <Text
+          variant="figure"
+          tone={available ? 'ink' : 'quiet'}
+          centred
+          style={[styles.name, !available && styles.struck]}
+        >
           {value}
         </Text>
+        {count !== undefined && (
+          <Text variant="smallStrong" maxScale={1.3} style={styles.count}>{`×${count}`}</Text>
+        )}
       </Tap>
     </View>
   );
 });
 
 const useStyles = themedStyles((colours) => ({
-  slot: { padding: 3 },
+  slot: { padding: 3, maxWidth: '100%' },
   cell: {
     minHeight: CONTROL,
+    flexGrow: 1,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS,
@@ -46,5 +62,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.panel,
     borderBottomWidth: 4,
   },
+  name: { maxWidth: '100%' },
   struck: { textDecorationLine: 'line-through' },
+  count: { marginTop: -4 },
 }));

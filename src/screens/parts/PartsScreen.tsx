@@ -9,19 +9,23 @@ import { deletePart, keepOnlyParts, saveParts } from '../../state/parts/parts';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
-import { Inline, Stack } from '../../ui/Layout';
+import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { Page } from '../../widgets/Page';
-import { AddPart } from '../../widgets/tune/AddPart';
-import { PartCell } from './PartCell';
+import { AddParts } from '../../widgets/parts/AddParts';
+import { Box } from './Box';
+import { Needles } from './Needles';
 import { Shortcuts } from './Shortcuts';
 
 export function PartsScreen() {
   const { t } = useTranslation();
-  const presetId = useStore((state) => state.preferences.defaultEngineId ?? state.reference?.presetId);
+  const presetId = useStore(
+    (state) => state.preferences.defaultEngineId ?? state.paddock.entrants[0]?.type.presetId,
+  );
   const [family, setFamily] = useState<Family>(presetId ? PRESETS[presetId].family : 'rotax');
   const [kind, setKind] = useState<PartKind>('mainJet');
-  const parts = [...useModel().stock[family][kind]].map(([value, available]) => ({
+  const { stock, jetCounts } = useModel();
+  const parts = [...stock[family][kind]].map(([value, available]) => ({
     family,
     kind,
     value,
@@ -60,17 +64,23 @@ export function PartsScreen() {
         </Text>
         <Shortcuts mainJets={kind === 'mainJet'} keepOnly={(test) => keepOnlyParts(parts, test)} />
       </Stack>
-      <Inline wrap gap="none" style={{ margin: -3 }}>
-        {parts.map((part) => (
-          <PartCell key={part.value} {...part} />
-        ))}
-      </Inline>
+      {kind === 'needle' ? (
+        <Needles family={family} />
+      ) : (
+        <Box
+          key={`${family} ${kind}`}
+          parts={parts}
+          counts={kind === 'mainJet' ? jetCounts[family] : undefined}
+        />
+      )}
       {kind !== 'mainJet' && (
-        <AddPart
+        <AddParts
           key={kind}
           kind={kind}
           testID="own-part"
-          onAdd={(value) => saveParts([{ family, kind, value: String(value), available: true }])}
+          onAdd={(values) =>
+            saveParts(values.map((value) => ({ family, kind, value: String(value), available: true })))
+          }
         />
       )}
       {own.map((part) => (

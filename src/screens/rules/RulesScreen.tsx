@@ -2,29 +2,30 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RULED_PARTS, type RuledPart } from '../../core/parts/legality';
 import { useModel } from '../../state/answers/model';
-import { resetRules, saveRules } from '../../state/parts/rules';
+import { isOwnRule, resetRules, saveRules } from '../../state/parts/rules';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Choice } from '../../ui/Choice';
+import { Flag } from '../../ui/Flag';
 import { Inline } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { Page } from '../../widgets/Page';
-import { AddPart } from '../../widgets/tune/AddPart';
+import { AddParts } from '../../widgets/parts/AddParts';
 import { carburetorName, partText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 
 export function RulesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { rules } = useModel();
-  const edited = useStore((state) => state.rules.length > 0);
+  const { rules, stock } = useModel();
+  const edited = useStore((state) => state.rules.some(isOwnRule));
   const [evo, setEvo] = useState(true);
   const side = evo ? 'evo' : 'nonEvo';
-  const save = (part: RuledPart, value: string | number, legal: boolean) =>
-    saveRules([{ carburetor: side, part, value, legal }]);
+  const save = (part: RuledPart, values: (string | number)[], legal: boolean) =>
+    saveRules(values.map((value) => ({ carburetor: side, part, value, legal })));
 
   return (
     <Page title={t('parts.rulesTitle')} help="parts" testID="rules">
@@ -40,6 +41,9 @@ export function RulesScreen() {
       />
       {RULED_PARTS.map((part) => {
         const values: (string | number)[] = rules[side][part];
+        const lacking = values.filter(
+          (value) => part !== 'floatWeight' && !stock.rotax[part].get(String(value)),
+        );
         return (
           <Panel key={part} label={t(`terms.field.${part}`)}>
             {values.length === 0 && <Text tone="quiet">{t('parts.free')}</Text>}
@@ -51,12 +55,19 @@ export function RulesScreen() {
                   selected
                   icon="close"
                   label={partText(part, value, format, t)}
-                  onPress={() => save(part, value, false)}
+                  onPress={() => save(part, [value], false)}
                   testID={`rule-${part}-${value}`}
                 />
               ))}
             </Inline>
-            <AddPart kind={part} testID={`rule-${part}`} onAdd={(value) => save(part, value, true)} />
+            {lacking.length > 0 && (
+              <Flag
+                tone="caution"
+                text={t('parts.notInBox', { parts: lacking.join(', ') })}
+                testID={`rule-${part}-lacking`}
+              />
+            )}
+            <AddParts kind={part} testID={`rule-${part}`} onAdd={(added) => save(part, added, true)} />
           </Panel>
         );
       })}

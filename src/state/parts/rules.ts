@@ -9,6 +9,8 @@ type Entry = Omit<Rule, 'id'>;
 const isBundled = ({ carburetor, part, value }: Entry) =>
   DEFAULT_RULES[carburetor][part].some((listed) => listed === value);
 
+export const isOwnRule = (rule: Entry) => rule.legal !== isBundled(rule);
+
 function setRules(edit: Edit, entries: readonly Entry[]): Promise<void> {
   const distinct = new Map(entries.map((entry) => [ruleId(entry), entry]));
   return edit.set(

@@ -2,7 +2,6 @@ export const garage = {
   kart: {
     all: 'Karts',
     add: 'Kart hinzufügen',
-    join: 'Mit anderem Kart vereinen',
     delete: 'Kart samt Läufen löschen',
     deleteAlone: 'Kart löschen, Motor behalten',
     deleted: 'Kart gelöscht',
@@ -10,7 +9,6 @@ export const garage = {
   bike: {
     all: 'Motorräder',
     add: 'Motorrad hinzufügen',
-    join: 'Mit anderem Motorrad vereinen',
     delete: 'Motorrad samt Läufen löschen',
     deleteAlone: 'Motorrad löschen, Motor behalten',
     deleted: 'Motorrad gelöscht',
@@ -79,6 +77,7 @@ export const garage = {
   olderRuns: 'Ältere Läufe zeigen',
   engine: {
     name: 'Name oder Plombennummer',
+    named: 'Motor {{name}}',
     details: 'Revision, Schieber, Auspuff, Airbox, Kerze',
     rebuilt: 'Letzte Revision am',
     rebuiltToday: 'Heute revidiert',
@@ -126,13 +125,13 @@ export const garage = {
     nameDetail: 'Ist es dasselbe, vereine sie. Sonst öffne eines und benenne es um.',
   },
   join: {
-    hint: 'Für doppelt Eingetragenes. Du siehst das Ergebnis, bevor sich etwas ändert.',
     result: '„{{name}}“ und „{{other}}“ werden eins und heißen „{{name}}“.',
     proofs: 'Nachweise',
     twoEngines: 'Die Motoren sind verschieden. Der andere bleibt samt Läufen als Ersatz.',
     fittedUnknown: 'Was eingebaut ist, bleibt unbekannt, bis du es einträgst.',
     confirm: 'Vereinen',
     done: 'Vereint',
+    with: 'Mit „{{name}}“ vereinen',
   },
   fuel: {
     title: 'Kraftstoffe',
@@ -142,7 +141,6 @@ export const garage = {
     inTanks: 'Im Tank von: {{names}}',
     inNoTank: 'In keinem Tank',
     forAll: 'Für das ganze Team verwenden',
-    allChanged: 'Das ganze Team fährt diesen Kraftstoff',
     changed: 'Kraftstoff gewechselt',
     fromNow: 'Ab jetzt damit fahren',
     always: 'Es war schon immer dieser',
@@ -152,7 +150,6 @@ export const garage = {
     correct: 'Alle korrigieren',
     saved: 'Kraftstoff gespeichert',
     deleted: 'Kraftstoff gelöscht',
-    join: 'Mit „{{name}}“ vereinen',
   },
   noMoves: 'Keine Antwort ändert sich.',
   premix: {

@@ -1,5 +1,6 @@
 export const parts = {
   title: 'Teile',
+  detail: 'Die Düsen und Nadeln in deinem Kasten',
   kind: 'Art des Teils',
   atHand: 'Du hast {{have}} von {{total}}. Tippe zum Streichen: Empfohlen wird nur, was du hast.',
   all: 'Alle',
@@ -11,17 +12,28 @@ export const parts = {
   to: 'Größte',
   usualOnly: 'Nur Größen mit Endziffer 0, 2, 5 oder 8',
   keepRange: 'Ich habe nur diese',
+  count: 'Düsen zählen',
+  countDetail: 'Ein Tipp fragt dann, wie viele du hast.',
+  howMany: 'Wie viele hast du, eingebaute mitgezählt?',
+  uncounted: 'Genug: nicht zählen',
+  needleOrder:
+    'Von mager bis fett bei Halbgas, verglichen mit der {{needle}}, alle auf Clip {{clip}}. Die Werte sind Schätzungen.',
+  standard: 'Serie',
+  unknownEffect: 'Wirkung unbekannt',
   add: {
     needle: 'Nadel hinzufügen',
     atomizer: 'Mischrohr hinzufügen',
     idleJet: 'Leerlaufdüse hinzufügen',
     floatWeight: 'Schwimmergewicht hinzufügen, in Gramm',
   },
+  badName: 'Gib einen Namen mit bis zu {{max}} Zeichen ein oder mehrere, durch Kommas getrennt.',
   wholeSize: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
   remove: '{{part}} aus der Liste entfernen',
   rulesTitle: 'Challenge-Regeln',
+  rulesDetail: 'Die Teile, die deine Serie erlaubt',
   rulesNotice:
     'Die Regeln der Rotax Max Challenge ändern sich je nach Jahr und Land, und diese Listen sind ungeprüft: Vergleiche sie mit deinem Reglement. Hauptdüse, Clip und Luftschraube sind frei.',
   free: 'Frei: Jedes Teil ist erlaubt.',
+  notInBox: 'Nicht in deinem Kasten: {{parts}}',
   resetRules: 'Listen zurücksetzen',
 };

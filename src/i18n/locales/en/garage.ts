@@ -2,7 +2,6 @@ export const garage = {
   kart: {
     all: 'Karts',
     add: 'Add a kart',
-    join: 'Join with another kart',
     delete: 'Delete this kart and its runs',
     deleteAlone: 'Delete this kart, and keep its engine',
     deleted: 'Kart deleted',
@@ -10,7 +9,6 @@ export const garage = {
   bike: {
     all: 'Bikes',
     add: 'Add a bike',
-    join: 'Join with another bike',
     delete: 'Delete this bike and its runs',
     deleteAlone: 'Delete this bike, and keep its engine',
     deleted: 'Bike deleted',
@@ -75,6 +73,7 @@ export const garage = {
   olderRuns: 'Show older runs',
   engine: {
     name: 'Name or seal number',
+    named: 'Engine {{name}}',
     details: 'Rebuild, slide, exhaust, airbox, plug',
     rebuilt: 'Last rebuilt on',
     rebuiltToday: 'Rebuilt today',
@@ -120,13 +119,13 @@ export const garage = {
     nameDetail: 'If they are one, join them. If not, open one and rename it.',
   },
   join: {
-    hint: 'For one that was entered twice. You see the result before anything changes.',
     result: '“{{name}}” and “{{other}}” become one, called “{{name}}”.',
     proofs: 'Proofs',
     twoEngines: 'Their engines differ, so the other’s stays as a spare, with its own runs.',
     fittedUnknown: 'What is fitted will not be known until you say.',
     confirm: 'Join them',
     done: 'Joined',
+    with: 'Join with “{{name}}”',
   },
   fuel: {
     title: 'Fuels',
@@ -136,7 +135,6 @@ export const garage = {
     inTanks: 'In the tank of: {{names}}',
     inNoTank: 'In no tank',
     forAll: 'Put the whole team on it',
-    allChanged: 'The whole team is on this fuel',
     changed: 'Fuel changed',
     fromNow: 'Run on this from now on',
     always: 'It has always been this',
@@ -146,7 +144,6 @@ export const garage = {
     correct: 'Correct them all',
     saved: 'Fuel saved',
     deleted: 'Fuel deleted',
-    join: 'Join with “{{name}}”',
   },
   noMoves: 'No answer changes.',
   premix: {

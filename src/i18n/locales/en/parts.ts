@@ -1,5 +1,6 @@
 export const parts = {
   title: 'Parts',
+  detail: 'The jets and needles in your box',
   kind: 'Kind of part',
   atHand: 'You have {{have}} of {{total}}. Tap to strike one out: advice uses only what you have.',
   all: 'All',
@@ -11,17 +12,28 @@ export const parts = {
   to: 'Largest',
   usualOnly: 'Only sizes ending 0, 2, 5 or 8',
   keepRange: 'I have only these',
+  count: 'Count them',
+  countDetail: 'A tap then asks how many you have.',
+  howMany: 'How many do you have, fitted ones included?',
+  uncounted: 'Enough: do not count them',
+  needleOrder:
+    'From lean to rich at half throttle, against the {{needle}}, all on clip {{clip}}. The figures are estimates.',
+  standard: 'Standard',
+  unknownEffect: 'Its effect is not known',
   add: {
     needle: 'Add a needle',
     atomizer: 'Add an atomizer',
     idleJet: 'Add an idle jet',
     floatWeight: 'Add a float weight, in grams',
   },
+  badName: 'Type a name of up to {{max}} characters, or several with commas between them.',
   wholeSize: 'Enter a whole number from {{min}} to {{max}}.',
   remove: 'Remove {{part}} from the list',
   rulesTitle: 'Challenge rules',
+  rulesDetail: 'The parts that your series allows',
   rulesNotice:
     'Rotax Max Challenge rules vary by year and country, and these lists are unverified: check them against your rulebook. Main jet, clip and air screw are free.',
   free: 'Free: any part is allowed.',
+  notInBox: 'Not in your box: {{parts}}',
   resetRules: 'Reset the lists',
 } as const;

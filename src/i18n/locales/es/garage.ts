@@ -2,7 +2,6 @@ export const garage = {
   kart: {
     all: 'Karts',
     add: 'Añadir kart',
-    join: 'Unir con otro kart',
     delete: 'Eliminar este kart y sus tandas',
     deleteAlone: 'Eliminar este kart y conservar su motor',
     deleted: 'Kart eliminado',
@@ -10,7 +9,6 @@ export const garage = {
   bike: {
     all: 'Motos',
     add: 'Añadir moto',
-    join: 'Unir con otra moto',
     delete: 'Eliminar esta moto y sus tandas',
     deleteAlone: 'Eliminar esta moto y conservar su motor',
     deleted: 'Moto eliminada',
@@ -79,6 +77,7 @@ export const garage = {
   olderRuns: 'Ver tandas anteriores',
   engine: {
     name: 'Nombre o número de precinto',
+    named: 'Motor {{name}}',
     details: 'Revisión, campana, escape, caja de aire, bujía',
     rebuilt: 'Última revisión',
     rebuiltToday: 'Revisado hoy',
@@ -126,13 +125,13 @@ export const garage = {
     nameDetail: 'Si son el mismo, únelos. Si no, abre uno y cámbiale el nombre.',
   },
   join: {
-    hint: 'Para uno que se anotó dos veces. Verás el resultado antes de que cambie nada.',
     result: '«{{name}}» y «{{other}}» pasan a ser uno, llamado «{{name}}».',
     proofs: 'Pruebas',
     twoEngines: 'Sus motores son distintos: el del otro queda de repuesto, con sus tandas.',
     fittedUnknown: 'No se sabrá qué lleva montado hasta que lo indiques.',
     confirm: 'Unirlos',
     done: 'Unidos',
+    with: 'Unir con «{{name}}»',
   },
   fuel: {
     title: 'Combustibles',
@@ -142,7 +141,6 @@ export const garage = {
     inTanks: 'En el depósito de: {{names}}',
     inNoTank: 'En ningún depósito',
     forAll: 'Usarlo en todo el equipo',
-    allChanged: 'Todo el equipo usa este combustible',
     changed: 'Combustible cambiado',
     fromNow: 'Usar este a partir de ahora',
     always: 'Siempre ha sido este',
@@ -152,7 +150,6 @@ export const garage = {
     correct: 'Corregirlo todo',
     saved: 'Combustible guardado',
     deleted: 'Combustible eliminado',
-    join: 'Unir con «{{name}}»',
   },
   noMoves: 'Ninguna respuesta cambia.',
   premix: {

@@ -1,5 +1,6 @@
 export const parts = {
   title: 'Piezas',
+  detail: 'Los chiclés y agujas de tu caja',
   kind: 'Tipo de pieza',
   atHand: 'Tienes {{have}} de {{total}}. Toca una para tacharla: los consejos solo usan lo que tienes.',
   all: 'Todas',
@@ -11,17 +12,28 @@ export const parts = {
   to: 'El mayor',
   usualOnly: 'Solo medidas acabadas en 0, 2, 5 u 8',
   keepRange: 'Solo tengo estos',
+  count: 'Contarlos',
+  countDetail: 'Al tocar uno, se pregunta cuántos tienes.',
+  howMany: '¿Cuántos tienes, contando los montados?',
+  uncounted: 'Suficientes: no contarlos',
+  needleOrder:
+    'De pobre a rica a medio gas, frente a la {{needle}}, todas en el clip {{clip}}. Las cifras son estimaciones.',
+  standard: 'De serie',
+  unknownEffect: 'No se conoce su efecto',
   add: {
     needle: 'Añadir una aguja',
     atomizer: 'Añadir un pulverizador',
     idleJet: 'Añadir un chiclé de baja',
     floatWeight: 'Añadir un peso de flotador, en gramos',
   },
+  badName: 'Escribe un nombre de hasta {{max}} caracteres, o varios separados por comas.',
   wholeSize: 'Introduce un entero entre {{min}} y {{max}}.',
   remove: 'Quitar {{part}} de la lista',
   rulesTitle: 'Reglamento Challenge',
+  rulesDetail: 'Las piezas que permite tu campeonato',
   rulesNotice:
     'El reglamento del Rotax Max Challenge cambia según el año y el país, y estas listas no están verificadas: compáralas con el tuyo. Chiclé de alta, clip y tornillo del aire son libres.',
   free: 'Libre: se permite cualquier pieza.',
+  notInBox: 'No está en tu caja: {{parts}}',
   resetRules: 'Restablecer las listas',
 };

@@ -2,7 +2,6 @@ export const garage = {
   kart: {
     all: 'Karts',
     add: 'Ajouter un kart',
-    join: 'Fusionner avec un autre kart',
     delete: 'Supprimer ce kart et ses roulages',
     deleteAlone: 'Supprimer ce kart et garder son moteur',
     deleted: 'Kart supprimé',
@@ -10,7 +9,6 @@ export const garage = {
   bike: {
     all: 'Motos',
     add: 'Ajouter une moto',
-    join: 'Fusionner avec une autre moto',
     delete: 'Supprimer cette moto et ses roulages',
     deleteAlone: 'Supprimer cette moto et garder son moteur',
     deleted: 'Moto supprimée',
@@ -82,6 +80,7 @@ export const garage = {
   olderRuns: 'Voir les roulages plus anciens',
   engine: {
     name: 'Nom ou numéro de scellé',
+    named: 'Moteur {{name}}',
     details: 'Révision, boisseau, échappement, boîte à air, bougie',
     rebuilt: 'Dernière révision le',
     rebuiltToday: 'Révisé aujourd’hui',
@@ -129,7 +128,6 @@ export const garage = {
     nameDetail: 'S’ils ne font qu’un, fusionnez-les. Sinon, ouvrez-en un et renommez-le.',
   },
   join: {
-    hint: 'Pour une saisie en double. Vous voyez le résultat avant tout changement.',
     result:
       '«\u00a0{{name}}\u00a0» et «\u00a0{{other}}\u00a0» ne font plus qu’un, nommé «\u00a0{{name}}\u00a0».',
     proofs: 'Preuves',
@@ -137,6 +135,7 @@ export const garage = {
     fittedUnknown: 'Ce qui est monté restera inconnu jusqu’à ce que vous l’indiquiez.',
     confirm: 'Les fusionner',
     done: 'Fusion faite',
+    with: 'Fusionner avec «\u00a0{{name}}\u00a0»',
   },
   fuel: {
     title: 'Carburants',
@@ -146,7 +145,6 @@ export const garage = {
     inTanks: 'Dans le réservoir de\u00a0: {{names}}',
     inNoTank: 'Dans aucun réservoir',
     forAll: 'L’utiliser pour toute l’équipe',
-    allChanged: 'Toute l’équipe roule avec ce carburant',
     changed: 'Carburant changé',
     fromNow: 'Rouler avec désormais',
     always: 'Il a toujours été ainsi',
@@ -156,7 +154,6 @@ export const garage = {
     correct: 'Tout corriger',
     saved: 'Carburant enregistré',
     deleted: 'Carburant supprimé',
-    join: 'Fusionner avec «\u00a0{{name}}\u00a0»',
   },
   noMoves: 'Aucune réponse ne change.',
   premix: {

@@ -1,5 +1,6 @@
 export const parts = {
   title: 'Pièces',
+  detail: 'Les gicleurs et aiguilles de votre boîte',
   kind: 'Type de pièce',
   atHand:
     'Vous en avez {{have}} sur {{total}}. Touchez pour en rayer : les conseils n’utilisent que ce que vous avez.',
@@ -12,17 +13,28 @@ export const parts = {
   to: 'Le plus gros',
   usualOnly: 'Seulement les tailles en 0, 2, 5 ou 8',
   keepRange: 'Je n’ai que ceux-ci',
+  count: 'Les compter',
+  countDetail: 'Un appui demande alors combien vous en avez.',
+  howMany: 'Combien en avez-vous, y compris ceux qui sont montés\u00a0?',
+  uncounted: 'Assez\u00a0: ne pas les compter',
+  needleOrder:
+    'De pauvre à riche à mi-gaz, par rapport à la {{needle}}, toutes au cran {{clip}}. Les valeurs sont des estimations.',
+  standard: 'De série',
+  unknownEffect: 'Effet inconnu',
   add: {
     needle: 'Ajouter une aiguille',
     atomizer: 'Ajouter un puits d’aiguille',
     idleJet: 'Ajouter un gicleur de ralenti',
     floatWeight: 'Ajouter un poids de flotteur, en grammes',
   },
+  badName: 'Saisissez un nom de {{max}} caractères au plus, ou plusieurs séparés par des virgules.',
   wholeSize: 'Saisissez un nombre entier de {{min}} à {{max}}.',
   remove: 'Retirer {{part}} de la liste',
   rulesTitle: 'Règles du Challenge',
+  rulesDetail: 'Les pièces autorisées par votre championnat',
   rulesNotice:
     'Les règles du Rotax Max Challenge varient selon l’année et le pays, et ces listes ne sont pas vérifiées : comparez-les à votre règlement. Gicleur principal, cran et vis d’air sont libres.',
   free: 'Libre : toute pièce est autorisée.',
+  notInBox: 'Pas dans votre boîte\u00a0: {{parts}}',
   resetRules: 'Réinitialiser les listes',
 };

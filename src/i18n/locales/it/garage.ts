@@ -2,7 +2,6 @@ export const garage = {
   kart: {
     all: 'Kart',
     add: 'Aggiungi un kart',
-    join: 'Unisci a un altro kart',
     delete: 'Elimina il kart e i suoi turni',
     deleteAlone: 'Elimina il kart e tieni il motore',
     deleted: 'Kart eliminato',
@@ -10,7 +9,6 @@ export const garage = {
   bike: {
     all: 'Moto',
     add: 'Aggiungi una moto',
-    join: 'Unisci a un’altra moto',
     delete: 'Elimina la moto e i suoi turni',
     deleteAlone: 'Elimina la moto e tieni il motore',
     deleted: 'Moto eliminata',
@@ -79,6 +77,7 @@ export const garage = {
   olderRuns: 'Mostra i turni precedenti',
   engine: {
     name: 'Nome o numero di sigillo',
+    named: 'Motore {{name}}',
     details: 'Revisione, valvola gas, scarico, airbox, candela',
     rebuilt: 'Ultima revisione',
     rebuiltToday: 'Revisionato oggi',
@@ -126,13 +125,13 @@ export const garage = {
     nameDetail: 'Se sono lo stesso, uniscili. Altrimenti aprine uno e rinominalo.',
   },
   join: {
-    hint: 'Per uno inserito due volte. Vedi il risultato prima che cambi qualcosa.',
     result: '«{{name}}» e «{{other}}» diventano uno solo, di nome «{{name}}».',
     proofs: 'Prove',
     twoEngines: 'I motori sono diversi: quello dell’altro resta di scorta, con i suoi turni.',
     fittedUnknown: 'Non si saprà cosa è montato finché non lo indichi.',
     confirm: 'Uniscili',
     done: 'Uniti',
+    with: 'Unisci a «{{name}}»',
   },
   fuel: {
     title: 'Carburanti',
@@ -142,7 +141,6 @@ export const garage = {
     inTanks: 'Nel serbatoio di: {{names}}',
     inNoTank: 'In nessun serbatoio',
     forAll: 'Usalo per tutto il team',
-    allChanged: 'Tutto il team usa questo carburante',
     changed: 'Carburante cambiato',
     fromNow: 'Usa questo da ora in poi',
     always: 'È sempre stato questo',
@@ -152,7 +150,6 @@ export const garage = {
     correct: 'Correggi tutto',
     saved: 'Carburante salvato',
     deleted: 'Carburante eliminato',
-    join: 'Unisci a «{{name}}»',
   },
   noMoves: 'Nessuna risposta cambia.',
   premix: {

@@ -1,5 +1,6 @@
 export const parts = {
   title: 'Pezzi',
+  detail: 'I getti e gli spilli della tua scatola',
   kind: 'Tipo di pezzo',
   atHand: 'Ne hai {{have}} su {{total}}. Tocca per escluderne uno: i consigli usano solo ciò che hai.',
   all: 'Tutti',
@@ -11,17 +12,28 @@ export const parts = {
   to: 'Il più grande',
   usualOnly: 'Solo misure che finiscono per 0, 2, 5 o 8',
   keepRange: 'Ho solo questi',
+  count: 'Contali',
+  countDetail: 'Un tocco chiede allora quanti ne hai.',
+  howMany: 'Quanti ne hai, compresi quelli montati?',
+  uncounted: 'Abbastanza: non contarli',
+  needleOrder:
+    'Da magro a grasso a metà gas, rispetto al {{needle}}, tutti alla tacca {{clip}}. I valori sono stime.',
+  standard: 'Di serie',
+  unknownEffect: 'Effetto non noto',
   add: {
     needle: 'Aggiungi uno spillo',
     atomizer: 'Aggiungi un polverizzatore',
     idleJet: 'Aggiungi un getto del minimo',
     floatWeight: 'Aggiungi un peso galleggianti, in grammi',
   },
+  badName: 'Scrivi un nome di al massimo {{max}} caratteri, o più nomi separati da virgole.',
   wholeSize: 'Inserisci un numero intero da {{min}} a {{max}}.',
   remove: 'Togli {{part}} dall’elenco',
   rulesTitle: 'Regole Challenge',
+  rulesDetail: 'I pezzi ammessi dal tuo campionato',
   rulesNotice:
     'Le regole del Rotax Max Challenge cambiano per anno e paese, e questi elenchi non sono verificati: confrontali con il tuo regolamento. Getto del massimo, tacca e vite aria sono liberi.',
   free: 'Libero: ogni pezzo è ammesso.',
+  notInBox: 'Non nella tua scatola: {{parts}}',
   resetRules: 'Ripristina gli elenchi',
 };

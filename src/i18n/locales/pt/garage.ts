@@ -2,7 +2,6 @@ export const garage = {
   kart: {
     all: 'Karts',
     add: 'Adicionar um kart',
-    join: 'Juntar com outro kart',
     delete: 'Apagar este kart e as suas saídas',
     deleteAlone: 'Apagar este kart e manter o motor',
     deleted: 'Kart apagado',
@@ -10,7 +9,6 @@ export const garage = {
   bike: {
     all: 'Motos',
     add: 'Adicionar uma moto',
-    join: 'Juntar com outra moto',
     delete: 'Apagar esta moto e as suas saídas',
     deleteAlone: 'Apagar esta moto e manter o motor',
     deleted: 'Moto apagada',
@@ -79,6 +77,7 @@ export const garage = {
   olderRuns: 'Mostrar saídas anteriores',
   engine: {
     name: 'Nome ou número do lacre',
+    named: 'Motor {{name}}',
     details: 'Revisão, pistonete, escape, caixa de ar, vela',
     rebuilt: 'Última revisão em',
     rebuiltToday: 'Revisado hoje',
@@ -126,13 +125,13 @@ export const garage = {
     nameDetail: 'Se são o mesmo, junte-os. Se não, abra um e mude o nome.',
   },
   join: {
-    hint: 'Para um que foi inserido duas vezes. Verá o resultado antes de algo mudar.',
     result: '“{{name}}” e “{{other}}” passam a ser um só, chamado “{{name}}”.',
     proofs: 'Provas',
     twoEngines: 'Os motores são diferentes: o do outro fica de reserva, com as suas saídas.',
     fittedUnknown: 'Não se saberá o que está montado até que o indique.',
     confirm: 'Juntar',
     done: 'Junção feita',
+    with: 'Juntar com “{{name}}”',
   },
   fuel: {
     title: 'Combustíveis',
@@ -142,7 +141,6 @@ export const garage = {
     inTanks: 'No tanque de: {{names}}',
     inNoTank: 'Em nenhum tanque',
     forAll: 'Usar em toda a equipe',
-    allChanged: 'Toda a equipe usa este combustível',
     changed: 'Combustível trocado',
     fromNow: 'Usar este a partir de agora',
     always: 'Sempre foi este',
@@ -152,7 +150,6 @@ export const garage = {
     correct: 'Corrigir tudo',
     saved: 'Combustível guardado',
     deleted: 'Combustível apagado',
-    join: 'Juntar com “{{name}}”',
   },
   noMoves: 'Nenhuma resposta muda.',
   premix: {

@@ -1,5 +1,6 @@
 export const parts = {
   title: 'Peças',
+  detail: 'Os giclês e as agulhas da sua caixa',
   kind: 'Tipo de peça',
   atHand: 'Tem {{have}} de {{total}}. Toque para riscar: as recomendações só usam o que tem.',
   all: 'Todos',
@@ -11,17 +12,28 @@ export const parts = {
   to: 'Maior',
   usualOnly: 'Só medidas terminadas em 0, 2, 5 ou 8',
   keepRange: 'Só tenho estes',
+  count: 'Contá-los',
+  countDetail: 'Um toque pergunta então quantos tem.',
+  howMany: 'Quantos tem, contando os montados?',
+  uncounted: 'Suficientes: não os contar',
+  needleOrder:
+    'De pobre a rica a meio acelerador, em relação à {{needle}}, todas na trava {{clip}}. Os valores são estimativas.',
+  standard: 'De série',
+  unknownEffect: 'Efeito desconhecido',
   add: {
     needle: 'Adicionar uma agulha',
     atomizer: 'Adicionar um difusor',
     idleJet: 'Adicionar um giclê de baixa',
     floatWeight: 'Adicionar um peso de boia, em gramas',
   },
+  badName: 'Digite um nome de até {{max}} caracteres, ou vários separados por vírgulas.',
   wholeSize: 'Digite um número inteiro de {{min}} a {{max}}.',
   remove: 'Remover {{part}} da lista',
   rulesTitle: 'Regras do Challenge',
+  rulesDetail: 'As peças que o seu campeonato permite',
   rulesNotice:
     'As regras do Rotax Max Challenge variam por ano e país, e estas listas não foram verificadas: confira-as com o seu regulamento. Giclê de alta, trava e parafuso de ar são livres.',
   free: 'Livre: qualquer peça é permitida.',
+  notInBox: 'Não está na sua caixa: {{parts}}',
   resetRules: 'Repor as listas',
 };

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isNameTaken } from '../../core/garage/names';
+import type { Fuel } from '../../core/records/fuel';
+import { isSameFuel } from '../../core/records/pick';
+import { TEXT_LIMITS } from '../../core/records/ranges';
+import { type FuelDraft, resolveFuel } from '../../core/tuneDraft';
+import { correctFuel, createFuel, deleteFuel, type FuelValues, useFuelUses } from '../../state/fuels/fuels';
+import { useStore } from '../../state/store';
+import { Button } from '../../ui/Button';
+import { CheckRow } from '../../ui/Row';
+import { TextField } from '../../ui/TextField';
+import { Correction } from '../../widgets/fuels/Correction';
+import { FormDialog } from '../../widgets/karts/FormDialog';
+import { FuelFigureFields } from '../../widgets/tune/FuelFields';
+
+const BLANK = { fuelDensity: null, oilPercent: null, ethanolPercent: null };
+
+function DeleteUnused({ fuel: { id, name } }: { fuel: Fuel }) {
+  const { t } = useTranslation();
+  const uses = useFuelUses(id);
+  const inTank = useStore(({ karts }) => karts.some(({ fuelId }) => fuelId === id));
+  if (inTank || !uses || uses.runs + uses.proofs + uses.setups > 0) return null;
+  return <Button kind="danger" icon="remove" label={t('common.delete')} onPress={() => deleteFuel(id, { text: t('garage.fuel.deleted'), name })} testID="delete" />;
+}
+
+/** Edits the fuel or, with none, adds one that starts from the team's present figures. */
+export function FuelDialog({ fuel, onClose }: { fuel?: Fuel; onClose: () => void }) {
+  const { t } = useTranslation();
+  const [{ fuels, karts, paddock }] = useState(useStore.getState);
+  const [changes, setChanges] = useState<Partial<FuelDraft & { name: string }>>({});
+  const [forTeam, setForTeam] = useState(false);
+  const [correction, setCorrection] = useState<FuelValues | null>(null);
+  const update = (change: typeof changes) => setChanges((current) => ({ ...current, ...change }));
+  const draft = { ...(fuel ?? paddock.karts[0]?.fuel ?? fuels[0] ?? BLANK), name: fuel?.name ?? '', fuelId: null, ...changes };
+  const name = draft.name.trim();
+  const taken = changes.name !== undefined && isNameTaken(name, fuels, fuel?.id);
+  const mix = taken ? null : resolveFuel(draft);
+  if (fuel && correction) return <Correction fuel={fuel} values={correction} onCancel={() => setCorrection(null)} onDone={onClose} />;
+
+  async function save(values: FuelValues): Promise<boolean> {
+    if (!fuel) return createFuel(values, forTeam, { text: t(forTeam ? 'garage.fuel.changed' : 'garage.fuel.added'), name });
+    if (isSameFuel(fuel, values)) return correctFuel(fuel.id, values, { text: t('garage.fuel.saved'), name });
+    setCorrection(values);
+    return false;
+  }
+
+  return (
+    <FormDialog
+      title={t(fuel ? 'tune.fuel' : 'garage.fuel.add')}
+      saveLabel={t(fuel ? 'common.save' : 'common.add')}
+      onSave={mix && (() => save({ ...mix, name }))}
+      unsaved={Object.keys(changes).length > 0}
+      onClose={onClose}
+    >
+      <TextField label={t('terms.field.name')} placeholder={t('common.optional')} value={draft.name} onChange={(next) => update({ name: next })} error={taken ? t('garage.nameTaken') : undefined} maxLength={TEXT_LIMITS.name} testID="name" />
+      <FuelFigureFields fuel={draft} onChange={update} />
+      {fuel && <DeleteUnused fuel={fuel} />}
+      {!fuel && karts.length > 0 && (
+        <CheckRow flush label={t(karts.length > 1 ? 'garage.fuel.forAll' : 'garage.fuel.fromNow')} value={forTeam} onChange={setForTeam} testID="for-team" />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Fuel } from '../../core/records/fuel';
+import { isSameFuel } from '../../core/records/pick';
+import { putTeamOnFuel } from '../../state/fuels/fuels';
+import { useStore } from '../../state/store';
+import { Button, IconButton } from '../../ui/Button';
+import { Inline, Stack } from '../../ui/Layout';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { fuelTitle } from '../../widgets/fuels/fuelTitle';
+import { JoinDialog } from '../../widgets/karts/JoinDialog';
+import { Page } from '../../widgets/Page';
+import { fuelText } from '../../widgets/tune/names';
+import { useFormat } from '../../widgets/useFormat';
+import { FuelDialog } from './FuelDialog';
+
+function FuelCard({ fuel }: { fuel: Fuel }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const karts = useStore((store) => store.karts);
+  const twin = useStore(({ fuels }) => fuels.find((other) => other.id !== fuel.id && isSameFuel(other, fuel) && (fuel.name || !other.name)));
+  const [open, setOpen] = useState<'edit' | 'join' | null>(null);
+  const close = () => setOpen(null);
+  const titled = (each: Fuel) => ({ id: each.id, name: fuelTitle(each, format, t) });
+  const { name } = titled(fuel);
+  const names = karts.filter(({ fuelId }) => fuelId === fuel.id).map((kart) => kart.name);
+  return (
+    <Panel testID="fuel">
+      <Inline>
+        <Stack gap="none" grow>
+          <Text variant="heading">{name}</Text>
+          {fuel.name !== '' && <Text>{fuelText(fuel, format, t)}</Text>}
+          <Text variant="small" tone="quiet">
+            {names.length > 0 ? t('garage.fuel.inTanks', { names: names.join(', ') }) : t('garage.fuel.inNoTank')}
+          </Text>
+        </Stack>
+        <IconButton icon="edit" label={`${t('common.edit')}: ${name}`} onPress={() => setOpen('edit')} testID="edit-fuel" />
+      </Inline>
+      {names.length < karts.length && (
+        <Button compact icon="fuel" label={t(karts.length > 1 ? 'garage.fuel.forAll' : 'garage.fuel.fromNow')} onPress={() => putTeamOnFuel(fuel.id, { text: t('garage.fuel.changed'), name })} testID="fuel-for-team" />
+      )}
+      {twin && <Button compact icon="join" label={t('garage.join.with', { name: titled(twin).name })} onPress={() => setOpen('join')} testID="join-fuel" />}
+      {open === 'edit' && <FuelDialog fuel={fuel} onClose={close} />}
+      {open === 'join' && twin && <JoinDialog kind="fuels" kept={titled(fuel)} other={titled(twin)} onClose={close} />}
+    </Panel>
+  );
+}
+
+export function FuelsScreen() {
+  const { t } = useTranslation();
+  const fuels = useStore((store) => store.fuels);
+  const [adding, setAdding] = useState(false);
+  return (
+    <Page
+      title={t('garage.fuel.title')}
+      help="fuels"
+      testID="fuels"
+      footer={<Button kind="primary" icon="add" label={t('garage.fuel.add')} onPress={() => setAdding(true)} testID="add-fuel" />}
+    >
+      {fuels.map((fuel) => <FuelCard key={fuel.id} fuel={fuel} />)}
+      {adding && <FuelDialog onClose={() => setAdding(false)} />}
+    </Page>
+  );
+}
