@@ -15,6 +15,8 @@ export type RouteParams = {
   parts: Record<never, string>;
   rules: Record<never, string>;
   kart: { kartId: string };
+  engine: { engineId: string };
+  fuels: Record<never, string>;
   run: { runId: string };
   share: { setupId: string };
   /** With no code, takes pasted text. */
@@ -53,6 +55,8 @@ export const PRESENTATION: Record<RouteName, 'tab' | 'page' | 'modal' | 'sheet'>
   parts: 'page',
   rules: 'page',
   kart: 'page',
+  engine: 'page',
+  fuels: 'page',
   run: 'modal',
   share: 'page',
   receive: 'page',
@@ -72,6 +76,7 @@ type NeedsParams = { [Name in RouteName]: Record<never, string> extends RoutePar
 export const REQUIRED_PARAMS: { [Name in NeedsParams[RouteName]]: readonly (keyof RouteParams[Name])[] } = {
   setup: ['setupId'],
   kart: ['kartId'],
+  engine: ['engineId'],
   run: ['runId'],
   share: ['setupId'],
   helpTopic: ['topic'],

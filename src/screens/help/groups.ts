@@ -10,7 +10,7 @@ const LISTED: Record<Group, readonly HelpTopic[]> = {
   setups: ['engine', 'carburetor', 'track', 'review', 'setup', 'adapt', 'compare'],
   air: ['weather', 'pressureKinds', 'stations', 'metar'],
   raceDay: ['today', 'tracks', 'jetChart'],
-  app: ['parts', 'preferences'],
+  app: ['garage', 'kart', 'fuels', 'parts', 'preferences'],
 };
 
 const PLACED = new Set<string>(Object.values(LISTED).flat());
