@@ -3,6 +3,7 @@ import { PRESENTATION, type Route } from '../core/routes';
 import { useDatabaseStatus } from '../state/database/status';
 import { OnTop } from '../ui/onTop';
 import { TapGuard } from '../ui/TapGuard';
+import { ExampleBorder } from '../widgets/Example';
 import { Crashed } from './Crashed';
 import { NotReady } from './NotReady';
 import { RouteScreen } from './RouteScreen';
@@ -24,7 +25,9 @@ function Content({ route, isTop }: Props) {
   const screen = (
     <ErrorBoundary key={route.name} fallbackRender={(fallback) => <Crashed {...fallback} isHome={isTab} />}>
       <OnTop value={isTop}>
-        <RouteScreen name={route.name} params={route.params} />
+        <ExampleBorder route={route.name} isTop={isTop}>
+          <RouteScreen name={route.name} params={route.params} />
+        </ExampleBorder>
       </OnTop>
     </ErrorBoundary>
   );

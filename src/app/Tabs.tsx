@@ -4,6 +4,7 @@ import { type RouteName, TABS, type TabName } from '../core/routes';
 import { services } from '../state/services';
 import type { IconName } from '../ui/icons';
 import { TabBar } from '../ui/TabBar';
+import { ExampleBanner } from '../widgets/Example';
 
 const KEYS: Record<TabName, { icon: IconName; testID: string }> = {
   today: { icon: 'board', testID: 'open-board' },
@@ -21,5 +22,10 @@ export function Tabs({ current, children }: { current: RouteName; children: Reac
     selected: name === current,
     onPress: () => services().navigator.open(name, {}),
   }));
-  return <TabBar tabs={tabs}>{children}</TabBar>;
+  return (
+    <TabBar tabs={tabs}>
+      {children}
+      <ExampleBanner />
+    </TabBar>
+  );
 }

@@ -9,6 +9,8 @@ import { schemaVersion } from './migrations';
 export const fileName = (generation: number) =>
   generation === 1 ? 'carb-tuner.db' : `carb-tuner-${generation}.db`;
 
+export const EXAMPLE_FILE = 'carb-tuner-example.db';
+
 type Open = (name: string) => Promise<Database>;
 
 async function holdsAnything(open: Open, generation: number): Promise<boolean> {

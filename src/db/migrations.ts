@@ -20,7 +20,7 @@ export async function migrate(db: Database, { migrations = MIGRATIONS, fill }: O
 
   // Android gives SQLite no folder for temporary files.
   await db.run('PRAGMA temp_store = MEMORY');
-  if (version === migrations.length) return;
+  if (version === migrations.length && !fill) return;
 
   await db.transaction(async (sql) => {
     for (const statement of migrations.slice(version).flat()) await sql.run(statement);

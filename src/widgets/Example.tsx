@@ -1,30 +1,36 @@
-import { useState } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isExample } from '../core/records/exampleId';
-import { useStore } from '../state/store';
-import { Banner } from '../ui/Banner';
+import type { RouteName } from '../core/routes';
+import { takesLinks } from '../state/example/border';
+import { useExample } from '../state/example/status';
+import { services } from '../state/services';
 import { Button } from '../ui/Button';
-import { Menu } from './Menu';
 import { useBusy } from './useBusy';
 
-const actions = () => import('../state/example/example');
+const Strip = lazy(() => import('./example/Strip'));
+const Leaving = lazy(() => import('./example/Leaving'));
 
 export function LoadExample() {
   const { t } = useTranslation();
   const [busy, run] = useBusy();
-  const load = async () =>
-    (await actions()).loadExample({
-      track: t('home.exampleTrack'),
-      practice: (kart) => t('home.examplePractice', { kart }),
-      morning: t('home.exampleMorning'),
-      rain: t('home.exampleRain'),
-      note: t('home.exampleNote'),
+  async function load() {
+    const { loadExample } = await import('../state/example/example');
+    const loaded = await loadExample({
+      track: t('example.track'),
+      practice: (kart) => t('example.practice', { kart }),
+      morning: t('example.morning'),
+      rain: t('example.rain'),
+      note: t('example.note'),
+      slicks: t('example.slicks'),
+      wets: t('example.wets'),
     });
+    if (loaded) services().navigator.open('today', {});
+  }
   return (
     <Button
       kind="quiet"
       icon="board"
-      label={t('home.loadExample')}
+      label={t('example.load')}
       disabled={busy}
       onPress={() => run(load)}
       testID="load-example"
@@ -32,43 +38,21 @@ export function LoadExample() {
   );
 }
 
-/** Shown for as long as the example's karts, track or reference are there. */
 export function ExampleBanner() {
-  const { t } = useTranslation();
-  const [busy, run] = useBusy();
-  const loaded = useStore(({ karts, tracks, reference }) =>
-    [...karts, ...tracks, reference].some((record) => record && isExample(record)),
-  );
-  const remove = async () => (await actions()).removeExample({ text: t('home.exampleRemoved') });
-  const [asking, setAsking] = useState(false);
-  const removeOrAsk = async () =>
-    (await (await actions()).exampleHoldsOwnWork()) ? setAsking(true) : remove();
-  if (!loaded) return null;
+  const open = useExample((example) => example.open);
+  return <Suspense>{open && <Strip />}</Suspense>;
+}
+
+type Props = { route: RouteName; isTop: boolean; children: ReactNode };
+
+/** Goes around every screen. It holds back one that takes links until the example has ended. */
+export function ExampleBorder({ route, isTop, children }: Props) {
+  const { open, question } = useExample();
+  const held = open && takesLinks(route);
   return (
-    <Banner tone="caution" text={t('home.example')} testID="example">
-      <Button
-        compact
-        label={t('home.removeExample')}
-        disabled={busy}
-        onPress={() => run(removeOrAsk)}
-        testID="remove-example"
-      />
-      {asking && (
-        <Menu
-          title={t('home.exampleChanged')}
-          onClose={() => setAsking(false)}
-          items={[
-            {
-              icon: 'remove',
-              danger: true,
-              label: t('home.removeExample'),
-              detail: t('home.exampleChangedDetail'),
-              testID: 'confirm',
-              onPress: () => run(remove),
-            },
-          ]}
-        />
-      )}
-    </Banner>
+    <>
+      {!held && children}
+      <Suspense>{isTop && (held || question) && <Leaving atOnce={held} question={question} />}</Suspense>
+    </>
   );
 }

@@ -32,6 +32,8 @@ export type NoticeCode =
   | 'backupFailed'
   | 'backupTooLarge'
   | 'wentBack'
+  | 'exampleLeft'
+  | 'exampleStays'
   | 'restored';
 
 /** A code, or text that the caller has already translated. `name` is what the action was done to. */

@@ -1,11 +1,13 @@
 import type { Database, Sql } from '../../core/ports/sql';
 import { isDamage } from '../../db/damage';
 import { fileName, generationInUse } from '../../db/files';
-import { migrate, NewerDatabaseError } from '../../db/migrations';
-import { useRecentActions } from '../actions/act';
+import { NewerDatabaseError } from '../../db/migrations';
+import { readSetting } from '../../db/settings';
 import { postNotice, useNotices } from '../actions/notices';
+import { causeOf } from '../actions/write';
+import { EXAMPLE_OPEN, NO_EXAMPLE, useExample } from '../example/status';
 import { type Services, services, setServices } from '../services';
-import { readStore, showStore } from '../store';
+import { open, openFile, putToUse } from './inUse';
 import { queryClient } from './queryClient';
 import { setDatabaseStatus, useStorageKept } from './status';
 
@@ -15,21 +17,11 @@ export type Ports = Omit<Services, 'db'>;
 const notOpen = () => Promise.reject(new Error('The database is not open'));
 const NO_DATABASE: Database = { run: notOpen, transaction: notOpen, close: async () => {} };
 
-const open = (name: string) => services().openDatabase(name, () => setDatabaseStatus({ state: 'waiting' }));
-
-async function putToUse(generation: number, fill?: (sql: Sql) => Promise<void>): Promise<void> {
-  const db = await open(fileName(generation));
-  try {
-    await migrate(db, { fill });
-    showStore(await readStore(db));
-  } catch (error) {
-    await db.close().catch(() => {});
-    throw error;
-  }
-  setServices({ ...services(), db });
+async function startIn(generation: number, fill?: (sql: Sql) => Promise<void>): Promise<void> {
+  const own = await openFile(fileName(generation), fill);
   queryClient.clear();
-  useRecentActions.setState({ actions: [] });
-  setDatabaseStatus({ state: 'ready' });
+  if (await readSetting(own.db, EXAMPLE_OPEN)) await (await import('../example/example')).resumeExample(own);
+  else putToUse(own);
   // Not awaited: Firefox puts the question to the user.
   services()
     .keepStorage()
@@ -42,8 +34,9 @@ export async function start(ports: Ports): Promise<void> {
   setServices({ ...ports, db: NO_DATABASE });
   setDatabaseStatus({ state: 'opening' });
   useNotices.setState({ notice: null });
+  useExample.setState(NO_EXAMPLE);
   try {
-    await putToUse(await generationInUse(open));
+    await startIn(await generationInUse(open));
   } catch (error) {
     if (error instanceof NewerDatabaseError) setDatabaseStatus({ state: 'newer' });
     else setDatabaseStatus({ state: isDamage(error) ? 'damaged' : 'failed', detail: String(error) });
@@ -53,10 +46,10 @@ export async function start(ports: Ports): Promise<void> {
 /** Leaves a damaged file as it is and carries on in a new one, which counts only once `fill` has succeeded. */
 export async function startInNewFile(fill?: (sql: Sql) => Promise<void>): Promise<boolean> {
   try {
-    await putToUse((await generationInUse(open)) + 1, fill);
+    await startIn((await generationInUse(open)) + 1, fill);
     return true;
-  } catch {
-    postNotice({ code: 'saveFailed' }, { tone: 'error' });
+  } catch (error) {
+    postNotice({ code: causeOf(error) }, { tone: 'error' });
     return false;
   }
 }

@@ -18,6 +18,9 @@ export const actions = {
     backupFailed: 'Das Backup ließ sich nicht erstellen. Prüfe den freien Speicher und versuche es erneut.',
     backupTooLarge:
       'Hier ist mehr, als in ein Backup passt. Exportiere Setups und Läufe als Tabellen, lösche die ältesten und versuche es erneut.',
+    exampleLeft: 'Beispiel geschlossen',
+    exampleStays:
+      'Das Beispiel lässt sich nicht sichern oder exportieren. Schließe es, um zu deinen Daten zu kommen.',
     restored: 'Backup eingespielt',
     wentBack: 'Die Daten sind wieder wie vorher',
     trackSaved: 'Strecke gespeichert',

@@ -17,6 +17,8 @@ export const actions = {
     backupFailed: 'The backup could not be made. Check that there is free storage and try again.',
     backupTooLarge:
       'There is more here than one backup can hold. Export your setups and runs as spreadsheets, delete the oldest, and try again.',
+    exampleLeft: 'Example closed',
+    exampleStays: 'The example cannot be backed up or exported. Close it to get to your own data.',
     restored: 'Backup restored',
     wentBack: 'The data is back as it was',
     trackSaved: 'Track saved',

@@ -8,6 +8,7 @@ export { common } from './common';
 export { compare } from './compare';
 export { data } from './data';
 export { drawings } from './drawings';
+export { example } from './example';
 export { garage } from './garage';
 export { guide } from './guide';
 export { home } from './home';

@@ -17,6 +17,8 @@ export const actions = {
     backupFailed: 'No se pudo hacer la copia. Comprueba que hay espacio y reinténtalo.',
     backupTooLarge:
       'Hay más datos de los que caben en una copia. Exporta reglajes y tandas a hojas de cálculo, elimina los más antiguos y reinténtalo.',
+    exampleLeft: 'Ejemplo cerrado',
+    exampleStays: 'El ejemplo no se puede copiar ni exportar. Ciérralo para volver a tus datos.',
     restored: 'Copia restaurada',
     wentBack: 'Los datos vuelven a estar como antes',
     trackSaved: 'Circuito guardado',

@@ -18,6 +18,8 @@ export const actions = {
     backupFailed: 'La sauvegarde a échoué. Vérifiez l’espace libre et réessayez.',
     backupTooLarge:
       'Il y a plus de données qu’une sauvegarde n’en contient. Exportez réglages et roulages vers un tableur, supprimez les plus anciens et réessayez.',
+    exampleLeft: 'Exemple fermé',
+    exampleStays: 'L’exemple ne peut être ni sauvegardé ni exporté. Fermez-le pour retrouver vos données.',
     restored: 'Sauvegarde restaurée',
     wentBack: 'Les données sont revenues comme avant',
     trackSaved: 'Circuit enregistré',

@@ -18,6 +18,8 @@ export const actions = {
     backupFailed: 'Impossibile fare il backup. Controlla lo spazio libero e riprova.',
     backupTooLarge:
       'Qui c’è più di quanto stia in un backup. Esporta setup e turni come fogli di calcolo, elimina i più vecchi e riprova.',
+    exampleLeft: 'Esempio chiuso',
+    exampleStays: 'L’esempio non si può salvare né esportare. Chiudilo per tornare ai tuoi dati.',
     restored: 'Backup ripristinato',
     wentBack: 'I dati sono tornati com’erano',
     trackSaved: 'Pista salvata',

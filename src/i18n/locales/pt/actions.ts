@@ -17,6 +17,8 @@ export const actions = {
     backupFailed: 'Não foi possível fazer o backup. Verifique o espaço livre e tente de novo.',
     backupTooLarge:
       'Há mais dados do que cabem num backup. Exporte acertos e saídas como planilhas, apague os mais antigos e tente de novo.',
+    exampleLeft: 'Exemplo fechado',
+    exampleStays: 'O exemplo não pode ser salvo nem exportado. Feche-o para voltar aos seus dados.',
     restored: 'Backup restaurado',
     wentBack: 'Os dados voltaram a ser como eram',
     trackSaved: 'Pista salva',

@@ -1,0 +1,18 @@
+export const example = {
+  load: 'Look around an example weekend',
+  banner: 'A made-up example. Do not jet from it.',
+  leave: 'Close it',
+  track: 'Example circuit',
+  practice: '{{kart}}, practice',
+  morning: 'Cold morning',
+  rain: 'Wet heat',
+  note: 'Went up four sizes for the rain. Too rich out of the hairpin.',
+  slicks: 'Slicks',
+  wets: 'Wets',
+  keepTitle: 'Keep what you made here?',
+  keepText: 'It can go into your own data, without the example’s proofs, air, fittings and runs.',
+  keep: 'Keep it',
+  discard: 'Discard it',
+  ownRuns: 'Runs: {{runs}}',
+  ownChoices: 'Your parts, rules and settings',
+} as const;

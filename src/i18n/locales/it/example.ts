@@ -1,0 +1,18 @@
+export const example = {
+  load: 'Guarda un weekend di esempio',
+  banner: 'Un esempio inventato. Non usarlo per carburare.',
+  leave: 'Chiudilo',
+  track: 'Pista di esempio',
+  practice: '{{kart}}, prove',
+  morning: 'Mattina fredda',
+  rain: 'Manche sul bagnato',
+  note: 'Quattro punti in più per la pioggia. Troppo grassa fuori dal tornante.',
+  slicks: 'Slick',
+  wets: 'Da bagnato',
+  keepTitle: 'Tenere ciò che hai creato qui?',
+  keepText: 'Può passare nei tuoi dati, senza le prove, l’aria, i montaggi e i turni dell’esempio.',
+  keep: 'Tienilo',
+  discard: 'Scartalo',
+  ownRuns: 'Turni: {{runs}}',
+  ownChoices: 'I tuoi pezzi, regole e impostazioni',
+};
