@@ -65,7 +65,7 @@ export const AirDraftSchema = v.object({
     /** The user named the kind, as opposed to a report or a sensor. */
     named: v.boolean(),
     /** Beyond doubt at any altitude, as a report's is, or at the one where the user stood by it. */
-    settled: v.union([v.boolean(), v.number()]),
+    settled: v.fallback(v.union([v.boolean(), v.number()]), false),
   }),
   /** An altitude belongs to the track that it was given for, or to no track. */
   altitude: v.nullable(v.object({ value, trackId })),

@@ -33,7 +33,7 @@ function reasonFor({ path, input, kind }: v.BaseIssue<unknown>): DropReason {
   if (field === 'lat' || field === 'lon') return 'position';
   if (field === 'time') return 'time';
   if (field === undefined || field === 'id' || field === 'siteName') return 'malformed';
-  if (kind === 'validation') return 'outOfRange';
+  if (kind === 'validation' || typeof input === 'number') return 'outOfRange';
   return input == null ? 'missingValue' : 'malformed';
 }
 
