@@ -1,14 +1,14 @@
-import type { Backup } from '../../db/backup/format';
 import { services } from '../services';
 import { flushDraft, saveDraft } from '../setups/draft';
 import { addNote } from '../setups/notes';
 import { useStore } from '../store';
-import { ACTIONS, aim, dump } from '../testing/actions';
-import { lastNotice, startDevice, storedRecords, storedRows, undo } from '../testing/device';
+import { ACTIONS, aim } from '../testing/actions';
+import { lastNotice, startDevice, storedRows } from '../testing/device';
+import { dump, merge, storedFacts } from '../testing/phones';
 import { fillSeason } from '../testing/season';
-import { useNotices } from './notices';
+import { useRecentActions } from './act';
 
-let otherPhone: Backup;
+let otherPhone;
 beforeAll(async () => {
   await startDevice(':memory:', 'other');
   await fillSeason();
@@ -44,21 +44,18 @@ test.each(Object.keys(ACTIONS))(
   async (name) => {
     const device = await startDevice();
     await fillSeason();
-    if (name === 'remove the example') await ACTIONS['load the example']();
+    if (name === 'go back from a restore') await merge(otherPhone);
     saveDraft({ step: 2 });
     await flushDraft();
-    const target = await aim(0, otherPhone);
-    const [rows, records] = [await storedRows(), await storedRecords()];
-    useNotices.setState({ notice: null });
+    const target = aim(0, await dump(), otherPhone);
+    const [rows, facts] = [await storedRows(), await storedFacts()];
+    useRecentActions.setState({ actions: [] });
 
     expect(await failAtEachStatement(device, () => ACTIONS[name](target))).toBeGreaterThan(2);
     expect(await storedRows()).not.toEqual(rows);
 
-    if (name.startsWith('delete')) expect(lastNotice().undo).toBeDefined();
-    if (lastNotice().undo) {
-      await failAtEachStatement(device, undo);
-      expect(await storedRecords()).toEqual(records);
-    }
+    for (const { undo } of useRecentActions.getState().actions) await failAtEachStatement(device, undo);
+    expect(await storedFacts()).toEqual(facts);
   },
   60_000,
 );

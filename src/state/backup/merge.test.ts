@@ -1,83 +1,266 @@
-import { recommend } from '../../core/answer/answer';
-import { engineRequest } from '../../core/recommend/standing';
-import { currentModel } from '../answers/model';
-import { createKart, recordFitted } from '../karts/karts';
+import { useRecentActions } from '../actions/act';
+import { correctFuel } from '../fuels/fuels';
+import { joinRecords } from '../joins/joins';
+import { deleteKart, renameKart } from '../karts/karts';
+import { saveParts } from '../parts/parts';
+import { saveRules } from '../parts/rules';
+import { setPreferences, setTeamChoices } from '../preferences/preferences';
+import { setKnownGood, setReference } from '../proofs/proofs';
+import { deleteRun, updateRun } from '../runs/runs';
+import { addNote, editNote } from '../setups/notes';
 import { loadSetup } from '../setups/queries';
-import { createSetup, deleteSetup, setReference, updateSetup } from '../setups/setups';
+import { createSetup, deleteSetup, updateSetup } from '../setups/setups';
 import { useStore } from '../store';
-import { dump } from '../testing/actions';
-import { startDevice } from '../testing/device';
-import { TUNE } from '../testing/season';
-import { restoreBackup } from './backup';
+import { lastNotice } from '../testing/device';
+import { answersIn, backUp, dump, merge, storedFacts, twoPhones } from '../testing/phones';
+import { accept, drive, entrant, fit, provenKart, SAID, TUNE } from '../testing/season';
+import { deleteTrack, updateTrack } from '../tracks/tracks';
+import { previewRestore, restoreBackup } from './restore';
 
 const store = () => useStore.getState();
+const KART = 'Senior 21';
+const runsOf = (name) => entrant(name).facts.runs.map(({ mainJet }) => mainJet);
 
-/** Two phones start from one setup with a 125, act on it in this order, and `merger` takes the other's backup. */
-async function merged(first, second, merger: 'first' | 'second', onBoth?) {
-  await startDevice();
-  const id = await createSetup(TUNE);
-  await onBoth?.(id);
-  const shared = await dump();
-  const backups = [];
-  for (const act of [first, second]) {
-    await restoreBackup(shared, 'replace');
-    await act(id);
-    backups.push(await dump());
+/** Both start with a kart that was right on a 125 at Lonato. */
+async function team() {
+  const ids = {};
+  const phones = await twoPhones(async () => {
+    ids.setup = await provenKart(KART, { track: { name: 'Lonato' } });
+    [ids.kart, ids.track] = [store().karts[0].id, store().tracks[0].id];
+    ids.run = await drive(KART, 125, 'right', { trackId: ids.track });
+  });
+  /** One after the other, and then each merges the other's backup. */
+  async function apart(onA, onB) {
+    await onA();
+    phones.b.take();
+    await onB();
+    expect(await phones.exchange()).toEqual([true, true]);
+    const [ofA, ofB] = await phones.onBoth(storedFacts);
+    expect(ofA).toEqual(ofB);
   }
-  const [ours, theirs] = merger === 'first' ? backups : backups.reverse();
-  await restoreBackup(ours, 'replace');
-  await restoreBackup(theirs, 'merge');
-  return loadSetup(id);
+  return { ...phones, ids, apart };
 }
 
-function advice() {
-  const { reference, karts, knownGood } = store();
-  const known = { reference, kart: karts[0], knownGood: knownGood[0], runs: [] };
-  return recommend(engineRequest(TUNE, known, currentModel()), currentModel()).advice;
-}
+test('every kind of correction reaches the other phone', async () => {
+  const { ids, apart, onBoth, exchange } = await team();
+  await addNote(ids.setup, 'Tan');
+  await provenKart('Junior 14', { mainJet: 130 });
+  await exchange();
+  await apart(
+    async () => {
+      await updateRun(ids.run, { verdict: 'lean' }, SAID);
+      await editNote((await dump()).records.notes[0].fact.id, 'White');
+      await renameKart(ids.kart, 'Senior 22');
+      await updateTrack(ids.track, { name: 'South Garda' });
+      await saveParts(
+        ['126', '127'].map((value) => ({ family: 'rotax', kind: 'mainJet', value, available: false })),
+      );
+      await accept('Senior 22');
+      await setKnownGood(store().karts[1].id, await createSetup({ ...TUNE, mainJet: 132 }), SAID);
+    },
+    () => {},
+  );
+  expect(await onBoth(() => answersIn())).toEqual([
+    ['Fit 128', 'Fit 132'],
+    ['Fit 128', 'Fit 132'],
+  ]);
+  expect([store().karts[0].name, store().tracks[0].name, (await dump()).records.notes[0].fact.text]).toEqual([
+    'Senior 22',
+    'South Garda',
+    'White',
+  ]);
+});
 
-const nameKnownGood = (id) => createKart('Blue', TUNE, id);
-const lean = (id) => updateSetup(id, { ...TUNE, mainJet: 118 });
-const correctOil = (id) => updateSetup(id, { ...TUNE, oilPercent: 4 });
+test('a jet from one phone and a later lap time from the other both stay', async () => {
+  const { ids, apart } = await team();
+  await apart(
+    () => updateSetup(ids.setup, { ...TUNE, mainJet: 135 }),
+    () => updateSetup(ids.setup, { ...TUNE, lapTimeS: 48.2 }),
+  );
+  expect(await loadSetup(ids.setup)).toMatchObject({ mainJet: 135, lapTimeS: 48.2 });
+});
 
-// 1 − (118 / 125)².
-const DANGER = { band: 'high', level: 'danger', leanPct: expect.closeTo(10.9, 1) };
+test('one phone’s jet is never paired with the other’s air', async () => {
+  const { ids, apart } = await team();
+  const cold = { ...TUNE.weather, temperatureC: 2 };
+  await apart(
+    () => updateSetup(ids.setup, { ...TUNE, mainJet: 120 }),
+    () => updateSetup(ids.setup, { ...TUNE, weather: cold }),
+  );
+  expect(await loadSetup(ids.setup)).toMatchObject({ mainJet: 125, weather: cold });
+});
 
-describe.each(['first', 'second'])('merged on the %s phone', (merger) => {
-  test('a setup that is known-good on one and leaned on the other is its kart’s, and warned of', async () => {
-    const setup = await merged(nameKnownGood, lean, merger);
-    expect(setup).toMatchObject({ mainJet: 118, kartId: store().karts[0].id });
-    expect(advice().warnings[0]).toMatchObject(DANGER);
+test('the law, the reference and each rule merge apart, and the units stay with the phone', async () => {
+  const { ids, apart, onBoth } = await team();
+  const allow = (value) => saveRules([{ carburetor: 'evo', part: 'needle', value, legal: true }]);
+  await apart(
+    async () =>
+      (await setTeamChoices({ law: 'classic' }, SAID)) &&
+      (await allow('K98')) &&
+      setPreferences({ units: 'imperial' }),
+    async () =>
+      (await setReference(ids.setup)) && (await allow('K27')) && setPreferences({ units: 'metric' }),
+  );
+  expect(store()).toMatchObject({
+    model: { law: 'classic', rules: { evo: { needle: ['K57', 'K27', 'K98'] } } },
+    reference: { id: ids.setup },
+  });
+  expect(await onBoth(() => store().preferences.units)).toEqual(['imperial', 'metric']);
+});
+
+test('a fuel that one phone has corrected reaches the other’s new proof', async () => {
+  const { apart } = await team();
+  await apart(
+    () => correctFuel(store().fuels[0].id, { ...TUNE, name: '', oilPercent: 4 }, SAID),
+    () => provenKart('Blue', { mainJet: 128 }),
+  );
+  expect(store().paddock.karts[1].proofs).toMatchObject([{ oilPercent: 4 }]);
+  expect(answersIn()).toEqual(['Leave 125', 'Leave 128']);
+});
+
+test('two different fittings leave what is in unknown, until it is fitted again', async () => {
+  const { apart } = await team();
+  await fit(KART, 128);
+  await apart(
+    () => fit(KART, 125),
+    () => fit(KART, 122),
+  );
+  expect(answersIn()).toEqual(['Fit 125']);
+  await fit(KART, 125);
+  expect(answersIn()).toEqual(['Leave 125']);
+});
+
+describe('karts of one name', () => {
+  const addDd2 = (mainJet) => async () =>
+    (await provenKart('DD2 5', { mainJet })) && drive('DD2 5', mainJet, 'right');
+
+  test('are offered as one, and the preview says whose answer that makes leaner', async () => {
+    const { onBoth } = await team();
+    const [ofA] = await onBoth(async (place) => (await addDd2([136, 138][place])()) && backUp());
+    const [, onB] = await onBoth(() => previewRestore({ mode: 'merge', backup: ofA }));
+    expect(onB.namesakes).toMatchObject([{ kind: 'karts', name: 'DD2 5', alike: true }]);
+    expect(onB.moves).toMatchObject([{ name: 'DD2 5', from: 138, to: 136 }]);
   });
 
-  test('it is warned of although the other phone has confirmed the leaner jet', async () => {
-    await merged(nameKnownGood, async (id) => (await lean(id)) && setReference(id), merger);
-    expect(advice().warnings[0]).toMatchObject(DANGER);
+  test('become the same one on both phones', async () => {
+    const { apart } = await team();
+    await apart(addDd2(136), addDd2(138));
+    expect([store().karts.length, store().engines.length, runsOf('DD2 5')]).toEqual([2, 2, [136, 138]]);
   });
 
-  test('a fuel that one has corrected reaches the other’s new kart', async () => {
-    await merged(nameKnownGood, correctOil, merger);
-    expect(advice().tune).toMatchObject({ mainJet: 125, oilPercent: 4 });
-  });
-
-  test('it reaches the other’s later fitting too', async () => {
-    const refit = () => recordFitted([{ kartId: store().karts[0].id, tune: TUNE }], { text: 'Fitted' });
-    await merged(correctOil, refit, merger, nameKnownGood);
-    expect(advice().tune).toMatchObject({ mainJet: 125, oilPercent: 4 });
-  });
-
-  test('a deleted known-good setup comes back as its kart’s', async () => {
-    const setup = await merged(deleteSetup, () => {}, merger, nameKnownGood);
-    expect(store().karts).toMatchObject([{ knownGoodSetupId: setup.id }]);
-  });
-
-  test('one that has moved to another engine is known-good no longer', async () => {
-    await merged(nameKnownGood, (id) => updateSetup(id, { ...TUNE, presetId: 'rotax-junior' }), merger);
-    expect(store().karts).toMatchObject([{ knownGoodSetupId: null, fitted: { tune: { mainJet: 125 } } }]);
+  test('can be kept apart and joined later, and a run logged meanwhile on the other phone follows', async () => {
+    const { a, b } = await team();
+    await addDd2(136)();
+    b.take();
+    await addDd2(138)();
+    const [backup, theirId] = [await backUp(), store().karts[1].id];
+    await drive('DD2 5', 139, 'rich');
+    const later = await backUp();
+    a.take();
+    await restoreBackup({ mode: 'merge', backup, joins: { [theirId]: false } });
+    expect(store().karts).toHaveLength(3);
+    await joinRecords({ kind: 'karts', keptId: store().karts[1].id, otherId: theirId }, SAID);
+    await merge(later);
+    expect([store().karts.length, runsOf('DD2 5')]).toEqual([2, [136, 138, 139]]);
   });
 });
 
-test('another phone’s edit to the reference is warned of', async () => {
-  expect(await merged(setReference, lean, 'first')).toMatchObject({ mainJet: 118, isReference: true });
-  expect(advice().warnings[0]).toMatchObject(DANGER);
+test('tracks of one name are joined unasked only at one altitude', async () => {
+  const { apart } = await team();
+  const visit = (name, altitudeM) =>
+    createSetup({ ...TUNE, weather: { ...TUNE.weather, altitudeM }, track: { name } });
+  await apart(
+    async () => (await visit('GENK', 70)) && visit('Home', 120),
+    async () => (await visit('Genk', 78)) && visit('Home', 1600),
+  );
+  expect(store().tracks.map(({ altitudeM }) => altitudeM)).toEqual([70, 120, 1600, 0]);
 });
+
+describe('a deletion', () => {
+  test('travels, and leaves no content in the backup', async () => {
+    const { ids, apart } = await team();
+    await updateRun(ids.run, { note: 'A secret' }, SAID);
+    await apart(
+      () => deleteRun(ids.run, SAID),
+      () => {},
+    );
+    expect(runsOf(KART)).toEqual([]);
+    expect(JSON.stringify(await dump())).not.toContain('A secret');
+  });
+
+  test('gives way to a run that it had not seen: the kart is back, whole', async () => {
+    const { ids, apart, a, b } = await team();
+    b.take();
+    await drive(KART, 126, 'lean');
+    a.take();
+    await apart(
+      () => deleteKart(ids.kart, SAID),
+      () => {},
+    );
+    expect([runsOf(KART), store().proofs.length, answersIn()]).toEqual([[125, 126], 1, ['Fit 127']]);
+  });
+
+  test('gives way to an unseen note, and to an unseen visit to a track', async () => {
+    const { ids, apart } = await team();
+    await apart(
+      async () => (await deleteSetup(ids.setup)) && deleteTrack(ids.track),
+      async () => (await addNote(ids.setup, 'Keep')) && drive(KART, 125, 'right', { trackId: ids.track }),
+    );
+    expect([(await loadSetup(ids.setup)).name, store().tracks.length]).toEqual([KART, 1]);
+  });
+
+  test('that has travelled can still be undone', async () => {
+    const { ids, apart } = await team();
+    await apart(
+      () => deleteKart(ids.kart, SAID),
+      () => {},
+    );
+    expect(store().karts).toEqual([]);
+    await apart(useRecentActions.getState().actions[0].undo, () => {});
+    expect([runsOf(KART), answersIn()]).toEqual([[125], ['Leave 125']]);
+  });
+});
+
+test('the way back from a file merged twice leads to before the first, and erases nothing on the other phone', async () => {
+  const { a, b } = await team();
+  const before = await storedFacts();
+  b.take();
+  await drive(KART, 128, 'rich');
+  const ofB = await backUp();
+  a.take();
+  await merge(ofB);
+  await merge(ofB);
+  await restoreBackup({ mode: 'back' });
+  expect(await storedFacts()).toEqual(before);
+  const ofA = await backUp();
+  b.take();
+  await merge(ofA);
+  expect(runsOf(KART)).toEqual([125, 128]);
+});
+
+test('undoing a merge is refused once a run has been logged on a kart that it brought', async () => {
+  const { onBoth } = await team();
+  const [, ofB] = await onBoth(async (place) => place === 1 && (await provenKart('Blue')) && backUp());
+  await merge(ofB);
+  const { undo: undoMerge } = lastNotice();
+  await drive('Blue', 125, 'lean');
+  const { undo: undoRun } = lastNotice();
+  expect([await undoMerge(), lastNotice().message]).toEqual([false, { code: 'cannotUndo' }]);
+  expect([await undoRun(), await undoMerge(), store().karts.length]).toEqual([true, true, 1]);
+});
+
+test.each(['a', 'b'])(
+  'an edit on phone %s outranks an earlier one made while a clock ran a year fast',
+  async (editor) => {
+    const phones = await team();
+    phones.a.skewMs = 365 * 86_400_000;
+    await updateSetup(phones.ids.setup, { ...TUNE, mainJet: 122 });
+    const fast = await backUp();
+    phones.a.skewMs = 0;
+    phones[editor].take();
+    await merge(fast);
+    await updateSetup(phones.ids.setup, { ...TUNE, mainJet: 130 });
+    await merge(fast);
+    expect((await loadSetup(phones.ids.setup)).mainJet).toBe(130);
+  },
+);

@@ -1,8 +1,11 @@
 import { nameOf } from '../../core/facts/paddock';
+import { NO_ENGINE_DETAILS } from '../../core/records/engine';
 import { withFuel } from '../../core/records/fuel';
 import type { Backup } from '../../db/backup/format';
 import { restoreBackup } from '../backup/restore';
+import { createEngine, deleteEngine, swapEngine, updateEngine } from '../engines/engines';
 import { recordFitted } from '../fittings/fittings';
+import { changeFuel, correctFuel, createFuel, deleteFuel } from '../fuels/fuels';
 import { joinRecords } from '../joins/joins';
 import { createKart, deleteKart, renameKart } from '../karts/karts';
 import { deletePart, keepOnlyParts, saveParts } from '../parts/parts';
@@ -145,6 +148,17 @@ export const ACTIONS = {
   'rename a kart': (at) => renameKart(at.kart, at.name),
   'join karts': (at) => joinRecords({ kind: 'karts', keptId: at.kart, otherId: at.otherKart }, SAID),
   'delete a kart': (at) => deleteKart(at.kart, SAID),
+  'swap engines': (at) => swapEngine(at.otherKart, at.engine, SAID),
+  'add a spare engine': (at) => createEngine({ ...NO_ENGINE_DETAILS, ...at.tune, name: at.name }, null, SAID),
+  'change a carburetor': (at) => updateEngine(at.engine, { evo: at.oneOf([false, true], false) }, SAID),
+  'delete a spare engine': () =>
+    deleteEngine(useStore.getState().paddock.spares[0]?.engine?.id ?? 'gone', SAID),
+  'change a kart’s fuel': (at) => changeFuel(at.kart, { ...at.tune, ethanolPercent: 10 }, SAID),
+  'correct a fuel': (at) =>
+    correctFuel(at.fuel, { ...at.tune, name: at.name, ethanolPercent: at.oneOf([5, null], null) }, SAID),
+  'put the team on a new fuel': (at) => createFuel({ ...at.tune, name: at.name }, true, SAID),
+  'delete a fuel': (at) =>
+    deleteFuel(useStore.getState().fuels.find(({ name }) => name === 'Spare can')?.id ?? at.fuel, SAID),
   'accept an estimate': (at) => acceptEstimate(at.engine, SAID),
   'drop a proof': (at) => dropProof(at.proof, SAID),
   'record what is fitted': (at) =>

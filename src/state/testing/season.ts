@@ -1,7 +1,10 @@
 import { air, tune } from '../../core/fixtures/tunes';
+import { NO_ENGINE_DETAILS } from '../../core/records/engine';
 import type { StoredRun } from '../../core/records/run';
 import type { Tune } from '../../core/records/tune';
+import { createEngine } from '../engines/engines';
 import { recordFitted } from '../fittings/fittings';
+import { createFuel } from '../fuels/fuels';
 import { createKart } from '../karts/karts';
 import type { Entrant } from '../karts/newKart';
 import { saveParts } from '../parts/parts';
@@ -74,6 +77,8 @@ export async function fillSeason() {
     track: { name: 'Le Mans' },
   });
   await createKart('Blue', TUNE, null);
+  await createEngine({ ...NO_ENGINE_DETAILS, ...TUNE, name: 'Seal 4471' }, null, SAID);
+  await createFuel({ ...TUNE, name: 'Spare can', ethanolPercent: 10 }, false, SAID);
 
   const trackId = useStore.getState().tracks[0]?.id ?? '';
   await drive('Número 7', 126, 'rich', {
