@@ -6,6 +6,7 @@ import { TapGuard } from '../ui/TapGuard';
 import { ExampleBorder } from '../widgets/Example';
 import { Crashed } from './Crashed';
 import { NotReady } from './NotReady';
+import { OnIphone } from './OnIphone';
 import { RouteScreen } from './RouteScreen';
 import { Tabs } from './Tabs';
 
@@ -28,6 +29,7 @@ function Content({ route, isTop }: Props) {
         <ExampleBorder route={route.name} isTop={isTop}>
           <RouteScreen name={route.name} params={route.params} />
         </ExampleBorder>
+        {isTab && <OnIphone />}
       </OnTop>
     </ErrorBoundary>
   );

@@ -13,6 +13,7 @@ export { garage } from './garage';
 export { guide } from './guide';
 export { home } from './home';
 export { input } from './input';
+export { install } from './install';
 export { logbook } from './logbook';
 export { merge } from './merge';
 export { mixture } from './mixture';
