@@ -23,7 +23,7 @@ journey('check 3: only the reference is bold, and the other shows a delta', asyn
   await app.tap('set-reference');
   await app.sees('Reference', rowOf('Bravo'));
   // (125 / 130)² = 0.925
-  await app.sees('7.5% lean', rowOf('Alpha'));
+  await app.sees('5 sizes lean (7.5%)', rowOf('Alpha'));
   await app.count('reference-mark', 1);
   await app.count('graph-line', 2);
   const width = async (nth) => Number(await app.prop({ id: 'graph-line', nth }, 'strokeWidth'));
@@ -110,6 +110,7 @@ journey('check 11: an unavailable jet is neither offered nor recommended', async
   await app.restart();
   await app.tap('new-setup');
   await app.tap('next');
+  await app.hasValue('mainJet', '131');
   await app.type('mainJet', '129');
   await app.tap('mainJet-up');
   await app.hasValue('mainJet', '131');

@@ -22,7 +22,7 @@ journey('a Rotax baseline is accepted by naming the carburetor', async (app) => 
   await app.tap('quick-jet');
   await typeFields(app, MILD_AIR);
   await app.sees('Evo (XS): 129', 'confirm-evo-true');
-  await app.sees('Older (QD, QS): 169', 'confirm-evo-false');
+  await app.sees('Older (QD, QS): 171', 'confirm-evo-false');
   await app.tap('confirm-evo-false');
   await app.sees(/169.*non-Evo/, 'setup-row');
 });
@@ -38,6 +38,40 @@ journey('setups are compared and searched', async (app) => {
   await app.type('search', 'bra');
   await app.count('setup-row', 1);
   await app.type('search', '');
+  await app.count('setup-row', 2);
+});
+
+journey('a copy or a newly saved setup is always shown', async (app) => {
+  await createSetup(app, 'Alpha', { reference: true });
+  await app.type('search', 'alpha');
+  await createSetup(app, 'Bravo', { engine: ['engineId-rotax-dd2'] });
+  await app.hasValue('search', '');
+  await app.sees('different engine', rowOf('Bravo'));
+  await app.tap(rowOf('Alpha'));
+  await app.tap('compare-setup');
+  await app.sees('Bravo', 'compare-table');
+  await app.count('other-engines', 1);
+  await app.back();
+  await app.tap('open-menu');
+  await app.tap('duplicate');
+  await app.sees('Alpha (copy)', 'setup');
+  await app.tap('edit');
+  await app.tap('step-track');
+  await typeFields(app, { lapTimeS: '1.02' });
+  await app.sees('type a colon', 'blocker');
+  await app.disabled('save-manual');
+  await app.type('lapTimeS', '1:02');
+  await app.tap('save-manual');
+  await app.tap(rowOf('Alpha (copy)'));
+  await app.sees('Lap time — → 1:02', 'change');
+  await app.back();
+
+  await app.tap('open-filter');
+  await app.tap('filter-engineId-rotax-dd2');
+  await app.tap('confirm');
+  await app.count('setup-row', 1);
+  await app.tap('setup-menu');
+  await app.tap('delete');
   await app.count('setup-row', 2);
 });
 

@@ -1,4 +1,5 @@
 import { expect, journey } from '../driver/journey';
+import { typeFields } from '../steps/air';
 import { doubtfulShare } from '../steps/data';
 import { createSetup, rowOf } from '../steps/setups';
 
@@ -20,7 +21,7 @@ journey(
     await app.disabled('confirm');
     await app.type('shared-text', message);
     // (118 / 125)² = 0.891
-    await app.sees('Full throttle is 10.9% lean');
+    await app.sees('Full throttle is 7 sizes lean (10.9%)');
     await app.tap('confirm');
     await app.sees('118', rowOf('Their final'));
     await app.sees('Reference', rowOf('Mine'));
@@ -40,4 +41,18 @@ journey('doubtful air stays marked in the preview and in a message that passes i
   await app.tap('share-setup');
   await app.tap('share-text');
   expect(await app.sharedText()).toContain('old reading · distant station');
+});
+
+journey('assumed air is still marked as assumed on the phone that receives it', async (app) => {
+  await app.tap('quick-jet');
+  await typeFields(app, { temperatureC: '20', altitudeM: '0' });
+  await app.tap('confirm-evo-true');
+  await app.tap('setup-row');
+  await app.tap('share-setup');
+  const link = await app.value('link');
+  await app.reinstall();
+  await app.openLink(link);
+  await app.sees('Air partly assumed', 'shared-setup');
+  await app.tap('confirm');
+  await app.sees('Air partly assumed', 'setup-row');
 });

@@ -1,3 +1,4 @@
+import { allFrom } from '../../src/core/records/reading';
 import { type SharedSetup, writeShareCode } from '../../src/core/sharing/shareCode';
 import type { App } from '../driver/app';
 
@@ -31,6 +32,8 @@ export const doubtfulShare = (own: Partial<SharedSetup> = {}) =>
     floatWeight: 4,
     fuelDensity: 0.75,
     oilPercent: 2,
+    ethanolPercent: null,
+    fuelId: null,
     trackName: 'Lonato',
     lapTimeS: 48.2,
     maxSpeedKmh: null,
@@ -41,7 +44,7 @@ export const doubtfulShare = (own: Partial<SharedSetup> = {}) =>
       pressureHpa: 1013,
       pressureKind: 'seaLevel',
       altitudeM: 120,
-      source: 'station',
+      origins: allFrom('station'),
       stationName: 'Bolzano',
       stationDistanceKm: 130,
       observedAt: '2026-05-02T07:00:00.000Z',

@@ -38,3 +38,13 @@ export async function recommendIn(app: App, air = MILD_AIR) {
   await reviewFromWeatherStep(app, air);
   await app.tap('recommend');
 }
+
+/** From Simulation to the review of a new setup in mild air, with this jet and these choices of parts. */
+export async function reviewWith(app: App, mainJet: string, choices: string[] = []) {
+  await app.tap('new-setup');
+  await app.tap('step-carburetor');
+  await app.type('mainJet', mainJet);
+  for (const choice of choices) await app.tap(choice);
+  await app.tap('next');
+  await reviewFromWeatherStep(app);
+}

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { type AirDraft, AirDraftSchema, type AirPlace } from './airDraft/draft';
+import { type AirDraft, AirDraftSchema } from './airDraft/draft';
 import { airDraftFrom } from './airDraft/fromReading';
 import { resolveAir } from './airDraft/resolve';
 import { isPossibleLap } from './lap';
@@ -75,7 +75,7 @@ export function draftOfSetup(setup: Setup): SetupDraft {
     ...typeOf(setup),
     ...fuelAndPartsOf(setup),
     ...details,
-    air: airDraftFrom(weather, null),
+    air: airDraftFrom(weather, trackId),
   };
 }
 
@@ -103,10 +103,14 @@ export const trackOf = ({ trackId, trackName }: SetupDraft, tracks: readonly Tra
   tracks.find(({ name }) => nameKey(name) === nameKey(trackName)) ??
   null;
 
-/** Air that was given its own altitude keeps it, whatever track is then named. Other air takes the track's. */
-function placeOf({ altitude }: AirDraft, track: Track | null): AirPlace | null {
-  const hasOwn = altitude.trackId === null && altitude.value !== null;
-  return track && hasOwn ? { id: null, name: track.name, altitudeM: null, pressureKind: null } : track;
+/**
+ * The air's form at the track that the setup now names. A stored reading's altitude goes along, and so does one that
+ * was typed before any track was named. One that was another track's never does.
+ */
+function airAt(air: AirDraft, trackId: string | null): AirDraft {
+  const { altitude, kept, recorded } = air;
+  if (altitude.trackId === trackId || !(recorded || altitude.trackId === null)) return air;
+  return { ...air, altitude: { ...altitude, trackId }, kept: kept && { ...kept, trackId } };
 }
 
 const LapSchema = v.object({
@@ -123,8 +127,8 @@ export function resolveDraft(draft: SetupDraft, tracks: readonly Track[], model:
   const trackName = track?.name ?? draft.trackName.trim();
   const lengthM = track?.lengthM ?? draft.lengthM;
   const lapTooFast = Boolean(draft.lapTimeS && !isPossibleLap(draft.lapTimeS, lengthM || null));
-  const place = placeOf(draft.air, track);
-  const air = resolveAir(draft.air, place);
+  const airDraft = airAt(draft.air, track?.id ?? null);
+  const air = resolveAir(airDraft, track);
   const weather = air.ok ? air.weather : null;
   const complete: Record<Step, boolean> = {
     engine: fuel !== null && isEngineComplete(draft, model),
@@ -144,7 +148,7 @@ export function resolveDraft(draft: SetupDraft, tracks: readonly Track[], model:
     trackName,
     lengthM,
     lapTooFast,
-    place,
+    airDraft,
     air,
     weather,
     complete,

@@ -14,6 +14,7 @@ import { AdviceNotes } from '../../widgets/advice/AdviceNotes';
 import { Recommendation } from '../../widgets/advice/Recommendation';
 import { useAdvice } from '../../widgets/advice/useAdvice';
 import { ChangeOver } from '../../widgets/ChangeOver';
+import { AssumedSpread } from '../../widgets/here/AssumedSpread';
 import { Page } from '../../widgets/Page';
 import { KartChoice } from '../../widgets/setup/KartChoice';
 import { KartFuel } from '../../widgets/setup/KartFuel';
@@ -48,6 +49,7 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
     <Stack gap="l">
       <Stack>
         <AdviceNotes answer={asked.answer} advice={asked.answer.advice} />
+        <AssumedSpread facts={asked.facts} question={asked.question} />
         <ChangeOver facts={asked.facts} question={asked.question} />
       </Stack>
       <AdviceDetails asked={asked} />
@@ -58,7 +60,7 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
   return (
     <Page
       title={t(adapted ? 'adapt.title' : 'adapt.quickTitle')}
-      help={adapted ? 'adapt' : 'presets'}
+      help={adapted ? 'adapt' : 'startingJet'}
       exit="close"
       testID="adapt-screen"
       pinAside

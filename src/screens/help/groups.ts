@@ -6,7 +6,7 @@ type Group = (typeof GROUPS)[number];
 
 /** In reading order. A topic that is listed nowhere goes at the end of the last group. */
 const LISTED: Record<Group, readonly HelpTopic[]> = {
-  start: ['reference', 'graph', 'plug', 'presets', 'law'],
+  start: ['startingJet', 'reference', 'graph', 'plug', 'presets', 'law'],
   setups: ['engine', 'carburetor', 'track', 'review', 'setup', 'adapt', 'compare'],
   air: ['weather', 'pressureKinds', 'stations', 'metar'],
   raceDay: ['today', 'tracks', 'jetChart'],

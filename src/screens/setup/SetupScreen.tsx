@@ -12,6 +12,7 @@ import { Columns } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
 import { AirValues } from '../../widgets/air/AirValues';
+import { vehicleOf } from '../../widgets/karts/names';
 import { MixturePreview } from '../../widgets/mixture/MixturePreview';
 import { Page } from '../../widgets/Page';
 import { MissingSetup } from '../../widgets/setup/MissingSetup';
@@ -19,7 +20,6 @@ import { EnginePanel, TrackPanel } from '../../widgets/setup/SetupFacts';
 import { SetupMenu } from '../../widgets/setup/SetupMenu';
 import { setupName } from '../../widgets/setup/setupName';
 import { useReference } from '../../widgets/setup/useReference';
-import { vehicleName } from '../../widgets/tune/names';
 import { ChangeLog } from './ChangeLog';
 import { Notes } from './Notes';
 import { Summary } from './Summary';
@@ -109,9 +109,9 @@ export function SetupScreen({ setupId }: RouteParams['setup']) {
           />
           {kart && (
             <Row
-              icon="board"
+              icon={vehicleOf(setup)}
               label={kart.name}
-              detail={vehicleName(setup, t)}
+              detail={t(`tune.vehicle.${vehicleOf(setup)}`)}
               onPress={() => navigator.open('kart', { kartId: kart.id })}
               testID="open-kart"
             />

@@ -12,6 +12,7 @@ import { Dialog } from '../../widgets/Page';
 import { modelName } from '../../widgets/tune/names';
 
 const ALL = 'all';
+const TEST_IDS = { kartId: 'kartId', presetId: 'engineId', trackId: 'trackId' };
 
 function useFacets() {
   const { t } = useTranslation();
@@ -71,7 +72,7 @@ export const FilterBar = memo(function FilterBar() {
               icon="close"
               label={label}
               onPress={() => setFilter({ [key]: null })}
-              testID={`clear-${key}`}
+              testID={`clear-${TEST_IDS[key]}`}
             />
           ))}
         </Inline>
@@ -89,7 +90,7 @@ export const FilterBar = memo(function FilterBar() {
                 key={key}
                 compact
                 label={label}
-                testID={`filter-${key}`}
+                testID={`filter-${TEST_IDS[key]}`}
                 options={[{ value: ALL, label: t('home.all') }, ...options]}
                 value={filter[key] ?? ALL}
                 onChange={(value) => setFilter({ [key]: value === ALL ? null : value })}

@@ -14,6 +14,7 @@ import { AdviceNotes } from '../../widgets/advice/AdviceNotes';
 import { Recommendation } from '../../widgets/advice/Recommendation';
 import { useAdvice } from '../../widgets/advice/useAdvice';
 import { ChangeOver } from '../../widgets/ChangeOver';
+import { AssumedSpread } from '../../widgets/here/AssumedSpread';
 import { Page } from '../../widgets/Page';
 import { KartChoice } from '../../widgets/setup/KartChoice';
 import { KartFuel } from '../../widgets/setup/KartFuel';
@@ -62,6 +63,7 @@ export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
               {ranRight && (
                 <Banner testID="ran-right" text={t('wizard.ranRight', { jet: ranRight.mainJet })} />
               )}
+              <AssumedSpread facts={asked.facts} question={asked.question} />
               <ChangeOver facts={asked.facts} question={asked.question} />
             </Panel>
           )}

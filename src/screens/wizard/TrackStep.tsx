@@ -21,9 +21,6 @@ type Props = { form: DraftForm };
 
 const SUGGESTED = 4;
 
-/** More than any circuit climbs, and than a phone's altitude is usually out by. */
-const SAME_PLACE_M = 100;
-
 /** The track's name, with the known tracks that match what has been typed. */
 function TrackName({ form: { draft, track, update } }: Props) {
   const { t } = useTranslation();
@@ -63,25 +60,31 @@ function TrackName({ form: { draft, track, update } }: Props) {
   );
 }
 
-function Elsewhere({ form: { draft, track, weather, update } }: Props) {
+/** Says which altitude counts, where the air had another than the track that is now named. */
+function Elsewhere({ form: { airDraft, track, update } }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (weather?.kind !== 'measured' || track?.altitudeM == null) return null;
-  if (Math.abs(weather.altitudeM - track.altitudeM) <= SAME_PLACE_M) return null;
-  const altitude = format.quantity('altitudeM', track.altitudeM);
-  const own = format.quantity('altitudeM', weather.altitudeM);
+  const own = airDraft.altitude.value;
+  if (own === null || track?.altitudeM == null || own === track.altitudeM) return null;
+  const words = {
+    name: track.name,
+    altitude: format.quantity('altitudeM', track.altitudeM),
+    own: format.quantity('altitudeM', own),
+  };
   return (
     <Banner
       tone="caution"
       testID="track-elsewhere"
-      text={t('wizard.trackElsewhere', { name: track.name, altitude, own })}
+      text={t(airDraft.recorded ? 'wizard.trackElsewhere' : 'wizard.trackWins', words)}
     >
-      <Button
-        compact
-        label={t('wizard.useAltitude', { altitude })}
-        onPress={() => update(atTrack(track, draft.air))}
-        testID="use-track-altitude"
-      />
+      {airDraft.recorded && (
+        <Button
+          compact
+          label={t('wizard.useAltitude', words)}
+          onPress={() => update(atTrack(track, airDraft))}
+          testID="use-track-altitude"
+        />
+      )}
     </Banner>
   );
 }

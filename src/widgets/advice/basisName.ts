@@ -6,7 +6,9 @@ type Named = Pick<Basis, 'kind' | 'name' | 'tune'>;
 
 /** What an answer or a warning rests on, as a label: "reference “Saturday”". */
 export const basisName = ({ kind, name, tune }: Named, t: TFunction): string =>
-  t(`advice.basis.${kind}`, { name: name || engineName(tune, t) });
+  kind === 'knownGood' && !name
+    ? t('advice.ranWell')
+    : t(`advice.basis.${kind}`, { name: name || engineName(tune, t) });
 
 /** The same in a word or a name, for a graph's legend. */
 export function basisLabel({ kind, name, tune }: Named, t: TFunction): string {

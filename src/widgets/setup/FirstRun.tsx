@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { PRESETS } from '../../catalog/presets';
 import { kartsOfType } from '../../core/facts/paddock';
 import type { Setup } from '../../core/records/setup';
 import { services } from '../../state/services';
@@ -7,6 +6,7 @@ import { fitInNewKart } from '../../state/setups/firstKart';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { vehicleOf } from '../karts/names';
 import { engineName } from '../tune/names';
 import { useBusy } from '../useBusy';
 
@@ -31,7 +31,7 @@ export function FirstRun({ setup }: { setup: Setup }) {
     >
       <Button
         compact
-        label={t(`adapt.firstRun.fitted.${PRESETS[setup.presetId].family}`)}
+        label={t(`adapt.firstRun.fitted.${vehicleOf(setup)}`)}
         disabled={busy}
         onPress={() => run(fit)}
         testID="fit-starting-jet"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../ui/Choice';
-import { vehicleName } from '../tune/names';
+import { vehicleOf } from '../karts/names';
 import type { DraftForm } from './useSetupDraft';
 
 const NO_KART = 'none';
@@ -23,7 +23,7 @@ export function KartChoice({ form, withFuel }: { form: DraftForm; withFuel?: boo
   return (
     <Choice
       compact
-      label={vehicleName(draft, t)}
+      label={t(`tune.vehicle.${vehicleOf(draft)}`)}
       testID="kartId"
       options={[
         ...karts.flatMap(({ kart }) => (kart ? { value: kart.id, label: kart.name } : [])),

@@ -12,22 +12,22 @@ import type { DraftForm } from './useSetupDraft';
 type Props = { form: DraftForm };
 
 /** Today, if this is a new setup at today's place. */
-export function useTodayOf({ draft, place, track }: DraftForm) {
+export function useTodayOf({ draft, airDraft, track }: DraftForm) {
   const today = useToday();
   const here =
-    (!track || track.id === today.place.track?.id) && altitudeOf(draft.air, place) === today.place.altitudeM;
+    (!track || track.id === today.place.track?.id) && altitudeOf(airDraft, track) === today.place.altitudeM;
   return here && !draft.setupId ? today : null;
 }
 
 /** A setup's own place and air. Today's air is on offer, and nothing here changes it. */
 export function SetupAir({ form }: Props) {
-  const { draft, place, update } = form;
+  const { airDraft, track, update } = form;
   return (
     <AirForm
-      draft={draft.air}
+      draft={airDraft}
       onChange={(air) => update({ air })}
-      place={place}
-      onPlace={(track, air) => update(track ? atTrack(track, air) : { trackId: null, trackName: '', air })}
+      place={track}
+      onPlace={(next, air) => update(next ? atTrack(next, air) : { trackId: null, trackName: '', air })}
       today={useTodayOf(form)?.weather ?? null}
     />
   );

@@ -28,10 +28,6 @@ export function partText(part: JettingField, value: string | number, format: For
 export const needleText = ({ needle, clip }: Pick<Jetting, 'needle' | 'clip'>, t: TFunction) =>
   t('tune.needleAndClip', { needle, clip });
 
-/** "Kart", or for an Aprilia, "Bike". */
-export const vehicleName = ({ presetId }: Pick<EngineType, 'presetId'>, t: TFunction) =>
-  t(`tune.vehicle.${PRESETS[presetId].family}`);
-
 /** "E10" */
 export const blendName = (ethanolPercent: number, format: Format) =>
   `E${format.bare('ethanolPercent', ethanolPercent)}`;

@@ -15,6 +15,10 @@ export const engine: Topic = {
       heading: 'Kraftstoff und Öl',
       text: 'Tankstellenbenzin wiegt etwa 0,75 g/ml. Öl meint die Mischung: 1:50 sind 2%, und mehr Öl läuft magerer. Gib bei Getrenntschmierung 0 ein.',
     },
+    {
+      heading: 'Ethanol',
+      text: 'E10 läuft etwa 4% magerer als Benzin ohne Ethanol, also zwei bis drei Düsengrößen. Andere Werte wählen hier einen anderen Kraftstoff; korrigieren oder benennen kannst du ihn in der Garage.',
+    },
   ],
 };
 
@@ -45,7 +49,7 @@ export const track: Topic = {
   sections: [
     {
       heading: 'Optional',
-      text: 'Eine benannte Strecke merkt sich ihre Höhe und die letzte Luft, sodass die nächste Eingabe dort schneller geht.',
+      text: 'Eine neue Strecke behält die Höhe und Länge, die du hier angibst. Danach ändern sie sich nur, wenn du die Strecke bearbeitest.',
     },
     {
       heading: 'Länge, Rundenzeit und Tempo',
@@ -62,8 +66,8 @@ export const review: Topic = {
       text: '„So speichern“ behält deine Bedüsung und hält fest, was du gefahren bist. „Empfehlen“ berechnet die Bedüsung für diese Luft, die du annehmen oder ändern kannst.',
     },
     {
-      heading: 'Die Grundlage',
-      text: 'Die Empfehlung nennt, wovon sie ausgeht: Ziel oder bewährtes Setup des Karts, sonst deine Referenz für diesen Motor, sonst die Basisbedüsung.',
+      heading: 'Wovon die Empfehlung ausgeht',
+      text: 'Vom letzten Nachweis des Motors, sonst von deiner Referenz für diesen Motor, sonst von der Basis. Haben mehrere Karts diesen Motor, wählst du eines oder keines.',
     },
     {
       heading: 'Die gewählte Düse',
@@ -81,11 +85,15 @@ export const setup: Topic = {
     },
     {
       heading: 'Magerwarnungen',
-      text: 'Achtung gilt ab 3% zu mager und Gefahr ab 6%, gegenüber der Grundlage des Setups. Gegenüber einer Basisbedüsung, die absichtlich fett ist, beginnen sie bei 12%. Sagt das Kerzenbild, dass es passt, mache es zur Referenz.',
+      text: 'Achtung gilt ab 3% zu mager, Gefahr ab 6%, gemessen am Bewährten für diesen Motor. Gegen eine Basis, die absichtlich fett ist, beginnen sie bei 12%. Ein Gemisch, das schon zu mager lief, wird immer markiert.',
     },
     {
       heading: 'Änderungen',
       text: 'Jede Änderung zeigt ihre Wirkung in dem Bereich, der sich am meisten bewegt hat, neben dem Abstand zur Referenz vorher und nachher.',
+    },
+    {
+      heading: 'Ein bewährtes Setup ändern',
+      text: 'Die App fragt nach dem Grund. Bei einem Tippfehler wird auch der Nachweis korrigiert. Probierst du etwas aus, gehen Antworten vom Bewährten aus, bis du die neuen Werte bestätigst.',
     },
   ],
 };
@@ -118,6 +126,24 @@ export const compare: Topic = {
     {
       heading: 'Gemisch, nicht Düsengröße',
       text: 'Jedes Setup wird in seiner eigenen Luft gezeichnet, daher können zwei verschiedene Düsen dieselbe Linie ergeben. Jeder Motor wird an seiner eigenen Basisbedüsung gemessen.',
+    },
+  ],
+};
+
+export const startingJet: Topic = {
+  title: 'Eine Düse zum Start',
+  sections: [
+    {
+      heading: 'Was nötig ist',
+      text: 'Dein Motor, die Temperatur und die Höhe. Luftfeuchte und Luftdruck werden angenommen, bis du sie eingibst.',
+    },
+    {
+      heading: 'Absichtlich fett',
+      text: 'Ohne Bewährtes für diesen Motor ist die Düse eine vorsichtige Schätzung. Beim Rotax Max speicherst du sie, indem du den Vergaser nennst, denn eine Evo-Düse ließe den älteren fressen.',
+    },
+    {
+      heading: 'Dann ausprobieren',
+      text: 'Speichere sie, baue sie ein und lege mit der Taste, die dann erscheint, dein Kart oder Motorrad an. Sag nach dem Lauf unter Heute, ob es mager, richtig oder fett war.',
     },
   ],
 };

@@ -15,6 +15,10 @@ export const engine: Topic = {
       heading: 'Fuel and oil',
       text: 'Pump petrol weighs about 0.75 g/ml. Oil is the premix: 50:1 is 2%, and more oil runs leaner. With an oil pump, enter 0.',
     },
+    {
+      heading: 'Ethanol',
+      text: 'E10 runs about 4% leaner than petrol without ethanol, which is two or three jet sizes. Other figures here choose another fuel; to correct or name a fuel, edit it in the Garage.',
+    },
   ],
 };
 
@@ -45,7 +49,7 @@ export const track: Topic = {
   sections: [
     {
       heading: 'Optional',
-      text: 'A named track remembers its altitude and last air, so the next reading there is quicker.',
+      text: 'A new track keeps the altitude and length that you give here. After that, only editing the track changes them.',
     },
     {
       heading: 'Length, lap time and speed',
@@ -62,8 +66,8 @@ export const review: Topic = {
       text: '“Save manual” keeps your jetting, to record what you ran. “Recommend” works out the jetting for this air, which you can accept or edit.',
     },
     {
-      heading: 'The source',
-      text: 'Advice names where it starts: the kart’s target or known-good setup, else your reference for this engine, else the baseline.',
+      heading: 'Where advice starts',
+      text: 'From the engine’s latest proof, else your reference for this engine, else the baseline. Where several karts have this engine, you choose one, or none.',
     },
     {
       heading: 'The jet chosen',
@@ -81,11 +85,15 @@ export const setup: Topic = {
     },
     {
       heading: 'Lean warnings',
-      text: 'Caution comes past 3% lean and danger past 6%, against the setup’s source. Against a baseline, which is rich on purpose, they begin at 12%. If the plug says that it is right, make it the reference.',
+      text: 'Caution comes past 3% lean and danger past 6%, against what is proven for this engine. Against a baseline, which is rich on purpose, they begin at 12%. A mixture that has run lean is always marked.',
     },
     {
       heading: 'Change log',
       text: 'Each edit shows its effect in the band that moved most, beside the difference from the reference before and after.',
+    },
+    {
+      heading: 'Editing a proven setup',
+      text: 'The app asks why. If you mistyped, the proof is corrected too. If you are trying something, answers keep starting from what ran right until you confirm the new values.',
     },
   ],
 };
@@ -118,6 +126,24 @@ export const compare: Topic = {
     {
       heading: 'Mixture, not jet size',
       text: 'Each setup is drawn in its own air, so two different jets can give the same line. Each engine is measured from its own baseline.',
+    },
+  ],
+};
+
+export const startingJet: Topic = {
+  title: 'A starting jet',
+  sections: [
+    {
+      heading: 'What it needs',
+      text: 'Your engine, the temperature and the altitude. Humidity and pressure are assumed until you enter them.',
+    },
+    {
+      heading: 'Rich on purpose',
+      text: 'With nothing proven for this engine, the jet is an estimate on the safe side. On a Rotax Max you save it by naming the carburetor, since an Evo jet would seize the older one.',
+    },
+    {
+      heading: 'Then try it',
+      text: 'Save it, fit it, and add your kart or bike with the button that appears. After a run, say on Today whether it was lean, right or rich.',
     },
   ],
 };

@@ -15,6 +15,10 @@ export const engine: Topic = {
       heading: 'Combustible y aceite',
       text: 'La gasolina de surtidor pesa unos 0,75 g/ml. El aceite es el de la mezcla: 50:1 es un 2%, y más aceite empobrece. Con bomba de engrase, pon 0.',
     },
+    {
+      heading: 'Etanol',
+      text: 'El E10 va un 4% más pobre que la gasolina sin etanol: dos o tres puntos de chiclé. Otras cifras aquí eligen otro combustible; para corregir uno o darle nombre, edítalo en el Garaje.',
+    },
   ],
 };
 
@@ -45,7 +49,7 @@ export const track: Topic = {
   sections: [
     {
       heading: 'Opcional',
-      text: 'Un circuito con nombre recuerda su altitud y su último aire, así la siguiente lectura es más rápida.',
+      text: 'Un circuito nuevo guarda la altitud y la longitud que indiques aquí. Después, solo cambian al editar el circuito.',
     },
     {
       heading: 'Longitud, tiempo y velocidad',
@@ -62,8 +66,8 @@ export const review: Topic = {
       text: '«Guardar así» conserva tu carburación, para anotar lo que llevaste. «Recomendar» la calcula para este aire, y puedes aceptarla o editarla.',
     },
     {
-      heading: 'El origen',
-      text: 'El consejo dice de dónde parte: el objetivo o el reglaje bueno del kart; si no, tu referencia para este motor; si no, la base.',
+      heading: 'De dónde parte el consejo',
+      text: 'De la última prueba del motor; si no, de tu referencia para este motor; si no, de la base. Si varios karts llevan este motor, eliges uno o ninguno.',
     },
     {
       heading: 'El chiclé elegido',
@@ -81,11 +85,15 @@ export const setup: Topic = {
     },
     {
       heading: 'Avisos de mezcla pobre',
-      text: 'Cuidado a partir del 3% pobre y peligro a partir del 6%, frente al origen del reglaje. Frente a una base, rica a propósito, empiezan en el 12%. Si la bujía dice que va bien, hazlo referencia.',
+      text: 'El aviso llega pasado un 3% pobre y el peligro pasado un 6%, frente a lo comprobado para este motor. Frente a una base, rica a propósito, empiezan en el 12%. Una mezcla que ya fue pobre siempre se marca.',
     },
     {
       heading: 'Historial de cambios',
       text: 'Cada cambio muestra su efecto en la zona que más se movió, junto a la diferencia con la referencia antes y después.',
+    },
+    {
+      heading: 'Editar un reglaje comprobado',
+      text: 'La app pregunta por qué. Si lo escribiste mal, se corrige también la prueba. Si estás probando algo, las respuestas siguen partiendo de lo que fue bien hasta que confirmes los nuevos valores.',
     },
   ],
 };
@@ -118,6 +126,24 @@ export const compare: Topic = {
     {
       heading: 'Mezcla, no medida de chiclé',
       text: 'Cada reglaje se dibuja en su propio aire, así que dos chiclés distintos pueden dar la misma línea. Cada motor se mide desde su propia base.',
+    },
+  ],
+};
+
+export const startingJet: Topic = {
+  title: 'Un chiclé de partida',
+  sections: [
+    {
+      heading: 'Qué necesita',
+      text: 'Tu motor, la temperatura y la altitud. La humedad y la presión se suponen hasta que las escribas.',
+    },
+    {
+      heading: 'Rico a propósito',
+      text: 'Sin nada comprobado para este motor, el chiclé es una estimación prudente. En un Rotax Max se guarda indicando el carburador, porque un chiclé de Evo griparía el antiguo.',
+    },
+    {
+      heading: 'Luego pruébalo',
+      text: 'Guárdalo, móntalo y añade tu kart o moto con el botón que aparece. Tras rodar, di en Hoy si fue pobre, bien o rico.',
     },
   ],
 };

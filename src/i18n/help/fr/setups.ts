@@ -15,6 +15,10 @@ export const engine: Topic = {
       heading: 'Carburant et huile',
       text: 'L’essence de la pompe pèse environ 0,75 g/ml. L’huile est celle du mélange : 50:1 fait 2 %, et plus d’huile appauvrit. Avec un graissage séparé, saisissez 0.',
     },
+    {
+      heading: 'Éthanol',
+      text: 'L’E10 est environ 4 % plus pauvre que l’essence sans éthanol, soit deux ou trois points de gicleur. D’autres valeurs ici choisissent un autre carburant ; pour en corriger ou en nommer un, modifiez-le dans le Garage.',
+    },
   ],
 };
 
@@ -45,7 +49,7 @@ export const track: Topic = {
   sections: [
     {
       heading: 'Facultatif',
-      text: 'Un circuit nommé retient son altitude et son dernier air, ce qui accélère le relevé suivant.',
+      text: 'Un nouveau circuit garde l’altitude et la longueur données ici. Ensuite, elles ne changent qu’en modifiant le circuit.',
     },
     {
       heading: 'Longueur, temps et vitesse',
@@ -62,8 +66,8 @@ export const review: Topic = {
       text: '« Enregistrer » garde votre réglage, pour noter ce avec quoi vous avez roulé. « Conseiller » calcule le réglage pour cet air, à accepter ou à modifier.',
     },
     {
-      heading: 'La source',
-      text: 'Le conseil dit d’où il part : la cible ou le réglage éprouvé du kart, sinon votre référence pour ce moteur, sinon le réglage de base.',
+      heading: 'D’où part le conseil',
+      text: 'De la dernière preuve du moteur, sinon de votre référence pour ce moteur, sinon de la base. Si plusieurs karts ont ce moteur, vous en choisissez un, ou aucun.',
     },
     {
       heading: 'Le gicleur choisi',
@@ -81,11 +85,15 @@ export const setup: Topic = {
     },
     {
       heading: 'Alertes de mélange pauvre',
-      text: 'L’avertissement vient au-delà de 3 % trop pauvre et le danger au-delà de 6 %, par rapport à la source du réglage. Par rapport à un réglage de base, riche à dessein, ils commencent à 12 %. Si la bougie dit que c’est bon, prenez-le comme référence.',
+      text: 'L’alerte vient au-delà de 3 % trop pauvre et le danger au-delà de 6 %, par rapport à ce qui est éprouvé pour ce moteur. Face à une base, riche à dessein, ils commencent à 12 %. Un mélange qui a déjà tourné pauvre est toujours signalé.',
     },
     {
       heading: 'Historique',
       text: 'Chaque modification montre son effet dans la plage qui a le plus bougé, avec l’écart à la référence avant et après.',
+    },
+    {
+      heading: 'Modifier un réglage éprouvé',
+      text: 'L’appli demande pourquoi. En cas d’erreur de saisie, la preuve est corrigée aussi. Si vous essayez quelque chose, les réponses partent de ce qui allait bien jusqu’à ce que vous confirmiez les nouvelles valeurs.',
     },
   ],
 };
@@ -118,6 +126,24 @@ export const compare: Topic = {
     {
       heading: 'La richesse, pas la taille du gicleur',
       text: 'Chaque réglage est tracé dans son air : deux gicleurs différents peuvent donc donner la même courbe. Chaque moteur est mesuré depuis son propre réglage de base.',
+    },
+  ],
+};
+
+export const startingJet: Topic = {
+  title: 'Un gicleur de départ',
+  sections: [
+    {
+      heading: 'Ce qu’il faut',
+      text: 'Votre moteur, la température et l’altitude. L’humidité et la pression sont supposées tant que vous ne les saisissez pas.',
+    },
+    {
+      heading: 'Riche à dessein',
+      text: 'Sans rien d’éprouvé pour ce moteur, le gicleur est une estimation prudente. Sur un Rotax Max, on l’enregistre en nommant le carburateur, car un gicleur Evo ferait serrer l’ancien.',
+    },
+    {
+      heading: 'Puis essayez-le',
+      text: 'Enregistrez-le, montez-le et ajoutez votre kart ou votre moto avec le bouton qui apparaît. Après un roulage, dites dans Aujourd’hui si c’était pauvre, bon ou riche.',
     },
   ],
 };

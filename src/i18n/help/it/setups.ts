@@ -15,6 +15,10 @@ export const engine: Topic = {
       heading: 'Benzina e olio',
       text: 'La benzina del distributore pesa circa 0,75 g/ml. L’olio è quello della miscela: 50:1 è il 2%, e più olio smagrisce. Con il miscelatore, inserisci 0.',
     },
+    {
+      heading: 'Etanolo',
+      text: 'L’E10 gira circa il 4% più magra della benzina senza etanolo: due o tre punti di getto. Altri valori qui scelgono un’altra benzina; per correggerne una o darle un nome, modificala nel Garage.',
+    },
   ],
 };
 
@@ -45,7 +49,7 @@ export const track: Topic = {
   sections: [
     {
       heading: 'Facoltativa',
-      text: 'Una pista con un nome ricorda la sua altitudine e l’ultima aria, così la lettura successiva è più rapida.',
+      text: 'Una pista nuova conserva l’altitudine e la lunghezza che indichi qui. Poi cambiano solo modificando la pista.',
     },
     {
       heading: 'Lunghezza, tempo e velocità',
@@ -62,8 +66,8 @@ export const review: Topic = {
       text: '«Salva così» conserva la tua carburazione, per registrare ciò che hai usato. «Consiglia» calcola la carburazione per quest’aria, che puoi accettare o modificare.',
     },
     {
-      heading: 'L’origine',
-      text: 'Il consiglio dice da dove parte: l’obiettivo o il setup collaudato del kart, altrimenti il tuo riferimento per questo motore, altrimenti la carburazione base.',
+      heading: 'Da dove parte il consiglio',
+      text: 'Dall’ultima prova del motore, altrimenti dal tuo riferimento per questo motore, altrimenti dalla base. Se più kart hanno questo motore, ne scegli uno o nessuno.',
     },
     {
       heading: 'Il getto scelto',
@@ -81,11 +85,15 @@ export const setup: Topic = {
     },
     {
       heading: 'Avvisi di magro',
-      text: 'L’attenzione scatta oltre il 3% di magro e il pericolo oltre il 6%, rispetto all’origine del setup. Rispetto a una carburazione base, grassa di proposito, iniziano dal 12%. Se la candela dice che è giusto, impostalo come riferimento.',
+      text: 'L’avviso scatta oltre il 3% di magro e il pericolo oltre il 6%, rispetto a ciò che è collaudato per questo motore. Rispetto a una base, grassa di proposito, partono dal 12%. Una carburazione che ha già girato magra è sempre segnalata.',
     },
     {
       heading: 'Modifiche',
       text: 'Ogni modifica mostra il suo effetto nella fascia che è cambiata di più, accanto alla differenza dal riferimento prima e dopo.',
+    },
+    {
+      heading: 'Modificare un setup collaudato',
+      text: 'L’app chiede perché. Se avevi sbagliato a scrivere, si corregge anche la prova. Se stai provando qualcosa, le risposte partono da ciò che andava bene finché non confermi i nuovi valori.',
     },
   ],
 };
@@ -118,6 +126,24 @@ export const compare: Topic = {
     {
       heading: 'Carburazione, non misura del getto',
       text: 'Ogni setup è tracciato nella propria aria, quindi due getti diversi possono dare la stessa linea. Ogni motore è misurato dalla propria carburazione base.',
+    },
+  ],
+};
+
+export const startingJet: Topic = {
+  title: 'Un getto di partenza',
+  sections: [
+    {
+      heading: 'Che cosa serve',
+      text: 'Il motore, la temperatura e l’altitudine. Umidità e pressione sono presunte finché non le inserisci.',
+    },
+    {
+      heading: 'Grasso di proposito',
+      text: 'Senza nulla di collaudato per questo motore, il getto è una stima prudente. Su un Rotax Max si salva indicando il carburatore, perché un getto Evo farebbe grippare quello vecchio.',
+    },
+    {
+      heading: 'Poi provalo',
+      text: 'Salvalo, montalo e aggiungi il kart o la moto con il pulsante che compare. Dopo un turno, di’ in Oggi se era magra, giusta o grassa.',
     },
   ],
 };

@@ -15,6 +15,10 @@ export const engine: Topic = {
       heading: 'Combustível e óleo',
       text: 'A gasolina comum pesa cerca de 0,75 g/ml. O óleo é o da pré-mistura: 50:1 são 2%, e mais óleo empobrece. Com bomba de óleo, digite 0.',
     },
+    {
+      heading: 'Etanol',
+      text: 'O E10 fica cerca de 4% mais pobre do que a gasolina sem etanol: dois ou três pontos de giclê. Outros valores aqui escolhem outro combustível; para corrigir um ou dar-lhe nome, edite-o na Garagem.',
+    },
   ],
 };
 
@@ -45,7 +49,7 @@ export const track: Topic = {
   sections: [
     {
       heading: 'Opcional',
-      text: 'Uma pista com nome memoriza a altitude e o último ar, por isso a leitura seguinte é mais rápida.',
+      text: 'Uma pista nova guarda a altitude e o comprimento indicados aqui. Depois, só mudam ao editar a pista.',
     },
     {
       heading: 'Extensão, tempo e velocidade',
@@ -62,8 +66,8 @@ export const review: Topic = {
       text: '“Guardar assim” mantém a sua carburação, para anotar o que usou. “Recomendar” calcula a carburação para este ar, que pode aceitar ou editar.',
     },
     {
-      heading: 'A origem',
-      text: 'A recomendação diz de onde parte: o alvo ou o acerto comprovado do kart, senão a sua referência para este motor, senão o acerto base.',
+      heading: 'De onde parte a recomendação',
+      text: 'Da última prova do motor; senão, da sua referência para este motor; senão, da base. Se vários karts têm este motor, você escolhe um ou nenhum.',
     },
     {
       heading: 'O giclê escolhido',
@@ -81,11 +85,15 @@ export const setup: Topic = {
     },
     {
       heading: 'Avisos de mistura pobre',
-      text: 'A atenção surge acima de 3% pobre e o perigo acima de 6%, em relação à origem do acerto. Em relação a um acerto base, rico de propósito, começam em 12%. Se a vela disser que está certo, defina-o como referência.',
+      text: 'O aviso vem acima de 3% pobre e o perigo acima de 6%, em relação ao comprovado para este motor. Diante de uma base, rica de propósito, começam em 12%. Uma mistura que já andou pobre é sempre marcada.',
     },
     {
       heading: 'Histórico',
       text: 'Cada alteração mostra o seu efeito na faixa que mais mudou, ao lado da diferença para a referência antes e depois.',
+    },
+    {
+      heading: 'Editar um acerto comprovado',
+      text: 'O app pergunta por quê. Se você digitou errado, a prova também é corrigida. Se está testando algo, as respostas partem do que andou bem até você confirmar os novos valores.',
     },
   ],
 };
@@ -118,6 +126,24 @@ export const compare: Topic = {
     {
       heading: 'Mistura, não medida de giclê',
       text: 'Cada acerto é desenhado no seu ar, por isso dois giclês diferentes podem dar a mesma linha. Cada motor é medido a partir do seu acerto base.',
+    },
+  ],
+};
+
+export const startingJet: Topic = {
+  title: 'Um giclê inicial',
+  sections: [
+    {
+      heading: 'O que é preciso',
+      text: 'O seu motor, a temperatura e a altitude. A umidade e a pressão são presumidas até você as digitar.',
+    },
+    {
+      heading: 'Rico de propósito',
+      text: 'Sem nada comprovado para este motor, o giclê é uma estimativa prudente. Num Rotax Max, guarda-se indicando o carburador, porque um giclê de Evo travaria o antigo.',
+    },
+    {
+      heading: 'Depois, teste',
+      text: 'Guarde, monte e adicione o seu kart ou moto com o botão que aparece. Depois de andar, diga em Hoje se ficou pobre, certo ou rico.',
     },
   ],
 };

@@ -6,7 +6,7 @@ export const adapt = {
   firstRun: {
     title: 'Als Nächstes: die {{jet}} einbauen und testen',
     text: 'Sag danach unter Heute, ob es mager, richtig oder fett lief. So lernt die App deinen Motor kennen.',
-    fitted: { rotax: 'Ist drin: mein Kart anlegen', aprilia: 'Ist drin: mein Motorrad anlegen' },
+    fitted: { kart: 'Ist drin: mein Kart anlegen', bike: 'Ist drin: mein Motorrad anlegen' },
     added: '{{name}} angelegt. Sag nach dem Lauf hier, wie es war.',
   },
 };

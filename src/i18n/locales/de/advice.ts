@@ -75,4 +75,5 @@ export const advice = {
     'Geändert, seit sich die Bedüsung bewährt hat: {{pieces}}. Beginne fett und prüfe die Kerze.',
   piece: { slide: 'Schieber', exhaust: 'Auspuff', airbox: 'Airbox', plug: 'Zündkerze' },
   canStay: 'Die {{jet}} in {{name}} passt gut genug und kann bleiben.',
+  ranWell: 'Bedüsung, die gut lief',
 };

@@ -14,7 +14,6 @@ export const setup = {
   compare: 'Mit anderen vergleichen',
   share: 'Dieses Setup teilen',
   againstReference: 'Gegenüber der Referenz:',
-  index: 'Gemischindex {{index}}',
   savedOn: 'Gespeichert am {{date}}.',
   recommendedOn: 'Empfohlen am {{date}} nach der Regel {{law}}. Grundlage: {{basis}}.',
   air: 'Luft',

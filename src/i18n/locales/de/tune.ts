@@ -17,7 +17,7 @@ export const tune = {
   notLegal: 'In der Rotax Max Challenge nicht erlaubt',
   notLegalDetail: '{{part}}: {{value}}. Die Regelliste erlaubt {{legal}}.',
   unknownPart: '{{part}}: Die Maße von {{value}} sind unbekannt, daher zeigt die Kurve das Standardteil.',
-  vehicle: { rotax: 'Kart', aprilia: 'Motorrad' },
+  vehicle: { kart: 'Kart', bike: 'Motorrad' },
   fuel: 'Kraftstoff',
   withOil: '{{oil}} Öl',
   ethanolShare: 'Ethanolanteil',

@@ -49,4 +49,5 @@ export const wizard = {
     mistyped: 'Ich hatte mich vertippt',
     mistypedDetail: 'Das sind die Werte, die richtig liefen. Antworten gehen künftig von ihnen aus.',
   },
+  trackWins: '{{name}} liegt auf {{altitude}}. Die Luft gilt jetzt für diese Höhe, nicht für {{own}}.',
 };

@@ -6,7 +6,7 @@ export const adapt = {
   firstRun: {
     title: 'Next: fit the {{jet}} and try it',
     text: 'Afterwards, say on Today whether it ran lean, right or rich. The app learns your engine from that.',
-    fitted: { rotax: 'It is in: add my kart', aprilia: 'It is in: add my bike' },
+    fitted: { kart: 'It is in: add my kart', bike: 'It is in: add my bike' },
     added: '{{name}} added. After a run, say here how it went.',
   },
 } as const;

@@ -73,4 +73,5 @@ export const advice = {
   changedSinceProof: 'Changed since the jetting was proven: {{pieces}}. Start rich and check the plug.',
   piece: { slide: 'slide', exhaust: 'exhaust', airbox: 'airbox', plug: 'plug' },
   canStay: 'The {{jet}} in {{name}} is close enough to stay.',
+  ranWell: 'jetting that ran well',
 } as const;

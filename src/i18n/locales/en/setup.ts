@@ -14,7 +14,6 @@ export const setup = {
   compare: 'Compare with others',
   share: 'Share this setup',
   againstReference: 'Against the reference:',
-  index: 'Richness index {{index}}',
   savedOn: 'Saved {{date}}.',
   recommendedOn: 'Recommended {{date}} by the {{law}} law, from: {{basis}}.',
   air: 'Air',

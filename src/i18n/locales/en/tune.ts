@@ -17,7 +17,7 @@ export const tune = {
   notLegal: 'Not legal in Rotax Max Challenge',
   notLegalDetail: '{{part}}: {{value}}. The rule list allows {{legal}}.',
   unknownPart: '{{part}}: the dimensions of {{value}} are not known, so the curve shows the standard part.',
-  vehicle: { rotax: 'Kart', aprilia: 'Bike' },
+  vehicle: { kart: 'Kart', bike: 'Bike' },
   fuel: 'Fuel',
   withOil: '{{oil}} oil',
   ethanolShare: 'Ethanol share',

@@ -48,4 +48,5 @@ export const wizard = {
     mistyped: 'I mistyped',
     mistypedDetail: 'These are the values that ran right. Answers will start from them.',
   },
+  trackWins: '{{name}} is at {{altitude}}, so the air is now for that altitude, not for {{own}}.',
 } as const;

@@ -6,7 +6,7 @@ export const adapt = {
   firstRun: {
     title: 'Ahora: monta el {{jet}} y pruébalo',
     text: 'Después, di en Hoy si fue pobre, bien o rico. Así la app aprende tu motor.',
-    fitted: { rotax: 'Ya está montado: añadir mi kart', aprilia: 'Ya está montado: añadir mi moto' },
+    fitted: { kart: 'Ya está montado: añadir mi kart', bike: 'Ya está montado: añadir mi moto' },
     added: '{{name}} añadido. Tras rodar, di aquí cómo fue.',
   },
 };

@@ -72,4 +72,5 @@ export const advice = {
     'Cambiado desde que se comprobó la carburación: {{pieces}}. Empieza rico y mira la bujía.',
   piece: { slide: 'campana', exhaust: 'escape', airbox: 'caja de aire', plug: 'bujía' },
   canStay: 'El {{jet}} de {{name}} está lo bastante cerca para dejarlo.',
+  ranWell: 'carburación que fue bien',
 };

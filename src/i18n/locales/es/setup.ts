@@ -14,7 +14,6 @@ export const setup = {
   compare: 'Comparar con otros',
   share: 'Compartir este reglaje',
   againstReference: 'Frente a la referencia:',
-  index: 'Índice de riqueza {{index}}',
   savedOn: 'Guardado el {{date}}.',
   recommendedOn: 'Recomendado el {{date}} con la ley {{law}}, a partir de: {{basis}}.',
   air: 'Aire',

@@ -18,7 +18,7 @@ export const tune = {
   notLegalDetail: '{{part}}: {{value}}. La lista permite {{legal}}.',
   unknownPart:
     '{{part}}: no se conocen las medidas de {{value}}, así que la curva muestra la pieza estándar.',
-  vehicle: { rotax: 'Kart', aprilia: 'Moto' },
+  vehicle: { kart: 'Kart', bike: 'Moto' },
   fuel: 'Combustible',
   withOil: '{{oil}} de aceite',
   ethanolShare: 'Proporción de etanol',

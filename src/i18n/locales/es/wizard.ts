@@ -54,4 +54,5 @@ export const wizard = {
     mistyped: 'Lo escribí mal',
     mistypedDetail: 'Estos son los valores que fueron bien. Las respuestas partirán de ellos.',
   },
+  trackWins: '{{name}} está a {{altitude}}, así que el aire es ahora para esa altitud, no para {{own}}.',
 };

@@ -6,7 +6,7 @@ export const adapt = {
   firstRun: {
     title: 'Ensuite : montez le {{jet}} et essayez-le',
     text: 'Dites ensuite dans Aujourd’hui si c’était pauvre, bon ou riche. L’appli apprend ainsi votre moteur.',
-    fitted: { rotax: 'Il est monté : ajouter mon kart', aprilia: 'Il est monté : ajouter ma moto' },
+    fitted: { kart: 'Il est monté : ajouter mon kart', bike: 'Il est monté : ajouter ma moto' },
     added: '{{name}} ajouté. Après un roulage, dites ici comment c’était.',
   },
 };

@@ -74,4 +74,5 @@ export const advice = {
     'Changé depuis que le réglage a été éprouvé : {{pieces}}. Partez riche et vérifiez la bougie.',
   piece: { slide: 'boisseau', exhaust: 'échappement', airbox: 'boîte à air', plug: 'bougie' },
   canStay: 'Le {{jet}} de {{name}} est assez proche pour rester.',
+  ranWell: 'réglage qui allait bien',
 };

@@ -14,7 +14,6 @@ export const setup = {
   compare: 'Comparer à d’autres',
   share: 'Partager ce réglage',
   againstReference: 'Par rapport à la référence :',
-  index: 'Indice de richesse {{index}}',
   savedOn: 'Enregistré le {{date}}.',
   recommendedOn: 'Conseillé le {{date}} par la loi {{law}}, à partir de : {{basis}}.',
   air: 'Air',

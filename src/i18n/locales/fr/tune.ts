@@ -17,7 +17,7 @@ export const tune = {
   notLegal: 'Non autorisé en Rotax Max Challenge',
   notLegalDetail: '{{part}} : {{value}}. La liste autorise {{legal}}.',
   unknownPart: '{{part}} : les cotes de {{value}} sont inconnues, la courbe montre donc la pièce d’origine.',
-  vehicle: { rotax: 'Kart', aprilia: 'Moto' },
+  vehicle: { kart: 'Kart', bike: 'Moto' },
   fuel: 'Carburant',
   withOil: '{{oil}} d’huile',
   ethanolShare: 'Teneur en éthanol',

@@ -50,4 +50,5 @@ export const wizard = {
     mistyped: 'J’avais mal saisi',
     mistypedDetail: 'Ce sont ces valeurs qui allaient bien. Les réponses en partiront.',
   },
+  trackWins: '{{name}} est à {{altitude}} : l’air vaut désormais pour cette altitude, et non pour {{own}}.',
 };

@@ -6,7 +6,7 @@ export const adapt = {
   firstRun: {
     title: 'Ora: monta il {{jet}} e provalo',
     text: 'Poi di’ in Oggi se era magra, giusta o grassa. Così l’app impara il tuo motore.',
-    fitted: { rotax: 'È montato: aggiungi il mio kart', aprilia: 'È montato: aggiungi la mia moto' },
+    fitted: { kart: 'È montato: aggiungi il mio kart', bike: 'È montato: aggiungi la mia moto' },
     added: '{{name}} aggiunto. Dopo un turno, di’ qui com’è andata.',
   },
 };

@@ -71,4 +71,5 @@ export const advice = {
     'Cambiato da quando la carburazione è stata collaudata: {{pieces}}. Parti grasso e controlla la candela.',
   piece: { slide: 'valvola gas', exhaust: 'scarico', airbox: 'airbox', plug: 'candela' },
   canStay: 'Il {{jet}} di {{name}} è abbastanza vicino da restare.',
+  ranWell: 'carburazione che andava bene',
 };

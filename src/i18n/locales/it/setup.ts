@@ -14,7 +14,6 @@ export const setup = {
   compare: 'Confronta con altri',
   share: 'Condividi questo setup',
   againstReference: 'Rispetto al riferimento:',
-  index: 'Indice di ricchezza {{index}}',
   savedOn: 'Salvato il {{date}}.',
   recommendedOn: 'Consigliato il {{date}} con la legge {{law}}, partendo da: {{basis}}.',
   air: 'Aria',

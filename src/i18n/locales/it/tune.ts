@@ -17,7 +17,7 @@ export const tune = {
   notLegal: 'Non ammesso nel Rotax Max Challenge',
   notLegalDetail: '{{part}}: {{value}}. L’elenco ammette {{legal}}.',
   unknownPart: '{{part}}: le misure di {{value}} non sono note, quindi la curva mostra il pezzo standard.',
-  vehicle: { rotax: 'Kart', aprilia: 'Moto' },
+  vehicle: { kart: 'Kart', bike: 'Moto' },
   fuel: 'Benzina',
   withOil: 'olio al {{oil}}',
   ethanolShare: 'Quota di etanolo',

@@ -55,4 +55,5 @@ export const wizard = {
     mistyped: 'Avevo sbagliato a scrivere',
     mistypedDetail: 'Sono questi i valori che andavano bene. Le risposte partiranno da qui.',
   },
+  trackWins: '{{name}} è a {{altitude}}, quindi ora l’aria è per quell’altitudine, non per {{own}}.',
 };

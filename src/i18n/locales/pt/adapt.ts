@@ -6,7 +6,7 @@ export const adapt = {
   firstRun: {
     title: 'Agora: monte o {{jet}} e teste',
     text: 'Depois, diga em Hoje se andou pobre, certo ou rico. Assim o app aprende o seu motor.',
-    fitted: { rotax: 'Já montei: adicionar o meu kart', aprilia: 'Já montei: adicionar a minha moto' },
+    fitted: { kart: 'Já montei: adicionar o meu kart', bike: 'Já montei: adicionar a minha moto' },
     added: '{{name}} adicionado. Depois de andar, diga aqui como foi.',
   },
 };

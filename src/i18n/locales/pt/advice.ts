@@ -73,4 +73,5 @@ export const advice = {
   changedSinceProof: 'Mudou desde que a carburação foi comprovada: {{pieces}}. Comece rico e confira a vela.',
   piece: { slide: 'pistonete', exhaust: 'escapamento', airbox: 'caixa de ar', plug: 'vela' },
   canStay: 'O {{jet}} de {{name}} está perto o bastante para ficar.',
+  ranWell: 'carburação que andou bem',
 };

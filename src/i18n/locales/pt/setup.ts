@@ -14,7 +14,6 @@ export const setup = {
   compare: 'Comparar com outros',
   share: 'Enviar este acerto',
   againstReference: 'Em relação à referência:',
-  index: 'Índice de riqueza {{index}}',
   savedOn: 'Guardado em {{date}}.',
   recommendedOn: 'Recomendado em {{date}} pela lei {{law}}, a partir de: {{basis}}.',
   air: 'Ar',

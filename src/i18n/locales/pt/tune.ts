@@ -17,7 +17,7 @@ export const tune = {
   notLegal: 'Não permitido no Rotax Max Challenge',
   notLegalDetail: '{{part}}: {{value}}. A lista permite {{legal}}.',
   unknownPart: '{{part}}: as medidas de {{value}} não são conhecidas, por isso a curva mostra a peça padrão.',
-  vehicle: { rotax: 'Kart', aprilia: 'Moto' },
+  vehicle: { kart: 'Kart', bike: 'Moto' },
   fuel: 'Combustível',
   withOil: '{{oil}} de óleo',
   ethanolShare: 'Teor de etanol',

@@ -48,4 +48,5 @@ export const wizard = {
     mistyped: 'Digitei errado',
     mistypedDetail: 'Estes são os valores que andaram bem. As respostas partirão deles.',
   },
+  trackWins: '{{name}} fica a {{altitude}}, por isso o ar é agora para essa altitude, não para {{own}}.',
 };
