@@ -1,0 +1,94 @@
+import { stampAt } from '../facts/stamps';
+import { fingerprint } from '../fingerprint';
+import type { Advised } from '../records/basis';
+import { type Engine, NO_ENGINE_DETAILS } from '../records/engine';
+import type { Fuel } from '../records/fuel';
+import { isSameType, jettingOf } from '../records/pick';
+import { allFrom, type Reading } from '../records/reading';
+import { localTime, NO_RUN_DETAILS, type Run } from '../records/run';
+import type { StoredSetup } from '../records/setup';
+import type { EngineType, FuelFigures, Tune } from '../records/tune';
+import type { Engine1, Kart1, Origin1, Run1, Setup1, Tune1, Weather1 } from './schemas';
+
+/** The same on every device that upgrades the same data, so that a merge doubles nothing. */
+export const idFrom = (kind: string, ...content: unknown[]) =>
+  `${kind}-${fingerprint(JSON.stringify(content))}`;
+
+export const engineIdOf = (kartId: string) => idFrom('engine', kartId);
+
+/** Format 1 knew no devices. What has no time is older than any later change. */
+export const stampOf = (at: string | null, laterByMs = 0) =>
+  stampAt((at ? Date.parse(at) : 0) + laterByMs, 'v1');
+
+export const upgradeType = ({ engineId, evo, restrictor }: Engine1): EngineType => ({
+  presetId: engineId,
+  evo,
+  restrictor,
+});
+
+export const isSameEngine = (a: Engine1, b: Engine1) => isSameType(upgradeType(a), upgradeType(b));
+
+export function upgradeFuel({ fuelDensity, oilPercent }: Pick<Tune1, 'fuelDensity' | 'oilPercent'>): Fuel {
+  return {
+    id: idFrom('fuel', fuelDensity, oilPercent),
+    name: '',
+    fuelDensity,
+    oilPercent,
+    ethanolPercent: null,
+  };
+}
+
+export function upgradeWeather({ source, ...weather }: Weather1): Reading {
+  return weather.kind === 'density'
+    ? { ...weather, enteredAs: 'relativeAirDensityPct' }
+    : { ...weather, origins: allFrom(source === 'manual' ? 'typed' : 'station') };
+}
+
+export type FuelledTune = Tune & { fuelId: string };
+
+export function upgradeTune(tune: Tune1): FuelledTune {
+  const { id: fuelId, name: _, ...figures } = upgradeFuel(tune);
+  return {
+    ...upgradeType(tune),
+    ...figures,
+    fuelId,
+    ...jettingOf(tune),
+    weather: upgradeWeather(tune.weather),
+  };
+}
+
+/** A confirmation was no advice, and advice for another engine had stopped counting. */
+export function upgradeOrigin(origin: Origin1 | null, engine: Engine1): Advised | null {
+  if (!origin || origin.kind === 'confirmed' || !isSameEngine(origin.tune, engine)) return null;
+  const { kind, name, recommended: jetting, law, modelVersion } = origin;
+  const basis = {
+    kind: kind === 'target' ? ('estimate' as const) : kind,
+    name,
+    tune: { ...upgradeTune(origin.tune), ...(kind === 'baseline' && { fuelId: null }) },
+    edits: origin.edits.map(({ parts, tune }) => ({ parts, tune: upgradeTune(tune) })),
+  };
+  return { basis, jetting, law, modelVersion };
+}
+
+export function upgradeSetup(setup: Setup1): StoredSetup & FuelFigures {
+  const { id, name, trackId, lapTimeS, maxSpeedKmh, kartId, hidden, parentId, createdAt } = setup;
+  const details = { trackId, lapTimeS, maxSpeedKmh, kartId, hidden, parentId, createdAt };
+  return { id, name, ...upgradeTune(setup), advised: upgradeOrigin(setup.origin, setup), ...details };
+}
+
+/** Format 1 showed every run in the device's own time zone, and that is kept. */
+export const upgradeRun = ({ tune, ...run }: Run1): Run => ({
+  ...NO_RUN_DETAILS,
+  ...run,
+  ...upgradeTune(tune),
+  ...localTime(run.at),
+  engineId: engineIdOf(run.kartId),
+  entered: stampOf(run.at),
+});
+
+export const engineOf = (kart: Engine1 & Pick<Kart1, 'id' | 'createdAt'>): Engine => ({
+  ...NO_ENGINE_DETAILS,
+  ...upgradeType(kart),
+  id: engineIdOf(kart.id),
+  createdAt: kart.createdAt,
+});
