@@ -50,7 +50,7 @@ export function TestJet({ entry: { facts }, parts, question, onFit, onOther }: P
           <LeanWarnings judgement={outcome} mainJet={entered.mainJet} />
           <Button
             icon="check"
-            label={t('today.fittedJet', { jet })}
+            label={t('today.fittedJet', { jet: entered.mainJet })}
             onPress={() => onFit(entered)}
             testID="fit-test-jet"
           />

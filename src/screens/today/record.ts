@@ -43,8 +43,9 @@ function log(entries: readonly NamedEntry[], verdict: Verdict | null, done: stri
   return logRuns(runs, { text: details.weather ? done : t('today.withoutAir', { done }) });
 }
 
-export function logVerdict(entry: NamedEntry, verdict: Verdict, t: TFunction) {
-  const words = { name: entry.name, verdict: t(`terms.verdict.${verdict}`), jet: entry.ranOn?.mainJet };
+export async function logVerdict(entry: NamedEntry, verdict: Verdict, t: TFunction) {
+  if (!entry.ranOn) return false;
+  const words = { name: entry.name, verdict: t(`terms.verdict.${verdict}`), jet: entry.ranOn.mainJet };
   return log([entry], verdict, t('today.logged', words), t);
 }
 

@@ -17,9 +17,9 @@ import { remove } from '../../db/edit/remove';
 import { services, timestamp } from '../services';
 import { useStore } from '../store';
 import { updateTrack } from '../tracks/tracks';
+import { currentForm, currentToday } from './current';
 import { hereAt } from './here';
 import { type Form, keepReading, showHere, shownHere, useShown } from './shown';
-import { currentForm, currentToday, useToday } from './today';
 
 /** Keys further apart than this belong to two numbers. */
 const SAME_NUMBER_MS = 30_000;
@@ -47,12 +47,6 @@ export function currentFields(now = timestamp()): Pick<Form, 'draft' | 'altitude
   );
 }
 
-export function useFields() {
-  useToday();
-  useShown(({ shown }) => shown?.form);
-  return currentFields();
-}
-
 /** A reading with the time of the current one is a correction of it, and takes over its record. */
 function withAir(here: Here, weather: Reading): Here {
   const last = shownHere().here;
@@ -75,7 +69,7 @@ function enter(field: string, fields: Pick<Form, 'draft' | 'altitudeM'>, next: H
     const { readingId } = last;
     if (readingId && readingId !== here.readingId && readingId !== before.readingId)
       await remove(edit, 'readings', [readingId]);
-    await keepReading(edit, here);
+    if (here !== last) await keepReading(edit, here);
     const pressureKind = next && namedPressureKind(fields.draft);
     if (place.track && pressureKind) await edit.change('tracks', place.track.id, { pressureKind });
   });

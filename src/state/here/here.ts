@@ -6,8 +6,8 @@ import { readSettings, writeSettings } from '../../db/settings';
 import type { Edit } from '../actions/write';
 import { timestamp } from '../services';
 import { useStore } from '../store';
+import { currentForm, currentToday } from './current';
 import { keepReading, showHere, shownHere } from './shown';
-import { currentForm } from './today';
 
 /**
  * A step of an action: this is the air now, at the track named or, with none, at today's place. Air for another
@@ -37,8 +37,11 @@ export function choosePlace(place: Place) {
 
 /** It holds for the day, since a wet run logged as dry would teach a wrong mixture. */
 export function setWet(wet: boolean) {
-  const { here, form } = shownHere();
-  return showHere({ ...here, wetSince: wet ? timestamp() : null }, form && { ...form, typing: null });
+  const now = timestamp();
+  const { place, toConfirm } = currentToday(now);
+  const here = toConfirm ? shownHere().here : hereAt(place, now);
+  const form = currentForm(now);
+  return showHere({ ...here, wetSince: wet ? now : null }, form && { ...form, typing: null });
 }
 
 /** What was entered while the clock ran ahead would pass for new once the corrected clock caught up with it. */

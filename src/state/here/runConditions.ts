@@ -1,5 +1,5 @@
 import { isOld } from '../../core/here/today';
-import { currentToday } from './today';
+import { currentToday } from './current';
 
 /** Where a run that has just ended took place, and in what air. Old air would teach a wrong mixture, so it gets none. */
 export function runConditions() {

@@ -37,6 +37,7 @@ export function shownHere(): Pick<Shown, 'here' | 'form'> {
 /** Keeps the current reading for the logbook, in place of any earlier version of it. */
 export async function keepReading(edit: Edit, { weather, readingId: id, trackId }: Here): Promise<void> {
   if (!weather || id === null || !isRealAir(weather)) return;
+  if (trackId !== null && !(await findRecord(edit.sql, 'tracks', trackId))) return;
   const reading = { id, trackId, at: weather.observedAt ?? edit.at, weather };
   if (await findRecord(edit.sql, 'readings', id)) await edit.change('readings', id, reading);
   else await edit.add('readings', [reading]);

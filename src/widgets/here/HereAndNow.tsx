@@ -2,9 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NO_PLACE, placeAt } from '../../core/here/changes';
 import { isOld } from '../../core/here/today';
-import { airPlaceOf, endNumber, enterAir, useFields } from '../../state/here/air';
+import { airPlaceOf, endNumber, enterAir } from '../../state/here/air';
 import { choosePlace, forgetWhatIsAhead } from '../../state/here/here';
-import { useToday } from '../../state/here/today';
 import { Button } from '../../ui/Button';
 import { Flag } from '../../ui/Flag';
 import { Stack } from '../../ui/Layout';
@@ -14,13 +13,13 @@ import { useFormat } from '../useFormat';
 import { AskAltitude } from './AskAltitude';
 import { PlaceLine } from './PlaceLine';
 import { placeText } from './placeText';
+import { useFields } from './useFields';
 
 /** The current place and reading, for the top of every screen that advises for today. `autoFocus` starts in the temperature. */
 export function HereAndNow({ autoFocus }: { autoFocus?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { place, toConfirm, weather, wet } = useToday();
-  const { draft, altitudeM } = useFields();
+  const { place, toConfirm, weather, wet, draft, altitudeM } = useFields();
   const { track } = place;
   const [picking, setPicking] = useState(false);
   // On arrival the temperature is all that is left to give, so the form starts again, in that field.
