@@ -43,6 +43,7 @@ journey('check 5: a Mini needs a restrictor', async (app) => {
   await app.tap('new-setup');
   await app.tap('engineId-rotax-mini');
   await app.sees('Choose the restrictor', 'restrictor-error');
+  await app.sees('Choose the restrictor', 'blocker');
   await app.disabled('next');
   await app.tap('restrictor-exhaust22');
   await app.tap('next');

@@ -95,7 +95,7 @@ export function withStartingValues<Draft extends Partial<Record<keyof (FuelMix &
 export const atTrack = ({ id, name }: Track, air: AirDraft) => ({
   trackId: id,
   trackName: name,
-  air: { ...air, altitude: { value: null, trackId: id } },
+  air: { ...air, altitude: null },
 });
 
 export const trackOf = ({ trackId, trackName }: SetupDraft, tracks: readonly Track[]) =>
@@ -109,7 +109,7 @@ export const trackOf = ({ trackId, trackName }: SetupDraft, tracks: readonly Tra
  */
 function airAt(air: AirDraft, trackId: string | null): AirDraft {
   const { altitude, kept, recorded } = air;
-  if (altitude.trackId === trackId || !(recorded || altitude.trackId === null)) return air;
+  if (!altitude || altitude.trackId === trackId || !(recorded || altitude.trackId === null)) return air;
   return { ...air, altitude: { ...altitude, trackId }, kept: kept && { ...kept, trackId } };
 }
 

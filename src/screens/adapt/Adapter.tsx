@@ -18,6 +18,7 @@ import { AssumedSpread } from '../../widgets/here/AssumedSpread';
 import { Page } from '../../widgets/Page';
 import { KartChoice } from '../../widgets/setup/KartChoice';
 import { KartFuel } from '../../widgets/setup/KartFuel';
+import { PlaceAndAir } from '../../widgets/setup/PlaceAndAir';
 import { AsTodaysAir, SetupAir, useCanBeTodaysAir } from '../../widgets/setup/SetupAir';
 import { SetupNameField } from '../../widgets/setup/SetupNameField';
 import { setupInput } from '../../widgets/setup/setupInput';
@@ -34,7 +35,7 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
   const { t } = useTranslation();
   const wide = useWide();
   const form = useSetupDraft(initial);
-  const { draft, trackName, update, setEngine } = form;
+  const { draft, update, setEngine } = form;
   const asked = useAdvice(form, { from: adapted });
   const asTodaysAir = useCanBeTodaysAir(form) && draft.asTodaysAir;
   const [busy, run] = useBusy();
@@ -67,8 +68,9 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
       aside={
         <>
           <Stack gap="xs">
+            <PlaceAndAir form={form} />
             {asked ? (
-              <Recommendation asked={asked} trackName={trackName} />
+              <Recommendation asked={asked} />
             ) : (
               <AwaitingAir name={adapted ? setupName(adapted, t) : engineName(draft, t)} />
             )}

@@ -109,7 +109,7 @@ export function SetupScreen({ setupId }: RouteParams['setup']) {
           />
           {kart && (
             <Row
-              icon={vehicleOf(setup)}
+              icon="garage"
               label={kart.name}
               detail={t(`tune.vehicle.${vehicleOf(setup)}`)}
               onPress={() => navigator.open('kart', { kartId: kart.id })}

@@ -18,6 +18,7 @@ import { AssumedSpread } from '../../widgets/here/AssumedSpread';
 import { Page } from '../../widgets/Page';
 import { KartChoice } from '../../widgets/setup/KartChoice';
 import { KartFuel } from '../../widgets/setup/KartFuel';
+import { PlaceAndAir } from '../../widgets/setup/PlaceAndAir';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 
 type Props = {
@@ -35,7 +36,7 @@ const adaptation = (saved: Setup | null, { draft }: DraftForm): SetupInHand | nu
 /** What "Recommend" leads to: the advice, to accept as it is or to edit first. */
 export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
   const { t } = useTranslation();
-  const { draft, tune, trackName, update } = form;
+  const { draft, tune, update } = form;
   const ranRight =
     tune && (draft.asReference || draft.asKnownGood) ? { ...tune, name: draft.name, advised: null } : null;
   const asked = useAdvice(form, { entered: tune, from: ranRight ?? adaptation(saved, form) });
@@ -58,7 +59,8 @@ export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
           <KartFuel form={form} />
           {asked && (
             <Panel testID="recommendation">
-              <Recommendation asked={asked} trackName={trackName} />
+              <PlaceAndAir form={form} />
+              <Recommendation asked={asked} />
               <AdviceNotes answer={asked.answer} advice={asked.answer.advice} />
               {ranRight && (
                 <Banner testID="ran-right" text={t('wizard.ranRight', { jet: ranRight.mainJet })} />

@@ -64,7 +64,7 @@ function TrackName({ form: { draft, track, update } }: Props) {
 function Elsewhere({ form: { airDraft, track, update } }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const own = airDraft.altitude.value;
+  const own = airDraft.altitude?.trackId === track?.id ? (airDraft.altitude?.value ?? null) : null;
   if (own === null || track?.altitudeM == null || own === track.altitudeM) return null;
   const words = {
     name: track.name,

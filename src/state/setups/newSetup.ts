@@ -1,4 +1,5 @@
 import { blankAirDraft } from '../../core/airDraft/draft';
+import { withRestAssumed } from '../../core/airDraft/kept';
 import { withUsableParts } from '../../core/answer/replace';
 import { standingOf } from '../../core/answer/standing';
 import { type EngineFacts, factsFor } from '../../core/facts/paddock';
@@ -10,6 +11,7 @@ import type { EngineType, Tune } from '../../core/records/tune';
 import { fuelAndPartsOf, type SetupDraft, UNFILLED } from '../../core/setupDraft';
 import { currentModel } from '../answers/model';
 import { currentToday } from '../here/today';
+import { timestamp } from '../services';
 import { useStore } from '../store';
 import { loadLastSetup } from './queries';
 
@@ -46,10 +48,17 @@ export async function startingEngine(): Promise<EngineType> {
   return { presetId, evo: known?.evo ?? currentModel().presets[presetId].evo !== null, restrictor: null };
 }
 
-/** The current place, with no air. */
+/** The current place, with no air. A form that `assumes` needs only a temperature. */
 function hereWithoutAir(assumes: boolean) {
-  const { track, altitudeM } = currentToday().place;
-  return { trackId: track?.id ?? null, air: blankAirDraft({ altitudeM: track ? null : altitudeM, assumes }) };
+  const {
+    place: { track, altitudeM },
+    weather,
+  } = currentToday();
+  const blank = blankAirDraft({ altitudeM: track ? null : altitudeM });
+  return {
+    trackId: track?.id ?? null,
+    air: assumes ? withRestAssumed(blank, track, weather, timestamp()) : blank,
+  };
 }
 
 /** A setup that is made for a kart records what is in it. */
@@ -74,7 +83,7 @@ export async function newSetupDraft(kartId?: string): Promise<SetupDraft> {
   };
 }
 
-/** Where adapting a setup starts or, with none, asking for a starting jet. A temperature is all the air it needs. */
+/** Where adapting a setup starts or, with none, asking for a starting jet. */
 export async function adaptationDraft(setup: Setup | null): Promise<SetupDraft> {
   if (!setup) return { ...(await newSetupDraft()), ...hereWithoutAir(true) };
   const { fuel } = factsFor(useStore.getState().paddock, setup);

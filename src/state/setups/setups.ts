@@ -25,8 +25,8 @@ type Details = Pick<Setup, 'name' | 'lapTimeS' | 'maxSpeedKmh' | 'kartId' | 'adv
 /** A detail that is left out is empty on a new setup and unchanged on an edited one. */
 export type SetupInput = Tune &
   Partial<Details> & {
-    /** Found by name, whatever its case, or created. Null or a blank name means no track. */
-    track?: (Pick<Track, 'name'> & Partial<Pick<Track, 'lengthM'>>) | null;
+    /** Found by name, whatever its case, or created. The rest only fills its blanks. Null or a blank name means no track. */
+    track?: (Pick<Track, 'name'> & Partial<Pick<Track, 'lengthM' | 'pressureKind'>>) | null;
   };
 
 export type SaveOptions = {
@@ -47,6 +47,10 @@ async function fieldsOf(edit: Edit, input: SetupInput, before: Details & Pick<Se
   const { track, weather } = input;
   const altitudeM = weather.kind === 'measured' ? weather.altitudeM : null;
   const chosenId = track?.name.trim() ? await chooseTrack(edit, { ...track, altitudeM }) : null;
+  if (chosenId && track?.pressureKind) {
+    const { pressureKind } = await requireRecord(edit.sql, 'tracks', chosenId);
+    await edit.change('tracks', chosenId, { pressureKind: pressureKind ?? track.pressureKind });
+  }
   const trackId = track === undefined ? before.trackId : chosenId;
   return {
     ...(await storedTuneOf(edit, input)),

@@ -3,7 +3,6 @@ import { nameOf } from '../../core/facts/paddock';
 import { Beside } from '../../ui/Layout';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
-import { airSummary } from '../air/airText';
 import { carburetorName } from '../tune/names';
 import { useFormat } from '../useFormat';
 import { basisName } from './basisName';
@@ -11,8 +10,8 @@ import { IfLeft } from './IfLeft';
 import { PartChanges } from './PartChanges';
 import type { FormAdvice } from './useAdvice';
 
-/** The place and air, the best jet in the box for them, what else to change, and what that rests on. */
-export function Recommendation({ asked, trackName }: { asked: FormAdvice; trackName: string }) {
+/** The best jet in the box, what else to change, and what that rests on. */
+export function Recommendation({ asked }: { asked: FormAdvice }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { facts, question, answer } = asked;
@@ -21,9 +20,6 @@ export function Recommendation({ asked, trackName }: { asked: FormAdvice; trackN
   const compared = basis.kind !== 'baseline' || !question.entered;
   return (
     <>
-      <Text variant="small" tone="quiet" testID="advice-air">
-        {[trackName, airSummary(question.weather, t, format, true)].filter(Boolean).join(' · ')}
-      </Text>
       <Beside
         aria-live="polite"
         lead={

@@ -1,3 +1,4 @@
+import { namedPressureKind } from '../../core/airDraft/draft';
 import type { Advice } from '../../core/answer/answer';
 import { isSameType } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
@@ -20,6 +21,6 @@ export function setupInput(
     kartId: isSameType(tune, draft) ? kartId : null,
     lapTimeS,
     maxSpeedKmh,
-    track: { name: trackName, lengthM },
+    track: { name: trackName, lengthM, pressureKind: namedPressureKind(draft.air) },
   };
 }

@@ -9,4 +9,5 @@ export const adapt = {
     fitted: { kart: 'Ist drin: mein Kart anlegen', bike: 'Ist drin: mein Motorrad anlegen' },
     added: '{{name}} angelegt. Sag nach dem Lauf hier, wie es war.',
   },
+  noAir: 'Noch keine Luft',
 };

@@ -9,4 +9,5 @@ export const adapt = {
     fitted: { kart: 'It is in: add my kart', bike: 'It is in: add my bike' },
     added: '{{name}} added. After a run, say here how it went.',
   },
+  noAir: 'No air yet',
 } as const;

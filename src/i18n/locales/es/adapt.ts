@@ -9,4 +9,5 @@ export const adapt = {
     fitted: { kart: 'Ya está montado: añadir mi kart', bike: 'Ya está montado: añadir mi moto' },
     added: '{{name}} añadido. Tras rodar, di aquí cómo fue.',
   },
+  noAir: 'Aún sin aire',
 };

@@ -9,4 +9,5 @@ export const adapt = {
     fitted: { kart: 'Il est monté : ajouter mon kart', bike: 'Il est monté : ajouter ma moto' },
     added: '{{name}} ajouté. Après un roulage, dites ici comment c’était.',
   },
+  noAir: 'Pas encore d’air',
 };

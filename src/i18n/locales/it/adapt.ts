@@ -9,4 +9,5 @@ export const adapt = {
     fitted: { kart: 'È montato: aggiungi il mio kart', bike: 'È montato: aggiungi la mia moto' },
     added: '{{name}} aggiunto. Dopo un turno, di’ qui com’è andata.',
   },
+  noAir: 'Aria non ancora inserita',
 };

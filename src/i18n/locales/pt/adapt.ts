@@ -9,4 +9,5 @@ export const adapt = {
     fitted: { kart: 'Já montei: adicionar o meu kart', bike: 'Já montei: adicionar a minha moto' },
     added: '{{name}} adicionado. Depois de andar, diga aqui como foi.',
   },
+  noAir: 'Ainda sem ar',
 };
