@@ -35,6 +35,8 @@ export function numberReader(rows: readonly Row[]): NumberReader {
   const groupMark = hasDecimalComma ? '.' : ',';
   return (cell) => {
     if (!cell) return Number.NaN;
+    const plain = hasDecimalComma ? 0 : Number(cell);
+    if (plain) return plain;
     if (cell.includes(groupMark)) {
       const text = bare(cell);
       return EITHER_WAY.test(text) ? Number(text.replace(groupMark, '')) : readDecimal(text);

@@ -38,9 +38,26 @@ export function findTable(text: string, isNames: (row: Row) => boolean): Table |
   return refuse(start.includes('\0') ? 'closedFormat' : 'foreign');
 }
 
+/** A line without quotes, with only its needed cells cut out: making the others would take most of the time. */
+function plainRow(line: string, delimiter: string, isNeeded: Uint8Array): Row {
+  const row: string[] = [];
+  for (let from = 0; from <= line.length; ) {
+    const found = line.indexOf(delimiter, from);
+    const to = found < 0 ? line.length : found;
+    row.push(isNeeded[row.length] ? line.slice(from, to) : '');
+    from = to + 1;
+  }
+  return row;
+}
+
 /** The whole rows in a stretch of text that may end inside a quoted cell, and how many characters they take. */
-function wholeRows(stretch: string, dialect: Dialect) {
-  const { data, errors } = Papa.parse<string[]>(stretch, dialect);
+function wholeRows(stretch: string, dialect: Dialect, isNeeded: Uint8Array) {
+  const { data, errors } = stretch.includes('"')
+    ? Papa.parse<Row>(stretch, dialect)
+    : {
+        data: stretch.split(dialect.newline).map((line) => plainRow(line, dialect.delimiter, isNeeded)),
+        errors: [],
+      };
   const [error] = errors;
   if (!error) {
     if (stretch.endsWith(dialect.newline)) data.pop();
@@ -52,7 +69,7 @@ function wholeRows(stretch: string, dialect: Dialect) {
 }
 
 /**
- * Visits each row below the column names, keeping none. Cells are not trimmed.
+ * Visits each row below the column names, keeping none. Cells are not trimmed, and those not `needed` may be empty.
  * The file is cut if it ends in the middle of a row, short of the `needed` columns.
  */
 export function* eachRow(
@@ -61,6 +78,8 @@ export function* eachRow(
   needed: readonly { index: number }[],
   visit: (row: Row, line: number) => void,
 ): Steps<FileRefusal | null> {
+  const isNeeded = new Uint8Array(MOST_COLUMNS);
+  for (const { index } of needed) isNeeded[index] = 1;
   let line = 0;
   let previous: Row = [];
   let last: Row = [];
@@ -68,7 +87,7 @@ export function* eachRow(
     const window = text.slice(start, start + WINDOW);
     const isLast = start + WINDOW >= text.length;
     const lineEnd = window.lastIndexOf(dialect.newline) + 1;
-    const { rows, length } = wholeRows(isLast ? window : window.slice(0, lineEnd), dialect);
+    const { rows, length } = wholeRows(isLast ? window : window.slice(0, lineEnd), dialect, isNeeded);
     if (length === 0)
       return isLast && lineEnd === 0 ? refuse('cut') : { ...refuse('brokenRow'), line: line + 1 };
     for (const row of rows) {

@@ -6,7 +6,7 @@ import { isTimeOfDay } from '../logbook/dates';
 import { dictionary } from '../logbook/words';
 import { TEXT_LIMITS } from '../records/ranges';
 import { isChannelName } from './channels';
-import { type LoggerFormat, TIME_WORD } from './format';
+import { CLOCK, type LoggerFormat, TIME_WORD } from './format';
 
 const FACTS = [
   'format',
@@ -101,9 +101,10 @@ export const aim: LoggerFormat = {
     let first: string | undefined;
     let last: string | undefined;
     return {
+      indexes: [timeIndex],
       take(row) {
         const time = row[timeIndex] ?? '';
-        if (Number.isNaN(Number.parseFloat(time))) return false;
+        if (!CLOCK.test(time)) return false;
         first ??= time;
         last = time;
         return true;

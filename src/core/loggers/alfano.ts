@@ -3,7 +3,7 @@ import { refuse } from '../instrumentCsv/refusal';
 import { dateChoices } from '../instrumentCsv/times';
 import { dictionary } from '../logbook/words';
 import { TEXT_LIMITS } from '../records/ranges';
-import { type LoggerFormat, TIME_WORD } from './format';
+import { CLOCK, type LoggerFormat, TIME_WORD } from './format';
 
 const columnNamed = dictionary(['lap', 'lapTime', 'absoluteTime'], {
   lap: 'tour, giro, vuelta, volta, Runde',
@@ -46,9 +46,10 @@ export const alfano: LoggerFormat = {
     let lap = '';
     let clock = '';
     return {
+      indexes: [lapIndex, lapTimeIndex, clockIndex],
       take(row, line) {
         const time = row[clockIndex] ?? '';
-        if (Number.isNaN(Number.parseFloat(time))) return false;
+        if (!CLOCK.test(time)) return false;
         clock = time;
         const number = row[lapIndex]?.trim();
         if (number && number !== lap) {

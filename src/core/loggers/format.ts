@@ -31,6 +31,8 @@ export type LoggerFormat = {
 };
 
 export type RecordingReader = {
+  /** The columns that `take` looks at. */
+  indexes: number[];
   /** Takes each row below the names, and says whether it is a sample. */
   take(row: Row, line: number): boolean;
   /** The file is cut if the samples stop before the run does. */
@@ -38,3 +40,6 @@ export type RecordingReader = {
 };
 
 export const TIME_WORD = /^(?:time|tempo|temps|tiempo|zeit)$/;
+
+/** The time of a sample, as against a name or a unit in the same column. */
+export const CLOCK = /^\s*[-+]?[.,]?\d/;

@@ -70,7 +70,8 @@ export function* readLoggerFileInSteps(
   const readNumber = numberReader(table.below);
   const channels = findChannels(columns).map((channel) => ({ ...channel, tally: newTally() }));
 
-  const refusal = yield* eachRow(text, table, channels, (row, line) => {
+  const needed = [...channels, ...reader.indexes.map((index) => ({ index }))];
+  const refusal = yield* eachRow(text, table, needed, (row, line) => {
     if (!reader.take(row, line)) return;
     for (const channel of channels) addSample(channel.tally, readNumber(row[channel.index]));
   });

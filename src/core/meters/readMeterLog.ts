@@ -112,7 +112,7 @@ export function* readMeterLogInSteps(
       densityAltitudeM: read(row, 'densityAltitudeM'),
     });
   };
-  const refusal = yield* stretch(0, 0.5, eachRow(text, table, quantities, visit));
+  const refusal = yield* stretch(0, 0.5, eachRow(text, table, [...clock, ...quantities], visit));
   if (refusal) return refusal;
   if (rowCount > MOST_METER_READINGS) return refuse('tooManyReadings');
 
