@@ -31,6 +31,8 @@ export type SavedFile = { name: string; text: string };
 export type Device = {
   look(): Promise<Shown>;
   press(element: Shown, kind: 'tap' | 'long'): Promise<void>;
+  /** The second tap goes to whatever is on that spot by then. */
+  pressTwice(element: Shown, gapMs: number): Promise<void>;
   fill(element: Shown, text: string): Promise<void>;
   saved(): SavedFile | undefined;
   shared(): Promise<string | undefined>;
@@ -123,6 +125,8 @@ export function appOn(device: Device) {
     eventually,
 
     tap: (target: Target) => act(target, (element) => device.press(element, 'tap')),
+    /** Two taps on one spot. Two calls of `tap` are two deliberate taps, however fast they follow. */
+    doubleTap: (target: Target, gapMs = 150) => act(target, (element) => device.pressTwice(element, gapMs)),
     longPress: (target: Target) => act(target, (element) => device.press(element, 'long')),
     /** Replaces what the field holds. */
     type: (target: Target, text: string) => act(target, (element) => device.fill(element, text)),

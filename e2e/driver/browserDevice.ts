@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { Device, SavedFile, Shown, TestFile } from './app';
 import { replaceWebBluetooth } from './bluetooth/webBluetooth';
+import { tapTwice } from './browserDoubleTap';
 
 declare global {
   var shownElements: Element[];
@@ -30,6 +31,16 @@ export function describePage(): Shown {
     };
   }
   return describe(document.body);
+}
+
+/** Runs in the page. The element's middle, once a tap there no longer counts as the second of two. */
+export async function freeSpot(element: Element) {
+  for (;;) {
+    const { left, top, width, height } = element.getBoundingClientRect();
+    const [x, y] = [left + width / 2, top + height / 2];
+    if (!document.elementFromPoint(x, y)?.matches('[data-testid=tap-shield]')) return { x, y };
+    await new Promise(requestAnimationFrame);
+  }
 }
 
 /** Runs in the page. */
@@ -78,8 +89,18 @@ export async function openBrowser(page: Page, site: string): Promise<Device> {
   return {
     // As text, since Playwright's own copying of a deep tree is many times slower.
     look: async () => JSON.parse(await page.evaluate(`JSON.stringify((${describePage})())`)),
-    press: async (element, kind) =>
-      (await handleOf(element)).click({ ...briefly, delay: kind === 'long' ? 800 : 0 }),
+    async press(element, kind) {
+      const handle = await handleOf(element);
+      // `click` would wait too, but in steps of up to half a second.
+      await handle.evaluate(freeSpot);
+      await handle.click({ ...briefly, delay: kind === 'long' ? 800 : 0 });
+    },
+    async pressTwice(element, gapMs) {
+      const handle = await handleOf(element);
+      const byTouch = await page.evaluate(() => navigator.maxTouchPoints > 0);
+      await handle.hover(briefly);
+      await tapTwice(devtools, await handle.evaluate(freeSpot), gapMs, byTouch);
+    },
     fill: async (element, text) => (await handleOf(element)).fill(text, briefly),
     saved: () => saved,
     shared: async () => (await page.evaluate(() => navigator.clipboard.readText())) || undefined,

@@ -76,6 +76,7 @@ export async function openPhone(state: Partial<Phone> = {}): Promise<Device & { 
   const realNow = Date.now;
   const laidOut = new WeakSet<Instance>();
   let running = launch(phone);
+  let touchedMs = 0;
   let instances: Instance[] = [];
   let focused: Instance | undefined;
 
@@ -118,6 +119,12 @@ export async function openPhone(state: Partial<Phone> = {}): Promise<Device & { 
     return waiting.length > 0 ? look() : (screen as Shown);
   }
 
+  /** Nothing is laid out under Jest, so every touch is on one spot, and only the time between two differs. */
+  function touchAfter(ms: number) {
+    touchedMs += ms;
+    return { nativeEvent: { pageX: 0, pageY: 0, timestamp: touchedMs } };
+  }
+
   async function leaveField() {
     if (focused && (await look()) && instances.includes(focused)) running.fireEvent(focused, 'blur');
     focused = undefined;
@@ -135,7 +142,20 @@ export async function openPhone(state: Partial<Phone> = {}): Promise<Device & { 
       const instance = instances[key];
       if (!takesTaps(instance)) throw new Error('It takes no taps');
       if (String(instance.type) === 'RCTSwitch') running.fireEvent(instance, 'valueChange', !selected);
-      else running.fireEvent(instance, kind === 'long' ? 'longPress' : 'press');
+      else running.fireEvent(instance, kind === 'long' ? 'longPress' : 'press', touchAfter(1000));
+      await pause();
+    },
+    async pressTwice({ key }, gapMs) {
+      const first = instances[key];
+      running.fireEvent(first, 'press', touchAfter(1000));
+      await new Promise((resolve) => setTimeout(resolve, gapMs));
+      await look();
+      // If the control has gone, any other may have taken its place.
+      const under = instances.includes(first)
+        ? [first]
+        : instances.filter((it) => it.props.onResponderRelease);
+      const second = touchAfter(gapMs);
+      for (const control of under) running.fireEvent(control, 'press', second);
       await pause();
     },
     async fill({ key }, text) {

@@ -8,22 +8,11 @@ type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   repeats?: boolean;
 };
 
-type KeyEvent = { nativeEvent: { key: string }; preventDefault(): void };
-
 /** The base of everything that can be pressed: it shows the press, answers the keyboard, and takes a double tap as one. */
 export function Tap({ style, role = 'button', onPress, repeats, ...rest }: Props) {
-  // A browser presses only buttons with the space bar, yet that is the key for a radio, switch or checkbox.
-  const keys = role !== 'button' && {
-    onKeyDown(event: KeyEvent) {
-      if (event.nativeEvent.key !== ' ') return;
-      event.preventDefault();
-      onPress();
-    },
-  };
   return (
     <Pressable
       {...rest}
-      {...keys}
       role={role}
       onPress={(event) => {
         if (isSecondTap(event)) return;
