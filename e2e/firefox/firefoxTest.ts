@@ -6,12 +6,17 @@ import { BUILT_APP, serve } from '../driver/serve';
 
 /** It looks, taps and types, and cannot set the device. */
 function driverOn(page: Page): App {
-  const handleOf = ({ key }: Shown) => page.evaluateHandle((index) => shownElements[index] as Element, key);
+  async function click({ key }: Shown, count: number) {
+    // Until the shield lifts, a click on the last one's spot counts as a double tap.
+    await page.waitForSelector('[data-testid=tap-shield]', { hidden: true });
+    const element = await page.evaluateHandle((index) => shownElements[index] as Element, key);
+    await element.click({ count });
+  }
   const device: Pick<Device, 'look' | 'press' | 'fill'> = {
     look: async () => JSON.parse(String(await page.evaluate(`JSON.stringify((${describePage})())`))),
-    press: async (element) => (await handleOf(element)).click(),
+    press: (element) => click(element, 1),
     async fill(element, text) {
-      await (await handleOf(element)).click({ count: 3 });
+      await click(element, 3);
       await page.evaluate(() => new Promise((resume) => setTimeout(resume)));
       await page.keyboard.type(text);
     },
