@@ -1,18 +1,12 @@
 import { typeFields } from './air';
 import { createSetup, MILD_AIR } from './setups';
+import { answers, enterAir } from './today';
 
 export const KARTS = [
   { name: 'Mini 7', mainJet: '118', engine: ['engineId-rotax-mini', 'restrictor-exhaust22'] },
   { name: 'Junior 14', mainJet: '130', engine: ['engineId-rotax-junior'] },
   { name: 'Senior 21', mainJet: '125', engine: ['engineId-rotax-senior'] },
 ];
-export const cardOf = (name) => ({ id: 'board-card', having: name });
-export const on = (name, id) => ({ id, within: cardOf(name) });
-
-export async function answers(app, expected) {
-  for (const [nth, words] of expected.entries())
-    await app.sees(new RegExp(words, 'i'), { id: 'board-answer', nth });
-}
 
 export const kartRow = (name = '') => ({ id: 'open-kart', having: name, within: 'garage' });
 
@@ -62,15 +56,8 @@ export async function backToToday(app) {
 /** Today with one Senior, whose known-good 125 is right for this air. */
 export async function boardInMildAir(app) {
   await addKart(app, KARTS[2]);
-  await app.tap('open-board');
-  await typeFields(app, MILD_AIR);
+  await enterAir(app, MILD_AIR);
   await answers(app, ['Leave 125']);
-}
-
-export async function logRun(app, verdict) {
-  await app.tap(`verdict-${verdict}`);
-  await app.sees('run logged', 'notice');
-  await app.tap('dismiss-notice');
 }
 
 /** From Today and back. */
@@ -87,5 +74,5 @@ export async function correctFitted(app, fields, name = '') {
 export async function acceptTarget(app) {
   await openKart(app);
   await app.tap('accept-target');
-  await app.count('drop-target', 1);
+  await app.sees('Estimate accepted', 'notice');
 }

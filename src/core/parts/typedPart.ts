@@ -15,13 +15,16 @@ function namesIn(text: string): (string | null)[] {
   return names.filter(Boolean).map((name) => (name.length <= TEXT_LIMITS.part ? name : null));
 }
 
-/** A comma is a decimal mark where that gives a size, as in 3,6 g. */
+/** A comma with no space after it may be a decimal mark, as in 3,6 g, but not in a whole size or beside a point. */
 function sizesIn(kind: 'idleJet' | 'floatWeight', text: string): (number | null)[] {
-  const reading = readField(kind, text, 'metric');
-  if (reading.ok) return [reading.value];
-  const pieces = text.split(/,?\s+(?=\d)/);
-  const smaller = pieces.length > 1 ? pieces : text.split(',');
-  return smaller.length > 1 ? smaller.filter(Boolean).flatMap((piece) => sizesIn(kind, piece)) : [null];
+  const spaced = kind === 'idleJet' || text.includes('.') ? text.replaceAll(',', ' ') : text;
+  return spaced
+    .trim()
+    .split(/,?\s+(?=\d)/)
+    .map((piece) => {
+      const reading = readField(kind, piece, 'metric');
+      return reading.ok ? reading.value : null;
+    });
 }
 
 /** The parts that a user typed for a list, as the catalogue spells them. Null if there is none, or any is no part. */

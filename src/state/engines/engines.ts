@@ -1,5 +1,5 @@
 import { freeName } from '../../core/garage/names';
-import type { Engine } from '../../core/records/engine';
+import { type Engine, EQUIPMENT, type Equipment } from '../../core/records/engine';
 import type { Kart } from '../../core/records/kart';
 import { remove } from '../../db/edit/remove';
 import { requireRecord, selectRecords } from '../../db/records';
@@ -40,8 +40,21 @@ export const createEngine = (values: EngineValues, kartId: string | null, messag
     if (kartId !== null) await install(edit, kartId, engineId);
   });
 
+/** A proof that is older than a piece's first record was made with that piece, which matters once it is changed. */
+async function noteFormerEquipment(edit: Edit, engine: Engine, values: Partial<Equipment>): Promise<void> {
+  const changed = EQUIPMENT.filter((piece) => (values[piece] ?? engine[piece]) !== engine[piece]);
+  const proofs = await selectRecords(edit.sql, 'proofs', 'WHERE engineId = ?', [engine.id]);
+  for (const { id, equipment } of proofs) {
+    const former = changed.map((piece) => [piece, equipment[piece] || engine[piece]]);
+    await edit.change('proofs', id, { equipment: { ...equipment, ...Object.fromEntries(former) } });
+  }
+}
+
 export const updateEngine = (id: string, values: Partial<EngineValues>, message: NoticeMessage) =>
-  act(message, (edit) => edit.change('engines', id, values));
+  act(message, async (edit) => {
+    await noteFormerEquipment(edit, await requireRecord(edit.sql, 'engines', id), values);
+    await edit.change('engines', id, values);
+  });
 
 /** Its runs, fittings and proofs go with it. One that is in a kart is refused. */
 export const deleteEngine = (id: string, message: NoticeMessage) =>

@@ -1,0 +1,153 @@
+import { journey } from '../driver/journey';
+import { typeFields } from '../steps/air';
+import { addProvenKart, backToToday, beginKart, finishKart, KARTS, kartRow, openKart } from '../steps/karts';
+import { MILD_AIR } from '../steps/setups';
+import { answers, enterAir, logRun } from '../steps/today';
+
+const senior = (name, mainJet) => ({ ...KARTS[2], name, mainJet });
+
+async function save(app) {
+  await app.tap('confirm');
+  await app.count('confirm', 0);
+}
+
+journey(
+  'a first kart needs only its jet, a temperature and an altitude, and shows no engines or fuels',
+  async (app) => {
+    await beginKart(app, '');
+    await app.type('mainJet', '125');
+    await app.tap('ran-right');
+    await app.disabled('confirm');
+    await typeFields(app, { temperatureC: '20', altitudeM: '0' });
+    await finishKart(app, 'Senior Max Evo');
+    await app.count('open-fuels', 0);
+    await app.count('add-spare', 0);
+    await openKart(app);
+    await app.sees(/125 · Ran well.*assumed/, 'proof');
+    await app.count('swap-engine', 0);
+    await app.back();
+    await enterAir(app, { ...MILD_AIR, temperatureC: '0', pressureHpa: '1030' });
+    await answers(app, ['Fit 128']);
+  },
+);
+
+journey('a team swaps an engine in two taps, and retires one without losing its runs', async (app) => {
+  await addProvenKart(app, senior('Red', '125'));
+  await enterAir(app, MILD_AIR);
+  await logRun(app, 'lean');
+  await addProvenKart(app, senior('Blue', '132'));
+  await openKart(app, 'Red');
+  await app.tap('swap-engine');
+  await app.tap({ id: 'swap-in', having: 'Blue' });
+  await app.sees('132', 'correct-fitted');
+  await app.count('run-row', 0);
+  await backToToday(app);
+  await answers(app, ['Leave 132', 'Fit 126']);
+
+  await app.tap('open-garage');
+  await app.tap('add-spare');
+  await app.type('engine-name', '8812');
+  await save(app);
+  await app.tap('install-spare');
+  await app.tap({ id: 'install-in', nth: 1 });
+  await app.sees(/^Blue.*\?/, kartRow('Engine 8812'));
+  await app.tap({ id: 'open-engine', having: 'Red' });
+  await app.tap('retire-engine');
+  await app.count('retired', 1);
+  await app.count('run-row', 1);
+  await app.back();
+  await app.sees('Show 1 retired engine');
+  await app.count('install-spare', 0);
+});
+
+journey('the team goes onto the event’s E10, and is one 133 short', async (app) => {
+  await addProvenKart(app, senior('Red', '130'));
+  await addProvenKart(app, senior('Blue', '130'));
+  await app.tap('open-parts');
+  await app.tap('parts-usual');
+  await app.selected('part-134', false);
+  await app.tap('count-jets');
+  await app.tap('part-133');
+  await app.tap('count-1');
+  await app.sees('×1', 'part-133');
+  await app.back();
+  await app.tap('open-fuels');
+  await app.tap('add-fuel');
+  await app.type('name', 'Event');
+  await app.tap('ethanolPercent-10');
+  await app.tap('for-team');
+  await save(app);
+  await app.sees('Red, Blue', { id: 'fuel', having: 'Event' });
+  await app.back();
+  await enterAir(app, MILD_AIR);
+  await answers(app, ['Fit 133', 'Fit 133']);
+  await app.sees('2 need a 133, and you have 1 Blue: the next richer one that is free is 135', 'shortage');
+  await app.tap('fitted-instead');
+  await app.count('fitted-instead', 0);
+  await app.tap('open-garage');
+  await app.sees('135', kartRow('Blue'));
+});
+
+journey('a fuel that was always E10 is corrected after a question, and moves no jet', async (app) => {
+  await addProvenKart(app, senior('Red', '130'));
+  await enterAir(app, MILD_AIR);
+  await logRun(app, 'right');
+  await openKart(app);
+  await app.tap('change-fuel');
+  await app.tap('ethanolPercent-10');
+  await app.tap('correct-fuel');
+  await app.sees('1', 'corrected-runs');
+  await app.count('no-moves', 1);
+  await save(app);
+  await app.sees('E10', 'change-fuel');
+
+  // 130 × 130 / 132.74 = 127.3
+  await app.tap('change-fuel');
+  await app.tap('ethanolPercent-0');
+  await save(app);
+  await app.sees('Red: 130 → 127', 'notice');
+});
+
+journey('a rider has a bike, with its rebuild, and a caution for another exhaust', async (app) => {
+  await app.tap('open-preferences');
+  await app.tap('defaultEngineId-aprilia-rs125');
+  await app.selected('defaultEngineId-aprilia-rs125');
+  await app.back();
+  await addProvenKart(app, { name: 'RS', mainJet: '165', engine: [] });
+  await app.sees('Aprilia RS 125', kartRow());
+  await app.doesNotSee(/kart/i, 'garage');
+  await openKart(app);
+  await app.sees('Delete this bike', 'delete-kart');
+  await app.tap('edit-engine');
+  await typeFields(app, { exhaust: 'Standard', rebuiltAt: '3/4/2024' });
+  await app.sees('year first', 'rebuiltAt-error');
+  await app.type('rebuiltAt', '2024-04-03');
+  await save(app);
+  await app.sees(/0 h 0 min since the rebuild of .*2024/, 'edit-engine');
+  await app.count('changed-equipment', 0);
+  await app.tap('edit-engine');
+  await app.type('exhaust', 'Race');
+  await save(app);
+  await app.sees('exhaust', 'changed-equipment');
+  await app.doesNotSee(/kart/i, 'kart');
+});
+
+journey('premix takes a ratio, and a rule takes a list', async (app) => {
+  await app.tap('open-garage');
+  await app.tap('open-premix');
+  await app.sees('100 ml of oil, for 50:1', 'premix-oil');
+  await typeFields(app, { petrolL: '12,5', oilPercent: '25:1' });
+  await app.sees('500 ml', 'premix-oil');
+  await app.tap('close-sheet');
+
+  await app.tap('open-rules');
+  await app.type('rule-needle', 'K27, K99');
+  await app.tap('rule-needle-add');
+  await app.sees('K99', 'rule-needle-lacking');
+  await app.doubleTap('rule-needle-K57');
+  await app.count('rule-needle-K57', 0);
+  await app.count('rule-needle-K27', 1);
+  await app.count('rule-needle-K99', 1);
+  await app.tap('undo');
+  await app.count('rule-needle-K57', 1);
+});

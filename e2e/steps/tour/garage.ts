@@ -1,0 +1,116 @@
+import { typeFields } from '../air';
+import { addProvenKart, beginKart, correctFitted, finishKart, KARTS, openKart } from '../karts';
+import { MILD_AIR } from '../setups';
+import { enterAir } from '../today';
+import type { Tour } from './tour';
+
+export const kart: Tour = async (app, visit) => {
+  await app.tap('open-garage');
+  await visit('garage-empty', 'garage');
+  await beginKart(app, 'Senior 21');
+  await visit('add-kart', 'mainJet');
+  await app.type('mainJet', '125');
+  await app.tap('ran-right');
+  await visit('add-kart-air', 'blocker');
+  await typeFields(app, { temperatureC: '20', altitudeM: '0' });
+  await finishKart(app, 'Senior 21');
+  await visit('garage-one', 'open-kart');
+  await openKart(app);
+  await visit('kart-new', 'proof');
+  await app.tap('close-screen');
+  await enterAir(app, MILD_AIR);
+  for (const [mainJet, verdict] of [
+    ['131', 'rich'],
+    ['124', 'lean'],
+    ['127', 'right'],
+  ]) {
+    await correctFitted(app, { mainJet });
+    await app.tap(`verdict-${verdict}`);
+  }
+  await openKart(app);
+  await app.count('run-row', 3);
+  await app.tap('dismiss-notice');
+  await visit('kart', 'estimate');
+  await app.tap('correct-fitted');
+  await visit('kart-fitted', 'airScrewTurns');
+  await app.tap('close-sheet');
+  await app.tap('ran-well');
+  await visit('kart-ran-well', 'blocker');
+  await app.tap('close-sheet');
+  await app.tap('edit-engine');
+  await app.tap('rebuilt-today');
+  await visit('kart-engine', 'exhaust');
+  await app.tap('confirm');
+  await app.count('confirm', 0);
+  await app.tap('dismiss-notice');
+  await app.tap('change-fuel');
+  await app.tap('ethanolPercent-10');
+  await visit('kart-fuel', 'correct-fuel');
+  await app.tap('correct-fuel');
+  await visit('fuel-correction', 'no-moves');
+};
+
+export const team: Tour = async (app, visit) => {
+  await addProvenKart(app, KARTS[0]);
+  await addProvenKart(app, { ...KARTS[2], mainJet: '118' });
+  await app.tap('add-spare');
+  await app.type('engine-name', '8812345');
+  await visit('add-spare', 'engine-name');
+  await app.tap('confirm');
+  await app.count('confirm', 0);
+  await app.tap('dismiss-notice');
+  await visit('garage', 'install-spare');
+  await app.tap('open-engine');
+  await visit('spare', 'retire-engine');
+  await app.tap('close-screen');
+  await openKart(app, 'Senior 21');
+  await app.tap('swap-engine');
+  await visit('swap', 'swap-in');
+  await app.tap('close-sheet');
+  await app.tap('kart-menu');
+  await app.tap('join-kart');
+  await visit('join', 'joined-runs');
+  await app.restart('parts');
+  await app.tap('parts-usual');
+  await app.tap('dismiss-notice');
+  await app.tap('count-jets');
+  await app.tap('part-118');
+  await visit('parts-count', 'count-1');
+  await app.tap('count-1');
+  await app.count('count-1', 0);
+  await visit('parts', 'parts-count');
+  await app.restart();
+  await enterAir(app, MILD_AIR);
+  await visit('shortage', 'shortage');
+  await app.restart('fuels');
+  await app.tap('add-fuel');
+  await app.type('name', 'Lonato 98');
+  await app.tap('ethanolPercent-5');
+  await visit('add-fuel', 'for-team');
+  await app.tap('confirm');
+  await visit('fuels', 'fuel-for-team');
+};
+
+export const box: Tour = async (app, visit) => {
+  await app.tap('open-garage');
+  await app.tap('open-premix');
+  await visit('premix', 'premix-oil');
+  await app.tap('close-sheet');
+  await app.tap('open-parts');
+  await app.tap('parts-range');
+  await visit('parts-range', 'range-from');
+  await app.tap('close-sheet');
+  for (const [kind, name] of [
+    ['needle', 'K57POLISHED2024'],
+    ['atomizer', 'DP267DRILLED'],
+  ]) {
+    await app.tap(`kind-${kind}`);
+    await app.type('own-part', name);
+    await app.tap('own-part-add');
+    await visit(`parts-${kind}`, `part-${name}`);
+  }
+  await app.restart('rules');
+  await app.type('rule-needle', 'K99');
+  await app.tap('rule-needle-add');
+  await visit('rules', 'rule-needle-lacking');
+};
