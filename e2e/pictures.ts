@@ -5,8 +5,9 @@ import { openBrowser } from './driver/browserDevice';
 import { chromiumPath } from './driver/chromium';
 import { BUILT_APP, serve } from './driver/serve';
 import { typeFields } from './steps/air';
-import { addKart, answers, KARTS, on } from './steps/karts';
+import { addKart, KARTS } from './steps/karts';
 import { createSetup, MILD_AIR, recommendIn } from './steps/setups';
+import { answers, on } from './steps/today';
 
 const COLD_AIR = { ...MILD_AIR, temperatureC: '6', humidityPct: '70', pressureHpa: '1021' };
 const RUNS = [

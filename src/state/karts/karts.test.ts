@@ -3,12 +3,13 @@ import { air } from '../../core/fixtures/tunes';
 import { clashesAmong } from '../../core/garage/clashes';
 import { NO_ENGINE_DETAILS } from '../../core/records/engine';
 import { typeOf } from '../../core/records/pick';
+import { restoreBackup } from '../backup/restore';
 import { createEngine, deleteEngine, swapEngine, updateEngine } from '../engines/engines';
 import { joinRecords, previewJoin } from '../joins/joins';
 import { dropProof, proveJetting } from '../proofs/proofs';
 import { useStore } from '../store';
 import { lastNotice, startDevice, undo } from '../testing/device';
-import { answersIn, storedFacts, twoPhones } from '../testing/phones';
+import { answersIn, backUp, storedFacts, twoPhones } from '../testing/phones';
 import { AIR, drive, entrant, provenKart, SAID, TUNE } from '../testing/season';
 import { createKart, createKartAround, deleteKart } from './karts';
 
@@ -142,12 +143,13 @@ describe('after a merge', () => {
   });
 
   test('two karts of one name are a clash, and joined they have the runs of both', async () => {
-    const { onBoth, exchange } = await twoPhones();
-    await onBoth(async (place) => {
+    const { onBoth } = await twoPhones();
+    const [, theirs] = await onBoth(async (place) => {
       await provenKart('A');
       await drive('A', 125 + place, 'lean');
+      return { backup: await backUp(), joins: { [kart('A').id]: false } };
     });
-    await exchange();
+    await restoreBackup({ mode: 'merge', ...theirs });
     const [{ kart: kept, other, over }] = clashesAmong(useStore.getState().karts);
     await joinRecords({ kind: 'karts', keptId: kept.id, otherId: other.id }, SAID);
     expect([over, clashes(), entrant('A').facts.runs.length, answersIn()]).toEqual([

@@ -6,7 +6,7 @@ import { isRealAir } from '../../core/records/reading';
 import { type FuelDraft, type JettingDraft, resolveFuel, resolveJetting } from '../../core/tuneDraft';
 import { useModel } from '../../state/answers/model';
 import { recordFitted } from '../../state/fittings/fittings';
-import { currentToday } from '../../state/here/today';
+import { currentToday } from '../../state/here/current';
 import type { Entrant } from '../../state/karts/newKart';
 import { FuelFields } from '../tune/FuelFields';
 import { JettingFields } from '../tune/JettingFields';
