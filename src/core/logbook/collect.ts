@@ -1,7 +1,9 @@
-import type { Kart, Run } from '../records/kart';
-import type { Note, Setup } from '../records/setup';
+import type { Note } from '../records/setup';
 import { nameKey, type Track } from '../records/track';
-import { type Entry, idOfEntry } from './entry';
+import { type Entry, idOfEntry, type EntryKart as Kart } from './entry';
+
+type Run = Extract<Entry, { run: unknown }>['run'];
+type Setup = Extract<Entry, { setup: unknown }>['setup'];
 
 /** What an import adds to each table. */
 export type NewRecords = { tracks: Track[]; karts: Kart[]; setups: Setup[]; notes: Note[]; runs: Run[] };
@@ -14,7 +16,6 @@ export class Collector {
   private readonly ids: Set<string>;
   private readonly trackIds = new Map<string, string>();
   private readonly kartIds = new Map<string, string>();
-  private hasReference = false;
 
   constructor(existing: Existing) {
     this.ids = new Set(existing.ids);
@@ -32,11 +33,8 @@ export class Collector {
       this.records.runs.push({ ...entry.run, trackId, kartId: this.kartIdOf(entry.kart) });
       return true;
     }
-    const isReference = entry.setup.isReference && !this.hasReference;
-    this.hasReference ||= isReference;
     this.records.setups.push({
       ...entry.setup,
-      isReference,
       trackId,
       kartId: entry.kart && this.kartIdOf(entry.kart),
     });
@@ -57,7 +55,7 @@ export class Collector {
     const id = this.trackIds.get(track.id) ?? this.trackIds.get(key);
     if (id) return id;
     this.trackIds.set(key, track.id).set(track.id, track.id);
-    this.records.tracks.push({ ...track, lastWeather: null });
+    this.records.tracks.push(track);
     return track.id;
   }
 
@@ -65,7 +63,7 @@ export class Collector {
     const id = this.kartIds.get(kart.id) ?? this.kartIds.get(kartKey(kart));
     if (id) return id;
     this.kartIds.set(kart.id, kart.id);
-    this.records.karts.push({ ...kart, knownGoodSetupId: null, fitted: null, target: null });
+    this.records.karts.push(kart);
     return kart.id;
   }
 }

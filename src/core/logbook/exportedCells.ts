@@ -22,7 +22,7 @@ export function valuesOf(entry: Entry): Values {
     'run' in entry
       ? { ...entry.run, wet: yesOrNo(entry.run.wet) }
       : { ...entry.setup, note: entry.notes.map((note) => note.text).join('\n\n') };
-  const air = weather.kind === 'measured' && {
+  const air = weather?.kind === 'measured' && {
     ...weather,
     pressureKind: weather.pressureKind === 'local' ? 'local' : 'sea level',
   };
@@ -37,7 +37,7 @@ export function valuesOf(entry: Entry): Values {
     engine: ENGINE_NAMES[presetId].name,
     evo: yesOrNo(evo),
     restrictor: restrictor && RESTRICTOR_NAMES[restrictor],
-    airDensity: airDensityOf(weather),
+    airDensity: weather && airDensityOf(weather),
   };
 }
 
@@ -48,10 +48,10 @@ export const shownNumber = (value: number, { unit }: Pick<Column, 'unit'>) =>
   roundTo(UNITS[unit ?? 'none'].fromMetric(value), DECIMALS);
 
 /** The last column of an export: the exact entry, and its date as the exporting device's clock showed it. */
-const RecordSchema = v.object({ version: v.literal(1), date: v.string(), entry: EntrySchema });
+const RecordSchema = v.object({ version: v.literal(2), date: v.string(), entry: EntrySchema });
 
 export const writeRecord = (entry: Entry, date: string) =>
-  JSON.stringify(v.parse(RecordSchema, { version: 1, date, entry }));
+  JSON.stringify(v.parse(RecordSchema, { version: 2, date, entry }));
 
 const RecordCellSchema = v.pipe(v.string(), v.parseJson(), RecordSchema);
 

@@ -1,5 +1,5 @@
-import type { Verdict } from '../records/kart';
 import type { PressureKind } from '../records/reading';
+import type { Verdict } from '../records/run';
 import type { PresetId, Restrictor } from '../records/tune';
 import type { UnitId } from '../units/units';
 import type { Mark } from './cells';

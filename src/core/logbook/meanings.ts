@@ -1,5 +1,5 @@
-import { PLUG_COLOURS, VERDICTS } from '../records/kart';
 import { PRESSURE_KINDS, type PressureKind } from '../records/reading';
+import { PLUG_COLOURS, VERDICTS } from '../records/run';
 import { PRESET_IDS, type PresetId, RESTRICTORS, type Restrictor } from '../records/tune';
 import { dictionary, fold } from './words';
 

@@ -1,14 +1,14 @@
 import { fingerprint } from '../fingerprint';
 import { groovesOf } from '../mixture/needle';
 import { baselineTune, type Model } from '../model';
-import { type Kart, VERDICTS } from '../records/kart';
 import { manualSetup } from '../records/manualSetup';
 import type { Reading } from '../records/reading';
+import { localTime, NO_RUN_DETAILS, VERDICTS } from '../records/run';
 import { nameKey, type Track } from '../records/track';
 import type { EngineType, Tune } from '../records/tune';
 import { oneLine } from './cells';
 import { isTimeOfDay, readDate, writeDate } from './dates';
-import type { Entry } from './entry';
+import type { Entry, EntryKart as Kart } from './entry';
 import { withExportedMarks } from './exportedCells';
 import { plugColourOf, verdictOf, WETNESS, wetnessOf } from './meanings';
 import { readEngine } from './readEngine';
@@ -67,7 +67,7 @@ function readTune(
   const usual = baselineTune(engine, model);
   const orUsual = (field: keyof typeof written) => written[field] ?? row.fill(field, usual[field]);
   const tune: Tune = {
-    ...engine,
+    ...usual,
     mainJet,
     needle: row.part('needle', usual.needle),
     clip: orUsual('clip'),
@@ -164,11 +164,33 @@ export function readEntry(row: RowReader, known: Known, reading: Above): Entry |
     ? { id: idFor('track', trackName), name: trackName, lengthM, altitudeM, pressureKind: null }
     : null;
   const kart = kartName
-    ? { id: idFor('kart', kartName), name: kartName, ...engine, createdAt: known.now }
+    ? {
+        id: idFor('kart', kartName),
+        engineId: idFor('engine', kartName),
+        name: kartName,
+        ...engine,
+        createdAt: known.now,
+      }
     : null;
   const trackId = track?.id ?? null;
   if (run && kart)
-    return { run: { id, kartId: kart.id, trackId, at, tune, ...run, ...lap, note }, track, kart };
+    return {
+      run: {
+        ...NO_RUN_DETAILS,
+        id,
+        engineId: kart.engineId,
+        entered: '',
+        kartId: kart.id,
+        trackId,
+        ...localTime(at),
+        ...tune,
+        ...run,
+        ...lap,
+        note,
+      },
+      track,
+      kart,
+    };
   return {
     setup: { ...manualSetup(id, at), name, ...tune, ...lap, trackId, kartId: kart?.id ?? null },
     notes: note ? [{ id: `${id}-note`, setupId: id, text: note, createdAt: at }] : [],

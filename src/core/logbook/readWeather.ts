@@ -2,7 +2,7 @@ import { densityFromDensityAltitude, densityFromRelative } from '../air/density'
 import { humidityFromDewPoint } from '../air/humidity';
 import { STANDARD_PRESSURE_HPA } from '../air/pressure';
 import { doubtPressure, isPlausible, PRESSURE_KIND_MATTERS_ABOVE_M } from '../airDraft/pressureCheck';
-import { PRESSURE_KINDS, type Reading } from '../records/reading';
+import { allFrom, PRESSURE_KINDS, type Reading } from '../records/reading';
 import { pressureKindOf } from './meanings';
 import type { RowReader } from './rowReader';
 
@@ -73,16 +73,30 @@ function readPressure(row: RowReader, track: Place) {
 
 /** The row's air: temperature and pressure where it has both, else what a pit meter showed. */
 export function readWeather(row: RowReader, track: Place, observedAt: string | null): Reading | undefined {
-  const provenance = { source: 'manual', stationName: null, stationDistanceKm: null, observedAt } as const;
+  const provenance = { stationName: null, stationDistanceKm: null, observedAt } as const;
   const meter = METER_READINGS.find(({ field }) => row.peek(field));
   if (meter && !(row.peek('temperatureC') && row.peek('pressureHpa'))) {
     const shown = row.number(meter.field);
     if (shown === undefined) return undefined;
-    return { kind: 'density', airDensity: meter.toDensity(shown), ...provenance, caveats: [] };
+    return {
+      kind: 'density',
+      airDensity: meter.toDensity(shown),
+      enteredAs: 'relativeAirDensityPct',
+      ...provenance,
+      caveats: [],
+    };
   }
   const temperatureC = row.required('temperatureC');
   const humidityPct = readHumidity(row, temperatureC);
   const pressure = readPressure(row, track);
   if (temperatureC === undefined || humidityPct === undefined || !pressure) return undefined;
-  return { kind: 'measured', temperatureC, humidityPct, ...pressure, ...provenance, caveats: [] };
+  return {
+    kind: 'measured',
+    temperatureC,
+    humidityPct,
+    ...pressure,
+    origins: allFrom('typed'),
+    ...provenance,
+    caveats: [],
+  };
 }
