@@ -1,6 +1,8 @@
+import type { TabName } from '../core/routes';
 import { unitsOfRegion } from '../core/units/region';
 import { startI18n } from '../i18n/language';
 import { deviceLanguages } from '../platform/deviceLanguages';
+import { isFirstVisit } from '../platform/firstVisit';
 import { driver } from '../platform/navigation/driver';
 import { openOn } from '../platform/navigation/stack';
 import { takeUpdate } from '../platform/updates';
@@ -26,8 +28,11 @@ const openingTab = () => (useStore.getState().karts.length > 0 ? 'today' : 'simu
 // The database may also open long after the start: once another window lets it go, or from a backup.
 useDatabaseStatus.subscribe(({ state }) => state === 'ready' && openOn(openingTab()));
 
-// Both load while the database opens, since only that can tell which is wanted. A failure shows on the screen.
-const loading = { today: loadScreen('today').catch(() => {}), simulation: loadScreen('simulation') };
+// A screen that fails to load says so when it is shown.
+const load = (tab: TabName) => loadScreen(tab).catch(() => {});
+
+// Today loads while the database opens, except on a first visit, which has no kart yet and may have little signal.
+if (!isFirstVisit()) load('today');
 
 // A database that did not open has a screen of its own.
 const takeRegionsUnits = () =>
@@ -40,7 +45,7 @@ const ready = Promise.all([
   alone.then(followLanguage),
   alone.then(takeRegionsUnits),
   takeUpdate(alone),
-  alone.then(() => loading[openingTab()]),
+  alone.then(() => load(openingTab())),
 ]);
 
 driver.start({ Providers, Frame }, ready, openingTab);

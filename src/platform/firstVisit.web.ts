@@ -1,0 +1,2 @@
+export const isFirstVisit: typeof import('./firstVisit').isFirstVisit = () =>
+  !navigator.serviceWorker?.controller;
