@@ -9,6 +9,7 @@ import { NotReady } from './NotReady';
 import { OnIphone } from './OnIphone';
 import { RouteScreen } from './RouteScreen';
 import { Tabs } from './Tabs';
+import { Upgrading } from './Upgrading';
 
 type Props = { route: Route; isTop: boolean };
 
@@ -21,6 +22,7 @@ export const Frame = (props: Props) => (
 
 function Content({ route, isTop }: Props) {
   const status = useDatabaseStatus();
+  if (status.state === 'upgrading' && isTop) return <Upgrading fraction={status.fraction} />;
   if (status.state !== 'ready') return isTop ? <NotReady status={status} /> : null;
   const isTab = PRESENTATION[route.name] === 'tab';
   const screen = (

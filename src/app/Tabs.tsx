@@ -5,6 +5,7 @@ import { services } from '../state/services';
 import type { IconName } from '../ui/icons';
 import { TabBar } from '../ui/TabBar';
 import { ExampleBanner } from '../widgets/Example';
+import { Upgraded } from './Upgraded';
 
 const KEYS: Record<TabName, { icon: IconName; testID: string }> = {
   today: { icon: 'board', testID: 'open-board' },
@@ -25,6 +26,7 @@ export function Tabs({ current, children }: { current: RouteName; children: Reac
   return (
     <TabBar tabs={tabs}>
       {children}
+      <Upgraded />
       <ExampleBanner />
     </TabBar>
   );

@@ -1,8 +1,7 @@
 import type { Database, Sql } from '../core/ports/sql';
 import { SCHEMA } from './schema';
 
-/** Entry n takes a database from version n to n + 1. A released entry is never edited. */
-const MIGRATIONS: readonly (readonly string[])[] = [[], SCHEMA];
+const VERSION = 2;
 
 export class NewerDatabaseError extends Error {}
 
@@ -11,20 +10,27 @@ export async function schemaVersion(sql: Sql): Promise<number> {
   return row?.user_version ?? 0;
 }
 
-type Options = { migrations?: typeof MIGRATIONS; fill?: (sql: Sql) => Promise<void> };
+export async function createTables(sql: Sql): Promise<void> {
+  for (const statement of SCHEMA) await sql.run(statement);
+  await sql.run(`PRAGMA user_version = ${VERSION}`);
+}
+
+type Work = (sql: Sql) => Promise<void>;
 
 /** Brings the database up to date, and runs `fill`, in one transaction: a failure anywhere changes nothing. */
-export async function migrate(db: Database, { migrations = MIGRATIONS, fill }: Options = {}): Promise<void> {
+export async function migrate(db: Database, fromFormat1: Work, fill?: Work): Promise<void> {
   const version = await schemaVersion(db);
-  if (version > migrations.length) throw new NewerDatabaseError(`Database version ${version}`);
+  if (version > VERSION) throw new NewerDatabaseError(`Database version ${version}`);
 
   // Android gives SQLite no folder for temporary files.
   await db.run('PRAGMA temp_store = MEMORY');
-  if (version === migrations.length && !fill) return;
+  if (version === VERSION && !fill) return;
 
+  // Format 1's tables point at each other, and would be emptied row by row as they are dropped.
+  if (version === 1) await db.run('PRAGMA foreign_keys = OFF');
   await db.transaction(async (sql) => {
-    for (const statement of migrations.slice(version).flat()) await sql.run(statement);
-    await sql.run(`PRAGMA user_version = ${migrations.length}`);
+    if (version === 0) await createTables(sql);
+    if (version === 1) await fromFormat1(sql);
     await fill?.(sql);
   });
 }

@@ -7,7 +7,7 @@ import { services } from '../state/services';
 import { Button } from '../ui/Button';
 import { useBusy } from './useBusy';
 
-const Strip = lazy(() => import('./example/Strip'));
+const WayOut = lazy(() => import('./example/WayOut'));
 const Leaving = lazy(() => import('./example/Leaving'));
 
 export function LoadExample() {
@@ -40,7 +40,7 @@ export function LoadExample() {
 
 export function ExampleBanner() {
   const open = useExample((example) => example.open);
-  return <Suspense>{open && <Strip />}</Suspense>;
+  return <Suspense>{open && <WayOut />}</Suspense>;
 }
 
 type Props = { route: RouteName; isTop: boolean; children: ReactNode };

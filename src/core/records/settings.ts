@@ -1,7 +1,16 @@
 import * as v from 'valibot';
 import { HereSchema, NOWHERE } from './here';
 import { DEFAULT_PREFERENCES, PreferencesSchema } from './preferences';
-import { InstantSchema } from './ranges';
+import { InstantSchema, NameSchema } from './ranges';
+import { EngineTypeSchema } from './tune';
+
+const MoveSchema = v.object({
+  name: NameSchema,
+  type: EngineTypeSchema,
+  part: v.picklist(['mainJet', 'clip']),
+  from: v.number(),
+  to: v.number(),
+});
 
 /** What stays with the device: no merge and no undo touches it. Each has a value before anything is stored. */
 export const SettingsSchema = v.object({
@@ -10,5 +19,7 @@ export const SettingsSchema = v.object({
   lastBackupAt: v.nullish(InstantSchema, null),
   /** When the restore took place that there is still a way back from. */
   restoredAt: v.nullish(InstantSchema, null),
+  /** The answers that differ from the last release's, until the user has seen them. */
+  movedByUpgrade: v.optional(v.array(MoveSchema), []),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;

@@ -4,6 +4,7 @@ import { type Fact, KINDS, type Kind, recordsFrom, SCHEMAS, type Stamped } from 
 import { LINKS } from '../../core/facts/links';
 import { StampsSchema } from '../../core/facts/stamps';
 import { type Steps, stretch } from '../../core/steps';
+import { backupInFormat1 } from '../format1/backup';
 import { APP, BACKUP_LIMITS, type Backup, BackupHeadSchema, FORMAT } from './format';
 import { checkIdsAndLinks, listIn, parseList } from './lists';
 import { type BackupRefusal, pathOf, Refused } from './refusal';
@@ -69,7 +70,8 @@ export function* readBackup(bytes: Uint8Array): Steps<BackupReading> {
   try {
     const text = textOf(bytes);
     yield 0;
-    return { ok: true, backup: yield* backupIn(envelopeOf(text)) };
+    const file = envelopeOf(text);
+    return { ok: true, backup: yield* (file.format === 1 ? backupInFormat1 : backupIn)(file) };
   } catch (error) {
     if (error instanceof Refused) return { ok: false, refusal: error.refusal };
     throw error;

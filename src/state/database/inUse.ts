@@ -15,7 +15,7 @@ export const open = (name: string) =>
 export async function openFile(name: string, fill?: (sql: Sql) => Promise<void>): Promise<Opened> {
   const db = await open(name);
   try {
-    await migrate(db, { fill });
+    await migrate(db, async (sql) => (await import('./upgrade')).upgradeDatabase(sql), fill);
     return { db, store: await readStore(db) };
   } catch (error) {
     await db.close().catch(() => {});

@@ -6,6 +6,8 @@ export type DatabaseStatus =
   | { state: 'opening' | 'ready' }
   /** Another tab has the database. This one takes over when that closes. */
   | { state: 'waiting' }
+  /** An earlier release wrote the database, and it is large enough to keep the user waiting. */
+  | { state: 'upgrading'; fraction: number }
   /** A later release wrote the database, and it has been left as it is. */
   | { state: 'newer' }
   /** `detail` is SQLite's or the browser's own message. */

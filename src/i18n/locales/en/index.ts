@@ -28,4 +28,5 @@ export { terms } from './terms';
 export { today } from './today';
 export { tracks } from './tracks';
 export { tune } from './tune';
+export { upgrade } from './upgrade';
 export { wizard } from './wizard';

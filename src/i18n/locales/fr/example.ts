@@ -9,11 +9,11 @@ export const example = {
   note: 'Quatre points de plus pour la pluie. Trop riche en sortie d’épingle.',
   slicks: 'Slicks',
   wets: 'Pluie',
-  keepTitle: 'Garder ce que vous avez créé ici ?',
+  keepTitle: 'Garder ce que vous avez créé ici ?',
   keepText:
     'Cela peut rejoindre vos propres données, sans les preuves, l’air, les montages ni les roulages de l’exemple.',
   keep: 'Le garder',
   discard: 'L’abandonner',
-  ownRuns: 'Roulages : {{runs}}',
+  ownRuns: 'Roulages : {{runs}}',
   ownChoices: 'Vos pièces, règles et préférences',
 };
