@@ -2,7 +2,7 @@ import { baselineTune, type Model } from '../model';
 import type { Band, Tune } from '../records/tune';
 import { needleGap } from './needle';
 import { remembered } from './remembered';
-import { conditionsOf, conditionsRatio, percentOf } from './richness';
+import { percentOf, richnessIndex } from './richness';
 
 /** Throttle openings, in %. */
 export const BAND_RANGES: Record<Band, { from: number; to: number }> = {
@@ -40,37 +40,52 @@ function sampleAt(throttlePct: number): Sample {
 
 const SAMPLES = Array.from({ length: 100 / STEP_PCT + 1 }, (_, step) => sampleAt(step * STEP_PCT));
 
-/** Each part acts through its ratio to the baseline part, raised to its circuit's weight. */
-function richnessOf(tune: Tune, model: Model): (sample: Sample) => number {
-  const baseline = baselineTune(tune, model);
-  const conditions = conditionsRatio(conditionsOf(baseline), conditionsOf(tune), model.law);
-  const mainJet = (tune.mainJet / baseline.mainJet) ** 2;
-  const float = FLOAT_PER_GRAM ** (tune.floatWeight - baseline.floatWeight);
-  const idleCircuit =
-    (tune.idleJet / baseline.idleJet) ** (2 * IDLE_JET_DAMPING) *
-    AIR_SCREW_PER_TURN ** (baseline.airScrewTurns - tune.airScrewTurns);
-  const gap = needleGap(tune, model);
-  const baselineGap = needleGap(baseline, model);
+const gapCurves = remembered(() => new Map<string, number[]>());
 
-  return ({ throttlePct, idle, needle, main }) => {
-    const throttle = throttlePct / 100;
-    const gapRatio = needle > 0 ? gap(throttle) / baselineGap(throttle) : 1;
-    const parts =
-      mainJet ** main * float ** (1 - main) * idleCircuit ** idle * gapRatio ** (GAP_DAMPING * needle);
-    return conditions * parts;
+/** The logarithm of the needle's gap at each sample where it acts. A team has few needles, so each is kept. */
+function logGaps(tune: Tune, model: Model): readonly number[] {
+  const known = gapCurves(model, model);
+  const key = JSON.stringify([tune.presetId, tune.evo, tune.needle, tune.clip, tune.atomizer]);
+  let curve = known.get(key);
+  if (!curve) {
+    const gap = needleGap(tune, model);
+    curve = SAMPLES.map(({ throttlePct, needle }) => (needle > 0 ? Math.log(gap(throttlePct / 100)) : 0));
+    known.set(key, curve);
+  }
+  return curve;
+}
+
+/**
+ * Each part acts through its ratio to the baseline part, raised to its circuit's weight. Summing logarithms
+ * makes that one power a sample.
+ */
+function richnessOf(tune: Tune, model: Model): (sample: Sample, place: number) => number {
+  const baseline = baselineTune(tune, model);
+  const index = richnessIndex(tune, model);
+  const mainJet = 2 * Math.log(tune.mainJet / baseline.mainJet);
+  const float = Math.log(FLOAT_PER_GRAM) * (tune.floatWeight - baseline.floatWeight);
+  const idleCircuit =
+    2 * IDLE_JET_DAMPING * Math.log(tune.idleJet / baseline.idleJet) +
+    Math.log(AIR_SCREW_PER_TURN) * (baseline.airScrewTurns - tune.airScrewTurns);
+  const [gaps, baselineGaps] = [logGaps(tune, model), logGaps(baseline, model)];
+  return ({ idle, needle, main }, place) => {
+    const gap = GAP_DAMPING * ((gaps[place] ?? 0) - (baselineGaps[place] ?? 0));
+    return index * Math.exp((float - mainJet) * (1 - main) + idleCircuit * idle + gap * needle);
   };
 }
+
+/** An answer asks this of the same tunes many times. */
+const sampled = remembered((tune: Tune, model): readonly number[] => SAMPLES.map(richnessOf(tune, model)));
 
 export type CurvePoint = { throttlePct: number; richness: number };
 
 /** Richness from closed to full throttle, every 2.5%. */
 export function mixtureCurve(tune: Tune, model: Model): CurvePoint[] {
-  const richnessAt = richnessOf(tune, model);
-  return SAMPLES.map((sample) => ({ throttlePct: sample.throttlePct, richness: richnessAt(sample) }));
+  return sampled(tune, model).map((richness, place) => ({ throttlePct: place * STEP_PCT, richness }));
 }
 
 export function closedThrottleRichness(tune: Tune, model: Model): number {
-  return richnessOf(tune, model)(sampleAt(0));
+  return richnessOf(tune, model)(sampleAt(0), 0);
 }
 
 export type PerBand = Record<Band, number>;
@@ -79,23 +94,17 @@ function perBand(valueIn: (band: Band) => number): PerBand {
   return { low: valueIn('low'), mid: valueIn('mid'), high: valueIn('high') };
 }
 
-/** The mean of the curve over each band, by the trapezoid rule. Advice asks it of the same tunes many times. */
-const bandRichness = remembered((tune: Tune, model): Readonly<PerBand> => {
-  const richnessAt = richnessOf(tune, model);
-  return perBand((band) => {
-    const { from, to } = BAND_RANGES[band];
-    let sum = 0;
-    SAMPLES.slice(from / STEP_PCT, to / STEP_PCT + 1).forEach((sample) => {
-      const isEnd = sample.throttlePct === from || sample.throttlePct === to;
-      sum += richnessAt(sample) / (isEnd ? 2 : 1);
-    });
-    return (sum * STEP_PCT) / (to - from);
-  });
-});
-
-/** How much richer than `against` a tune runs in each band, in %. */
+/**
+ * How much richer than `against` a tune runs in each band, in %: the mean of their ratio, by the trapezoid rule.
+ * The baseline cancels out of that, as it would not out of a ratio of means.
+ */
 export function bandDeltas(tune: Tune, against: Tune, model: Model): PerBand {
-  const own = bandRichness(tune, model);
-  const other = bandRichness(against, model);
-  return perBand((band) => percentOf(own[band] / other[band]));
+  const [own, other] = [sampled(tune, model), sampled(against, model)];
+  const deltaAt = (place: number) => percentOf((own[place] ?? 1) / (other[place] ?? 1));
+  return perBand((band) => {
+    const [first, last] = [BAND_RANGES[band].from / STEP_PCT, BAND_RANGES[band].to / STEP_PCT];
+    let sum = (deltaAt(first) + deltaAt(last)) / 2;
+    for (let place = first + 1; place < last; place += 1) sum += deltaAt(place);
+    return sum / (last - first);
+  });
 }

@@ -8,7 +8,7 @@ import { dump, merge, storedFacts } from '../testing/phones';
 import { fillSeason } from '../testing/season';
 import { useRecentActions } from './act';
 
-let otherPhone;
+let otherPhone = null;
 beforeAll(async () => {
   await startDevice(':memory:', 'other');
   await fillSeason();

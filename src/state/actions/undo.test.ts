@@ -15,7 +15,7 @@ import { useRecentActions } from './act';
 const store = () => useStore.getState();
 const recent = () => useRecentActions.getState().actions;
 
-let season;
+let season = null;
 beforeEach(async () => {
   await startDevice();
   season = await fillSeason();
@@ -85,7 +85,9 @@ test('undoing a reset of the rules keeps a rule that was added since', async () 
 });
 
 test('an undo that makes an answer leaner says so', async () => {
-  await saveParts([{ family: 'rotax', kind: 'mainJet', value: '125', available: false }]);
+  await saveParts(
+    ['124', '125'].map((value) => ({ family: 'rotax', kind: 'mainJet', value, available: false })),
+  );
   await keepOnlyParts([{ family: 'rotax', kind: 'mainJet', value: '126', available: true }], () => false);
   await undo();
   expect(lastNotice().leaner).toContainEqual(expect.objectContaining({ name: 'Blue', from: 127, to: 126 }));

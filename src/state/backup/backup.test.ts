@@ -16,7 +16,7 @@ import { exportBackup } from './backup';
 import { openBackup } from './open';
 import { restoreBackup } from './restore';
 
-let season;
+let season = null;
 beforeAll(async () => {
   await startDevice(':memory:', 'theirs');
   await fillSeason();
@@ -83,7 +83,7 @@ test('export then restore is identical, whatever the text', async () => {
 describe('the time of the last backup', () => {
   test('is kept once the file is saved, and not when the user cancels', async () => {
     const device = await startDevice();
-    const cancelled = jest.spyOn(services().files, 'save').mockResolvedValueOnce(false);
+    const cancelled = jest.spyOn(services().files, 'save').mockResolvedValueOnce('cancelled');
     await exportBackup();
     expect(useStore.getState().lastBackupAt).toBeNull();
     cancelled.mockRestore();
