@@ -2,8 +2,8 @@ import type { Tour } from './tour';
 
 export const help: Tour = async (app, visit) => {
   await app.restart('help');
-  await visit('help', 'topic-board');
-  await app.tap('topic-board');
+  await visit('help', 'topic-today');
+  await app.tap('topic-today');
   await visit('help-topic', 'help-topic');
   await app.restart('symptoms');
   await app.tap('place-mid');

@@ -5,10 +5,8 @@ import {
   KINDS,
   type Kind,
   keyOf,
-  type Records,
   type Revision,
 } from '../../core/facts/kinds';
-import { everyStamp, type Stamp } from '../../core/facts/stamps';
 import { type Namesakes, namesakesIn } from '../../core/merge/namesakes';
 import type { Sql } from '../../core/ports/sql';
 import { countRecords } from '../../db/backup/dump';
@@ -19,6 +17,7 @@ import { keepWayBack, planWayBack, readWayBack, type WayBack } from '../../db/ba
 import { beginEdit } from '../../db/edit/edit';
 import { CannotUndoError } from '../../db/edit/undo';
 import { factsAfter } from '../../db/facts';
+import { lastStampIn } from '../../db/lastStamp';
 import { writeSettings } from '../../db/settings';
 import { act } from '../actions/act';
 import { type Pace, stage, UNWATCHED } from '../actions/job';
@@ -50,15 +49,6 @@ export const countHere = async (): Promise<(kind: Kind) => number> =>
 async function holdsFacts(sql: Sql): Promise<boolean> {
   const count = await countRecords(sql);
   return FACT_KINDS.some((kind) => count(kind) > 0);
-}
-
-function lastStampIn(records: Records): Stamp {
-  let last = '';
-  for (const kind of KINDS) {
-    for (const { stamps } of records[kind])
-      for (const stamp of everyStamp(stamps)) if (stamp > last) last = stamp;
-  }
-  return last;
 }
 
 async function plan(

@@ -2,10 +2,12 @@ import { nameOf } from '../../core/facts/paddock';
 import { NO_ENGINE_DETAILS } from '../../core/records/engine';
 import { withFuel } from '../../core/records/fuel';
 import type { Backup } from '../../db/backup/format';
+import { write } from '../actions/write';
 import { restoreBackup } from '../backup/restore';
 import { createEngine, deleteEngine, swapEngine, updateEngine } from '../engines/engines';
 import { recordFitted } from '../fittings/fittings';
 import { changeFuel, correctFuel, createFuel, deleteFuel } from '../fuels/fuels';
+import { makeTodaysAir } from '../here/here';
 import { joinRecords } from '../joins/joins';
 import { createKart, deleteKart, renameKart } from '../karts/karts';
 import { deletePart, keepOnlyParts, saveParts } from '../parts/parts';
@@ -174,6 +176,8 @@ export const ACTIONS = {
       SAID,
     ),
   'delete a run': (at) => deleteRun(at.run, SAID),
+  'enter today’s air': (at) =>
+    write((edit) => makeTodaysAir(edit, { ...at.tune.weather, observedAt: edit.at }, at.track)),
   'merge a backup': (at) => merge(at.backup),
   'replace with a backup': (at) => replace(at.backup),
   'go back from a restore': () => restoreBackup({ mode: 'back' }),

@@ -13,11 +13,11 @@ export const data: Topic = {
     },
     {
       heading: 'Einspielen oder auf ein neues Handy umziehen',
-      text: 'Tippe auf „Backup einspielen“ und wähle die Datei. Du siehst den Inhalt, bevor sich etwas ändert. „Ergänzen“ fügt Fehlendes hinzu, was zu einem Team mit mehreren Handys passt, und schadet auch zweimal nicht. „Ersetzen“ macht dieses Gerät zur exakten Kopie des Backups.',
+      text: 'Tippe auf „Backup einspielen“ und wähle die Datei. Bevor etwas geschieht, siehst du, was hinzukommt, geändert und gelöscht wird und wessen Düse sich ändert. „Ergänzen“ behält die Arbeit beider Handys, samt Löschungen, und schadet auch beim zweiten Mal nicht. „Ersetzen“ macht dieses Gerät zur genauen Kopie des Backups.',
     },
     {
       heading: 'Anders überlegt?',
-      text: 'Jedes Löschen bietet „Rückgängig“ an, bis die nächste Meldung erscheint. Ebenso das Einspielen, und die Einstellungen behalten die Daten von vor dem letzten Einspielen, auch wenn du die App schließt.',
+      text: 'Tippe in der Meldung auf „Rückgängig“, oder öffne „Letzte Aktionen“ in den Einstellungen, um etwas Früheres zurückzunehmen. Der Weg zurück vor die letzte Wiederherstellung bleibt in den Einstellungen, auch wenn du die App schließt.',
     },
     {
       heading: 'Im Browser',

@@ -13,11 +13,11 @@ export const data: Topic = {
     },
     {
       heading: 'Restore, or move to a new phone',
-      text: 'Tap Restore a backup and choose the file. You see what is in it before anything changes. Merge adds what is missing, which suits a team with several phones, and doing it twice does no harm. Replace makes this device an exact copy of the backup.',
+      text: 'Tap Restore a backup and choose the file. You see what will be added, changed and deleted, and whose jet moves, before anything happens. Merge keeps both phones’ work, deletions included, and doing it twice does no harm. Replace makes this device an exact copy of the backup.',
     },
     {
       heading: 'Changed your mind?',
-      text: 'Every delete offers Undo until the next message takes its place. So does a restore, and Preferences keeps the data from before the last one, even after you close the app.',
+      text: 'Tap Undo on the message, or open Recent actions in Preferences to undo something earlier. The way back from the last restore stays in Preferences even after you close the app.',
     },
     {
       heading: 'In a browser',

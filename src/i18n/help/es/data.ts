@@ -13,11 +13,11 @@ export const data: Topic = {
     },
     {
       heading: 'Restaurar o cambiar de móvil',
-      text: 'Toca Restaurar una copia y elige el archivo. Verás su contenido antes de que cambie nada. Combinar añade lo que falta, útil en un equipo con varios móviles, y repetirlo no hace daño. Sustituir deja este dispositivo igual que la copia.',
+      text: 'Toca «Restaurar una copia» y elige el archivo. Antes de que pase nada ves qué se añadirá, cambiará y eliminará, y a quién le cambia el chiclé. «Combinar» conserva el trabajo de ambos teléfonos, también lo eliminado, y repetirlo no hace daño. «Sustituir» deja este dispositivo idéntico a la copia.',
     },
     {
       heading: '¿Has cambiado de idea?',
-      text: 'Cada borrado ofrece Deshacer hasta que lo sustituye otro mensaje. También una restauración, y Preferencias conserva los datos anteriores a la última, aunque cierres la app.',
+      text: 'Toca «Deshacer» en el mensaje, o abre «Acciones recientes» en Preferencias para deshacer algo anterior. La vuelta atrás de la última restauración sigue en Preferencias aunque cierres la app.',
     },
     {
       heading: 'En un navegador',

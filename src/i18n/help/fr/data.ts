@@ -13,11 +13,11 @@ export const data: Topic = {
     },
     {
       heading: 'Restaurer, ou changer de téléphone',
-      text: 'Touchez « Restaurer une sauvegarde » et choisissez le fichier. Vous voyez son contenu avant tout changement. « Fusionner » ajoute ce qui manque, pratique pour une équipe à plusieurs téléphones, et le faire deux fois est sans risque. « Remplacer » fait de cet appareil une copie exacte de la sauvegarde.',
+      text: 'Touchez « Restaurer une sauvegarde » et choisissez le fichier. Avant tout changement, vous voyez ce qui sera ajouté, modifié et supprimé, et quels gicleurs changent. « Fusionner » garde le travail des deux téléphones, suppressions comprises, et peut se répéter sans risque. « Remplacer » fait de cet appareil une copie exacte de la sauvegarde.',
     },
     {
       heading: 'Vous avez changé d’avis ?',
-      text: 'Chaque suppression propose « Annuler » jusqu’au message suivant. Une restauration aussi, et les Préférences gardent les données d’avant la dernière, même après la fermeture de l’appli.',
+      text: 'Touchez « Annuler » dans le message, ou ouvrez « Actions récentes » dans les Préférences pour revenir sur une action antérieure. Le retour avant la dernière restauration reste dans les Préférences, même après avoir fermé l’app.',
     },
     {
       heading: 'Dans un navigateur',

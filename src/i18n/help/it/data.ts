@@ -13,11 +13,11 @@ export const data: Topic = {
     },
     {
       heading: 'Ripristinare o cambiare telefono',
-      text: 'Tocca «Ripristina un backup» e scegli il file. Vedi cosa contiene prima che cambi qualcosa. «Unisci» aggiunge ciò che manca, comodo per un team con più telefoni, e farlo due volte non fa danni. «Sostituisci» rende questo dispositivo una copia esatta del backup.',
+      text: 'Tocca «Ripristina un backup» e scegli il file. Prima che cambi qualcosa vedi cosa verrà aggiunto, cambiato ed eliminato, e a chi cambia il getto. «Unisci» tiene il lavoro di entrambi i telefoni, eliminazioni comprese, e ripeterlo non fa danni. «Sostituisci» rende questo dispositivo una copia esatta del backup.',
     },
     {
       heading: 'Hai cambiato idea?',
-      text: 'Ogni eliminazione offre «Annulla» finché non compare il messaggio successivo. Vale anche per un ripristino, e le Preferenze conservano i dati di prima dell’ultimo, anche dopo aver chiuso l’app.',
+      text: 'Tocca «Annulla» nel messaggio, oppure apri «Azioni recenti» nelle Preferenze per annullare qualcosa di precedente. La via del ritorno dall’ultimo ripristino resta nelle Preferenze anche dopo aver chiuso l’app.',
     },
     {
       heading: 'In un browser',

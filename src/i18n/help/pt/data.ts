@@ -13,11 +13,11 @@ export const data: Topic = {
     },
     {
       heading: 'Restaurar ou mudar de telefone',
-      text: 'Toque em “Restaurar um backup” e escolha o arquivo. O conteúdo é mostrado antes de algo mudar. “Juntar” adiciona o que falta, o que serve a uma equipe com vários telefones, e repetir não faz mal. “Substituir” torna este dispositivo uma cópia exata do backup.',
+      text: 'Toque em “Restaurar um backup” e escolha o arquivo. Antes de qualquer mudança, você vê o que será adicionado, alterado e apagado, e de quem muda o giclê. “Juntar” mantém o trabalho dos dois celulares, inclusive o que foi apagado, e repetir não faz mal. “Substituir” torna este aparelho uma cópia exata do backup.',
     },
     {
       heading: 'Mudou de ideia?',
-      text: 'Sempre que apaga algo, “Desfazer” fica disponível até a mensagem seguinte. O mesmo vale para uma restauração, e as Preferências guardam os dados de antes da última, mesmo depois de fechar o app.',
+      text: 'Toque em “Desfazer” na mensagem, ou abra “Ações recentes” nas Preferências para desfazer algo anterior. O caminho de volta da última restauração fica nas Preferências mesmo depois de fechar o app.',
     },
     {
       heading: 'Num navegador',
