@@ -4,8 +4,8 @@ import { aged } from '../../core/weather/age';
 import { act } from '../actions/act';
 import type { NoticeMessage } from '../actions/notices';
 import { addFitting } from '../fittings/fittings';
+import { currentToday } from '../here/current';
 import { makeTodaysAir } from '../here/here';
-import { currentToday } from '../here/today';
 import { addKart } from '../karts/newKart';
 
 /**

@@ -10,7 +10,7 @@ import type { Setup } from '../../core/records/setup';
 import type { EngineType, Tune } from '../../core/records/tune';
 import { fuelAndPartsOf, type SetupDraft, UNFILLED } from '../../core/setupDraft';
 import { currentModel } from '../answers/model';
-import { currentToday } from '../here/today';
+import { currentToday } from '../here/current';
 import { timestamp } from '../services';
 import { useStore } from '../store';
 import { loadLastSetup } from './queries';

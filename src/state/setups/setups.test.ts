@@ -7,7 +7,7 @@ import { withFuel } from '../../core/records/fuel';
 import { selectRecords } from '../../db/records';
 import { listChanges } from '../../db/setups';
 import { write } from '../actions/write';
-import { currentToday } from '../here/today';
+import { currentToday } from '../here/current';
 import { addKart } from '../karts/newKart';
 import { saveParts } from '../parts/parts';
 import { setReference } from '../proofs/proofs';

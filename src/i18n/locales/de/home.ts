@@ -23,17 +23,4 @@ export const home = {
   },
   failed: 'Deine Setups ließen sich nicht lesen',
   retry: 'Erneut versuchen',
-  loadExample: 'Beispielwochenende ansehen',
-  example:
-    'Ein erfundenes Wochenende: Bedüse nicht danach. Beim Entfernen bleiben deine eigenen Setups und Karts.',
-  removeExample: 'Beispiel entfernen',
-  exampleRemoved: 'Beispiel entfernt',
-  exampleTrack: 'Beispielstrecke',
-  examplePractice: '{{kart}}, Training',
-  exampleMorning: 'Kalter Morgen',
-  exampleRain: 'Regenlauf',
-  exampleNote: 'Vier Größen mehr für den Regen. Aus der Kehre zu fett.',
-  exampleChanged: 'Du hast das Beispiel geändert',
-  exampleChangedDetail:
-    'Auch deine Änderungen an seinen Setups und Karts gehen verloren, samt deinen Läufen und Notizen.',
 };

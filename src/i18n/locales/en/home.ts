@@ -23,16 +23,4 @@ export const home = {
   },
   failed: 'Your setups could not be read',
   retry: 'Try again',
-  loadExample: 'Look around an example weekend',
-  example: 'A made-up weekend: do not jet from it. Removing it leaves your own setups and karts.',
-  removeExample: 'Remove the example',
-  exampleRemoved: 'Example removed',
-  exampleTrack: 'Example circuit',
-  examplePractice: '{{kart}}, practice',
-  exampleMorning: 'Cold morning',
-  exampleRain: 'Wet heat',
-  exampleNote: 'Went up four sizes for the rain. Too rich out of the hairpin.',
-  exampleChanged: 'You have changed the example',
-  exampleChangedDetail:
-    'Your changes to its setups and karts go too, with the runs and notes that you added.',
 } as const;

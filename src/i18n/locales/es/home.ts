@@ -23,16 +23,4 @@ export const home = {
   },
   failed: 'No se pudieron leer tus reglajes',
   retry: 'Reintentar',
-  loadExample: 'Ver un fin de semana de ejemplo',
-  example: 'Un fin de semana inventado: no carbures con él. Al quitarlo se quedan tus reglajes y karts.',
-  removeExample: 'Quitar el ejemplo',
-  exampleRemoved: 'Ejemplo quitado',
-  exampleTrack: 'Circuito de ejemplo',
-  examplePractice: '{{kart}}, entrenos',
-  exampleMorning: 'Mañana fría',
-  exampleRain: 'Manga con lluvia',
-  exampleNote: 'Cuatro puntos más por la lluvia. Demasiado rico al salir de la horquilla.',
-  exampleChanged: 'Has cambiado el ejemplo',
-  exampleChangedDetail:
-    'También se van tus cambios en sus reglajes y karts, con las tandas y notas que añadiste.',
 };

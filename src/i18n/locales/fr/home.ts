@@ -23,17 +23,4 @@ export const home = {
   },
   failed: 'Impossible de lire vos réglages',
   retry: 'Réessayer',
-  loadExample: 'Voir un week-end d’exemple',
-  example:
-    'Un week-end inventé : ne réglez pas d’après lui. Si vous le retirez, vos réglages et karts restent.',
-  removeExample: 'Retirer l’exemple',
-  exampleRemoved: 'Exemple retiré',
-  exampleTrack: 'Circuit d’exemple',
-  examplePractice: '{{kart}}, essais',
-  exampleMorning: 'Matin froid',
-  exampleRain: 'Manche sous la pluie',
-  exampleNote: 'Quatre points de plus pour la pluie. Trop riche en sortie d’épingle.',
-  exampleChanged: 'Vous avez modifié l’exemple',
-  exampleChangedDetail:
-    'Vos modifications de ses réglages et karts partent aussi, avec les roulages et notes ajoutés.',
 };

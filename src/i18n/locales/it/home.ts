@@ -23,16 +23,4 @@ export const home = {
   },
   failed: 'Impossibile leggere i tuoi setup',
   retry: 'Riprova',
-  loadExample: 'Guarda un weekend di esempio',
-  example: 'Un weekend inventato: non usarlo per carburare. Se lo rimuovi, i tuoi setup e kart restano.',
-  removeExample: 'Rimuovi l’esempio',
-  exampleRemoved: 'Esempio rimosso',
-  exampleTrack: 'Pista di esempio',
-  examplePractice: '{{kart}}, prove',
-  exampleMorning: 'Mattina fredda',
-  exampleRain: 'Manche sul bagnato',
-  exampleNote: 'Quattro punti in più per la pioggia. Troppo grassa fuori dal tornante.',
-  exampleChanged: 'Hai modificato l’esempio',
-  exampleChangedDetail:
-    'Spariscono anche le tue modifiche ai suoi setup e kart, con i turni e le note che hai aggiunto.',
 };

@@ -23,17 +23,4 @@ export const home = {
   },
   failed: 'Não foi possível ler os seus acertos',
   retry: 'Tentar de novo',
-  loadExample: 'Ver um fim de semana de exemplo',
-  example:
-    'Um fim de semana inventado: não o use para carburar. Ao removê-lo, os seus acertos e karts ficam.',
-  removeExample: 'Remover o exemplo',
-  exampleRemoved: 'Exemplo removido',
-  exampleTrack: 'Pista de exemplo',
-  examplePractice: '{{kart}}, treino',
-  exampleMorning: 'Manhã fria',
-  exampleRain: 'Bateria na chuva',
-  exampleNote: 'Quatro pontos a mais pela chuva. Rica demais na saída do grampo.',
-  exampleChanged: 'Você alterou o exemplo',
-  exampleChangedDetail:
-    'As suas alterações nos acertos e karts dele também saem, com as saídas e notas que você adicionou.',
 };
