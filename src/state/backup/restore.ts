@@ -2,7 +2,6 @@ import {
   changesFact,
   FACT_KINDS,
   isSameValue,
-  KINDS,
   type Kind,
   keyOf,
   type Revision,
