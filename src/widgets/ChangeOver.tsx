@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { relativeFromDensity } from '../core/air/density';
-import type { Request } from '../core/answer/answer';
+import type { Question } from '../core/answer/answer';
 import { changeOver, type ChangeOver as Span } from '../core/chart/changeOver';
+import type { EngineFacts } from '../core/facts/paddock';
 import { roundTo, unitOf } from '../core/units/quantities';
 import type { Format } from '../i18n/format';
 import { useModel } from '../state/answers/model';
@@ -32,11 +33,11 @@ function changeOverText(span: Span, format: Format, t: TFunction): string {
   return `${holds}\n${beyond.join(' ')}`.trim();
 }
 
-/** How long the recommended jet stays right. Takes the request that `recommend` was given. */
-export function ChangeOver({ request }: { request: Request }) {
+/** How long the recommended jet stays right. */
+export function ChangeOver({ facts, question }: { facts: EngineFacts; question: Question }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const span = changeOver(request, useModel());
+  const span = changeOver(facts, question, useModel());
   return (
     span && (
       <Text variant="small" testID="change-over">

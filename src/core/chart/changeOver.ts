@@ -1,4 +1,5 @@
-import { type Request, recommendMainJet } from '../answer/answer';
+import { answerJet, type Question } from '../answer/answer';
+import type { EngineFacts } from '../facts/paddock';
 import type { Model } from '../model';
 import { RANGES } from '../records/ranges';
 import type { Reading } from '../records/reading';
@@ -22,13 +23,13 @@ export type ChangeOver = {
 };
 
 /** How far the air can move before today's main jet gives way to another. Null when none is safe today. */
-export function changeOver(request: Request, model: Model): ChangeOver | null {
-  const { weather } = request;
+export function changeOver(facts: EngineFacts, question: Question, model: Model): ChangeOver | null {
+  const { weather } = question;
   const along = weather.kind === 'measured' ? 'temperatureC' : 'airDensity';
   const today = weather.kind === 'measured' ? weather.temperatureC : weather.airDensity;
   const jetAt = (value: number) => {
     const moved: Reading = { ...weather, [along]: value };
-    return recommendMainJet({ ...request, weather: moved }, model).chosen?.jet ?? null;
+    return answerJet(facts, { ...question, weather: moved }, model).jet;
   };
   const jet = jetAt(today);
   if (jet === null) return null;

@@ -1,5 +1,7 @@
 import { localPressureOf, seaLevelPressureOf } from '../air/pressure';
-import { type Request, recommend } from '../answer/answer';
+import { answer, type Question } from '../answer/answer';
+import { isWarnedOf } from '../answer/judge';
+import type { EngineFacts } from '../facts/paddock';
 import type { Model } from '../model';
 import type { UnitSystem } from '../records/preferences';
 import { RANGES } from '../records/ranges';
@@ -7,7 +9,7 @@ import type { Reading } from '../records/reading';
 import { unitOf } from '../units/quantities';
 
 export type MeasuredReading = Extract<Reading, { kind: 'measured' }>;
-export type MeasuredRequest = Request & { weather: MeasuredReading };
+export type MeasuredRequest = Question & { facts: EngineFacts; weather: MeasuredReading };
 
 export const CHART_AXES = ['pressureHpa', 'altitudeM'] as const;
 export type ChartAxis = (typeof CHART_AXES)[number];
@@ -72,13 +74,13 @@ export function jetChart(
   const columns = ticks(axis, today[axis], units);
   const cellAt = (temperatureC: number, column: number): ChartCell => {
     const weather = { ...weatherAt(today, axis, column), temperatureC };
-    const { advice, mainJet } = recommend({ ...request, weather }, model);
+    const { toRun: advice, mainJet } = answer(request.facts, { ...request, weather }, model);
     return {
       weather,
       jet: advice?.jetting.mainJet ?? null,
       clip: advice?.jetting.clip ?? null,
       jetToGet: mainJet.jetToGet,
-      lean: advice?.warnings.some(({ level }) => level !== 'note') ?? false,
+      lean: advice !== null && isWarnedOf(advice),
       today: temperatureC === today.temperatureC && column === today[axis],
     };
   };

@@ -1,4 +1,4 @@
-import { recommendMainJet } from '../answer/answer';
+import { answerJet } from '../answer/answer';
 import { percentOf } from '../mixture/richness';
 import type { Model } from '../model';
 import type { MeasuredRequest } from './jetChart';
@@ -19,8 +19,12 @@ export function packList(request: MeasuredRequest, range: readonly [number, numb
   const missing = new Set<number>();
   for (let step = 0; step <= Math.ceil((hottest - coldest) / STEP_C); step += 1) {
     const temperatureC = Math.max(coldest, hottest - step * STEP_C);
-    const choice = recommendMainJet({ ...request, weather: { ...request.weather, temperatureC } }, model);
-    const { chosen, ideal, jetToGet, heldRicher } = choice;
+    const choice = answerJet(
+      request.facts,
+      { ...request, weather: { ...request.weather, temperatureC } },
+      model,
+    );
+    const { chosen, ideal, jetToGet, heldRicher } = choice.mainJet;
     if (chosen) pack.add(chosen.jet);
     const isClose = (jet: number) => Math.abs(percentOf((jet / ideal) ** 2)) <= CLOSE_ENOUGH_PCT;
     const served = chosen !== null && jetToGet === null && (heldRicher || isClose(chosen.jet));

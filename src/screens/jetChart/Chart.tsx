@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { recommend } from '../../core/answer/answer';
+import { answer } from '../../core/answer/answer';
 import { CHART_AXES, type ChartAxis, jetChart, type MeasuredRequest } from '../../core/chart/jetChart';
 import { packList } from '../../core/chart/packList';
 import { clampToRange, inRange } from '../../core/units/quantities';
@@ -39,9 +39,9 @@ const rangeAround = (temperatureC: number): TypedRange => ({
 const isTemperature = (value: number | null): value is number =>
   value !== null && inRange('temperatureC', value);
 
-type Props = { name: string; request: MeasuredRequest; onEnterAir: () => void };
+type Props = { name: string; request: MeasuredRequest };
 
-export function Chart({ name, request, onEnterAir }: Props) {
+export function Chart({ name, request }: Props) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const model = useModel();
@@ -52,11 +52,11 @@ export function Chart({ name, request, onEnterAir }: Props) {
 
   const { table, warnings, parts } = useMemo(() => {
     const chart = jetChart(request, axis, format.units, model);
-    const today = recommend(request, model);
+    const today = answer(request.facts, request, model);
     return {
       table: chartText(chart, request.weather, format, t),
       warnings: warningTexts(chart, request.weather, today, t),
-      parts: today.advice?.tune ?? request.source.tune,
+      parts: today.advice?.tune ?? today.basis.tune,
     };
   }, [request, axis, format, model, t]);
 
@@ -69,7 +69,7 @@ export function Chart({ name, request, onEnterAir }: Props) {
   const title = name || engineName(parts, t);
   const subtitle = [engineName(parts, t), parts.needle, parts.atomizer].join(' · ');
   const marked = markedText(request.weather, format, t);
-  const basis = basisText(request, model.law, format, t);
+  const basis = basisText(request, answer(request.facts, request, model), model.law, format, t);
 
   async function share() {
     const notes = [marked, packing?.pack, packing?.missing, ...basis].filter(
@@ -101,9 +101,8 @@ export function Chart({ name, request, onEnterAir }: Props) {
               <Text variant="small" tone="quiet" testID="chart-air">
                 {marked}
               </Text>
-              <ChangeOver request={request} />
+              <ChangeOver facts={request.facts} question={request} />
             </Stack>
-            <Button compact icon="air" label={t('chart.changeAir')} onPress={onEnterAir} testID="enter-air" />
           </Panel>
           {warnings.length > 0 && <Banner tone="caution" text={warnings.join('\n')} testID="chart-warning" />}
           {wide && pack}

@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
-import type { Recommendation } from '../../core/answer/answer';
+import type { Answer } from '../../core/answer/answer';
 import type { ChartCell, JetChart, MeasuredReading, MeasuredRequest } from '../../core/chart/jetChart';
 import type { PackList } from '../../core/chart/packList';
-import { restsOnSample } from '../../core/recommend/standing';
 import type { Law } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';
-import { sourceName } from '../../widgets/advice/sourceName';
-import { caveatTags } from '../../widgets/air/airText';
+import { basisName } from '../../widgets/advice/basisName';
+import { airMarks } from '../../widgets/air/airText';
 
 export type CellText = { jet: string; note: string; spoken: string; today: boolean; warns: boolean };
 
@@ -71,20 +70,26 @@ export function markedText(weather: MeasuredReading, format: Format, t: TFunctio
 
 /** Every cell holds for its own air, so only the marked one is in doubt. */
 function doubtText(today: MeasuredReading, t: TFunction): string | false {
-  return today.caveats.length > 0 && t('chart.doubtfulAir', { marks: caveatTags(today, t).join(', ') });
+  return today.caveats.length > 0 && t('chart.doubtfulAir', { marks: airMarks(today, t).join(', ') });
 }
 
 /** What the figures rest on. */
-export function basisText(request: MeasuredRequest, law: Law, format: Format, t: TFunction): string[] {
+export function basisText(
+  request: MeasuredRequest,
+  { basis, toRun }: Answer,
+  law: Law,
+  format: Format,
+  t: TFunction,
+): string[] {
   return [
     t('chart.between'),
     t('chart.assumes', {
       humidity: format.quantity('humidityPct', request.weather.humidityPct),
-      fuel: format.quantity('fuelDensity', request.fuelDensity),
-      oil: format.quantity('oilPercent', request.oilPercent),
+      fuel: format.quantity('fuelDensity', (toRun ?? basis).tune.fuelDensity),
+      oil: format.quantity('oilPercent', (toRun ?? basis).tune.oilPercent),
       law: t(`terms.law.${law}`),
     }),
-    t('advice.from', { source: sourceName(request.source, t) }),
+    t('advice.from', { basis: basisName(basis, t) }),
   ];
 }
 
@@ -110,15 +115,10 @@ export function packText(
 }
 
 /** What must be known before any cell is followed. */
-export function warningTexts(
-  chart: JetChart,
-  air: MeasuredReading,
-  today: Recommendation,
-  t: TFunction,
-): string[] {
+export function warningTexts(chart: JetChart, air: MeasuredReading, today: Answer, t: TFunction): string[] {
   const swaps = today.advice?.replacements ?? [];
   return [
-    restsOnSample(today.source) && t('advice.restsOnSample'),
+    today.restsOnSample && t('advice.restsOnSample'),
     doubtText(air, t),
     today.presetStatus && t('advice.startingPoint'),
     chart.rows.some(({ cells }) => cells.some((cell) => cell.lean)) && t('chart.leanCells'),
