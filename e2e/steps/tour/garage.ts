@@ -9,6 +9,8 @@ export const kart: Tour = async (app, visit) => {
   await visit('garage-empty', 'garage');
   await beginKart(app, 'Senior 21');
   await visit('add-kart', 'mainJet');
+  await app.type('mainJet', '165');
+  await visit('add-kart-carburetor', 'which-carburetor');
   await app.type('mainJet', '125');
   await app.tap('ran-right');
   await visit('add-kart-air', 'blocker');

@@ -5,6 +5,7 @@ import { answer } from '../answer/answer';
 import { kartFacts } from '../fixtures/engines';
 import { air, MODEL, tune, unavailable } from '../fixtures/tunes';
 import { needlesLeanToRich } from './needleOrder';
+import { suitsOtherCarburetor } from './otherCarburetor';
 import { readParts } from './typedPart';
 
 test.each([
@@ -51,4 +52,14 @@ test('a needle that is only on the rule list is not at hand, so one is missing',
   });
   const { advice } = answer(kartFacts({ proofs: [{}] }), { weather: air() }, model);
   expect(advice.replacements).toMatchObject([{ part: 'needle', to: 'K57', missing: true }]);
+});
+
+test.each([
+  [{ evo: true }, 165, true],
+  [{ evo: true }, 140, false],
+  [{ evo: false }, 130, true],
+  [{ evo: false }, 158, false],
+  [{ presetId: 'aprilia-rs125', evo: false }, 120, false],
+])('in %j, a %i points to the other carburetor: %s', (type, jet, expected) => {
+  expect(suitsOtherCarburetor(tune(type), jet, MODEL)).toBe(expected);
 });

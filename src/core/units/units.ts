@@ -44,7 +44,7 @@ export const UNITS = {
   gPerL: scaled('g/l', 0.001),
   lbPerGal: scaled('lb/gal', 0.1198264),
   gram: scaled('g'),
-  litre: scaled('l'),
+  litre: scaled('L'),
   gallon: scaled('US gal', 3.785412),
   millilitre: scaled('ml'),
   fluidOunce: scaled('US fl oz', 29.57353),

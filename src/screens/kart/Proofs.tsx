@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { standingOf } from '../../core/answer/standing';
-import { isSameType } from '../../core/records/pick';
+import { fuelOf, isSameJetting, isSameType } from '../../core/records/pick';
 import type { Proof } from '../../core/records/proof';
 import type { EngineType } from '../../core/records/tune';
 import { useModel } from '../../state/answers/model';
@@ -32,10 +32,18 @@ function ProofLine({ proof, type, name, counts }: LineProps) {
   return (
     <Inline gap="m" testID={counts ? 'proof' : 'other-proof'}>
       <Stack gap="none" grow>
-        <Text variant="strong" tone={counts ? 'ink' : 'quiet'}>{inOneLine(jet, kind, proof.name)}</Text>
-        <Text variant="small" tone="quiet">{airSummary(proof.weather, t, format, true)}</Text>
+        <Text variant="strong" tone={counts ? 'ink' : 'quiet'}>
+          {inOneLine(jet, kind, proof.name)}
+        </Text>
         <Text variant="small" tone="quiet">
-          {inOneLine(format.date(proof.at), !isSameType(proof, type) && typeText(proof, t), !counts && t('garage.proof.idle'))}
+          {airSummary(proof.weather, t, format, true)}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {inOneLine(
+            format.date(proof.at),
+            !isSameType(proof, type) && typeText(proof, t),
+            !counts && t('garage.proof.idle'),
+          )}
         </Text>
       </Stack>
       {proof.kind !== 'reference' && (
@@ -53,27 +61,60 @@ function ProofLine({ proof, type, name, counts }: LineProps) {
 /** The proof that counts, the others that it covers, and the ways to a new one. */
 export function Proofs({ facts, name }: { facts: OwnEngine; name: string }) {
   const { t } = useTranslation();
-  const { proof, fitted, followsRuns } = standingOf(facts, useModel());
+  const { proof, basis, fitted, followsRuns, changedSinceProof } = standingOf(facts, useModel());
   const nameKnownGood = useNameKnownGood();
   const [withOthers, setWithOthers] = useState(false);
   const [proving, setProving] = useState(false);
   const { type, kart } = facts;
   const others = facts.proofs.filter(({ id }) => id !== proof?.id);
+  const isProven =
+    proof?.engineId && fitted && isSameJetting(proof, fitted) && changedSinceProof.length === 0;
   const setupId = proof?.kind === 'knownGood' ? proof.setupId : null;
   return (
     <Panel label={t('garage.proof.title')}>
-      {proof ? <ProofLine counts proof={proof} type={type} name={name} /> : <Text testID="proof">{t('garage.proof.baseline')}</Text>}
+      {proof ? (
+        <ProofLine counts proof={proof} type={type} name={name} />
+      ) : (
+        <Text testID="proof">{t('garage.proof.baseline')}</Text>
+      )}
       {followsRuns && <Text variant="small">{t('advice.followsRuns')}</Text>}
       {withOthers
         ? others.map((other) => <ProofLine key={other.id} proof={other} type={type} name={name} />)
         : others.length > 0 && (
-            <Button compact kind="quiet" icon="expand" label={t('garage.proof.others', { count: others.length })} onPress={() => setWithOthers(true)} testID="other-proofs" />
+            <Button
+              compact
+              kind="quiet"
+              icon="expand"
+              label={t('garage.proof.others', { count: others.length })}
+              onPress={() => setWithOthers(true)}
+              testID="other-proofs"
+            />
           )}
-      {kart && <KnownGoodChoice engine={type} kartId={kart.id} value={setupId} onChange={({ id }) => id !== setupId && nameKnownGood(kart, id)} />}
-      {kart && fitted && (
+      {kart && (
+        <KnownGoodChoice
+          engine={type}
+          kartId={kart.id}
+          value={setupId}
+          onChange={({ id }) => id !== setupId && nameKnownGood(kart, id)}
+        />
+      )}
+      {fitted && (proving || !isProven) && (
         <>
-          <Button compact icon="check" label={t('garage.proof.prove', { jet: fitted.mainJet })} onPress={() => setProving(true)} testID="ran-well" />
-          {proving && <RanWellDialog kart={kart} fitted={fitted} onClose={() => setProving(false)} />}
+          <Button
+            compact
+            icon="check"
+            label={t('garage.proof.prove', { jet: fitted.mainJet })}
+            onPress={() => setProving(true)}
+            testID="ran-well"
+          />
+          {proving && (
+            <RanWellDialog
+              name={name}
+              fitted={fitted}
+              usualFuel={facts.fuel ?? fuelOf(basis.tune)}
+              onClose={() => setProving(false)}
+            />
+          )}
         </>
       )}
     </Panel>

@@ -3,31 +3,48 @@ import { useTranslation } from 'react-i18next';
 import { hasNoReading } from '../../core/airDraft/draft';
 import { resolveAir } from '../../core/airDraft/resolve';
 import type { Fitting } from '../../core/records/fitting';
-import type { Kart } from '../../core/records/kart';
-import { jettingOf, typeOf } from '../../core/records/pick';
+import type { FuelMix } from '../../core/records/tune';
+import { type FuelDraft, resolveFuel } from '../../core/tuneDraft';
 import { proveJetting } from '../../state/proofs/proofs';
 import { Flag } from '../../ui/Flag';
 import { airBlocker } from '../../widgets/air/airText';
+import { Folded } from '../../widgets/karts/Folded';
 import { FormDialog } from '../../widgets/karts/FormDialog';
 import { blankPastAir, PastAir } from '../../widgets/karts/PastAir';
+import { FuelFields } from '../../widgets/tune/FuelFields';
+import { fuelText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 
-/** Makes a proof of what is fitted, on the fuel in the tank. */
-export function RanWellDialog({ kart, fitted, onClose }: { kart: Kart; fitted: Fitting; onClose: () => void }) {
+type Props = { name: string; fitted: Fitting; usualFuel: FuelMix; onClose: () => void };
+
+/** Makes a proof of what is fitted. */
+export function RanWellDialog({ name, fitted, usualFuel, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [air, setAir] = useState(blankPastAir);
-  const resolved = resolveAir(air.draft, air.track);
+  const [fuel, setFuel] = useState<FuelDraft>(usualFuel);
+  const [mix, resolved] = [resolveFuel(fuel), resolveAir(air.draft, air.track)];
   const blocker = airBlocker(resolved, t, format);
-  const tune = resolved.ok && { ...typeOf(fitted), ...jettingOf(fitted), fuelId: kart.fuelId, weather: resolved.weather };
+  const tune = mix && resolved.ok ? { ...fitted, ...mix, weather: resolved.weather } : null;
   return (
     <FormDialog
       title={t('garage.proof.prove', { jet: fitted.mainJet })}
-      onSave={tune ? () => proveJetting(kart.engineId, tune, { text: t('garage.proof.proven'), name: kart.name }) : null}
+      onSave={
+        tune &&
+        (() =>
+          proveJetting(
+            fitted.engineId,
+            { ...tune, track: air.track },
+            { text: t('garage.proof.proven'), name },
+          ))
+      }
       beside={blocker ? <Flag centred tone="caution" text={blocker} testID="blocker" /> : null}
       unsaved={!hasNoReading(air.draft)}
       onClose={onClose}
     >
+      <Folded label={t('tune.fuel')} summary={fuelText(usualFuel, format, t)} testID="other-fuel">
+        <FuelFields fuel={fuel} onChange={(change) => setFuel((current) => ({ ...current, ...change }))} />
+      </Folded>
       <PastAir air={air} onChange={setAir} />
     </FormDialog>
   );

@@ -6,6 +6,7 @@ import type { Kart } from '../../core/records/kart';
 import { jettingOf, typeOf } from '../../core/records/pick';
 import type { Reading } from '../../core/records/reading';
 import { localTime, NO_RUN_DETAILS, type Verdict } from '../../core/records/run';
+import type { Track } from '../../core/records/track';
 import type { EngineType, FuelMix, Jetting } from '../../core/records/tune';
 import { remove } from '../../db/edit/remove';
 import { requireRecord } from '../../db/records';
@@ -13,17 +14,28 @@ import { act } from '../actions/act';
 import type { NoticeMessage } from '../actions/notices';
 import type { Edit } from '../actions/write';
 import { addFitting } from '../fittings/fittings';
-import { addProof, proveSetup } from '../proofs/proofs';
+import { addProof, keepAltitude, proveSetup } from '../proofs/proofs';
 import { useStore } from '../store';
 import { addKart, addKartAround } from './newKart';
 
 /** What is in a kart when it is added, how that ran, and in what air. */
-export type Found = { parts: Jetting; verdict: Verdict | null; weather: Reading | null };
+export type Found = {
+  parts: Jetting;
+  verdict: Verdict | null;
+  weather: Reading | null;
+  track?: Track | null;
+};
 
 /** Parts that ran well are a proof. Any other verdict is a run, so that a lean one leaves its mark. */
-async function recordFound(edit: Edit, kart: Kart, type: EngineType, { parts, verdict, weather }: Found) {
+async function recordFound(
+  edit: Edit,
+  kart: Kart,
+  type: EngineType,
+  { parts, verdict, weather, track }: Found,
+) {
   const { id: kartId, engineId, fuelId } = kart;
   const tune = { ...typeOf(type), ...jettingOf(parts), fuelId };
+  await keepAltitude(edit, track, weather);
   await addFitting(edit, engineId, parts, weather);
   if (verdict === 'right' && weather) {
     await addProof(edit, { ...tune, weather }, { kind: 'knownGood', engineId, setupId: null });

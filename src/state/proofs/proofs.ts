@@ -4,7 +4,9 @@ import { NO_EQUIPMENT } from '../../core/records/engine';
 import { withFuel } from '../../core/records/fuel';
 import { isSameType } from '../../core/records/pick';
 import type { StoredProof } from '../../core/records/proof';
-import type { StoredTune } from '../../core/records/tune';
+import type { Reading } from '../../core/records/reading';
+import type { Track } from '../../core/records/track';
+import type { StoredTune, Tune } from '../../core/records/tune';
 import { remove } from '../../db/edit/remove';
 import { MissingRecordError, requireRecord } from '../../db/records';
 import { act } from '../actions/act';
@@ -13,6 +15,7 @@ import type { Edit } from '../actions/write';
 import { storedTuneOf } from '../fuels/chooseFuel';
 import { changeTeam } from '../preferences/preferences';
 import { useStore } from '../store';
+import { chooseTrack } from '../tracks/tracks';
 
 export async function addProof(
   edit: Edit,
@@ -62,9 +65,22 @@ export const setReference = (setupId: string | null) =>
 export const setKnownGood = (kartId: string, setupId: string, message: NoticeMessage) =>
   act(message, (edit) => proveSetup(edit, kartId, setupId));
 
+/** A track that had no altitude keeps the one that its air was given with. */
+export async function keepAltitude(edit: Edit, track: Track | null | undefined, weather: Reading | null) {
+  if (track && weather?.kind === 'measured')
+    await chooseTrack(edit, { name: track.name, altitudeM: weather.altitudeM });
+}
+
 /** The user says that these parts ran well, with no setup to show for it. */
-export const proveJetting = (engineId: string, tune: StoredTune, message: NoticeMessage) =>
-  act(message, (edit) => addProof(edit, tune, { kind: 'knownGood', engineId, setupId: null }));
+export const proveJetting = (
+  engineId: string,
+  tune: Tune & { track?: Track | null },
+  message: NoticeMessage,
+) =>
+  act(message, async (edit) => {
+    await keepAltitude(edit, tune.track, tune.weather);
+    await addProof(edit, await storedTuneOf(edit, tune), { kind: 'knownGood', engineId, setupId: null });
+  });
 
 /** Makes a proof of what the engine's runs point to. With nothing on offer it does nothing. */
 export const acceptEstimate = (engineId: string, message: NoticeMessage) =>

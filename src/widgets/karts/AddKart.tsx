@@ -8,28 +8,56 @@ import type { Tune } from '../../core/records/tune';
 import { useModel } from '../../state/answers/model';
 import { createKart, createKartAround } from '../../state/karts/karts';
 import { useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Flag } from '../../ui/Flag';
+import { Columns } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';
 import { airBlocker } from '../air/airText';
 import { LeanWarnings } from '../mixture/LeanWarnings';
 import { Dialog } from '../Page';
 import { EngineFields } from '../tune/EngineFields';
 import { FuelFields } from '../tune/FuelFields';
-import { engineName, fuelText } from '../tune/names';
+import { carburetorName, engineName, fuelText } from '../tune/names';
 import { useBusy } from '../useBusy';
 import { useFormat } from '../useFormat';
 import { Folded } from './Folded';
 import { FoundFields } from './FoundFields';
 import { engineTitle, vehicleOf } from './names';
-import { useKartDraft } from './useKartDraft';
+import { type KartDraft, useKartDraft } from './useKartDraft';
 
 const NEW = 'new';
 
-/** Once it is a proof nothing questions it, so a slip such as an Evo jet in the older carburetor shows here. */
+/** Once it is a proof nothing questions it, so a mistyped jet has to show here. */
 function AgainstBaseline({ tune }: { tune: Tune }) {
   return <LeanWarnings judgement={judge(tune, bareFacts(tune, null), useModel())} mainJet={tune.mainJet} />;
+}
+
+/** Answers for the Evo would be 40% lean in the older carburetor, so this takes the place of the Add button. */
+function WhichCarburetor({ shown: { type, parts }, update }: KartDraft) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="caution"
+      text={t('garage.found.whichCarburetor', {
+        jet: parts.mainJet,
+        carburetor: carburetorName(!type.evo, t),
+      })}
+      testID="which-carburetor"
+    >
+      <Columns>
+        {[!type.evo, type.evo].map((evo) => (
+          <Button
+            key={String(evo)}
+            label={carburetorName(evo, t)}
+            onPress={() => update({ type: { ...type, evo }, sureOfCarburetor: evo === type.evo })}
+            testID={`mine-is-evo-${evo}`}
+          />
+        ))}
+      </Columns>
+    </Banner>
+  );
 }
 
 export function AddKart({ onClose }: { onClose: () => void }) {
@@ -45,7 +73,8 @@ export function AddKart({ onClose }: { onClose: () => void }) {
   const usualName = freeName(engineName(type, t), karts);
   const name = typedName.trim() || usualName;
   const nameError = !busy && isNameTaken(name, karts) ? t('garage.nameTaken') : undefined;
-  const blocker = nameError ?? (draft.resolvedAir && airBlocker(draft.resolvedAir, t, format));
+  const unanswered = draft.asksVerdict && shown.reply === null ? t('garage.found.sayHow') : undefined;
+  const blocker = nameError ?? unanswered ?? (draft.resolvedAir && airBlocker(draft.resolvedAir, t, format));
   const found = told?.found;
 
   async function add() {
@@ -62,16 +91,20 @@ export function AddKart({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       unsaved={typedName.trim() !== '' || draft.touched}
       footer={
-        <>
-          {blocker ? <Flag centred tone="caution" text={blocker} testID="blocker" /> : null}
-          <Button
-            kind="primary"
-            label={t('common.add')}
-            disabled={busy || !told || Boolean(blocker)}
-            onPress={() => run(add)}
-            testID="confirm"
-          />
-        </>
+        draft.asksCarburetor ? (
+          <WhichCarburetor {...draft} />
+        ) : (
+          <>
+            {blocker ? <Flag centred tone="caution" text={blocker} testID="blocker" /> : null}
+            <Button
+              kind="primary"
+              label={t('common.add')}
+              disabled={busy || !told || Boolean(blocker)}
+              onPress={() => run(add)}
+              testID="confirm"
+            />
+          </>
+        )
       }
     >
       <TextField
@@ -100,7 +133,10 @@ export function AddKart({ onClose }: { onClose: () => void }) {
       )}
       {!spare && (
         <>
-          <EngineFields engine={type} onChange={(next) => update({ type: next, setup: null })} />
+          <EngineFields
+            engine={type}
+            onChange={(next) => update({ type: next, setup: null, sureOfCarburetor: false })}
+          />
           <FoundFields {...draft} />
         </>
       )}

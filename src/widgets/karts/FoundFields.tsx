@@ -47,13 +47,18 @@ export function FoundFields({ shown, asksVerdict, update, updateParts }: KartDra
           label={t('garage.found.how')}
           testID="ran"
           options={REPLIES.map((value) => ({ value, label: t(`garage.found.${value}`) }))}
-          value={verdict ?? 'unknown'}
-          onChange={(reply) => update({ verdict: reply === 'unknown' ? null : reply })}
+          value={shown.reply}
+          onChange={(reply) => update({ reply })}
           perLine={2}
         />
       )}
       {verdict && (
-        <PastAir air={air} onChange={(next) => update({ air: next })} optional={verdict !== 'right'} />
+        <PastAir
+          autoFocus
+          air={air}
+          onChange={(next) => update({ air: next })}
+          optional={verdict !== 'right'}
+        />
       )}
       {parts.mainJet !== null && !allParts && (
         <FoldedRow

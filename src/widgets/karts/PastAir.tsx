@@ -11,10 +11,15 @@ export type PastAirDraft = { draft: AirDraft; track: Track | null };
 /** It starts with no place: the day in question may have been anywhere. */
 export const blankPastAir = (): PastAirDraft => ({ draft: blankAirDraft({ assumes: true }), track: null });
 
-type Props = { air: PastAirDraft; onChange: (air: PastAirDraft) => void; optional?: boolean };
+type Props = {
+  air: PastAirDraft;
+  onChange: (air: PastAirDraft) => void;
+  optional?: boolean;
+  autoFocus?: boolean;
+};
 
 /** Asks for the air in which some jetting ran, as well as it is remembered. */
-export function PastAir({ air: { draft, track }, onChange, optional }: Props) {
+export function PastAir({ air: { draft, track }, onChange, optional, autoFocus }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   return (
@@ -28,6 +33,7 @@ export function PastAir({ air: { draft, track }, onChange, optional }: Props) {
       <AirForm
         draft={draft}
         place={track}
+        autoFocus={autoFocus}
         today={!track || track.id === today.place.track?.id ? today.weather : null}
         onChange={(next) => onChange({ draft: next, track })}
         onPlace={(picked, next) => onChange({ draft: next, track: picked })}

@@ -3,6 +3,7 @@ import { hasNoReading } from '../../core/airDraft/draft';
 import { resolveAir } from '../../core/airDraft/resolve';
 import { standingOf } from '../../core/answer/standing';
 import { bareFacts, type EngineFacts } from '../../core/facts/paddock';
+import { suitsOtherCarburetor } from '../../core/parts/otherCarburetor';
 import { fuelOf, isSameJetting, jettingOf, typeOf } from '../../core/records/pick';
 import type { Verdict } from '../../core/records/run';
 import type { Setup } from '../../core/records/setup';
@@ -25,7 +26,9 @@ type Entered = {
   setup: Setup | null;
   parts: Partial<JettingDraft>;
   fuel: Partial<FuelDraft>;
-  verdict: Verdict | null;
+  /** The user stands by a carburetor that their jet is not the usual size for. */
+  sureOfCarburetor: boolean;
+  reply: Verdict | 'unknown' | null;
   air: PastAirDraft;
 };
 
@@ -45,7 +48,8 @@ export function useKartDraft() {
     setup: null,
     parts: {},
     fuel: {},
-    verdict: null,
+    sureOfCarburetor: false,
+    reply: null,
     air: blankPastAir(),
   }));
   const { spare, setup, air } = entered;
@@ -57,7 +61,12 @@ export function useKartDraft() {
   const parts = { ...jettingOf(setup ?? usual), mainJet: setup?.mainJet ?? null, ...entered.parts };
   const jetting = resolveJetting(parts, model);
   const asksVerdict = parts.mainJet !== null && !setup;
-  const verdict = asksVerdict ? entered.verdict : null;
+  const asksCarburetor =
+    jetting !== null &&
+    !setup &&
+    !entered.sureOfCarburetor &&
+    suitsOtherCarburetor(type, jetting.mainJet, model);
+  const verdict = asksVerdict && entered.reply !== 'unknown' ? entered.reply : null;
   // Only a proof cannot do without air.
   const resolved =
     verdict === 'right' || (verdict && !hasNoReading(air.draft)) ? resolveAir(air.draft, air.track) : null;
@@ -68,6 +77,7 @@ export function useKartDraft() {
   return {
     shown: { ...entered, type, fuel, parts, verdict },
     usualFuel,
+    asksCarburetor,
     asksVerdict,
     resolvedAir: resolved,
     touched: Object.keys({ ...entered.parts, ...entered.fuel }).length > 0,
@@ -76,7 +86,7 @@ export function useKartDraft() {
       setEntered((current) => ({ ...current, parts: { ...current.parts, ...change } })),
     updateFuel: (change: Entered['fuel']) =>
       setEntered((current) => ({ ...current, fuel: { ...current.fuel, ...change } })),
-    /** Null until it can be saved. */
+    /** Null while a value is missing or out of range. */
     told:
       mix && complete
         ? {
@@ -84,6 +94,7 @@ export function useKartDraft() {
             found: jetting && {
               parts: jetting,
               verdict,
+              track: air.track,
               weather: resolved?.ok ? resolved.weather : setupsAir,
             },
           }

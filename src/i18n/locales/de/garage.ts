@@ -24,6 +24,9 @@ export const garage = {
     jetHint: 'Die Zahl steht auf der Düse. Lass das Feld leer, wenn du sie nicht kennst.',
     otherParts: 'Übrige Teile',
     how: 'Lief es damit gut?',
+    sayHow: 'Gib an, ob es gut lief.',
+    whichCarburetor:
+      'Eine {{jet}} ist beim anderen Vergaser üblich: {{carburetor}}. Prüfe die Prägung. Welchen hast du?',
     right: 'Ja',
     unknown: 'Weiß nicht',
     lean: 'Nein, mager',
@@ -135,7 +138,7 @@ export const garage = {
   },
   fuel: {
     title: 'Kraftstoffe',
-    detail: 'Dichte, Öl und Ethanol, und wer was fährt',
+    detail: 'Was in welchem Tank ist',
     add: 'Kraftstoff hinzufügen',
     added: 'Kraftstoff hinzugefügt',
     inTanks: 'Im Tank von: {{names}}',

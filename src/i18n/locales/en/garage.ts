@@ -24,6 +24,9 @@ export const garage = {
     jetHint: 'The number is stamped on the jet. Leave it empty if you don’t know.',
     otherParts: 'Other parts',
     how: 'Did it run well?',
+    sayHow: 'Say whether it ran well.',
+    whichCarburetor:
+      'A {{jet}} is the usual size for the other carburetor: {{carburetor}}. Check its stamp. Which is yours?',
     right: 'Yes',
     unknown: 'Don’t know',
     lean: 'No, lean',
@@ -129,7 +132,7 @@ export const garage = {
   },
   fuel: {
     title: 'Fuels',
-    detail: 'Density, oil and ethanol, and who runs on what',
+    detail: 'What is in each tank',
     add: 'Add a fuel',
     added: 'Fuel added',
     inTanks: 'In the tank of: {{names}}',

@@ -24,6 +24,9 @@ export const garage = {
     jetHint: 'El número va grabado en el chiclé. Déjalo vacío si no lo sabes.',
     otherParts: 'Otras piezas',
     how: '¿Iba bien?',
+    sayHow: 'Indica si iba bien.',
+    whichCarburetor:
+      'Un {{jet}} es la medida habitual del otro carburador: {{carburetor}}. Mira el grabado. ¿Cuál es el tuyo?',
     right: 'Sí',
     unknown: 'No lo sé',
     lean: 'No, pobre',
@@ -135,7 +138,7 @@ export const garage = {
   },
   fuel: {
     title: 'Combustibles',
-    detail: 'Densidad, aceite y etanol, y quién usa cuál',
+    detail: 'Qué hay en cada depósito',
     add: 'Añadir combustible',
     added: 'Combustible añadido',
     inTanks: 'En el depósito de: {{names}}',

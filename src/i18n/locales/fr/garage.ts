@@ -24,6 +24,9 @@ export const garage = {
     jetHint: 'Le numéro est gravé sur le gicleur. Laissez vide si vous l’ignorez.',
     otherParts: 'Autres pièces',
     how: 'Tournait-il bien\u00a0?',
+    sayHow: 'Indiquez s’il tournait bien.',
+    whichCarburetor:
+      'Un {{jet}} est la taille habituelle de l’autre carburateur\u00a0: {{carburetor}}. Vérifiez le marquage. Lequel avez-vous\u00a0?',
     right: 'Oui',
     unknown: 'Je ne sais pas',
     lean: 'Non, pauvre',
@@ -139,7 +142,7 @@ export const garage = {
   },
   fuel: {
     title: 'Carburants',
-    detail: 'Densité, huile et éthanol, et qui roule avec quoi',
+    detail: 'Ce que contient chaque réservoir',
     add: 'Ajouter un carburant',
     added: 'Carburant ajouté',
     inTanks: 'Dans le réservoir de\u00a0: {{names}}',

@@ -24,6 +24,9 @@ export const garage = {
     jetHint: 'Il numero è inciso sul getto. Lascia vuoto se non lo sai.',
     otherParts: 'Altri pezzi',
     how: 'Andava bene?',
+    sayHow: 'Indica se andava bene.',
+    whichCarburetor:
+      'Un {{jet}} è la misura tipica dell’altro carburatore: {{carburetor}}. Controlla la sigla. Qual è il tuo?',
     right: 'Sì',
     unknown: 'Non so',
     lean: 'No, magro',
@@ -135,7 +138,7 @@ export const garage = {
   },
   fuel: {
     title: 'Carburanti',
-    detail: 'Densità, olio ed etanolo, e chi usa cosa',
+    detail: 'Cosa c’è in ogni serbatoio',
     add: 'Aggiungi un carburante',
     added: 'Carburante aggiunto',
     inTanks: 'Nel serbatoio di: {{names}}',

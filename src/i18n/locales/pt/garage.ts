@@ -24,6 +24,9 @@ export const garage = {
     jetHint: 'O número está gravado no giclê. Deixe vazio se não souber.',
     otherParts: 'Outras peças',
     how: 'Andava bem?',
+    sayHow: 'Diga se andava bem.',
+    whichCarburetor:
+      'Um {{jet}} é o tamanho habitual do outro carburador: {{carburetor}}. Veja a gravação. Qual é o seu?',
     right: 'Sim',
     unknown: 'Não sei',
     lean: 'Não, pobre',
@@ -78,7 +81,7 @@ export const garage = {
   engine: {
     name: 'Nome ou número do lacre',
     named: 'Motor {{name}}',
-    details: 'Revisão, pistonete, escape, caixa de ar, vela',
+    details: 'Revisão, pistonete, escapamento, caixa de ar, vela',
     rebuilt: 'Última revisão em',
     rebuiltToday: 'Revisado hoje',
     badDay: 'Digite um dia que não seja futuro, com o ano primeiro: {{example}}',
@@ -88,7 +91,7 @@ export const garage = {
     untimed_one: 'mais {{count}} saída sem duração',
     untimed_other: 'mais {{count}} saídas sem duração',
     slide: 'Pistonete',
-    exhaust: 'Escape',
+    exhaust: 'Escapamento',
     airbox: 'Caixa de ar',
     plug: 'Vela',
     equipmentHint:
@@ -135,7 +138,7 @@ export const garage = {
   },
   fuel: {
     title: 'Combustíveis',
-    detail: 'Densidade, óleo e etanol, e quem usa qual',
+    detail: 'O que há em cada tanque',
     add: 'Adicionar um combustível',
     added: 'Combustível adicionado',
     inTanks: 'No tanque de: {{names}}',
