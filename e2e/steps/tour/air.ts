@@ -28,3 +28,26 @@ export const air: Tour = async (app, visit) => {
   await typeFields(app, { temperatureC: '86', humidityPct: '50', pressureHpa: '1013', altitudeM: '1600' });
   await visit('wizard-weather-errors', 'temperatureC-error');
 };
+
+export const todaysAir: Tour = async (app, visit) => {
+  await app.setClock('2026-05-02T08:00:00Z');
+  await app.tap('open-board');
+  await typeFields(app, { altitudeM: '450', temperatureC: '18.5' });
+  await visit('today-assumed', 'humidityPct-mark');
+  await typeFields(app, { humidityPct: '100', pressureHpa: '1018.4' });
+  await visit('today-pressure-question', 'pressureKind-error');
+  await app.tap('pressureKind-seaLevel');
+  await app.setClock('2026-05-02T10:00:00Z');
+  await typeFields(app, { temperatureC: '24' });
+  await visit('today-kept', 'humidityPct-mark');
+  await app.tap('other-ways');
+  await app.tap('paste-metar');
+  await app.type('metar', 'XBBB 020950Z 15004KT 9999 22/13 Q1013');
+  await app.tap('use-metar');
+  await visit('today-metar', 'where-are-you');
+  await app.tap('at-place');
+  await app.tap('other-ways');
+  await app.tap('airMode-dewPointC');
+  await typeFields(app, { temperatureC: '86' });
+  await visit('today-air-error', 'temperatureC-error');
+};
