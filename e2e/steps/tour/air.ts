@@ -1,4 +1,5 @@
 import { openWeatherStep, typeFields } from '../air';
+import { addProvenKart } from '../karts';
 import type { Tour } from './tour';
 
 export const air: Tour = async (app, visit) => {
@@ -31,6 +32,7 @@ export const air: Tour = async (app, visit) => {
 
 export const todaysAir: Tour = async (app, visit) => {
   await app.setClock('2026-05-02T08:00:00Z');
+  await addProvenKart(app, { name: 'Senior 21', mainJet: '130' });
   await app.tap('open-board');
   await typeFields(app, { altitudeM: '450', temperatureC: '18.5' });
   await visit('today-assumed', 'humidityPct-mark');

@@ -77,8 +77,6 @@ export function AirForm({ onPlace, today = null, showMissing, autoFocus, ...air 
       {first}
       <PlaceFields {...air} onPlace={onPlace} showMissing={showMissing} />
       {rest}
-      <PressureKindField {...air} problems={problems} />
-      <PressureDoubt {...air} problems={problems} />
       {rest.length > 0 && missing.some((field) => field === draft.mode || field === 'pressureHpa') && (
         <Button
           label={t('air.assume')}
@@ -86,6 +84,8 @@ export function AirForm({ onPlace, today = null, showMissing, autoFocus, ...air 
           testID="assume-air"
         />
       )}
+      <PressureKindField {...air} problems={problems} />
+      <PressureDoubt {...air} problems={problems} />
       {today && !draft.recorded && hasNoReading(draft) && (
         <TodaysAir weather={today} onUse={(weather) => onChange(shownDraft(weather, trackIdOf(place)))} />
       )}

@@ -190,7 +190,7 @@ export const air = {
     unknown:
       'The app does not know how high {{name}} is. Your place is set to {{place}}: confirm it, or change the place.',
     sheet: 'These altitudes are far apart, and the wrong one gives the wrong jet. Choose yours.',
-    first: 'First say how high you are.',
+    first: 'First choose your altitude.',
     nearStation: 'Near {{name}}, {{elevation}}',
     atPlace: '{{place}} is right',
   },
