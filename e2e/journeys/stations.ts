@@ -2,6 +2,8 @@ import { gzipSync } from 'node:zlib';
 import { noaaCsv } from '../../src/core/weather/testing/noaaFile';
 import { journey } from '../driver/journey';
 import { openWeatherStep, saveFromWeatherStep, typeFields } from '../steps/air';
+import { addProvenKart } from '../steps/karts';
+import { answers, arriveAtNewTrack } from '../steps/today';
 
 const REPORTS = noaaCsv([
   { id: 'XAAA', lat: 45.5, temperature: 21 },
@@ -121,4 +123,27 @@ journey('a station or a METAR from another height asks where you are', async (ap
   await app.hasValue('altitudeM', '100');
   await app.hasValue('pressureHpa', '1013');
   await app.disabled('next', false);
+});
+
+journey("on Today a station never moves a track, and one far below it takes the team's word", async (app) => {
+  await app.setClock('2026-05-02T08:00:00Z');
+  await app.setLocation({ lat: 45.4, lon: 10.3, altitudeM: 60 });
+  await addProvenKart(app, { name: 'Senior 21', mainJet: '130' });
+  await app.tap('open-board');
+  await arriveAtNewTrack(app, 'Lonato', '120');
+  await app.setPickedFile({ name: 'metars.csv', content: REPORTS });
+  await app.tap('other-ways');
+  await app.tap('import-observations');
+  await app.tap('use-station');
+  await app.sees('station', 'temperatureC-mark');
+  await app.sees(/Lonato.*120/, 'here');
+
+  await arriveAtNewTrack(app, 'Denver', '1600');
+  await app.tap('nearest-station');
+  await app.tap('altitude-from-device');
+  await app.tap('use-station');
+  await app.hasValue('altitudeM', '60');
+  await answers(app, ['Leave 130']);
+  await app.tap('pick-track');
+  await app.sees(/Denver.*1600/, 'track-picker');
 });

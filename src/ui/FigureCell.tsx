@@ -38,7 +38,7 @@ export function FigureCell({ caption, main, standIn, mark, down, up, sign, ...in
           label={mark ? `${input.label}, ${mark}` : input.label}
           placeholder={standIn}
           placeholderTextColor={useColours().quiet}
-          style={[styles.input, main && styles.mainInput]}
+          style={[styles.input, main && input.text.length < 5 && styles.mainInput]}
         />
         <View aria-hidden style={styles.words}>
           {small(`${caption} ${input.unit}`)}

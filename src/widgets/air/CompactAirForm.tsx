@@ -14,6 +14,7 @@ import { timestamp } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { FigureCell, FigureRow } from '../../ui/FigureCell';
+import { Flag } from '../../ui/Flag';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../useFormat';
@@ -93,6 +94,9 @@ export function CompactAirForm({ onElsewhere, autoFocus, ...air }: Props) {
   const { t } = useTranslation();
   const resolved = resolveAir(draft, place);
   const problems = resolved.ok ? [] : resolved.problems;
+  const asksKind = asksPressureKind(air) && draft.entries.pressureHpa.origin === 'typed';
+  // Age changes by the minute, so it is shown with the place.
+  const caveats = resolved.ok ? resolved.weather.caveats.filter((caveat) => caveat !== 'stale') : [];
   const kinds = KINDS_AS_ASKED.map((kind) => (
     <Chip
       key={kind}
@@ -113,7 +117,10 @@ export function CompactAirForm({ onElsewhere, autoFocus, ...air }: Props) {
           {t('air.blocked.pressureKindMissing')}
         </Text>
       )}
-      <AirSources {...air} onElsewhere={onElsewhere} lead={asksPressureKind(air) ? kinds : undefined} />
+      <AirSources {...air} onElsewhere={onElsewhere} lead={asksKind ? kinds : undefined} />
+      {caveats.map((caveat) => (
+        <Flag key={caveat} tone="caution" text={t(`air.caveat.${caveat}`)} testID={`air-${caveat}`} />
+      ))}
       <ReportElsewhere {...air} problems={problems} onElsewhere={onElsewhere} />
       <PressureDoubt {...air} problems={problems} />
     </Stack>

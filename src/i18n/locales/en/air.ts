@@ -162,7 +162,7 @@ export const air = {
     temperatureC: 'Temp.',
     humidityPct: 'Humidity',
     dewPointC: 'Dew pt.',
-    pressureHpa: 'Pressure',
+    pressureHpa: 'Press.',
   },
   mark: {
     assumed: 'assumed',
