@@ -25,6 +25,8 @@ import {
 type Dossiers = Map<string, Dossier>;
 type Wanted = { id: string; theirs?: Stamped };
 
+const STANDING = "data ->> 'stamp' NOT IN (SELECT id FROM revivals)";
+
 /** Looks up our side of records that have no dossier yet. */
 async function open(sql: Sql, dossiers: Dossiers, kind: FactKind, wanted: readonly Wanted[]): Promise<void> {
   const fresh = wanted.filter(({ id }) => !dossiers.has(keyOf(kind, id)));
@@ -41,7 +43,9 @@ async function open(sql: Sql, dossiers: Dossiers, kind: FactKind, wanted: readon
       deletions: [],
     });
   }
-  const deletions = await selectRecords(sql, 'deletions', `WHERE recordId ${IN_LIST}`, [JSON.stringify(ids)]);
+  const deletions = await selectRecords(sql, 'deletions', `WHERE recordId ${IN_LIST} AND ${STANDING}`, [
+    JSON.stringify(ids),
+  ]);
   await file(sql, dossiers, kind, deletions);
 }
 
@@ -99,9 +103,7 @@ export async function planMerge(sql: Sql, theirs: Records, onProgress: OnProgres
     );
   }
 
-  const stamps = new Set(
-    [...dossiers.values()].flatMap((dossier) => dossier.deletions.map(({ stamp }) => stamp)),
-  );
+  const stamps = new Set(deletions.map(({ after }) => after.fact.stamp));
   const revivals = [
     ...(await findRecords(sql, 'revivals', [...stamps])),
     ...theirs.revivals.map(({ fact }) => fact),

@@ -9,15 +9,19 @@ import { backUp, dump, factsIn, storedFacts } from '../../testing/phones';
 import { everyAnswer } from './answerRules';
 import type { Rule, Step } from './sequences';
 
-/** Every value that a step changed, as "kind id key", with what it was and what it became. */
-function differences({ before, after }: Step) {
-  const [was, is] = [factsIn(before.stored), factsIn(after.stored)];
+type Facts = ReturnType<typeof factsIn>;
+
+/** Every value that differs, with what it was and what it became. */
+function between(was: Facts, is: Facts) {
   return Object.keys({ ...was, ...is }).flatMap((record) =>
     Object.keys({ ...was[record], ...is[record] })
       .map((key) => ({ record, key, from: was[record]?.[key], to: is[record]?.[key] }))
       .filter(({ from, to }) => !isDeepStrictEqual(from, to)),
   );
 }
+
+const differences = ({ before, after }: Step) => between(factsIn(before.stored), factsIn(after.stored));
+const assertSame = (a: Facts, b: Facts) => assert.deepEqual(between(a, b), []);
 
 const undoIsExact: Rule = {
   afterEach(step) {
@@ -75,7 +79,7 @@ const phonesAgree: Rule = {
     const mergeApart = async (backup: typeof ofA) =>
       assert(await restoreBackup({ mode: 'merge', backup, joins }));
     async function agree() {
-      assert.deepEqual(...(await onBoth(storedFacts)));
+      assertSame(...(await onBoth(storedFacts)));
       assert.deepEqual(...(await onBoth(() => everyAnswer(useStore.getState()))));
     }
 
@@ -85,10 +89,10 @@ const phonesAgree: Rule = {
     await onBoth(async (place) => {
       const once = await dump();
       for (const backup of [ofA, ofB, once]) await mergeApart(backup);
-      assert.deepEqual(await storedFacts(), factsIn(once));
+      assertSame(await storedFacts(), factsIn(once));
       const [merged] = useRecentActions.getState().actions;
       if (merged !== lastActions[place]) assert(await merged?.undo());
-      assert.deepEqual(await storedFacts(), factsIn(place === 0 ? ofA : ofB));
+      assertSame(await storedFacts(), factsIn(place === 0 ? ofA : ofB));
     });
     for (let round = 0; round < 3; round++) assert.deepEqual(await exchange(), [true, true]);
     await agree();
