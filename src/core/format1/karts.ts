@@ -15,8 +15,16 @@ import {
   upgradeFuel,
   upgradeTune,
 } from './records';
-import { baselineMixture, baselineOf, leanMarkOf, mixtureOf1, stepLimit, targetMixture } from './richness';
-import type { Engine1, Kart1, Run1, Setup1, Tune1 } from './schemas';
+import {
+  baselineMixture,
+  baselineOf,
+  leanMarkOf,
+  mixtureOf1,
+  roundingUp,
+  stepLimit,
+  targetMixture,
+} from './richness';
+import type { Engine1, Kart1, Run1, Settings1, Setup1, Tune1 } from './schemas';
 
 /** What release 0.1 answered from. Without a `kartId` it is the reference's, and without `parts` the baseline's. */
 export type FormerFooting = {
@@ -62,15 +70,14 @@ export function proofOf(setup: Setup1, kart: Kart1 | null, law: Law): NewProof {
 
 type Target1 = NonNullable<Kart1['target']>;
 
-/** It is accepted only as far as the kart had been stepped towards it, where the jet was rounded up. */
+/** It is accepted only as far as the kart had been stepped towards it. */
 function estimateOf(kart: Kart1, target: Target1, base: Tune1, limit: number, law: Law): NewProof {
   const { richness, lastRun, acceptedAt: at } = target;
   const tune = upgradeTune(base);
-  const jetOf = (mixture: number) => withMixture(tune, mixture, law).mainJet;
   const madeUp = isExample(kart) || lastRun.weather.caveats.includes('sample');
   return {
     ...tune,
-    mainJet: Math.max(jetOf(targetMixture(target, law)), jetOf(limit) + 0.5),
+    mainJet: withMixture(tune, Math.max(targetMixture(target, law), limit), law).mainJet,
     weather: madeUp ? asMadeUp(tune.weather) : tune.weather,
     id: idFrom('proof', kart.id, richness, at),
     kind: 'estimate',
@@ -83,10 +90,11 @@ function estimateOf(kart: Kart1, target: Target1, base: Tune1, limit: number, la
   };
 }
 
-type Surroundings = { knownGood?: Setup1; reference?: Setup1; dryRuns: readonly Run1[]; law: Law };
+type Surroundings = { knownGood?: Setup1; reference?: Setup1; dryRuns: readonly Run1[]; settings: Settings1 };
 
 /** What a kart's record implied: its fuel, its fitting and its proofs. `dryRuns` is newest first. */
-export function factsOfKart(kart: Kart1, { dryRuns, law, ...setups }: Surroundings) {
+export function factsOfKart(kart: Kart1, { dryRuns, settings, ...setups }: Surroundings) {
+  const { law } = settings.preferences;
   const matching = <Other extends Engine1>(other?: Other) =>
     other && isSameEngine(other, kart) ? other : null;
   const knownGood = matching(setups.knownGood);
@@ -107,7 +115,14 @@ export function factsOfKart(kart: Kart1, { dryRuns, law, ...setups }: Surroundin
   };
   const proofs = [
     knownGood && proofOf(knownGood, kart, law),
-    target && estimateOf(kart, target, knownGood ? provenBy(knownGood, law) : target.lastRun, limit, law),
+    target &&
+      estimateOf(
+        kart,
+        target,
+        knownGood ? provenBy(knownGood, law) : target.lastRun,
+        limit * roundingUp(settings),
+        law,
+      ),
   ].filter((proof) => proof !== null);
   const mixture = source ? mixtureOf1(source, law) : baselineMixture(kart, law);
   const former: FormerFooting = {

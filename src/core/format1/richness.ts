@@ -1,7 +1,7 @@
 import { conditionsOf, mixtureIn } from '../mixture/richness';
 import type { Law, PresetId } from '../records/tune';
 import { upgradeTune } from './records';
-import type { Engine1, Kart1, Run1, Tune1 } from './schemas';
+import type { Engine1, Kart1, Run1, Settings1, Tune1 } from './schemas';
 
 /* How release 0.1 reckoned. Its stored targets mean nothing without these numbers, so they never change. */
 
@@ -38,6 +38,16 @@ export const targetMixture = ({ richness, lastRun, law: then }: NonNullable<Kart
 /** A target was approached in steps: the jet to fit was always above this. `dryRuns` is newest first. */
 export const stepLimit = ({ target }: Kart1, [last]: readonly Run1[], law: Law) =>
   target && last ? mixtureOf1(last.tune, law) * 0.965 : 0;
+
+/** How much richer than a limit the ideal must be for its nearest jet to lie above it: half the box's widest gap. */
+export function roundingUp({ parts }: Settings1): number {
+  const struck = new Set(
+    parts.flatMap(({ kind, available, value }) => (kind === 'mainJet' && !available ? Number(value) : [])),
+  );
+  const widestGap = [...struck].some((jet) => struck.has(jet + 1)) ? 3 : struck.size > 0 ? 2 : 1;
+  // At a 100, half a size is 1% of mixture. No jet is chosen that is over 3% lean, however wide the gap.
+  return 1 / (1 - widestGap / 100);
+}
 
 /** The jet to fit was above this too. `dryRuns` is newest first. */
 export function leanMarkOf(dryRuns: readonly Run1[], law: Law): number {

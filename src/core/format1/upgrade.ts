@@ -118,7 +118,12 @@ function addPaddock(data: Data1, dryRuns: Map<string, Run1[]>, { add, addFuel }:
   const former = [...data.karts, ...kartOfReference(data, reference)].map((kart) => {
     const { id, name, createdAt } = kart;
     const knownGood = setups.get(kart.knownGoodSetupId);
-    const facts = factsOfKart(kart, { knownGood, reference, dryRuns: dryRuns.get(id) ?? [], law });
+    const facts = factsOfKart(kart, {
+      knownGood,
+      reference,
+      dryRuns: dryRuns.get(id) ?? [],
+      settings: data.settings,
+    });
     const { fuel, fitting } = facts;
     const engine = engineOf(kart);
     addFuel(fuel);

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { MODEL, SEEDED, tune } from '../fixtures/tunes';
+import { ProvenanceSchema } from '../records/reading';
 import { readShare, writeShareCode } from './shareCode';
 
 const setup = { ...tune(), name: 'Finale 🏁 <b>', trackName: 'Genk', lapTimeS: 52.3, maxSpeedKmh: null };
@@ -11,8 +13,25 @@ test('a setup comes back from a message that has wrapped and quoted its link', (
 });
 
 test('a link does not tell to the metre where its sender stood', () => {
-  const weather = { ...setup.weather, source: 'station', stationName: 'Brescia', stationDistanceKm: 16.346 };
+  const weather = { ...setup.weather, stationName: 'Brescia', stationDistanceKm: 16.346 };
   expect(readShare(writeShareCode({ ...setup, weather }), MODEL).setup.weather.stationDistanceKm).toBe(16);
+});
+
+test.each([
+  {
+    ...setup.weather,
+    dewPointC: 9,
+    origins: { temperatureC: 'meter', humidityPct: 'typed', pressureHpa: 'assumed' },
+  },
+  {
+    ...v.parse(ProvenanceSchema, setup.weather),
+    kind: 'density',
+    airDensity: 1.1,
+    enteredAs: 'densityAltitudeM',
+  },
+])('$kind air arrives as it was entered, with the fuel’s ethanol and without its id', (weather) => {
+  const sent = { ...setup, weather, ethanolPercent: 10, fuelId: 'mine' };
+  expect(readShare(writeShareCode(sent), MODEL).setup).toEqual({ ...sent, fuelId: null });
 });
 
 test('a changed link is refused, or still gives the setup that was sent', () => {
@@ -29,7 +48,7 @@ test('a changed link is refused, or still gives the setup that was sent', () => 
 test.each([
   ['tooLong', code + ' '.repeat(100_000)],
   ['several', `${code} and ${writeShareCode({ ...setup, mainJet: 140 })}`],
-  ['newer', code.replace('CARB1', 'CARB2')],
+  ['newer', code.replace('CARB2', 'CARB3')],
   ['noCode', 'See you on Sunday'],
 ])('a text is refused as %s', (reason, text) => {
   expect(readShare(text, MODEL)).toEqual({ ok: false, reason });
