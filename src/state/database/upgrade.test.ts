@@ -62,6 +62,7 @@ test('every kart gets the ideal jet that release 0.1 gave, or a richer one, and 
     }
     const jets = store().movedByUpgrade.filter(({ part }) => part === 'mainJet');
     expect(jets.map(({ name, from, to }) => `${name} ${from} ${to}`)).toEqual([
+      'Stepping 133 135',
       'Bracketed 125 126',
       'Edited leaner 124 130',
     ]);
@@ -193,6 +194,8 @@ test('two phones that went their own ways double nothing, lose no edit, and call
   expect(onA).toEqual(onB);
   expect(Object.keys(onA).filter((key) => !before.includes(key))).toEqual([
     expect.stringMatching(/^runs b-/),
+    // The Lean verdict had raised that phone's target.
+    `proofs ${entrant('Accepted').facts.proofs[0].id}`,
   ]);
   expect(await named('setups', 'Moved')).toMatchObject({ mainJet: 135, lapTimeS: 55.5 });
   expect((await all('runs')).find(({ note }) => note)).toMatchObject({ note: 'Pulls well', verdict: 'lean' });
