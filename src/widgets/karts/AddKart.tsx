@@ -41,7 +41,7 @@ function WhichCarburetor({ shown: { type, parts }, update }: KartDraft) {
     <Banner
       tone="caution"
       text={t('garage.found.whichCarburetor', {
-        jet: parts.mainJet,
+        jet: String(parts.mainJet),
         carburetor: carburetorName(!type.evo, t),
       })}
       testID="which-carburetor"
