@@ -1,4 +1,4 @@
-import { dictionary, fold } from '../logbook/words';
+import { dictionary, fold } from '../text/words';
 import { UNITS } from '../units/units';
 import { readDecimal } from './numbers';
 import type { Table } from './table';

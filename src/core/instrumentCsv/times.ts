@@ -1,4 +1,4 @@
-import { type DateOrder, readDate } from '../logbook/dates';
+import { type DateOrder, readDate } from '../text/dates';
 
 /** One way to read a date. `at` is an ISO instant, with the instrument's clock taken as the device's. */
 export type DateChoice = { order: DateOrder; at: string };

@@ -1,5 +1,5 @@
+import { DATE_ORDERS, isTimeOfDay, readDate } from '../text/dates';
 import { assignField, type Column, recognise } from './columns';
-import { DATE_ORDERS, isTimeOfDay, readDate } from './dates';
 import type { Field } from './fields';
 import { conditionOf, wetnessOf } from './meanings';
 

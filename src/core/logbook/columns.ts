@@ -1,10 +1,10 @@
 import { PRESSURE_KINDS, type PressureKind } from '../records/reading';
+import { dictionary, fold } from '../text/words';
 import { SPELLINGS, TYPED_UNITS } from '../typing/otherUnits';
 import { unitOf } from '../units/quantities';
 import type { UnitId } from '../units/units';
 import { COLUMN_NAMES, FIELDS, type Field, isNumberField } from './fields';
 import { PRESSURE_KIND_WORDS } from './meanings';
-import { dictionary, fold } from './words';
 
 export type Column = {
   header: string;

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { airDensityOf } from '../air/density';
 import type { Reading } from '../records/reading';
+import { DATE_ORDERS, readDate, writeDate } from '../text/dates';
 import { bareNumbers } from '../typing/numbers';
 import { roundTo } from '../units/quantities';
 import { UNITS } from '../units/units';
 import { oneLine } from './cells';
 import type { Column } from './columns';
-import { DATE_ORDERS, readDate, writeDate } from './dates';
 import { dateOfEntry, type Entry, EntrySchema, tuneOfEntry } from './entry';
 import { type Field, isNumberField, type NumberField } from './fields';
 import { ENGINE_NAMES, RESTRICTOR_NAMES } from './meanings';

@@ -1,9 +1,9 @@
 import type { PressureKind } from '../records/reading';
 import type { Verdict } from '../records/run';
 import type { PresetId, Restrictor } from '../records/tune';
+import type { DateOrder } from '../text/dates';
 import type { UnitId } from '../units/units';
 import type { Mark } from './cells';
-import type { DateOrder } from './dates';
 import type { Field } from './fields';
 import type { Generation, WETNESS } from './meanings';
 

@@ -1,7 +1,7 @@
 import { PRESSURE_KINDS, type PressureKind } from '../records/reading';
 import { PLUG_COLOURS, VERDICTS } from '../records/run';
 import { PRESET_IDS, type PresetId, RESTRICTORS, type Restrictor } from '../records/tune';
-import { dictionary, fold } from './words';
+import { dictionary, fold } from '../text/words';
 
 // What the words in a logbook's cells mean, in the app's six languages (model-translated).
 

@@ -1,10 +1,10 @@
 import { localPressureOf } from '../air/pressure';
 import { MODEL } from '../fixtures/tunes';
 import { finish } from '../steps';
+import { writeDate } from '../text/dates';
 import { withAssumptionsNoted } from './assumptions';
 import { readNumber } from './cells';
 import { recognise } from './columns';
-import { writeDate } from './dates';
 import { COLUMN_NAMES } from './fields';
 import { planImport } from './plan';
 import { readSheet } from './sheet';

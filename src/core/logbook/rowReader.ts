@@ -1,5 +1,6 @@
 import { canonicalPartName } from '../parts/names';
 import { TEXT_LIMITS } from '../records/ranges';
+import { dictionary, isBlank } from '../text/words';
 import { bareNumbers } from '../typing/numbers';
 import { inRange } from '../units/quantities';
 import { MARKS, oneLine, readNumber, tidyText, valuesIn, withMark } from './cells';
@@ -16,7 +17,6 @@ import {
   questionId,
 } from './findings';
 import type { Survey } from './survey';
-import { dictionary, isBlank } from './words';
 
 export type SheetContext = Survey & {
   columns: Column[];

@@ -1,10 +1,10 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 import type { Steps } from '../steps';
+import { isBlank } from '../text/words';
 import { type Column, matchColumns, recognise } from './columns';
 import { checkAgainstValues } from './columnValues';
 import { LOGBOOK_LIMITS } from './limits';
-import { isBlank } from './words';
 
 /** `line` is the row's number as a spreadsheet shows it. */
 export type SheetRow = { line: number; cells: string[] };

@@ -1,9 +1,9 @@
 import { eachInSteps, type Steps } from '../steps';
+import { DATE_ORDERS, type DateOrder, readDate } from '../text/dates';
 import { bareNumbers } from '../typing/numbers';
 import type { UnitId } from '../units/units';
 import { valuesIn } from './cells';
 import { type Column, unitsFor } from './columns';
-import { DATE_ORDERS, type DateOrder, readDate } from './dates';
 import { isNumberField } from './fields';
 import type { Sheet, SheetRow } from './sheet';
 

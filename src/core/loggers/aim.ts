@@ -2,9 +2,9 @@ import { readDecimal, readSeconds } from '../instrumentCsv/numbers';
 import { refuse } from '../instrumentCsv/refusal';
 import type { Row } from '../instrumentCsv/table';
 import { type DateChoice, dateChoices } from '../instrumentCsv/times';
-import { isTimeOfDay } from '../logbook/dates';
-import { dictionary } from '../logbook/words';
 import { TEXT_LIMITS } from '../records/ranges';
+import { isTimeOfDay } from '../text/dates';
+import { dictionary } from '../text/words';
 import { isChannelName } from './channels';
 import { CLOCK, type LoggerFormat, TIME_WORD } from './format';
 

@@ -1,8 +1,8 @@
 import { readSeconds } from '../instrumentCsv/numbers';
 import { refuse } from '../instrumentCsv/refusal';
 import { dateChoices } from '../instrumentCsv/times';
-import { dictionary } from '../logbook/words';
 import { TEXT_LIMITS } from '../records/ranges';
+import { dictionary } from '../text/words';
 import { CLOCK, type LoggerFormat, TIME_WORD } from './format';
 
 const columnNamed = dictionary(['lap', 'lapTime', 'absoluteTime'], {

@@ -8,7 +8,7 @@ import {
   wordsOf,
 } from '../instrumentCsv/columns';
 import type { Row } from '../instrumentCsv/table';
-import { dictionary } from '../logbook/words';
+import { dictionary } from '../text/words';
 
 const QUANTITIES = ['temperatureC', 'humidityPct', 'pressureHpa', 'densityAltitudeM'] as const;
 export type MeterQuantity = (typeof QUANTITIES)[number];

@@ -3,9 +3,9 @@ import { numberReader } from '../instrumentCsv/numbers';
 import { type FileRefusal, refuse } from '../instrumentCsv/refusal';
 import { eachRow, findTable, type Row } from '../instrumentCsv/table';
 import { DAY_ORDERS, type DateChoice, dateChoices } from '../instrumentCsv/times';
-import { type DateOrder, isTimeOfDay, readDate } from '../logbook/dates';
 import { TEXT_LIMITS } from '../records/ranges';
 import { eachInSteps, finish, type Steps, stretch } from '../steps';
+import { type DateOrder, isTimeOfDay, readDate } from '../text/dates';
 import { inRange, roundTo } from '../units/quantities';
 import { hasMeterOnlyName, isMeterNames, type MeterQuantity, meterColumns } from './meterColumns';
 

@@ -1,5 +1,5 @@
-import { writeDay } from '../../core/logbook/dates';
 import { csvFiles, csvHeader, csvRows, type ExportOptions } from '../../core/logbook/export';
+import { writeDay } from '../../core/text/dates';
 import { eachEntryBatch } from '../../db/logbook';
 import type { Pace } from '../actions/job';
 import { services } from '../services';

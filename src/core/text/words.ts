@@ -1,3 +1,5 @@
+import { remembering } from './remembering';
+
 /** Text as it is matched: lower case, without accents, brackets or punctuation, words one space apart. */
 export function fold(text: string): string {
   return text
@@ -31,10 +33,10 @@ export function dictionary<Meaning extends string>(
       byKey.set(keyOf(spelling), meaning);
     }
   }
-  return (text) => byKey.get(keyOf(text));
+  return remembering((text) => byKey.get(keyOf(text)));
 }
 
 const NO_VALUE = /^(?:[-–—/?]*|#?n[./]?[ad]\.?|k\.? ?a\.?|nan|null)$/i;
 
 /** What people and spreadsheets put in a cell that has no value. */
-export const isBlank = (cell: string) => NO_VALUE.test(cell);
+export const isBlank = (cell: string) => cell.length < 7 && NO_VALUE.test(cell);
