@@ -7,6 +7,7 @@ import { Columns, Stack } from '../../ui/Layout';
 import { useWide } from '../../ui/theme';
 import { Blocker } from '../../widgets/here/Blocker';
 import { HereAndNow } from '../../widgets/here/HereAndNow';
+import { Clashes } from '../../widgets/karts/Clashes';
 import { Shortages } from '../../widgets/karts/Shortages';
 import { TabPage } from '../../widgets/TabPage';
 import { KartRows } from './KartRows';
@@ -73,6 +74,7 @@ export function TodayScreen() {
     >
       <Stack gap="s">
         {!wide && here}
+        <Clashes />
         <KartRows entries={entries} question={question} />
         <Shortages question={question} />
       </Stack>
