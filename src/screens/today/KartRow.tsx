@@ -59,20 +59,27 @@ const Cautions = memo(function Cautions({
   );
 });
 
+type Props = { gist: Gist; roomy: boolean; onAction: OnRowAction };
+
 /** One kart: its answer, which opens its card, and the keys for what happens next. */
-export const KartRow = memo(function KartRow({ gist, onAction }: { gist: Gist; onAction: OnRowAction }) {
+export const KartRow = memo(function KartRow({ gist, roomy, onAction }: Props) {
   const { id, name, answered, jet, leave, fittedJet, warningIfLeft } = gist;
   const scale = useTextScale();
-  const keysBeside = !useNarrow() && scale === 1;
+  const keysBeside = !useNarrow() && scale === 1 && !roomy;
   return (
-    <View role="group" aria-label={name} testID="board-card" style={styles.row}>
+    <View
+      role="group"
+      aria-label={name}
+      testID="board-card"
+      style={keysBeside ? styles.tightRow : styles.row}
+    >
       <Tap
         onPress={() => onAction(id, 'open')}
         testID={answered ? 'board-answer' : 'no-answer'}
         style={styles.answer}
       >
         <View style={styles.plate}>
-          <AnswerPlate jet={jet} leave={leave} size="small" />
+          <AnswerPlate jet={jet} leave={leave} size={roomy ? 'large' : 'small'} />
         </View>
         <View style={[styles.words, keysBeside && styles.aboveKeys]}>
           <View style={styles.lines}>
@@ -101,13 +108,14 @@ export const KartRow = memo(function KartRow({ gist, onAction }: { gist: Gist; o
 const PLATE_WIDTH = 86;
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
+  row: { padding: SPACE.s },
+  tightRow: { paddingLeft: SPACE.s, paddingRight: SPACE.xs, paddingBottom: SPACE.xs },
   answer: { flexDirection: 'row', gap: SPACE.s },
   plate: { minWidth: PLATE_WIDTH, justifyContent: 'center' },
-  words: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: 40 },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: COMPACT_CONTROL + 2 },
   aboveKeys: { marginBottom: COMPACT_CONTROL },
   lines: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
   keysBeside: { marginTop: -COMPACT_CONTROL, marginLeft: PLATE_WIDTH + SPACE.s },
-  keysBelow: { marginTop: SPACE.xs },
+  keysBelow: { marginTop: SPACE.s },
 });

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import type { Question } from '../../core/answer/answer';
 import { Panel } from '../../ui/Panel';
+import { useNarrow, useTextScale } from '../../ui/textScale';
+import { useWide } from '../../ui/theme';
 import { type Gist, gistOf } from './gist';
 import { KartRow } from './KartRow';
 import type { OnRowAction } from './RowKeys';
@@ -11,6 +13,9 @@ import { fit, logVerdict } from './record';
 import type { NamedEntry } from './useEntries';
 
 const KartCard = lazy(async () => ({ default: (await import('./KartCard')).KartCard }));
+
+/** How many rows with a large plate show without scrolling. */
+const LARGE_ROWS = { phone: 2, wide: 3 };
 
 export function KartRows({
   entries,
@@ -22,6 +27,8 @@ export function KartRows({
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = entries.find(({ id }) => id === openId);
+  const [wide, narrow, scale] = [useWide(), useNarrow(), useTextScale()];
+  const roomy = !narrow && scale === 1 && entries.length <= (wide ? LARGE_ROWS.wide : LARGE_ROWS.phone);
   const gists = useRef<Gist[]>([]);
   gists.current = replaceEqualDeep(gists.current, entries.map(gistOf));
 
@@ -37,7 +44,7 @@ export function KartRows({
     <>
       <Panel rows>
         {gists.current.map((gist) => (
-          <KartRow key={gist.id} gist={gist} onAction={onAction} />
+          <KartRow key={gist.id} gist={gist} roomy={roomy} onAction={onAction} />
         ))}
       </Panel>
       <Suspense>

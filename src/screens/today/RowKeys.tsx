@@ -15,27 +15,33 @@ export type OnRowAction = (id: string, action: RowAction) => void;
 type KeyProps = {
   kind: 'fitted' | Verdict;
   label: string;
-  disabled: boolean;
+  offered: boolean;
   onPress: () => void;
   testID: string;
 };
 
 /** Narrower than a button, so that four stand beside a plate. */
-const Key = memoControl(function Key({ kind, label, ...tap }: KeyProps) {
+const Key = memoControl(function Key({ kind, label, offered, ...tap }: KeyProps) {
   const styles = useStyles();
-  const tone = kind === 'fitted' ? 'ink' : kind;
-  return (
-    <Tap {...tap} style={[styles.key, tap.disabled ? styles.disabled : styles[kind]]}>
-      <Text variant="smallStrong" tone={tap.disabled ? 'quiet' : tone} centred>
-        {label}
-      </Text>
+  const words = (
+    <Text variant="smallStrong" tone={kind === 'fitted' ? 'ink' : kind} centred>
+      {label}
+    </Text>
+  );
+  return offered ? (
+    <Tap {...tap} style={[styles.key, styles[kind]]}>
+      {words}
     </Tap>
+  ) : (
+    <View aria-hidden style={[styles.key, styles.gap]}>
+      {words}
+    </View>
   );
 });
 
 type Props = Pick<Gist, 'id' | 'canFit' | 'canJudge' | 'evo'> & { onAction: OnRowAction };
 
-/** Each key keeps its place whether or not it can be pressed, so a thumb finds it where it was. */
+/** A key that is not offered leaves its gap, so that no verdict moves to where Fitted was. */
 export const RowKeys = memo(function RowKeys({ id, canFit, canJudge, evo, onAction }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,9 +50,9 @@ export const RowKeys = memo(function RowKeys({ id, canFit, canJudge, evo, onActi
       <Key
         kind="fitted"
         label={evo === null ? t('today.fitted') : t('today.fittedIn', { carburetor: carburetorName(evo, t) })}
-        disabled={!canFit}
+        offered={canFit}
         onPress={() => onAction(id, 'fitted')}
-        testID={canFit ? 'fitted' : 'nothing-to-fit'}
+        testID="fitted"
       />
       {evo === null &&
         VERDICTS.map((verdict) => (
@@ -54,7 +60,7 @@ export const RowKeys = memo(function RowKeys({ id, canFit, canJudge, evo, onActi
             key={verdict}
             kind={verdict}
             label={t(`terms.verdict.${verdict}`)}
-            disabled={!canJudge}
+            offered={canJudge}
             onPress={() => onAction(id, verdict)}
             testID={`verdict-${verdict}`}
           />
@@ -79,5 +85,5 @@ const useStyles = themedStyles((colours) => ({
   lean: { backgroundColor: colours.leanWash, borderColor: colours.leanWash },
   right: { backgroundColor: colours.rightWash, borderColor: colours.rightWash },
   rich: { backgroundColor: colours.richWash, borderColor: colours.richWash },
-  disabled: { borderColor: colours.sunken },
+  gap: { opacity: 0 },
 }));

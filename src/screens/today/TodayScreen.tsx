@@ -1,10 +1,11 @@
 import { lazy, Suspense, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isOld } from '../../core/here/today';
 import { useToday } from '../../state/here/today';
 import { Button } from '../../ui/Button';
 import { Columns, Stack } from '../../ui/Layout';
-import { useWide } from '../../ui/theme';
+import { SPACE, useWide } from '../../ui/theme';
 import { Blocker } from '../../widgets/here/Blocker';
 import { HereAndNow } from '../../widgets/here/HereAndNow';
 import { Clashes } from '../../widgets/karts/Clashes';
@@ -72,7 +73,7 @@ export function TodayScreen() {
         </>
       }
     >
-      <Stack gap="s">
+      <Stack gap="s" style={!wide && styles.tight}>
         {!wide && here}
         <Clashes />
         <KartRows entries={entries} question={question} />
@@ -81,3 +82,6 @@ export function TodayScreen() {
     </TabPage>
   );
 }
+
+// Five rows need every point of a phone's height.
+const styles = StyleSheet.create({ tight: { marginTop: -SPACE.xs } });

@@ -5,12 +5,12 @@ import { isOld } from '../../core/here/today';
 import { airPlaceOf, endNumber, enterAir } from '../../state/here/air';
 import { choosePlace, forgetWhatIsAhead } from '../../state/here/here';
 import { Button } from '../../ui/Button';
-import { Flag } from '../../ui/Flag';
 import { Stack } from '../../ui/Layout';
 import { CompactAirForm } from '../air/CompactAirForm';
 import { TrackPicker } from '../tracks/TrackPicker';
 import { useFormat } from '../useFormat';
 import { AskAltitude } from './AskAltitude';
+import { OldAir } from './OldAir';
 import { PlaceLine } from './PlaceLine';
 import { placeText } from './placeText';
 import { useFields } from './useFields';
@@ -21,6 +21,7 @@ export function HereAndNow({ autoFocus }: { autoFocus?: boolean }) {
   const format = useFormat();
   const { place, toConfirm, weather, wet, draft, altitudeM } = useFields();
   const { track } = place;
+  const airPlace = airPlaceOf({ track, altitudeM });
   const [picking, setPicking] = useState(false);
   // On arrival the temperature is all that is left to give, so the form starts again, in that field.
   const [arrivals, setArrivals] = useState(0);
@@ -60,12 +61,12 @@ export function HereAndNow({ autoFocus }: { autoFocus?: boolean }) {
           <CompactAirForm
             key={arrivals}
             draft={draft}
-            place={airPlaceOf({ track, altitudeM })}
+            place={airPlace}
             onChange={enterAir}
             onElsewhere={(elsewhereM, moved) => enterAir(moved, { track: null, altitudeM: elsewhereM })}
             autoFocus={autoFocus || arrivals > 0}
           />
-          {weather && isOld(weather) && <Flag tone="lean" text={t('today.oldAir')} testID="old-air" />}
+          {weather && isOld(weather) && <OldAir draft={draft} place={airPlace} />}
         </>
       )}
       {picking && (

@@ -54,4 +54,5 @@ export const today = {
   openChart: 'Düsentabelle',
   empty: 'Welche Düse heute?',
   emptyDetail: 'Füge dein Kart oder Motorrad hinzu. Danach genügt die Temperatur.',
+  sameAir: 'Immer noch {{figure}}',
 };

@@ -54,4 +54,5 @@ export const today = {
   openChart: 'Jet chart',
   empty: 'Which jet today?',
   emptyDetail: 'Add your kart or bike. From then on, the temperature is all it takes.',
+  sameAir: 'Still {{figure}}',
 } as const;

@@ -53,4 +53,5 @@ export const today = {
   openChart: 'Tabla de chiclés',
   empty: '¿Qué chiclé hoy?',
   emptyDetail: 'Añade tu kart o tu moto. Desde entonces, basta con la temperatura.',
+  sameAir: 'Sigue en {{figure}}',
 };

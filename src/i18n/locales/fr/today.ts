@@ -54,4 +54,5 @@ export const today = {
   openChart: 'Table des gicleurs',
   empty: 'Quel gicleur aujourd’hui ?',
   emptyDetail: 'Ajoutez votre kart ou votre moto. Ensuite, la température suffit.',
+  sameAir: 'Toujours {{figure}}',
 };

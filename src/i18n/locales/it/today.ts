@@ -53,4 +53,5 @@ export const today = {
   openChart: 'Tabella dei getti',
   empty: 'Che getto oggi?',
   emptyDetail: 'Aggiungi il tuo kart o la tua moto. Da lì in poi basta la temperatura.',
+  sameAir: 'Ancora {{figure}}',
 };

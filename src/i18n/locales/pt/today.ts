@@ -53,4 +53,5 @@ export const today = {
   openChart: 'Tabela de giclês',
   empty: 'Qual giclê hoje?',
   emptyDetail: 'Adicione seu kart ou sua moto. Daí em diante, basta a temperatura.',
+  sameAir: 'Ainda {{figure}}',
 };
