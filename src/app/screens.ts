@@ -22,6 +22,7 @@ export const SCREENS: { [Name in RouteName]: () => Promise<ComponentType<RoutePa
   receive: async () => (await import('../screens/receive/ReceiveScreen')).ReceiveScreen,
   importCsv: async () => (await import('../screens/importCsv/ImportCsvScreen')).ImportCsvScreen,
   jetChart: async () => (await import('../screens/jetChart/JetChartScreen')).JetChartScreen,
+  plan: async () => (await import('../screens/plan/PlanScreen')).PlanScreen,
   rules: async () => (await import('../screens/rules/RulesScreen')).RulesScreen,
   tracks: async () => (await import('../screens/tracks/TracksScreen')).TracksScreen,
   preferences: async () => (await import('../screens/preferences/PreferencesScreen')).PreferencesScreen,

@@ -27,7 +27,8 @@ export type RouteParams = {
   recent: Record<never, string>;
   help: Record<never, string>;
   helpTopic: { topic: string };
-  symptoms: Record<never, string>;
+  symptoms: { kartId?: string };
+  plan: Record<never, string>;
   /** Of a setup or a kart; with neither, of the reference. */
   jetChart: { setupId?: string; kartId?: string };
 };
@@ -67,6 +68,7 @@ export const PRESENTATION: Record<RouteName, 'tab' | 'page' | 'modal' | 'sheet'>
   help: 'page',
   helpTopic: 'sheet',
   symptoms: 'page',
+  plan: 'page',
   jetChart: 'page',
 };
 

@@ -10,6 +10,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
@@ -81,6 +82,7 @@ export const ICONS = {
   offline: WifiOff,
   parts: Wrench,
   paste: ClipboardPaste,
+  plan: ClipboardList,
   premix: FlaskConical,
   recommend: Gauge,
   reference: Star,

@@ -8,7 +8,7 @@ import type { Reading } from '../records/reading';
 const HALVINGS = 17;
 
 export type Edge = {
-  /** The last value at which the jet is still the one recommended. */
+  /** The last value at which the jet is still the one to go out with. */
   value: number;
   /** The jet beyond it. Null when none at hand is safe there, or when the range of readings ends first. */
   nextJet: number | null;

@@ -13,12 +13,14 @@ export type Trial = { part: 'airScrewTurns' | 'clip' | 'mainJet'; to: number };
 const SCREW_TURNS = 0.5;
 /** A lean engine is in danger and a rich one only slow, so the step toward rich is the bolder. */
 const JET_STEP = { lean: 3, rich: 2 };
+/** The usual sizes lie up to three apart. A wider gap is not jumped toward lean. */
+const WIDEST_LEAN_STEP = 3;
 
 function trialJet(tune: Tune, fault: Fault, model: Model): number | undefined {
   const jets = availableMainJets(tune, model);
-  return fault === 'lean'
-    ? jets.find((jet) => jet >= tune.mainJet + JET_STEP.lean)
-    : jets.find((jet) => jet >= tune.mainJet - JET_STEP.rich && jet < tune.mainJet);
+  if (fault === 'lean') return jets.find((jet) => jet >= tune.mainJet + JET_STEP.lean);
+  const within = (sizes: number) => jets.find((jet) => jet >= tune.mainJet - sizes && jet < tune.mainJet);
+  return within(JET_STEP.rich) ?? within(WIDEST_LEAN_STEP);
 }
 
 /** The first change to try. Null when that part has no further step, so another part has to be swapped. */

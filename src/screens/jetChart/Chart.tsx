@@ -1,93 +1,70 @@
-import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { answer } from '../../core/answer/answer';
-import { CHART_AXES, type ChartAxis, jetChart, type MeasuredRequest } from '../../core/chart/jetChart';
-import { packList } from '../../core/chart/packList';
-import { clampToRange, inRange } from '../../core/units/quantities';
-import { postNotice } from '../../state/actions/notices';
-import { useModel } from '../../state/answers/model';
-import { services } from '../../state/services';
+import { CHART_AXES } from '../../core/chart/jetChart';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Later } from '../../ui/Later';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { useWide } from '../../ui/theme';
+import { airSummary } from '../../widgets/air/airText';
 import { ChangeOver } from '../../widgets/ChangeOver';
+import { Blocker } from '../../widgets/here/Blocker';
+import { HereAndNow } from '../../widgets/here/HereAndNow';
+import { placeText } from '../../widgets/here/placeText';
+import { inOneLine } from '../../widgets/karts/names';
 import { Page } from '../../widgets/Page';
+import { PackLists } from '../../widgets/plan/PackLists';
+import { packBlocks } from '../../widgets/plan/packText';
+import { SharePitCard } from '../../widgets/plan/SharePitCard';
+import { SpanFields } from '../../widgets/plan/SpanFields';
+import type { PrintedPage } from '../../widgets/print/page';
 import { engineName } from '../../widgets/tune/names';
-import { useBusy } from '../../widgets/useBusy';
 import { useFormat } from '../../widgets/useFormat';
 import { ChartTable } from './ChartTable';
-import { Packing, type TypedRange } from './Packing';
-import { pitCardHtml } from './pitCard';
-import { basisText, chartText, markedText, packText, warningTexts } from './wording';
+import { printedChart } from './pitCard';
+import { useChart } from './useChart';
+import type { Subject } from './useChartSubject';
+import { usePacking } from './usePacking';
 
-/** From a cold morning to a hot afternoon, on either side of the reading. */
-const DAY_SWING_C = 10;
-
-/** File systems count bytes, and a name in another script takes several a letter. */
-const FILE_NAME_LENGTH = 50;
-
-const rangeAround = (temperatureC: number): TypedRange => ({
-  coldest: clampToRange('temperatureC', Math.round(temperatureC) - DAY_SWING_C),
-  hottest: clampToRange('temperatureC', Math.round(temperatureC) + DAY_SWING_C),
-});
-
-const isTemperature = (value: number | null): value is number =>
-  value !== null && inRange('temperatureC', value);
-
-type Props = { name: string; request: MeasuredRequest };
-
-export function Chart({ name, request }: Props) {
-  const { t, i18n } = useTranslation();
+export function Chart({ subject }: { subject: Subject }) {
+  const { t } = useTranslation();
   const format = useFormat();
-  const model = useModel();
   const wide = useWide();
-  const [axis, setAxis] = useState<ChartAxis>('pressureHpa');
-  const [typedRange, setRange] = useState<TypedRange | null>(null);
-  const [busy, run] = useBusy();
+  const { place, today, parts, table, warnings, notes, axis, setAxis } = useChart(subject);
+  const packing = usePacking(subject.facts, today);
+  const title = subject.name || engineName(parts, t);
 
-  const { table, warnings, parts } = useMemo(() => {
-    const chart = jetChart(request, axis, format.units, model);
-    const today = answer(request.facts, request, model);
+  function card(): PrintedPage {
+    const at = today?.weather.observedAt;
+    const air = today && inOneLine(airSummary(today.weather, t, format), at && format.dateTime(at));
+    const key = [t('chart.cellKey'), air && t('chart.marked', { air }), table.boxed];
     return {
-      table: chartText(chart, request.weather, format, t),
-      warnings: warningTexts(chart, request.weather, today, t),
-      parts: today.advice?.tune ?? today.basis.tune,
+      title,
+      blocks: [
+        {
+          text: inOneLine(
+            engineName(parts, t),
+            parts.needle,
+            parts.atomizer,
+            place && placeText(place, format),
+          ),
+        },
+        ...warnings.map((text) => ({ text, kind: 'warns' as const })),
+        printedChart(table),
+        { text: key.filter(Boolean).join(' ') },
+        ...(packing?.packed ? packBlocks(packing.packed.lists, packing.packed.span, t) : []),
+        { text: notes.join(' ') },
+      ],
     };
-  }, [request, axis, format, model, t]);
-
-  const range = typedRange ?? rangeAround(request.weather.temperatureC);
-  const { coldest, hottest } = range;
-  const packing =
-    isTemperature(coldest) && isTemperature(hottest)
-      ? packText(packList(request, [coldest, hottest], model), [coldest, hottest], format, t)
-      : null;
-  const title = name || engineName(parts, t);
-  const subtitle = [engineName(parts, t), parts.needle, parts.atomizer].join(' · ');
-  const marked = markedText(request.weather, format, t);
-  const basis = basisText(request, answer(request.facts, request, model), model.law, format, t);
-
-  async function share() {
-    const notes = [marked, packing?.pack, packing?.missing, ...basis].filter(
-      (note) => typeof note === 'string',
-    );
-    const text = pitCardHtml({ language: i18n.language, title, subtitle, chart: table, warnings, notes });
-    try {
-      await services().files.share({
-        name: `${t('chart.fileName', { name: title.slice(0, FILE_NAME_LENGTH) })}.html`,
-        mimeType: 'text/html',
-        text,
-      });
-    } catch {
-      postNotice({ text: t('chart.shareFailed') }, { tone: 'error' });
-    }
   }
 
-  const pack = <Packing range={range} onChange={setRange} text={packing} />;
+  const pack = packing && (
+    <Panel label={t('plan.packing')}>
+      <SpanFields {...packing.fields} />
+      {packing.packed && <PackLists {...packing.packed} />}
+    </Panel>
+  );
   return (
     <Page
       title={t('chart.title')}
@@ -95,43 +72,33 @@ export function Chart({ name, request }: Props) {
       testID="jet-chart-screen"
       aside={
         <>
-          <Panel>
-            <Stack gap="xs">
-              <Text variant="heading">{title}</Text>
-              <Text variant="small" tone="quiet" testID="chart-air">
-                {marked}
-              </Text>
-              <ChangeOver facts={request.facts} question={request} />
-            </Stack>
-          </Panel>
+          <HereAndNow />
+          <Blocker />
+          <Stack gap="none">
+            <Text variant="heading">{title}</Text>
+            {today && <ChangeOver facts={subject.facts} question={today} />}
+          </Stack>
           {warnings.length > 0 && <Banner tone="caution" text={warnings.join('\n')} testID="chart-warning" />}
           {wide && pack}
         </>
       }
-      footer={
-        <Button
-          kind="primary"
-          icon="share"
-          label={t('chart.share')}
-          onPress={() => run(share)}
-          disabled={busy}
-          testID="share-pit-card"
-        />
-      }
+      footer={<SharePitCard card={card} />}
     >
-      <Choice
-        label={t('chart.against')}
-        testID="axis"
-        options={CHART_AXES.map((value) => ({ value, label: t(`terms.field.${value}`) }))}
-        value={axis}
-        onChange={setAxis}
-        perLine={2}
-        compact
-        hideLabel
-      />
+      {axis && (
+        <Choice
+          label={t('chart.against')}
+          testID="axis"
+          options={CHART_AXES.map((value) => ({ value, label: t(`terms.field.${value}`) }))}
+          value={axis}
+          onChange={setAxis}
+          perLine={2}
+          compact
+          hideLabel
+        />
+      )}
       <ChartTable chart={table} />
       <Text variant="small" tone="quiet">
-        {basis.join(' ')}
+        {notes.join(' ')}
       </Text>
       {!wide && <Later>{pack}</Later>}
     </Page>

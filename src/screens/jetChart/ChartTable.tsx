@@ -18,7 +18,7 @@ function Heading({ text, role }: { text: string; role: 'columnheader' | 'rowhead
   );
 }
 
-function Cell({ jet, note, spoken, today, warns }: CellText) {
+function Cell({ jet, note, spoken, today, leave, warns }: CellText) {
   const styles = useStyles();
   const signal = today ? 'onAccent' : warns ? 'lean' : undefined;
   return (
@@ -27,7 +27,7 @@ function Cell({ jet, note, spoken, today, warns }: CellText) {
       accessible
       aria-label={spoken}
       testID={today ? 'chart-today' : 'chart-cell'}
-      style={[styles.cell, styles.jet, warns && styles.warns, today && styles.today]}
+      style={[styles.cell, styles.jet, leave && styles.leave, warns && styles.warns, today && styles.today]}
     >
       <Text variant="figure" tone={signal} maxScale={MAX_SCALE}>
         {jet}
@@ -44,11 +44,11 @@ export const ChartTable = memo(function ChartTable({ chart }: { chart: ChartText
   return (
     <Stack gap="s">
       <Text variant="smallStrong" tone="quiet" centred role="heading" aria-level={2}>
-        {chart.columnsTitle}
+        {chart.title}
       </Text>
-      <View role="table" aria-label={chart.columnsTitle} testID="jet-chart" style={styles.table}>
+      <View role="table" aria-label={chart.title} testID="jet-chart" style={styles.table}>
         <View role="row" style={styles.headings}>
-          {[chart.rowsUnit, ...chart.columns].map((text) => (
+          {chart.headings.map((text) => (
             <Heading key={text} text={text} role="columnheader" />
           ))}
         </View>
@@ -56,11 +56,16 @@ export const ChartTable = memo(function ChartTable({ chart }: { chart: ChartText
           <View key={label} role="row" style={styles.row}>
             <Heading text={label} role="rowheader" />
             {cells.map((cell, column) => (
-              <Cell key={chart.columns[column]} {...cell} />
+              <Cell key={chart.headings[column + 1]} {...cell} />
             ))}
           </View>
         ))}
       </View>
+      {chart.boxed && (
+        <Text variant="smallStrong" tone="right" testID="chart-boxed">
+          {chart.boxed}
+        </Text>
+      )}
     </Stack>
   );
 });
@@ -83,6 +88,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: 'transparent',
   },
   jet: { justifyContent: 'flex-start' },
+  leave: { backgroundColor: colours.rightWash, borderColor: colours.right, borderRadius: RADIUS },
   warns: { backgroundColor: colours.leanWash },
   today: { backgroundColor: colours.accent, borderColor: colours.onAccent, borderRadius: RADIUS },
   note: { fontSize: 13, lineHeight: 15, marginTop: -2 },

@@ -14,8 +14,12 @@ export function useChartSubject({ setupId, kartId }: RouteParams['jetChart']): S
   const setup = useSetup(setupId).data;
 
   return useMemo(() => {
-    if (setupId) return setup && { name: setup.name, facts: factsFor(paddock, setup), from: setup };
-    const facts = paddock.entrants.find(({ kart }) => !kartId || kart?.id === kartId);
+    // A setup's chart gives what Adapt gives: the best jet, whatever a kart has in it.
+    if (setupId)
+      return setup && { name: setup.name, facts: { ...factsFor(paddock, setup), fittings: [] }, from: setup };
+    const facts = kartId
+      ? paddock.karts.find(({ kart }) => kart?.id === kartId)
+      : paddock.reference && factsFor(paddock, paddock.reference);
     return facts ? { name: nameOf(facts), facts, from: null } : null;
   }, [setupId, kartId, setup, paddock]);
 }

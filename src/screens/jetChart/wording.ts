@@ -1,130 +1,134 @@
 import type { TFunction } from 'i18next';
-import type { Answer } from '../../core/answer/answer';
-import type { ChartCell, JetChart, MeasuredReading, MeasuredRequest } from '../../core/chart/jetChart';
-import type { PackList } from '../../core/chart/packList';
-import type { Law } from '../../core/records/tune';
+import type { Answer, Question } from '../../core/answer/answer';
+import type { ChartCell, JetChart, Ruler } from '../../core/chart/jetChart';
+import type { EngineFacts } from '../../core/facts/paddock';
+import type { Model } from '../../core/model';
+import type { Reading } from '../../core/records/reading';
 import type { Format } from '../../i18n/format';
 import { basisName } from '../../widgets/advice/basisName';
 import { airMarks } from '../../widgets/air/airText';
+import { cautionsOf } from '../../widgets/plan/cautions';
+import { fuelText, partText } from '../../widgets/tune/names';
 
-export type CellText = { jet: string; note: string; spoken: string; today: boolean; warns: boolean };
+export type CellText = {
+  jet: string;
+  note: string;
+  /** Only the pit card has room for it. */
+  airScrew: string;
+  spoken: string;
+  today: boolean;
+  leave: boolean;
+  warns: boolean;
+};
 
 /** A chart in the user's words and units. The screen and the pit card both draw this. */
 export type ChartText = {
-  columnsTitle: string;
-  rowsUnit: string;
-  columns: string[];
+  title: string;
+  headings: string[];
   rows: { label: string; cells: CellText[] }[];
+  /** Says what the boxed cells are. Null where there are none. */
+  boxed: string | null;
 };
 
-function noteOf({ jetToGet, lean, clip }: ChartCell, t: TFunction): string {
-  return [
-    clip !== null && t('chart.clip', { clip }),
+const noteOf = ({ jetToGet, lean, parts }: ChartCell, t: TFunction) =>
+  [
+    parts && t('chart.clip', { clip: parts.clip }),
     lean && t('chart.lean'),
     jetToGet !== null && t('chart.get', { jet: jetToGet }),
   ]
     .filter(Boolean)
     .join('\n');
+
+function titleOf({ scale }: Ruler, weather: Reading | undefined, format: Format, t: TFunction): string {
+  const name =
+    scale === 'pressureHpa' && weather?.kind === 'measured'
+      ? t(`chart.pressure.${weather.pressureKind}`)
+      : t(`terms.field.${scale}`);
+  return `${name}, ${format.symbol(scale)}`;
 }
 
-export function chartText(chart: JetChart, today: MeasuredReading, format: Format, t: TFunction): ChartText {
-  const { axis } = chart;
-  const cellText = (cell: ChartCell): CellText => {
-    const shown = { jet: String(cell.jet ?? '—'), note: noteOf(cell, t) };
-    const spoken = t('chart.cell', {
-      temperature: format.quantity('temperatureC', cell.weather.temperatureC),
-      column: format.quantity(axis, cell.weather[axis]),
-      ...shown,
-    });
+/** `marked`: the air that the chart was drawn around is today's. */
+export function chartText(
+  { rows, columns, cells }: JetChart,
+  marked: boolean,
+  format: Format,
+  t: TFunction,
+): ChartText {
+  const labelsOf = (ruler: Ruler | null, show: Format['bare']) =>
+    ruler?.values.map((value) => show(ruler.scale, value)) ?? [];
+  const [spokenRows, spokenColumns] = [labelsOf(rows, format.quantity), labelsOf(columns, format.quantity)];
+
+  function cellText(cell: ChartCell, row: number, column: number): CellText {
+    const { parts, leave } = cell;
+    const today = marked && cell.own;
+    const jet = String(parts?.mainJet ?? '—');
+    const note = noteOf(cell, t);
+    const spoken = [
+      today && t('tabs.today'),
+      spokenRows[row],
+      spokenColumns[column],
+      leave && t('today.leave'),
+      jet,
+      note,
+    ];
     return {
-      ...shown,
-      spoken: cell.today ? t('chart.markedCell', { cell: spoken }) : spoken,
-      today: cell.today,
-      warns: cell.lean || cell.jet === null,
+      jet,
+      note,
+      airScrew: parts ? partText('airScrewTurns', parts.airScrewTurns, format, t) : '',
+      spoken: spoken.filter(Boolean).join(', '),
+      today,
+      leave,
+      warns: cell.lean || !parts,
     };
-  };
+  }
+
+  const staying = cells.flat().find(({ leave }) => leave)?.parts;
   return {
-    columnsTitle: t(`chart.columns.${axis === 'altitudeM' ? axis : today.pressureKind}`, {
-      unit: format.symbol(axis),
-    }),
-    rowsUnit: format.symbol('temperatureC'),
-    columns: chart.columns.map((value) => format.bare(axis, value)),
-    rows: chart.rows.map(({ temperatureC, cells }) => ({
-      label: format.bare('temperatureC', temperatureC),
-      cells: cells.map(cellText),
+    title: titleOf(columns ?? rows, cells[0]?.[0]?.weather, format, t),
+    headings: [
+      format.symbol(rows.scale),
+      ...(columns ? labelsOf(columns, format.bare) : [t('terms.field.mainJet')]),
+    ],
+    rows: labelsOf(rows, format.bare).map((label, row) => ({
+      label,
+      cells: cells[row]?.map((cell, column) => cellText(cell, row, column)) ?? [],
     })),
+    boxed: staying ? t('chart.boxed', { jet: staying.mainJet }) : null,
   };
-}
-
-export function markedText(weather: MeasuredReading, format: Format, t: TFunction): string {
-  const values = {
-    temperature: format.quantity('temperatureC', weather.temperatureC),
-    pressure: format.quantity('pressureHpa', weather.pressureHpa),
-    altitude: format.quantity('altitudeM', weather.altitudeM),
-  };
-  const { observedAt } = weather;
-  return observedAt
-    ? t('chart.markedAt', { ...values, time: format.dateTime(observedAt) })
-    : t('chart.marked', values);
-}
-
-/** Every cell holds for its own air, so only the marked one is in doubt. */
-function doubtText(today: MeasuredReading, t: TFunction): string | false {
-  return today.caveats.length > 0 && t('chart.doubtfulAir', { marks: airMarks(today, t).join(', ') });
 }
 
 /** What the figures rest on. */
-export function basisText(
-  request: MeasuredRequest,
-  { basis, toRun }: Answer,
-  law: Law,
+export function noteTexts(
+  facts: EngineFacts,
+  { weather, wet, from }: Question,
+  { basis }: Answer,
+  { law, wetJets }: Model,
   format: Format,
   t: TFunction,
 ): string[] {
   return [
     t('chart.between'),
+    weather.kind === 'measured' &&
+      t('chart.humidity', { humidity: format.quantity('humidityPct', weather.humidityPct) }),
+    wet && wetJets > 0 && t('plan.forWet'),
     t('chart.assumes', {
-      humidity: format.quantity('humidityPct', request.weather.humidityPct),
-      fuel: format.quantity('fuelDensity', (toRun ?? basis).tune.fuelDensity),
-      oil: format.quantity('oilPercent', (toRun ?? basis).tune.oilPercent),
+      fuel: fuelText(facts.fuel ?? from ?? basis.tune, format, t),
       law: t(`terms.law.${law}`),
     }),
     t('advice.from', { basis: basisName(basis, t) }),
-  ];
+  ].flatMap((text) => text || []);
 }
 
-export type PackText = { pack: string; missing: string | null };
-
-export function packText(
-  list: PackList,
-  range: readonly [number, number],
-  format: Format,
+/** What must be known before any cell is followed. Every cell holds for its own air, so only the marked one can be in doubt. */
+export function warningTexts(
+  { cells }: JetChart,
+  today: Reading | null,
+  middle: Answer,
   t: TFunction,
-): PackText {
-  const ends = {
-    from: format.bare('temperatureC', Math.min(...range)),
-    to: format.quantity('temperatureC', Math.max(...range)),
-  };
-  return {
-    pack:
-      list.pack.length > 0
-        ? t('chart.pack', { ...ends, jets: list.pack.join(', ') })
-        : t('chart.nothingToPack', ends),
-    missing: list.missing.length > 0 ? t('chart.toGet', { jets: list.missing.join(', ') }) : null,
-  };
-}
-
-/** What must be known before any cell is followed. */
-export function warningTexts(chart: JetChart, air: MeasuredReading, today: Answer, t: TFunction): string[] {
-  const swaps = today.advice?.replacements ?? [];
+): string[] {
   return [
-    today.restsOnSample && t('advice.restsOnSample'),
-    doubtText(air, t),
-    today.presetStatus && t('advice.startingPoint'),
-    chart.rows.some(({ cells }) => cells.some((cell) => cell.lean)) && t('chart.leanCells'),
-    swaps.length > 0 &&
-      t('chart.swapped', {
-        parts: swaps.map(({ part, to }) => `${t(`terms.field.${part}`)} ${to}`).join(', '),
-      }),
-  ].filter((text) => typeof text === 'string');
+    ...cautionsOf(middle, t),
+    today && today.caveats.length > 0 && t('chart.doubtfulAir', { marks: airMarks(today, t).join(', ') }),
+    cells.flat().some(({ lean }) => lean) && t('chart.leanCells'),
+  ].flatMap((text) => text || []);
 }

@@ -1,23 +1,5 @@
 import type { Topic } from '../topic';
 
-export const jetChart: Topic = {
-  title: 'Düsentabelle',
-  sections: [
-    {
-      heading: 'So liest du sie',
-      text: 'Suche links die Temperatur und oben den Druck oder die Höhe. Das Feld nennt die Hauptdüse, aus denen, die du hast, und den Clip. Es gelten die angegebene Luftfeuchte und der angegebene Kraftstoff.',
-    },
-    {
-      heading: 'Druck oder Höhe',
-      text: 'Nimm den Druck an einer Strecke und die Höhe, um eine Reise zu planen. Die Drücke sind von derselben Art wie deine Messung: vor Ort oder auf Meereshöhe.',
-    },
-    {
-      heading: 'Die Boxenkarte',
-      text: 'Teile sie, um eine Seite für den Deckel der Werkzeugkiste zu drucken. Nimm zwischen zwei Feldern die größere Düse.',
-    },
-  ],
-};
-
 export const parts: Topic = {
   title: 'Teile und Regeln',
   sections: [

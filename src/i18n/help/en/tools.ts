@@ -1,23 +1,5 @@
 import type { Topic } from '../topic';
 
-export const jetChart: Topic = {
-  title: 'Jet chart',
-  sections: [
-    {
-      heading: 'Reading it',
-      text: 'Find the temperature on the left and the pressure or altitude along the top. The cell gives the main jet, from those that you have, and the clip. It assumes the humidity and fuel shown.',
-    },
-    {
-      heading: 'Pressure or altitude',
-      text: 'Use pressure at one track, and altitude to plan a trip. Pressures are of the same kind as your reading: local or sea level.',
-    },
-    {
-      heading: 'The pit card',
-      text: 'Share it to print one page for the toolbox lid. Between two cells, take the larger jet.',
-    },
-  ],
-};
-
 export const parts: Topic = {
   title: 'Parts and rules',
   sections: [

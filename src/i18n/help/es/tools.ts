@@ -1,23 +1,5 @@
 import type { Topic } from '../topic';
 
-export const jetChart: Topic = {
-  title: 'Tabla de chiclés',
-  sections: [
-    {
-      heading: 'Cómo leerla',
-      text: 'Busca la temperatura a la izquierda y la presión o la altitud arriba. La casilla da el chiclé de alta, de entre los que tienes, y el clip. Supone la humedad y el combustible indicados.',
-    },
-    {
-      heading: 'Presión o altitud',
-      text: 'Usa la presión en un mismo circuito y la altitud para planear un viaje. Las presiones son del mismo tipo que tu lectura: local o a nivel del mar.',
-    },
-    {
-      heading: 'La ficha de box',
-      text: 'Compártela para imprimir una página para la tapa de la caja de herramientas. Entre dos casillas, elige el chiclé mayor.',
-    },
-  ],
-};
-
 export const parts: Topic = {
   title: 'Piezas y reglamento',
   sections: [

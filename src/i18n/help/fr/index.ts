@@ -3,6 +3,7 @@ export * from './basics';
 export * from './data';
 export * from './garage';
 export * from './logbook';
+export * from './plan';
 export * from './setups';
 export * from './today';
 export * from './tools';

@@ -1,23 +1,5 @@
 import type { Topic } from '../topic';
 
-export const jetChart: Topic = {
-  title: 'Table des gicleurs',
-  sections: [
-    {
-      heading: 'La lire',
-      text: 'Cherchez la température à gauche et la pression ou l’altitude en haut. La case donne le gicleur principal, parmi les vôtres, et le cran. Elle suppose l’humidité et le carburant indiqués.',
-    },
-    {
-      heading: 'Pression ou altitude',
-      text: 'Prenez la pression sur un circuit, et l’altitude pour préparer un déplacement. Les pressions sont du même type que votre relevé : locales ou au niveau de la mer.',
-    },
-    {
-      heading: 'La fiche de stand',
-      text: 'Partagez-la pour imprimer une page à coller dans la caisse à outils. Entre deux cases, prenez le plus gros gicleur.',
-    },
-  ],
-};
-
 export const parts: Topic = {
   title: 'Pièces et règles',
   sections: [

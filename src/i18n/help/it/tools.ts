@@ -1,23 +1,5 @@
 import type { Topic } from '../topic';
 
-export const jetChart: Topic = {
-  title: 'Tabella getti',
-  sections: [
-    {
-      heading: 'Come leggerla',
-      text: 'Cerca la temperatura a sinistra e la pressione o l’altitudine in alto. La casella dà il getto del massimo, tra quelli che hai, e la tacca. Presume l’umidità e la benzina indicate.',
-    },
-    {
-      heading: 'Pressione o altitudine',
-      text: 'Usa la pressione su una pista e l’altitudine per preparare una trasferta. Le pressioni sono dello stesso tipo della tua lettura: locali o al livello del mare.',
-    },
-    {
-      heading: 'La scheda box',
-      text: 'Condividila per stampare una pagina da tenere nel coperchio della cassetta. Tra due caselle, prendi il getto più grande.',
-    },
-  ],
-};
-
 export const parts: Topic = {
   title: 'Pezzi e regole',
   sections: [

@@ -1,23 +1,5 @@
 import type { Topic } from '../topic';
 
-export const jetChart: Topic = {
-  title: 'Tabela de giclês',
-  sections: [
-    {
-      heading: 'Como ler',
-      text: 'Procure a temperatura à esquerda e a pressão ou a altitude em cima. A célula dá o giclê de alta, entre os que tem, e a trava. Assume a umidade e o combustível indicados.',
-    },
-    {
-      heading: 'Pressão ou altitude',
-      text: 'Use a pressão numa pista, e a altitude para preparar uma viagem. As pressões são do mesmo tipo da sua leitura: locais ou ao nível do mar.',
-    },
-    {
-      heading: 'A ficha de box',
-      text: 'Envie-a para imprimir uma página para a tampa da caixa de ferramentas. Entre duas células, use o giclê maior.',
-    },
-  ],
-};
-
 export const parts: Topic = {
   title: 'Peças e regras',
   sections: [

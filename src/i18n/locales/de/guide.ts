@@ -64,5 +64,12 @@ export const guide = {
     'Ein magerer Evo patscht nicht immer. Er verliert vielleicht nur Drehzahl oder wird heiß, also prüfe vor dem Abmagern die Kerze.',
   everyJet:
     'Stottert er mit jeder Düse gleich, liegt es nicht an der Bedüsung. Prüfe Zündung, Auslassschieber und Kraftstoffzufuhr.',
-  preview: 'Auf der Kurve',
+  which: 'Um welches geht es?',
+  tryOn: 'Erster Versuch an {{name}}',
+  unknownParts: 'Ein Schritt geht von dem aus, was im Vergaser ist, und das ist nicht bekannt.',
+  noStep:
+    'Dieses Teil hat in der Richtung keinen Schritt mehr, oder im Düsenkasten liegt keine Düse nah genug.',
+  judgedIn: 'Geprüft in der heutigen Luft: {{air}}.',
+  judgedWithoutAir: 'Nicht in der heutigen Luft geprüft. Gib zuerst unter Heute die Temperatur ein.',
+  noted: '{{name}}: {{change}} notiert',
 };

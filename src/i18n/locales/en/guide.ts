@@ -64,5 +64,11 @@ export const guide = {
     'A lean Evo may not pop. It may only lose top revs or run hot, so read the plug before going leaner.',
   everyJet:
     'A stumble that is the same on every jet is not jetting. Check the ignition, the power valve and the fuel supply.',
-  preview: 'On the curve',
+  which: 'Which one is it?',
+  tryOn: 'Try first on {{name}}',
+  unknownParts: 'A step starts from what is in the carburetor, and that is not known.',
+  noStep: 'This part has no further step that way, or your box has no jet near enough.',
+  judgedIn: 'Checked in today’s air: {{air}}.',
+  judgedWithoutAir: 'Not checked in today’s air. Enter the temperature on Today first.',
+  noted: '{{name}}: {{change}} noted',
 } as const;

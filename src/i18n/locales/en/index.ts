@@ -19,6 +19,7 @@ export { merge } from './merge';
 export { mixture } from './mixture';
 export { notSure } from './notSure';
 export { parts } from './parts';
+export { plan } from './plan';
 export { preferences } from './preferences';
 export { setup } from './setup';
 export { share } from './share';

@@ -61,5 +61,11 @@ export const guide = {
     'Un Evo pobre puede no petardear. Quizá solo pierda vueltas o se caliente, así que mira la bujía antes de empobrecer.',
   everyJet:
     'Un fallo que es igual con todos los chiclés no es de carburación. Revisa el encendido, la válvula de escape y la alimentación.',
-  preview: 'En la curva',
+  which: '¿Cuál es?',
+  tryOn: 'Prueba primero en {{name}}',
+  unknownParts: 'El paso parte de lo que lleva el carburador, y eso no se sabe.',
+  noStep: 'Esta pieza no da más en ese sentido, o tu caja no tiene un chiclé lo bastante cercano.',
+  judgedIn: 'Comprobado con el aire de hoy: {{air}}.',
+  judgedWithoutAir: 'Sin comprobar con el aire de hoy. Escribe antes la temperatura en Hoy.',
+  noted: '{{name}}: {{change}} anotado',
 };

@@ -64,5 +64,11 @@ export const guide = {
     'Un Evo pauvre ne pétarade pas toujours. Il peut seulement perdre du régime ou chauffer\u00a0: lisez la bougie avant d’appauvrir.',
   everyJet:
     'Des ratés identiques avec tous les gicleurs ne viennent pas de la carburation. Vérifiez l’allumage, la valve d’échappement et l’arrivée d’essence.',
-  preview: 'Sur la courbe',
+  which: 'Lequel est concerné ?',
+  tryOn: 'À essayer d’abord sur {{name}}',
+  unknownParts: 'Un essai part de ce qui est monté dans le carburateur, et on l’ignore.',
+  noStep: 'Cette pièce ne va pas plus loin dans ce sens, ou votre boîte n’a pas de gicleur assez proche.',
+  judgedIn: 'Vérifié dans l’air du jour : {{air}}.',
+  judgedWithoutAir: 'Non vérifié dans l’air du jour. Saisissez d’abord la température dans Aujourd’hui.',
+  noted: '{{name}} : {{change}} noté',
 };

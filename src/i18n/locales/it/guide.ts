@@ -70,5 +70,12 @@ export const guide = {
     'Un Evo magro può non scoppiettare. Può solo perdere allungo o scaldare, quindi guarda la candela prima di smagrire.',
   everyJet:
     'Se perde colpi allo stesso modo con ogni getto, non è la carburazione. Controlla accensione, valvola di scarico e alimentazione.',
-  preview: 'Sulla curva',
+  which: 'Qual è?',
+  tryOn: 'Prima prova su {{name}}',
+  unknownParts: 'Il passo parte da ciò che monta il carburatore, che non è noto.',
+  noStep:
+    'Questo pezzo non ha un altro passo in quel verso, o nella scatola non c’è un getto abbastanza vicino.',
+  judgedIn: 'Verificato nell’aria di oggi: {{air}}.',
+  judgedWithoutAir: 'Non verificato nell’aria di oggi. Prima inserisci la temperatura in Oggi.',
+  noted: '{{name}}: {{change}} annotato',
 };

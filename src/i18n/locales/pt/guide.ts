@@ -64,5 +64,11 @@ export const guide = {
     'Um Evo pobre pode não estourar. Pode só perder rotação ou esquentar, então olhe a vela antes de empobrecer.',
   everyJet:
     'Uma falha que é igual com todos os giclês não é carburação. Verifique a ignição, a válvula de escape e a alimentação.',
-  preview: 'Na curva',
+  which: 'Qual deles é?',
+  tryOn: 'Tente primeiro em {{name}}',
+  unknownParts: 'O passo parte do que está no carburador, e isso não se sabe.',
+  noStep: 'Esta peça não vai mais longe nesse sentido, ou a sua caixa não tem um giclê próximo o bastante.',
+  judgedIn: 'Verificado no ar de hoje: {{air}}.',
+  judgedWithoutAir: 'Não verificado no ar de hoje. Informe antes a temperatura em Hoje.',
+  noted: '{{name}}: {{change}} anotado',
 };

@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EngineFacts } from '../../core/facts/paddock';
+import type { Forecast } from '../../core/plan/forecast';
+import { timestamp } from '../../state/services';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { useWide } from '../../ui/theme';
+import { Page } from '../../widgets/Page';
+import { PackLists } from '../../widgets/plan/PackLists';
+import { SharePitCard } from '../../widgets/plan/SharePitCard';
+import { useFormat } from '../../widgets/useFormat';
+import { ForecastForm } from './ForecastForm';
+import { KartPlanRow } from './KartPlanRow';
+import { teamPitCard } from './pitCard';
+import { usePlan } from './usePlan';
+import { planWords } from './wording';
+
+export function Planner({ entrants, kept }: { entrants: readonly EngineFacts[]; kept: Forecast | null }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const wide = useWide();
+  const { forecast, offers, update, planned, needs } = usePlan(entrants, kept);
+  const words = useMemo(() => planned && planWords(planned, format, t), [planned, format, t]);
+
+  const pack = planned && words && (
+    <Panel label={t('plan.packing')}>
+      <PackLists lists={planned.packLists} span={words.span} />
+    </Panel>
+  );
+  // Below a whole team it would be out of sight.
+  const packFirst = wide || (planned !== null && planned.karts.length > 1);
+  return (
+    <Page
+      title={t('plan.title')}
+      help="plan"
+      testID="plan-screen"
+      aside={
+        <>
+          <ForecastForm forecast={forecast} offers={offers} onChange={update} />
+          {packFirst && pack}
+        </>
+      }
+      footer={
+        <>
+          {needs && (
+            <Text variant="smallStrong" centred testID="plan-blocker">
+              {t(`plan.needs.${needs}`)}
+            </Text>
+          )}
+          <SharePitCard card={planned && (() => teamPitCard(planned, timestamp(), format, t))} />
+        </>
+      }
+    >
+      {planned && words && (
+        <>
+          <Panel rows>
+            {planned.karts.map((kart) => (
+              <KartPlanRow key={kart.facts.kart?.id ?? 'reference'} kart={kart} words={words} />
+            ))}
+          </Panel>
+          {!packFirst && pack}
+          <Text variant="small" tone="quiet">
+            {words.notes}
+          </Text>
+        </>
+      )}
+    </Page>
+  );
+}

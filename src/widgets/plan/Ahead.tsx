@@ -1,0 +1,30 @@
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../state/here/today';
+import { services } from '../../state/services';
+import { useStore } from '../../state/store';
+import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/Row';
+import { fleetOf } from '../karts/names';
+import { LastTimeHere } from './LastTimeHere';
+
+/** For under Today's answers: the way to the plan, and the last day at this track. */
+export function Ahead() {
+  const { t } = useTranslation();
+  const kind = useStore(({ paddock }) => (fleetOf(paddock.entrants) === 'bike' ? 'ride' : 'day'));
+  // The answers above follow a keystroke first.
+  const { place, toConfirm, wet, question } = useDeferredValue(useToday());
+  return (
+    <>
+      <Panel rows>
+        <Row
+          icon="plan"
+          label={t(`plan.open.${kind}`)}
+          onPress={() => services().navigator.open('plan', {})}
+          testID="open-plan"
+        />
+      </Panel>
+      {place.track && !toConfirm && <LastTimeHere trackId={place.track.id} wet={wet} question={question} />}
+    </>
+  );
+}
