@@ -196,6 +196,17 @@ describe('what is fitted', () => {
   });
 });
 
+test.each([
+  [{}, true],
+  [{ fitted: {} }, false],
+  [{ reference: {} }, false],
+  [{ fitted: { mainJet: 168 } }, true],
+  [{ fitted: { mainJet: 168 }, reference: {} }, true],
+  [{ fitted: { mainJet: 168 }, proofs: [{}] }, false],
+])('an Evo with %j is asked for its carburetor: %s', (given, asked) => {
+  expect(answer(kartFacts(given), { weather: air() }, MODEL).confirmCarburetor).toBe(asked);
+});
+
 test('a remedy is one that the rules allow', () => {
   const remedyIn = (from) => adviceFor(from, THIN).remaining.find(({ band }) => band === 'low').remedy;
   expect([remedyIn({}), remedyIn(APRILIA)]).toEqual(['noneLegal', 'smallerIdleJet']);

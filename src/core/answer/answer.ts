@@ -6,6 +6,7 @@ import { conditionsOf, idealMainJet, jetFor, percentOf } from '../mixture/richne
 import { gravityOf, leanWarnings } from '../mixture/warnings';
 import { baselineOf, MODEL_VERSION, type Model, type PresetStatus } from '../model';
 import { availableMainJets } from '../parts/choices';
+import { suitsOtherCarburetor } from '../parts/otherCarburetor';
 import type { Advised, Basis } from '../records/basis';
 import { fuelOf, jettingOf } from '../records/pick';
 import { isPartlyAssumed, isSample, type Reading } from '../records/reading';
@@ -95,6 +96,12 @@ function prepare(facts: EngineFacts, { weather, fuel, wet, from }: Question, mod
   return { standing, basis, occasion, wetJets, needFrom, box, anchor, need, mainJet, leave, jet };
 }
 
+/** The engine's own proof settles which carburetor it has. Short of that, the jet that is in it tells, and then the reference. */
+function isCarburetorInDoubt({ type }: EngineFacts, { proof, fitted }: Standing, model: Model): boolean {
+  if (proof?.engineId || model.presets[type.presetId].evo === null) return false;
+  return fitted ? suitsOtherCarburetor(type, fitted.mainJet, model) : !proof;
+}
+
 /** The main jet of `answer` alone, for callers that search over many kinds of air. `jet` is the one to go out with. */
 export function answerJet(facts: EngineFacts, question: Question, model: Model) {
   const { need, mainJet, leave, jet } = prepare(facts, question, model);
@@ -172,6 +179,6 @@ export function answer(facts: EngineFacts, question: Question, model: Model): An
     split: splitChange(anchor, { ...anchor, ...occasion }, model.law, wetJets),
     presetStatus: basis.kind === 'baseline' ? baselineOf(basis.tune, model).status : null,
     restsOnSample: isSample(basis.tune.weather),
-    confirmCarburetor: !proof && !from && !fitted && model.presets[facts.type.presetId].evo !== null,
+    confirmCarburetor: !from && isCarburetorInDoubt(facts, standing, model),
   };
 }

@@ -1,3 +1,4 @@
+import type { Records, Stamped } from '../facts/kinds';
 import type { Facts } from '../facts/paddock';
 import { isSameType } from '../records/pick';
 import { nameKey } from '../records/track';
@@ -20,10 +21,13 @@ function pairsOf<Item extends Named>(
   kind: Namesakes['kind'],
   before: readonly Item[],
   after: readonly Item[],
+  file: readonly Stamped<Item>[],
   areAlike: (a: Item, b: Item) => boolean,
 ): Namesakes[] {
   const wasHere = ({ id }: Item) => before.some((other) => other.id === id);
-  const ours = new Map(after.filter(wasHere).map((item) => [nameKey(item.name), item]));
+  // A file that holds both says that they are two.
+  const onlyHere = after.filter((item) => wasHere(item) && !file.some(({ fact }) => fact.id === item.id));
+  const ours = new Map(onlyHere.map((item) => [nameKey(item.name), item]));
   return after.flatMap((theirs) => {
     const own = !wasHere(theirs) && ours.get(nameKey(theirs.name));
     if (!own) return [];
@@ -32,9 +36,9 @@ function pairsOf<Item extends Named>(
   });
 }
 
-export function namesakesIn(before: Facts, after: Facts): Namesakes[] {
+export function namesakesIn(before: Facts, after: Facts, file: Records): Namesakes[] {
   return [
-    ...pairsOf('karts', before.karts, after.karts, (...karts) => {
+    ...pairsOf('karts', before.karts, after.karts, file.karts, (...karts) => {
       const [a, b] = karts.map(({ engineId }) => after.engines.find(({ id }) => id === engineId));
       return a !== undefined && b !== undefined && isSameType(a, b);
     }),
@@ -42,6 +46,7 @@ export function namesakesIn(before: Facts, after: Facts): Namesakes[] {
       'tracks',
       before.tracks,
       after.tracks,
+      file.tracks,
       (a, b) =>
         a.altitudeM === null ||
         b.altitudeM === null ||

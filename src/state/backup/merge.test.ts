@@ -142,6 +142,15 @@ describe('karts of one name', () => {
     expect(onB.moves).toMatchObject([{ name: 'DD2 5', from: 138, to: 136 }]);
   });
 
+  test('stay two where the file holds both', async () => {
+    const { apart } = await team();
+    await apart(
+      () => provenKart(KART),
+      () => {},
+    );
+    expect(store().karts).toHaveLength(2);
+  });
+
   test('become the same one on both phones', async () => {
     const { apart } = await team();
     await apart(addDd2(136), addDd2(138));

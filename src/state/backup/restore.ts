@@ -75,14 +75,12 @@ async function apply(edit: Edit, restore: Restore, pace: Pace) {
   if (settings) await writeSettings(edit.sql, settings);
   if (restore.mode !== 'merge') return { settings, namesakes: [] };
   const before = useStore.getState();
-  const namesakes = namesakesIn(
+  const after = await factsAfter(
+    edit.sql,
     before,
-    await factsAfter(
-      edit.sql,
-      before,
-      revisions.filter(({ kind }) => kind !== 'runs'),
-    ),
+    revisions.filter(({ kind }) => kind !== 'runs'),
   );
+  const namesakes = namesakesIn(before, after, restore.backup.records);
   for (const { kind, ourId, theirId, alike } of namesakes.filter((pair) => isJoined(pair, restore.joins))) {
     // Where either will do, both phones choose the same.
     const [keptId, otherId] = alike && theirId < ourId ? [theirId, ourId] : [ourId, theirId];
