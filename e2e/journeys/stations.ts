@@ -69,9 +69,10 @@ journey('imported observations give current air, and are kept', async (app) => {
   await app.tap({ id: 'other-station', having: 'XCCC' });
   await app.sees('Distant station');
   await app.tap({ id: 'other-station', having: 'XBBB' });
+  await app.type('station-altitudeM', '250');
   await app.tap('use-station');
   await app.hasValue('temperatureC', '22');
-  await app.hasValue('altitudeM', '500');
+  await app.hasValue('altitudeM', '250');
   await app.selected('pressureKind-seaLevel');
   await saveFromWeatherStep(app);
 

@@ -120,5 +120,5 @@ journey('a pasted METAR fills what it has and names the rest, offline', async (a
   await typeFields(app, { humidityPct: '40', altitudeM: '1600' });
   await app.selected('pressureKind-seaLevel');
   await app.sees(/833(\.\d)? hPa at the track/);
-  await app.sees(/METAR from XAAA · 2\d minutes ago/, 'air-source');
+  await app.sees(/METAR from XAAA .* Typed in \(Humidity\) · 2\d minutes ago/, 'air-source');
 });

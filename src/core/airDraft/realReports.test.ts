@@ -5,7 +5,7 @@ import { readObservationFile } from '../weather/observationFile';
 import { publishedFile, publishedTest } from '../weather/testing/published';
 import { blankAirDraft } from './draft';
 import { assumedExtremes } from './extremes';
-import { doubtPressure, isPlausible } from './pressureCheck';
+import { doubtPressure } from './pressureCheck';
 import { resolveAir } from './resolve';
 import { NOW, typeIn } from './testing/forms';
 

@@ -22,6 +22,7 @@ export const TYPED_UNITS: Partial<Record<Quantity, readonly UnitId[]>> = {
   fuelDensity: ['gPerMl', 'gPerL', 'lbPerGal'],
   oilPercent: ['percent', 'ratio', 'fraction'],
   maxSpeedKmh: ['kmh', 'mph'],
+  petrolL: ['litre', 'gallon'],
 };
 
 /** How a unit is written after a number: lower case, without spaces or a degree sign. */
@@ -52,4 +53,6 @@ export const SPELLINGS: Partial<Record<UnitId, readonly string[]>> = {
   gram: ['g', 'gr'],
   second: ['s', 'sec'],
   rpm: ['rpm'],
+  litre: ['l', 'lt', 'litre', 'litres', 'liter', 'liters', 'litri', 'litros'],
+  gallon: ['gal', 'usgal'],
 };
