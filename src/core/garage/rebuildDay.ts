@@ -1,4 +1,4 @@
-import { DATE_ORDERS, readDate, writeDay } from '../logbook/dates';
+import { DATE_ORDERS, readDate, writeDay } from '../text/dates';
 
 export const dayText = (instant: string) => writeDay(new Date(instant));
 
