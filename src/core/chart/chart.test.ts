@@ -1,30 +1,25 @@
 import fc from 'fast-check';
 import { computeAir } from '../air/density';
-import { recommend } from '../answer/answer';
-import {
-  adapting,
-  air,
-  anyAir,
-  anyModel,
-  anyTune,
-  density,
-  MODEL,
-  SEEDED,
-  tune,
-  withJets,
-} from '../fixtures/tunes';
+import { answer } from '../answer/answer';
+import { kartFacts } from '../fixtures/engines';
+import { air, anyAir, anyModel, density, MODEL, SEEDED, withJets } from '../fixtures/tunes';
 import { UNIT_SYSTEMS } from '../records/preferences';
 import { changeOver } from './changeOver';
 import { CHART_AXES, jetChart } from './jetChart';
-import { packList } from './packList';
 
-const jetIn = (from, weather, model) =>
-  recommend(adapting(from, weather), model).advice?.jetting.mainJet ?? null;
+const DRY = air({ humidityPct: 0 });
+const provenIn = (weather, fitted?) => kartFacts({ proofs: [{ weather }], fitted });
+const jetIn = (facts, weather, model) => answer(facts, { weather }, model).toRun?.jetting.mainJet ?? null;
+const chartOf = (facts, weather, axis = 'pressureHpa', units = 'metric', model = MODEL) =>
+  jetChart(facts, { weather }, { axis, units }, model);
+const anyKart = fc
+  .tuple(anyAir, fc.option(fc.integer({ min: 115, max: 135 })))
+  .map(([weather, mainJet]) => provenIn(weather, mainJet && { mainJet }));
 
 describe('change-over points', () => {
   test('lie where the ideal is halfway between two jets', () => {
     // In dry air the jet goes with T^-¼: 293.15 K × (125 / 125.5)⁴ and × (125 / 124.5)⁴.
-    expect(changeOver(adapting(tune({ weather: air({ humidityPct: 0 }) })), MODEL)).toEqual({
+    expect(changeOver(provenIn(DRY), { weather: DRY }, MODEL)).toEqual({
       jet: 125,
       along: 'temperatureC',
       from: { value: expect.closeTo(15.36, 2), nextJet: 126 },
@@ -32,8 +27,14 @@ describe('change-over points', () => {
     });
   });
 
+  test('of a fitted jet lie where it is 1% lean and 2% rich', () => {
+    // The mixture goes with √T: 293.15 K × 0.99² and × 1.02².
+    const { from, to } = changeOver(provenIn(DRY, {}), { weather: DRY }, MODEL);
+    expect([from.value, to.value]).toEqual([expect.closeTo(14.17, 2), expect.closeTo(31.84, 2)]);
+  });
+
   test('are densities when only the density is known', () => {
-    const { along, from, to } = changeOver(adapting(tune({ weather: density(1.2) })), MODEL);
+    const { along, from, to } = changeOver(provenIn(density(1.2)), { weather: density(1.2) }, MODEL);
     expect([along, from.value, to.value]).toEqual([
       'airDensity',
       expect.closeTo(1.1809, 4),
@@ -41,11 +42,11 @@ describe('change-over points', () => {
     ]);
   });
 
-  test('agree with the recommendation just inside and just outside', () => {
+  test('agree with the answer just inside and just outside', () => {
     fc.assert(
-      fc.property(anyTune, anyAir, anyModel, (from, weather, model) => {
-        const span = changeOver(adapting(from, weather), model);
-        const at = (temperatureC) => jetIn(from, { ...weather, temperatureC }, model);
+      fc.property(anyKart, anyAir, anyModel, (facts, weather, model) => {
+        const span = changeOver(facts, { weather }, model);
+        const at = (temperatureC) => jetIn(facts, { ...weather, temperatureC }, model);
         if (!span) return expect(at(weather.temperatureC)).toBeNull();
         expect([at(span.from.value), at(span.to.value)]).toEqual([span.jet, span.jet]);
         if (span.from.value > -20) expect(at(span.from.value - 0.001)).toBe(span.from.nextJet);
@@ -57,49 +58,76 @@ describe('change-over points', () => {
 });
 
 describe('the jet chart', () => {
+  const kart = provenIn(air());
+
   test("has round steps in the user's units, with today's values in place of the nearest", () => {
-    const request = adapting(tune(), air({ temperatureC: 21.5 }));
-    const metric = jetChart(request, 'pressureHpa', 'metric', MODEL);
-    expect(metric.columns).toEqual([990, 1000, 1013, 1020, 1030]);
-    expect(metric.rows.map((row) => row.temperatureC)).toEqual([0, 5, 10, 15, 21.5, 25, 30, 35, 40]);
-    const imperial = jetChart(request, 'altitudeM', 'imperial', MODEL);
-    expect(imperial.columns.map((metres) => Math.round(metres / 0.3048))).toEqual([
-      0, 2000, 4000, 6000, 8000,
+    const metric = chartOf(kart, air({ temperatureC: 21.5 }));
+    expect(metric.columns.values).toEqual([990, 1000, 1013, 1020, 1030]);
+    expect(metric.rows.values).toEqual([0, 5, 10, 15, 21.5, 25, 30, 35, 40]);
+    expect(chartOf(kart, air({ temperatureC: 21.5 }), 'pressureHpa', 'imperial').rows.values[0]).toBeCloseTo(
+      -1.11,
+      2,
+    );
+  });
+
+  test('runs from the sea to 4,000 m, wherever it is drawn', () => {
+    expect(chartOf(kart, air({ altitudeM: 120 }), 'altitudeM').rows.values).toEqual([
+      0, 120, 500, 1000, 1500, 2000, 2500, 3000, 3500, 4000,
     ]);
-    expect(imperial.rows[0].temperatureC).toBeCloseTo(-1.11, 2);
+    const feet = chartOf(kart, air(), 'altitudeM', 'imperial').rows.values.map((m) => Math.round(m / 0.3048));
+    expect(feet).toEqual([0, 1500, 3000, 4500, 6000, 7500, 9000, 10500, 12000, 13123]);
   });
 
   test('lowers a barometer reading as it climbs', () => {
-    const { rows } = jetChart(adapting(tune(), air({ pressureHpa: 1013.25 })), 'altitudeM', 'metric', MODEL);
-    expect(computeAir(rows[0].cells[2].weather).localPressureHpa).toBeCloseTo(898.75, 1);
+    const { cells } = chartOf(kart, air({ pressureHpa: 1013.25 }), 'altitudeM');
+    // The standard atmosphere at 1,000 and 4,000 m.
+    expect(computeAir(cells[2][0].weather).localPressureHpa).toBeCloseTo(898.75, 1);
+    expect(computeAir(cells[8][0].weather).localPressureHpa).toBeCloseTo(616.4, 1);
   });
 
-  test("marks one cell as today, which is the wizard's answer, as is every other cell for its air", () => {
-    const view = fc.tuple(fc.constantFrom(...CHART_AXES), fc.constantFrom(...UNIT_SYSTEMS));
-    fc.assert(
-      fc.property(anyTune, anyAir, anyModel, view, (from, weather, model, [axis, units]) => {
-        const cells = jetChart(adapting(from, weather), axis, units, model).rows.flatMap((row) => row.cells);
-        expect(cells.filter((cell) => cell.today).map((cell) => cell.weather)).toEqual([weather]);
-        expect(cells.map((cell) => cell.jet)).toEqual(cells.map((cell) => jetIn(from, cell.weather, model)));
-      }),
-      { ...SEEDED, numRuns: 20 },
+  test('runs along the density where that is all that is known', () => {
+    const { rows, columns, cells } = chartOf(kart, density(1.225 * 1.031));
+    expect(columns).toBeNull();
+    expect(rows.values).toEqual([96, 98, 100, 102, expect.closeTo(103.1), 106, 108, 110, 112]);
+    // 125 × (ρ / 1.1986)^¼
+    expect(cells.map(([cell]) => cell.parts.mainJet)).toEqual([124, 125, 126, 126, 127, 128, 128, 129, 129]);
+  });
+
+  test('shows a fitted jet that the box lacks only where it can stay', () => {
+    const { rows, cells } = chartOf(
+      provenIn(DRY, {}),
+      DRY,
+      'pressureHpa',
+      'metric',
+      withJets([123, 124, 126, 127]),
     );
-  });
-});
-
-describe('the jets to pack', () => {
-  // By the same rule, a 125 at 20 °C in dry air is 127.2 at 0 °C and 123.0 at 40 °C.
-  const request = adapting(tune({ weather: air({ humidityPct: 0 }) }));
-
-  test('are all those recommended over the range, given either way round', () => {
-    expect(packList(request, [0, 40], MODEL)).toEqual({ pack: [123, 124, 125, 126, 127], missing: [] });
-    expect(packList(request, [40, 0], withJets([120, 122, 125, 128, 130]))).toEqual({
-      pack: [122, 125, 128],
-      missing: [],
-    });
+    expect(cells.flat().filter(({ parts, leave }) => parts?.mainJet === 125 && !leave)).toEqual([]);
+    expect(rows.values.filter((_, row) => cells[row][2].leave)).toEqual([15, 20, 25, 30]);
   });
 
-  test('come with the sizes that would fill the gaps', () => {
-    expect(packList(request, [0, 40], withJets([122]))).toEqual({ pack: [122], missing: [124, 126] });
+  test('has one cell for the air asked about, and each cell is the answer for its own air', () => {
+    const view = fc.tuple(fc.constantFrom(...CHART_AXES), fc.constantFrom(...UNIT_SYSTEMS));
+    const meter = fc
+      .tuple(
+        fc.integer({ min: 700, max: 1400 }),
+        fc.constantFrom('relativeAirDensityPct', 'densityAltitudeM'),
+      )
+      .map(([grams, enteredAs]) => ({ ...density(grams / 1000), enteredAs }));
+    fc.assert(
+      fc.property(
+        anyKart,
+        fc.oneof(anyAir, meter),
+        anyModel,
+        view,
+        (facts, weather, model, [axis, units]) => {
+          const cells = chartOf(facts, weather, axis, units, model).cells.flat();
+          expect(cells.filter((cell) => cell.own).map((cell) => cell.weather)).toEqual([weather]);
+          expect(cells.map(({ parts }) => parts?.mainJet ?? null)).toEqual(
+            cells.map((cell) => jetIn(facts, cell.weather, model)),
+          );
+        },
+      ),
+      { ...SEEDED, numRuns: 30 },
+    );
   });
 });
