@@ -34,10 +34,10 @@ journey(
 journey('a jet of the older carburetor’s size asks which carburetor it is', async (app) => {
   await beginKart(app, 'Used');
   await app.type('mainJet', '165');
-  await app.count('confirm', 0);
-  await app.tap('mine-is-evo-false');
   await app.sees('Say whether it ran well', 'blocker');
   await app.tap('ran-unknown');
+  await app.doubleTap('confirm');
+  await app.tap('mine-is-evo-false');
   await finishKart(app, 'non-Evo');
   await enterAir(app, MILD_AIR);
   await answers(app, ['Fit 171']);

@@ -10,6 +10,8 @@ export const kart: Tour = async (app, visit) => {
   await beginKart(app, 'Senior 21');
   await visit('add-kart', 'mainJet');
   await app.type('mainJet', '165');
+  await app.tap('ran-unknown');
+  await app.tap('confirm');
   await visit('add-kart-carburetor', 'which-carburetor');
   await app.type('mainJet', '125');
   await app.tap('ran-right');

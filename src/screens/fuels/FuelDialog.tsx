@@ -10,8 +10,8 @@ import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { CheckRow } from '../../ui/Row';
 import { TextField } from '../../ui/TextField';
+import { FormDialog } from '../../widgets/FormDialog';
 import { Correction } from '../../widgets/fuels/Correction';
-import { FormDialog } from '../../widgets/karts/FormDialog';
 import { FuelFigureFields } from '../../widgets/tune/FuelFields';
 
 const BLANK = { fuelDensity: null, oilPercent: null, ethanolPercent: null };
@@ -21,7 +21,15 @@ function DeleteUnused({ fuel: { id, name } }: { fuel: Fuel }) {
   const uses = useFuelUses(id);
   const inTank = useStore(({ karts }) => karts.some(({ fuelId }) => fuelId === id));
   if (inTank || !uses || uses.runs + uses.proofs + uses.setups > 0) return null;
-  return <Button kind="danger" icon="remove" label={t('common.delete')} onPress={() => deleteFuel(id, { text: t('garage.fuel.deleted'), name })} testID="delete" />;
+  return (
+    <Button
+      kind="danger"
+      icon="remove"
+      label={t('common.delete')}
+      onPress={() => deleteFuel(id, { text: t('garage.fuel.deleted'), name })}
+      testID="delete"
+    />
+  );
 }
 
 /** Edits the fuel or, with none, adds one that starts from the team's present figures. */
@@ -32,14 +40,26 @@ export function FuelDialog({ fuel, onClose }: { fuel?: Fuel; onClose: () => void
   const [forTeam, setForTeam] = useState(false);
   const [correction, setCorrection] = useState<FuelValues | null>(null);
   const update = (change: typeof changes) => setChanges((current) => ({ ...current, ...change }));
-  const draft = { ...(fuel ?? paddock.karts[0]?.fuel ?? fuels[0] ?? BLANK), name: fuel?.name ?? '', fuelId: null, ...changes };
+  const draft = {
+    ...(fuel ?? paddock.karts[0]?.fuel ?? fuels[0] ?? BLANK),
+    name: fuel?.name ?? '',
+    fuelId: null,
+    ...changes,
+  };
   const name = draft.name.trim();
   const taken = changes.name !== undefined && isNameTaken(name, fuels, fuel?.id);
   const mix = taken ? null : resolveFuel(draft);
-  if (fuel && correction) return <Correction fuel={fuel} values={correction} onCancel={() => setCorrection(null)} onDone={onClose} />;
+  if (fuel && correction)
+    return (
+      <Correction fuel={fuel} values={correction} onCancel={() => setCorrection(null)} onDone={onClose} />
+    );
 
   async function save(values: FuelValues): Promise<boolean> {
-    if (!fuel) return createFuel(values, forTeam, { text: t(forTeam ? 'garage.fuel.changed' : 'garage.fuel.added'), name });
+    if (!fuel)
+      return createFuel(values, forTeam, {
+        text: t(forTeam ? 'garage.fuel.changed' : 'garage.fuel.added'),
+        name,
+      });
     if (isSameFuel(fuel, values)) return correctFuel(fuel.id, values, { text: t('garage.fuel.saved'), name });
     setCorrection(values);
     return false;
@@ -53,11 +73,25 @@ export function FuelDialog({ fuel, onClose }: { fuel?: Fuel; onClose: () => void
       unsaved={Object.keys(changes).length > 0}
       onClose={onClose}
     >
-      <TextField label={t('terms.field.name')} placeholder={t('common.optional')} value={draft.name} onChange={(next) => update({ name: next })} error={taken ? t('garage.nameTaken') : undefined} maxLength={TEXT_LIMITS.name} testID="name" />
+      <TextField
+        label={t('terms.field.name')}
+        placeholder={t('common.optional')}
+        value={draft.name}
+        onChange={(next) => update({ name: next })}
+        error={taken ? t('garage.nameTaken') : undefined}
+        maxLength={TEXT_LIMITS.name}
+        testID="name"
+      />
       <FuelFigureFields fuel={draft} onChange={update} />
       {fuel && <DeleteUnused fuel={fuel} />}
       {!fuel && karts.length > 0 && (
-        <CheckRow flush label={t(karts.length > 1 ? 'garage.fuel.forAll' : 'garage.fuel.fromNow')} value={forTeam} onChange={setForTeam} testID="for-team" />
+        <CheckRow
+          flush
+          label={t(karts.length > 1 ? 'garage.fuel.forAll' : 'garage.fuel.fromNow')}
+          value={forTeam}
+          onChange={setForTeam}
+          testID="for-team"
+        />
       )}
     </FormDialog>
   );

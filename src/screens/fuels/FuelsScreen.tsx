@@ -15,11 +15,16 @@ import { fuelText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 import { FuelDialog } from './FuelDialog';
 
+const namedFirst = (a: Fuel, b: Fuel) =>
+  Number(a.name === '') - Number(b.name === '') || a.name.localeCompare(b.name);
+
 function FuelCard({ fuel }: { fuel: Fuel }) {
   const { t } = useTranslation();
   const format = useFormat();
   const karts = useStore((store) => store.karts);
-  const twin = useStore(({ fuels }) => fuels.find((other) => other.id !== fuel.id && isSameFuel(other, fuel) && (fuel.name || !other.name)));
+  const twin = useStore(({ fuels }) =>
+    fuels.find((other) => other.id !== fuel.id && isSameFuel(other, fuel) && (fuel.name || !other.name)),
+  );
   const [open, setOpen] = useState<'edit' | 'join' | null>(null);
   const close = () => setOpen(null);
   const titled = (each: Fuel) => ({ id: each.id, name: fuelTitle(each, format, t) });
@@ -32,17 +37,40 @@ function FuelCard({ fuel }: { fuel: Fuel }) {
           <Text variant="heading">{name}</Text>
           {fuel.name !== '' && <Text>{fuelText(fuel, format, t)}</Text>}
           <Text variant="small" tone="quiet">
-            {names.length > 0 ? t('garage.fuel.inTanks', { names: names.join(', ') }) : t('garage.fuel.inNoTank')}
+            {names.length > 0
+              ? t('garage.fuel.inTanks', { names: names.join(', ') })
+              : t('garage.fuel.inNoTank')}
           </Text>
         </Stack>
-        <IconButton icon="edit" label={`${t('common.edit')}: ${name}`} onPress={() => setOpen('edit')} testID="edit-fuel" />
+        <IconButton
+          icon="edit"
+          label={`${t('common.edit')}: ${name}`}
+          onPress={() => setOpen('edit')}
+          testID="edit-fuel"
+        />
       </Inline>
       {names.length < karts.length && (
-        <Button compact icon="fuel" label={t(karts.length > 1 ? 'garage.fuel.forAll' : 'garage.fuel.fromNow')} onPress={() => putTeamOnFuel(fuel.id, { text: t('garage.fuel.changed'), name })} testID="fuel-for-team" />
+        <Button
+          compact
+          icon="fuel"
+          label={t(karts.length > 1 ? 'garage.fuel.forAll' : 'garage.fuel.fromNow')}
+          onPress={() => putTeamOnFuel(fuel.id, { text: t('garage.fuel.changed'), name })}
+          testID="fuel-for-team"
+        />
       )}
-      {twin && <Button compact icon="join" label={t('garage.join.with', { name: titled(twin).name })} onPress={() => setOpen('join')} testID="join-fuel" />}
+      {twin && (
+        <Button
+          compact
+          icon="join"
+          label={t('garage.join.with', { name: titled(twin).name })}
+          onPress={() => setOpen('join')}
+          testID="join-fuel"
+        />
+      )}
       {open === 'edit' && <FuelDialog fuel={fuel} onClose={close} />}
-      {open === 'join' && twin && <JoinDialog kind="fuels" kept={titled(fuel)} other={titled(twin)} onClose={close} />}
+      {open === 'join' && twin && (
+        <JoinDialog kind="fuels" kept={titled(fuel)} other={titled(twin)} onClose={close} />
+      )}
     </Panel>
   );
 }
@@ -56,9 +84,19 @@ export function FuelsScreen() {
       title={t('garage.fuel.title')}
       help="fuels"
       testID="fuels"
-      footer={<Button kind="primary" icon="add" label={t('garage.fuel.add')} onPress={() => setAdding(true)} testID="add-fuel" />}
+      footer={
+        <Button
+          kind="primary"
+          icon="add"
+          label={t('garage.fuel.add')}
+          onPress={() => setAdding(true)}
+          testID="add-fuel"
+        />
+      }
     >
-      {fuels.map((fuel) => <FuelCard key={fuel.id} fuel={fuel} />)}
+      {[...fuels].sort(namedFirst).map((fuel) => (
+        <FuelCard key={fuel.id} fuel={fuel} />
+      ))}
       {adding && <FuelDialog onClose={() => setAdding(false)} />}
     </Page>
   );

@@ -6,8 +6,8 @@ import { isSameFuel } from '../../core/records/pick';
 import { type FuelDraft, resolveFuel } from '../../core/tuneDraft';
 import { changeFuel, correctFuel, type FuelValues } from '../../state/fuels/fuels';
 import { Button } from '../../ui/Button';
+import { FormDialog } from '../../widgets/FormDialog';
 import { Correction } from '../../widgets/fuels/Correction';
-import { FormDialog } from '../../widgets/karts/FormDialog';
 import { FuelFields } from '../../widgets/tune/FuelFields';
 
 /** Other figures are another fuel from now on, unless the user says that the old ones were never right. */
@@ -19,7 +19,10 @@ export function TankDialog({ kart, fuel, onClose }: { kart: Kart; fuel: Fuel; on
   const mix = resolveFuel(draft);
   const own = mix?.fuelId === fuel.id ? { ...mix, name: fuel.name } : null;
   const same = own !== null && isSameFuel(fuel, own);
-  if (correction) return <Correction fuel={fuel} values={correction} onCancel={() => setCorrection(null)} onDone={onClose} />;
+  if (correction)
+    return (
+      <Correction fuel={fuel} values={correction} onCancel={() => setCorrection(null)} onDone={onClose} />
+    );
 
   // E0 in place of no stated share is the same fuel, now stated.
   const save = same
@@ -30,7 +33,12 @@ export function TankDialog({ kart, fuel, onClose }: { kart: Kart; fuel: Fuel; on
       title={t('tune.fuel')}
       saveLabel={t(same ? 'common.done' : 'garage.fuel.fromNow')}
       onSave={save}
-      beside={own && !same && <Button label={t('garage.fuel.always')} onPress={() => setCorrection(own)} testID="correct-fuel" />}
+      beside={
+        own &&
+        !same && (
+          <Button label={t('garage.fuel.always')} onPress={() => setCorrection(own)} testID="correct-fuel" />
+        )
+      }
       unsaved={!same}
       onClose={onClose}
     >

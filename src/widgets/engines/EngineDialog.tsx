@@ -17,27 +17,43 @@ import { Button } from '../../ui/Button';
 import { Columns, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { Folded } from '../karts/Folded';
-import { FormDialog } from '../karts/FormDialog';
+import { Folded } from '../Folded';
+import { FormDialog } from '../FormDialog';
 import { typeText } from '../karts/names';
 import { QuantityField } from '../QuantityField';
 import { EngineFields } from '../tune/EngineFields';
 import { engineName } from '../tune/names';
 
 /** The engines as they were when a form opened, so that saving one does not make its own name look taken. */
-const useOtherEngines = (ownId?: string) => useState(() => useStore.getState().engines.filter(({ id }) => id !== ownId))[0];
+const useOtherEngines = (ownId?: string) =>
+  useState(() => useStore.getState().engines.filter(({ id }) => id !== ownId))[0];
 
 type NameProps = { value: string; onChange: (name: string) => void; taken: boolean; placeholder?: string };
 
 function EngineName({ taken, ...field }: NameProps) {
   const { t } = useTranslation();
   return (
-    <TextField {...field} label={t('garage.engine.name')} error={taken ? t('garage.nameTaken') : undefined} autoCorrect={false} maxLength={TEXT_LIMITS.name} testID="engine-name" />
+    <TextField
+      {...field}
+      label={t('garage.engine.name')}
+      error={taken ? t('garage.nameTaken') : undefined}
+      autoCorrect={false}
+      maxLength={TEXT_LIMITS.name}
+      testID="engine-name"
+    />
   );
 }
 
 /** For a spare or, with `kartId`, for that kart. */
-export function NewEngineDialog({ like, kartId = null, onClose }: { like: EngineType; kartId?: string | null; onClose: () => void }) {
+export function NewEngineDialog({
+  like,
+  kartId = null,
+  onClose,
+}: {
+  like: EngineType;
+  kartId?: string | null;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const model = useModel();
   const others = useOtherEngines();
@@ -46,7 +62,8 @@ export function NewEngineDialog({ like, kartId = null, onClose }: { like: Engine
   const usualName = freeName(engineName(type, t), others);
   const name = typed.trim() || usualName;
   const taken = isNameTaken(name, others);
-  const add = () => createEngine({ ...NO_ENGINE_DETAILS, ...type, name }, kartId, { text: t('garage.engine.added'), name });
+  const add = () =>
+    createEngine({ ...NO_ENGINE_DETAILS, ...type, name }, kartId, { text: t('garage.engine.added'), name });
   return (
     <FormDialog
       title={t(kartId ? 'garage.engine.new' : 'garage.engine.addSpare')}
@@ -74,7 +91,11 @@ export function EngineDialog({ engine, onClose }: { engine: Engine; onClose: () 
   const taken = changes.name !== undefined && isNameTaken(name, others);
   const badDay = day.trim() !== '' && draft.rebuiltAt === null;
   const { exhaustLimitC } = draft;
-  const valid = !taken && !badDay && isEngineComplete(draft, model) && (exhaustLimitC === null || inRange('exhaustTempC', exhaustLimitC));
+  const valid =
+    !taken &&
+    !badDay &&
+    isEngineComplete(draft, model) &&
+    (exhaustLimitC === null || inRange('exhaustTempC', exhaustLimitC));
 
   function rebuild(text: string, rebuiltAt: string | null) {
     setDay(text);
@@ -84,15 +105,26 @@ export function EngineDialog({ engine, onClose }: { engine: Engine; onClose: () 
   return (
     <FormDialog
       title={t('terms.field.presetId')}
-      onSave={valid ? () => updateEngine(engine.id, { ...changes, name }, { text: t('garage.engine.saved'), name }) : null}
+      onSave={
+        valid
+          ? () => updateEngine(engine.id, { ...changes, name }, { text: t('garage.engine.saved'), name })
+          : null
+      }
       unsaved={Object.keys(changes).length > 0}
       onClose={onClose}
     >
-      <EngineName value={draft.name} onChange={(next) => update({ name: next })} taken={taken} placeholder={t('common.optional')} />
+      <EngineName
+        value={draft.name}
+        onChange={(next) => update({ name: next })}
+        taken={taken}
+        placeholder={t('common.optional')}
+      />
       <Folded label={t('tune.model')} summary={typeText(engine, t)} testID="other-type">
         <EngineFields engine={typeOf(draft)} onChange={update} />
       </Folded>
-      {!isSameType(draft, engine) && <Banner tone="caution" text={t('garage.engine.otherType')} testID="type-changed" />}
+      {!isSameType(draft, engine) && (
+        <Banner tone="caution" text={t('garage.engine.otherType')} testID="type-changed" />
+      )}
       <Stack gap="s">
         <TextField
           label={t('garage.engine.rebuilt')}
@@ -104,17 +136,39 @@ export function EngineDialog({ engine, onClose }: { engine: Engine; onClose: () 
           maxLength={TEXT_LIMITS.name}
           testID="rebuiltAt"
         />
-        <Button compact label={t('garage.engine.rebuiltToday')} onPress={() => rebuild(dayText(timestamp()), timestamp())} testID="rebuilt-today" />
+        <Button
+          compact
+          label={t('garage.engine.rebuiltToday')}
+          onPress={() => rebuild(dayText(timestamp()), timestamp())}
+          testID="rebuilt-today"
+        />
       </Stack>
       <Stack gap="s">
         <Columns minWidth={150}>
           {EQUIPMENT.map((piece) => (
-            <TextField key={piece} label={t(`garage.engine.${piece}`)} value={draft[piece]} onChange={(text) => update({ [piece]: text })} autoCorrect={false} maxLength={TEXT_LIMITS.name} testID={piece} />
+            <TextField
+              key={piece}
+              label={t(`garage.engine.${piece}`)}
+              value={draft[piece]}
+              onChange={(text) => update({ [piece]: text })}
+              autoCorrect={false}
+              maxLength={TEXT_LIMITS.name}
+              testID={piece}
+            />
           ))}
         </Columns>
-        <Text variant="small" tone="quiet">{t('garage.engine.equipmentHint')}</Text>
+        <Text variant="small" tone="quiet">
+          {t('garage.engine.equipmentHint')}
+        </Text>
       </Stack>
-      <QuantityField field="exhaustTempC" label={t('garage.engine.limit')} hint={t('garage.engine.limitHint')} value={exhaustLimitC} onChange={(next) => update({ exhaustLimitC: next })} testID="exhaustLimitC" />
+      <QuantityField
+        field="exhaustTempC"
+        label={t('garage.engine.limit')}
+        hint={t('garage.engine.limitHint')}
+        value={exhaustLimitC}
+        onChange={(next) => update({ exhaustLimitC: next })}
+        testID="exhaustLimitC"
+      />
     </FormDialog>
   );
 }

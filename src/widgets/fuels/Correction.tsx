@@ -6,8 +6,8 @@ import { correctFuel, type FuelValues, previewCorrection, useFuelUses } from '..
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { Text } from '../../ui/Text';
-import { FormDialog } from '../karts/FormDialog';
-import { Outcome } from '../karts/Outcome';
+import { FormDialog } from '../FormDialog';
+import { MovesOrNone } from '../karts/MovesOrNone';
 import { fuelText } from '../tune/names';
 import { useFormat } from '../useFormat';
 
@@ -49,7 +49,7 @@ export function Correction({ fuel, values, onCancel, onDone }: Props) {
           ]}
         />
       )}
-      {effect && <Outcome moves={effect.moves} />}
+      {effect && <MovesOrNone moves={effect.moves} />}
     </FormDialog>
   );
 }

@@ -15,6 +15,7 @@ import { Flag } from '../../ui/Flag';
 import { Columns } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';
 import { airBlocker } from '../air/airText';
+import { Folded } from '../Folded';
 import { LeanWarnings } from '../mixture/LeanWarnings';
 import { Dialog } from '../Page';
 import { EngineFields } from '../tune/EngineFields';
@@ -22,7 +23,6 @@ import { FuelFields } from '../tune/FuelFields';
 import { carburetorName, engineName, fuelText } from '../tune/names';
 import { useBusy } from '../useBusy';
 import { useFormat } from '../useFormat';
-import { Folded } from './Folded';
 import { FoundFields } from './FoundFields';
 import { engineTitle, vehicleOf } from './names';
 import { type KartDraft, useKartDraft } from './useKartDraft';
@@ -34,7 +34,7 @@ function AgainstBaseline({ tune }: { tune: Tune }) {
   return <LeanWarnings judgement={judge(tune, bareFacts(tune, null), useModel())} mainJet={tune.mainJet} />;
 }
 
-/** Answers for the Evo would be 40% lean in the older carburetor, so this takes the place of the Add button. */
+/** Answers for the Evo would be 40% lean in the older carburetor, so Add asks this first. */
 function WhichCarburetor({ shown: { type, parts }, update }: KartDraft) {
   const { t } = useTranslation();
   return (
@@ -67,6 +67,7 @@ export function AddKart({ onClose }: { onClose: () => void }) {
   const spares = useStore((store) => store.paddock.spares).filter(({ engine }) => !engine?.retired);
   const [typedName, setName] = useState('');
   const draft = useKartDraft();
+  const [questionedJet, setQuestionedJet] = useState<number | null>(null);
   const [busy, run] = useBusy();
   const { shown, told, update } = draft;
   const { type, spare, setup, fuel } = shown;
@@ -78,6 +79,7 @@ export function AddKart({ onClose }: { onClose: () => void }) {
   const found = told?.found;
 
   async function add() {
+    if (draft.asksCarburetor) return setQuestionedJet(shown.parts.mainJet);
     if (!told) return;
     const added = spare?.engine
       ? createKartAround(name, spare.engine.id, told.fuel)
@@ -91,7 +93,7 @@ export function AddKart({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       unsaved={typedName.trim() !== '' || draft.touched}
       footer={
-        draft.asksCarburetor ? (
+        draft.asksCarburetor && questionedJet === shown.parts.mainJet ? (
           <WhichCarburetor {...draft} />
         ) : (
           <>

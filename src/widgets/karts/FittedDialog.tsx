@@ -8,9 +8,9 @@ import { useModel } from '../../state/answers/model';
 import { recordFitted } from '../../state/fittings/fittings';
 import { currentToday } from '../../state/here/current';
 import type { Entrant } from '../../state/karts/newKart';
+import { FormDialog } from '../FormDialog';
 import { FuelFields } from '../tune/FuelFields';
 import { JettingFields } from '../tune/JettingFields';
-import { FormDialog } from './FormDialog';
 
 /** Says what is in the carburetor and the tank. */
 export function FittedDialog({ facts, name, onClose }: Entrant & { onClose: () => void }) {

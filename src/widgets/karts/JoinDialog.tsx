@@ -8,14 +8,21 @@ import { type Store, useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Facts } from '../../ui/Facts';
 import { Text } from '../../ui/Text';
-import { FormDialog } from './FormDialog';
-import { Outcome } from './Outcome';
+import { FormDialog } from '../FormDialog';
+import { MovesOrNone } from './MovesOrNone';
 
 type Named = { id: string; name: string };
 type Props<Each> = { kept: Each; other: Each; onClose: () => void; onJoined?: () => void };
 
 /** Shows what two records would become, and then makes them one. */
-export function JoinDialog({ kind, kept, other, onClose, onJoined, children }: Props<Named> & { kind: Pair['kind']; children?: (after: Store) => ReactNode }) {
+export function JoinDialog({
+  kind,
+  kept,
+  other,
+  onClose,
+  onJoined,
+  children,
+}: Props<Named> & { kind: Pair['kind']; children?: (after: Store) => ReactNode }) {
   const { t } = useTranslation();
   const [effect, setEffect] = useState<Effect | null>(null);
   const [keptId, otherId] = [kept.id, other.id];
@@ -24,16 +31,24 @@ export function JoinDialog({ kind, kept, other, onClose, onJoined, children }: P
   }, [kind, keptId, otherId]);
 
   async function join() {
-    const joined = await joinRecords({ kind, keptId, otherId }, { text: t('garage.join.done'), name: kept.name });
+    const joined = await joinRecords(
+      { kind, keptId, otherId },
+      { text: t('garage.join.done'), name: kept.name },
+    );
     if (joined) onJoined?.();
     return joined;
   }
 
   return (
-    <FormDialog title={t('garage.join.confirm')} saveLabel={t('garage.join.confirm')} onSave={effect && join} onClose={onClose}>
+    <FormDialog
+      title={t('garage.join.confirm')}
+      saveLabel={t('garage.join.confirm')}
+      onSave={effect && join}
+      onClose={onClose}
+    >
       <Text testID="join-result">{t('garage.join.result', { name: kept.name, other: other.name })}</Text>
       {effect && children?.(effect.store)}
-      {effect && <Outcome moves={effect.moves} />}
+      {effect && <MovesOrNone moves={effect.moves} />}
     </FormDialog>
   );
 }

@@ -32,7 +32,7 @@ export const garage = {
     lean: 'Nein, mager',
     rich: 'Nein, fett',
     air: 'Bei welcher Luft war das?',
-    airHint: 'Temperatur und Höhe genügen. Schätze im Zweifel wärmer: Dann wird es eher fett.',
+    airHint: 'Temperatur und Höhe jenes Tages genügen. Schätze im Zweifel wärmer: Dann wird es eher fett.',
     airOptional: 'Temperatur und Höhe genügen. Ohne sie wird der Lauf gespeichert, lehrt aber nichts.',
   },
   fitted: {
@@ -158,8 +158,8 @@ export const garage = {
   premix: {
     title: 'Ölrechner',
     detail: 'Wie viel Öl in den Kanister gehört',
-    meaning: 'Das Öl kommt zum Benzin hinzu: 2% heißt hier 50:1. Du kannst beides eingeben.',
-    result: 'Öl, für {{ratio}}:1',
+    meaning: 'Das Öl kommt zum Benzin hinzu: 2% heißt hier 1:50. Du kannst beides eingeben.',
+    result: 'Öl, für 1:{{ratio}}',
   },
   shortage: {
     title: '{{needed}} brauchen eine {{jet}}, du hast {{have}}',

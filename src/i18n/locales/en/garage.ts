@@ -32,7 +32,8 @@ export const garage = {
     lean: 'No, lean',
     rich: 'No, rich',
     air: 'In what air was that?',
-    airHint: 'Temperature and altitude are enough. If you are unsure, guess warmer: that errs rich.',
+    airHint:
+      'That day’s temperature and altitude are enough. If you are unsure, guess warmer: that errs rich.',
     airOptional: 'Temperature and altitude are enough. Without them the run is kept, but teaches nothing.',
   },
   fitted: { title: 'What is fitted now', unknown: 'Not known. Tap to say.', noted: 'Noted as fitted' },

@@ -32,7 +32,8 @@ export const garage = {
     lean: 'No, pobre',
     rich: 'No, rico',
     air: '¿Con qué aire fue?',
-    airHint: 'Bastan la temperatura y la altitud. Si dudas, pon más calor: así el error es hacia rico.',
+    airHint:
+      'Bastan la temperatura y la altitud de aquel día. Si dudas, pon más calor: así el error es hacia rico.',
     airOptional: 'Bastan la temperatura y la altitud. Sin ellas la tanda se guarda, pero no enseña nada.',
   },
   fitted: {

@@ -33,7 +33,7 @@ export const garage = {
     rich: 'Non, riche',
     air: 'Dans quel air était-ce\u00a0?',
     airHint:
-      'La température et l’altitude suffisent. Dans le doute, indiquez plus chaud\u00a0: l’erreur va vers le riche.',
+      'La température et l’altitude de ce jour-là suffisent. Dans le doute, indiquez plus chaud\u00a0: l’erreur va vers le riche.',
     airOptional:
       'La température et l’altitude suffisent. Sans elles, le roulage est gardé mais n’apprend rien.',
   },

@@ -32,7 +32,8 @@ export const garage = {
     lean: 'No, magro',
     rich: 'No, grasso',
     air: 'Con che aria?',
-    airHint: 'Bastano temperatura e altitudine. Nel dubbio indica più caldo: si sbaglia verso il grasso.',
+    airHint:
+      'Bastano temperatura e altitudine di quel giorno. Nel dubbio indica più caldo: si sbaglia verso il grasso.',
     airOptional: 'Bastano temperatura e altitudine. Senza, il turno resta ma non insegna nulla.',
   },
   fitted: {

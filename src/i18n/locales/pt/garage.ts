@@ -32,7 +32,8 @@ export const garage = {
     lean: 'Não, pobre',
     rich: 'Não, rico',
     air: 'Com que ar foi isso?',
-    airHint: 'Bastam a temperatura e a altitude. Na dúvida, indique mais calor: o erro fica do lado rico.',
+    airHint:
+      'Bastam a temperatura e a altitude desse dia. Na dúvida, indique mais calor: o erro fica do lado rico.',
     airOptional: 'Bastam a temperatura e a altitude. Sem elas a saída fica guardada, mas não ensina nada.',
   },
   fitted: {

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { Icon } from '../../ui/Icon';
-import { Panel } from '../../ui/Panel';
-import { Row } from '../../ui/Row';
+import { Icon } from '../ui/Icon';
+import { Panel } from '../ui/Panel';
+import { Row } from '../ui/Row';
 
 type Props = { label: string; summary: string; testID: string };
 

@@ -4,7 +4,7 @@ import { Text } from '../../ui/Text';
 import { Moves } from '../answer/Moves';
 
 /** Whose answer would move, or that nobody's would. */
-export function Outcome({ moves }: { moves: readonly Move[] }) {
+export function MovesOrNone({ moves }: { moves: readonly Move[] }) {
   const { t } = useTranslation();
   return moves.length > 0 ? <Moves moves={moves} /> : <Text testID="no-moves">{t('garage.noMoves')}</Text>;
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/Button';
-import { Dialog } from '../Page';
-import { useBusy } from '../useBusy';
+import { Button } from '../ui/Button';
+import { Dialog } from './Page';
+import { useBusy } from './useBusy';
 
 type Props = {
   title: string;
