@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { withMixture } from '../answer/standing';
 import { asMadeUp } from '../example/madeUp';
 import { NO_EQUIPMENT } from '../records/engine';
@@ -24,7 +25,15 @@ import {
   stepLimit,
   targetMixture,
 } from './richness';
-import type { Engine1, Kart1, Run1, Settings1, Setup1, Tune1 } from './schemas';
+import {
+  type Engine1,
+  type Kart1,
+  Origin1,
+  type Run1,
+  type Settings1,
+  type Setup1,
+  type Tune1,
+} from './schemas';
 
 /** What release 0.1 answered from. Without a `kartId` it is the reference's, and without `parts` the baseline's. */
 export type FormerFooting = {
@@ -50,11 +59,12 @@ function provenBy(setup: Setup1, law: Law): Tune1 {
 }
 
 export function proofOf(setup: Setup1, kart: Kart1 | null, law: Law): NewProof {
-  const tune = upgradeTune(provenBy(setup, law));
+  const proven = v.parse(Origin1.entries.tune, provenBy(setup, law));
+  const tune = upgradeTune(proven);
   const engineId = kart && engineIdOf(kart.id);
   // Naming a known-good setup dropped the target, so one that is still there came later.
   const [at = setup.updatedAt] = [setup.updatedAt, kart?.target?.acceptedAt].sort();
-  const id = idFrom('proof', engineId, setup.id, tune);
+  const id = idFrom('proof', engineId, setup.id, proven);
   const kind = kart ? 'knownGood' : 'reference';
   return {
     ...tune,

@@ -46,16 +46,24 @@ export function upgradeWeather({ source, ...weather }: Weather1): Reading {
 
 export type FuelledTune = Tune & { fuelId: string };
 
-export function upgradeTune(tune: Tune1): FuelledTune {
-  const { id: fuelId, name: _, ...figures } = upgradeFuel(tune);
-  return {
-    ...upgradeType(tune),
-    ...figures,
-    fuelId,
-    ...jettingOf(tune),
-    weather: upgradeWeather(tune.weather),
-  };
-}
+/** Spelt out, since it runs for every record and spreading objects costs several times as much. */
+export const upgradeTune = (tune: Tune1): FuelledTune => ({
+  presetId: tune.engineId,
+  evo: tune.evo,
+  restrictor: tune.restrictor,
+  fuelDensity: tune.fuelDensity,
+  oilPercent: tune.oilPercent,
+  ethanolPercent: null,
+  fuelId: upgradeFuel(tune).id,
+  mainJet: tune.mainJet,
+  idleJet: tune.idleJet,
+  needle: tune.needle,
+  clip: tune.clip,
+  atomizer: tune.atomizer,
+  airScrewTurns: tune.airScrewTurns,
+  floatWeight: tune.floatWeight,
+  weather: upgradeWeather(tune.weather),
+});
 
 /** A confirmation was no advice, and advice for another engine had stopped counting. */
 export function upgradeOrigin(origin: Origin1 | null, engine: Engine1): Advised | null {
@@ -77,13 +85,25 @@ export function upgradeSetup(setup: Setup1): StoredSetup & FuelFigures {
 }
 
 /** Format 1 showed every run in the device's own time zone, and that is kept. */
-export const upgradeRun = ({ tune, ...run }: Run1): Run => ({
-  ...NO_RUN_DETAILS,
-  ...run,
-  ...upgradeTune(tune),
-  ...localTime(run.at),
+export const upgradeRun = (run: Run1): Run => ({
+  id: run.id,
   engineId: engineIdOf(run.kartId),
+  kartId: run.kartId,
+  trackId: run.trackId,
+  at: run.at,
+  utcOffsetMin: localTime(run.at).utcOffsetMin,
   entered: stampOf(run.at),
+  ...NO_RUN_DETAILS,
+  ...upgradeTune(run.tune),
+  verdict: run.verdict,
+  wet: run.wet,
+  lapTimeS: run.lapTimeS,
+  maxSpeedKmh: run.maxSpeedKmh,
+  peakRpm: run.peakRpm,
+  exhaustTempC: run.exhaustTempC,
+  waterTempC: run.waterTempC,
+  plugColour: run.plugColour,
+  note: run.note,
 });
 
 export const engineOf = (kart: Engine1 & Pick<Kart1, 'id' | 'createdAt'>): Engine => ({
