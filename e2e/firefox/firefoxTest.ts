@@ -1,15 +1,15 @@
 import { test as base, expect } from '@playwright/test';
 import { launch, type Page } from 'puppeteer-core';
 import { type App, appOn, type Device, type Shown } from '../driver/app';
-import { describePage } from '../driver/browserDevice';
+import { describePage, freeSpot } from '../driver/browserDevice';
 import { BUILT_APP, serve } from '../driver/serve';
 
 /** It looks, taps and types, and cannot set the device. */
 function driverOn(page: Page): App {
   async function click({ key }: Shown, count: number) {
-    // Until the shield lifts, a click on the last one's spot counts as a double tap.
-    await page.waitForSelector('[data-testid=tap-shield]', { hidden: true });
     const element = await page.evaluateHandle((index) => shownElements[index] as Element, key);
+    await element.hover();
+    await element.evaluate(freeSpot);
     await element.click({ count });
   }
   const device: Pick<Device, 'look' | 'press' | 'fill'> = {
