@@ -3,7 +3,7 @@ import { test } from '../driver/browserTest';
 import { addProvenKart, KARTS } from '../steps/karts';
 import { answers, enterAir } from '../steps/today';
 
-test('five karts’ answers and keys show without scrolling, each with a warning and a clip to move', async ({
+test('five karts’ answers and keys show without scrolling, each with a warning and a screw to turn', async ({
   app,
   page,
 }) => {
@@ -15,7 +15,7 @@ test('five karts’ answers and keys show without scrolling, each with a warning
   await app.restart();
   await enterAir(app, { temperatureC: '-5', pressureHpa: '1035', altitudeM: '120' });
   await app.tap('pressureKind-seaLevel');
-  await answers(app, Array(5).fill('Fit .* is lean.*Clip'));
+  await answers(app, Array(5).fill('Fit .* is lean.*Air screw'));
   await expect(page.getByTestId('temperatureC')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('board-answer').last()).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('verdict-rich').last()).toBeInViewport({ ratio: 1 });

@@ -70,10 +70,11 @@ journey('Today, the chart and the wizard agree for a kart', async (app) => {
   await createSetup(app, 'No kart', { mainJet: '140', reference: true });
   await addKart(app, KARTS[2]);
   await enterAir(app, THIN_AIR);
-  await answers(app, ['Fit 120 Senior 21 .*Clip 3 → 1']);
+  await answers(app, ['Fit 120 Senior 21 .*Air screw 2 → 2.5']);
   await openCard(app);
+  await app.sees('Clip 3 → 1', 'best-parts');
   await app.tap('open-jet-chart');
-  await app.sees('120 clip 1', 'chart-today');
+  await app.sees('120', 'chart-today');
   await app.back();
   await openCard(app);
   await app.tap('open-kart');

@@ -31,6 +31,7 @@ export function KartCard({ entry, question, onClose }: Props) {
   const onFit = async (parts: Jetting) => (await fit(entry, parts, t)) && onClose();
   const onVerdict = async (verdict: Verdict) => (await logVerdict(entry, verdict, t)) && onClose();
   const { navigator } = services();
+  const ofKart = kart ? { kartId: kart.id } : {};
   const leavingFor = (open: () => void) => () => {
     onClose();
     open();
@@ -106,8 +107,14 @@ export function KartCard({ entry, question, onClose }: Props) {
         <Row
           icon="chart"
           label={t('today.openChart')}
-          onPress={leavingFor(() => navigator.open('jetChart', kart ? { kartId: kart.id } : {}))}
+          onPress={leavingFor(() => navigator.open('jetChart', ofKart))}
           testID="open-jet-chart"
+        />
+        <Row
+          icon="guide"
+          label={t('guide.symptoms')}
+          onPress={leavingFor(() => navigator.open('symptoms', ofKart))}
+          testID="open-symptoms"
         />
       </Panel>
     </Dialog>

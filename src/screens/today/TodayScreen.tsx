@@ -17,6 +17,13 @@ import { useEntries } from './useEntries';
 
 const Start = lazy(async () => ({ default: (await import('./Start')).Start }));
 
+const Ahead = lazy(async () => ({ default: (await import('../../widgets/plan/Ahead')).Ahead }));
+const ahead = (
+  <Suspense>
+    <Ahead />
+  </Suspense>
+);
+
 let shownBefore = false;
 
 /** The app is opened to type a temperature. After that, the keypad rises only where there is no fresh air. */
@@ -47,7 +54,14 @@ export function TodayScreen() {
   return (
     <TabPage
       {...page}
-      aside={wide && here}
+      aside={
+        wide && (
+          <>
+            {here}
+            {ahead}
+          </>
+        )
+      }
       footer={
         <>
           <Blocker />
@@ -79,6 +93,7 @@ export function TodayScreen() {
         <KartRows entries={entries} question={question} />
         <Shortages question={question} />
       </Stack>
+      {!wide && ahead}
     </TabPage>
   );
 }

@@ -1,6 +1,8 @@
-import type { Answer } from '../../core/answer/answer';
+import type { Answer, PartChange } from '../../core/answer/answer';
 import { isWarnedOf, type Judgement } from '../../core/answer/judge';
 import type { NamedEntry } from './useEntries';
+
+const isOtherPart = ({ part }: PartChange) => part !== 'mainJet';
 
 function levelOf(judgement: Judgement | null | undefined) {
   if (!judgement || !isWarnedOf(judgement)) return null;
@@ -12,6 +14,8 @@ function noteOf({ restsOnSample, toRun, standing, basis }: Answer, isKart: boole
   if (restsOnSample) return 'sample';
   if (toRun?.replacements.some(({ missing }) => missing)) return 'missingPart';
   if (standing.changedSinceProof.length > 0) return 'changed';
+  // Where the answer comes from gives up its line to the parts that have to change.
+  if (toRun?.changes.some(isOtherPart)) return null;
   if (basis.kind === 'baseline') return 'baseline';
   return isKart && basis.kind === 'reference' ? 'reference' : null;
 }
@@ -26,7 +30,7 @@ export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn, short }:
     leave: answer?.leave ?? false,
     fittedJet: fitted?.mainJet ?? null,
     jetToGet: answer?.leave ? null : (answer?.mainJet.jetToGet ?? null),
-    changes: answer?.toRun?.changes.filter(({ part }) => part !== 'mainJet') ?? [],
+    changes: answer?.toRun?.changes.filter(isOtherPart) ?? [],
     warning: levelOf(answer?.toRun),
     warningIfLeft: answer?.toRun && !toFit ? null : levelOf(answer?.ifLeft),
     note: short ? 'short' : answer && noteOf(answer, facts.kart !== null),
