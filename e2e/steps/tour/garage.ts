@@ -1,5 +1,5 @@
 import { typeFields } from '../air';
-import { addProvenKart, beginKart, correctFitted, finishKart, KARTS, openKart } from '../karts';
+import { addProvenKart, beginKart, correctFitted, finishKart, KARTS, kartRow, openKart } from '../karts';
 import { MILD_AIR } from '../setups';
 import { enterAir } from '../today';
 import type { Tour } from './tour';
@@ -117,4 +117,58 @@ export const box: Tour = async (app, visit) => {
   await app.type('rule-needle', 'K99');
   await app.tap('rule-needle-add');
   await visit('rules', 'rule-needle-lacking');
+};
+
+async function backUp(app) {
+  await app.tap('open-preferences');
+  await app.tap('export-backup');
+  const { text } = await app.savedFile();
+  await app.restart('garage');
+  return text;
+}
+
+async function merge(app, content) {
+  await app.tap('open-preferences');
+  await app.setPickedFile({ name: 'backup.json', content });
+  await app.tap('restore-backup');
+  await app.tap('confirm');
+  await app.count('restore-preview', 0);
+  await app.restart('garage');
+}
+
+async function installSpare(app, name) {
+  await app.tap('install-spare');
+  await app.tap({ id: 'install-in', having: name });
+  await app.sees('8812345', kartRow(name));
+}
+
+/** Each of two phones puts the one spare into another kart, and adds a "No. 5" with another engine. */
+export const merged: Tour = async (app, visit) => {
+  async function addPlain(name, engine?) {
+    await beginKart(app, name, engine);
+    await finishKart(app, name);
+  }
+  await addPlain('Red');
+  await addPlain('Blue');
+  await app.tap('add-spare');
+  await app.type('engine-name', '8812345');
+  await app.tap('confirm');
+  await app.count('confirm', 0);
+  const shared = await backUp(app);
+  await installSpare(app, 'Red');
+  await addPlain('No. 5', ['engineId-rotax-dd2']);
+  const theirs = await backUp(app);
+  await app.reinstall();
+  await merge(app, shared);
+  await installSpare(app, 'Blue');
+  await addPlain('No. 5');
+  await merge(app, theirs);
+  await visit('garage-merged', 'same-engine');
+  await app.tap('another-engine');
+  await app.tap({ id: 'swap-in', having: /^Red/ });
+  await app.count('same-engine', 0);
+  await app.tap('join-same-name');
+  await app.tap('confirm');
+  await app.count(kartRow(), 3);
+  await app.count('same-name', 0);
 };

@@ -15,7 +15,7 @@ function ClashBanner({ over, kart, other }: Clash) {
   return (
     <Banner tone="caution" title={t(`garage.clash.${over}`, { name: kart.name, other: other.name })} text={t(`garage.clash.${over}Detail`)} testID={`same-${over}`}>
       {over === 'name' ? (
-        <Button compact icon="join" label={t('garage.join.confirm')} onPress={() => setJoining(true)} testID="join-namesakes" />
+        <Button compact icon="join" label={t('garage.join.confirm')} onPress={() => setJoining(true)} testID="join-same-name" />
       ) : (
         [kart, other].map((each) => (
           <Button key={each.id} compact icon="swap" label={t('garage.clash.another', { name: each.name })} onPress={() => setSwapping(each)} testID="another-engine" />
