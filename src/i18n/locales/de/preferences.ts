@@ -1,8 +1,5 @@
 export const preferences = {
   title: 'Einstellungen',
-  partsDetail: 'Die Düsen und Nadeln in deinem Kasten',
-  rulesDetail: 'Die Teile, die deine Serie erlaubt',
-  tracks: 'Strecken',
   noTracks: 'Noch keine Strecken',
   noTracksDetail: 'Nenne beim Speichern eines Setups die Strecke, dann wird ihre Höhe gemerkt.',
   trackHint:

@@ -1,8 +1,5 @@
 export const preferences = {
   title: 'Preferencias',
-  partsDetail: 'Los chiclés y agujas de tu caja',
-  rulesDetail: 'Las piezas que permite tu campeonato',
-  tracks: 'Circuitos',
   noTracks: 'Aún no hay circuitos',
   noTracksDetail: 'Nombra el circuito al guardar un reglaje y se recordará su altitud.',
   trackHint: 'Darle el nombre de otro circuito los une. Al eliminarlo se conservan sus reglajes.',

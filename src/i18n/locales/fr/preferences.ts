@@ -1,8 +1,5 @@
 export const preferences = {
   title: 'Préférences',
-  partsDetail: 'Les gicleurs et aiguilles de votre boîte',
-  rulesDetail: 'Les pièces autorisées par votre championnat',
-  tracks: 'Circuits',
   noTracks: 'Aucun circuit',
   noTracksDetail: 'Nommez le circuit en enregistrant un réglage, et son altitude est retenue.',
   trackHint: 'Lui donner le nom d’un autre circuit les réunit. Le supprimer conserve ses réglages.',

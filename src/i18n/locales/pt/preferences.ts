@@ -1,8 +1,5 @@
 export const preferences = {
   title: 'Preferências',
-  partsDetail: 'Os giclês e as agulhas da sua caixa',
-  rulesDetail: 'As peças que o seu campeonato permite',
-  tracks: 'Pistas',
   noTracks: 'Ainda sem pistas',
   noTracksDetail: 'Indique a pista ao guardar um acerto, e a altitude fica memorizada.',
   trackHint: 'Dar-lhe o nome de outra pista junta as duas. Apagá-la mantém os acertos.',
