@@ -3,7 +3,7 @@ import type { EngineFacts } from '../../core/facts/paddock';
 import { type Forecast, firstForecast, outlookOf, placeOf } from '../../core/plan/forecast';
 import { planFor } from '../../core/plan/plan';
 import { useModel } from '../../state/answers/model';
-import { currentToday } from '../../state/here/today';
+import { currentToday } from '../../state/here/current';
 import { keepForecast } from '../../state/plan/forecast';
 import { timestamp } from '../../state/services';
 import { useStore } from '../../state/store';
