@@ -3,7 +3,7 @@ import { fingerprint } from '../fingerprint';
 import type { Advised } from '../records/basis';
 import { type Engine, NO_ENGINE_DETAILS } from '../records/engine';
 import type { Fuel } from '../records/fuel';
-import { isSameType, jettingOf } from '../records/pick';
+import { isSameType } from '../records/pick';
 import { allFrom, type Reading } from '../records/reading';
 import { localTime, NO_RUN_DETAILS, type Run } from '../records/run';
 import type { StoredSetup } from '../records/setup';
