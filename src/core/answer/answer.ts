@@ -33,6 +33,8 @@ export type Question = {
   from?: SetupInHand | null;
   /** Parts typed into a form, which the answer is then compared with. */
   entered?: Jetting | null;
+  /** Parts to take as fitted, for a plan that looks past a change. */
+  fitted?: Jetting;
 };
 
 export type PartChange = { part: JettingField; from: string | number; to: string | number };
@@ -73,7 +75,8 @@ export type Answer = {
   confirmCarburetor: boolean;
 };
 
-function prepare(facts: EngineFacts, { weather, fuel, wet, from }: Question, model: Model) {
+function prepare(facts: EngineFacts, question: Question, model: Model) {
+  const { weather, fuel, wet, from } = question;
   const { law } = model;
   const standing = standingOf(facts, model);
   const basis = from ? basisOfSetup(from, facts) : standing.basis;
@@ -90,10 +93,10 @@ function prepare(facts: EngineFacts, { weather, fuel, wet, from }: Question, mod
   const anchor = anchorOf('mainJet', basis);
   const need = needFrom(anchor);
   const mainJet = chooseMainJet(need, box);
-  const { fitted } = standing;
+  const fitted = question.fitted ? { ...question.fitted, weather: null } : standing.fitted;
   const leave = fitted !== null && jetCanStay(fitted.mainJet, need, box);
   const jet = leave ? fitted.mainJet : (mainJet.chosen?.jet ?? null);
-  return { standing, basis, occasion, wetJets, needFrom, box, anchor, need, mainJet, leave, jet };
+  return { standing, fitted, basis, occasion, wetJets, needFrom, box, anchor, need, mainJet, leave, jet };
 }
 
 /** The engine's own proof settles which carburetor it has. Short of that, the jet that is in it tells, and then the reference. */
@@ -110,13 +113,13 @@ export function answerJet(facts: EngineFacts, question: Question, model: Model) 
 
 /** The one answer that every screen, chart and card shows. */
 export function answer(facts: EngineFacts, question: Question, model: Model): Answer {
-  const { standing, basis, occasion, wetJets, needFrom, box, anchor, mainJet, leave, jet } = prepare(
+  const { standing, fitted, basis, occasion, wetJets, needFrom, box, anchor, mainJet, leave, jet } = prepare(
     facts,
     question,
     model,
   );
   const { entered, from } = question;
-  const { fitted, proof } = standing;
+  const { proof } = standing;
   const left = entered ? { ...entered, weather: null } : (from ?? fitted);
   const { wanted, given } = carryParts(
     basis,

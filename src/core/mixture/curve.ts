@@ -2,7 +2,7 @@ import { baselineTune, type Model } from '../model';
 import type { Band, Tune } from '../records/tune';
 import { needleGap } from './needle';
 import { remembered } from './remembered';
-import { percentOf, richnessIndex } from './richness';
+import { conditionsOf, conditionsRatio, percentOf } from './richness';
 
 /** Throttle openings, in %. */
 export const BAND_RANGES: Record<Band, { from: number; to: number }> = {
@@ -57,12 +57,12 @@ function logGaps(tune: Tune, model: Model): readonly number[] {
 
 /**
  * Each part acts through its ratio to the baseline part, raised to its circuit's weight. Summing logarithms
- * makes that one power a sample.
+ * saves most of the powers.
  */
 function richnessOf(tune: Tune, model: Model): (sample: Sample, place: number) => number {
   const baseline = baselineTune(tune, model);
-  const index = richnessIndex(tune, model);
-  const mainJet = 2 * Math.log(tune.mainJet / baseline.mainJet);
+  const conditions = conditionsRatio(conditionsOf(baseline), conditionsOf(tune), model.law);
+  const mainJet = (tune.mainJet / baseline.mainJet) ** 2;
   const float = Math.log(FLOAT_PER_GRAM) * (tune.floatWeight - baseline.floatWeight);
   const idleCircuit =
     2 * IDLE_JET_DAMPING * Math.log(tune.idleJet / baseline.idleJet) +
@@ -70,7 +70,7 @@ function richnessOf(tune: Tune, model: Model): (sample: Sample, place: number) =
   const [gaps, baselineGaps] = [logGaps(tune, model), logGaps(baseline, model)];
   return ({ idle, needle, main }, place) => {
     const gap = GAP_DAMPING * ((gaps[place] ?? 0) - (baselineGaps[place] ?? 0));
-    return index * Math.exp((float - mainJet) * (1 - main) + idleCircuit * idle + gap * needle);
+    return conditions * mainJet ** main * Math.exp(float * (1 - main) + idleCircuit * idle + gap * needle);
   };
 }
 

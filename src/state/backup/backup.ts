@@ -1,5 +1,5 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
-import { writeDay } from '../../core/logbook/dates';
+import { writeDay } from '../../core/text/dates';
 import { dumpEverything } from '../../db/backup/dump';
 import { backupText } from '../../db/backup/format';
 import { readBackup } from '../../db/backup/read';
