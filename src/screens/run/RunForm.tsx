@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { writeDate } from '../../core/logbook/dates';
-import { PLUG_COLOURS, type Run, VERDICTS } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
+import { PLUG_COLOURS, type Run, VERDICTS } from '../../core/records/run';
+import { writeDate } from '../../core/text/dates';
 import { deleteRun, updateRun } from '../../state/runs/runs';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
@@ -101,7 +101,7 @@ export function RunForm({ run }: { run: Run }) {
         />
       </Panel>
       <Panel label={t('setup.air')}>
-        <AirForm showMissing draft={draft.air} onChange={(air) => update({ air })} />
+        <AirForm showMissing place={null} draft={draft.air} onChange={(air) => update({ air })} />
       </Panel>
       {leaving && (
         <Menu

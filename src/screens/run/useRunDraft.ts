@@ -1,22 +1,23 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { type AirDraft, airDraftFrom } from '../../core/airDraft/draft';
+import { type AirDraft, blankAirDraft } from '../../core/airDraft/draft';
+import { airDraftFrom } from '../../core/airDraft/fromReading';
 import { resolveAir } from '../../core/airDraft/resolve';
-import { readDate, writeDate } from '../../core/logbook/dates';
-import { type Run, RunSchema } from '../../core/records/kart';
+import { type Run, RunSchema } from '../../core/records/run';
+import { readDate, writeDate } from '../../core/text/dates';
 import { services } from '../../state/services';
 
 /** Day and month in another order would be a guess, and the order of runs decides which verdicts hold. */
 const YEAR_FIRST = /^\s*\d{4}\D/;
 
-type RunDraft = Run & { mainJet: number | null; when: string; air: AirDraft };
+type RunDraft = Omit<Run, 'mainJet'> & { mainJet: number | null; when: string; air: AirDraft };
 
 const draftOf = (run: Run): RunDraft => ({
   ...run,
-  mainJet: run.tune.mainJet,
+  mainJet: run.mainJet,
   when: writeDate(Date.parse(run.at)),
-  air: airDraftFrom(run.tune.weather),
+  air: run.weather ? airDraftFrom(run.weather, null) : blankAirDraft({ observedAt: run.at }),
 });
 
 /** Unsaved corrections by run, which outlast the phone's back button and a swipe. */
@@ -34,9 +35,8 @@ export function useRunDraft(run: Run) {
   const draft = useUnsaved((drafts) => drafts[run.id]) ?? initial;
   // The field shows minutes only, so an untouched one must not round the time.
   const at = draft.when === initial.when ? run.at : instantOf(draft.when);
-  const air = resolveAir(draft.air, at ?? run.at);
-  const tune = { ...run.tune, mainJet: draft.mainJet, weather: air.ok ? air.weather : null };
-  const checked = v.safeParse(RunSchema, { ...draft, at, tune, trackId: run.trackId });
+  const air = resolveAir(draft.air, null);
+  const checked = v.safeParse(RunSchema, { ...draft, at, weather: air.ok && air.weather });
   return {
     draft,
     update: (change: Partial<RunDraft>) =>
