@@ -103,7 +103,7 @@ const useStyles = themedStyles((colours) => ({
     borderTopLeftRadius: 2 * RADIUS,
     borderTopRightRadius: 2 * RADIUS,
     borderTopWidth: 4,
-    borderTopColor: colours.accent,
+    borderTopColor: colours.outline,
     borderColor: colours.hairline,
     overflow: 'hidden',
   },

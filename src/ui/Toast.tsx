@@ -40,9 +40,7 @@ export function Toast({ text, failure, action, more, closeLabel, onClose }: Prop
       )}
       {action && (
         <Tap onPress={action.onPress} testID={action.testID} style={styles.action}>
-          <Text variant="smallStrong" tone="onAccent">
-            {action.label}
-          </Text>
+          <Text variant="smallStrong">{action.label}</Text>
         </Tap>
       )}
       <Tap aria-label={closeLabel} onPress={onClose} testID="dismiss-notice" style={styles.close}>
@@ -71,7 +69,7 @@ const useStyles = themedStyles((colours) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACE.m,
     borderRadius: RADIUS,
-    backgroundColor: colours.accent,
+    backgroundColor: colours.ground,
   },
   close: { width: COMPACT_CONTROL, height: COMPACT_CONTROL, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -6,6 +6,7 @@ export const simulation: Tour = async (app, visit) => {
   await visit('compare-empty', 'compare');
   await app.restart();
   await loadExample(app);
+  await app.tap('open-simulation');
   await visit('home', 'graph-line');
   await app.tap('open-filter');
   await visit('home-filter', 'filter-kartId-all');

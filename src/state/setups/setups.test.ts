@@ -160,6 +160,13 @@ test('an edit logs each changed field, with its effect where it has one', async 
   expect(log[1].richnessDelta).toBeCloseTo(100 * ((128 / 125) ** 2 - 1), 6);
 });
 
+test('advice is no longer advice once its setup is given another engine', async () => {
+  const { advice } = answerFor(tune());
+  const id = await createSetup({ ...advice.tune, advised: advice.advised });
+  await updateSetup(id, { ...advice.tune, evo: false });
+  expect((await loadSetup(id)).advised).toBeNull();
+});
+
 test('a value out of range is never stored', async () => {
   expect(await createSetup({ ...tune({ mainJet: 12 }), track: { name: 'Genk' } })).toBeNull();
   expect([store().tracks, store().fuels]).toEqual([[], []]);

@@ -58,7 +58,7 @@ async function fieldsOf(edit: Edit, input: SetupInput, before: Details & Pick<Se
     lapTimeS,
     maxSpeedKmh,
     kartId,
-    advised,
+    advised: advised && isSameType(advised.basis.tune, input) ? advised : null,
     parentId,
     trackId,
   };
@@ -111,7 +111,12 @@ async function asLogged({ sql }: Edit, setup: StoredSetup) {
   return { ...withFuel(setup, [fuel]), fuel: fuel.name, track: track?.name ?? '' };
 }
 
-async function editSetup(edit: Edit, id: string, input: SetupInput, options: SaveOptions): Promise<void> {
+export async function editSetup(
+  edit: Edit,
+  id: string,
+  input: SetupInput,
+  options: SaveOptions,
+): Promise<void> {
   const { paddock, model } = useStore.getState();
   const stored = await requireRecord(edit.sql, 'setups', id);
   const edited = { ...stored, ...(await fieldsOf(edit, input, stored)) };

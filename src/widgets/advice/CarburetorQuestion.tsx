@@ -17,7 +17,7 @@ export function CarburetorQuestion({ jetFor, onName, disabled }: Props) {
   const { t } = useTranslation();
   return (
     <>
-      <Inline gap="none" style={{ justifyContent: 'center' }}>
+      <Inline gap="none" style={{ justifyContent: 'center', alignItems: 'flex-end' }}>
         <Text variant="smallStrong">{t('advice.nameCarburetor')}</Text>
         <DrawingButton drawing="stamp" />
       </Inline>
