@@ -27,7 +27,7 @@ export const air = {
     outOfRange: 'Al livello del mare sono {{pressure}}. Deve essere tra {{min}} e {{max}}.',
     from: {
       seaLevel: 'App meteo',
-      local: 'Barometro qui',
+      local: 'Misurata qui',
     },
   },
   metar: {
