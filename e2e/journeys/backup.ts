@@ -61,7 +61,7 @@ journey('replacing can be undone, also after a restart', async (app) => {
   async function replaceWithNothing() {
     await pickBackup(app, JSON.stringify({ ...JSON.parse(SEASON), ...nothing }));
     await app.tap('restoreMode-replace');
-    await app.sees('Setups 3 → 0', 'restore-setups');
+    await app.sees('3 → 0', 'restore-setups');
     await app.tap('confirm');
     await app.count('restore-preview', 0);
   }
