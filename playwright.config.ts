@@ -3,7 +3,7 @@ import { chromiumPath } from './e2e/driver/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: ['journeys/*.ts', 'browser/*.spec.ts'],
+  testMatch: ['journeys/*.ts', 'browser/**/*.spec.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,

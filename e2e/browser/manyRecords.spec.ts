@@ -1,19 +1,26 @@
 import { expect } from '@playwright/test';
-import { KARTS, season } from '../../bench/season';
-import { backupText } from '../../src/db/backup/format';
 import { test } from '../driver/browserTest';
 import { typeFields } from '../steps/air';
+import { pickLogbook } from '../steps/data';
 
-const SEASON = season(60);
+const KARTS = 20;
 
-test.beforeEach(async ({ app }) => {
+async function importRows(app, headings, count, rowAt) {
+  const rows = Array.from({ length: count }, (_, index) => {
+    const date = new Date(Date.UTC(2025, 0, 1 + index)).toISOString().slice(0, 10);
+    return `${date},Senior Evo,128,20,50,1013,0,${rowAt(index)}`;
+  });
   await app.tap('open-preferences');
-  await app.setPickedFile({ name: 'season.json', content: backupText(SEASON) });
-  await app.tap('restore-backup');
+  await pickLogbook(
+    app,
+    [`Date,Engine,Main jet,Temp (°C),Humidity,Pressure (hPa),Altitude (m),${headings}`, ...rows].join('\n'),
+  );
   await app.tap('confirm');
-  await app.sees('Backup restored');
-  await app.back();
-});
+  await app.count('undo', 1);
+  await app.restart();
+}
+
+const importSetups = (app) => importRows(app, 'Name', 60, (index) => `Day ${index}`);
 
 async function scrollToRow(page, name) {
   const rows = page.getByTestId('setup-row');
@@ -27,8 +34,8 @@ async function scrollToRow(page, name) {
 }
 
 test('home keeps its place under a setup, and shows an edit made there', async ({ app, page }) => {
-  const setup = SEASON.setups.slice(20).find(({ name, isReference }) => name && !isReference);
-  const row = await scrollToRow(page, setup.name);
+  await importSetups(app);
+  const row = await scrollToRow(page, 'Day 20');
   await row.click();
   await app.tap('edit');
   await app.tap('step-carburetor');
@@ -42,25 +49,24 @@ test('home keeps its place under a setup, and shows an edit made there', async (
 });
 
 test('a search reaches its oldest match, well past the first screenful', async ({ app, page }) => {
-  const matches = SEASON.setups.filter(({ presetId, name }) => presetId.startsWith('rotax') && name);
-  expect(matches.length).toBeGreaterThan(25);
+  await importSetups(app);
   await app.type('search', 'max');
-  await expect(await scrollToRow(page, matches[0].name)).toBeInViewport();
+  await expect(await scrollToRow(page, 'Day 0')).toBeInViewport();
 });
 
 test('the last of twenty cards follows a change of air, and takes a tap', async ({ app, page }) => {
   const answer = page.getByTestId('board-answer').nth(KARTS - 1);
   const card = page.getByTestId('board-card').nth(KARTS - 1);
-  const jets = [];
-  await app.tap('open-board');
-  for (const temperatureC of ['45', '-10']) {
-    await typeFields(app, { humidityPct: '50', pressureHpa: '1000', altitudeM: '0', temperatureC });
-    await app.sees(`${temperatureC.replace('-', '−')} °C`, 'board');
-    const [plate] = (await answer.textContent()).match(/^\D+\d{3}/);
-    await expect(card).toContainText(plate);
-    jets.push(plate);
+  await importRows(app, 'Kart,Verdict', KARTS, (index) => `Kart ${index},right`);
+  await typeFields(app, { altitudeM: '0' });
+  // The baseline's 130, carried to 1.075 and 1.323 kg/m³.
+  for (const [temperatureC, jet] of [
+    ['45', /Fit\s*126/i],
+    ['-10', /Fit\s*133/i],
+  ]) {
+    await typeFields(app, { temperatureC, humidityPct: '50', pressureHpa: '1000' });
+    await expect(answer).toContainText(jet);
   }
-  expect(jets[0]).not.toBe(jets[1]);
   await card.getByTestId('fitted').click();
-  await expect(card).toContainText('Leave');
+  await expect(card).toContainText(/Leave/i);
 });

@@ -32,7 +32,7 @@ journey('a setup at a mountain track moves neither Today nor any other track', a
   await app.tap({ text: 'Denver', within: 'track-picker' });
   await typeFields(app, { temperatureC: '20', pressureHpa: '835' });
   await app.tap('pressureKind-seaLevel');
-  await app.sees(/pressure/i, 'blocker');
+  await app.sees(/835.hPa looks like a meter/, 'blocker');
   await app.disabled('confirm');
   await app.tap('pick-track');
   await app.tap('add-track');

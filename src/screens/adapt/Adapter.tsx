@@ -13,6 +13,7 @@ import { AdviceDetails } from '../../widgets/advice/AdviceDetails';
 import { AdviceNotes } from '../../widgets/advice/AdviceNotes';
 import { Recommendation } from '../../widgets/advice/Recommendation';
 import { useAdvice } from '../../widgets/advice/useAdvice';
+import { ChangeOver } from '../../widgets/ChangeOver';
 import { AssumedSpread } from '../../widgets/here/AssumedSpread';
 import { Page } from '../../widgets/Page';
 import { KartChoice } from '../../widgets/setup/KartChoice';
@@ -50,6 +51,7 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
       <Stack>
         <AdviceNotes answer={asked.answer} advice={asked.answer.advice} />
         <AssumedSpread facts={asked.facts} question={asked.question} />
+        <ChangeOver facts={asked.facts} question={asked.question} />
       </Stack>
       <AdviceDetails asked={asked} />
       <AdviceCurve answer={asked.answer} />

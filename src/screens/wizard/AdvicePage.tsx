@@ -13,6 +13,7 @@ import { AdviceDetails } from '../../widgets/advice/AdviceDetails';
 import { AdviceNotes } from '../../widgets/advice/AdviceNotes';
 import { Recommendation } from '../../widgets/advice/Recommendation';
 import { useAdvice } from '../../widgets/advice/useAdvice';
+import { ChangeOver } from '../../widgets/ChangeOver';
 import { AssumedSpread } from '../../widgets/here/AssumedSpread';
 import { Page } from '../../widgets/Page';
 import { KartChoice } from '../../widgets/setup/KartChoice';
@@ -65,6 +66,7 @@ export function AdvicePage({ form, saved, busy, onAccept, onBack }: Props) {
                 <Banner testID="ran-right" text={t('wizard.ranRight', { jet: ranRight.mainJet })} />
               )}
               <AssumedSpread facts={asked.facts} question={asked.question} />
+              <ChangeOver facts={asked.facts} question={asked.question} />
             </Panel>
           )}
         </>
