@@ -120,8 +120,9 @@ export const box: Tour = async (app, visit) => {
 };
 
 async function backUp(app) {
-  await app.tap('open-preferences');
+  await app.restart('preferences');
   await app.tap('export-backup');
+  await app.count('notice', 1);
   const { text } = await app.savedFile();
   await app.restart('garage');
   return text;
