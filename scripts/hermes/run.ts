@@ -14,7 +14,8 @@ const prelude = (input: unknown) => `
     onUnhandled: function (id, error) { throw error; },
   });`;
 
-async function bundle(entry: string): Promise<string> {
+/** With Metro, as for a phone. */
+export async function bundle(entry: string): Promise<string> {
   const config = await loadConfig();
   const { code } = await runBuild(
     { ...config, maxWorkers: 1, reporter: { update() {} } },
@@ -24,21 +25,21 @@ async function bundle(entry: string): Promise<string> {
 }
 
 /**
- * Bundles `entry` with Metro, as for a phone, runs it in Hermes and returns what it printed with `console.log`.
- * Hermes cannot read files, so `input` reaches the entry as JSON, in the global `hermesInput`.
- * Rejects when the entry throws. This Hermes has no `Intl`.
+ * Runs a bundle in Hermes and returns what it printed with `console.log`. It throws when the bundle does.
+ * Hermes cannot read files, so `input` reaches it as JSON, in the global `hermesInput`. This Hermes has no `Intl`.
+ * `under` is a command that is to start Hermes, such as a timer.
  */
-export async function runInHermes(entry: string, input: unknown = null): Promise<string> {
-  const code = await bundle(entry);
+export function runBundle(code: string, input: unknown, under: readonly string[] = []): string {
   const folder = mkdtempSync(join(tmpdir(), 'carb-tuner-hermes-'));
   try {
     const script = join(folder, 'bundle.js');
     writeFileSync(script, `${prelude(input)}\n${code}`);
-    return execFileSync(hermesBinary('hermes-engine-cli', 'hermes'), ['-O', '-w', script], {
-      encoding: 'utf8',
-      maxBuffer: 256 * 1024 * 1024,
-    });
+    const [command, ...rest] = [...under, hermesBinary('hermes-engine-cli', 'hermes'), '-O', '-w', script];
+    return execFileSync(command, rest, { encoding: 'utf8', maxBuffer: 256 * 1024 * 1024 });
   } finally {
     rmSync(folder, { recursive: true });
   }
 }
+
+export const runInHermes = async (entry: string, input: unknown = null) =>
+  runBundle(await bundle(entry), input);

@@ -20,6 +20,7 @@ export const SCREENS: { [Name in RouteName]: () => Promise<ComponentType<RoutePa
   parts: async () => (await import('../screens/parts/PartsScreen')).PartsScreen,
   share: async () => (await import('../screens/share/ShareScreen')).ShareScreen,
   receive: async () => (await import('../screens/receive/ReceiveScreen')).ReceiveScreen,
+  openFile: async () => (await import('../screens/openFile/OpenFileScreen')).OpenFileScreen,
   importCsv: async () => (await import('../screens/importCsv/ImportCsvScreen')).ImportCsvScreen,
   jetChart: async () => (await import('../screens/jetChart/JetChartScreen')).JetChartScreen,
   plan: async () => (await import('../screens/plan/PlanScreen')).PlanScreen,

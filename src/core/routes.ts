@@ -22,6 +22,8 @@ export type RouteParams = {
   /** With no code, takes pasted text. */
   receive: { code?: string };
   importCsv: Record<never, string>;
+  /** For a `backup` or a file of `stations` that was picked somewhere else. */
+  openFile: { kind?: string };
   tracks: Record<never, string>;
   preferences: Record<never, string>;
   recent: Record<never, string>;
@@ -62,6 +64,7 @@ export const PRESENTATION: Record<RouteName, 'tab' | 'page' | 'modal' | 'sheet'>
   share: 'page',
   receive: 'page',
   importCsv: 'modal',
+  openFile: 'modal',
   tracks: 'page',
   preferences: 'page',
   recent: 'sheet',

@@ -1,17 +1,13 @@
-import type { Entry } from '../core/logbook/entry';
-import type { ExportOptions } from '../core/logbook/export';
+import type { Stamped } from '../core/facts/kinds';
+import { type Entry, runEntry, setupEntry } from '../core/logbook/entry';
+import { idsOfDay } from '../core/logbook/facts/identity';
+import { type Buried, OWNER_KINDS } from '../core/logbook/facts/owners';
 import type { Sql } from '../core/ports/sql';
-import { withFuel } from '../core/records/fuel';
-import { typeOf } from '../core/records/pick';
 import type { Note } from '../core/records/setup';
-import { findRecords, IN_LIST, selectRecords } from './records';
+import { DAY_MS } from '../core/text/dates';
+import { batchesOf, findStamped, IN_LIST, selectRecords } from './records';
 
-const BATCH = 250;
-
-export async function entryIds(sql: Sql): Promise<Set<string>> {
-  const rows = await sql.run<{ id: string }>('SELECT id FROM setups UNION ALL SELECT id FROM runs');
-  return new Set(rows.map((row) => row.id));
-}
+export const ENTRY_KINDS = ['runs', 'setups'] as const;
 
 async function notesBySetup(sql: Sql, setupIds: string[]): Promise<Map<string, Note[]>> {
   const clauses = `WHERE setupId ${IN_LIST} ORDER BY createdAt, rowid`;
@@ -22,46 +18,53 @@ async function notesBySetup(sql: Sql, setupIds: string[]): Promise<Map<string, N
   return bySetup;
 }
 
-/** Hands over every setup or run, oldest first, a batch at a time. */
+/** Those with these ids, and those of these days, or imported from rows of these days. */
+export type Among = { ids: string[]; firstDay: number; lastDay: number };
+
+function conditionOf(time: string, { ids, firstDay, lastDay }: Among) {
+  // A local day lies within a day of the same one in UTC.
+  const times = [firstDay - 1, lastDay + 2].map((day) => new Date(day * DAY_MS).toISOString());
+  return {
+    where: `WHERE id ${IN_LIST} OR id BETWEEN ? AND ? OR ${time} BETWEEN ? AND ?`,
+    params: [JSON.stringify(ids), idsOfDay(firstDay), idsOfDay(lastDay + 1), ...times],
+  };
+}
+
+/** Hands over the setups or runs, oldest first, a batch at a time. */
 export async function eachEntryBatch(
   sql: Sql,
-  table: ExportOptions['table'],
-  visit: (entries: Entry[], fraction: number) => Promise<void>,
+  kind: Entry['kind'],
+  visit: (entries: Stamped<Entry>[], fraction: number) => Promise<void>,
+  among?: Among,
 ): Promise<void> {
-  const tracks = new Map((await selectRecords(sql, 'tracks')).map((track) => [track.id, track]));
-  const karts = new Map((await listKarts(sql)).map((kart) => [kart.id, kart]));
   const fuels = await selectRecords(sql, 'fuels');
-  const ownersOf = ({ trackId, kartId }: { trackId: string | null; kartId: string | null }) => ({
-    track: tracks.get(trackId ?? '') ?? null,
-    kart: karts.get(kartId ?? '') ?? null,
-  });
-  async function entriesOf(ids: string[]): Promise<Entry[]> {
-    if (table === 'runs') {
-      return (await findRecords(sql, 'runs', ids)).flatMap((run) => {
-        const { track, kart } = ownersOf(run);
-        return kart ? { run: withFuel(run, fuels), track, kart } : [];
-      });
-    }
-    const notes = await notesBySetup(sql, ids);
-    const setups = await findRecords(sql, 'setups', ids);
-    return setups.map((setup) => ({
-      setup: withFuel(setup, fuels),
-      notes: notes.get(setup.id) ?? [],
-      ...ownersOf(setup),
-    }));
-  }
-
-  const order = table === 'runs' ? 'at, rowid' : 'position';
-  const rows = await sql.run<{ id: string }>(`SELECT id FROM ${table} ORDER BY ${order}`);
-  for (let start = 0; start < rows.length; start += BATCH) {
-    const ids = rows.slice(start, start + BATCH).map((row) => row.id);
-    await visit(await entriesOf(ids), start / rows.length);
+  const { where = '', params = [] } = among ? conditionOf(kind === 'runs' ? 'at' : 'createdAt', among) : {};
+  const order = kind === 'runs' ? 'at, rowid' : 'position';
+  const rows = await sql.run<{ id: string }>(`SELECT id FROM ${kind} ${where} ORDER BY ${order}`, params);
+  const batches = batchesOf(rows.map(({ id }) => id));
+  for (const [index, ids] of batches.entries()) {
+    const found = await findStamped(sql, kind, ids);
+    const notes = await notesBySetup(sql, kind === 'setups' ? ids : []);
+    const entries = ids
+      .flatMap((id) => found.get(id) ?? [])
+      .map(({ fact, stamps }) => ({
+        fact: 'at' in fact ? runEntry(fact, fuels) : setupEntry(fact, notes.get(fact.id) ?? [], fuels),
+        stamps,
+      }));
+    await visit(entries, index / batches.length);
   }
 }
 
-export async function listKarts(sql: Sql) {
-  const engines = await selectRecords(sql, 'engines');
-  return (await selectRecords(sql, 'karts')).flatMap((kart) =>
-    engines.filter(({ id }) => id === kart.engineId).map((engine) => ({ ...kart, ...typeOf(engine) })),
-  );
+/** All that a logbook could name and that has been deleted, or joined to something else. */
+export async function readBuried(sql: Sql): Promise<Buried> {
+  const buried = new Map<string, string | undefined>();
+  for (const kind of [...OWNER_KINDS, ...ENTRY_KINDS]) {
+    const rows = await sql.run<{ recordId: string; heir: string | null }>(
+      `SELECT recordId, data ->> 'into' AS heir FROM deletions
+        WHERE data ->> 'kind' = ? AND recordId NOT IN (SELECT id FROM ${kind}) ORDER BY id`,
+      [kind],
+    );
+    for (const { recordId, heir } of rows) buried.set(recordId, heir ?? undefined);
+  }
+  return buried;
 }

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ExportOptions } from '../core/logbook/export';
 import { postNotice } from '../state/actions/notices';
-import { pickLogbook } from '../state/logbook/picked';
-import { services } from '../state/services';
+import { handOver } from '../state/files/pick';
 import { Button } from '../ui/Button';
 import { Choice } from '../ui/Choice';
 import { Columns } from '../ui/Layout';
 import { Divider, Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
+import { OtherFile, useFilePicker } from './files/OtherFile';
 import { JobProgress } from './JobProgress';
 import { useFormat } from './useFormat';
 import { useJob } from './useJob';
@@ -18,13 +18,15 @@ const TABLES = ['setups', 'runs'] as const;
 export function SpreadsheetPanel() {
   const { t } = useTranslation();
   const format = useFormat();
+  const picker = useFilePicker('logbook');
   const job = useJob();
   const [chosenMark, setMark] = useState<'point' | 'comma' | null>(null);
   const mark = chosenMark ?? (format.decimalMark === ',' ? 'comma' : 'point');
 
   async function startImport() {
     try {
-      if (await pickLogbook()) services().navigator.open('importCsv', {});
+      const file = await picker.pick();
+      if (file) handOver({ file, kind: 'logbook', route: { name: 'importCsv', params: {} } });
     } catch {
       postNotice({ text: t('logbook.refusal.unreadable') }, { tone: 'error' });
     }
@@ -50,6 +52,7 @@ export function SpreadsheetPanel() {
         {t('logbook.pitch')}
       </Text>
       <Button icon="upload" label={t('logbook.importFile')} onPress={startImport} testID="import-csv" />
+      <OtherFile {...picker} />
       <Divider />
       <Choice
         compact

@@ -1,33 +1,31 @@
-import * as v from 'valibot';
-import { KartSchema } from '../records/kart';
-import { RunSchema } from '../records/run';
-import { NoteSchema, SetupSchema } from '../records/setup';
-import { TrackSchema } from '../records/track';
-import { EngineTypeSchema, FuelMixSchema } from '../records/tune';
+import { type Fuel, withFuel } from '../records/fuel';
+import { localTime, type Run, type StoredRun } from '../records/run';
+import type { Note, StoredSetup } from '../records/setup';
+import type { FuelFigures } from '../records/tune';
+import { tidyText } from './cells/values';
 
-const owners = {
-  track: v.nullable(TrackSchema),
-  kart: v.nullable(v.object({ ...v.omit(KartSchema, ['fuelId']).entries, ...EngineTypeSchema.entries })),
-};
+type LikeRun = Partial<Run> & Pick<Run, 'at' | 'utcOffsetMin' | 'note'> & FuelFigures;
 
-/** One row of a logbook: a setup with its notes, or a run, and the track and kart that it names. */
-export const EntrySchema = v.union([
-  v.object({
-    setup: v.object({ ...SetupSchema.entries, ...FuelMixSchema.entries }),
-    notes: v.array(NoteSchema),
-    ...owners,
-  }),
-  v.object({
-    run: v.object({ ...RunSchema.entries, ...FuelMixSchema.entries }),
-    ...owners,
-    kart: v.unwrap(owners.kart),
-  }),
-]);
-export type Entry = v.InferOutput<typeof EntrySchema>;
-export type EntryKart = NonNullable<Entry['kart']>;
+/** What one row of a logbook holds: a run, or a setup with its notes. */
+export type Entry =
+  | ({ kind: 'runs'; name?: undefined } & Run)
+  | ({ kind: 'setups'; notes: Omit<Note, 'setupId'>[] } & StoredSetup & LikeRun);
 
-export const tuneOfEntry = (entry: Entry) => ('run' in entry ? entry.run : entry.setup);
+export const BETWEEN_NOTES = '\n\n';
 
-export const idOfEntry = (entry: Entry) => tuneOfEntry(entry).id;
+export const runEntry = (run: StoredRun, fuels: readonly Fuel[]): Entry => ({
+  ...withFuel(run, fuels),
+  kind: 'runs',
+});
 
-export const dateOfEntry = (entry: Entry) => ('run' in entry ? entry.run.at : entry.setup.createdAt);
+export const setupEntry = (setup: StoredSetup, notes: Note[], fuels: readonly Fuel[]): Entry => ({
+  ...withFuel(setup, fuels),
+  ...localTime(setup.createdAt),
+  kind: 'setups',
+  notes,
+  note: notes.map(({ text }) => tidyText(text)).join(BETWEEN_NOTES),
+});
+
+/** Its time in ms, as the clock at the track showed it. */
+export const localMsOf = ({ at, utcOffsetMin }: Pick<Entry, 'at' | 'utcOffsetMin'>) =>
+  Date.parse(at) + utcOffsetMin * 60_000;

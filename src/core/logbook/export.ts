@@ -1,80 +1,108 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import Papa from 'papaparse';
+import { airDensityOf } from '../air/density';
+import type { Facts } from '../facts/paddock';
+import { everyStamp, type Stamps } from '../facts/stamps';
 import type { UnitSystem } from '../records/preferences';
-import { unitOf } from '../units/quantities';
-import { tidyText } from './cells';
-import type { Entry } from './entry';
-import { shownNumber, valuesOf, writeRecord } from './exportedCells';
-import { COLUMN_NAMES, isNumberField } from './fields';
-import { LOGBOOK_LIMITS } from './limits';
+import { writeLocal } from '../text/dates';
+import { remembering } from '../text/remembering';
+import { roundTo, unitOf } from '../units/quantities';
+import { LOGBOOK_LIMITS } from './cells/grid';
+import { tidyText } from './cells/values';
+import { FIELDS, type Field, isNumberField } from './columns/fields';
+import { type Entry, localMsOf } from './entry';
+import { EXACT, writeRecord } from './record';
+import { COLUMN_NAMES } from './vocabulary/headings';
+import { ENGINE_NAMES, RESTRICTOR_NAMES } from './vocabulary/values';
 
-const TUNE_COLUMNS = [
-  'mainJet',
-  'needle',
-  'clip',
-  'atomizer',
-  'idleJet',
-  'airScrewTurns',
-  'floatWeight',
-  'fuelDensity',
-  'oilPercent',
-  'temperatureC',
-  'humidityPct',
-  'pressureHpa',
-  'pressureKind',
-  'altitudeM',
-  'airDensity',
-  'lengthM',
-  'lapTimeS',
-  'maxSpeedKmh',
-] as const;
-const ENGINE_COLUMNS = ['kart', 'track', 'engine', 'evo', 'restrictor'] as const;
-const RUN_COLUMNS = ['peakRpm', 'exhaustTempC', 'waterTempC', 'plugColour'] as const;
-
-const COLUMNS = {
-  setups: ['date', 'name', ...ENGINE_COLUMNS, ...TUNE_COLUMNS, 'note', 'record'],
-  runs: ['date', ...ENGINE_COLUMNS, 'verdict', 'wet', ...TUNE_COLUMNS, ...RUN_COLUMNS, 'note', 'record'],
-} as const;
-
-export type ExportOptions = {
-  table: keyof typeof COLUMNS;
-  units: UnitSystem;
-  /** Where it is a comma, Excel expects semicolons between cells. */
-  decimalMark: '.' | ',';
+/** Where `decimalMark` is a comma, Excel expects semicolons between cells. */
+export type ExportOptions = { table: Entry['kind']; units: UnitSystem; decimalMark: '.' | ',' };
+export type Names = Pick<Facts, 'karts' | 'tracks' | 'engines' | 'fuels'> & {
+  reference: { id: string } | null;
 };
 
-/** An apostrophe keeps a spreadsheet from running the text. Text that has one already gets another, to read back whole. */
-const asText = (text: string) => tidyText(text).replace(/^(?='*\s*[=+\-@])/, "'");
+const ONLY_READ: Field[] = ['time', 'dewPointC', 'relativeAirDensityPct', 'densityAltitudeM'];
+const LEFT_OUT: Record<Entry['kind'], Field[]> = {
+  runs: [...ONLY_READ, 'name'],
+  setups: [
+    ...ONLY_READ,
+    'verdict',
+    'wet',
+    ...FIELDS.slice(FIELDS.indexOf('peakRpm'), FIELDS.indexOf('fuel')),
+  ],
+};
 
-function lines(rows: string[][], { decimalMark }: ExportOptions): string {
-  // Quoting every kind of separator keeps text in one cell in a spreadsheet that expects another kind.
-  const quotes = (cell: string) => /[;,]/.test(cell) && !/^-?[\d,]+$/.test(cell);
-  return `${Papa.unparse(rows, { delimiter: decimalMark === ',' ? ';' : ',', quotes })}\r\n`;
+const yesOrNo = (flag?: boolean) => (flag ? 'yes' : 'no');
+
+/** What an entry shows in each column, with numbers still in storage units. */
+function valuesOf({ fact, stamps }: { fact: Entry; stamps: Stamps }, names: Names) {
+  const { weather } = fact;
+  const kart = names.karts.find(({ id }) => id === fact.kartId);
+  const track = names.tracks.find(({ id }) => id === fact.trackId);
+  const values: Partial<Record<Field, string | number | null>> = {
+    ...fact,
+    ...weather,
+    date: writeLocal(localMsOf(fact)),
+    kart: kart?.name,
+    track: track?.name,
+    lengthM: track?.lengthM,
+    engine: ENGINE_NAMES[fact.presetId].name,
+    evo: yesOrNo(fact.evo),
+    restrictor: fact.restrictor && RESTRICTOR_NAMES[fact.restrictor],
+    engineName: names.engines.find(({ id }) => id === fact.engineId)?.name,
+    fuel: names.fuels.find(({ id }) => id === fact.fuelId)?.name,
+    wet: yesOrNo(fact.wet),
+    durationS: fact.durationS && fact.durationS / 60,
+  };
+  const around = {
+    kart,
+    track,
+    changed: everyStamp(stamps).sort().pop() ?? '',
+    isReference: fact.id === names.reference?.id,
+  };
+  values.record = writeRecord(
+    fact,
+    around,
+    EXACT.map((field) => values[field]),
+  );
+  values.airDensity = weather && airDensityOf(weather);
+  if (values.pressureKind === 'seaLevel') values.pressureKind = 'sea level';
+  return values;
 }
 
-/** The start of a file. Without the byte-order mark, Excel would misread every accent. */
-export function csvHeader(options: ExportOptions): string {
-  const names = COLUMNS[options.table].map((field) => {
+const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
+
+/** Writes an export: its header, then its rows a batch at a time. */
+export function csvWriter({ table, units, decimalMark }: ExportOptions, names: Names) {
+  function cellOf(field: Field, value: string | number | null | undefined): string {
+    if (typeof value === 'number') {
+      const shown = isNumberField(field)
+        ? roundTo(unitOf(field, units).fromMetric(value), 4)
+        : roundTo(value, 6);
+      return String(shown).replace('.', decimalMark);
+    }
+    // An apostrophe keeps a spreadsheet from running the text. Text that has one already gets another, to read back whole.
+    const text = tidyText(value ?? '').replace(/^(?='*\s*[=+\-@])/, "'");
+    // Quoting every kind of separator keeps text in one cell in a spreadsheet that expects another kind.
+    return /[;,"\n]/.test(text) ? quoted(text) : text;
+  }
+  const lineOf = (cells: string[]) => `${cells.join(decimalMark === ',' ? ';' : ',')}\r\n`;
+  const columns = FIELDS.flatMap((field) => {
+    if (field === 'ignore' || LEFT_OUT[table].includes(field)) return [];
     const [name = ''] = COLUMN_NAMES[field].split(',');
-    const symbol = isNumberField(field) && unitOf(field, options.units).symbol;
-    return symbol ? `${name} (${symbol})` : name;
+    const symbol = isNumberField(field) ? unitOf(field, units).symbol : field === 'durationS' && 'min';
+    const write = remembering((value: Parameters<typeof cellOf>[1]) => cellOf(field, value));
+    return { field, header: symbol ? `${name} (${symbol})` : name, write };
   });
-  return `\ufeff${lines([names], options)}`;
-}
-
-/** Rows to follow `csvHeader`, a batch at a time. */
-export function csvRows(entries: readonly Entry[], options: ExportOptions): string {
-  const rows = entries.map((entry) => {
-    const values = valuesOf(entry);
-    return COLUMNS[options.table].map((field) => {
-      if (field === 'record') return writeRecord(entry, values.date ?? '');
-      if (!isNumberField(field)) return asText(values[field] ?? '');
-      const value = values[field];
-      const unit = unitOf(field, options.units).id;
-      return value == null ? '' : String(shownNumber(value, { unit })).replace('.', options.decimalMark);
-    });
-  });
-  return rows.length > 0 ? lines(rows, options) : '';
+  function rowOf(entry: Parameters<typeof valuesOf>[0]): string {
+    const values = valuesOf(entry, names);
+    return lineOf(
+      columns.map(({ field, write }) =>
+        field === 'record' ? quoted(`${values.record}`) : write(values[field]),
+      ),
+    );
+  }
+  // Without the byte-order mark, Excel would misread every accent.
+  return { header: `\ufeff${lineOf(columns.map(({ header }) => header))}`, rowOf };
 }
 
 /** Gathers batches of rows into as few files as the import's limits allow, so that every export can come back. */

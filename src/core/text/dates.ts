@@ -73,12 +73,12 @@ function timeIn(text: string, pattern: RegExp): TimeOfDay | null {
 export const isTimeOfDay = (text: string) => timeIn(text, AFTER_DATE) !== null;
 
 /** A text that is known to hold a time of day: "14:30", "9,30", "10 AM", "ore 11", or a spreadsheet's share of a day. */
-export function readTime(text: string): TimeOfDay | null {
+export const readTime = remembering((text: string): TimeOfDay | null => {
   const plain = text.normalize('NFKC');
   if (/^0[.,](?:5|\d{3,})$/.test(plain)) return shareOfDay(Number(plain.replace(',', '.')));
   // Of "9:30-9:45", the start.
   return timeIn(plain.replace(/ ?[-–] ?\d[\d:.h]*$/, ''), ALONE) ?? timeIn(plain, AFTER_DATE);
-}
+});
 
 const shareOfDay = (share: number): TimeOfDay | null =>
   share ? { seconds: Math.round(share * 86_400), utcOffsetMin: null, namesHalf: false } : null;
@@ -123,11 +123,11 @@ const DAYS = {
 const timeAfterDate = remembering((text: string) => timeIn(text, AFTER_DATE));
 
 /** A date's text without its time, and that time. */
-export function splitDate(text: string): { date: string; time: TimeOfDay | null } {
+export const splitDate = remembering((text: string) => {
   const start = text.length > LONGEST_DATE ? -1 : text.search(AFTER_DATE);
   const time = start < 0 ? null : timeAfterDate(text.slice(start));
   return { date: time ? text.slice(0, start).trim() : text, time };
-}
+});
 
 export function readLocalDate(text: string, order: DateOrder): LocalDate | null {
   if (text.length > LONGEST_DATE) return null;

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assignField, type Column, unitsFor } from '../../core/logbook/columns';
-import { FIELDS } from '../../core/logbook/fields';
-import type { Plan } from '../../core/logbook/plan';
-import type { Sheet } from '../../core/logbook/sheet';
+import { FIELDS } from '../../core/logbook/columns/fields';
+import { assignField, type Column, unitsFor } from '../../core/logbook/columns/headings';
 import { UNITS } from '../../core/units/units';
+import type { Planned } from '../../state/logbook/plan';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Panel } from '../../ui/Panel';
@@ -19,17 +18,20 @@ const OFFERED = [
   ...FIELDS.filter((field) => field !== 'note' && field !== 'ignore' && field !== 'record'),
 ];
 
-type Props = { sheet: Sheet; plan: Plan; onChange: (columns: Column[]) => void };
+type Props = { plan: Planned; onChange: (columns: Column[]) => void };
 
-export function ColumnList({ sheet: { columns, rows }, plan, onChange }: Props) {
+export function ColumnList({ plan, onChange }: Props) {
+  const { columns } = plan.choices;
   const { t } = useTranslation();
   const [editing, setEditing] = useState<number | null>(null);
-  const exampleOf = (index: number) => excerpt(rows.find(({ cells }) => cells[index])?.cells[index]);
+  const exampleOf = (index: number) =>
+    excerpt(plan.sheet.rows.find(({ cells }) => cells[index])?.cells[index]);
+  const unitAt = (index: number) => (plan.units[index]?.length === 1 ? plan.units[index][0] : undefined);
   const nameOf = ({ header }: Column, index: number) =>
     excerpt(header) || t('logbook.unnamedColumn', { number: index + 1 });
 
   function meaningOf({ field }: Column, index: number): string {
-    const unit = UNITS[plan.units[index] ?? 'none'].symbol;
+    const unit = UNITS[unitAt(index) ?? 'none'].symbol;
     const name = fieldName(field, t);
     const count = plan.noted[index] ?? 0;
     const readAs = unit ? t('logbook.withUnit', { field: name, unit }) : name;
@@ -69,7 +71,7 @@ export function ColumnList({ sheet: { columns, rows }, plan, onChange }: Props) 
               compact
               label={t('logbook.unit')}
               options={unitsFor(edited.field).map((value) => ({ value, label: UNITS[value].symbol }))}
-              value={edited.unit ?? plan.units[editing] ?? null}
+              value={edited.unit ?? unitAt(editing) ?? null}
               onChange={(unit) =>
                 onChange(columns.map((column) => (column === edited ? { ...column, unit } : column)))
               }

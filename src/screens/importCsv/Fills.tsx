@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Answers, type DefaultFill, fillId } from '../../core/logbook/findings';
-import type { Plan } from '../../core/logbook/plan';
+import type { Plan } from '../../core/logbook/facts/plan';
+import { type Answers, type DefaultFill, fillId } from '../../core/logbook/rows/findings';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { inRange, isWhole } from '../../core/units/quantities';
 import { Banner } from '../../ui/Banner';

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
 
-const AT_FIRST = 8;
 const MORE = 50;
 
-type Props<Item> = { items: readonly Item[]; children: (shown: Item[]) => ReactNode };
+type Props<Item> = { items: readonly Item[]; atFirst?: number; children: (shown: Item[]) => ReactNode };
 
 /** Draws the start of a list that a large file can make thousands long, and more of it on request. */
-export function FirstOf<Item>({ items, children }: Props<Item>) {
+export function FirstOf<Item>({ items, atFirst = 8, children }: Props<Item>) {
   const { t } = useTranslation();
-  const [count, setCount] = useState(AT_FIRST);
+  const [count, setCount] = useState(atFirst);
   return (
     <Stack gap="s">
       {children(items.slice(0, count))}

@@ -1,12 +1,16 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LOGBOOK_LIMITS } from '../../core/logbook/limits';
-import type { SheetReading } from '../../core/logbook/sheet';
-import { openLogbook } from '../../state/logbook/import';
-import { pickLogbook, usePickedLogbook } from '../../state/logbook/picked';
+import { LOGBOOK_LIMITS, Refusal } from '../../core/logbook/cells/grid';
+import { type Sheet, sheetOf } from '../../core/logbook/columns/sheet';
+import { type Choices, recallChoices } from '../../state/logbook/layouts';
+import { openLogbook, type Page } from '../../state/logbook/open';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
+import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/Row';
+import { OtherFile, useFilePicker } from '../../widgets/files/OtherFile';
+import { useHandedFile } from '../../widgets/files/useHandedFile';
 import { JobProgress } from '../../widgets/JobProgress';
 import { useFormat } from '../../widgets/useFormat';
 import { useJob } from '../../widgets/useJob';
@@ -14,57 +18,131 @@ import { ImportPage } from './ImportPage';
 import { Preview } from './Preview';
 import { excerpt } from './wording';
 
-const UNREADABLE = { ok: false, refusal: { code: 'unreadable' } } as const;
+type Stage =
+  | { step: 'reading' | 'choosing' }
+  | { step: 'refused'; code: Refusal['code'] | 'unreadable'; line: number }
+  | { step: 'previewing'; page: Page; sheet: Sheet; choices: Choices };
+
+const refusalOf = (error: unknown): Stage =>
+  error instanceof Refusal
+    ? { step: 'refused', code: error.code, line: error.line }
+    : { step: 'refused', code: 'unreadable', line: 0 };
+
+async function previewOf(page: Page): Promise<Stage> {
+  const sheet = sheetOf(page.rows);
+  return { step: 'previewing', page, sheet, choices: await recallChoices(sheet.columns) };
+}
 
 export function ImportCsvScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const file = usePickedLogbook((state) => state.file);
-  const [reading, setReading] = useState<SheetReading | typeof UNREADABLE | null>(null);
+  const picker = useFilePicker('logbook');
+  const [file, setFile] = useHandedFile('logbook');
+  const [pages, setPages] = useState<Page[]>([]);
+  const [done, setDone] = useState<Page[]>([]);
+  const [stage, setStage] = useState<Stage>({ step: 'reading' });
   const { run, fraction } = useJob();
-  const fail = useCallback(() => setReading(UNREADABLE), []);
+  const fail = useCallback((error: unknown) => setStage(refusalOf(error)), []);
   useEffect(() => {
-    setReading(null);
-    if (file) run((pace) => openLogbook(file, pace)).then((result) => result && setReading(result), fail);
+    setStage({ step: 'reading' });
+    setPages([]);
+    if (!file) return;
+    run(async (pace) => {
+      const read = await openLogbook(file, pace);
+      setPages(read);
+      setStage(read.length === 1 && read[0] ? await previewOf(read[0]) : { step: 'choosing' });
+    }).catch(fail);
   }, [file, run, fail]);
 
-  if (file && reading?.ok) return <Preview name={file.name} sheet={reading.sheet} onFailure={fail} />;
-  if (file && !reading) {
-    const { back } = services().navigator;
+  const { navigator } = services();
+  const toSheets = pages.length > 1 ? () => setStage({ step: 'choosing' }) : undefined;
+  const chooseFile = (
+    <Button
+      kind="primary"
+      icon="upload"
+      label={t(file ? 'logbook.chooseOther' : 'logbook.chooseFile')}
+      onPress={() => picker.pick().then((picked) => picked && setFile(picked), fail)}
+      testID="choose-file"
+    />
+  );
+
+  function content() {
+    if (stage.step === 'refused') {
+      return (
+        <ImportPage footer={chooseFile} onExit={toSheets}>
+          <Message
+            icon="warning"
+            title={file ? t('logbook.refused', { name: excerpt(file.name) }) : t('logbook.noFile')}
+            text={t(`logbook.refusal.${stage.code}`, {
+              megabytes: LOGBOOK_LIMITS.bytes / 2 ** 20,
+              rows: format.number(LOGBOOK_LIMITS.rows),
+              columns: LOGBOOK_LIMITS.columns,
+              line: stage.line,
+            })}
+            testID="import-refused"
+          />
+        </ImportPage>
+      );
+    }
+    if (!file) {
+      return (
+        <ImportPage footer={chooseFile}>
+          <Message icon="chart" title={t('logbook.noFile')} text={t('logbook.pitch')} />
+        </ImportPage>
+      );
+    }
+    if (stage.step === 'previewing') {
+      const onDone = () => {
+        setDone([...done, stage.page]);
+        (toSheets ?? navigator.home)();
+      };
+      return (
+        <Preview
+          {...stage}
+          name={toSheets ? stage.page.name : file.name}
+          onExit={toSheets}
+          onFailure={fail}
+          {...{ onDone, chooseFile }}
+        />
+      );
+    }
+    if (stage.step === 'reading') {
+      return (
+        <ImportPage
+          footer={
+            <JobProgress label={t('logbook.reading')} fraction={fraction ?? 0} onCancel={navigator.back} />
+          }
+        />
+      );
+    }
     return (
       <ImportPage
-        footer={<JobProgress label={t('logbook.reading')} fraction={fraction ?? 0} onCancel={back} />}
-      />
+        footer={
+          pages.some((page) => done.includes(page)) && (
+            <Button kind="primary" label={t('common.done')} onPress={navigator.home} testID="sheets-done" />
+          )
+        }
+      >
+        <Panel rows label={t('logbook.whichSheet')}>
+          {pages.map((page) => (
+            <Row
+              key={page.name}
+              icon={done.includes(page) ? 'check' : undefined}
+              label={page.name}
+              detail={t('logbook.rows', { count: page.rows.length })}
+              onPress={() => previewOf(page).then(setStage, fail)}
+              testID="sheet"
+            />
+          ))}
+        </Panel>
+      </ImportPage>
     );
   }
-  const refusal = reading?.ok === false ? reading.refusal : null;
+
   return (
-    <ImportPage
-      footer={
-        <Button
-          kind="primary"
-          icon="upload"
-          label={t(file ? 'logbook.chooseOther' : 'logbook.chooseFile')}
-          onPress={() => pickLogbook().catch(fail)}
-          testID="choose-file"
-        />
-      }
-    >
-      {refusal ? (
-        <Message
-          icon="warning"
-          title={file ? t('logbook.refused', { name: excerpt(file.name) }) : t('logbook.noFile')}
-          text={t(`logbook.refusal.${refusal.code}`, {
-            megabytes: LOGBOOK_LIMITS.bytes / 2 ** 20,
-            rows: format.number(LOGBOOK_LIMITS.rows),
-            columns: LOGBOOK_LIMITS.columns,
-            line: 'line' in refusal ? refusal.line : 0,
-          })}
-          testID="import-refused"
-        />
-      ) : (
-        <Message icon="chart" title={t('logbook.noFile')} text={t('logbook.pitch')} />
-      )}
-    </ImportPage>
+    <>
+      {content()}
+      <OtherFile {...picker} />
+    </>
   );
 }

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../widgets/Page';
 
-export function ImportPage({ footer, children }: { footer: ReactNode; children?: ReactNode }) {
+type Props = { footer: ReactNode; onExit?: () => void; children?: ReactNode };
+
+export function ImportPage({ children, ...page }: Props) {
   const { t } = useTranslation();
   return (
-    <Page title={t('logbook.title')} help="spreadsheets" footer={footer} testID="import-screen">
+    <Page title={t('logbook.title')} help="spreadsheets" {...page} testID="import-screen">
       {children}
     </Page>
   );

@@ -1,15 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dateOfEntry, type Entry, tuneOfEntry } from '../../core/logbook/entry';
-import type { Plan } from '../../core/logbook/plan';
-import type { Sheet } from '../../core/logbook/sheet';
+import type { Plan } from '../../core/logbook/facts/plan';
+import type { Planned } from '../../state/logbook/plan';
 import { Banner } from '../../ui/Banner';
 import { Facts } from '../../ui/Facts';
-import { Inline, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
-import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
-import { airSummary } from '../../widgets/air/airText';
-import { engineName, needleText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 import { FirstOf } from './FirstOf';
 import { Line } from './Line';
@@ -23,18 +19,23 @@ const namesOf = (items: readonly { name: string }[]) =>
     .map(({ name }, index) => (index < NAMES_SHOWN ? name : '…'))
     .join(', ');
 
-export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; plan: Plan }) {
+/** Memoised, since it goes through every row. */
+export const Summary = memo(function Summary({ name, plan }: { name: string; plan: Planned }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { setups, runs, karts, tracks } = plan.records;
+  const entries = plan.added.map(({ entry }) => entry);
+  const { karts, tracks } = plan.owners.neededBy(entries);
+  const runs = entries.filter(({ kind }) => kind === 'runs');
+  const wet = runs.filter((run) => run.wet).length;
   const bad = plan.badRows.length;
   const lacking = plan.badRows[0]?.problems.flatMap((problem) =>
-    problem.code === 'missing' && !sheet.columns.some(({ field }) => field === problem.field)
+    problem.code === 'missing' && !plan.choices.columns.some(({ field }) => field === problem.field)
       ? problem.field
       : [],
   );
   const remarks = [
     plan.waiting > 0 && t('logbook.waiting', { count: plan.waiting }),
+    wet > 0 && t('logbook.wetRuns', { count: wet }),
     plan.known > 0 && t('logbook.known', { count: plan.known }),
     karts.length > 0 && t('logbook.newKarts', { names: namesOf(karts) }),
     tracks.length > 0 && t('logbook.newTracks', { names: namesOf(tracks) }),
@@ -46,7 +47,11 @@ export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; pla
       <Facts
         columns={3}
         facts={[
-          { label: t('logbook.count.setups'), value: format.number(setups.length), testID: 'new-setups' },
+          {
+            label: t('logbook.count.setups'),
+            value: format.number(entries.length - runs.length),
+            testID: 'new-setups',
+          },
           { label: t('logbook.count.runs'), value: format.number(runs.length), testID: 'new-runs' },
           {
             label: t('logbook.count.bad'),
@@ -62,7 +67,7 @@ export function Summary({ name, sheet, plan }: { name: string; sheet: Sheet; pla
       ))}
     </Panel>
   );
-}
+});
 
 export function BadRows({ badRows }: Pick<Plan, 'badRows'>) {
   const { t } = useTranslation();
@@ -82,27 +87,5 @@ export function BadRows({ badRows }: Pick<Plan, 'badRows'>) {
         </Panel>
       )}
     </FirstOf>
-  );
-}
-
-export function Sample({ entry }: { entry: Entry }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const tune = tuneOfEntry(entry);
-  const what = 'run' in entry ? t(`terms.verdict.${entry.run.verdict}`) : entry.setup.name;
-  const list = (parts: (string | undefined)[]) => parts.filter(Boolean).join(' · ');
-  return (
-    <Inline gap="m" accessible testID="sample">
-      <Plate plain size="small" value={String(tune.mainJet)} />
-      <Stack gap="none" grow>
-        <Text variant="strong">{list([format.date(dateOfEntry(entry)), entry.kart?.name, what])}</Text>
-        <Text variant="small" tone="quiet">
-          {list([engineName(tune, t), needleText(tune, t)])}
-        </Text>
-        <Text variant="small" tone="quiet">
-          {airSummary(tune.weather, t, format, true)}
-        </Text>
-      </Stack>
-    </Inline>
   );
 }

@@ -1,89 +1,73 @@
-import { memo, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { withAssumptionsNoted } from '../../core/logbook/assumptions';
-import type { Column } from '../../core/logbook/columns';
-import { idOfEntry } from '../../core/logbook/entry';
-import type { Answers } from '../../core/logbook/findings';
-import type { Plan } from '../../core/logbook/plan';
-import type { Sheet } from '../../core/logbook/sheet';
-import { confirmImport, previewImport } from '../../state/logbook/import';
-import { pickLogbook } from '../../state/logbook/picked';
+import type { Sheet } from '../../core/logbook/columns/sheet';
+import { confirmImport } from '../../state/logbook/confirm';
+import type { Choices } from '../../state/logbook/layouts';
+import type { Planned } from '../../state/logbook/plan';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
-import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
+import { Moves } from '../../widgets/answer/Moves';
 import { JobProgress } from '../../widgets/JobProgress';
 import { useFormat } from '../../widgets/useFormat';
 import { useJob } from '../../widgets/useJob';
 import { ColumnList } from './ColumnList';
+import { Corrections } from './Corrections';
 import { Fills } from './Fills';
 import { ImportPage } from './ImportPage';
-import { BadRows, Sample, Summary } from './Outcome';
+import { NewRows } from './NewRows';
+import { BadRows, Summary } from './Outcome';
 import { Questions } from './Questions';
+import { usePlan } from './usePlan';
 import { assumptionWriter } from './wording';
 
-type DetailsProps = {
+type DetailsProps = Omit<ReturnType<typeof usePlan>, 'taken' | 'checked' | 'moves'> & {
   name: string;
-  sheet: Sheet;
-  plan: Plan;
-  answers: Answers;
-  onAnswer: (answers: Answers) => void;
-  onColumns: (columns: Column[]) => void;
+  plan: Planned;
 };
 
 /** Memoised, so that a moving progress bar does not draw it again. */
-const Details = memo(function Details({ name, sheet, plan, answers, onAnswer, onColumns }: DetailsProps) {
-  const { t } = useTranslation();
+const Details = memo(function Details({
+  name,
+  plan,
+  answers,
+  ticks,
+  onAnswer,
+  onColumns,
+  onTick,
+}: DetailsProps) {
   return (
     <>
-      <Summary name={name} sheet={sheet} plan={plan} />
+      <Summary name={name} plan={plan} />
       {plan.questions.length > 0 && (
         <Questions questions={plan.questions} answers={answers} onAnswer={onAnswer} />
       )}
+      <Corrections plan={plan} ticks={ticks} onTick={onTick} />
       {plan.badRows.length > 0 && <BadRows badRows={plan.badRows} />}
+      {plan.added.length > 0 && <NewRows plan={plan} />}
       <Fills fills={plan.fills} onAnswer={onAnswer} />
-      {plan.samples.length > 0 && (
-        <Panel label={t('logbook.samples')}>
-          {plan.samples.map((entry) => (
-            <Sample key={idOfEntry(entry)} entry={entry} />
-          ))}
-        </Panel>
-      )}
-      <ColumnList sheet={sheet} plan={plan} onChange={onColumns} />
+      <ColumnList plan={plan} onChange={onColumns} />
     </>
   );
 });
 
-type Props = { name: string; sheet: Sheet; onFailure: () => void };
+type Props = {
+  name: string;
+  sheet: Sheet;
+  choices: Choices;
+  /** The button that is offered when there is nothing to import. */
+  chooseFile: ReactNode;
+  onDone: () => void;
+  onExit?: () => void;
+  onFailure: (error: unknown) => void;
+};
 
-export function Preview({ name, sheet: asRead, onFailure }: Props) {
+export function Preview({ name, sheet, choices, chooseFile, onDone, onExit, onFailure }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [sheet, setSheet] = useState(asRead);
-  const [answers, setAnswers] = useState<Answers>({});
-  const [planned, setPlanned] = useState<{ plan: Plan; sheet: Sheet; answers: Answers } | null>(null);
-  const { run: check, fraction: checked } = useJob();
+  const { plan, taken, checked, moves, ...details } = usePlan(sheet, choices, onFailure);
   const writing = useJob();
-  const onAnswer = useCallback((more: Answers) => setAnswers((given) => ({ ...given, ...more })), []);
-  const onColumns = useCallback((columns: Column[]) => setSheet((before) => ({ ...before, columns })), []);
-  useEffect(() => {
-    check((pace) => previewImport(sheet, answers, pace)).then(
-      (plan) => plan && setPlanned({ plan, sheet, answers }),
-      onFailure,
-    );
-  }, [check, sheet, answers, onFailure]);
-
-  const plan = planned?.plan;
-  const upToDate = planned?.sheet === sheet && planned.answers === answers;
-  const count = plan ? plan.records.setups.length + plan.records.runs.length : 0;
-  const { navigator } = services();
-
-  async function confirm(confirmed: Plan) {
-    const records = withAssumptionsNoted(confirmed, assumptionWriter(format, t));
-    const message = { text: t('logbook.imported', { count }) };
-    if (await writing.run((pace) => confirmImport(records, message, pace))) navigator.home();
-  }
 
   function footer() {
     if (writing.fraction !== null) {
@@ -92,41 +76,54 @@ export function Preview({ name, sheet: asRead, onFailure }: Props) {
       );
     }
     if (!plan || checked) {
-      return <JobProgress label={t('logbook.checking')} fraction={checked ?? 0} onCancel={navigator.back} />;
+      return (
+        <JobProgress
+          label={t('logbook.checking')}
+          fraction={checked ?? 0}
+          onCancel={onExit ?? services().navigator.back}
+        />
+      );
     }
-    if (count === 0 && plan.waiting === 0) {
+    if (!taken) {
+      const label = t(plan.waiting > 0 ? 'logbook.answerFirst' : 'logbook.checking');
+      return <Button kind="primary" label={label} disabled onPress={onDone} testID="confirm" />;
+    }
+    const count = taken.added.length + new Set(taken.corrections.map(({ line }) => line)).size;
+    if (count === 0) {
       return (
         <>
           <Text variant="small" tone="quiet" centred>
             {t('logbook.nothingNew')}
           </Text>
-          <Button
-            kind="primary"
-            icon="upload"
-            label={t('logbook.chooseOther')}
-            onPress={() => pickLogbook().catch(onFailure)}
-            testID="choose-file"
-          />
+          {chooseFile}
         </>
       );
     }
+    const adds = taken.added.length > 0;
+    const confirm = async () => {
+      const message = { text: t(adds ? 'logbook.imported' : 'logbook.corrected', { count }) };
+      if (await writing.run((pace) => confirmImport(plan, taken, assumptionWriter(format, t), message, pace)))
+        onDone();
+    };
     return (
-      <Button
-        kind="primary"
-        label={plan.waiting > 0 ? t('logbook.answerFirst') : t('logbook.confirm', { count })}
-        disabled={plan.waiting > 0 || !upToDate}
-        onPress={() => confirm(plan)}
-        testID="confirm"
-      />
+      <>
+        <Moves moves={moves} />
+        <Button
+          kind="primary"
+          label={t(adds ? 'logbook.confirm' : 'logbook.correct', { count })}
+          onPress={confirm}
+          testID="confirm"
+        />
+      </>
     );
   }
 
   return (
-    <ImportPage footer={footer()}>
+    <ImportPage footer={footer()} onExit={onExit}>
       {plan && (
         // What is being written must stay what is shown.
         <Stack gap="l" style={{ pointerEvents: writing.fraction === null ? 'auto' : 'none' }}>
-          <Details {...{ name, sheet, plan, answers, onAnswer, onColumns }} />
+          <Details {...details} name={name} plan={plan} />
         </Stack>
       )}
     </ImportPage>

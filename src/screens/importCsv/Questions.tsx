@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { withMark } from '../../core/logbook/cells';
-import { type Answers, type Question, questionId } from '../../core/logbook/findings';
-import { readDate } from '../../core/text/dates';
+import { withMark } from '../../core/logbook/cells/values';
+import { type Answers, type Question, questionId } from '../../core/logbook/rows/findings';
+import { instantOf, readDate, readTime } from '../../core/text/dates';
 import { UNITS } from '../../core/units/units';
 import type { Format } from '../../i18n/format';
 import { Button } from '../../ui/Button';
@@ -40,7 +40,15 @@ function optionsOf(question: Question, format: Format, t: TFunction): Option<str
       return labelled(question.options, (generation) => t(`terms.carburetor.${generation}`));
     case 'restrictor':
       return labelled(question.options, (restrictor) => t(`terms.restrictor.${restrictor}`));
+    case 'kart':
+      return labelled(question.options, (name) => name || t('logbook.answer.noKart'));
+    case 'half':
+      return labelled(question.options, (half) => {
+        const seconds = readTime(`${question.subject} ${half}`)?.seconds ?? 0;
+        return format.time(new Date(instantOf(1, seconds)).toISOString());
+      });
     case 'verdict':
+    case 'verdictNote':
       return labelled(question.options, (verdict) =>
         verdict === 'none' ? t('logbook.answer.none') : t(`terms.verdict.${verdict}`),
       );
@@ -50,7 +58,14 @@ function optionsOf(question: Question, format: Format, t: TFunction): Option<str
 }
 
 /** The kinds that are asked for each kart or track, and so may have one answer for all. */
-const REPEATED: readonly Question['kind'][] = ['engine', 'evo', 'restrictor', 'pressureKind', 'altitude'];
+const REPEATED: readonly Question['kind'][] = [
+  'kart',
+  'engine',
+  'evo',
+  'restrictor',
+  'pressureKind',
+  'altitude',
+];
 
 type Props = { questions: readonly Question[]; answers: Answers; onAnswer: (answers: Answers) => void };
 

@@ -1,13 +1,14 @@
 import i18next from 'i18next';
-import { recognise } from '../../core/logbook/columns';
-import { FIELDS } from '../../core/logbook/fields';
 import {
   generationOf,
   plugColourOf,
   pressureKindOf,
   verdictOf,
   wetnessOf,
-} from '../../core/logbook/meanings';
+} from '../../core/logbook/cells/meanings';
+import { FIELDS } from '../../core/logbook/columns/fields';
+import { recognise } from '../../core/logbook/columns/headings';
+import { COLUMN_NAMES } from '../../core/logbook/vocabulary/headings';
 import { LANGUAGES } from '../../core/records/preferences';
 import { setLanguage, startI18n } from '../../i18n/language';
 import { fieldName } from './wording';
@@ -36,4 +37,11 @@ test.each(LANGUAGES)('a logbook may use the words that the app shows in %s', asy
     const words = meanings.map((meaning) => t(`${group}.${meaning}`));
     expect(words.map((word) => read(word) ?? word)).toEqual(meanings);
   }
+});
+
+test('no heading is claimed by two fields', () => {
+  const claimed = Object.entries(COLUMN_NAMES).flatMap(([field, names]) =>
+    names.split(', ').filter((name) => recognise(name)?.field !== field),
+  );
+  expect(claimed).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { type Field, isNumberField } from '../../core/logbook/fields';
-import type { DefaultFill, Fill, Problem } from '../../core/logbook/findings';
+import { type Field, isNumberField } from '../../core/logbook/columns/fields';
+import type { DefaultFill, Fill, Problem } from '../../core/logbook/rows/findings';
 import { QUANTITY_RANGES } from '../../core/units/quantities';
 import type { Format } from '../../i18n/format';
 import { partText } from '../../widgets/tune/names';
@@ -12,6 +12,12 @@ export function fieldName(field: Field, t: TFunction): string {
     case 'verdict':
     case 'wet':
     case 'plugColour':
+    case 'outing':
+    case 'durationS':
+    case 'gearing':
+    case 'tyres':
+    case 'engineName':
+    case 'fuel':
     case 'note':
     case 'record':
     case 'ignore':
@@ -23,11 +29,9 @@ export function fieldName(field: Field, t: TFunction): string {
   }
 }
 
-const LONGEST_EXCERPT = 40;
-
 /** A cell can be pages long. */
-export const excerpt = (cell = '') =>
-  cell.length > LONGEST_EXCERPT ? `${cell.slice(0, LONGEST_EXCERPT)}…` : cell;
+export const excerpt = (cell = '', longest = 40) =>
+  cell.length > longest ? `${cell.slice(0, longest)}…` : cell;
 
 export function problemText(problem: Problem, format: Format, t: TFunction): string {
   const field = 'field' in problem ? problem.field : undefined;
@@ -48,7 +52,10 @@ function fillValue(fill: DefaultFill, format: Format, t: TFunction): string {
 
 export function fillText(fill: Fill, format: Format, t: TFunction): string {
   if (fill.from !== 'default')
-    return t(`logbook.fill.${fill.from}`, { value: 'value' in fill ? fill.value : '' });
+    return t(`logbook.fill.${fill.from}`, {
+      value: fill.value ?? '',
+      field: fill.field ? fieldName(fill.field, t) : '',
+    });
   return t('logbook.fill.default', {
     field: t(`terms.field.${fill.field}`),
     value: fillValue(fill, format, t),

@@ -1,18 +1,20 @@
-import { csvFiles, csvHeader, csvRows, type ExportOptions } from '../../core/logbook/export';
+import { csvFiles, csvWriter, type ExportOptions } from '../../core/logbook/export';
 import { writeDay } from '../../core/text/dates';
 import { eachEntryBatch } from '../../db/logbook';
 import type { Pace } from '../actions/job';
 import { services } from '../services';
+import { useStore } from '../store';
 
 export async function exportCsv(
   options: ExportOptions,
   pace: Pace,
 ): Promise<'saved' | 'cancelled' | 'empty'> {
   const { db, files, now } = services();
-  const csv = csvFiles(csvHeader(options));
+  const { header, rowOf } = csvWriter(options, useStore.getState());
+  const csv = csvFiles(header);
   await eachEntryBatch(db, options.table, async (entries, fraction) => {
     await pace(fraction);
-    csv.add(csvRows(entries, options), entries.length);
+    csv.add(entries.map(rowOf).join(''), entries.length);
   });
   const texts = csv.texts();
   if (texts.length === 0) return 'empty';

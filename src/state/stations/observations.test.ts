@@ -8,7 +8,7 @@ const temperatures = async () =>
 
 function importFile(device, text) {
   device.picked = new Uint8Array(Buffer.from(text));
-  return importObservations();
+  return services().files.pick().then(importObservations);
 }
 
 test('imports add up, the newest report wins, and they survive a restart', () =>
@@ -67,6 +67,6 @@ test('a file over the limit is refused unread', async () => {
   await startDevice();
   const bytes = jest.fn();
   services().files.pick = async () => ({ name: 'huge', sizeBytes: 51 * 1024 * 1024, bytes });
-  expect(await importObservations()).toEqual({ ok: false, reason: 'tooLarge' });
+  expect(await importObservations(await services().files.pick())).toEqual({ ok: false, reason: 'tooLarge' });
   expect(bytes).not.toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { PickedFile } from '../../core/ports/device';
 import type { Database } from '../../core/ports/sql';
 import type { Observation } from '../../core/ports/stations';
 import { type FileRefusal, MAX_OBSERVATION_BYTES } from '../../core/weather/fileLimits';
@@ -28,9 +29,7 @@ export type ImportOutcome =
   | { ok: true; named: number }
   | { ok: false; reason: ImportRefusal };
 
-async function readPickedFile() {
-  const file = await services().files.pick();
-  if (!file) return null;
+async function readPickedFile(file: PickedFile) {
   if (file.sizeBytes > MAX_OBSERVATION_BYTES) return { ok: false, reason: 'tooLarge' } as const;
   const { readObservationFile } = await import('../../core/weather/observationFile');
   const bytes = await file.bytes();
@@ -40,10 +39,10 @@ async function readPickedFile() {
   return names.ok ? names : ({ ok: false, reason: 'noneUsable' } as const);
 }
 
-/** Asks for a file and adds its reports or names. Null when the user cancels, or the write fails and has said so. */
-export async function importObservations(): Promise<ImportOutcome | null> {
-  const file = await readPickedFile().catch(() => ({ ok: false, reason: 'unreadable' }) as const);
-  if (!file?.ok) return file;
+/** Adds a file's reports or names. Null when the write fails and has said so. */
+export async function importObservations(picked: PickedFile): Promise<ImportOutcome | null> {
+  const file = await readPickedFile(picked).catch(() => ({ ok: false, reason: 'unreadable' }) as const);
+  if (!file.ok) return file;
 
   const stored = await write(async ({ sql }) => {
     if ('names' in file) return writeSetting(sql, NAMES, file.names);

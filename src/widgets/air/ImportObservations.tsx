@@ -1,27 +1,37 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PickedFile } from '../../core/ports/device';
 import { OBSERVATION_LIMITS } from '../../core/weather/fileLimits';
 import { type ImportOutcome, importObservations } from '../../state/stations/observations';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
+import { OtherFile, useFilePicker } from '../files/OtherFile';
 import { useBusy } from '../useBusy';
 import { useFormat } from '../useFormat';
 
-type Props = { label?: string; onImported: () => void; testID: string };
+/** `file` is one that was picked somewhere else. */
+type Props = { label?: string; file?: PickedFile; onImported?: () => void; testID: string };
 
 /** The button, and what came of the last file. */
-export function ImportObservations({ label, onImported, testID }: Props) {
+export function ImportObservations({ label, file, onImported, testID }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [busy, run] = useBusy();
   const [outcome, setOutcome] = useState<ImportOutcome | null>(null);
 
-  async function pickFile() {
-    const result = await importObservations();
+  const picker = useFilePicker('stations');
+
+  async function take(picked: PickedFile | null) {
+    const result = picked && (await importObservations(picked));
     setOutcome(result);
-    if (result?.ok) onImported();
+    if (result?.ok) onImported?.();
   }
+  const pickFile = () => picker.pick().then(take, () => setOutcome({ ok: false, reason: 'unreadable' }));
+  const takeHanded = useEffectEvent((handed: PickedFile) => run(() => take(handed)));
+  useEffect(() => {
+    if (file) takeHanded(file);
+  }, [file]);
 
   return (
     <Stack gap="s">
@@ -32,6 +42,7 @@ export function ImportObservations({ label, onImported, testID }: Props) {
         onPress={() => run(pickFile)}
         testID={testID}
       />
+      <OtherFile {...picker} />
       {outcome?.ok && (
         <Banner
           tone="right"

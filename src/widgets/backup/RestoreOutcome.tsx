@@ -5,8 +5,8 @@ import type { PickedFile } from '../../core/ports/device';
 import { BACKUP_LIMITS, type Backup, openBackup, type RestoreRefusal } from '../../state/backup/open';
 import { countHere } from '../../state/backup/restore';
 import { watchForDamage } from '../../state/database/status';
-import { services } from '../../state/services';
 import { Banner } from '../../ui/Banner';
+import { OtherFile, useFilePicker } from '../files/OtherFile';
 import { JobProgress } from '../JobProgress';
 import { useFormat } from '../useFormat';
 import { useJob } from '../useJob';
@@ -18,11 +18,12 @@ type Opened = { backup: Backup; here: (kind: Kind) => number } | { refusal: Rest
 export function useRestore() {
   const [opened, setOpened] = useState<Opened | null>(null);
   const job = useJob();
+  const picker = useFilePicker('backup');
   /** Without a file, it asks for one. */
   async function open(given?: PickedFile) {
     setOpened(null);
     try {
-      const file = given ?? (await services().files.pick());
+      const file = given ?? (await picker.pick());
       const reading = file && (await job.run((pace) => openBackup(file, pace)));
       if (reading) setOpened(reading.ok ? { backup: reading.backup, here: await countHere() } : reading);
     } catch (error) {
@@ -30,7 +31,7 @@ export function useRestore() {
       setOpened({ refusal: { code: 'unreadable' } });
     }
   }
-  return { opened, job, open, close: () => setOpened(null) };
+  return { opened, job, picker, open, close: () => setOpened(null) };
 }
 
 function Refusal({ refusal }: { refusal: RestoreRefusal }) {
@@ -47,11 +48,11 @@ function Refusal({ refusal }: { refusal: RestoreRefusal }) {
 }
 
 /** The preview of a good file, or why a bad one was refused. */
-export function RestoreOutcome({ opened, job, close }: ReturnType<typeof useRestore>) {
+export function RestoreOutcome({ opened, job, picker, close }: ReturnType<typeof useRestore>) {
   const { t } = useTranslation();
   if (job.fraction !== null)
     return <JobProgress label={t('merge.reading')} fraction={job.fraction} onCancel={job.cancel} />;
-  if (!opened) return null;
+  if (!opened) return <OtherFile {...picker} />;
   return 'refusal' in opened ? (
     <Refusal refusal={opened.refusal} />
   ) : (

@@ -9,6 +9,7 @@ export { compare } from './compare';
 export { data } from './data';
 export { drawings } from './drawings';
 export { example } from './example';
+export { files } from './files';
 export { garage } from './garage';
 export { guide } from './guide';
 export { home } from './home';

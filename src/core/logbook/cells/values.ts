@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import { RunSchema } from '../../records/run';
+import { remembering } from '../../text/remembering';
+import { bareNumbers, plainText } from '../../typing/numbers';
+import { type FieldReading, readField } from '../../typing/readField';
+import { inRange, isWhole, roundTo } from '../../units/quantities';
+import { UNITS, type UnitId } from '../../units/units';
+import type { NumberField } from '../columns/fields';
+import { NUMBER_WORDS } from '../vocabulary/values';
+
+/** What the mark in "1,600" or "1.600" is. */
+export const MARKS = ['thousands', 'decimal'] as const;
+export type Mark = (typeof MARKS)[number];
+
+/** The stored values, within range, that a bare number can mean in this unit. */
+export const valuesIn = (field: NumberField, numbers: number[], unit: UnitId) =>
+  numbers.map((number) => roundTo(UNITS[unit].toMetric(number), 9)).filter((value) => inRange(field, value));
+
+export const withMark = (cell: string, mark: Mark) =>
+  cell.replace(/([.,])(\d{3})/, (_, sign, digits) => (mark === 'thousands' ? digits : `${sign}${digits}0`));
+
+/** Reads a cell in its column's unit, unless it names its own or has a notation such as 50:1 or 1:02.35. */
+export function readNumber(field: NumberField, cell: string, unit: UnitId): FieldReading {
+  const numbers = bareNumbers(cell);
+  const [first] = numbers;
+  if (first === undefined) {
+    const rewrites = NUMBER_WORDS[field] ?? [];
+    const text = rewrites.reduce((plain, [words, put]) => plain.replace(words, put), plainText(cell));
+    return readField(field, text.normalize('NFKC'), 'metric');
+  }
+  const [value, other] = valuesIn(field, numbers, unit);
+  if (value === undefined) {
+    return { ok: false, problem: { code: 'outOfRange', value: UNITS[unit].toMetric(first) } };
+  }
+  if (other !== undefined) return { ok: false, problem: { code: 'ambiguous' } };
+  if (isWhole(field) && !Number.isInteger(value)) return { ok: false, problem: { code: 'notWhole' } };
+  return { ok: true, value };
+}
+
+/** Text as it is stored: composed accents, ordinary spaces, no control characters. */
+export const tidyText = remembering((cell: string) =>
+  cell
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00a0\u202f\t]/g, ' ')
+    .replace(/[^\n -~\u00a0-\ufefe\uff00-\uffff]/g, '')
+    .normalize('NFC')
+    .trim(),
+);
+
+export const oneLine = remembering((cell: string) => tidyText(cell).replace(/\s+/g, ' '));
+
+/** A running time in seconds, from minutes, "12:30" or "1:05:00". */
+export const readDuration = remembering((cell: string) => {
+  const parts = cell.replace(/ ?(?:min\w*\.?|')$/i, '').split(':');
+  const total = parts.reduce((sum, part) => sum * 60 + (bareNumbers(part).at(-1) ?? Number.NaN), 0);
+  const seconds = roundTo(parts.length > 1 ? total : total * 60, 3);
+  return v.is(RunSchema.entries.durationS, seconds) ? seconds : undefined;
+});

@@ -1,0 +1,76 @@
+import { VERDICTS } from '../../records/run';
+import {
+  conditionOf,
+  hintsIn,
+  outingOf,
+  plugColourOf,
+  verdictOf,
+  WETNESS,
+  wetnessOf,
+} from '../cells/meanings';
+import { oneLine, readDuration } from '../cells/values';
+import type { RowReader } from './rowReader';
+
+const VERDICT_OPTIONS = [...VERDICTS, 'none'] as const;
+
+/** An export's notes were written beside its verdict and weather, and add nothing to them. */
+const hintOf = (row: RowReader, about: 'wet' | 'verdict') =>
+  row.exported
+    ? undefined
+    : row
+        .peekAll('note')
+        .map((cell) => hintsIn(cell)[about])
+        .find(Boolean);
+
+export function readVerdict(row: RowReader) {
+  const understood = row.word('verdict', verdictOf);
+  if (understood) return understood;
+  const written = oneLine(row.peek('verdict')).toLowerCase();
+  const subject = written || hintOf(row, 'verdict');
+  const verdict =
+    subject && row.ask({ kind: written ? 'verdict' : 'verdictNote', subject, options: VERDICT_OPTIONS });
+  return verdict && verdict !== 'none' ? verdict : null;
+}
+
+/** A wet run must not teach, and a dry one must, so any doubt is asked about. `rain` is the day's last word for it. */
+function readWet(row: RowReader, rain: string): boolean {
+  const cells = row.peekAll('wet');
+  row.word('wet', wetnessOf);
+  const ask = (kind: 'wet' | 'stillWet' | 'wetNote', words: string) =>
+    row.ask({ kind, subject: oneLine(words).toLowerCase(), options: WETNESS }) === 'wet';
+  if (cells.length > 0) {
+    const agreed = WETNESS.find((wetness) => cells.every((cell) => wetnessOf(cell) === wetness));
+    if (agreed !== 'dry') return agreed === 'wet' || ask('wet', cells.join(' · '));
+  }
+  const hint = hintOf(row, 'wet');
+  if (hint) return ask('wetNote', hint);
+  return cells.length === 0 && rain !== '' && ask('stillWet', rain);
+}
+
+/** The word for rain that still stands after this row. A mere "yes" speaks only for its own. */
+export function rainAfter(row: RowReader, rain: string): string {
+  const cells = row.peekAll('wet');
+  return cells.length > 0 ? (cells.find((cell) => conditionOf(cell) === 'wet') ?? '') : rain;
+}
+
+/** What only a run records, besides its verdict. */
+export const readRun = (row: RowReader, rain: string) => ({
+  wet: readWet(row, rain),
+  // "Heat 2" is a heat, and stays in the note for its number.
+  outing:
+    row.word('outing', outingOf) ??
+    row.word('name', outingOf) ??
+    outingOf(row.peek('name').replace(/\d/g, '')) ??
+    null,
+  durationS: /\b(?:s|sec|h|hrs?|hours)\b/i.test(row.column('durationS')?.header ?? '')
+    ? null
+    : row.word('durationS', readDuration),
+  peakRpm: row.optional('peakRpm'),
+  exhaustTempC: row.optional('exhaustTempC'),
+  waterTempC: row.optional('waterTempC'),
+  plugColour: row.word('plugColour', plugColourOf),
+  gearing: row.text('gearing'),
+  tyres: row.text('tyres'),
+  notLean: row.exported?.rest.notLean ?? false,
+  lapTimesS: row.exported?.rest.lapTimesS ?? [],
+});

@@ -1,0 +1,91 @@
+import { localTime } from '../../records/run';
+import {
+  DATE_ORDERS,
+  DAY_MS,
+  instantOf,
+  readLocalDate,
+  readTime,
+  type TimeOfDay,
+  writeLocal,
+} from '../../text/dates';
+import { localMsOf } from '../entry';
+import type { RowReader } from './rowReader';
+
+/** `day` counts from 1970 and `seconds` from midnight, on the track's clock. Each is null where the row gives none. */
+export type When = { day: number | null; seconds: number | null; atMs: number; utcOffsetMin: number };
+
+const HOUR = 3600;
+const NOON = 12 * HOUR;
+/** No track opens earlier, so "2:30" is in the afternoon. */
+const OPENING = 7 * HOUR;
+/** A date without a year takes that of the row above, if it then lies within this many days of it. */
+const SAME_SEASON = 150;
+
+function readDay(row: RowReader, cell: string, above: When | undefined) {
+  const options = row.sheet.dateOrders;
+  const year =
+    above?.day &&
+    !DATE_ORDERS.some((order) => readLocalDate(cell, order)) &&
+    writeLocal(above.day * DAY_MS).slice(0, 4);
+  const text = year ? `${cell} ${year}` : cell;
+  const [first, ...others] = options.map((order) => readLocalDate(text, order)?.day);
+  const order = others.some((day) => day !== first)
+    ? row.ask({ kind: 'dateOrder', subject: '', example: text, options })
+    : (options[0] ?? 'dayFirst');
+  if (!order) return undefined;
+  const date = readLocalDate(text, order);
+  if (year) row.fills.push({ from: 'year' });
+  if (date && (!year || Math.abs(date.day - (above.day ?? 0)) <= SAME_SEASON)) return date;
+  const isOdd = DATE_ORDERS.some((other) => readLocalDate(cell, other));
+  row.problems.push({ code: isOdd ? 'oddDate' : 'notADate', cell });
+  return undefined;
+}
+
+/** `earlier` is the time of the kart's last row that day. The order of runs decides which lean marks stand. */
+function inDaytime(row: RowReader, { seconds, namesHalf, utcOffsetMin }: TimeOfDay, earlier: number): number {
+  if (utcOffsetMin !== null || seconds < HOUR || seconds >= NOON) return seconds;
+  const isPlain = !namesHalf && !row.sheet.has24Hours;
+  if (seconds < OPENING && isPlain) {
+    row.fills.push({ from: 'afternoon' });
+    return seconds + NOON;
+  }
+  const isDoubtful = seconds < OPENING || (isPlain && earlier >= NOON && seconds + NOON > earlier);
+  if (!isDoubtful) return seconds;
+  const subject = writeLocal(seconds * 1000).slice(11);
+  return seconds + (row.ask({ kind: 'half', subject, options: ['am', 'pm'] }) === 'pm' ? NOON : 0);
+}
+
+/** `above` is of the nearest row above that had a date, and `kartsLast` of this kart's. */
+export function readWhen(row: RowReader, now: number, above?: When, kartsLast?: When): When | undefined {
+  const [cell, timeCell] = [row.peek('date'), row.peek('time')];
+  row.take('date');
+  const { exported } = row;
+  const exportedS = exported ? Math.floor(exported.atMs / 60_000 + exported.utcOffsetMin) * 60 : 0;
+  const kept = exported && {
+    day: Math.floor(exportedS / 86_400),
+    seconds: exportedS % 86_400,
+    atMs: exported.atMs,
+    utcOffsetMin: exported.utcOffsetMin,
+  };
+  const stillShows = (order: (typeof DATE_ORDERS)[number]) => {
+    const { day, time } = readLocalDate(cell, order) ?? {};
+    return day === kept?.day && (!time?.seconds || time.seconds % NOON === exportedS % NOON);
+  };
+  if (kept && (!cell || DATE_ORDERS.some(stillShows))) return kept;
+
+  const today = () => Math.floor(localMsOf(localTime(new Date(now).toISOString())) / DAY_MS);
+  if (!cell) row.fills.push({ from: 'today' });
+  const date = cell ? readDay(row, cell, above) : { day: today(), time: null };
+  // Midnight is how spreadsheets write a date that has no time.
+  const time = row.word('time', readTime) ?? (date?.time?.seconds ? date.time : null);
+  if (!readTime(timeCell) && /\d/.test(timeCell)) row.problems.push({ code: 'notATime', cell: timeCell });
+  if (!date) return undefined;
+  const seconds = time && inDaytime(row, time, (kartsLast?.day === date.day && kartsLast.seconds) || 0);
+  const atMs = instantOf(date.day, seconds ?? 0, time?.utcOffsetMin ?? exported?.utcOffsetMin);
+  if (atMs > now && date.day > today()) {
+    row.problems.push({ code: 'future', cell });
+    return undefined;
+  }
+  const utcOffsetMin = (date.day * DAY_MS + (seconds ?? 0) * 1000 - atMs) / 60_000;
+  return { day: cell ? date.day : null, seconds, atMs, utcOffsetMin };
+}

@@ -1,0 +1,238 @@
+import { canonicalPartName } from '../../parts/names';
+import { TEXT_LIMITS } from '../../records/ranges';
+import { JETTING_FIELDS } from '../../records/tune';
+import { remembering } from '../../text/remembering';
+import { dictionary, isBlank } from '../../text/words';
+import { bareNumbers } from '../../typing/numbers';
+import { inRange, roundTo } from '../../units/quantities';
+import { UNITS } from '../../units/units';
+import { MARKS, oneLine, readNumber, tidyText, valuesIn, withMark } from '../cells/values';
+import { type Field, FUEL_FIELDS, isNumberField, type NumberField } from '../columns/fields';
+import type { Column } from '../columns/headings';
+import type { Survey } from '../columns/survey';
+import { EXACT, type Exported } from '../record';
+import { COLUMN_NAMES } from '../vocabulary/headings';
+import {
+  type Answers,
+  type Fill,
+  type FilledNumber,
+  fillId,
+  type Problem,
+  type Question,
+  questionId,
+} from './findings';
+
+const namesNotes = dictionary(['note'], { note: COLUMN_NAMES.note });
+const unlessBlank = remembering((cell: string) => (isBlank(cell) ? '' : cell));
+const nameIn = remembering((cell: string) => oneLine(cell).replace(/^(?:[-–—]+|n\/a)$/i, ''));
+const partIn = remembering(canonicalPartName);
+
+const SETTINGS: readonly Field[] = [...JETTING_FIELDS, ...FUEL_FIELDS];
+
+function answerTo<Asked extends Question>(question: Asked, answers: Answers) {
+  const options: readonly Asked['options'][number][] = question.options;
+  return options.find((option) => option === answers[questionId(question)]);
+}
+
+/** What a cell of a column of numbers says and asks. `slack` is how far off a value may be that rounds to it. */
+function numberCell(
+  cell: string,
+  { field, header: subject }: Column,
+  options: Survey['units'][0],
+  answers: Answers,
+) {
+  const questions: Question[] = [];
+  const ask = <Asked extends Question>(question: Asked) =>
+    questions.push(question) && answerTo(question, answers);
+  if (!isNumberField(field)) return { questions };
+  // No question where the units agree: 0 m is 0 ft, and 1.013 is the same pressure in bar and in hPa.
+  const disagree =
+    options.length > 1 &&
+    new Set(options.map((id) => valuesIn(field, bareNumbers(cell), id).join())).size > 1;
+  const unit = disagree ? ask({ kind: 'unit', subject, example: cell, options }) : options[0];
+  if (!unit) return { questions };
+  let reading = readNumber(field, cell, unit);
+  if (!reading.ok && reading.problem.code === 'ambiguous') {
+    const mark = ask({ kind: 'mark', subject, example: cell, options: MARKS });
+    if (!mark) return { questions };
+    reading = readNumber(field, withMark(cell, mark), unit);
+  }
+  if (!reading.ok) return { questions, problem: reading.problem.code };
+  const { toMetric, fromMetric } = UNITS[unit];
+  const shown = roundTo(fromMetric(reading.value), 6);
+  // An air screw or an oil share that goes from 1.5 to 2 was changed, not rounded.
+  const half = 0.5 / 10 ** (SETTINGS.includes(field) ? 4 : (String(shown).split('.')[1]?.length ?? 0));
+  return { questions, value: reading.value, slack: Math.abs(toMetric(shown + half) - reading.value) };
+}
+
+/** What the readers of one sheet's rows share. */
+export function readingOf(columns: Column[], found: Survey, answers: Answers) {
+  const indexOf = new Map(columns.map(({ field }, index) => [field, index] as const).reverse());
+  const numbers = columns.map((column, at) =>
+    remembering((cell: string) => numberCell(cell, column, found.units[at] ?? [], answers)),
+  );
+  return { ...found, columns, answers, indexOf, numbers };
+}
+
+/**
+ * Reads one row and gathers what it finds on the way. A method returns undefined where it has no value to give.
+ * Each cell that nothing takes ends up in `note()`, which is why no data is dropped.
+ */
+export class RowReader {
+  readonly questions: Question[] = [];
+  readonly fills: Fill[] = [];
+  readonly problems: Problem[] = [];
+  /** Columns with a field of their own whose cell went to the note all the same. */
+  readonly noted: number[] = [];
+  private readonly left: string[];
+
+  constructor(
+    readonly sheet: ReturnType<typeof readingOf>,
+    readonly line: number,
+    readonly cells: string[],
+    readonly exported: Exported | undefined,
+  ) {
+    this.left = cells.slice();
+  }
+
+  /** Whether a question is still unanswered. */
+  waiting = false;
+
+  column(field: Field): Column | undefined {
+    return this.sheet.columns[this.sheet.indexOf.get(field) ?? this.sheet.columns.length];
+  }
+
+  /** The cell as it is written. */
+  raw(field: Field): string {
+    const index = this.sheet.indexOf.get(field);
+    return (index !== undefined && this.cells[index]) || '';
+  }
+
+  /** The cell, or '' where it has no value. */
+  peek(field: Field): string {
+    const cell = this.raw(field);
+    return cell && unlessBlank(cell);
+  }
+
+  /** The cells of a field that several columns can hold. Only the first is ever taken from the note. */
+  peekAll(field: Field): string[] {
+    if (!this.sheet.indexOf.has(field)) return [];
+    return this.cells.filter(
+      (cell, index) => cell && this.sheet.columns[index]?.field === field && unlessBlank(cell),
+    );
+  }
+
+  take(field: Field): string {
+    const index = this.sheet.indexOf.get(field);
+    if (index === undefined) return '';
+    this.left[index] = '';
+    return this.cells[index] ?? '';
+  }
+
+  /** A word that is only recorded. One that is not understood goes to the note. */
+  word<Meaning>(field: Field, meaningOf: (cell: string) => Meaning | undefined): Meaning | null {
+    const cell = this.peek(field);
+    const meaning = cell ? (meaningOf(cell) ?? null) : null;
+    if (meaning !== null) this.take(field);
+    return meaning;
+  }
+
+  /** A name, in which "NA" is as good as any other. */
+  text(field: Field, limit: number = TEXT_LIMITS.name): string {
+    const cell = this.take(field);
+    const text = cell && nameIn(cell);
+    if (text.length > limit) this.problems.push({ code: 'tooLong', field });
+    return text;
+  }
+
+  ask<Asked extends Question>(question: Asked) {
+    return this.raise(question, answerTo(question, this.sheet.answers));
+  }
+
+  askAltitude(subject: string): number | undefined {
+    const question = { kind: 'altitude', subject, options: [] } as const;
+    const given = this.sheet.answers[questionId(question)];
+    return this.raise(question, typeof given === 'number' && inRange('altitudeM', given) ? given : undefined);
+  }
+
+  /** A number that the mixture depends on: a cell that cannot be read makes the row a bad one. */
+  number(field: NumberField): number | undefined {
+    const value = this.optional(field);
+    const problem = value === null && this.read(field)?.problem;
+    if (!problem) return value ?? undefined;
+    const code = problem === 'outOfRange' || problem === 'notWhole' ? problem : 'notANumber';
+    this.problems.push({ code, field, cell: this.take(field) });
+    return undefined;
+  }
+
+  required(field: NumberField): number | undefined {
+    if (!this.peek(field)) this.problems.push({ code: 'missing', field });
+    return this.number(field);
+  }
+
+  /** A number that is only recorded. "DNF" for a lap time goes to the note, and the row stays good. */
+  optional(field: NumberField): number | null {
+    const cell = this.read(field);
+    if (!cell) return null;
+    cell.questions.forEach(this.ask, this);
+    if (cell.value === undefined) return null;
+    this.take(field);
+    return this.exact(field) ?? cell.value;
+  }
+
+  /** Whether the cell is this value, as far as its digits go. */
+  shows(field: NumberField, value: number): boolean {
+    const cell = this.read(field);
+    return cell?.value !== undefined && Math.abs(cell.value - value) <= cell.slack + 1e-9;
+  }
+
+  /** The value that was exported, while the cell still shows it. */
+  exact(field: NumberField): number | undefined {
+    const value = this.exported?.exact[(EXACT as readonly Field[]).indexOf(field)];
+    return typeof value === 'number' && inRange(field, value) && this.shows(field, value) ? value : undefined;
+  }
+
+  /** The cell's number, else the user's for all such rows, else the usual one. */
+  filled(field: NumberField, usual: number, as: FilledNumber = field): number {
+    const written = this.number(field);
+    if (written !== undefined) return written;
+    const given = this.sheet.answers[fillId(as)];
+    const value = typeof given === 'number' && inRange(as, given) ? given : usual;
+    this.fills.push({ from: 'default', field: as, value });
+    return value;
+  }
+
+  part(field: 'needle' | 'atomizer', usual: string): string {
+    const written = this.peek(field) && partIn(this.text(field, TEXT_LIMITS.part));
+    if (written) return written;
+    const value = partIn(this.sheet.answers[fillId(field)] ?? '') || usual;
+    this.fills.push({ from: 'default', field, value });
+    return value;
+  }
+
+  /** The cells that nothing has taken. `own` leaves out those of columns that are not named as notes. */
+  note(own = false): string {
+    const lines: string[] = [];
+    this.left.forEach((left, index) => {
+      const column = left ? this.sheet.columns[index] : undefined;
+      const cell = this.cells[index] ?? '';
+      if (!column || column.field === 'ignore' || column.field === 'record') return;
+      const isNamed = !column.header || namesNotes(column.header);
+      if ((column.field !== 'note' && isBlank(cell)) || (own && !isNamed)) return;
+      if (column.field !== 'note') this.noted.push(index);
+      lines.push(tidyText(isNamed ? cell : `${column.header}: ${cell}`));
+    });
+    return lines.join('\n');
+  }
+
+  private read(field: NumberField) {
+    const cell = this.peek(field);
+    return cell ? this.sheet.numbers[this.sheet.indexOf.get(field) ?? 0]?.(cell) : undefined;
+  }
+
+  private raise<Answer>(question: Question, answer: Answer | undefined): Answer | undefined {
+    this.questions.push(question);
+    if (answer === undefined) this.waiting = true;
+    return answer;
+  }
+}

@@ -1,0 +1,14 @@
+export const files = {
+  elsewhere: '{{name}} lässt sich hier nicht lesen, aber an anderer Stelle der App.',
+  backup: {
+    title: 'Backup oder Wochenende',
+    found: 'Das ist ein Backup oder eine Wochenend-Datei',
+    open: 'Inhalt ansehen',
+  },
+  stations: {
+    title: 'Wetterstationen',
+    found: 'Das ist eine Datei mit Wetterstationen',
+    open: 'Stationen importieren',
+  },
+  logbook: { found: 'Das sieht nach einem Logbuch aus', open: 'Als Logbuch öffnen' },
+};

@@ -1,0 +1,14 @@
+export const files = {
+  elsewhere: '{{name}} no se puede leer aquí, pero sí en otra parte de la app.',
+  backup: {
+    title: 'Copia o fin de semana',
+    found: 'Es una copia de seguridad o un fin de semana',
+    open: 'Ver qué contiene',
+  },
+  stations: {
+    title: 'Estaciones meteorológicas',
+    found: 'Es un archivo de estaciones meteorológicas',
+    open: 'Importar las estaciones',
+  },
+  logbook: { found: 'Parece un cuaderno', open: 'Abrirlo como cuaderno' },
+};
