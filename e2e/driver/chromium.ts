@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no window to draw, and so costs a test far less.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** `CHROMIUM_PATH`, else the first found on PATH. Undefined leaves Playwright to use its own download. */
 export const chromiumPath =
