@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { useRecentActions } from '../state/actions/act';
@@ -15,12 +15,13 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 const openRecent = () => services().navigator.open('recent', {});
 
-/** `Page`, `SheetPage` and `Dialog` each hold one. */
-export function NoticeHost() {
+/** `Page`, `SheetPage` and `Dialog` each hold one. In a sheet, an older notice would seem to be about the sheet. */
+export function NoticeHost({ newOnly }: { newOnly?: boolean }) {
   const { t } = useTranslation();
   const id = useId();
   const onTop = useHosts(({ ids }) => ids.at(-1) === id);
-  const notice = useNotices((state) => (onTop ? state.notice : null));
+  const [older] = useState(newOnly && useNotices.getState().notice);
+  const notice = useNotices((state) => (onTop && state.notice !== older ? state.notice : null));
   const hasEarlier = useRecentActions(
     ({ actions }) => notice !== null && actions.some(({ undo }) => undo !== notice.undo),
   );

@@ -58,7 +58,7 @@ export function SheetPage({ help, ...sheet }: SheetContent & { help?: HelpTopic 
       {...sheet}
       closeLabel={t('common.close')}
       onClose={goBack}
-      notice={<NoticeHost />}
+      notice={<NoticeHost newOnly />}
     />
   );
 }
@@ -90,7 +90,7 @@ export function Dialog({ unsaved, onClose, footer, ...sheet }: DialogProps) {
       onClose={unsaved ? () => setAsking(!asking) : onClose}
       footer={asking ? question : footer}
       closeLabel={t('common.close')}
-      notice={<NoticeHost />}
+      notice={<NoticeHost newOnly />}
     />
   );
 }
