@@ -73,6 +73,12 @@ describe('a ride', () => {
     ]);
   });
 
+  test('packs only the jets of its plan, and misses those for the valley and the top', () => {
+    const listFrom = (model) => plan([bike], span(5, 25), span(200, 2400), model).packLists[0];
+    expect(listFrom(MODEL).pack.map(({ jet }) => jet)).toEqual([154, 156, 158, 160, 162, 164, 166]);
+    expect(listFrom(withJets([])).missing).toEqual([153, 166]);
+  });
+
   test('packs from its own box', () => {
     const lists = plan([kart(), bike], span(20)).packLists;
     expect(lists.map(({ family, pack }) => [family, pack])).toEqual([
@@ -82,7 +88,7 @@ describe('a ride', () => {
   });
 });
 
-test('anywhere in its outlook, a plan is not lean and has packed what Today asks for', () => {
+test('anywhere in its outlook, a plan is not lean, and a day has packed what Today asks for', () => {
   const three = (min, max) =>
     fc
       .array(fc.integer({ min, max }), { minLength: 3, maxLength: 3 })
@@ -125,9 +131,10 @@ test('anywhere in its outlook, a plan is not lean and has packed what Today asks
           expect(running(change.advice).deltas.high).toBeGreaterThanOrEqual(-1.5);
           expect(running(change.advice).markedLean).toBe(false);
         }
+        const day = plan([facts], span(tenths[0] / 10, tenths[2] / 10), span(metres[1]), model, system);
         const { toRun, leave } = answer(facts, { weather }, model);
         if (toRun && !leave)
-          expect(made.packLists[0].pack.map(({ jet }) => jet)).toContain(toRun.jetting.mainJet);
+          expect(day.packLists[0].pack.map(({ jet }) => jet)).toContain(toRun.jetting.mainJet);
       },
     ),
     { ...SEEDED, numRuns: 150 },

@@ -27,27 +27,38 @@ export type KartPlan = {
 
 export type Plan = { karts: KartPlan[]; packLists: PackList[] };
 
-const withFitted = (facts: EngineFacts, { tune }: Advice): EngineFacts => ({
-  ...facts,
-  fittings: [{ ...tune, id: '', engineId: '', replaces: [], at: '' }],
-});
-
 /** What Today would say at each moment in turn, to someone who always did as it said. */
 function follow(facts: EngineFacts, first: Moment, rest: readonly Moment[], model: Model): KartPlan {
   const start = answer(facts, first, model);
   const changes: Change[] = [];
-  let fitted = start.toRun && withFitted(facts, start.toRun);
+  let fitted = start.toRun?.jetting;
   let { ideal } = start.mainJet;
   for (const moment of rest) {
-    const { jet, leave, need } = answerJet(fitted ?? facts, moment, model);
+    const question = { ...moment, fitted };
+    const { jet, leave, need } = answerJet(facts, question, model);
     ideal = need.ideal;
-    const advice = jet === null || (fitted && leave) ? null : answer(fitted ?? facts, moment, model).toRun;
+    const advice = jet === null || (fitted && leave) ? null : answer(facts, question, model).toRun;
     if (!advice) continue;
     changes.push({ weather: moment.weather, advice });
-    fitted = withFitted(facts, advice);
+    fitted = advice.jetting;
   }
   const jet = start.toRun && !isWarnedOf(start.toRun) ? start.toRun.jetting.mainJet : null;
   return { facts, start, changes, safe: jet === null ? null : { jet, richestPct: offIdealPct(jet, ideal) } };
+}
+
+/** A climb passes through a dozen sizes. A rider carries only the plan's own, and lacks only those for its two ends. */
+function forAPocket(list: PackList, karts: readonly KartPlan[]): PackList {
+  const planned = new Set([
+    ...karts.flatMap(({ start, changes }) =>
+      [start.toRun, ...changes.map(({ advice }) => advice)].map((advice) => advice?.jetting.mainJet),
+    ),
+    ...list.shortages.flatMap(({ without }) => without.map(({ instead }) => instead?.jet)),
+  ]);
+  return {
+    ...list,
+    pack: list.pack.filter(({ jet }) => planned.has(jet)),
+    missing: list.missing.filter((_, at, all) => at === 0 || at === all.length - 1),
+  };
 }
 
 /** A day at a track or a ride: they differ only in their outlook. */
@@ -59,8 +70,8 @@ export function planFor(
 ): Plan {
   const moments = airOfOutlook(outlook, units).map((weather) => ({ weather, wet }));
   const [first, ...rest] = moments;
-  return {
-    karts: first ? entrants.map((facts) => follow(facts, first, rest, model)) : [],
-    packLists: packLists(entrants, moments, model),
-  };
+  const karts = first ? entrants.map((facts) => follow(facts, first, rest, model)) : [];
+  const climbs = outlook.altitudeM.high > outlook.altitudeM.low;
+  const lists = packLists(entrants, moments, model);
+  return { karts, packLists: climbs ? lists.map((list) => forAPocket(list, karts)) : lists };
 }

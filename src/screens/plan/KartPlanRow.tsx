@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { KartPlan } from '../../core/plan/plan';
 import { Flag } from '../../ui/Flag';
 import { Beside, Inline, Stack } from '../../ui/Layout';
@@ -27,22 +26,20 @@ function Changes({ kart: { changes, safe }, words }: Props) {
       )
     );
   return (
-    <Stack gap="xs">
-      <Text variant="smallStrong" tone="quiet">
+    <Stack gap="none">
+      <Text variant="smallStrong" tone="quiet" style={styles.title}>
         {t('plan.changes')}
       </Text>
-      <Inline wrap gap="xs" style={styles.changes}>
-        {changes.map((change) => (
-          <View key={words.where(change)} accessible testID="plan-change" style={styles.change}>
-            <Inline>
-              <Text variant="small">{words.where(change)}</Text>
-              <Text variant="figure">{change.advice.jetting.mainJet}</Text>
-            </Inline>
-            {words.others(change.advice) !== '' && <Text variant="small">{words.others(change.advice)}</Text>}
-            <LeanFlag judgement={change.advice} />
-          </View>
-        ))}
-      </Inline>
+      {changes.map((change) => (
+        <Inline key={words.where(change)} wrap accessible testID="plan-change" style={styles.change}>
+          <Text variant="small" style={styles.where}>
+            {words.where(change)}
+          </Text>
+          <Text variant="figure">{change.advice.jetting.mainJet}</Text>
+          <Text variant="small">{words.others(change.advice)}</Text>
+          <LeanFlag judgement={change.advice} />
+        </Inline>
+      ))}
     </Stack>
   );
 }
@@ -92,12 +89,7 @@ export const KartPlanRow = memo(function KartPlanRow({ kart, words }: Props) {
 
 const useStyles = themedStyles((colours) => ({
   row: { padding: SPACE.m },
-  changes: { alignItems: 'stretch' },
-  change: {
-    maxWidth: '100%',
-    paddingHorizontal: SPACE.s,
-    paddingVertical: 2,
-    borderRadius: RADIUS,
-    backgroundColor: colours.sunken,
-  },
+  title: { paddingBottom: SPACE.xs },
+  change: { rowGap: 0, paddingVertical: 2, borderTopWidth: 1, borderColor: colours.hairline },
+  where: { width: '36%' },
 }));

@@ -59,10 +59,10 @@ export function Planner({ entrants, kept }: { entrants: readonly EngineFacts[]; 
               <KartPlanRow key={kart.facts.kart?.id ?? 'reference'} kart={kart} words={words} />
             ))}
           </Panel>
-          {!packFirst && pack}
           <Text variant="small" tone="quiet">
             {words.notes}
           </Text>
+          {!packFirst && pack}
         </>
       )}
     </Page>

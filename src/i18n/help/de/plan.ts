@@ -31,7 +31,7 @@ export const plan: Topic = {
     },
     {
       heading: 'Was du einpackst',
-      text: 'Die Liste nennt jede Größe, die Heute in dieser Luft verlangen könnte, einmal je Kart, das sie brauchen kann, eingebaute Düsen mitgezählt. Die Boxenkarte bringt den ganzen Plan auf eine Seite. Ein Plan ändert nie den heutigen Ort oder die heutige Luft.',
+      text: 'Die Liste für einen Tag nennt jede Größe, die Heute in dieser Luft verlangen könnte, einmal je Kart, das sie brauchen kann, eingebaute Düsen mitgezählt. Die Boxenkarte bringt den ganzen Plan auf eine Seite. Ein Plan ändert nie den heutigen Ort oder die heutige Luft.',
     },
   ],
 };

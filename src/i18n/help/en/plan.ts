@@ -31,7 +31,7 @@ export const plan: Topic = {
     },
     {
       heading: 'What to pack',
-      text: 'The list has every size that Today could ask for in that air, one for each kart that may need it, counting jets that are fitted. The pit card puts the whole plan on one page. A plan never changes today’s place or air.',
+      text: 'A day’s list has every size that Today could ask for in that air, one for each kart that may need it, counting jets that are fitted. The pit card puts the whole plan on one page. A plan never changes today’s place or air.',
     },
   ],
 };

@@ -31,7 +31,7 @@ export const plan: Topic = {
     },
     {
       heading: 'Qué llevar',
-      text: 'La lista tiene cada medida que Hoy podría pedir con ese aire, una por cada kart que pueda necesitarla, contando los chiclés montados. La ficha de box reúne todo el plan en una página. Un plan nunca cambia el lugar ni el aire de hoy.',
+      text: 'La lista de un día tiene cada medida que Hoy podría pedir con ese aire, una por cada kart que pueda necesitarla, contando los chiclés montados. La ficha de box reúne todo el plan en una página. Un plan nunca cambia el lugar ni el aire de hoy.',
     },
   ],
 };

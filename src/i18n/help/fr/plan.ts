@@ -31,7 +31,7 @@ export const plan: Topic = {
     },
     {
       heading: 'Quoi emporter',
-      text: 'La liste contient chaque taille qu’Aujourd’hui pourrait demander dans cet air, une par kart qui peut en avoir besoin, gicleurs montés compris. La fiche de stand met tout le plan sur une page. Un plan ne change jamais le lieu ni l’air du jour.',
+      text: 'La liste d’une journée contient chaque taille qu’Aujourd’hui pourrait demander dans cet air, une par kart qui peut en avoir besoin, gicleurs montés compris. La fiche de stand met tout le plan sur une page. Un plan ne change jamais le lieu ni l’air du jour.',
     },
   ],
 };

@@ -31,7 +31,7 @@ export const plan: Topic = {
     },
     {
       heading: 'Cosa portare',
-      text: 'L’elenco ha ogni misura che Oggi potrebbe chiedere in quell’aria, una per ogni kart a cui può servire, contando i getti montati. La scheda box mette tutto il piano in una pagina. Un piano non cambia mai il luogo né l’aria di oggi.',
+      text: 'L’elenco di una giornata ha ogni misura che Oggi potrebbe chiedere in quell’aria, una per ogni kart a cui può servire, contando i getti montati. La scheda box mette tutto il piano in una pagina. Un piano non cambia mai il luogo né l’aria di oggi.',
     },
   ],
 };

@@ -31,7 +31,7 @@ export const plan: Topic = {
     },
     {
       heading: 'O que levar',
-      text: 'A lista tem cada medida que Hoje poderia pedir nesse ar, uma por kart que possa precisar dela, contando os giclês montados. A ficha de box põe o plano todo numa página. Um plano nunca muda o local nem o ar de hoje.',
+      text: 'A lista de um dia tem cada medida que Hoje poderia pedir nesse ar, uma por kart que possa precisar dela, contando os giclês montados. A ficha de box põe o plano todo numa página. Um plano nunca muda o local nem o ar de hoje.',
     },
   ],
 };

@@ -28,7 +28,7 @@ export const plan = {
   richest: { day: 'Bei {{temperature}}: {{mixture}}.', ride: 'Oben, bei {{temperature}}: {{mixture}}.' },
   oneJet: { day: 'Den ganzen Tag sicher', ride: 'Auf der ganzen Tour sicher' },
   changes: 'Ein Wechsel lohnt',
-  noChange: 'Kein Wechsel lohnt sich.',
+  noChange: 'Keine andere Düse aus deinem Kasten lohnt sich.',
   from: 'Ab {{value}}',
   atTopFrom: 'Auf {{altitude}}, ab {{value}}',
   change: '{{where}}: {{jet}}',

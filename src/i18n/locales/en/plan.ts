@@ -25,7 +25,7 @@ export const plan = {
   richest: { day: 'At {{temperature}}: {{mixture}}.', ride: 'At the top, at {{temperature}}: {{mixture}}.' },
   oneJet: { day: 'Safe all day', ride: 'Safe for the whole ride' },
   changes: 'A change pays',
-  noChange: 'No change would pay.',
+  noChange: 'No other jet in your box would pay.',
   from: 'From {{value}}',
   atTopFrom: 'At {{altitude}}, from {{value}}',
   change: '{{where}}: {{jet}}',

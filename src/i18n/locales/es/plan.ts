@@ -25,7 +25,7 @@ export const plan = {
   richest: { day: 'A {{temperature}}: {{mixture}}.', ride: 'Arriba, a {{temperature}}: {{mixture}}.' },
   oneJet: { day: 'Seguro todo el día', ride: 'Seguro en toda la ruta' },
   changes: 'Compensa cambiar',
-  noChange: 'No compensa cambiarlo.',
+  noChange: 'No compensa ningún otro chiclé de tu caja.',
   from: 'Desde {{value}}',
   atTopFrom: 'A {{altitude}}, desde {{value}}',
   change: '{{where}}: {{jet}}',

@@ -25,7 +25,7 @@ export const plan = {
   richest: { day: 'À {{temperature}} : {{mixture}}.', ride: 'Au sommet, à {{temperature}} : {{mixture}}.' },
   oneJet: { day: 'Sûr toute la journée', ride: 'Sûr pour toute la balade' },
   changes: 'Changer vaut la peine',
-  noChange: 'Inutile d’en changer.',
+  noChange: 'Aucun autre gicleur de votre boîte n’en vaut la peine.',
   from: 'Dès {{value}}',
   atTopFrom: 'À {{altitude}}, dès {{value}}',
   change: '{{where}} : {{jet}}',

@@ -25,7 +25,7 @@ export const plan = {
   richest: { day: 'A {{temperature}}: {{mixture}}.', ride: 'In cima, a {{temperature}}: {{mixture}}.' },
   oneJet: { day: 'Sicuro tutto il giorno', ride: 'Sicuro per tutto il giro' },
   changes: 'Conviene cambiare',
-  noChange: 'Non conviene cambiarlo.',
+  noChange: 'Non conviene nessun altro getto della tua scatola.',
   from: 'Da {{value}}',
   atTopFrom: 'A {{altitude}}, da {{value}}',
   change: '{{where}}: {{jet}}',

@@ -25,7 +25,7 @@ export const plan = {
   richest: { day: 'A {{temperature}}: {{mixture}}.', ride: 'No topo, a {{temperature}}: {{mixture}}.' },
   oneJet: { day: 'Seguro o dia todo', ride: 'Seguro no passeio todo' },
   changes: 'Compensa trocar',
-  noChange: 'Não compensa trocar.',
+  noChange: 'Nenhum outro giclê da sua caixa compensa.',
   from: 'A partir de {{value}}',
   atTopFrom: 'A {{altitude}}, a partir de {{value}}',
   change: '{{where}}: {{jet}}',
