@@ -10,7 +10,7 @@ test.use({ serviceWorkers: 'block' });
 
 const PARTS = [
   { part: 'a screen', script: 'HelpTopicScreen', button: 'open-help' },
-  { part: 'an action', script: 'logbookExport', button: 'export-runs' },
+  { part: 'a language', script: 'de', button: 'language-de' },
 ];
 
 for (const { part, script, button } of PARTS) {
