@@ -25,9 +25,9 @@ test('workbooks read the same in Hermes as in Node', async () => {
   const input = files.map((file) => Buffer.from(file).toString('base64'));
   const [short, long, cut] = JSON.parse(await runInHermes('scripts/hermes/workbookEntry.ts', input));
   assert.deepEqual(short, await readWorkbook(WORKBOOK));
-  assert.equal(short[1].name, 'Vergaser Ü');
+  assert.equal(short[1]?.name, 'Vergaser Ü');
   assert.equal(
-    short[1].rows[3].cells.join(),
+    short[1]?.rows[3]?.cells.join(),
     '2026-03-04,11:20:00,Genk,Blue,Senior Evo,Light rain,14.5,90%,1004,80,130,2.5%,00:01:01.900,rich',
   );
   assert.equal(long[1].rows.at(-1).line, LAST_ROW);

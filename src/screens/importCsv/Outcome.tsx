@@ -39,7 +39,7 @@ export const Summary = memo(function Summary({ name, plan }: { name: string; pla
     plan.known > 0 && t('logbook.known', { count: plan.known }),
     karts.length > 0 && t('logbook.newKarts', { names: namesOf(karts) }),
     tracks.length > 0 && t('logbook.newTracks', { names: namesOf(tracks) }),
-    sheet.rowsAbove > 0 && t('logbook.rowsAbove', { count: sheet.rowsAbove }),
+    plan.sheet.rowsAbove > 0 && t('logbook.rowsAbove', { count: plan.sheet.rowsAbove }),
   ].filter(Boolean);
   return (
     <Panel testID="import-summary">
