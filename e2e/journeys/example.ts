@@ -8,7 +8,7 @@ journey('one tap opens the example weekend on its answers, and one tap leaves no
   await loadExample(app);
   await answers(app, ['Mini 7', 'Junior 14', 'Senior 21']);
   await app.tap('fitted-all');
-  await app.count('fitted-all', 0);
+  await answers(app, ['Leave 116', 'Leave 128', 'Leave 127']);
   await app.restart();
   for (const tab of ['logbook', 'garage', 'simulation']) {
     await app.tap(`open-${tab}`);

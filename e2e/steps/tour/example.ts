@@ -3,7 +3,6 @@ import { loadExample, type Tour } from './tour';
 export const example: Tour = async (app, visit) => {
   await loadExample(app);
   await visit('example', 'board-answer');
-  await app.tap('board-answer');
   await app.tap('verdict-right');
   await app.count('undo', 1);
   await app.restart();

@@ -3,7 +3,7 @@ import { standingOf } from '../../core/answer/standing';
 import { useRecentActions } from '../actions/act';
 import { exportBackup } from '../backup/backup';
 import { setDatabaseStatus, useDatabaseStatus } from '../database/status';
-import { currentToday } from '../here/today';
+import { currentToday } from '../here/current';
 import { createKart } from '../karts/karts';
 import { setPreferences } from '../preferences/preferences';
 import { services } from '../services';
