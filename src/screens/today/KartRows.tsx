@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { lazy, Suspense, useRef, useState } from 'react';
+import { lazy, Suspense, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import type { Question } from '../../core/answer/answer';
@@ -7,7 +7,7 @@ import { Panel } from '../../ui/Panel';
 import { useNarrow, useTextScale } from '../../ui/textScale';
 import { useWide } from '../../ui/theme';
 import { type Gist, gistOf } from './gist';
-import { KartRow } from './KartRow';
+import { KartRow, type RowLayout } from './KartRow';
 import type { OnRowAction } from './RowKeys';
 import { fit, logVerdict } from './record';
 import type { NamedEntry } from './useEntries';
@@ -16,6 +16,15 @@ const KartCard = lazy(async () => ({ default: (await import('./KartCard')).KartC
 
 /** How many rows with a large plate show without scrolling. */
 const LARGE_ROWS = { phone: 2, wide: 3 };
+
+/** Every plate follows a keystroke at once. The words beside those further down follow a moment later. */
+const ROWS_IN_VIEW = 5;
+
+function useRowLayout(rows: number): RowLayout {
+  const [wide, narrow, scale] = [useWide(), useNarrow(), useTextScale()];
+  if (narrow || scale > 1) return 'small';
+  return rows <= LARGE_ROWS[wide ? 'wide' : 'phone'] ? 'large' : 'tight';
+}
 
 export function KartRows({
   entries,
@@ -27,10 +36,12 @@ export function KartRows({
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = entries.find(({ id }) => id === openId);
-  const [wide, narrow, scale] = [useWide(), useNarrow(), useTextScale()];
-  const roomy = !narrow && scale === 1 && entries.length <= (wide ? LARGE_ROWS.wide : LARGE_ROWS.phone);
+  const layout = useRowLayout(entries.length);
   const gists = useRef<Gist[]>([]);
   gists.current = replaceEqualDeep(gists.current, entries.map(gistOf));
+  const behind = useDeferredValue(gists.current);
+  const wordsOf = (gist: Gist, row: number) =>
+    row >= ROWS_IN_VIEW && behind[row]?.id === gist.id ? behind[row] : gist;
 
   const onAction = useLatestCallback<OnRowAction>((id, action) => {
     const entry = entries.find((each) => each.id === id);
@@ -43,8 +54,8 @@ export function KartRows({
   return (
     <>
       <Panel rows>
-        {gists.current.map((gist) => (
-          <KartRow key={gist.id} gist={gist} roomy={roomy} onAction={onAction} />
+        {gists.current.map((gist, row) => (
+          <KartRow key={gist.id} gist={gist} words={wordsOf(gist, row)} layout={layout} onAction={onAction} />
         ))}
       </Panel>
       <Suspense>
