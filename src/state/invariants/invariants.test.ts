@@ -8,4 +8,4 @@ const RULES = Object.entries({ ...ANSWER_RULES, ...DATA_RULES }).map(([name, rul
   seed,
 ]);
 
-test.each(RULES)('%s', (_, rule, seed) => checkRules([rule], { seed, numRuns: 15 }), 180_000);
+test.each(RULES)('%s', (_, rule, seed) => checkRules([rule], { seed, numRuns: 20 }), 180_000);

@@ -38,6 +38,7 @@ const COMMON = [
   'undo',
   'undo',
 ] as const;
+const LATE_UNDOS = 5;
 const HOUR_MS = 3_600_000;
 
 const anySequence = fc.array(
@@ -74,13 +75,15 @@ export function checkRules(
     const states = await phones.onBoth(stateNow);
     const history = new Map<number | undefined, Step>();
     try {
-      for (const { name, onA, choice, skewHours } of sequence) {
+      // It ends in undos, taken so late that other work is often in their way.
+      const lateUndos = sequence.slice(0, LATE_UNDOS).map((step) => ({ ...step, name: 'undo' as const }));
+      for (const { name, onA, choice, skewHours } of [...sequence, ...lateUndos]) {
         const [phone, before, other] = onA ? [phones.a, ...states] : [phones.b, states[1], states[0]];
         phone.take();
         phone.skewMs = skewHours * HOUR_MS;
         phones.clock.ms += HOUR_MS / 6;
         const { actions } = useRecentActions.getState();
-        const recent = name === 'undo' ? actions[choice % Math.min(4, actions.length)] : undefined;
+        const recent = name === 'undo' ? actions[choice % actions.length] : undefined;
         if (name === 'undo' && !history.has(recent?.id ?? -1)) continue;
         const succeeded = Boolean(
           await (name === 'undo' ? recent?.undo() : ACTIONS[name](aim(choice, before.stored, other.stored))),
