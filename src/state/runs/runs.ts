@@ -2,10 +2,13 @@ import { withFuel } from '../../core/records/fuel';
 import { jettingOf, typeOf } from '../../core/records/pick';
 import { localTime, NO_RUN_DETAILS, type Run, type StoredRun } from '../../core/records/run';
 import type { Jetting } from '../../core/records/tune';
+import { awaitsVerdict, carriedOver, correctionOf, isLoggedAlready } from '../../core/weekend/logging';
 import { remove } from '../../db/edit/remove';
-import { findRecord, requireRecord, selectRecords } from '../../db/records';
+import { findRecord, findStamped, requireRecord, selectRecords } from '../../db/records';
+import { runsUpTo } from '../../db/weekend/runs';
 import { act } from '../actions/act';
 import type { NoticeMessage } from '../actions/notices';
+import type { Edit } from '../actions/write';
 import { useDatabaseQuery } from '../database/queryClient';
 import { addFitting } from '../fittings/fittings';
 import { type Entrant, kartOf } from '../karts/newKart';
@@ -37,22 +40,60 @@ export type NewRun = Entrant & {
   details: Pick<Run, 'trackId' | 'weather'> & Partial<StoredRun>;
 };
 
-/** Runs that have just ended, on the fuel in each kart's tank. */
+/** A run that has just ended, on the fuel in the kart's tank, and the kart's run before it. */
+async function runEndingNow(edit: Edit, { parts, details, ...entrant }: NewRun) {
+  const { id: kartId, engineId, fuelId } = await kartOf(edit, entrant);
+  const type = typeOf(await requireRecord(edit.sql, 'engines', engineId));
+  if (!entrant.facts.kart) await addFitting(edit, engineId, parts, details.weather);
+  const earlier = await runsUpTo(edit.sql, kartId, details.at ?? edit.at);
+  const run: StoredRun = {
+    ...NO_RUN_DETAILS,
+    ...carriedOver(earlier, details.wet ?? false),
+    ...localTime(edit.at),
+    ...type,
+    ...jettingOf(parts),
+    ...{ id: edit.newId(), entered: edit.stamp, kartId, engineId, fuelId },
+    ...details,
+  };
+  return { run, last: earlier[0] };
+}
+
 export const logRuns = (runs: readonly NewRun[], message: NoticeMessage) =>
   act(message, async (edit) => {
-    for (const { parts, details, ...entrant } of runs) {
-      const { id: kartId, engineId, fuelId } = await kartOf(edit, entrant);
-      const type = typeOf(await requireRecord(edit.sql, 'engines', engineId));
-      if (!entrant.facts.kart) await addFitting(edit, engineId, parts, details.weather);
-      const own = { id: edit.newId(), entered: edit.stamp, kartId, engineId, fuelId };
-      await edit.add('runs', [
-        { ...NO_RUN_DETAILS, ...localTime(edit.at), ...type, ...jettingOf(parts), ...own, ...details },
-      ]);
+    for (const each of runs) await edit.add('runs', [(await runEndingNow(edit, each)).run]);
+  });
+
+/** A run for each kart, but for one whose verdict has just logged its own. */
+export const logOuting = (runs: readonly NewRun[], message: NoticeMessage) =>
+  act(message, async (edit) => {
+    for (const each of runs) {
+      const { run, last } = await runEndingNow(edit, each);
+      const stamps = last && (await findStamped(edit.sql, 'runs', [last.id])).get(last.id)?.stamps;
+      // A run that got its verdict later was made by an earlier outing.
+      if (!last || stamps?.edited?.verdict || !isLoggedAlready(last, run)) await edit.add('runs', [run]);
     }
   });
 
+/** A verdict on the run that has just ended: the one that an outing or a logger has left waiting, or else a new one. */
+export const judgeRun = (judged: NewRun, message: NoticeMessage) =>
+  act(message, async (edit) => {
+    const { run, last } = await runEndingNow(edit, judged);
+    if (!last || !awaitsVerdict(last, run)) return edit.add('runs', [run]);
+    const { verdict, weather, wet } = run;
+    await edit.change('runs', last.id, { verdict, weather: last.weather ?? weather, wet: last.wet || wet });
+  });
+
+/** A step of an action. */
+export const correctRun = async (edit: Edit, id: string, values: Partial<StoredRun>) =>
+  edit.change('runs', id, correctionOf(await requireRecord(edit.sql, 'runs', id), values));
+
+export const updateRuns = (changes: Readonly<Record<string, Partial<StoredRun>>>, message: NoticeMessage) =>
+  act(message, async (edit) => {
+    for (const [id, values] of Object.entries(changes)) await correctRun(edit, id, values);
+  });
+
 export const updateRun = (id: string, values: Partial<StoredRun>, message: NoticeMessage) =>
-  act(message, (edit) => edit.change('runs', id, values));
+  updateRuns({ [id]: values }, message);
 
 export const deleteRun = (id: string, message: NoticeMessage) =>
   act(message, (edit) => remove(edit, 'runs', [id]));

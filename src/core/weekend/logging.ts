@@ -1,0 +1,52 @@
+import { isSameJetting, isSameType } from '../records/pick';
+import type { StoredRun } from '../records/run';
+
+const MINUTE_MS = 60_000;
+
+/** Time to drive an outing that was logged as it began, and to come back and say how it went. */
+const VERDICT_WITHIN_MIN = 30;
+/** Too short for a kart to have been out again. */
+const SAME_OUTING_WITHIN_MIN = 10;
+
+function isSameRun(last: StoredRun, next: StoredRun, withinMin: number): boolean {
+  const sinceMs = Date.parse(next.at) - Date.parse(last.at);
+  return (
+    sinceMs >= 0 &&
+    sinceMs <= withinMin * MINUTE_MS + (last.durationS ?? 0) * 1000 &&
+    (['engineId', 'trackId', 'fuelId'] as const).every((key) => last[key] === next[key]) &&
+    isSameType(last, next) &&
+    isSameJetting(last, next)
+  );
+}
+
+/** Whether the verdict of `next` is meant for the kart's last run. */
+export const awaitsVerdict = (last: StoredRun, next: StoredRun) =>
+  last.verdict === null && isSameRun(last, next, VERDICT_WITHIN_MIN);
+
+/** Whether the kart's verdict came first, and has already logged its part in this outing. */
+export const isLoggedAlready = (last: StoredRun, next: StoredRun) =>
+  last.verdict !== null && isSameRun(last, next, SAME_OUTING_WITHIN_MIN);
+
+/** `earlier` is the kart's runs, newest first. Rain changes the tyres, so they come from a run in like weather. */
+export const carriedOver = (earlier: readonly StoredRun[], wet: boolean) => ({
+  gearing: earlier[0]?.gearing ?? '',
+  tyres: earlier.find((run) => run.wet === wet)?.tyres ?? '',
+});
+
+/** "It was not lean" was said of one jet and one exhaust peak, so changing either opens the question again. */
+export function correctionOf(run: StoredRun, values: Partial<StoredRun>): Partial<StoredRun> {
+  const { mainJet, exhaustTempC } = { ...run, ...values };
+  return mainJet === run.mainJet && exhaustTempC === run.exhaustTempC
+    ? values
+    : { ...values, notLean: false };
+}
+
+/** The item nearest to `at`, if any is within this many hours. */
+export function nearestInTime<Item extends { at: string }>(
+  items: readonly Item[],
+  at: string,
+  hours: number,
+) {
+  const gapMs = (item: Item) => Math.abs(Date.parse(item.at) - Date.parse(at));
+  return items.filter((item) => gapMs(item) <= hours * 60 * MINUTE_MS).sort((a, b) => gapMs(a) - gapMs(b))[0];
+}
