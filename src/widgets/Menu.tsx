@@ -9,6 +9,8 @@ export type MenuItem = {
   icon?: IconName;
   danger?: boolean;
   testID: string;
+  /** Tells apart items that share a test id. */
+  key?: string;
   onPress: () => void;
 };
 
@@ -21,9 +23,9 @@ export function Menu({ title, items, onClose }: Props) {
       <Panel rows>
         {items
           .filter((item) => item !== false)
-          .map(({ danger, onPress, ...item }) => (
+          .map(({ key, danger, onPress, ...item }) => (
             <Row
-              key={item.testID}
+              key={key ?? item.testID}
               {...item}
               tone={danger ? 'lean' : 'ink'}
               trailing={null}

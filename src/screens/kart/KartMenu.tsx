@@ -18,7 +18,10 @@ export function KartMenu({ kart, type }: { kart: Kart; type: EngineType }) {
   const close = () => setOpen(null);
   const joins = karts.map(
     ({ kart: other, type: itsType }) =>
-      other !== null && other.id !== kart.id && vehicleOf(itsType) === vehicleOf(type) && {
+      other !== null &&
+      other.id !== kart.id &&
+      vehicleOf(itsType) === vehicleOf(type) && {
+        key: other.id,
         icon: 'join' as const,
         label: t('garage.join.with', { name: other.name }),
         detail: typeText(itsType, t),
@@ -30,11 +33,25 @@ export function KartMenu({ kart, type }: { kart: Kart; type: EngineType }) {
     <>
       <IconButton icon="more" label={t('common.more')} onPress={() => setOpen('menu')} testID="kart-menu" />
       {open === 'menu' && (
-        <Menu title={kart.name} onClose={close} items={[{ icon: 'add', label: t('garage.engine.addSpare'), testID: 'add-own-spare', onPress: () => setOpen('spare') }, ...joins]} />
+        <Menu
+          title={kart.name}
+          onClose={close}
+          items={[
+            {
+              icon: 'add',
+              label: t('garage.engine.addSpare'),
+              testID: 'add-own-spare',
+              onPress: () => setOpen('spare'),
+            },
+            ...joins,
+          ]}
+        />
       )}
       {open === 'spare' && <NewEngineDialog like={type} onClose={close} />}
       {/* The joined kart may go on under the other's id, which leaves this page without one. */}
-      {open && typeof open === 'object' && <JoinKarts kept={kart} other={open} onClose={close} onJoined={() => services().navigator.back()} />}
+      {open && typeof open === 'object' && (
+        <JoinKarts kept={kart} other={open} onClose={close} onJoined={() => services().navigator.back()} />
+      )}
     </>
   );
 }

@@ -16,10 +16,12 @@ export function InstallMenu({ facts, onClose }: { facts: OwnEngine; onClose: () 
       items={peersOf(facts, karts).map(
         ({ kart, engine, type }) =>
           kart !== null && {
+            key: kart.id,
             label: kart.name,
             detail: inOneLine(engine.name, typeText(type, t)),
             testID: 'install-in',
-            onPress: () => swapEngine(kart.id, facts.engine.id, { text: t('garage.engine.swapped'), name: kart.name }),
+            onPress: () =>
+              swapEngine(kart.id, facts.engine.id, { text: t('garage.engine.swapped'), name: kart.name }),
           },
       )}
     />
