@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect, journey } from '../driver/journey';
 import { pickLogbook, TEAM_LOGBOOK } from '../steps/data';
 import { createSetup, rowOf } from '../steps/setups';
@@ -18,13 +19,13 @@ journey(
     await app.sees('Import 2 rows', 'confirm');
     await app.tap('confirm');
 
+    await app.tap('open-simulation');
     await app.tap(rowOf('Warm-up'));
     await app.sees('Tyres: Mojo D5');
     await app.sees(/Not in the logbook, so assumed: Sea-level pressure: 1021 hPa/);
 
     await app.restart('preferences');
     await pickLogbook(app, TEAM_LOGBOOK);
-    await app.tap('answer-evo-evo');
     await app.sees('2 rows are in the app already', 'import-summary');
     await app.count('choose-file', 1);
   },
@@ -51,10 +52,10 @@ journey('an export comes back on another device, and the import can be undone', 
   await app.sees('No setups yet');
 });
 
-journey('a workbook is refused with the remedy, and a renamed column can be pointed out', async (app) => {
+journey('a damaged workbook is refused with the remedy, and a renamed column can be pointed out', async (app) => {
   await app.tap('open-preferences');
   await pickLogbook(app, new Uint8Array([80, 75, 3, 4, 0]), 'season.xlsx');
-  await app.sees(/season\.xlsx.*CSV UTF-8/, 'import-refused');
+  await app.sees(/season\.xlsx.*damaged/, 'import-refused');
 
   await app.setPickedFile({ name: 'season.csv', content: 'Engine,Brass,RAD (%)\nSenior Evo,128,98' });
   await app.tap('choose-file');
@@ -64,4 +65,42 @@ journey('a workbook is refused with the remedy, and a renamed column can be poin
   await app.tap('column-done');
   await app.sees('Import 1 row', 'confirm');
   await app.sees('128', 'sample');
+});
+
+journey('a workbook’s sheet comes in with its times and wet runs, and a changed row corrects its run', async (app) => {
+  await app.tap('open-preferences');
+  await pickLogbook(app, readFileSync('src/core/logbook/fixtures/season.xlsx'), 'season.xlsx');
+  await app.tap({ id: 'sheet', having: 'Vergaser' });
+  await app.sees('2 runs were wet', 'import-summary');
+  await app.sees(/(2:30\sPM|14:30) · Blue · Lean/);
+  await app.sees('Import 4 rows', 'confirm');
+  await app.tap('confirm');
+  await app.tap('sheets-done');
+
+  await app.tap('open-preferences');
+  await pickLogbook(app, 'Date,Time,Kart,Main jet,Verdict\n2026-03-04,14:30,Blue,128,rich');
+  await app.sees('Verdict: Lean → Rich', 'correction');
+  await app.sees('Blue', 'gets-leaner');
+  await app.sees('Correct 1 row', 'confirm');
+  await app.tap('confirm');
+  await app.sees('1 row corrected');
+});
+
+journey('a file that is given to the wrong picker is opened where it belongs', async (app) => {
+  await app.tap('open-preferences');
+  await app.setPickedFile({ name: 'season.csv', content: TEAM_LOGBOOK });
+  await app.tap('restore-backup');
+  await app.tap('open-elsewhere');
+  await app.sees('season.csv', 'import-summary');
+
+  await app.restart('preferences');
+  await pickLogbook(app, JSON.stringify([{ id: 'LIPO', site: 'Brescia' }]), 'stations.json');
+  await app.sees('Import the stations', 'open-elsewhere');
+  await app.tap('open-elsewhere');
+  await app.count('observations-imported', 1);
+
+  await app.restart('preferences');
+  await pickLogbook(app, readFileSync('src/db/fixtures/backup-1.json'), 'team.json');
+  await app.tap('open-elsewhere');
+  await app.count('restore-preview', 1);
 });

@@ -31,6 +31,8 @@ const LEFT_OUT: Record<Entry['kind'], Field[]> = {
   ],
 };
 
+type Values = Partial<Record<Field, string | number | boolean | null>>;
+
 const yesOrNo = (flag?: boolean) => (flag ? 'yes' : 'no');
 
 /** What an entry shows in each column, with numbers still in storage units. */
@@ -38,9 +40,7 @@ function valuesOf({ fact, stamps }: { fact: Entry; stamps: Stamps }, names: Name
   const { weather } = fact;
   const kart = names.karts.find(({ id }) => id === fact.kartId);
   const track = names.tracks.find(({ id }) => id === fact.trackId);
-  const values: Partial<Record<Field, string | number | null>> = {
-    ...fact,
-    ...weather,
+  const own: Values = {
     date: writeLocal(localMsOf(fact)),
     kart: kart?.name,
     track: track?.name,
@@ -53,6 +53,7 @@ function valuesOf({ fact, stamps }: { fact: Entry; stamps: Stamps }, names: Name
     wet: yesOrNo(fact.wet),
     durationS: fact.durationS && fact.durationS / 60,
   };
+  const values: Values = Object.assign({}, fact, weather, own);
   const around = {
     kart,
     track,
@@ -73,7 +74,8 @@ const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
 
 /** Writes an export: its header, then its rows a batch at a time. */
 export function csvWriter({ table, units, decimalMark }: ExportOptions, names: Names) {
-  function cellOf(field: Field, value: string | number | null | undefined): string {
+  function cellOf(field: Field, value: Values[Field]): string {
+    if (field === 'date') return String(value);
     if (typeof value === 'number') {
       const shown = isNumberField(field)
         ? roundTo(unitOf(field, units).fromMetric(value), 4)
@@ -81,7 +83,7 @@ export function csvWriter({ table, units, decimalMark }: ExportOptions, names: N
       return String(shown).replace('.', decimalMark);
     }
     // An apostrophe keeps a spreadsheet from running the text. Text that has one already gets another, to read back whole.
-    const text = tidyText(value ?? '').replace(/^(?='*\s*[=+\-@])/, "'");
+    const text = tidyText(String(value ?? '')).replace(/^(?='*\s*[=+\-@])/, "'");
     // Quoting every kind of separator keeps text in one cell in a spreadsheet that expects another kind.
     return /[;,"\n]/.test(text) ? quoted(text) : text;
   }
@@ -90,7 +92,7 @@ export function csvWriter({ table, units, decimalMark }: ExportOptions, names: N
     if (field === 'ignore' || LEFT_OUT[table].includes(field)) return [];
     const [name = ''] = COLUMN_NAMES[field].split(',');
     const symbol = isNumberField(field) ? unitOf(field, units).symbol : field === 'durationS' && 'min';
-    const write = remembering((value: Parameters<typeof cellOf>[1]) => cellOf(field, value));
+    const write = remembering((value: Values[Field]) => cellOf(field, value));
     return { field, header: symbol ? `${name} (${symbol})` : name, write };
   });
   function rowOf(entry: Parameters<typeof valuesOf>[0]): string {

@@ -4,7 +4,7 @@ import { ExportedRow1 } from '../format1/exportedRow';
 import { stampOf, upgradeFuel } from '../format1/records';
 import { AdvisedSchema } from '../records/basis';
 import { between, IdSchema, InstantSchema, NameSchema } from '../records/ranges';
-import { ProvenanceSchema, ReadingSchema } from '../records/reading';
+import { ProvenanceSchema, type Reading, ReadingSchema } from '../records/reading';
 import { RunSchema } from '../records/run';
 import { remembering } from '../text/remembering';
 import { tidyText } from './cells/values';
@@ -75,15 +75,21 @@ const basisIn = part(AdvisedSchema.entries.basis);
 const adviceIn = part(v.omit(AdvisedSchema, ['basis']));
 
 type Named = { id: string; name: string } | null | undefined;
-/** `changed` is the stamp of the entry's last change. `values` are those of its row. */
+/** `changed` is the stamp of the entry's last change. */
 type Around = { kart: Named; track: Named; changed: string; isReference: boolean };
 
 const pair = (named: Named) => (named ? [named.id, named.name] : null);
-const AIR_KEYS = [...Object.keys(AirSchema.entries), ...Object.keys(origins.entries)];
+
+/** Nothing, for air that was simply typed in. */
+function marksOf(weather: Reading) {
+  const { stationName, stationDistanceKm, caveats } = weather;
+  const marks = stationName !== null || stationDistanceKm !== null || caveats.length > 0 ? { stationName, stationDistanceKm, caveats } : {};
+  if (weather.kind === 'density') return { ...marks, enteredAs: weather.enteredAs };
+  const isTyped = Object.values(weather.origins).every((origin) => origin === 'typed');
+  return { origins: isTyped ? undefined : weather.origins, dewPointC: weather.dewPointC, keptFrom: weather.keptFrom, ...marks };
+}
 
 export function writeRecord(entry: Entry, around: Around, exact: unknown[]): string {
-  const { kind, temperatureC, humidityPct, pressureHpa, observedAt, ...air }: Record<string, unknown> =
-    entry.weather ?? {};
   const setup = entry.kind === 'setups' ? entry : undefined;
   const observedMs = Date.parse(entry.weather?.observedAt ?? '');
   const rest = {
@@ -98,12 +104,13 @@ export function writeRecord(entry: Entry, around: Around, exact: unknown[]): str
     2,
     [entry.id, Date.parse(entry.at), entry.utcOffsetMin, around.changed, entry.entered, observedMs, exact],
     [pair(around.kart), pair(around.track), entry.fuelId, entry.engineId],
-    air,
+    entry.weather ? marksOf(entry.weather) : {},
     rest,
     ...(setup?.advised ? [setup.advised.basis, { ...setup.advised, basis: undefined }] : []),
   ];
   return parts
-    .map((each) => JSON.stringify(each, each === air ? AIR_KEYS : null).replaceAll('|', '\\u007c'))
+    .map((each) => JSON.stringify(each))
+    .map((text) => (text.includes('|') ? text.replaceAll('|', '\\u007c') : text))
     .join('|');
 }
 

@@ -33,6 +33,11 @@ const LONGEST_NUMBER = 40;
 /** Each number that a spreadsheet's cell with no unit of its own can mean. */
 export function bareNumbers(cell: string): number[] {
   if (cell.length > LONGEST_NUMBER) return [];
+  // Most cells are plain numbers, and Hermes is slow at the patterns below.
+  const plain = Number(cell);
+  if (plain >= 1 && plain < 1e9 && String(plain) === cell) {
+    return plain < 1000 && cell.at(-4) === '.' ? [Math.round(plain * 1000), plain] : [plain];
+  }
   const text = plainText(cell).normalize('NFKC').replace(/ ?°$/, '');
   // Only spreadsheets write exponents, so the readers of typed text leave them out.
   return /^-?\d+(?:[.,]\d+)?e[+-]?\d{1,2}$/.test(text) ? [Number(text.replace(',', '.'))] : numbersIn(text);

@@ -37,6 +37,8 @@ export function readNumber(field: NumberField, cell: string, unit: UnitId): Fiel
   return { ok: true, value };
 }
 
+export const startsWithDigit = (cell: string) => cell >= '0' && cell < ':';
+
 /** Text as it is stored: composed accents, ordinary spaces, no control characters. */
 export const tidyText = remembering((cell: string) =>
   cell

@@ -26,10 +26,12 @@ function possibleUnits({ field, unit }: Column, index: number, rows: GridRow[]):
     (id) => !unit || id === unit || (unit === 'percent' && id === 'fraction'),
   );
   if (units.length === 1) return units;
-  const sample = sampleOf(rows, index).map(bareNumbers);
+  // Zero suits any unit, and so speaks for none.
+  const sample = sampleOf(rows, index).map(bareNumbers).filter(([number]) => number !== 0);
   const fits = units.map((id) => sample.filter((numbers) => valuesIn(field, numbers, id).length > 0).length);
   const most = Math.max(...fits);
-  return most === 0 ? units.slice(0, 1) : units.filter((_, at) => (fits[at] ?? 0) >= POSSIBLE_SHARE * most);
+  if (most === 0 && sample.length > 0) return units.slice(0, 1);
+  return units.filter((_, at) => (fits[at] ?? 0) >= POSSIBLE_SHARE * most);
 }
 
 /** The orders that read the most dates. Where others read two ways, one odd date settles nothing: it may be a slip. */
@@ -38,6 +40,7 @@ function possibleOrders(header: string, dates: string[]): DateOrder[] {
   if (/[([ ]mm[./-]dd\b/i.test(header)) return ['monthFirst'];
   const days = dates.map((date) => DATE_ORDERS.map((order) => readLocalDate(date, order)?.day));
   const read = DATE_ORDERS.map((_, at) => days.filter((each) => each[at]).length);
+  if (Math.max(...read) === 0) return ['dayFirst'];
   const slips = days.some((each) => new Set(each.filter(Boolean)).size > 1) ? 1 : 0;
   const enough = Math.min(Math.max(...read), days.filter((each) => each.some(Boolean)).length - slips);
   return DATE_ORDERS.filter((_, at) => (read[at] ?? 0) >= Math.max(1, enough));
@@ -50,11 +53,15 @@ export function* survey({ columns, rows }: Sheet): Steps<Survey> {
   const found = new Set<string>();
   let has24Hours = recordAt >= 0;
   yield* eachInSteps(rows, ({ cells }) => {
-    const { date, time: own } = splitDate(cells[dateAt] ?? '');
+    const cell = dateAt < 0 ? '' : (cells[dateAt] ?? '');
+    // A year that comes first reads the same in every order.
+    const isSettled = cell[4] === '-' && cell[7] === '-';
+    if (isSettled && has24Hours) return;
+    const { date, time: own } = splitDate(cell);
     const time = readTime(cells[timeAt] ?? '') ?? own;
-    if (/\d/.test(date)) found.add(date);
+    if (!isSettled) found.add(date);
     has24Hours ||= time !== null && time.seconds >= 13 * 3600 && !time.namesHalf;
   });
-  const units = columns.map((column, index) => possibleUnits(column, index, rows));
+  const units = columns.map((column, index) => (recordAt >= 0 && column.unit ? [column.unit] : possibleUnits(column, index, rows)));
   return { units, dateOrders: possibleOrders(columns[dateAt]?.header ?? '', [...found]), has24Hours };
 }

@@ -1,5 +1,6 @@
 import { splitDate } from '../../text/dates';
 import { isDitto } from '../cells/meanings';
+import { startsWithDigit } from '../cells/values';
 import { ENGINE_FIELDS, type Field } from '../columns/fields';
 import type { RowReader } from './rowReader';
 
@@ -24,7 +25,7 @@ export function carryDown(row: RowReader, above: RowReader | undefined): void {
   }
   sheet.columns.forEach(({ field }, index) => {
     const cell = cells[index];
-    if (!cell || field === 'ignore' || !isDitto(cell)) return;
+    if (!cell || startsWithDigit(cell) || field === 'ignore' || !isDitto(cell)) return;
     if (above?.cells[index]) carry(index, field);
     else if (field !== 'note') {
       row.problems.push({ code: 'nothingAbove', field });
@@ -36,6 +37,6 @@ export function carryDown(row: RowReader, above: RowReader | undefined): void {
     !row.raw(field) || splitDate(row.raw(field)).date === splitDate(above.raw(field)).date;
   CARRIED.forEach(([field, within]) => {
     if (!row.raw(field) && above.raw(field) && within.every(isSame))
-      carry(sheet.indexOf.get(field) ?? 0, field);
+      carry(sheet.indexOf[field] ?? 0, field);
   });
 }

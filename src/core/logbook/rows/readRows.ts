@@ -41,7 +41,7 @@ export function* readRows(
   now: number,
 ): Steps<Rows> {
   const reading = readingOf(sheet.columns, yield* stretch(0, 0.1, survey(sheet)), answers);
-  const recordAt = reading.indexOf.get('record');
+  const recordAt = reading.indexOf.record;
   const rows: Rows = { all: [], good: [] };
   const kartsLast = new Map<string, When>();
   const above: { row?: RowReader; when?: When; rain: string } = { rain: '' };

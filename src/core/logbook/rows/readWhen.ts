@@ -23,21 +23,20 @@ const SAME_SEASON = 150;
 
 function readDay(row: RowReader, cell: string, above: When | undefined) {
   const options = row.sheet.dateOrders;
-  const year =
-    above?.day &&
-    !DATE_ORDERS.some((order) => readLocalDate(cell, order)) &&
-    writeLocal(above.day * DAY_MS).slice(0, 4);
-  const text = year ? `${cell} ${year}` : cell;
-  const [first, ...others] = options.map((order) => readLocalDate(text, order)?.day);
-  const order = others.some((day) => day !== first)
-    ? row.ask({ kind: 'dateOrder', subject: '', example: text, options })
-    : (options[0] ?? 'dayFirst');
-  if (!order) return undefined;
-  const date = readLocalDate(text, order);
+  const datesIn = (text: string) => options.map((order) => readLocalDate(text, order));
+  const written = datesIn(cell);
+  const isDate = written.some(Boolean) || DATE_ORDERS.some((order) => readLocalDate(cell, order));
+  const year = !isDate && above?.day && writeLocal(above.day * DAY_MS).slice(0, 4);
+  const dates = year ? datesIn(`${cell} ${year}`) : written;
+  let date = dates[0];
+  if (dates.some((other) => other?.day !== date?.day)) {
+    const order = row.ask({ kind: 'dateOrder', subject: '', example: cell, options });
+    if (!order) return undefined;
+    date = dates[options.indexOf(order)];
+  }
   if (year) row.fills.push({ from: 'year' });
   if (date && (!year || Math.abs(date.day - (above.day ?? 0)) <= SAME_SEASON)) return date;
-  const isOdd = DATE_ORDERS.some((other) => readLocalDate(cell, other));
-  row.problems.push({ code: isOdd ? 'oddDate' : 'notADate', cell });
+  row.problems.push({ code: isDate ? 'oddDate' : 'notADate', cell });
   return undefined;
 }
 
@@ -71,7 +70,7 @@ export function readWhen(row: RowReader, now: number, above?: When, kartsLast?: 
     const { day, time } = readLocalDate(cell, order) ?? {};
     return day === kept?.day && (!time?.seconds || time.seconds % NOON === exportedS % NOON);
   };
-  if (kept && (!cell || DATE_ORDERS.some(stillShows))) return kept;
+  if (kept && (!cell || cell === writeLocal(exportedS * 1000) || DATE_ORDERS.some(stillShows))) return kept;
 
   const today = () => Math.floor(localMsOf(localTime(new Date(now).toISOString())) / DAY_MS);
   if (!cell) row.fills.push({ from: 'today' });

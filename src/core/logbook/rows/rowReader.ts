@@ -6,7 +6,7 @@ import { dictionary, isBlank } from '../../text/words';
 import { bareNumbers } from '../../typing/numbers';
 import { inRange, roundTo } from '../../units/quantities';
 import { UNITS } from '../../units/units';
-import { MARKS, oneLine, readNumber, tidyText, valuesIn, withMark } from '../cells/values';
+import { MARKS, oneLine, readNumber, startsWithDigit, tidyText, valuesIn, withMark } from '../cells/values';
 import { type Field, FUEL_FIELDS, isNumberField, type NumberField } from '../columns/fields';
 import type { Column } from '../columns/headings';
 import type { Survey } from '../columns/survey';
@@ -27,6 +27,7 @@ const unlessBlank = remembering((cell: string) => (isBlank(cell) ? '' : cell));
 const nameIn = remembering((cell: string) => oneLine(cell).replace(/^(?:[-–—]+|n\/a)$/i, ''));
 const partIn = remembering(canonicalPartName);
 
+const PLACES = Object.fromEntries(EXACT.map((field, place) => [field, place]));
 const SETTINGS: readonly Field[] = [...JETTING_FIELDS, ...FUEL_FIELDS];
 
 function answerTo<Asked extends Question>(question: Asked, answers: Answers) {
@@ -44,7 +45,7 @@ function numberCell(
   const questions: Question[] = [];
   const ask = <Asked extends Question>(question: Asked) =>
     questions.push(question) && answerTo(question, answers);
-  if (!isNumberField(field)) return { questions };
+  if (!isNumberField(field) || isBlank(cell)) return undefined;
   // No question where the units agree: 0 m is 0 ft, and 1.013 is the same pressure in bar and in hPa.
   const disagree =
     options.length > 1 &&
@@ -67,7 +68,7 @@ function numberCell(
 
 /** What the readers of one sheet's rows share. */
 export function readingOf(columns: Column[], found: Survey, answers: Answers) {
-  const indexOf = new Map(columns.map(({ field }, index) => [field, index] as const).reverse());
+  const indexOf: Partial<Record<Field, number>> = Object.fromEntries(columns.map(({ field }, index) => [field, index]).reverse());
   const numbers = columns.map((column, at) =>
     remembering((cell: string) => numberCell(cell, column, found.units[at] ?? [], answers)),
   );
@@ -99,31 +100,31 @@ export class RowReader {
   waiting = false;
 
   column(field: Field): Column | undefined {
-    return this.sheet.columns[this.sheet.indexOf.get(field) ?? this.sheet.columns.length];
+    return this.sheet.columns[this.sheet.indexOf[field] ?? this.sheet.columns.length];
   }
 
   /** The cell as it is written. */
   raw(field: Field): string {
-    const index = this.sheet.indexOf.get(field);
+    const index = this.sheet.indexOf[field];
     return (index !== undefined && this.cells[index]) || '';
   }
 
   /** The cell, or '' where it has no value. */
   peek(field: Field): string {
     const cell = this.raw(field);
-    return cell && unlessBlank(cell);
+    return !cell || startsWithDigit(cell) ? cell : unlessBlank(cell);
   }
 
   /** The cells of a field that several columns can hold. Only the first is ever taken from the note. */
   peekAll(field: Field): string[] {
-    if (!this.sheet.indexOf.has(field)) return [];
+    if (this.sheet.indexOf[field] === undefined) return [];
     return this.cells.filter(
       (cell, index) => cell && this.sheet.columns[index]?.field === field && unlessBlank(cell),
     );
   }
 
   take(field: Field): string {
-    const index = this.sheet.indexOf.get(field);
+    const index = this.sheet.indexOf[field];
     if (index === undefined) return '';
     this.left[index] = '';
     return this.cells[index] ?? '';
@@ -174,7 +175,7 @@ export class RowReader {
   optional(field: NumberField): number | null {
     const cell = this.read(field);
     if (!cell) return null;
-    cell.questions.forEach(this.ask, this);
+    if (cell.questions.length > 0) cell.questions.forEach(this.ask, this);
     if (cell.value === undefined) return null;
     this.take(field);
     return this.exact(field) ?? cell.value;
@@ -188,7 +189,8 @@ export class RowReader {
 
   /** The value that was exported, while the cell still shows it. */
   exact(field: NumberField): number | undefined {
-    const value = this.exported?.exact[(EXACT as readonly Field[]).indexOf(field)];
+    const place = PLACES[field];
+    const value = place === undefined ? undefined : this.exported?.exact[place];
     return typeof value === 'number' && inRange(field, value) && this.shows(field, value) ? value : undefined;
   }
 
@@ -226,8 +228,8 @@ export class RowReader {
   }
 
   private read(field: NumberField) {
-    const cell = this.peek(field);
-    return cell ? this.sheet.numbers[this.sheet.indexOf.get(field) ?? 0]?.(cell) : undefined;
+    const cell = this.raw(field);
+    return cell ? this.sheet.numbers[this.sheet.indexOf[field] ?? 0]?.(cell) : undefined;
   }
 
   private raise<Answer>(question: Question, answer: Answer | undefined): Answer | undefined {

@@ -5,15 +5,15 @@ export const spreadsheets: Topic = {
   sections: [
     {
       heading: 'Dein Logbuch importieren',
-      text: 'Speichere es als „CSV UTF-8“, mit einer Zeile je Setup oder Lauf. Spalten werden an Name und Einheit erkannt, etwa „Hauptdüse“ oder „Temp (°F)“. Eine Zeile braucht eine Hauptdüse und eine Temperatur oder Luftdichte. Mit Kart und Urteil (mager, passt oder fett) wird sie ein Lauf, sonst ein Setup.',
+      text: 'Wähle eine Arbeitsmappe (.xlsx) oder CSV-Datei mit einer Zeile je Lauf oder Setup. Spalten werden an Name und Einheit erkannt, etwa „Hauptdüse“ oder „Temp (°F)“. Jede Zeile braucht eine Hauptdüse. Hat das Blatt Urteile, wird eine Zeile mit Kart ein Lauf, auch ohne Luftwerte. Andere Zeilen werden Setups.',
     },
     {
       heading: 'Vor dem Import prüfen',
-      text: 'Die App fragt nach, wenn Datum, Einheit, Motor, Vergaser oder Art des Luftdrucks zweideutig sind, denn falsch geraten hieße falsch bedüst. Sie listet jeden Wert auf, den sie ergänzen musste: Tippe darauf, um ihn zu ändern. Tippe auf eine Spalte, um zu sagen, was sie enthält. Unbekannte Spalten kommen in die Notizen.',
+      text: 'Sieh dir die Uhrzeiten und die nassen Läufe an: Sie entscheiden, was deine Läufe lehren. Die App fragt nach, wenn etwas zweideutig ist, und merkt sich deine Antworten für diese Spalten. Tippe auf einen ergänzten Wert, um ihn zu ändern, oder auf eine Spalte, um zu sagen, was sie enthält. Unbekannte Spalten kommen in die Notizen. Fehlerhafte Zeilen werden aufgelistet und ausgelassen.',
     },
     {
-      heading: 'Fehlerhafte Zeilen',
-      text: 'Sie werden mit Zeilennummer aufgelistet und ausgelassen. Korrigiere sie in deiner Tabelle und importiere die Datei erneut: Schon importierte Zeilen kommen nicht doppelt hinzu. Eine geänderte Zeile zählt als neue.',
+      heading: 'Erneut importieren',
+      text: 'Führe deine Tabelle einfach weiter. Nur neue Zeilen kommen hinzu, geänderte werden als Korrekturen angeboten, mit altem und neuem Wert. Was du in der App geändert oder gelöscht hast, bleibt so, wenn du es nicht anhakst.',
     },
     {
       heading: 'Export',

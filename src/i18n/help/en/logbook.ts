@@ -5,15 +5,15 @@ export const spreadsheets: Topic = {
   sections: [
     {
       heading: 'Import your logbook',
-      text: 'Save it as “CSV UTF-8”, with one row for each setup or run. Columns are matched by name and unit, such as “Main jet” or “Temp (°F)”. A row needs a main jet and a temperature or air density. With a kart and a verdict (lean, right or rich) it becomes a run; otherwise, a setup.',
+      text: 'Choose a workbook (.xlsx) or a CSV file, with one row for each run or setup. Columns are matched by name and unit, such as “Main jet” or “Temp (°F)”. Every row needs a main jet. Where the sheet has verdicts, a row with a kart becomes a run, even without air. Other rows become setups.',
     },
     {
       heading: 'Check before you import',
-      text: 'The app asks whenever a date, unit, engine, carburetor or kind of pressure could be read two ways, because a wrong guess would lead to a wrong jet. It lists each value that it had to fill in: tap one to change it. Tap a column to say what it holds. Columns that it does not know go to the notes.',
+      text: 'Look at the times and the wet runs: they decide what your runs teach. The app asks whenever something could be read two ways, and remembers your answers for these columns. Tap a value that it filled in to change it, or a column to say what it holds. Unknown columns go to the notes. Bad rows are listed and left out.',
     },
     {
-      heading: 'Bad rows',
-      text: 'They are listed by row number and left out. Correct them in your spreadsheet and import the file again: rows that came in before are not added twice. A row that you changed counts as a new one.',
+      heading: 'Import it again',
+      text: 'Keep using your spreadsheet. Only new rows are added, and changed ones are offered as corrections, with the old and the new value. What you changed or deleted in the app stays so unless you tick it.',
     },
     {
       heading: 'Export',

@@ -5,15 +5,15 @@ export const spreadsheets: Topic = {
   sections: [
     {
       heading: 'Importa tu cuaderno',
-      text: 'Guárdalo como «CSV UTF-8», con una fila por reglaje o tanda. Las columnas se reconocen por nombre y unidad, como «Chiclé de alta» o «Temp (°F)». Cada fila necesita un chiclé de alta y una temperatura o densidad del aire. Con kart y veredicto (pobre, bien o rica) será una tanda; si no, un reglaje.',
+      text: 'Elige un libro (.xlsx) o un CSV, con una fila por tanda o reglaje. Las columnas se reconocen por nombre y unidad, como «Chiclé de alta» o «Temp (°F)». Cada fila necesita un chiclé de alta. Si la hoja tiene veredictos, una fila con kart será una tanda, incluso sin aire. Las demás serán reglajes.',
     },
     {
       heading: 'Revisa antes de importar',
-      text: 'La app pregunta siempre que una fecha, unidad, motor, carburador o tipo de presión admita dos lecturas, porque un error daría un chiclé equivocado. Muestra cada valor que ha tenido que rellenar: tócalo para cambiarlo. Toca una columna para decir qué contiene. Las columnas desconocidas van a las notas.',
+      text: 'Mira las horas y las tandas en mojado: deciden lo que enseñan tus tandas. La app pregunta cuando algo admite dos lecturas y recuerda tus respuestas para estas columnas. Toca un valor rellenado para cambiarlo, o una columna para decir qué contiene. Las columnas desconocidas van a las notas. Las filas erróneas se listan y se omiten.',
     },
     {
-      heading: 'Filas erróneas',
-      text: 'Se listan por número y se omiten. Corrígelas en tu hoja e importa otra vez: las filas ya importadas no se duplican. Una fila modificada cuenta como nueva.',
+      heading: 'Impórtalo otra vez',
+      text: 'Sigue usando tu hoja. Solo se añaden las filas nuevas, y las modificadas se ofrecen como correcciones, con el valor anterior y el nuevo. Lo que cambiaste o borraste en la app queda así, salvo que lo marques.',
     },
     {
       heading: 'Exportar',

@@ -5,15 +5,15 @@ export const spreadsheets: Topic = {
   sections: [
     {
       heading: 'Importer votre carnet',
-      text: 'Enregistrez-le en « CSV UTF-8 », avec une ligne par réglage ou roulage. Les colonnes sont reconnues par leur nom et leur unité, comme « Gicleur principal » ou « Temp (°F) ». Une ligne demande un gicleur principal et une température ou une densité de l’air. Avec un kart et un verdict (pauvre, bon ou riche), elle devient un roulage ; sinon, un réglage.',
+      text: 'Choisissez un classeur (.xlsx) ou un CSV, avec une ligne par roulage ou réglage. Les colonnes sont reconnues par leur nom et leur unité, comme « Gicleur principal » ou « Temp (°F) ». Chaque ligne demande un gicleur principal. Si la feuille a des verdicts, une ligne avec un kart devient un roulage, même sans air. Les autres deviennent des réglages.',
     },
     {
       heading: 'Vérifier avant d’importer',
-      text: 'L’appli pose la question dès qu’une date, une unité, un moteur, un carburateur ou un type de pression peut se lire de deux façons, car une erreur mènerait à un mauvais gicleur. Elle liste chaque valeur qu’elle a dû compléter : touchez-la pour la changer. Touchez une colonne pour dire ce qu’elle contient. Les colonnes inconnues vont dans les notes.',
+      text: 'Regardez les heures et les roulages sur le mouillé : ils décident de ce que vos roulages enseignent. L’appli pose la question dès qu’une valeur peut se lire de deux façons, et retient vos réponses pour ces colonnes. Touchez une valeur complétée pour la changer, ou une colonne pour dire ce qu’elle contient. Les colonnes inconnues vont dans les notes. Les lignes erronées sont listées et écartées.',
     },
     {
-      heading: 'Lignes erronées',
-      text: 'Elles sont listées par numéro et écartées. Corrigez-les dans votre tableur et réimportez le fichier : les lignes déjà entrées ne sont pas ajoutées deux fois. Une ligne modifiée compte comme nouvelle.',
+      heading: 'Le réimporter',
+      text: 'Continuez à tenir votre tableur. Seules les nouvelles lignes sont ajoutées, et les lignes modifiées sont proposées comme corrections, avec l’ancienne et la nouvelle valeur. Ce que vous avez modifié ou supprimé dans l’appli le reste, sauf si vous le cochez.',
     },
     {
       heading: 'Exporter',

@@ -5,15 +5,15 @@ export const spreadsheets: Topic = {
   sections: [
     {
       heading: 'Importa il tuo registro',
-      text: 'Salvalo come «CSV UTF-8», con una riga per ogni setup o turno. Le colonne si riconoscono da nome e unità, come «Getto del massimo» o «Temp (°F)». Una riga richiede un getto del massimo e una temperatura o una densità dell’aria. Con un kart e un giudizio (magra, giusta o grassa) diventa un turno; altrimenti, un setup.',
+      text: 'Scegli una cartella di lavoro (.xlsx) o un CSV, con una riga per ogni turno o setup. Le colonne si riconoscono da nome e unità, come «Getto del massimo» o «Temp (°F)». Ogni riga richiede un getto del massimo. Se il foglio ha dei giudizi, una riga con un kart diventa un turno, anche senza aria. Le altre diventano setup.',
     },
     {
       heading: 'Controlla prima di importare',
-      text: 'L’app chiede ogni volta che una data, un’unità, un motore, un carburatore o un tipo di pressione si può leggere in due modi, perché indovinare male porterebbe a un getto sbagliato. Elenca ogni valore che ha dovuto completare: toccalo per cambiarlo. Tocca una colonna per dire cosa contiene. Le colonne che non conosce vanno nelle note.',
+      text: 'Guarda gli orari e i turni sul bagnato: decidono cosa insegnano i tuoi turni. L’app chiede quando qualcosa si può leggere in due modi e ricorda le tue risposte per queste colonne. Tocca un valore completato per cambiarlo, o una colonna per dire cosa contiene. Le colonne sconosciute vanno nelle note. Le righe errate sono elencate ed escluse.',
     },
     {
-      heading: 'Righe errate',
-      text: 'Sono elencate per numero ed escluse. Correggile nel foglio di calcolo e importa di nuovo il file: le righe già entrate non vengono aggiunte due volte. Una riga modificata conta come nuova.',
+      heading: 'Importalo di nuovo',
+      text: 'Continua a usare il tuo foglio. Si aggiungono solo le righe nuove, e quelle modificate sono proposte come correzioni, con il valore vecchio e quello nuovo. Ciò che hai cambiato o eliminato nell’app resta così, a meno che tu non lo selezioni.',
     },
     {
       heading: 'Esportare',

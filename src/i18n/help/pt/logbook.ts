@@ -5,15 +5,15 @@ export const spreadsheets: Topic = {
   sections: [
     {
       heading: 'Importar o seu diário',
-      text: 'Guarde-o como “CSV UTF-8”, com uma linha por acerto ou saída. As colunas são reconhecidas por nome e unidade, como “Giclê de alta” ou “Temp (°F)”. Uma linha precisa de um giclê de alta e de uma temperatura ou densidade do ar. Com um kart e uma avaliação (pobre, certa ou rica) torna-se uma saída; senão, um acerto.',
+      text: 'Escolha uma pasta de trabalho (.xlsx) ou um CSV, com uma linha por saída ou acerto. As colunas são reconhecidas por nome e unidade, como “Giclê de alta” ou “Temp (°F)”. Cada linha precisa de um giclê de alta. Se a planilha tem avaliações, uma linha com kart torna-se uma saída, mesmo sem ar. As outras tornam-se acertos.',
     },
     {
       heading: 'Verifique antes de importar',
-      text: 'O app pergunta sempre que uma data, unidade, motor, carburador ou tipo de pressão pode ser lido de duas formas, porque um palpite errado levaria a um giclê errado. Lista cada valor que teve de preencher: toque nele para mudá-lo. Toque numa coluna para dizer o que contém. As colunas desconhecidas vão para as notas.',
+      text: 'Veja os horários e as saídas no molhado: eles decidem o que as suas saídas ensinam. O app pergunta quando algo pode ser lido de duas formas e lembra as suas respostas para estas colunas. Toque num valor preenchido para mudá-lo, ou numa coluna para dizer o que contém. As colunas desconhecidas vão para as notas. As linhas com erro são listadas e ficam de fora.',
     },
     {
-      heading: 'Linhas com erro',
-      text: 'São listadas pelo número e ficam de fora. Corrija-as na planilha e importe o arquivo de novo: as linhas que já entraram não são adicionadas duas vezes. Uma linha alterada conta como nova.',
+      heading: 'Importar de novo',
+      text: 'Continue usando a sua planilha. Só as linhas novas são adicionadas, e as alteradas são propostas como correções, com o valor antigo e o novo. O que foi alterado ou apagado no app fica assim, a menos que o marque.',
     },
     {
       heading: 'Exportar',

@@ -1,0 +1,34 @@
+import { readFileSync } from 'node:fs';
+import { pickLogbook, TEAM_LOGBOOK } from '../data';
+import type { Tour } from './tour';
+
+export const importing: Tour = async (app, visit) => {
+  await app.openLink('importCsv');
+  await visit('import-no-file', 'choose-file');
+  await app.restart('preferences');
+  await pickLogbook(app, '');
+  await visit('import-refused', 'import-refused');
+  await app.setPickedFile({ name: 'season.csv', content: TEAM_LOGBOOK });
+  await app.tap('choose-file');
+  await visit('import-preview', 'question');
+  await app.tap('fill-clip');
+  await visit('import-fill', 'fill-done');
+  await app.tap('fill-done');
+  await app.tap({ id: 'column', having: 'Temp' });
+  await visit('import-column', 'column-done');
+  await app.restart('preferences');
+  await pickLogbook(app, readFileSync('src/core/logbook/fixtures/season.xlsx'), 'season.xlsx');
+  await visit('import-sheets', 'sheet');
+  await app.tap({ id: 'sheet', having: 'Vergaser' });
+  await visit('import-workbook', 'sample');
+  await app.tap('confirm');
+  await app.tap('sheets-done');
+  await app.tap('open-preferences');
+  await pickLogbook(app, 'Date,Time,Kart,Main jet,Verdict\n2026-03-04,14:30,Blue,126,rich');
+  await visit('import-corrections', 'correction');
+  await app.restart('preferences');
+  await pickLogbook(app, JSON.stringify([{ id: 'LIPO', site: 'Brescia' }]), 'stations.json');
+  await visit('other-file', 'open-elsewhere');
+  await app.tap('open-elsewhere');
+  await visit('open-file', 'observations-imported');
+};
