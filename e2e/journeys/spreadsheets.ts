@@ -52,39 +52,45 @@ journey('an export comes back on another device, and the import can be undone', 
   await app.sees('No setups yet');
 });
 
-journey('a damaged workbook is refused with the remedy, and a renamed column can be pointed out', async (app) => {
-  await app.tap('open-preferences');
-  await pickLogbook(app, new Uint8Array([80, 75, 3, 4, 0]), 'season.xlsx');
-  await app.sees(/season\.xlsx.*damaged/, 'import-refused');
+journey(
+  'a damaged workbook is refused with the remedy, and a renamed column can be pointed out',
+  async (app) => {
+    await app.tap('open-preferences');
+    await pickLogbook(app, new Uint8Array([80, 75, 3, 4, 0]), 'season.xlsx');
+    await app.sees(/season\.xlsx.*damaged/, 'import-refused');
 
-  await app.setPickedFile({ name: 'season.csv', content: 'Engine,Brass,RAD (%)\nSenior Evo,128,98' });
-  await app.tap('choose-file');
-  await app.sees('No column was recognised as “Main jet”');
-  await app.tap({ id: 'column', having: 'Brass' });
-  await app.tap('field-mainJet');
-  await app.tap('column-done');
-  await app.sees('Import 1 row', 'confirm');
-  await app.sees('128', 'sample');
-});
+    await app.setPickedFile({ name: 'season.csv', content: 'Engine,Brass,RAD (%)\nSenior Evo,128,98' });
+    await app.tap('choose-file');
+    await app.sees('No column was recognised as “Main jet”');
+    await app.tap({ id: 'column', having: 'Brass' });
+    await app.tap('field-mainJet');
+    await app.tap('column-done');
+    await app.sees('Import 1 row', 'confirm');
+    await app.sees('128', 'sample');
+  },
+);
 
-journey('a workbook’s sheet comes in with its times and wet runs, and a changed row corrects its run', async (app) => {
-  await app.tap('open-preferences');
-  await pickLogbook(app, readFileSync('src/core/logbook/fixtures/season.xlsx'), 'season.xlsx');
-  await app.tap({ id: 'sheet', having: 'Vergaser' });
-  await app.sees('2 runs were wet', 'import-summary');
-  await app.sees(/(2:30\sPM|14:30) · Blue · Lean/);
-  await app.sees('Import 4 rows', 'confirm');
-  await app.tap('confirm');
-  await app.tap('sheets-done');
+journey(
+  'a workbook’s sheet comes in with its times and wet runs, and a changed row corrects its run',
+  async (app) => {
+    await app.tap('open-preferences');
+    await pickLogbook(app, readFileSync('src/core/logbook/fixtures/season.xlsx'), 'season.xlsx');
+    await app.tap({ id: 'sheet', having: 'Vergaser' });
+    await app.sees('2 runs were wet', 'import-summary');
+    await app.sees(/(2:30\sPM|14:30) · Blue · Lean/);
+    await app.sees('Import 4 rows', 'confirm');
+    await app.tap('confirm');
+    await app.tap('sheets-done');
 
-  await app.tap('open-preferences');
-  await pickLogbook(app, 'Date,Time,Kart,Main jet,Verdict\n2026-03-04,14:30,Blue,128,rich');
-  await app.sees('Verdict: Lean → Rich', 'correction');
-  await app.sees('Blue', 'gets-leaner');
-  await app.sees('Correct 1 row', 'confirm');
-  await app.tap('confirm');
-  await app.sees('1 row corrected');
-});
+    await app.tap('open-preferences');
+    await pickLogbook(app, 'Date,Time,Kart,Main jet,Verdict\n2026-03-04,14:30,Blue,128,rich');
+    await app.sees('Verdict: Lean → Rich', 'correction');
+    await app.sees('Blue', 'gets-leaner');
+    await app.sees('Correct 1 row', 'confirm');
+    await app.tap('confirm');
+    await app.sees('1 row corrected');
+  },
+);
 
 journey('a file that is given to the wrong picker is opened where it belongs', async (app) => {
   await app.tap('open-preferences');
@@ -102,5 +108,5 @@ journey('a file that is given to the wrong picker is opened where it belongs', a
   await app.restart('preferences');
   await pickLogbook(app, readFileSync('src/db/fixtures/backup-1.json'), 'team.json');
   await app.tap('open-elsewhere');
-  await app.count('restore-preview', 1);
+  await app.count('restoreMode-merge', 1);
 });

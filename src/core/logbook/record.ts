@@ -83,10 +83,18 @@ const pair = (named: Named) => (named ? [named.id, named.name] : null);
 /** Nothing, for air that was simply typed in. */
 function marksOf(weather: Reading) {
   const { stationName, stationDistanceKm, caveats } = weather;
-  const marks = stationName !== null || stationDistanceKm !== null || caveats.length > 0 ? { stationName, stationDistanceKm, caveats } : {};
+  const marks =
+    stationName !== null || stationDistanceKm !== null || caveats.length > 0
+      ? { stationName, stationDistanceKm, caveats }
+      : {};
   if (weather.kind === 'density') return { ...marks, enteredAs: weather.enteredAs };
   const isTyped = Object.values(weather.origins).every((origin) => origin === 'typed');
-  return { origins: isTyped ? undefined : weather.origins, dewPointC: weather.dewPointC, keptFrom: weather.keptFrom, ...marks };
+  return {
+    origins: isTyped ? undefined : weather.origins,
+    dewPointC: weather.dewPointC,
+    keptFrom: weather.keptFrom,
+    ...marks,
+  };
 }
 
 export function writeRecord(entry: Entry, around: Around, exact: unknown[]): string {

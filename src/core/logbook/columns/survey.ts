@@ -27,7 +27,9 @@ function possibleUnits({ field, unit }: Column, index: number, rows: GridRow[]):
   );
   if (units.length === 1) return units;
   // Zero suits any unit, and so speaks for none.
-  const sample = sampleOf(rows, index).map(bareNumbers).filter(([number]) => number !== 0);
+  const sample = sampleOf(rows, index)
+    .map(bareNumbers)
+    .filter(([number]) => number !== 0);
   const fits = units.map((id) => sample.filter((numbers) => valuesIn(field, numbers, id).length > 0).length);
   const most = Math.max(...fits);
   if (most === 0 && sample.length > 0) return units.slice(0, 1);
@@ -62,6 +64,8 @@ export function* survey({ columns, rows }: Sheet): Steps<Survey> {
     if (!isSettled) found.add(date);
     has24Hours ||= time !== null && time.seconds >= 13 * 3600 && !time.namesHalf;
   });
-  const units = columns.map((column, index) => (recordAt >= 0 && column.unit ? [column.unit] : possibleUnits(column, index, rows)));
+  const units = columns.map((column, index) =>
+    recordAt >= 0 && column.unit ? [column.unit] : possibleUnits(column, index, rows),
+  );
   return { units, dateOrders: possibleOrders(columns[dateAt]?.header ?? '', [...found]), has24Hours };
 }

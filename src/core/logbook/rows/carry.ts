@@ -36,7 +36,6 @@ export function carryDown(row: RowReader, above: RowReader | undefined): void {
   const isSame = (field: Field) =>
     !row.raw(field) || splitDate(row.raw(field)).date === splitDate(above.raw(field)).date;
   CARRIED.forEach(([field, within]) => {
-    if (!row.raw(field) && above.raw(field) && within.every(isSame))
-      carry(sheet.indexOf[field] ?? 0, field);
+    if (!row.raw(field) && above.raw(field) && within.every(isSame)) carry(sheet.indexOf[field] ?? 0, field);
   });
 }

@@ -68,7 +68,9 @@ function numberCell(
 
 /** What the readers of one sheet's rows share. */
 export function readingOf(columns: Column[], found: Survey, answers: Answers) {
-  const indexOf: Partial<Record<Field, number>> = Object.fromEntries(columns.map(({ field }, index) => [field, index]).reverse());
+  const indexOf: Partial<Record<Field, number>> = Object.fromEntries(
+    columns.map(({ field }, index) => [field, index]).reverse(),
+  );
   const numbers = columns.map((column, at) =>
     remembering((cell: string) => numberCell(cell, column, found.units[at] ?? [], answers)),
   );
