@@ -18,6 +18,9 @@ export type RouteParams = {
   engine: { engineId: string };
   fuels: Record<never, string>;
   run: { runId: string };
+  /** `day` is any of its days, as 2026-05-02. With `kartId` it shows that kart alone. */
+  weekend: { day: string; trackId?: string; kartId?: string };
+  addRun: { day?: string; trackId?: string; kartId?: string };
   share: { setupId: string };
   /** With no code, takes pasted text. */
   receive: { code?: string };
@@ -61,6 +64,8 @@ export const PRESENTATION: Record<RouteName, 'tab' | 'page' | 'modal' | 'sheet'>
   engine: 'page',
   fuels: 'page',
   run: 'modal',
+  weekend: 'page',
+  addRun: 'modal',
   share: 'page',
   receive: 'page',
   importCsv: 'modal',
@@ -83,6 +88,7 @@ export const REQUIRED_PARAMS: { [Name in NeedsParams[RouteName]]: readonly (keyo
   kart: ['kartId'],
   engine: ['engineId'],
   run: ['runId'],
+  weekend: ['day'],
   share: ['setupId'],
   helpTopic: ['topic'],
 };

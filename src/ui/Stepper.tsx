@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { type Ref, use } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { DoneLabel } from './doneLabel';
 import { Field, type FieldProps } from './Field';
@@ -85,7 +85,7 @@ export function NumberInput({
   invalid,
   style,
   ...input
-}: Figure & TextInputProps & { invalid: boolean }) {
+}: Figure & TextInputProps & { invalid: boolean; ref?: Ref<TextInput> }) {
   return (
     <TextInput
       {...input}

@@ -10,6 +10,7 @@ export const QUANTITY_RANGES = {
   densityAltitudeM: { min: -2300, max: 6800 },
   vapourPressureHpa: { min: 0, max: 125 },
   distanceKm: { min: 0, max: 20_040 },
+  runningMin: { min: 0, max: 48 * 60 },
   petrolL: { min: 0.1, max: 250 },
 } as const;
 
@@ -55,6 +56,7 @@ const SHOWN: Record<Quantity, Record<UnitSystem, ShownUnit>> = {
   floatWeight: either(shown('gram', 1, 0.1)),
   lengthM: height,
   lapTimeS: either(shown('second', 3, 0.1)),
+  runningMin: either(shown('none', 1, 1)),
   maxSpeedKmh: either(shown('kmh', 1, 1), shown('mph', 1, 1)),
   peakRpm: either(shown('rpm', 0, 100)),
   exhaustTempC: either(shown('celsius', 0, 5), shown('fahrenheit', 0, 10)),

@@ -1,5 +1,5 @@
 import { localTime, type StoredRun } from '../records/run';
-import { DATE_ORDERS, DAY_MS, instantOf, readLocalDate, readTime } from '../text/dates';
+import { DATE_ORDERS, DAY_MS, instantOf, readLocalDate, readTime, writeLocal } from '../text/dates';
 
 export type When = Pick<StoredRun, 'at' | 'utcOffsetMin'>;
 
@@ -7,6 +7,11 @@ export type When = Pick<StoredRun, 'at' | 'utcOffsetMin'>;
 export const localMsOf = ({ at, utcOffsetMin }: When) => Date.parse(at) + utcOffsetMin * 60_000;
 
 export const localDayOf = (when: When) => Math.floor(localMsOf(when) / DAY_MS);
+
+/** "2026-05-02", as routes and file names have a day. */
+export const writeDayNumber = (day: number) => writeLocal(day * DAY_MS).slice(0, 10);
+
+export const readDayNumber = (text = '') => readLocalDate(text, 'yearFirst')?.day;
 
 export type WhenProblem = 'unreadable' | 'ambiguous' | 'future';
 

@@ -9,7 +9,7 @@ const LISTED: Record<Group, readonly HelpTopic[]> = {
   start: ['startingJet', 'reference', 'graph', 'plug', 'presets', 'law'],
   setups: ['engine', 'carburetor', 'track', 'review', 'setup', 'adapt', 'compare'],
   air: ['weather', 'pressureKinds', 'stations', 'metar'],
-  raceDay: ['today', 'tracks', 'plan', 'jetChart', 'symptoms'],
+  raceDay: ['today', 'tracks', 'plan', 'jetChart', 'symptoms', 'logbook', 'weekend', 'run'],
   app: ['garage', 'kart', 'fuels', 'parts', 'preferences'],
 };
 

@@ -1,114 +1,125 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TEXT_LIMITS } from '../../core/records/ranges';
-import { PLUG_COLOURS, type Run, VERDICTS } from '../../core/records/run';
-import { writeDate } from '../../core/text/dates';
-import { deleteRun, updateRun } from '../../state/runs/runs';
+import type { When, WhenProblem } from '../../core/weekend/localTime';
+import { type RunValues, resolveRun, resolveRunAir, runDraftOf } from '../../core/weekend/runDraft';
+import { useModel } from '../../state/answers/model';
+import type { useRunChanges } from '../../state/runs/form';
 import { services } from '../../state/services';
-import { useStore } from '../../state/store';
-import { Choice } from '../../ui/Choice';
-import { Panel } from '../../ui/Panel';
-import { CheckRow } from '../../ui/Row';
-import { TextField } from '../../ui/TextField';
-import { AirForm } from '../../widgets/air/AirForm';
+import { useTrack } from '../../state/weekend/weekends';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Flag } from '../../ui/Flag';
+import { Later } from '../../ui/Later';
+import { airBlocker } from '../../widgets/air/airText';
 import { EditButtons } from '../../widgets/EditButtons';
 import { Menu } from '../../widgets/Menu';
 import { Page } from '../../widgets/Page';
-import { QuantityField } from '../../widgets/QuantityField';
 import { useBusy } from '../../widgets/useBusy';
-import { useRunDraft } from './useRunDraft';
+import { useFormat } from '../../widgets/useFormat';
+import { AirPanel } from './AirPanel';
+import { OccasionPanel } from './OccasionPanel';
+import { FiguresPanel, TunePanel, VerdictPanel } from './panels';
 
-const FIGURES = ['lapTimeS', 'maxSpeedKmh', 'peakRpm', 'exhaustTempC', 'waterTempC'] as const;
+type Props = ReturnType<typeof useRunChanges> & {
+  title: string;
+  /** What the form shows where nothing has been typed. */
+  run: RunValues;
+  when: When | WhenProblem;
+  jetHint?: string;
+  /** Null while `run` is still being worked out. */
+  onSave: ((edited: RunValues) => Promise<boolean>) | null;
+  /** For a run that is stored. */
+  onDelete?: () => Promise<boolean>;
+  children: ReactNode;
+};
 
-export function RunForm({ run }: { run: Run }) {
+export function RunForm({
+  title,
+  run,
+  when,
+  jetHint,
+  changes,
+  update,
+  forget,
+  onSave,
+  onDelete,
+  children,
+}: Props) {
   const { t } = useTranslation();
-  const { draft, update, forget, touched, badTime, edited } = useRunDraft(run);
-  const kartName = useStore((state) => state.karts.find(({ id }) => id === run.kartId)?.name);
+  const format = useFormat();
+  const model = useModel();
+  const [leftEarlier, setLeftEarlier] = useState(changes !== undefined);
+  if (leftEarlier && !changes) setLeftEarlier(false);
   const [leaving, setLeaving] = useState(false);
-  const [, act] = useBusy();
+  const [, once] = useBusy();
+  const draft = { ...runDraftOf(run), ...changes };
+  const track = useTrack(draft.trackId);
+  const { at } = typeof when === 'string' ? run : when;
+  const air = resolveRunAir(draft.air, track, at);
+  const edited = typeof when === 'string' ? null : resolveRun(draft, when, track, model);
+  const canSave = edited !== null && onSave !== null;
+
   function back() {
     services().navigator.back();
     forget();
   }
-  const save = () =>
-    act(async () => edited && (await updateRun(run.id, edited, { text: t('board.runCorrected') })) && back());
-  const remove = () => act(async () => (await deleteRun(run.id, { text: t('board.runDeleted') })) && back());
+  const save = () => once(async () => edited && (await onSave?.(edited)) && back());
+  const remove = () => once(async () => (await onDelete?.()) && back());
+
+  function blocker(): string {
+    if (typeof when === 'string') return t('run.check', { what: t('run.when') });
+    return (air && airBlocker(air, t, format)) ?? t('run.checkMarked');
+  }
+
+  const fields = { draft, update, track };
+  const occasion = <OccasionPanel {...fields} when={when} />;
   return (
     <Page
-      title={t('board.run')}
-      help="board"
+      title={title}
+      help="run"
       exit="close"
-      onExit={() => (touched ? setLeaving(true) : back())}
+      onExit={() => (changes ? setLeaving(true) : back())}
       testID="run"
-      footer={<EditButtons canSave={edited !== null} onSave={save} onDelete={remove} />}
+      footer={
+        <>
+          {(changes || !edited) && (
+            <Flag centred tone="caution" text={edited ? t('run.unsaved') : blocker()} testID="run-unsaved" />
+          )}
+          {onDelete ? (
+            <EditButtons canSave={canSave} onSave={save} onDelete={remove} />
+          ) : (
+            <Button
+              kind="primary"
+              label={t('common.save')}
+              disabled={!canSave}
+              onPress={save}
+              testID="confirm"
+            />
+          )}
+        </>
+      }
     >
-      <Panel label={kartName}>
-        <Choice
-          label={t('logbook.field.verdict')}
-          testID="verdict"
-          options={VERDICTS.map((value) => ({ value, label: t(`terms.verdict.${value}`) }))}
-          perLine={3}
-          value={draft.verdict}
-          onChange={(verdict) => update({ verdict })}
-        />
-        <CheckRow
-          flush
-          label={t('board.wet')}
-          detail={t('board.wetDetail')}
-          value={draft.wet}
-          onChange={(wet) => update({ wet })}
-          testID="wet"
-        />
-        <QuantityField
-          required
-          field="mainJet"
-          value={draft.mainJet}
-          onChange={(mainJet) => update({ mainJet })}
-        />
-        <TextField
-          label={t('board.when')}
-          value={draft.when}
-          onChange={(when) => update({ when })}
-          error={badTime ? t('board.badTime', { example: writeDate(Date.parse(run.at)) }) : undefined}
-          autoCorrect={false}
-          testID="when"
-        />
-      </Panel>
-      <Panel label={t('common.optional')}>
-        {FIGURES.map((field) => (
-          <QuantityField
-            key={field}
-            field={field}
-            value={draft[field]}
-            onChange={(value) => update({ [field]: value })}
-          />
-        ))}
-        <Choice
-          compact
-          label={t('logbook.field.plugColour')}
-          testID="plugColour"
-          options={PLUG_COLOURS.map((value) => ({ value, label: t(`board.plug.${value}`) }))}
-          value={draft.plugColour}
-          onChange={(colour) => update({ plugColour: colour === draft.plugColour ? null : colour })}
-        />
-        <TextField
-          multiline
-          label={t('setup.notes')}
-          value={draft.note}
-          onChange={(note) => update({ note })}
-          maxLength={TEXT_LIMITS.note}
-          testID="note"
-        />
-      </Panel>
-      <Panel label={t('setup.air')}>
-        <AirForm showMissing place={null} draft={draft.air} onChange={(air) => update({ air })} />
-      </Panel>
+      {leftEarlier && (
+        <Banner tone="caution" text={t('run.leftUnsaved')} testID="left-unsaved">
+          <Button compact label={t('wizard.discard')} onPress={forget} testID="discard-changes" />
+        </Banner>
+      )}
+      {children}
+      {/* A new run's time and track decide all the rest. A stored one is mostly opened for its verdict. */}
+      {!onDelete && occasion}
+      <VerdictPanel {...fields} />
+      <TunePanel {...fields} run={run} jetHint={changes?.mainJet === undefined ? jetHint : undefined} />
+      {onDelete && occasion}
+      <Later>
+        <FiguresPanel {...fields} />
+        <AirPanel {...fields} at={at} air={air} />
+      </Later>
       {leaving && (
         <Menu
           title={t('wizard.leave')}
           onClose={() => setLeaving(false)}
           items={[
-            edited !== null && { icon: 'check', label: t('common.save'), testID: 'save', onPress: save },
+            canSave && { icon: 'check', label: t('common.save'), testID: 'save', onPress: save },
             { icon: 'remove', danger: true, label: t('wizard.discard'), testID: 'discard', onPress: back },
           ]}
         />

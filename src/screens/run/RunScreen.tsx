@@ -1,21 +1,46 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
-import { useRun } from '../../state/runs/runs';
+import { readWhen } from '../../core/weekend/localTime';
+import { saveCorrection, useRunChanges } from '../../state/runs/form';
+import { deleteRun, useRun } from '../../state/runs/runs';
+import { services } from '../../state/services';
+import { useStore } from '../../state/store';
+import { useTrack } from '../../state/weekend/weekends';
 import { Message } from '../../ui/Message';
+import { inOneLine } from '../../widgets/karts/names';
 import { Page } from '../../widgets/Page';
+import { WasItLean } from '../../widgets/runs/WasItLean';
 import { RunForm } from './RunForm';
 
 export function RunScreen({ runId }: RouteParams['run']) {
   const { t } = useTranslation();
   const stored = useRun(runId);
   // Kept, so that the form is still there for the moment between deleting the run and leaving.
-  const [run, setRun] = useState(stored);
-  if (stored && !run) setRun(stored);
-  if (run) return <RunForm run={run} />;
+  const [kept, keep] = useState(stored);
+  if (stored && stored !== kept) keep(stored);
+  const unsaved = useRunChanges(`run ${runId}`);
+  const kartName = useStore(({ karts }) => karts.find(({ id }) => id === kept?.kartId)?.name);
+  const track = useTrack(kept?.trackId);
+  if (!kept)
+    return (
+      <Page title={t('run.title')} exit="close">
+        {stored === null && <Message icon="search" title={t('run.deleted')} />}
+      </Page>
+    );
+
+  const run = { ...kept, trackId: track?.id ?? null };
+  const typed = unsaved.changes?.when;
   return (
-    <Page title={t('board.run')} exit="close">
-      {stored === null && <Message icon="search" title={t('board.runDeleted')} />}
-    </Page>
+    <RunForm
+      {...unsaved}
+      title={inOneLine(t('run.title'), kartName)}
+      run={run}
+      when={typed === undefined ? run : readWhen(typed, run, run.utcOffsetMin, services().now())}
+      onSave={(edited) => saveCorrection(runId, run, edited, { text: t('run.corrected') })}
+      onDelete={() => deleteRun(runId, { text: t('run.deleted') })}
+    >
+      <WasItLean about={(doubted) => doubted.runId === runId} />
+    </RunForm>
   );
 }

@@ -7,3 +7,4 @@ export * from './plan';
 export * from './setups';
 export * from './today';
 export * from './tools';
+export * from './weekend';

@@ -32,6 +32,7 @@ export const terms = {
     kart: 'Kart',
     lengthM: 'Streckenlänge',
     lapTimeS: 'Rundenzeit',
+    runningMin: 'Laufzeit (min)',
     maxSpeedKmh: 'Topspeed',
     peakRpm: 'Höchstdrehzahl',
     exhaustTempC: 'Abgastemperatur',

@@ -33,6 +33,7 @@ export const terms = {
     kart: 'Kart',
     lengthM: 'Track length',
     lapTimeS: 'Lap time',
+    runningMin: 'Running time (min)',
     maxSpeedKmh: 'Top speed',
     peakRpm: 'Peak rpm',
     exhaustTempC: 'Exhaust temperature',

@@ -32,6 +32,7 @@ export const terms = {
     kart: 'Kart',
     lengthM: 'Longitud',
     lapTimeS: 'Tiempo por vuelta',
+    runningMin: 'Tiempo en marcha (min)',
     maxSpeedKmh: 'Velocidad punta',
     peakRpm: 'Régimen máximo',
     exhaustTempC: 'Temperatura de escape',

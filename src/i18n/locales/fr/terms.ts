@@ -32,6 +32,7 @@ export const terms = {
     kart: 'Kart',
     lengthM: 'Longueur du circuit',
     lapTimeS: 'Temps au tour',
+    runningMin: 'Temps de roulage (min)',
     maxSpeedKmh: 'Vitesse de pointe',
     peakRpm: 'Régime maxi',
     exhaustTempC: 'Température d’échappement',

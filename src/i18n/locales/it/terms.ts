@@ -32,6 +32,7 @@ export const terms = {
     kart: 'Kart',
     lengthM: 'Lunghezza pista',
     lapTimeS: 'Tempo sul giro',
+    runningMin: 'Tempo di marcia (min)',
     maxSpeedKmh: 'Velocità massima',
     peakRpm: 'Giri massimi',
     exhaustTempC: 'Temperatura scarico',

@@ -32,6 +32,7 @@ export const terms = {
     kart: 'Kart',
     lengthM: 'Extensão da pista',
     lapTimeS: 'Tempo de volta',
+    runningMin: 'Tempo de funcionamento (min)',
     maxSpeedKmh: 'Velocidade máxima',
     peakRpm: 'Rotação máxima',
     exhaustTempC: 'Temperatura do escape',

@@ -1,0 +1,52 @@
+import type { TFunction } from 'i18next';
+import type { StoredRun } from '../../core/records/run';
+import { airOf, type Review, runIn } from '../../core/weekend/review';
+import type { Format } from '../../i18n/format';
+import { airSummary } from '../../widgets/air/airText';
+import { inOneLine } from '../../widgets/karts/names';
+import type { Cell, PrintedPage } from '../../widgets/print/page';
+import { kartTitle } from '../../widgets/runs/runText';
+import type { TrackClock } from '../../widgets/runs/useTrackClock';
+import { cellWords, outingWords } from './wording';
+
+type Words = { t: TFunction; format: Format; clock: TrackClock };
+
+const lines = (...texts: string[]) => texts.filter(Boolean).join('\n');
+
+export function weekendPage(
+  title: string,
+  { lanes, outings }: Review,
+  doubted: ReadonlySet<string>,
+  { t, format, clock }: Words,
+): PrintedPage {
+  function cellOf(run: StoredRun | undefined): Cell {
+    if (!run) return {};
+    const inDoubt = doubted.has(run.id);
+    const { verdictText, lap } = cellWords(run, inDoubt, format, t);
+    const exhaust = run.exhaustTempC === null ? '' : format.quantity('exhaustTempC', run.exhaustTempC);
+    return {
+      figure: String(run.mainJet),
+      text: lines(verdictText, inOneLine(lap, exhaust)),
+      marks: [inDoubt && 'boxed', (inDoubt || run.verdict === 'lean') && 'warns'],
+    };
+  }
+  const rows = outings.map((outing) => {
+    const weather = airOf(outing);
+    return [
+      {
+        text: lines(
+          `${clock.weekday(outing.day)} ${clock.time(outing)}`,
+          inOneLine(...outingWords(outing, t)),
+        ),
+      },
+      { text: weather && airSummary(weather, t, format) },
+      ...lanes.map((lane) => cellOf(runIn(outing, lane))),
+    ];
+  });
+  const headings = [
+    t('logbook.field.outing'),
+    t('setup.air'),
+    ...lanes.map(({ facts }) => kartTitle(facts, t)),
+  ];
+  return { title, blocks: [{ headings, widths: [1.2, 1.4, ...lanes.map(() => 1)], rows }] };
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { DAY_MS } from '../../core/text/dates';
+import { remembering } from '../../core/text/remembering';
+import { localMsOf, type When } from '../../core/weekend/localTime';
+
+const clockIn = remembering((language: string) => {
+  const formatter = (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' });
+  const times = formatter({ hour: 'numeric', minute: '2-digit' });
+  const weekdays = formatter({ weekday: 'short' });
+  const days = formatter({ weekday: 'short', day: 'numeric', month: 'short' });
+  const dates = formatter({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' });
+  const day = (number: number) => days.format(number * DAY_MS);
+  const date = (number: number) => dates.format(number * DAY_MS);
+  const time = (when: When) => times.format(localMsOf(when));
+  return {
+    time,
+    day,
+    weekday: (number: number) => weekdays.format(number * DAY_MS),
+    days: (first: number, last: number) => (first === last ? date(last) : `${day(first)} – ${date(last)}`),
+    dateTime: (when: When) => `${dates.format(localMsOf(when))}, ${time(when)}`,
+  };
+});
+export type TrackClock = ReturnType<typeof clockIn>;
+
+/** Days and times as they were at the track, wherever the phone is now. */
+export const useTrackClock = () => clockIn(useTranslation().i18n.language);
