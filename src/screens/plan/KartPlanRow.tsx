@@ -5,7 +5,7 @@ import { Flag } from '../../ui/Flag';
 import { Beside, Inline, Stack } from '../../ui/Layout';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';
-import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
+import { SPACE, themedStyles } from '../../ui/theme';
 import { otherPartsText } from '../../widgets/karts/names';
 import { LeanFlag } from '../../widgets/mixture/LeanFlag';
 import { cautionsOf } from '../../widgets/plan/cautions';
