@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { afterFocus } from '../driver/browserDevice';
 import { test } from '../driver/browserTest';
 import { openWeatherStep } from '../steps/air';
+import { openKart } from '../steps/karts';
 
 const focusedId = (page) => page.evaluate(() => document.activeElement?.getAttribute('data-testid'));
 
@@ -17,7 +18,7 @@ async function press(page, id, key = 'Enter') {
   await page.keyboard.press(key);
 }
 
-test('a setup is made, marked and put on the board by keyboard alone', async ({ app, page }) => {
+test('a setup is made, marked and fitted on Today by keyboard alone', async ({ app, page }) => {
   const typeAir = async (fields) => {
     for (const [id, text] of Object.entries(fields)) {
       await tabTo(page, id);
@@ -48,7 +49,8 @@ test('a setup is made, marked and put on the board by keyboard alone', async ({ 
   expect(await app.label('graph')).toMatch(/Junior Max Evo: [\d.]+ closed, [\d.]+ at half throttle/);
 
   await press(page, 'open-board');
-  await typeAir({ temperatureC: '20', humidityPct: '50', pressureHpa: '1013' });
+  await typeAir({ altitudeM: '0', temperatureC: '20', humidityPct: '50', pressureHpa: '1013' });
+  await press(page, 'fitted-all');
   await app.sees(/Leave 129/i, 'board-answer');
 });
 
@@ -72,7 +74,7 @@ test('the keyboard never hides the field in use', async ({ app, page }) => {
   await app.count('example', 1);
   await app.tap('open-board');
   await expectInViewAboveKeyboard(page, 'pressureHpa');
-  await app.tap('open-kart');
+  await openKart(app);
   await app.tap('correct-fitted');
   await expectInViewAboveKeyboard(page, 'idleJet');
 });
@@ -91,7 +93,7 @@ test('controls stay clear of the notch and the home bar, upright and on its side
   ]) {
     await page.setViewportSize(viewport);
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await app.restart('board');
+    await app.restart('garage');
     const expectClear = (id) =>
       app.eventually(async () => {
         const { x, y, width, height } = await page
@@ -103,7 +105,7 @@ test('controls stay clear of the notch and the home bar, upright and on its side
         expect(x + width).toBeLessThanOrEqual(viewport.width - insets.right);
         expect(y + height).toBeLessThanOrEqual(viewport.height - insets.bottom);
       });
-    for (const id of ['close-screen', 'open-help', 'add-kart']) await expectClear(id);
+    for (const id of ['open-board', 'open-preferences', 'open-help', 'add-kart']) await expectClear(id);
     await app.tap('add-kart');
     for (const id of ['close-sheet', 'confirm']) await expectClear(id);
   }

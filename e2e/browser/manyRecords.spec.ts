@@ -70,3 +70,18 @@ test('the last of twenty cards follows a change of air, and takes a tap', async 
   await card.getByTestId('fitted').click();
   await expect(card).toContainText(/Leave/i);
 });
+
+test('Compare’s labels stay in view while its columns scroll', async ({ app, page }) => {
+  await importSetups(app);
+  await app.tap('open-compare');
+  await app.tap('choose-setups');
+  for (const nth of [3, 4, 5, 6]) await app.tap({ id: 'compare-option', nth });
+  await app.tap('confirm');
+  const cells = page.getByTestId('compare-high');
+  await cells.nth(6).scrollIntoViewIfNeeded();
+  await expect(cells.first()).not.toBeInViewport();
+  const label = page.getByText('High: 75–100% throttle');
+  await expect(label).toBeInViewport({ ratio: 1 });
+  const [above, cell] = [await label.boundingBox(), await cells.nth(6).boundingBox()];
+  expect(Math.abs(cell.y - above.y - above.height)).toBeLessThan(6);
+});
