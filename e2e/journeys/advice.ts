@@ -111,7 +111,7 @@ journey('E10 takes a larger jet, and shows in the working, the setup, Compare an
 
 journey('a starting jet leads a rider on to a bike and a first verdict', async (app) => {
   await app.tap('quick-jet');
-  await app.tap('open-help');
+  await app.tap({ id: 'open-help', within: 'adapt-screen' });
   await app.sees('A starting jet', 'help-topic');
   await app.back();
   await app.tap('family-aprilia');
