@@ -16,14 +16,23 @@ export type Entry = {
   toFit: Jetting | null;
   /** What a run is logged on: what is fitted or, where that is unknown, the answer on screen. */
   ranOn: Jetting | null;
+  /** One of its runs waits for the answer to "Was it lean?". */
+  doubted: boolean;
 };
 
 export function entryOf(facts: EngineFacts, question: Question | null, model: Model): Entry {
-  const { fitted } = standingOf(facts, model);
+  const { fitted, doubts } = standingOf(facts, model);
   const given = question && answer(facts, question, model);
   const toRun = given?.toRun;
   const toFit = toRun && (!fitted || toRun.changes.length > 0) ? toRun.jetting : null;
-  return { facts, answer: given, fitted, toFit, ranOn: fitted ?? (given?.confirmCarburetor ? null : toFit) };
+  return {
+    facts,
+    answer: given,
+    fitted,
+    toFit,
+    ranOn: fitted ?? (given?.confirmCarburetor ? null : toFit),
+    doubted: doubts.size > 0,
+  };
 }
 
 /** The sizes in the box on either side of this one, smallest first. */

@@ -12,8 +12,9 @@ import { Row } from '../../ui/Row';
 import { AirSummary } from '../../widgets/air/AirSummary';
 import { FittedDialog } from '../../widgets/karts/FittedDialog';
 import { Dialog } from '../../widgets/Page';
+import { WasItLean } from '../../widgets/runs/WasItLean';
 import { carburetorName } from '../../widgets/tune/names';
-import { NotSureButton } from '../../widgets/verdict/NotSureButton';
+import { NotSure } from '../../widgets/verdict/NotSure';
 import { BestParts } from './BestParts';
 import { CardAnswer } from './CardAnswer';
 import { CardWorking } from './CardWorking';
@@ -25,7 +26,7 @@ type Props = { entry: NamedEntry; question: Question | null; onClose: () => void
 
 export function KartCard({ entry, question, onClose }: Props) {
   const { t } = useTranslation();
-  const [correcting, setCorrecting] = useState(false);
+  const [asking, setAsking] = useState<'fitted' | 'verdict' | null>(null);
   const { facts, name, answer, toFit, ranOn } = entry;
   const { kart, type } = facts;
   const onFit = async (parts: Jetting) => (await fit(entry, parts, t)) && onClose();
@@ -37,7 +38,9 @@ export function KartCard({ entry, question, onClose }: Props) {
     open();
   };
 
-  if (correcting) return <FittedDialog facts={facts} name={name} onClose={onClose} />;
+  if (asking === 'verdict')
+    return <NotSure evo={type.evo} onVerdict={onVerdict} onClose={() => setAsking(null)} />;
+  if (asking === 'fitted') return <FittedDialog facts={facts} name={name} onClose={onClose} />;
   return (
     <Dialog
       title={name}
@@ -61,6 +64,7 @@ export function KartCard({ entry, question, onClose }: Props) {
     >
       {question && <AirSummary weather={question.weather} />}
       {answer && <CardAnswer entry={entry} answer={answer} />}
+      <WasItLean about={(doubted) => doubted.facts.engine?.id === facts.engine?.id} />
       {answer && <BestParts answer={answer} onFit={onFit} />}
       {question && ranOn ? (
         <TestJet
@@ -68,13 +72,13 @@ export function KartCard({ entry, question, onClose }: Props) {
           parts={ranOn}
           question={question}
           onFit={onFit}
-          onOther={() => setCorrecting(true)}
+          onOther={() => setAsking('fitted')}
         />
       ) : (
         <Button
           icon="parts"
           label={t('today.sayFitted')}
-          onPress={() => setCorrecting(true)}
+          onPress={() => setAsking('fitted')}
           testID="correct-fitted"
         />
       )}
@@ -91,7 +95,14 @@ export function KartCard({ entry, question, onClose }: Props) {
               />
             ))}
           </Columns>
-          <NotSureButton evo={type.evo} onVerdict={onVerdict} />
+          <Button
+            compact
+            kind="quiet"
+            icon="guide"
+            label={t('notSure.title')}
+            onPress={() => setAsking('verdict')}
+            testID="not-sure"
+          />
         </Field>
       )}
       {question && answer && <CardWorking facts={facts} question={question} answer={answer} />}

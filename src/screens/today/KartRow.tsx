@@ -47,9 +47,11 @@ const Frame = memo(function Frame({ name, answered, layout, ...keys }: FrameProp
         </View>
       </Tap>
       {/* A button may not hold others, so the keys lie over the corner that the answer leaves free. */}
-      <View style={tight ? styles.keysBeside : styles.keysBelow}>
-        <RowKeys {...keys} />
-      </View>
+      {(tight || keys.canFit || keys.canJudge) && (
+        <View style={tight ? styles.keysBeside : styles.keysBelow}>
+          <RowKeys {...keys} />
+        </View>
+      )}
     </View>
   );
 });

@@ -9,16 +9,28 @@ import type { Gist } from './gist';
 
 const TONES = { danger: 'lean', caution: 'caution' } as const;
 
-const Changes = memo(function Changes({ changes }: Pick<Gist, 'changes'>) {
+const Parts = memo(function Parts({ parts }: { parts: Gist['changes' | 'settings'] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const bare = (value: string | number) => (typeof value === 'number' ? format.number(value, 2, 0) : value);
-  return changes.map(({ part, from, to }) => (
-    <Text key={part} variant="smallStrong" testID={`change-${part}`}>
-      {t('advice.change', { part: t(`terms.field.${part}`), from: bare(from), to: bare(to) })}
-    </Text>
-  ));
+  return parts.map((change: Gist['changes' | 'settings'][number]) => {
+    const [part, to] = [t(`terms.field.${change.part}`), bare(change.to)];
+    return (
+      <Text key={change.part} variant="smallStrong" testID={`change-${change.part}`}>
+        {'from' in change ? t('advice.change', { part, from: bare(change.from), to }) : `${part} ${to}`}
+      </Text>
+    );
+  });
 });
+
+function Note({ note }: { note: NonNullable<Gist['note']> }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="small" tone="caution" testID={`note-${note}`}>
+      {t(`today.note.${note}`)}
+    </Text>
+  );
+}
 
 const IfLeft = memo(function IfLeft({ jet, level }: { jet: number; level: Gist['warningIfLeft'] }) {
   const { t } = useTranslation();
@@ -34,20 +46,16 @@ const IfLeft = memo(function IfLeft({ jet, level }: { jet: number; level: Gist['
 const Cautions = memo(function Cautions({
   warning,
   jetToGet,
-  note,
-}: Pick<Gist, 'warning' | 'jetToGet' | 'note'>) {
+  doubted,
+}: Pick<Gist, 'warning' | 'jetToGet' | 'doubted'>) {
   const { t } = useTranslation();
   return (
     <>
       {warning && (
         <Flag tone={TONES[warning]} text={t(`mixture.level.${warning}`)} testID={`flag-${warning}`} />
       )}
+      {doubted && <Flag tone="lean" text={t('run.doubt.title')} testID="flag-doubt" />}
       {jetToGet !== null && <Flag tone="lean" text={t('advice.get', { jet: jetToGet })} />}
-      {note && (
-        <Text variant="small" tone="caution" testID={`note-${note}`}>
-          {t(`today.note.${note}`)}
-        </Text>
-      )}
     </>
   );
 });
@@ -60,10 +68,11 @@ export const RowWords = memo(function RowWords({ gist }: { gist: Gist }) {
       <View style={styles.line}>
         <Text variant="strong">{name}</Text>
         {fittedJet !== null && (!leave || warningIfLeft) && <IfLeft jet={fittedJet} level={warningIfLeft} />}
+        {gist.note && <Note note={gist.note} />}
       </View>
       <View style={styles.line}>
-        <Changes changes={gist.changes} />
-        <Cautions warning={gist.warning} jetToGet={gist.jetToGet} note={gist.note} />
+        <Parts parts={fittedJet === null ? gist.settings : gist.changes} />
+        <Cautions warning={gist.warning} jetToGet={gist.jetToGet} doubted={gist.doubted} />
       </View>
     </View>
   );

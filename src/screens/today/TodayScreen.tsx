@@ -12,12 +12,18 @@ import { Clashes } from '../../widgets/karts/Clashes';
 import { Shortages } from '../../widgets/karts/Shortages';
 import { TabPage } from '../../widgets/TabPage';
 import { KartRows } from './KartRows';
-import { canFitAll, fitAll, logOuting } from './record';
+import { canFitAll, fitAll, logForAll } from './record';
 import { useEntries } from './useEntries';
 
 const Start = lazy(async () => ({ default: (await import('./Start')).Start }));
 
 const Ahead = lazy(async () => ({ default: (await import('../../widgets/plan/Ahead')).Ahead }));
+const AfterRuns = lazy(async () => ({ default: (await import('../../widgets/runs/AfterRuns')).AfterRuns }));
+const afterRuns = (
+  <Suspense>
+    <AfterRuns />
+  </Suspense>
+);
 const ahead = (
   <Suspense>
     <Ahead />
@@ -71,7 +77,7 @@ export function TodayScreen() {
                 icon="logbook"
                 label={t('today.logOuting')}
                 disabled={!entries.some(({ ranOn }) => ranOn)}
-                onPress={() => logOuting(entries, t)}
+                onPress={() => logForAll(entries, t)}
                 testID="log-outing"
               />
             )}
@@ -93,6 +99,7 @@ export function TodayScreen() {
         <KartRows entries={entries} question={question} />
         <Shortages question={question} />
       </Stack>
+      {afterRuns}
       {!wide && ahead}
     </TabPage>
   );

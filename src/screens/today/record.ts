@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
+import type { Reading } from '../../core/records/reading';
 import type { Verdict } from '../../core/records/run';
 import type { Jetting } from '../../core/records/tune';
 import { recordFitted } from '../../state/fittings/fittings';
 import { runConditions } from '../../state/here/runConditions';
-import { logRuns } from '../../state/runs/runs';
+import { judgeRun, logOuting } from '../../state/runs/runs';
 import type { NamedEntry } from './useEntries';
 
 // Each of these takes entries as they were drawn, so what is recorded is what was on screen.
@@ -35,21 +36,22 @@ export function fitAll(entries: readonly NamedEntry[], t: TFunction) {
   return recordFitted(fits, { text: except(t('today.fittedNoted'), entries.filter(needsItsOwnTap), t) });
 }
 
-function log(entries: readonly NamedEntry[], verdict: Verdict | null, done: string, t: TFunction) {
+const noticeOf = (done: string, weather: Reading | null, t: TFunction) => ({
+  text: weather ? done : t('today.withoutAir', { done }),
+});
+
+export async function logVerdict({ facts, name, ranOn }: NamedEntry, verdict: Verdict, t: TFunction) {
+  if (!ranOn) return false;
   const details = { ...runConditions(), verdict };
+  const done = t('today.logged', { name, verdict: t(`terms.verdict.${verdict}`), jet: ranOn.mainJet });
+  return judgeRun({ facts, name, parts: ranOn, details }, noticeOf(done, details.weather, t));
+}
+
+export function logForAll(entries: readonly NamedEntry[], t: TFunction) {
+  const details = runConditions();
   const runs = entries.flatMap(({ facts, name, ranOn }) =>
     ranOn ? { facts, name, parts: ranOn, details } : [],
   );
-  return logRuns(runs, { text: details.weather ? done : t('today.withoutAir', { done }) });
-}
-
-export async function logVerdict(entry: NamedEntry, verdict: Verdict, t: TFunction) {
-  if (!entry.ranOn) return false;
-  const words = { name: entry.name, verdict: t(`terms.verdict.${verdict}`), jet: entry.ranOn.mainJet };
-  return log([entry], verdict, t('today.logged', words), t);
-}
-
-export function logOuting(entries: readonly NamedEntry[], t: TFunction) {
   const leftOut = entries.filter(({ ranOn }) => !ranOn);
-  return log(entries, null, except(t('today.outingLogged'), leftOut, t), t);
+  return logOuting(runs, noticeOf(except(t('today.outingLogged'), leftOut, t), details.weather, t));
 }

@@ -20,7 +20,7 @@ import { placeText } from './placeText';
 
 type Props = Place & { observedAt: string | null; wet: boolean; onPress: () => void };
 
-const NAME_WIDTH = 120;
+const NAME_WIDTH = 96;
 
 /** Where the user is, how old the air is, and whether it is wet. A place that is no track has its altitude typed here. */
 export const PlaceLine = memoControl(function PlaceLine({

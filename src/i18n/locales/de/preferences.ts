@@ -1,9 +1,5 @@
 export const preferences = {
   title: 'Einstellungen',
-  noTracks: 'Noch keine Strecken',
-  noTracksDetail: 'Nenne beim Speichern eines Setups die Strecke, dann wird ihre Höhe gemerkt.',
-  trackHint:
-    'Der Name einer anderen Strecke führt beide zusammen. Beim Löschen bleiben ihre Setups erhalten.',
   receive: 'Setup empfangen',
   display: 'Anzeige',
   units: 'Einheiten',

@@ -47,7 +47,7 @@ export const today = {
   sayFitted: 'Angeben, was drin ist',
   whichCarburetor:
     'Diese Düse gilt für den Vergaser {{carburetor}}. Der andere Typ braucht eine ganz andere Größe, also prüfe erst deinen.',
-  mineIs: 'Meiner ist {{carburetor}}',
+  mineIs: 'Ändern auf {{carburetor}}',
   carburetorSet: '{{name}} hat jetzt den Vergaser {{carburetor}}',
   working: 'Rechenweg',
   openKart: 'Läufe und Einstellungen',

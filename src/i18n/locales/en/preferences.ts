@@ -1,8 +1,5 @@
 export const preferences = {
   title: 'Preferences',
-  noTracks: 'No tracks yet',
-  noTracksDetail: 'Name the track when you save a setup, and its altitude is remembered.',
-  trackHint: 'Giving it another track’s name joins the two. Deleting it keeps its setups.',
   receive: 'Receive a setup',
   display: 'Display',
   units: 'Units',

@@ -47,7 +47,7 @@ export const today = {
   sayFitted: 'Say what is in it',
   whichCarburetor:
     'This jet is for the {{carburetor}} carburetor. The other kind needs a very different size, so check yours first.',
-  mineIs: 'Mine is {{carburetor}}',
+  mineIs: 'Change to {{carburetor}}',
   carburetorSet: '{{name}} now has the {{carburetor}} carburetor',
   working: 'The working',
   openKart: 'Runs and settings',

@@ -1,8 +1,5 @@
 export const preferences = {
   title: 'Preferencias',
-  noTracks: 'Aún no hay circuitos',
-  noTracksDetail: 'Nombra el circuito al guardar un reglaje y se recordará su altitud.',
-  trackHint: 'Darle el nombre de otro circuito los une. Al eliminarlo se conservan sus reglajes.',
   receive: 'Recibir un reglaje',
   display: 'Pantalla',
   units: 'Unidades',

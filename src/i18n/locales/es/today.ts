@@ -46,7 +46,7 @@ export const today = {
   sayFitted: 'Indicar qué lleva',
   whichCarburetor:
     'Este chiclé es para el carburador {{carburetor}}. El otro tipo necesita una medida muy distinta: comprueba antes el tuyo.',
-  mineIs: 'El mío es {{carburetor}}',
+  mineIs: 'Cambiar a {{carburetor}}',
   carburetorSet: '{{name}} lleva ahora el carburador {{carburetor}}',
   working: 'El cálculo',
   openKart: 'Tandas y ajustes',

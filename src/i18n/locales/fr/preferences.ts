@@ -1,8 +1,5 @@
 export const preferences = {
   title: 'Préférences',
-  noTracks: 'Aucun circuit',
-  noTracksDetail: 'Nommez le circuit en enregistrant un réglage, et son altitude est retenue.',
-  trackHint: 'Lui donner le nom d’un autre circuit les réunit. Le supprimer conserve ses réglages.',
   receive: 'Recevoir un réglage',
   display: 'Affichage',
   units: 'Unités',

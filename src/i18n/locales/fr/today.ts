@@ -47,7 +47,7 @@ export const today = {
   sayFitted: 'Indiquer ce qui est monté',
   whichCarburetor:
     'Ce gicleur vaut pour le carburateur {{carburetor}}. L’autre type demande une taille très différente : vérifiez d’abord le vôtre.',
-  mineIs: 'Le mien est {{carburetor}}',
+  mineIs: 'Passer à {{carburetor}}',
   carburetorSet: '{{name}} a maintenant le carburateur {{carburetor}}',
   working: 'Le calcul',
   openKart: 'Roulages et paramètres',

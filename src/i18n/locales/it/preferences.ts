@@ -1,8 +1,5 @@
 export const preferences = {
   title: 'Preferenze',
-  noTracks: 'Ancora nessuna pista',
-  noTracksDetail: 'Indica la pista quando salvi un setup, e la sua altitudine verrà ricordata.',
-  trackHint: 'Darle il nome di un’altra pista le unisce. Eliminandola, i suoi setup restano.',
   receive: 'Ricevi un setup',
   display: 'Aspetto',
   units: 'Unità',

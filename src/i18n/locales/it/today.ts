@@ -46,7 +46,7 @@ export const today = {
   sayFitted: 'Indica cosa monta',
   whichCarburetor:
     'Questo getto è per il carburatore {{carburetor}}. L’altro tipo vuole una misura molto diversa: controlla prima il tuo.',
-  mineIs: 'Il mio è {{carburetor}}',
+  mineIs: 'Passa a {{carburetor}}',
   carburetorSet: '{{name}} ora ha il carburatore {{carburetor}}',
   working: 'Il calcolo',
   openKart: 'Turni e impostazioni',

@@ -1,8 +1,5 @@
 export const preferences = {
   title: 'Preferências',
-  noTracks: 'Ainda sem pistas',
-  noTracksDetail: 'Indique a pista ao guardar um acerto, e a altitude fica memorizada.',
-  trackHint: 'Dar-lhe o nome de outra pista junta as duas. Apagá-la mantém os acertos.',
   receive: 'Receber um acerto',
   display: 'Aparência',
   units: 'Unidades',

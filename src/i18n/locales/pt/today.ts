@@ -46,7 +46,7 @@ export const today = {
   sayFitted: 'Dizer o que está montado',
   whichCarburetor:
     'Este giclê é para o carburador {{carburetor}}. O outro tipo pede um tamanho muito diferente: confira antes o seu.',
-  mineIs: 'O meu é {{carburetor}}',
+  mineIs: 'Mudar para {{carburetor}}',
   carburetorSet: '{{name}} agora tem o carburador {{carburetor}}',
   working: 'O cálculo',
   openKart: 'Saídas e opções',
