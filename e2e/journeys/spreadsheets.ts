@@ -108,5 +108,6 @@ journey('a file that is given to the wrong picker is opened where it belongs', a
   await app.restart('preferences');
   await pickLogbook(app, readFileSync('src/db/fixtures/backup-1.json'), 'team.json');
   await app.tap('open-elsewhere');
-  await app.count('restoreMode-merge', 1);
+  await app.tap('confirm');
+  await app.sees(/restored/i);
 });

@@ -74,7 +74,7 @@ const restIn = part(v.partial(RestSchema));
 const basisIn = part(AdvisedSchema.entries.basis);
 const adviceIn = part(v.omit(AdvisedSchema, ['basis']));
 
-type Named = { id: string; name: string } | null | undefined;
+type Named = { id: string; name: string; engineId?: string } | null | undefined;
 /** `changed` is the stamp of the entry's last change. */
 type Around = { kart: Named; track: Named; changed: string; isReference: boolean };
 
@@ -111,7 +111,7 @@ export function writeRecord(entry: Entry, around: Around, exact: unknown[]): str
   const parts = [
     2,
     [entry.id, Date.parse(entry.at), entry.utcOffsetMin, around.changed, entry.entered, observedMs, exact],
-    [pair(around.kart), pair(around.track), entry.fuelId, entry.engineId],
+    [pair(around.kart), pair(around.track), entry.fuelId, entry.engineId ?? around.kart?.engineId],
     entry.weather ? marksOf(entry.weather) : {},
     rest,
     ...(setup?.advised ? [setup.advised.basis, { ...setup.advised, basis: undefined }] : []),

@@ -48,9 +48,9 @@ export function aspectText(
     case 'wet':
       return t(entry.wet ? 'logbook.answer.wet' : 'logbook.answer.dry');
     case 'plugColour':
-      return list(entry.plugColour && t(`board.plug.${entry.plugColour}`));
+      return list(entry.plugColour && t(`run.plug.${entry.plugColour}`));
     case 'outing':
-      return list(entry.outing);
+      return list(entry.outing && t(`run.outing.${entry.outing}`));
     case 'durationS':
       return list(entry.durationS && format.withUnit(format.number(entry.durationS / 60, 1, 0), 'min'));
     case 'name':

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {
   generationOf,
+  outingOf,
   plugColourOf,
   pressureKindOf,
   verdictOf,
@@ -22,7 +23,8 @@ const VALUES = [
   ['terms.pressureKind', pressureKindOf, ['local', 'seaLevel']],
   ['terms.carburetor', generationOf, ['evo', 'nonEvo']],
   ['logbook.answer', wetnessOf, ['dry', 'wet']],
-  ['board.plug', plugColourOf, ['white', 'tan', 'brown', 'black', 'oily']],
+  ['run.outing', outingOf, ['practice', 'qualifying', 'heat', 'final']],
+  ['run.plug', plugColourOf, ['white', 'tan', 'brown', 'black', 'oily']],
 ];
 
 test.each(LANGUAGES)('a logbook may use the words that the app shows in %s', async (language) => {

@@ -5,7 +5,7 @@ import { UNWATCHED } from '../actions/job';
 import { services } from '../services';
 import { useStore } from '../store';
 import { startDevice, storedRecords, undo } from '../testing/device';
-import { provenKart, SAID } from '../testing/season';
+import { drive, provenKart, SAID } from '../testing/season';
 import { movesOf } from './confirm';
 import { takenOf } from './taken';
 import { bringIn, confirm, plan } from './testing/files';
@@ -56,6 +56,14 @@ test.each([
 ])('another file’s %s run of the same day is a new one', async (_, lines) => {
   await bringIn(LOG);
   expect(await plan(lines)).toMatchObject({ ...NOTHING, entries: [{ verdict: 'right' }] });
+});
+
+test('a row without a time does not overrule a run that was logged in the app', async () => {
+  await provenKart('Blue');
+  await drive('Blue', 128, 'lean');
+  const lines = ['Date,Kart,Main jet,Verdict', '2026-05-02,Blue,128,ok', '2026-05-02,Blue,128,lean'];
+  expect(await plan(lines.slice(0, 2))).toMatchObject({ ...NOTHING, entries: [{ verdict: 'right' }] });
+  expect(await plan(lines)).toMatchObject({ ...NOTHING, entries: [{ verdict: 'right' }], known: 1 });
 });
 
 test('appended rows are the only new ones, and need no answer twice', async () => {

@@ -67,6 +67,15 @@ test.each([
   expect(await plan(text)).toMatchObject(NOTHING);
 });
 
+test('runs that come in after their kart’s setups count for that kart', async () => {
+  await threeRuns();
+  await createSetup({ ...TUNE, kartId: entrant('Blue').facts.kart.id });
+  const texts = [await exported(device, { table: 'setups' }), await exported(device)];
+  await startDevice(':memory:', 'other');
+  for (const text of texts) await bringIn(text);
+  expect(entrant('Blue').facts.runs).toHaveLength(3);
+});
+
 test('the cells alone carry a run’s details, its engine, its fuel and its local time', async () => {
   await threeRuns();
   const text = edited(await exported(device), ({ [RECORD]: _, ...row }) => row);

@@ -1,3 +1,5 @@
+import { isBlank } from '../../text/words';
+
 /** `bytes` applies to a workbook as it is unpacked, too. */
 export const LOGBOOK_LIMITS = { bytes: 50 * 1024 * 1024, rows: 100_000, columns: 200 } as const;
 
@@ -26,7 +28,7 @@ const clean = (cell: string) => (cell[0] === "'" ? cell.replace(/^'(?='*\s*[=+\-
 export function addRow(rows: GridRow[], written: string[], line: number): void {
   const cells = written.map(clean);
   if (cells.splice(LOGBOOK_LIMITS.columns).some(Boolean)) throw new Refusal('tooManyColumns');
-  if (cells.some(Boolean)) rows.push({ line, cells });
+  if (!cells.every(isBlank)) rows.push({ line, cells });
   // Spreadsheets save rows that were only ever formatted, up to their own last row.
   if (rows.length > LOGBOOK_LIMITS.rows + HEADER_SEARCH_ROWS || line > 2 ** 20 + 1)
     throw new Refusal('tooManyRows');

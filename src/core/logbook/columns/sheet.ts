@@ -2,7 +2,7 @@ import { DATE_ORDERS, readLocalDate, readTime } from '../../text/dates';
 import { dictionary, isBlank } from '../../text/words';
 import { type GridRow, HEADER_SEARCH_ROWS, LOGBOOK_LIMITS, Refusal } from '../cells/grid';
 import { conditionOf, hintsIn, isDitto, verdictOf } from '../cells/meanings';
-import { readNumber } from '../cells/values';
+import { readNumber, startsWithDigit } from '../cells/values';
 import { DRIVER, MAY_ALSO_HOLD } from '../vocabulary/headings';
 import type { Field } from './fields';
 import { assignField, type Column, columnAs, isShared, recognise } from './headings';
@@ -44,6 +44,8 @@ const LOOKS: Partial<Record<Field, (cell: string) => unknown>> = {
   oilPercent: (cell) => readNumber('oilPercent', cell, 'percent').ok,
   verdict: verdictOf,
   wet: conditionOf,
+  // Litres under "Fuel" name no fuel.
+  note: startsWithDigit,
 };
 
 /** What a column holds: what its name says, unless most of its values say otherwise. */

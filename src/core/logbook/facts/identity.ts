@@ -66,6 +66,13 @@ const LIKENESSES: { by: (keyof Mark)[]; fits: (pair: Pair) => boolean }[] = [
   { by: ['jet'], fits: ({ unlike, isNewKart }) => isNewKart && unlike === 1 },
 ];
 
+/** No verdict may be lost to a setup, or overrule that of a run which was logged in the app and is only like it. */
+function mayBeSame({ kind, verdict }: Entry, old: Entry, isSameTime: boolean): boolean {
+  const wasImported = /^(?:row_|csv-)/.test(old.id);
+  if (kind !== old.kind) return wasImported && !verdict;
+  return wasImported || isSameTime || !verdict || !old.verdict || verdict === old.verdict;
+}
+
 /** Keeps a file with thousands of rows alike from comparing each with each. */
 const MOST_COMPARED = 50;
 
@@ -113,9 +120,8 @@ export function* identify(
           const old = each.stored?.fact;
           if (claimed.has(each.id) && group.delete(each)) continue;
           if (++compared > MOST_COMPARED) break;
-          // A run's verdict must not be lost to a setup that was made from the same row, or for the same outing.
-          if (old && old.kind !== entry.kind && (entry.verdict || !/^(?:row_|csv-)/.test(old.id))) continue;
           const isNewKart = !named.has(old?.kartId ?? null) && !karts.some(({ id }) => id === entry.kartId);
+          if (old && !mayBeSame(entry, old, mark.minute === each.mark.minute)) continue;
           const unlike = old ? differences(good, old).length : -1;
           if (fits({ unlike, isNewKart, timed: mark.minute >= 0 && each.mark.minute >= 0 }))
             return claim(good, each.id);

@@ -20,9 +20,9 @@ type Was = readonly [id: string, name: string] | null;
 /** The ids of records that are gone, each with that of the record it was joined to, if any. */
 export type Buried = ReadonlyMap<string, string | undefined>;
 
-/** A keyboard's full stop, wide letters or a spreadsheet's dropped zeros make no second kart or track. */
+/** A keyboard's full stop, wide letters or a spreadsheet's zeros make no second kart or track. */
 export const looseKey = remembering((name: string) =>
-  nameKey(name.normalize('NFKC').replace(/\.$|^0+(?=\d+$)/g, '')),
+  nameKey(name.normalize('NFKC').replace(/\.0?$|^0+(?=\d+$)/g, '')),
 );
 const idFor = remembering((name: string) => fingerprint(nameKey(name)));
 

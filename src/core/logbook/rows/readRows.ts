@@ -1,6 +1,7 @@
 import type { Model } from '../../model';
 import { eachInSteps, type Steps, stretch } from '../../steps';
 import { isSummary } from '../cells/meanings';
+import { startsWithDigit } from '../cells/values';
 import type { Sheet } from '../columns/sheet';
 import { survey } from '../columns/survey';
 import type { Entry } from '../entry';
@@ -52,7 +53,11 @@ export function* readRows(
     rows.all.push(row);
     if (isCut) row.problems.push({ code: 'cut' });
     else if (cells.slice(sheet.columns.length).some(Boolean)) row.problems.push({ code: 'extraCells' });
-    else if (!row.exported && isSummary(cells.find(Boolean) ?? '')) row.problems.push({ code: 'summary' });
+    else if (
+      !row.exported &&
+      [cells.find(Boolean) ?? '', row.raw('date')].some((cell) => !startsWithDigit(cell) && isSummary(cell))
+    )
+      row.problems.push({ code: 'summary' });
     if (row.problems.length > 0) return;
 
     if (!row.exported) carryDown(row, above.row);

@@ -98,6 +98,7 @@ export const MAY_ALSO_HOLD: Partial<Record<Field, Field[]>> = {
   oilPercent: ['verdict'],
   evo: ['verdict'],
   track: ['wet'],
+  fuel: ['note'],
   note: ['wet', 'verdict'],
 };
 
