@@ -8,9 +8,9 @@ export const printedChart = ({ title, headings, rows }: ChartText): Table => ({
   widths: headings.map((_, column) => (column === 0 ? 1 : 2)),
   rows: rows.map(({ label, cells }) => [
     { text: label },
-    ...cells.map(({ jet, note, airScrew, today, leave, warns }) => ({
+    ...cells.map(({ jet, printedNote, today, leave, warns }) => ({
       figure: jet,
-      text: `${note}\n${airScrew}`.trim(),
+      text: printedNote,
       marks: [leave && 'boxed', today && 'marked', warns && 'warns'] as const,
     })),
   ]),

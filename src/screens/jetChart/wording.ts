@@ -13,8 +13,8 @@ import { fuelText, partText } from '../../widgets/tune/names';
 export type CellText = {
   jet: string;
   note: string;
-  /** Only the pit card has room for it. */
-  airScrew: string;
+  /** The note with the air screw, which only the pit card has room for. */
+  printedNote: string;
   spoken: string;
   today: boolean;
   leave: boolean;
@@ -30,9 +30,10 @@ export type ChartText = {
   boxed: string | null;
 };
 
-const noteOf = ({ jetToGet, lean, parts }: ChartCell, t: TFunction) =>
+const noteOf = ({ jetToGet, lean, parts }: ChartCell, t: TFunction, airScrew?: string | null) =>
   [
     parts && t('chart.clip', { clip: parts.clip }),
+    airScrew,
     lean && t('chart.lean'),
     jetToGet !== null && t('chart.get', { jet: jetToGet }),
   ]
@@ -74,7 +75,7 @@ export function chartText(
     return {
       jet,
       note,
-      airScrew: parts ? partText('airScrewTurns', parts.airScrewTurns, format, t) : '',
+      printedNote: noteOf(cell, t, parts && partText('airScrewTurns', parts.airScrewTurns, format, t)),
       spoken: spoken.filter(Boolean).join(', '),
       today,
       leave,

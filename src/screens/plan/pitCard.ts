@@ -8,6 +8,7 @@ import { inOneLine, otherPartsText } from '../../widgets/karts/names';
 import { cautionsOf } from '../../widgets/plan/cautions';
 import { packBlocks } from '../../widgets/plan/packText';
 import type { Cell, PrintedPage } from '../../widgets/print/page';
+import { fuelText } from '../../widgets/tune/names';
 import { type Planned, planWords } from './wording';
 
 const lines = (...texts: (string | false | null)[]) => texts.filter(Boolean).join('\n');
@@ -44,17 +45,22 @@ export function teamPitCard(planned: Planned, now: string, format: Format, t: TF
     for (const caution of cautionsOf(start, t))
       namesByCaution.set(caution, [...(namesByCaution.get(caution) ?? []), words.name(facts)]);
 
+  const fuels = new Set(karts.map(({ facts, start }) => fuelText(facts.fuel ?? start.basis.tune, format, t)));
+
   return {
-    title: kind === 'ride' ? t('plan.kind.ride') : placeText(place, format),
+    title:
+      kind === 'ride'
+        ? t('plan.kind.ride')
+        : inOneLine(!place.track && t('plan.kind.day'), placeText(place, format)),
     blocks: [
-      { text: inOneLine(words.span, t('plan.madeOn', { date: format.date(now) })) },
+      { text: inOneLine(words.span, [...fuels].join(' / '), t('plan.madeOn', { date: format.date(now) })) },
       ...[...namesByCaution].map(([caution, names]) => ({
         text: `${names.join(', ')} – ${caution}`,
         kind: 'warns' as const,
       })),
       {
         headings: [t('terms.field.name'), t('plan.start'), t('plan.changes'), t(`plan.oneJet.${kind}`)],
-        widths: [3, 6, 6, 6],
+        widths: [3, 5, 8, 5],
         rows: karts.map(rowOf),
       },
       ...packBlocks(packLists, words.span, t),
