@@ -36,16 +36,17 @@ export function runsThatBear(facts: EngineFacts, sent: ReadonlySet<string>, law:
   const mixtureOf = ({ fuelId, airDensity, mainJet }: RunBrief) =>
     mixtureIn({ ...fuelNamed(fuelId, fuels), airDensity: Number(airDensity) }, mainJet, law);
   const clearing = new Set([...lowestSince(good, mixtureOf), ...lowestSince(good, (run) => run.mainJet)]);
+  const recent = runs.filter((run, at) => at >= runs.length - RUNS_COUNTED || sent.has(run.id));
+  const gistOf = (lessons: Lessons) => ({
+    ...lessons,
+    doubts: recent.map(({ id }) => lessons.doubts.has(id)),
+  });
 
   for (let count = RUNS_COUNTED; ; count *= 2) {
     const first = Math.max(0, runs.length - count);
     const chosen = runs.filter(
       (run, at) => at >= first || run.verdict === 'lean' || clearing.has(run) || sent.has(run.id),
     );
-    const gistOf = (lessons: Lessons) => ({
-      ...lessons,
-      doubts: chosen.map(({ id }) => lessons.doubts.has(id)),
-    });
     if (first === 0 || isSameValue(gistOf(lessonsOf({ ...facts, runs: chosen }, law)), gistOf(learned)))
       return { runs: chosen, since: runs[first] };
   }

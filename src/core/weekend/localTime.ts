@@ -1,5 +1,13 @@
 import { localTime, type StoredRun } from '../records/run';
-import { DATE_ORDERS, DAY_MS, instantOf, readLocalDate, readTime, writeLocal } from '../text/dates';
+import {
+  DATE_ORDERS,
+  DAY_MS,
+  instantOf,
+  readLocalDate,
+  readTime,
+  splitDate,
+  writeLocal,
+} from '../text/dates';
 
 export type When = Pick<StoredRun, 'at' | 'utcOffsetMin'>;
 
@@ -29,7 +37,9 @@ export function readWhen(
   const dates = DATE_ORDERS.flatMap((order) => readLocalDate(text, order) ?? []);
   const [date] = dates;
   if (dates.some(({ day }) => day !== date?.day)) return 'ambiguous';
-  const time = date ? date.time : readTime(text);
+  // A time behind a date that cannot be read is not a time alone.
+  const { date: rest, time: behind } = splitDate(text);
+  const time = date ? date.time : behind && rest ? null : readTime(text);
   if (!date && !time) return 'unreadable';
   const offset = time?.utcOffsetMin ?? utcOffsetMin;
   const seconds = time?.seconds ?? Math.floor((localMsOf(was) % DAY_MS) / 1000);

@@ -35,6 +35,7 @@ export function ShareWeekend({ weekend, runIds, page }: Props) {
   async function shareCsv() {
     const { exportCsv } = await import('../../state/logbook/export');
     await exportCsv({ table: 'runs', units, decimalMark: decimalMark === ',' ? ',' : '.' }, UNWATCHED, {
+      ...weekend,
       ids: runIds,
       name,
     });

@@ -7,7 +7,7 @@ import { remove } from '../../db/edit/remove';
 import { findRecord, findStamped, requireRecord, selectRecords } from '../../db/records';
 import { runsUpTo } from '../../db/weekend/runs';
 import { act } from '../actions/act';
-import type { NoticeMessage } from '../actions/notices';
+import { type NoticeMessage, postNotice } from '../actions/notices';
 import type { Edit } from '../actions/write';
 import { useDatabaseQuery } from '../database/queryClient';
 import { addFitting } from '../fittings/fittings';
@@ -64,15 +64,20 @@ export const logRuns = (runs: readonly NewRun[], message: NoticeMessage) =>
   });
 
 /** A run for each kart, but for one whose verdict has just logged its own. */
-export const logOuting = (runs: readonly NewRun[], message: NoticeMessage) =>
-  act(message, async (edit) => {
+export async function logOuting(runs: readonly NewRun[], message: NoticeMessage): Promise<boolean> {
+  const added: StoredRun[] = [];
+  const saved = await act(message, async (edit) => {
     for (const each of runs) {
       const { run, last } = await runEndingNow(edit, each);
       const stamps = last && (await findStamped(edit.sql, 'runs', [last.id])).get(last.id)?.stamps;
       // A run that got its verdict later was made by an earlier outing.
-      if (!last || stamps?.edited?.verdict || !isLoggedAlready(last, run)) await edit.add('runs', [run]);
+      if (!last || stamps?.edited?.verdict || !isLoggedAlready(last, run)) added.push(run);
     }
+    await edit.add('runs', added);
   });
+  if (saved && added.length === 0) postNotice(message);
+  return saved;
+}
 
 /** A verdict on the run that has just ended: the one that an outing or a logger has left waiting, or else a new one. */
 export const judgeRun = (judged: NewRun, message: NoticeMessage) =>

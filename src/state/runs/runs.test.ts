@@ -1,0 +1,174 @@
+import { standingOf } from '../../core/answer/standing';
+import { air } from '../../core/fixtures/tunes';
+import { resolveRun, runDraftOf } from '../../core/weekend/runDraft';
+import { selectRecords } from '../../db/records';
+import { act } from '../actions/act';
+import { fillTank } from '../fuels/chooseFuel';
+import { services } from '../services';
+import { useStore } from '../store';
+import { undo } from '../testing/device';
+import { answersIn, startPhone, storedFacts } from '../testing/phones';
+import { AIR, drive, entrant, fit, provenKart, SAID, TUNE } from '../testing/season';
+import { pastRun } from './afterwards';
+import { saveCorrection } from './form';
+import { judgeRun, logOuting, runOf, updateRun } from './runs';
+
+const clock = { ms: 0 };
+const instant = (time) => `2026-05-02T${time}:00.000Z`;
+const at = (time) => {
+  clock.ms = Date.parse(instant(time));
+};
+const ran = (name, details = {}, mainJet = 125) => ({
+  ...entrant(name),
+  parts: { ...TUNE, mainJet },
+  details: { trackId: null, weather: AIR, ...details },
+});
+const outing = (details) => logOuting([ran('Red', details), ran('Blue', details)], SAID);
+const runsOf = (name) =>
+  selectRecords(services().db, 'runs', 'WHERE kartId = ? ORDER BY at', [entrant(name).facts.kart.id]);
+const verdictsOf = async (name) => (await runsOf(name)).map(({ verdict }) => verdict);
+
+beforeEach(async () => {
+  at('07:00');
+  await startPhone('a', clock);
+  await provenKart('Red');
+  await provenKart('Blue');
+  at('09:00');
+});
+
+describe('an outing', () => {
+  test('takes a verdict that follows it, which Undo takes off again', async () => {
+    await outing();
+    at('09:20');
+    await judgeRun(ran('Red', { verdict: 'lean' }), SAID);
+    expect([await verdictsOf('Red'), await verdictsOf('Blue')]).toEqual([['lean'], [null]]);
+    expect(answersIn()).toEqual(['Fit 126', 'Leave 125']);
+    await undo();
+    expect(await verdictsOf('Red')).toEqual([null]);
+  });
+
+  test('does not take a verdict on another jet, or one given much later', async () => {
+    await outing();
+    await judgeRun(ran('Red', { verdict: 'right' }, 127), SAID);
+    at('09:45');
+    await judgeRun(ran('Blue', { verdict: 'right' }), SAID);
+    expect([await verdictsOf('Red'), await verdictsOf('Blue')]).toEqual([
+      [null, 'right'],
+      [null, 'right'],
+    ]);
+  });
+
+  test('gets the air and the rain that were entered before its verdict', async () => {
+    await outing({ weather: null });
+    await judgeRun(ran('Red', { verdict: 'rich', wet: true }), SAID);
+    expect(await runsOf('Red')).toMatchObject([{ verdict: 'rich', wet: true, weather: AIR }]);
+  });
+
+  test('does not double a kart whose verdict came first, and the next one has every kart', async () => {
+    await judgeRun(ran('Red', { verdict: 'right' }), SAID);
+    await outing();
+    expect([await verdictsOf('Red'), await verdictsOf('Blue')]).toEqual([['right'], [null]]);
+    await judgeRun(ran('Blue', { verdict: 'rich' }), SAID);
+    await outing();
+    expect([await verdictsOf('Red'), await verdictsOf('Blue')]).toEqual([
+      ['right', null],
+      ['rich', null],
+    ]);
+  });
+
+  test('carries gearing over, and tyres from the last run in like weather', async () => {
+    await drive('Red', 125, null, { gearing: '12/78', tyres: 'Slicks' });
+    await updateRun(await drive('Red', 125, null, { wet: true }), { gearing: '12/82' }, SAID);
+    await outing();
+    expect((await runsOf('Red')).map(({ gearing, tyres }) => `${gearing} ${tyres}`)).toEqual([
+      '12/78 Slicks',
+      '12/82 ',
+      '12/82 Slicks',
+    ]);
+    expect(await runsOf('Blue')).toMatchObject([{ gearing: '', tyres: '' }]);
+  });
+});
+
+describe('a run added afterwards', () => {
+  const past = (time, trackId = 'genk') =>
+    pastRun(services().db, {
+      kartId: entrant('Red').facts.kart.id,
+      trackId,
+      at: instant(time),
+      utcOffsetMin: 120,
+    });
+
+  test('has the jet and fuel of its own time, and says when nothing records them', async () => {
+    await drive('Red', 128, null, { gearing: '12/78' });
+    const { fuelId } = entrant('Red').facts.kart;
+    at('12:00');
+    await fit('Red', 124);
+    await act(SAID, (edit) => fillTank(edit, entrant('Red').facts.kart.id, { ...TUNE, oilPercent: 4 }));
+    expect(await past('11:00')).toMatchObject({
+      fittedKnown: true,
+      run: { mainJet: 128, fuelId, gearing: '12/78' },
+    });
+    expect((await past('12:30')).run).toMatchObject({
+      mainJet: 124,
+      fuelId: entrant('Red').facts.kart.fuelId,
+    });
+    expect(await past('05:00')).toMatchObject({ fittedKnown: false, run: { gearing: '' } });
+  });
+
+  test('takes the nearest reading at its track, within 3 hours', async () => {
+    const track = (id) => ({ id, name: id, lengthM: null, altitudeM: 0, pressureKind: null });
+    const reading = (time, trackId, temperatureC) => ({
+      id: `r${temperatureC}`,
+      trackId,
+      at: instant(time),
+      weather: air({ temperatureC }),
+    });
+    await act(SAID, async (edit) => {
+      await edit.add('tracks', [track('genk'), track('lonato')]);
+      await edit.add('readings', [
+        reading('08:00', 'genk', 8),
+        reading('11:00', 'genk', 11),
+        reading('09:45', 'lonato', 30),
+      ]);
+    });
+    const temperatures = [];
+    for (const time of ['09:20', '09:40', '14:00', '14:01'])
+      temperatures.push((await past(time)).run.weather?.temperatureC);
+    expect(temperatures).toEqual([8, 11, 11, undefined]);
+  });
+});
+
+describe('a run’s form', () => {
+  async function correct(changes) {
+    const run = runOf((await runsOf('Red')).at(-1));
+    const edited = resolveRun({ ...runDraftOf(run), ...changes }, run, null, useStore.getState().model);
+    await saveCorrection(run.id, run, edited, SAID);
+  }
+
+  test('changes that run alone: other oil chooses another fuel', async () => {
+    await drive('Red', 125, 'right');
+    const id = await drive('Red', 125, 'right');
+    const before = await storedFacts();
+    await correct({});
+    expect(await storedFacts()).toEqual(before);
+    await correct({ oilPercent: 4, mainJet: 127 });
+    const after = await storedFacts();
+    const { fuelId } = after[`runs ${id}`];
+    expect(after).toEqual({
+      ...before,
+      [`runs ${id}`]: { ...before[`runs ${id}`], mainJet: 127, fuelId },
+      [`fuels ${fuelId}`]: expect.objectContaining({ oilPercent: 4 }),
+    });
+    expect(before[`fuels ${fuelId}`]).toBeUndefined();
+  });
+
+  test('asks again whether it was lean once its exhaust peak has changed', async () => {
+    const doubts = () => standingOf(entrant('Red').facts, useStore.getState().model).doubts.size;
+    await drive('Red', 125, 'right', { exhaustTempC: 610 });
+    await drive('Red', 125, 'right', { exhaustTempC: 670, notLean: true });
+    await correct({ note: 'Plug fine' });
+    expect(doubts()).toBe(0);
+    await correct({ exhaustTempC: 760 });
+    expect(doubts()).toBe(1);
+  });
+});
