@@ -26,8 +26,17 @@ export function Karts() {
           <Row
             key={kart.id}
             label={kart.name}
-            detail={inOneLine(model !== kart.name && model, engine?.name && t('garage.engine.named', { name: engine.name }), !onOneFuel && fuelTitle(fuelNamed(kart.fuelId, fuels), format, t))}
-            trailing={<Inline gap="xs"><FittedPlate facts={facts} /><Icon name="chevron" tone="quiet" /></Inline>}
+            detail={inOneLine(
+              model !== kart.name && model,
+              engine?.name && t('garage.engine.named', { name: engine.name }),
+              !onOneFuel && fuelTitle(fuelNamed(kart.fuelId, fuels), format, t),
+            )}
+            trailing={
+              <Inline gap="xs">
+                <FittedPlate facts={facts} />
+                <Icon name="chevron" tone="quiet" />
+              </Inline>
+            }
             onPress={() => services().navigator.open('kart', { kartId: kart.id })}
             testID="open-kart"
           />

@@ -32,7 +32,14 @@ function SpareRow({ facts }: { facts: OwnEngine }) {
           testID="open-engine"
         />
       </Stack>
-      {fits && <IconButton icon="swap" label={t('garage.engine.install', { name })} onPress={() => setInstalling(true)} testID="install-spare" />}
+      {fits && (
+        <IconButton
+          icon="swap"
+          label={t('garage.engine.install', { name })}
+          onPress={() => setInstalling(true)}
+          testID="install-spare"
+        />
+      )}
       {installing && <InstallMenu facts={facts} onClose={() => setInstalling(false)} />}
     </Inline>
   );
@@ -52,11 +59,25 @@ export function Spares() {
   return (
     <>
       <Panel rows label={engines.length > 0 ? t('garage.engine.spares') : undefined}>
-        {shown.map((facts) => <SpareRow key={facts.engine.id} facts={facts} />)}
+        {shown.map((facts) => (
+          <SpareRow key={facts.engine.id} facts={facts} />
+        ))}
         {!withRetired && retired.length > 0 && (
-          <Row icon="retire" label={t('garage.engine.showRetired', { count: retired.length })} trailing={<Icon name="expand" tone="quiet" />} onPress={() => setWithRetired(true)} testID="show-retired" />
+          <Row
+            icon="retire"
+            label={t('garage.engine.showRetired', { count: retired.length })}
+            trailing={<Icon name="expand" tone="quiet" />}
+            onPress={() => setWithRetired(true)}
+            testID="show-retired"
+          />
         )}
-        <Row icon="add" label={t('garage.engine.addSpare')} trailing={null} onPress={() => setAdding(true)} testID="add-spare" />
+        <Row
+          icon="add"
+          label={t('garage.engine.addSpare')}
+          trailing={null}
+          onPress={() => setAdding(true)}
+          testID="add-spare"
+        />
       </Panel>
       {adding && <NewEngineDialog like={like} onClose={() => setAdding(false)} />}
     </>

@@ -21,13 +21,29 @@ export function Cautions({ facts }: { facts: EngineFacts }) {
         const run = standing[kind]?.run;
         return (
           run && (
-            <Banner key={kind} tone="lean" title={t('garage.lean.title', { jet: run.mainJet, date: format.date(new Date(run.atMs).toISOString()) })} text={t(`garage.lean.${kind}`)} testID="lean-mark">
-              <Button compact label={t('garage.lean.open')} onPress={() => services().navigator.open('run', { runId: run.id })} testID="open-lean-run" />
+            <Banner
+              key={kind}
+              tone="lean"
+              title={t('garage.lean.title', {
+                jet: run.mainJet,
+                date: format.date(new Date(run.atMs).toISOString()),
+              })}
+              text={t(`garage.lean.${kind}`)}
+              testID="lean-mark"
+            >
+              <Button
+                compact
+                label={t('garage.lean.open')}
+                onPress={() => services().navigator.open('run', { runId: run.id })}
+                testID="open-lean-run"
+              />
             </Banner>
           )
         );
       })}
-      {pieces !== '' && <Banner tone="caution" text={t('advice.changedSinceProof', { pieces })} testID="changed-equipment" />}
+      {pieces !== '' && (
+        <Banner tone="caution" text={t('advice.changedSinceProof', { pieces })} testID="changed-equipment" />
+      )}
     </>
   );
 }

@@ -50,7 +50,10 @@ export function EnginePage({ facts, rows, tools, children, ...page }: Props) {
   const { fitted } = standingOf(facts, useModel());
   const [open, setOpen] = useState<'fitted' | 'engine' | null>(null);
   const { engine, type } = facts;
-  const recorded = inOneLine(engine.name && t('garage.engine.named', { name: engine.name }), ...EQUIPMENT.map((piece) => engine[piece].trim()));
+  const recorded = inOneLine(
+    engine.name && t('garage.engine.named', { name: engine.name }),
+    ...EQUIPMENT.map((piece) => engine[piece].trim()),
+  );
   const learning = <Learning facts={facts} name={page.title} />;
   return (
     <Page {...page} help="kart" aside={wide && learning}>

@@ -24,7 +24,9 @@ import { TankDialog } from './TankDialog';
 export function KartPage({ facts, kart }: { facts: OwnEngine; kart: Kart }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const swappable = useStore(({ paddock }) => peersOf(facts, [...paddock.spares, ...paddock.karts]).length > 0);
+  const swappable = useStore(
+    ({ paddock }) => peersOf(facts, [...paddock.spares, ...paddock.karts]).length > 0,
+  );
   const keepsEngine = useStore(({ karts }) => outlivesKart(facts.engine, karts));
   const [open, setOpen] = useState<'tank' | 'swap' | null>(null);
   const [, run] = useBusy();
@@ -32,20 +34,46 @@ export function KartPage({ facts, kart }: { facts: OwnEngine; kart: Kart }) {
   const { id: kartId, name } = kart;
   const vehicle = vehicleOf(facts.type);
   const fuel = fuelNamed(kart.fuelId, facts.fuels);
-  const remove = async () => (await deleteKart(kartId, { text: t(`garage.${vehicle}.deleted`), name })) && navigator.back();
+  const remove = async () =>
+    (await deleteKart(kartId, { text: t(`garage.${vehicle}.deleted`), name })) && navigator.back();
   return (
     <EnginePage
       facts={facts}
       title={name}
       actions={<KartMenu kart={kart} type={facts.type} />}
       rows={[
-        <Row key="tank" icon="fuel" label={t('tune.fuel')} detail={inOneLine(fuel.name, fuelText(fuel, format, t))} onPress={() => setOpen('tank')} testID="change-fuel" />,
-        swappable && <Row key="swap" icon="swap" label={t('garage.engine.swap')} onPress={() => setOpen('swap')} testID="swap-engine" />,
+        <Row
+          key="tank"
+          icon="fuel"
+          label={t('tune.fuel')}
+          detail={inOneLine(fuel.name, fuelText(fuel, format, t))}
+          onPress={() => setOpen('tank')}
+          testID="change-fuel"
+        />,
+        swappable && (
+          <Row
+            key="swap"
+            icon="swap"
+            label={t('garage.engine.swap')}
+            onPress={() => setOpen('swap')}
+            testID="swap-engine"
+          />
+        ),
       ]}
       tools={
         <Panel rows>
-          <Row icon="chart" label={t('setup.jetChart')} onPress={() => navigator.open('jetChart', { kartId })} testID="open-jet-chart" />
-          <Row icon="add" label={t('home.new')} onPress={() => navigator.open('wizard', { kartId })} testID="new-kart-setup" />
+          <Row
+            icon="chart"
+            label={t('setup.jetChart')}
+            onPress={() => navigator.open('jetChart', { kartId })}
+            testID="open-jet-chart"
+          />
+          <Row
+            icon="add"
+            label={t('home.new')}
+            onPress={() => navigator.open('wizard', { kartId })}
+            testID="new-kart-setup"
+          />
         </Panel>
       }
       testID="kart"
@@ -53,7 +81,13 @@ export function KartPage({ facts, kart }: { facts: OwnEngine; kart: Kart }) {
       <Panel>
         <KartName kart={kart} />
       </Panel>
-      <Button kind="danger" icon="remove" label={t(`garage.${vehicle}.${keepsEngine ? 'deleteAlone' : 'delete'}`)} onPress={() => run(remove)} testID="delete-kart" />
+      <Button
+        kind="danger"
+        icon="remove"
+        label={t(`garage.${vehicle}.${keepsEngine ? 'deleteAlone' : 'delete'}`)}
+        onPress={() => run(remove)}
+        testID="delete-kart"
+      />
       {open === 'tank' && <TankDialog kart={kart} fuel={fuel} onClose={() => setOpen(null)} />}
       {open === 'swap' && <SwapDialog kart={kart} onClose={() => setOpen(null)} />}
     </EnginePage>

@@ -21,10 +21,20 @@ export function Learning({ facts, name }: { facts: OwnEngine; name: string }) {
   const size = (jet: number) => format.number(jet, 1);
   return (
     <Panel label={t('garage.learning.title')}>
-      {lessons && <RunPlot {...lessons} scale={t(weather ? 'garage.learning.inTodaysAir' : 'garage.learning.inLastAir')} />}
+      {lessons && (
+        <RunPlot
+          {...lessons}
+          scale={t(weather ? 'garage.learning.inTodaysAir' : 'garage.learning.inLastAir')}
+        />
+      )}
       {estimate ? (
         <Text variant="strong" testID="estimate">
-          {t('garage.learning.estimate', { count: estimate.runs, jet: size(estimate.jet), low: size(estimate.low), high: size(estimate.high) })}
+          {t('garage.learning.estimate', {
+            count: estimate.runs,
+            jet: size(estimate.jet),
+            low: size(estimate.low),
+            high: size(estimate.high),
+          })}
         </Text>
       ) : (
         <Text tone="quiet">{t('garage.learning.noRuns')}</Text>
@@ -37,7 +47,12 @@ export function Learning({ facts, name }: { facts: OwnEngine; name: string }) {
               {size(offer.to) !== size(estimate.jet) && ` ${t('garage.learning.stepwise')}`}
             </Text>
           )}
-          <Button kind="primary" label={t('garage.learning.accept')} onPress={() => acceptEstimate(facts.engine.id, { text: t('garage.learning.accepted'), name })} testID="accept-target" />
+          <Button
+            kind="primary"
+            label={t('garage.learning.accept')}
+            onPress={() => acceptEstimate(facts.engine.id, { text: t('garage.learning.accepted'), name })}
+            testID="accept-target"
+          />
         </>
       )}
     </Panel>

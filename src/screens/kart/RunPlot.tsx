@@ -25,10 +25,19 @@ export function RunPlot({ marks, estimate, hasOlder, scale }: LessonsInJets & { 
       <LineChart
         label={caption}
         lines={[]}
-        marks={marks.map(({ run, verdict, jet }, x) => ({ key: run.id, x, y: jet, colour: colours[verdict], tag: SIGNS[verdict], hollow: run.wet }))}
+        marks={marks.map(({ run, verdict, jet }, x) => ({
+          key: run.id,
+          x,
+          y: jet,
+          colour: colours[verdict],
+          tag: SIGNS[verdict],
+          hollow: run.wet,
+        }))}
         zones={estimate ? [{ axis: 'y', from: estimate.low, to: estimate.high, colour: colours.right }] : []}
         xDomain={[-inset, marks.length - 1 + inset]}
-        xTicks={marks.flatMap(({ run }, at) => (ends.includes(at) ? { at, text: when(new Date(run.atMs).toISOString()) } : []))}
+        xTicks={marks.flatMap(({ run }, at) =>
+          ends.includes(at) ? { at, text: when(new Date(run.atMs).toISOString()) } : [],
+        )}
         minSpan={LEAST_SIZES}
         formatY={(value) => format.number(value, 1, 0)}
         height={wide ? 300 : 180}

@@ -23,7 +23,11 @@ export function SwapDialog({ kart, onClose }: { kart: Kart; onClose: () => void 
   if (!own) return null;
   if (adding) return <NewEngineDialog like={own.type} kartId={kart.id} onClose={onClose} />;
   const swap = (engineId: string) =>
-    run(async () => (await swapEngine(kart.id, engineId, { text: t('garage.engine.swapped'), name: kart.name })) && onClose());
+    run(
+      async () =>
+        (await swapEngine(kart.id, engineId, { text: t('garage.engine.swapped'), name: kart.name })) &&
+        onClose(),
+    );
   return (
     <Dialog title={t('garage.clash.another', { name: kart.name })} onClose={onClose}>
       <Text tone="quiet">{t('garage.engine.swapHint')}</Text>
@@ -32,7 +36,9 @@ export function SwapDialog({ kart, onClose }: { kart: Kart; onClose: () => void 
           <Row
             key={facts.kart?.id ?? facts.engine.id}
             icon={facts.kart ? 'swap' : 'engine'}
-            label={facts.kart ? t('garage.engine.exchange', { name: facts.kart.name }) : engineTitle(facts, t)}
+            label={
+              facts.kart ? t('garage.engine.exchange', { name: facts.kart.name }) : engineTitle(facts, t)
+            }
             detail={inOneLine(facts.kart && facts.engine.name, typeText(facts.type, t))}
             trailing={null}
             onPress={() => swap(facts.engine.id)}

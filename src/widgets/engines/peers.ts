@@ -10,4 +10,7 @@ export const isOwnEngine = (facts: EngineFacts): facts is OwnEngine => facts.eng
 export const peersOf = (own: EngineFacts, among: readonly EngineFacts[]) =>
   among
     .filter(isOwnEngine)
-    .filter(({ engine, kart, type }) => engine.id !== own.engine?.id && (kart || !engine.retired) && vehicleOf(type) === vehicleOf(own.type));
+    .filter(
+      ({ engine, kart, type }) =>
+        engine.id !== own.engine?.id && (kart || !engine.retired) && vehicleOf(type) === vehicleOf(own.type),
+    );

@@ -13,12 +13,30 @@ function ClashBanner({ over, kart, other }: Clash) {
   const [joining, setJoining] = useState(false);
   const [swapping, setSwapping] = useState<Kart | null>(null);
   return (
-    <Banner tone="caution" title={t(`garage.clash.${over}`, { name: kart.name, other: other.name })} text={t(`garage.clash.${over}Detail`)} testID={`same-${over}`}>
+    <Banner
+      tone="caution"
+      title={t(`garage.clash.${over}`, { name: kart.name, other: other.name })}
+      text={t(`garage.clash.${over}Detail`)}
+      testID={`same-${over}`}
+    >
       {over === 'name' ? (
-        <Button compact icon="join" label={t('garage.join.confirm')} onPress={() => setJoining(true)} testID="join-same-name" />
+        <Button
+          compact
+          icon="join"
+          label={t('garage.join.confirm')}
+          onPress={() => setJoining(true)}
+          testID="join-same-name"
+        />
       ) : (
         [kart, other].map((each) => (
-          <Button key={each.id} compact icon="swap" label={t('garage.clash.another', { name: each.name })} onPress={() => setSwapping(each)} testID="another-engine" />
+          <Button
+            key={each.id}
+            compact
+            icon="swap"
+            label={t('garage.clash.another', { name: each.name })}
+            onPress={() => setSwapping(each)}
+            testID="another-engine"
+          />
         ))
       )}
       {joining && <JoinKarts kept={kart} other={other} onClose={() => setJoining(false)} />}
@@ -29,5 +47,7 @@ function ClashBanner({ over, kart, other }: Clash) {
 
 /** What a merge has left for the user to settle, each with its remedy. */
 export function Clashes() {
-  return clashesAmong(useStore((store) => store.karts)).map((clash) => <ClashBanner key={clash.other.id} {...clash} />);
+  return clashesAmong(useStore((store) => store.karts)).map((clash) => (
+    <ClashBanner key={clash.other.id} {...clash} />
+  ));
 }
