@@ -47,7 +47,7 @@ journey('a jet test that ends too hot is questioned, and never leads below 126',
     await app.tap('confirm');
     await app.count('figures', 0);
   }
-  await app.sees('Was it lean?', 'board-card');
+  await app.count(on('Senior', 'flag-doubt'), 1);
   await app.sees('705 °C, more than 50 °C above this engine’s usual 625 °C', 'was-it-lean');
   await app.sees('judgement', 'was-it-lean');
   await answers(app, ['Fit 128']);

@@ -147,6 +147,6 @@ const useStyles = themedStyles((colours) => ({
   line: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderColor: colours.hairline },
   names: { alignItems: 'center', paddingVertical: SPACE.xs, backgroundColor: colours.ink },
-  name: { flex: 1 },
+  name: { flex: 1, borderLeftWidth: 1, borderColor: colours.outline },
   head: { alignItems: 'center', justifyContent: 'center', paddingVertical: 2 },
 }));

@@ -47,7 +47,7 @@ export function stepWords(step: JetStep, format: Format, t: TFunction) {
   const changes = alsoChanged.map((what) => t(`weekend.test.changed.${what}`)).join(', ');
   return {
     result: result || t('weekend.test.noFigures'),
-    scatter: slowerS === null ? '' : scatterWords(),
+    scatter: slowerS === null || (changes && !withinScatter) ? '' : scatterWords(),
     also: changes && t('weekend.test.alsoChanged', { changes }),
   };
 }

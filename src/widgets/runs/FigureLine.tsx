@@ -56,5 +56,5 @@ export function FigureLine({ field, value, onChange, error: problem, ...turn }: 
 const styles = StyleSheet.create({
   name: { flexGrow: 1 },
   frame: { flexGrow: 1, flexBasis: 170 },
-  unit: { alignSelf: 'center', flexShrink: 0, paddingRight: SPACE.m },
+  unit: { alignSelf: 'center', flexShrink: 0, paddingHorizontal: SPACE.s },
 });

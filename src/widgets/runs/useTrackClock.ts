@@ -9,15 +9,16 @@ const clockIn = remembering((language: string) => {
   const times = formatter({ hour: 'numeric', minute: '2-digit' });
   const weekdays = formatter({ weekday: 'short' });
   const days = formatter({ weekday: 'short', day: 'numeric', month: 'short' });
-  const dates = formatter({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' });
-  const day = (number: number) => days.format(number * DAY_MS);
+  const starts = formatter({ day: 'numeric', month: 'short' });
+  const dates = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const date = (number: number) => dates.format(number * DAY_MS);
   const time = (when: When) => times.format(localMsOf(when));
   return {
     time,
-    day,
+    day: (number: number) => days.format(number * DAY_MS),
     weekday: (number: number) => weekdays.format(number * DAY_MS),
-    days: (first: number, last: number) => (first === last ? date(last) : `${day(first)} – ${date(last)}`),
+    days: (first: number, last: number) =>
+      first === last ? date(last) : `${starts.format(first * DAY_MS)} – ${date(last)}`,
     dateTime: (when: When) => `${dates.format(localMsOf(when))}, ${time(when)}`,
   };
 });

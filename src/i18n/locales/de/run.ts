@@ -57,6 +57,7 @@ export const run = {
   doubt: {
     title: 'War es mager?',
     short: 'Mager?',
+    flag: 'Ein Lauf war evtl. mager',
     oneOf: '1 von {{total}}',
     which: '{{name}} mit der {{jet}}',
     overLimit: 'Das Abgas erreichte {{peak}}, mehr als deine Grenze von {{against}}.',

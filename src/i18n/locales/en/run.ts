@@ -57,6 +57,7 @@ export const run = {
   doubt: {
     title: 'Was it lean?',
     short: 'Lean?',
+    flag: 'A run may have been lean',
     oneOf: '1 of {{total}}',
     which: '{{name}} on {{jet}}',
     overLimit: 'The exhaust reached {{peak}}, over your limit of {{against}}.',

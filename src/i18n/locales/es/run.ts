@@ -57,6 +57,7 @@ export const run = {
   doubt: {
     title: '¿Fue pobre?',
     short: '¿Pobre?',
+    flag: 'Una tanda pudo ser pobre',
     oneOf: '1 de {{total}}',
     which: '{{name}} con el {{jet}}',
     overLimit: 'El escape llegó a {{peak}}, por encima de tu límite de {{against}}.',

@@ -57,6 +57,7 @@ export const run = {
   doubt: {
     title: 'Était-ce pauvre\u00a0?',
     short: 'Pauvre\u00a0?',
+    flag: 'Roulage peut-être pauvre',
     oneOf: '1 sur {{total}}',
     which: '{{name}} en {{jet}}',
     overLimit: 'L’échappement a atteint {{peak}}, au-delà de votre limite de {{against}}.',

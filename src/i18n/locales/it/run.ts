@@ -57,6 +57,7 @@ export const run = {
   doubt: {
     title: 'Era magra?',
     short: 'Magra?',
+    flag: 'Un turno forse era magro',
     oneOf: '1 di {{total}}',
     which: '{{name}} con il {{jet}}',
     overLimit: 'Lo scarico è arrivato a {{peak}}, oltre il tuo limite di {{against}}.',

@@ -57,6 +57,7 @@ export const run = {
   doubt: {
     title: 'Estava pobre?',
     short: 'Pobre?',
+    flag: 'Saída talvez pobre',
     oneOf: '1 de {{total}}',
     which: '{{name}} com o {{jet}}',
     overLimit: 'O escape chegou a {{peak}}, acima do seu limite de {{against}}.',
