@@ -153,6 +153,8 @@ export function appOn(device: Device) {
     selected: (target: Target, expected = true) =>
       read(target, (it) => assert(it.selected === expected, `${named(target)}: selected is ${it.selected}`)),
 
+    /** As it is now, with no waiting. For the few steps in which a phone and a browser differ. */
+    exists: (target: Target) => read(undefined, (screen) => findAll(screen, target).length > 0),
     text: (target?: Target) => read(target, textOf),
     value: (target: Target) => read(target, ({ value }) => given(value, `${named(target)} is not a field`)),
     label: (target: Target) => read(target, ({ label }) => given(label, `${named(target)} has no label`)),

@@ -15,9 +15,11 @@ import { followLanguage } from './language';
 import { loadScreen, prefetchScreens } from './loadScreen';
 import { Providers } from './Providers';
 import { ports } from './ports';
+import { followChosenSensor } from './sensor';
 
 startI18n();
 start(ports);
+followChosenSensor();
 
 const alone = new Promise<boolean>((resolve) =>
   useDatabaseStatus.subscribe(({ state }) => state !== 'opening' && resolve(state !== 'waiting')),

@@ -27,6 +27,8 @@ export type RouteParams = {
   importCsv: Record<never, string>;
   /** For a `backup` or a file of `stations` that was picked somewhere else. */
   openFile: { kind?: string };
+  sensor: Record<never, string>;
+  importMeter: Record<never, string>;
   tracks: Record<never, string>;
   preferences: Record<never, string>;
   recent: Record<never, string>;
@@ -70,6 +72,8 @@ export const PRESENTATION: Record<RouteName, 'tab' | 'page' | 'modal' | 'sheet'>
   receive: 'page',
   importCsv: 'modal',
   openFile: 'modal',
+  sensor: 'page',
+  importMeter: 'modal',
   tracks: 'page',
   preferences: 'page',
   recent: 'sheet',

@@ -2,6 +2,7 @@ import { type Ref, use } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { DoneLabel } from './doneLabel';
 import { Field, type FieldProps } from './Field';
+import { caret } from './hands';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { memoControl } from './memoControl';
@@ -89,6 +90,12 @@ export function NumberInput({
   return (
     <TextInput
       {...input}
+      onFocus={caret.begin}
+      onChange={caret.end}
+      onBlur={(event) => {
+        caret.end();
+        input.onBlur?.(event);
+      }}
       value={text}
       aria-label={unit ? `${label} (${unit})` : label}
       aria-invalid={invalid}

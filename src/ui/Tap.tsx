@@ -1,7 +1,8 @@
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { isSecondTap, noteFirstTap } from './doubleTap';
+import { finger } from './hands';
 
-type Props = Omit<PressableProps, 'style' | 'onPress'> & {
+type Props = Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> & {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
   /** For a stepper's or a keypad's key, on which quick taps all count. */
@@ -14,6 +15,8 @@ export function Tap({ style, role = 'button', onPress, repeats, ...rest }: Props
     <Pressable
       {...rest}
       role={role}
+      onPressIn={finger.begin}
+      onPressOut={finger.end}
       onPress={(event) => {
         if (isSecondTap(event)) return;
         if (!repeats) noteFirstTap(event);

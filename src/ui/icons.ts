@@ -4,6 +4,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -89,6 +90,7 @@ export const ICONS = {
   remove: Trash,
   retire: Archive,
   search: Search,
+  sensor: Bluetooth,
   settings: Settings,
   share: Share2,
   show: Eye,

@@ -14,6 +14,10 @@ function seaLevelFromLocal(localHpa: number, altitudeM: number): number {
   return localFromSeaLevel(localHpa, -altitudeM);
 }
 
+/** The altitude at which a standard day has this pressure. */
+export const pressureAltitudeOf = (localHpa: number) =>
+  (STANDARD_PRESSURE_HPA ** EXPONENT - localHpa ** EXPONENT) / PER_METRE;
+
 export type PressureReading = Pick<AirFigures, 'pressureHpa' | 'pressureKind' | 'altitudeM'>;
 
 export function localPressureOf({ pressureHpa, pressureKind, altitudeM }: PressureReading): number {

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
+import { pressureAltitudeOf } from '../air/pressure';
 import { IdSchema, InstantSchema, NameSchema, ranged } from '../records/ranges';
 import { ORIGINS, PRESSURE_KINDS, type PressureKind, ProvenanceSchema } from '../records/reading';
 import type { Track } from '../records/track';
+import { clampToRange, roundTo } from '../units/quantities';
 import { PRESSURE_KIND_MATTERS_ABOVE_M } from './pressureCheck';
 
 /** The ways to give the air, each named for the field that sets it apart, with the fields it asks for. */
@@ -121,6 +123,17 @@ export const trackIdOf = (place: AirPlace | null) => place?.id ?? null;
 export function altitudeOf({ altitude, recorded }: AirDraft, place: AirPlace | null): number | null {
   if (altitude?.trackId !== trackIdOf(place)) return place?.altitudeM ?? null;
   return recorded ? altitude.value : (place?.altitudeM ?? altitude.value);
+}
+
+/** The reading's altitude. With a meter's own pressure it moves no jet, so an estimate serves where none is known. */
+export function airAltitudeOf(draft: AirDraft, place: AirPlace | null): number | null {
+  const given = altitudeOf(draft, place);
+  if (given !== null) return given;
+  const { value, origin } = draft.entries.pressureHpa;
+  if (value !== null)
+    return origin === 'meter' ? clampToRange('altitudeM', roundTo(pressureAltitudeOf(value), 0)) : null;
+  const { kept } = draft;
+  return kept?.pressure?.origin === 'meter' && kept.trackId === trackIdOf(place) ? kept.altitudeM : null;
 }
 
 /** Null where the user still has to say. */

@@ -3,7 +3,7 @@ import { STANDARD_PRESSURE_HPA } from '../air/pressure';
 import type { MeasuredReading, Origin, PressureKind, Reading } from '../records/reading';
 import { roundTo } from '../units/quantities';
 import { isEarlierToday } from '../weather/age';
-import { type AirDraft, type AirPlace, altitudeOf, type Kept, trackIdOf } from './draft';
+import { type AirDraft, type AirPlace, airAltitudeOf, type Kept, trackIdOf } from './draft';
 
 const ASSUMED_HUMIDITY_PCT = 50;
 
@@ -56,7 +56,7 @@ export type Figure = { value: number; origin: Origin; keptFrom?: string };
 /** What stands in for a blank humidity and a blank pressure. The air keeps its water as it warms or cools. */
 export function standIns(draft: AirDraft, place: AirPlace | null, temperatureC: number) {
   const { kept } = draft;
-  const here = kept?.trackId === trackIdOf(place) && kept.altitudeM === altitudeOf(draft, place);
+  const here = kept?.trackId === trackIdOf(place) && kept.altitudeM === airAltitudeOf(draft, place);
   const { moisture, pressure } = here ? kept : { moisture: null, pressure: null };
   const humidityPct: Figure = moisture
     ? {

@@ -1,4 +1,3 @@
-import type { Origins } from '../records/reading';
 import { type AirDraft, type AirField, type AirPlace, BLANK, type Entry, trackIdOf } from './draft';
 import { typingSince, withValue } from './edit';
 import { keptToday } from './kept';
@@ -35,27 +34,4 @@ export function withLiveValue(
   now: string,
 ): AirDraft {
   return withValue(field === 'temperatureC' ? beginReading(draft, place, now) : draft, field, value, now);
-}
-
-export type MeterAir = Record<keyof Origins, { value: number; at: string } | null>;
-
-/** Takes a sensor's figures into every field that the user has not typed in. Its pressure is local. */
-export function withMeter(draft: AirDraft, air: MeterAir): AirDraft {
-  const take = (field: keyof Origins): Entry => {
-    const [entry, measured] = [draft.entries[field], air[field]];
-    const typed = entry.origin === 'typed' && entry.value !== null;
-    return typed || !measured ? entry : { ...measured, origin: 'meter', caveats: [] };
-  };
-  const pressureHpa = take('pressureHpa');
-  return {
-    ...draft,
-    entries: {
-      ...draft.entries,
-      temperatureC: take('temperatureC'),
-      humidityPct: take('humidityPct'),
-      pressureHpa,
-    },
-    pressure:
-      pressureHpa.origin === 'meter' ? { kind: 'local', named: false, settled: true } : draft.pressure,
-  };
 }

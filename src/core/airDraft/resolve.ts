@@ -9,7 +9,7 @@ import {
   type AirDraft,
   type AirField,
   type AirPlace,
-  altitudeOf,
+  airAltitudeOf,
   givenEntries,
   isDensityField,
   pressureKindOf,
@@ -39,7 +39,7 @@ function valueProblems(field: Field, value: number | null, required: boolean): A
 /** The pressure that was entered, once its value, kind and altitude are all known. */
 export function pressureReadingOf(draft: AirDraft, place: AirPlace | null): PressureReading | null {
   const pressureHpa = usableValue(draft, 'pressureHpa');
-  const altitudeM = usable('altitudeM', altitudeOf(draft, place));
+  const altitudeM = usable('altitudeM', airAltitudeOf(draft, place));
   const pressureKind = pressureKindOf(draft, place);
   return pressureHpa === null || altitudeM === null || !pressureKind
     ? null
@@ -72,7 +72,7 @@ function problemsOf(draft: AirDraft, place: AirPlace | null): AirProblem[] {
   if (both && reportedHumidity(temperatureC, dewPointC) === null) {
     problems.push({ code: 'dewPointAboveTemperature' });
   }
-  const altitudeM = altitudeOf(draft, place);
+  const altitudeM = airAltitudeOf(draft, place);
   const ofAltitude = valueProblems('altitudeM', altitudeM, true);
   if (altitudeM === null || ofAltitude.length > 0) return [...problems, ...ofAltitude];
   const report = reportInUse(draft);
@@ -111,7 +111,7 @@ function readingOf(draft: AirDraft, place: AirPlace | null): Reading | null {
   }
 
   const temperatureC = entries.temperatureC.value;
-  const altitudeM = altitudeOf(draft, place);
+  const altitudeM = airAltitudeOf(draft, place);
   if (temperatureC === null || altitudeM === null) return null;
   const standIn = standIns(draft, place, temperatureC);
   const humidityPct = mode === 'dewPointC' ? reportedHumidity(temperatureC, figure) : figure;

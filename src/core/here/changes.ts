@@ -1,3 +1,4 @@
+import type { AirPlace } from '../airDraft/draft';
 import { type Here, NOWHERE } from '../records/here';
 import type { Reading } from '../records/reading';
 import type { Track } from '../records/track';
@@ -6,6 +7,9 @@ import { isAirOf, type Place, todayOf } from './today';
 export const NO_PLACE: Place = { track: null, altitudeM: null };
 
 export const placeAt = (track: Track): Place => ({ track, altitudeM: track.altitudeM });
+
+export const airPlaceOf = ({ track, altitudeM }: Place): AirPlace =>
+  track ?? { id: null, name: null, altitudeM, pressureKind: null };
 
 export const isSamePlace = (a: Place, b: Place) => a.track?.id === b.track?.id && a.altitudeM === b.altitudeM;
 
@@ -18,6 +22,8 @@ export function arrived(here: Here, place: Place, tracks: readonly Track[], now:
     ...(place.track ? { trackId: place.track.id } : { altitudeM: place.altitudeM }),
     confirmedAt: now,
     ...(stayed && today.weather && { weather: here.weather, readingId: here.readingId }),
+    ...(stayed && !today.toConfirm && here.barometer && { barometer: here.barometer }),
+    ...(stayed && here.inDoubt && { inDoubt: here.inDoubt }),
     wetSince: stayed && today.wet ? now : null,
   };
 }

@@ -39,9 +39,11 @@ export function isOfToday(instant: string | null, now: string): boolean {
 
 export const isOld = ({ caveats }: Reading) => caveats.includes('stale');
 
-/** A meter's density holds whatever the altitude is said to be. */
+/** A meter's density holds whatever the altitude is said to be, and its pressure needs none. */
 export const isAirOf = ({ altitudeM }: Pick<Place, 'altitudeM'>, weather: Reading) =>
-  weather.kind === 'density' || weather.altitudeM === altitudeM;
+  weather.kind === 'density' ||
+  weather.altitudeM === altitudeM ||
+  (altitudeM === null && weather.origins.pressureHpa === 'meter');
 
 export const isKnown = ({ track, altitudeM }: Place) => track !== null || altitudeM !== null;
 

@@ -13,6 +13,16 @@ export const HereSchema = v.object({
   /** The record that keeps `weather` for the logbook. */
   readingId: v.nullish(IdSchema, null),
   wetSince: v.nullable(InstantSchema),
+  /** What the sensor first read at this place today. */
+  barometer: v.optional(v.object({ pressureHpa: ranged('pressureHpa'), at: InstantSchema })),
+  /** The place before, while a sensor's air has none. `misfitHpa` is a pressure that did not fit it. */
+  inDoubt: v.optional(
+    v.object({
+      trackId: v.nullable(IdSchema),
+      altitudeM: v.nullable(ranged('altitudeM')),
+      misfitHpa: v.nullable(ranged('pressureHpa')),
+    }),
+  ),
 });
 export type Here = v.InferOutput<typeof HereSchema>;
 

@@ -16,6 +16,8 @@ const MoveSchema = v.object({
 export const SettingsSchema = v.object({
   preferences: v.optional(PreferencesSchema, DEFAULT_PREFERENCES),
   here: v.optional(HereSchema, NOWHERE),
+  /** The chosen sensor. Its id means nothing on another device, so no backup holds it. */
+  sensor: v.nullish(v.object({ id: v.string(), type: v.string(), name: v.string() }), null),
   lastBackupAt: v.nullish(InstantSchema, null),
   /** When the restore took place that there is still a way back from. */
   restoredAt: v.nullish(InstantSchema, null),

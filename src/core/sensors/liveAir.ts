@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { RANGES } from '../records/ranges';
 import type { SensorAir } from './sensorType';
 
@@ -13,22 +14,27 @@ const COOLED_WITHIN_C = 2;
 /** After so long a silence, the old temperature says nothing about the new one. */
 const COMPARABLE_MS = 6 * HOUR_MS;
 const TREND = { leastMs: 5 * MINUTE_MS, mostMs: HOUR_MS, steadyWithinC: 0.5 };
-const STORE_EVERY_MS = 10 * MINUTE_MS;
+export const STORE_EVERY_MS = 10 * MINUTE_MS;
 
 export type Sample = Partial<SensorAir> & { atMs: number };
-export type Timed = { value: number; atMs: number };
+
+const TimedSchema = v.object({ value: v.number(), atMs: v.number() });
+type Timed = v.InferOutput<typeof TimedSchema>;
+const maybe = v.nullable(TimedSchema);
 
 /** Relative humidity is true only at the temperature it was read at, so the two are held together. */
-type Warmth = { temperatureC: Timed; humidityPct: Timed | null };
+const WarmthSchema = v.object({ temperatureC: TimedSchema, humidityPct: maybe });
+type Warmth = v.InferOutput<typeof WarmthSchema>;
 
-export type LiveAir = {
+export const LiveAirSchema = v.object({
   /** What may be used. During a hold, temperature and humidity are those from before the rise. */
-  latest: Record<keyof SensorAir, Timed | null>;
+  latest: v.object({ temperatureC: maybe, humidityPct: maybe, pressureHpa: maybe }),
   /** What the sensor says now, while a sudden rise waits to be confirmed. */
-  held: Warmth | null;
+  held: v.nullable(WarmthSchema),
   /** The coolest of each half minute, oldest first. */
-  recent: Warmth[];
-};
+  recent: v.array(WarmthSchema),
+});
+export type LiveAir = v.InferOutput<typeof LiveAirSchema>;
 
 export const NO_LIVE_AIR: LiveAir = {
   latest: { temperatureC: null, humidityPct: null, pressureHpa: null },
@@ -84,7 +90,7 @@ function hearWarmth(live: LiveAir, warmth: Warmth): LiveAir {
   return { latest: { ...live.latest, ...before }, held: warmth, recent };
 }
 
-/** Takes in one sample. After a restart, first give it the sensor's last stored reading, at that reading's time. */
+/** Takes in one sample. */
 export function hear(previous: LiveAir, sample: Sample): LiveAir {
   const pressureHpa = inRange(sample, 'pressureHpa') ?? previous.latest.pressureHpa;
   const live = { ...previous, latest: { ...previous.latest, pressureHpa } };
@@ -120,6 +126,19 @@ export function trendOf({ latest, held, recent }: LiveAir): Trend | null {
 /** When the usable air was measured: by its temperature, which moves fastest, if the sensor gives one. */
 export const measuredAtMs = ({ latest }: LiveAir): number | null =>
   (latest.temperatureC ?? latest.pressureHpa ?? latest.humidityPct)?.atMs ?? null;
+
+/** The air to use, as of its temperature. A quantity that the sensor has stopped giving is missing from it. */
+export function usableAir({ latest }: LiveAir) {
+  if (!latest.temperatureC) return null;
+  const { value, atMs } = latest.temperatureC;
+  const current = (figure: Timed | null) => (figure && figure.atMs > atMs - MINUTE_MS ? figure.value : null);
+  return {
+    at: new Date(atMs).toISOString(),
+    temperatureC: value,
+    humidityPct: current(latest.humidityPct),
+    pressureHpa: current(latest.pressureHpa),
+  };
+}
 
 /** Goes by the air's own time, so that a silent sensor stores nothing. A clock set back does not stop it. */
 export function isReadingDue(live: LiveAir, lastStoredAtMs: number | null): boolean {

@@ -110,10 +110,14 @@ const watch: Sensors['watch'] = (sensor, onAir, onTrouble) => {
     stop,
     async retry() {
       // A browser also drops a device that it has not heard for a while, and only its chooser finds that again.
-      if (type && !(await permitted(sensor))?.gatt?.connected) {
+      const known = type && (await permitted(sensor));
+      if (type && !known?.gatt?.connected) {
         const device = await showChooser([type], sensor.name === type.name ? undefined : sensor.name);
         withoutDevice = device === 'denied' ? 'denied' : 'needsTap';
-        if (device && typeof device !== 'string') devices.set(sensor.id, device);
+        // Once the browser has forgotten the sensor's id, its name is all that tells it from a neighbour's.
+        const isOurs = ({ id, name }: BluetoothDevice) =>
+          known ? id === known.id : (name || type.name) === sensor.name;
+        if (device && typeof device !== 'string' && isOurs(device)) devices.set(sensor.id, device);
       }
       restart();
     },

@@ -150,6 +150,20 @@ test('after a reload the browser needs one tap, and its chooser offers no neighb
   expect([heard[0], troubles]).toEqual([LATER, ['needsTap', null]]);
 });
 
+test('a browser that still knows the sensor refuses a neighbour of the same name', async () => {
+  const ours = environmentalSensor('Pit', AIR);
+  const { heard, retry } = await watching(browser, ours);
+  set([{ ...environmentalSensor('Pit', LATER), address: 'next door' }]);
+  await seconds(30);
+  await retry();
+  await seconds(10);
+  expect(heard).not.toContainEqual(LATER);
+  set([environmentalSensor('Pit', LATER)]);
+  await retry();
+  await seconds(1);
+  expect(heard.at(-1)).toEqual(LATER);
+});
+
 test('a phone lists sensors, and no other device', async () => {
   const headphones = { ...ruuviTag('Headphones', AIR), manufacturer: { companyId: 0x004c, bytes: [5] } };
   set([headphones, ruuviTag('Tag', AIR), environmentalSensor('Board', AIR)]);

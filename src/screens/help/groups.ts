@@ -8,7 +8,7 @@ type Group = (typeof GROUPS)[number];
 const LISTED: Record<Group, readonly HelpTopic[]> = {
   start: ['startingJet', 'reference', 'graph', 'plug', 'presets', 'law'],
   setups: ['engine', 'carburetor', 'track', 'review', 'setup', 'adapt', 'compare'],
-  air: ['weather', 'pressureKinds', 'stations', 'metar'],
+  air: ['weather', 'pressureKinds', 'stations', 'metar', 'sensor', 'meterLog'],
   raceDay: ['today', 'tracks', 'plan', 'jetChart', 'symptoms', 'logbook', 'weekend', 'run'],
   app: ['garage', 'kart', 'fuels', 'parts', 'preferences'],
 };

@@ -2,6 +2,7 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { START_LENGTH } from '../../core/instrumentCsv/table';
 import { csvHeaderOf } from '../../core/logbook/cells/csv';
 import { isWorkbook } from '../../core/logbook/cells/grid';
+import { looksLikeMeterLog } from '../../core/meters/readMeterLog';
 import type { Route } from '../../core/routes';
 import { APP } from '../../db/backup/format';
 
@@ -23,6 +24,11 @@ const READERS = [
     looksLike: ({ name, text }) =>
       /\.(?:csv|json)\.gz$/i.test(name) ||
       /station_id.*observation_time|^\s*[[{][\s\S]*"(?:site|siteName)":/.test(text),
+  },
+  {
+    kind: 'meter',
+    route: { name: 'importMeter', params: {} },
+    looksLike: ({ text }) => looksLikeMeterLog(text) && !csvHeaderOf(text).fields.has('mainJet'),
   },
   {
     kind: 'logbook',

@@ -1,13 +1,8 @@
-import {
-  AIR_MODE_FIELDS,
-  type AirDraft,
-  type AirPlace,
-  altitudeOf,
-  namedPressureKind,
-} from '../../core/airDraft/draft';
+import { AIR_MODE_FIELDS, type AirDraft, altitudeOf, namedPressureKind } from '../../core/airDraft/draft';
 import { withAltitude } from '../../core/airDraft/edit';
 import { liveAirDraft } from '../../core/airDraft/fromReading';
 import { resolveAir } from '../../core/airDraft/resolve';
+import { airPlaceOf } from '../../core/here/changes';
 import { type Place, todayOf } from '../../core/here/today';
 import type { Here } from '../../core/records/here';
 import type { Reading } from '../../core/records/reading';
@@ -19,22 +14,27 @@ import { useStore } from '../store';
 import { updateTrack } from '../tracks/tracks';
 import { currentForm, currentToday } from './current';
 import { hereAt } from './here';
-import { type Form, keepReading, showHere, shownHere, useShown } from './shown';
+import { keepReading, showHere } from './save';
+import { type Form, shownHere, useShown } from './shown';
 
 /** Keys further apart than this belong to two numbers. */
 const SAME_NUMBER_MS = 30_000;
 /** An altitude typed this soon after the air is that air's. Later, it is another place. */
 const SAME_SITTING_MS = 120_000;
 
+/** A pause this long ends an altitude, for which a sensor's air is waiting. */
+const ALTITUDE_TYPED_MS = 3000;
+
 const isWithin = (ms: number, form: Form, now: string) => Date.parse(now) - Date.parse(form.at) < ms;
 
 const usable = (altitudeM: number | null) =>
   altitudeM !== null && inRange('altitudeM', altitudeM) ? altitudeM : null;
 
-export const airPlaceOf = ({ track, altitudeM }: Place): AirPlace =>
-  track ?? { id: null, name: null, altitudeM, pressureKind: null };
-
-const draftOf = (weather: Reading | null, { track }: Place) => liveAirDraft(weather, track?.id ?? null);
+/** A reading's altitude may be an estimate, which must not become the place's. */
+function draftOf(weather: Reading | null, { track, altitudeM }: Place): AirDraft {
+  const draft = liveAirDraft(weather, track?.id ?? null);
+  return altitudeM === null ? { ...draft, altitude: null } : draft;
+}
 
 /** What the header's fields show. */
 export function currentFields(now = timestamp()): Pick<Form, 'draft' | 'altitudeM'> {
@@ -48,7 +48,7 @@ export function currentFields(now = timestamp()): Pick<Form, 'draft' | 'altitude
 }
 
 /** A reading with the time of the current one is a correction of it, and takes over its record. */
-function withAir(here: Here, weather: Reading): Here {
+export function withAir(here: Here, weather: Reading): Here {
   const last = shownHere().here;
   const corrects = last.weather?.observedAt === weather.observedAt;
   return { ...here, weather, readingId: (corrects && last.readingId) || services().newId() };
@@ -115,6 +115,12 @@ export function enterAltitude(altitudeM: number | null) {
   const moved = { ...hereAt(place, now), weather: null, readingId: null };
   const next = air.ok ? withAir(moved, air.weather) : moved;
   return enter('altitudeM', { draft, altitudeM }, usable(altitudeM) === null ? null : next, now);
+}
+
+export function isTyping(now: string): boolean {
+  const form = currentForm(now);
+  if (!form?.typing) return false;
+  return isWithin(form.typing.field === 'altitudeM' ? ALTITUDE_TYPED_MS : SAME_NUMBER_MS, form, now);
 }
 
 /** Leaving a field ends its number. */

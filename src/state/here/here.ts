@@ -7,7 +7,8 @@ import type { Edit } from '../actions/write';
 import { timestamp } from '../services';
 import { useStore } from '../store';
 import { currentForm, currentToday } from './current';
-import { keepReading, showHere, shownHere } from './shown';
+import { keepReading, showHere } from './save';
+import { shownHere } from './shown';
 
 /**
  * A step of an action: this is the air now, at the track named or, with none, at today's place. Air for another

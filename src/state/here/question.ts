@@ -2,7 +2,10 @@ import type { Question } from '../../core/answer/answer';
 import { todayOf } from '../../core/here/today';
 import { timestamp } from '../services';
 import type { Store } from '../store';
+import { shownHere } from './shown';
 
 /** What Today is answering, or null while it has no air. */
-export const todaysQuestion = ({ here, tracks }: Store): Question | null =>
-  here.weather && todayOf(here, tracks, timestamp()).question;
+export function todaysQuestion(store: Store): Question | null {
+  const { here } = shownHere(store);
+  return here.weather && todayOf(here, store.tracks, timestamp()).question;
+}

@@ -24,10 +24,12 @@ type Props = AirProps & {
   onElsewhere?: OnElsewhere;
   /** Controls that take the station button's place, which then joins the other ways. */
   lead?: ReactNode[];
+  /** Also offers those that give only today's air. */
+  instruments?: boolean;
 };
 
 /** Every way to fill the form other than its usual three numbers. */
-export function AirSources({ draft, place, onChange, onElsewhere, lead }: Props) {
+export function AirSources({ draft, place, onChange, onElsewhere, lead, instruments }: Props) {
   const { t } = useTranslation();
   const formId = useId();
   const connected = useConnected();
@@ -61,6 +63,11 @@ export function AirSources({ draft, place, onChange, onElsewhere, lead }: Props)
       canLeave: !fixed || onElsewhere !== undefined,
     });
 
+  const leaveFor = (route: 'sensor' | 'importMeter') => () => {
+    setOpen(null);
+    services().navigator.open(route, {});
+  };
+
   const station = (
     <Button
       compact
@@ -86,6 +93,24 @@ export function AirSources({ draft, place, onChange, onElsewhere, lead }: Props)
       {open === 'ways' && (
         <Panel>
           {lead && station}
+          {instruments && (
+            <>
+              <Button
+                compact
+                icon="sensor"
+                label={t('sensor.add')}
+                onPress={leaveFor('sensor')}
+                testID="add-sensor"
+              />
+              <Button
+                compact
+                icon="upload"
+                label={t('meter.import')}
+                onPress={leaveFor('importMeter')}
+                testID="import-meter"
+              />
+            </>
+          )}
           <Button
             compact
             icon="paste"

@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AIR_MODE_FIELDS,
@@ -24,7 +24,13 @@ import { type AirProps, airInput, type OnElsewhere, standInFor } from './airInpu
 import { asksPressureKind, KINDS_AS_ASKED, PressureDoubt } from './PressureKindField';
 import { ReportElsewhere } from './ReportElsewhere';
 
-type Props = AirProps & { place: AirPlace; onElsewhere: OnElsewhere; autoFocus?: boolean };
+type Props = AirProps & {
+  place: AirPlace;
+  onElsewhere: OnElsewhere;
+  autoFocus?: boolean;
+  /** Takes the station button's place. */
+  lead?: ReactNode;
+};
 type FieldsProps = Omit<Props, 'onElsewhere'> & { problems: readonly AirProblem[] };
 
 /** A cell is too narrow for a sentence, so its error and its offer come apart from it. */
@@ -89,7 +95,7 @@ function Fields(props: FieldsProps) {
 }
 
 /** Today's air in two lines: the temperature, what is kept or assumed beside it, and the other ways below. */
-export function CompactAirForm({ onElsewhere, autoFocus, ...air }: Props) {
+export function CompactAirForm({ onElsewhere, autoFocus, lead, ...air }: Props) {
   const { draft, place, onChange } = air;
   const { t } = useTranslation();
   const resolved = resolveAir(draft, place);
@@ -117,7 +123,12 @@ export function CompactAirForm({ onElsewhere, autoFocus, ...air }: Props) {
           {t('air.blocked.pressureKindMissing')}
         </Text>
       )}
-      <AirSources {...air} onElsewhere={onElsewhere} lead={asksKind ? kinds : undefined} />
+      <AirSources
+        {...air}
+        onElsewhere={onElsewhere}
+        lead={asksKind ? kinds : lead ? [lead] : undefined}
+        instruments
+      />
       {caveats.map((caveat) => (
         <Flag key={caveat} tone="caution" text={t(`air.caveat.${caveat}`)} testID={`air-${caveat}`} />
       ))}

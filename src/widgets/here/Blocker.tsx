@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { resolveAir } from '../../core/airDraft/resolve';
-import { airPlaceOf } from '../../state/here/air';
+import { airPlaceOf } from '../../core/here/changes';
 import { Text } from '../../ui/Text';
 import { airBlocker } from '../air/airText';
 import { useFormat } from '../useFormat';

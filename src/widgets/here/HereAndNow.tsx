@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { lazy, Suspense, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NO_PLACE, placeAt } from '../../core/here/changes';
+import { airPlaceOf, NO_PLACE, placeAt } from '../../core/here/changes';
 import { isOld } from '../../core/here/today';
-import { airPlaceOf, endNumber, enterAir } from '../../state/here/air';
+import { endNumber, enterAir } from '../../state/here/air';
 import { choosePlace, forgetWhatIsAhead } from '../../state/here/here';
+import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
 import { CompactAirForm } from '../air/CompactAirForm';
@@ -15,11 +16,17 @@ import { PlaceLine } from './PlaceLine';
 import { placeText } from './placeText';
 import { useFields } from './useFields';
 
+const SensorKey = lazy(async () => ({ default: (await import('../sensor/SensorKey')).SensorKey }));
+const SensorQuestions = lazy(async () => ({
+  default: (await import('../sensor/SensorQuestions')).SensorQuestions,
+}));
+
 /** The current place and reading, for the top of every screen that advises for today. `autoFocus` starts in the temperature. */
 export function HereAndNow({ autoFocus }: { autoFocus?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { place, toConfirm, weather, wet, draft, altitudeM } = useFields();
+  const sensor = useStore((store) => store.sensor);
   const { track } = place;
   const airPlace = airPlaceOf({ track, altitudeM });
   const [picking, setPicking] = useState(false);
@@ -64,10 +71,22 @@ export function HereAndNow({ autoFocus }: { autoFocus?: boolean }) {
             place={airPlace}
             onChange={enterAir}
             onElsewhere={(elsewhereM, moved) => enterAir(moved, { track: null, altitudeM: elsewhereM })}
-            autoFocus={autoFocus || arrivals > 0}
+            autoFocus={!sensor && (autoFocus || arrivals > 0)}
+            lead={
+              sensor && (
+                <Suspense key="sensor">
+                  <SensorKey name={sensor.name} />
+                </Suspense>
+              )
+            }
           />
           {weather && isOld(weather) && <OldAir draft={draft} place={airPlace} />}
         </>
+      )}
+      {sensor && (
+        <Suspense>
+          <SensorQuestions onElsewhere={() => setPicking(true)} />
+        </Suspense>
       )}
       {picking && (
         <TrackPicker

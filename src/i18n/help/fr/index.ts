@@ -4,6 +4,7 @@ export * from './data';
 export * from './garage';
 export * from './logbook';
 export * from './plan';
+export * from './sensor';
 export * from './setups';
 export * from './today';
 export * from './tools';

@@ -10,5 +10,6 @@ export const files = {
     found: 'Das ist eine Datei mit Wetterstationen',
     open: 'Stationen importieren',
   },
+  meter: { found: 'Das ist das Log eines Messgeräts', open: 'Luft importieren' },
   logbook: { found: 'Das sieht nach einem Logbuch aus', open: 'Als Logbuch öffnen' },
 };

@@ -23,6 +23,7 @@ export { parts } from './parts';
 export { plan } from './plan';
 export { preferences } from './preferences';
 export { run } from './run';
+export { meter, sensor } from './sensor';
 export { setup } from './setup';
 export { share } from './share';
 export { start } from './start';

@@ -10,5 +10,6 @@ export const files = {
     found: 'Es un archivo de estaciones meteorológicas',
     open: 'Importar las estaciones',
   },
+  meter: { found: 'Es el registro de un medidor', open: 'Importar su aire' },
   logbook: { found: 'Parece un cuaderno', open: 'Abrirlo como cuaderno' },
 };

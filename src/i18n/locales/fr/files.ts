@@ -10,5 +10,6 @@ export const files = {
     found: 'C’est un fichier de stations météo',
     open: 'Importer les stations',
   },
+  meter: { found: 'C’est le journal d’un appareil météo', open: 'Importer son air' },
   logbook: { found: 'Cela ressemble à un carnet', open: 'L’ouvrir comme carnet' },
 };

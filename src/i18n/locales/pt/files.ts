@@ -10,5 +10,6 @@ export const files = {
     found: 'É um arquivo de estações meteorológicas',
     open: 'Importar as estações',
   },
+  meter: { found: 'É o registro de um medidor', open: 'Importar o ar' },
   logbook: { found: 'Parece um diário', open: 'Abrir como diário' },
 };

@@ -1,0 +1,45 @@
+import { typeFields } from '../air';
+import { addProvenKart, KARTS } from '../karts';
+import { chooseSensor, KESTREL_LOG, ours } from '../sensor';
+import { arriveAtNewTrack, localClock } from '../today';
+import type { Tour } from './tour';
+
+export const sensor: Tour = async (app, visit) => {
+  await app.setClock(localClock(1, 10));
+  await app.setSensors([ours()]);
+  await addProvenKart(app, KARTS[2]);
+  await app.tap('open-board');
+  await arriveAtNewTrack(app, 'Lonato', '120');
+  await app.tap('verdict-lean');
+  await app.tap('other-ways');
+  await app.tap('import-meter');
+  await visit('meter-empty', 'choose-file');
+  await app.setClock(localClock(1, 11));
+  await app.setPickedFile(KESTREL_LOG);
+  await app.tap('choose-file');
+  await visit('meter-day', 'run-given-air');
+  await app.tap('close-screen');
+
+  await app.tap('other-ways');
+  await app.tap('add-sensor');
+  await visit('sensor-none', 'find-sensor');
+  await chooseSensor(app);
+  await app.sees('20', 'chosen-sensor');
+  await visit('sensor-chosen', 'chosen-sensor');
+  await app.tap('sensor-done');
+  await app.setClock(new Date(2027, 4, 1, 11, 20).toISOString());
+  await app.setSensors([ours({ temperatureC: 22 })]);
+  await app.hasValue('temperatureC', '22');
+  await visit('today-live', 'board-answer');
+  await app.setSensors([ours({ temperatureC: 31 })]);
+  await visit('today-rise', 'sensor-rise');
+  await typeFields(app, { temperatureC: '18' });
+  await visit('today-override', 'sensor-override');
+  await app.setClock(localClock(2, 9));
+  await visit('today-live-new-day', 'other-place');
+  await app.setSensors([ours({ pressureHpa: 877 })]);
+  await visit('today-misfit', 'sensor-misfit');
+  await app.tap('same-place');
+  await app.setSensors([]);
+  await visit('today-out-of-range', 'sensor-outOfRange');
+};

@@ -1,0 +1,66 @@
+import { keptToday } from '../airDraft/kept';
+import { airPlaceOf, isSamePlace } from '../here/changes';
+import { isOfToday, isOld, todayOf } from '../here/today';
+import type { Here } from '../records/here';
+import type { MeasuredReading, Reading } from '../records/reading';
+import type { Track } from '../records/track';
+import { type LiveAir, usableAir } from './liveAir';
+import { meterReading } from './meterReading';
+import { isPossibleAt, placed } from './place';
+import type { SensorAir } from './sensorType';
+
+const QUANTITIES = ['temperatureC', 'humidityPct', 'pressureHpa'] as const;
+
+/** Each is worth under a tenth of a jet size. */
+const NOTICEABLE = { temperatureC: 0.3, humidityPct: 3, pressureHpa: 0.5 };
+const REDRAW_EVERY_MS = 30_000;
+
+export const isFromMeter = (weather: Reading | null): weather is MeasuredReading =>
+  weather?.kind === 'measured' && weather.origins.temperatureC === 'meter';
+
+/** What the user has given in the sensor's place: the whole `reading`, or one `figure` beside its temperature. */
+export type Override = 'reading' | 'figure' | null;
+
+export function overrideIn(weather: Reading | null, air: SensorAir): Override {
+  if (!weather || isOld(weather)) return null;
+  if (!isFromMeter(weather)) return 'reading';
+  return QUANTITIES.some((each) => weather.origins[each] === 'typed' && air[each] !== null) ? 'figure' : null;
+}
+
+/** Here and now in the sensor's air. A typed humidity or pressure stands, unless `overTyped`. Null if that makes no air. */
+export function withSensor(
+  last: Here,
+  live: LiveAir,
+  tracks: readonly Track[],
+  now: string,
+  overTyped = false,
+): (Here & { weather: Reading }) | null {
+  const air = usableAir(live);
+  if (!air || !isOfToday(air.at, now)) return null;
+  const before = todayOf(last, tracks, now);
+  const here = placed(last, before, air.pressureHpa, tracks, now);
+  const { place } = todayOf(here, tracks, now);
+  const stayed = before.weather && isSamePlace(before.place, place);
+  const kept = keptToday(stayed ? last.weather : null, here.trackId, now);
+  const stands = (figure?: { origin: string } | null) => !overTyped && figure?.origin === 'typed';
+  const figures = {
+    temperatureC: air.temperatureC,
+    humidityPct: stands(kept?.moisture) ? null : air.humidityPct,
+    pressureHpa:
+      stands(kept?.pressure) || !isPossibleAt(place.altitudeM, air.pressureHpa) ? null : air.pressureHpa,
+  };
+  const weather = meterReading(figures, air.at, airPlaceOf(place), kept);
+  return weather && { ...here, weather };
+}
+
+/** A sensor speaks every second, and an answer that followed it could flicker between two jets. */
+export function isWorthShowing(shown: Reading | null, next: Reading): boolean {
+  if (!isFromMeter(shown) || !isFromMeter(next) || !shown.observedAt || !next.observedAt) return true;
+  return (
+    Math.abs(Date.parse(next.observedAt) - Date.parse(shown.observedAt)) >= REDRAW_EVERY_MS ||
+    QUANTITIES.some(
+      (each) =>
+        shown.origins[each] !== next.origins[each] || Math.abs(shown[each] - next[each]) >= NOTICEABLE[each],
+    )
+  );
+}
