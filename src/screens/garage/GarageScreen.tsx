@@ -13,7 +13,8 @@ import { Karts } from './Karts';
 import { Premix } from './Premix';
 import { Spares } from './Spares';
 
-const open = (name: 'fuels' | 'parts' | 'rules' | 'tracks') => () => services().navigator.open(name, {});
+const open = (name: 'fuels' | 'parts' | 'rules' | 'tracks' | 'sensor') => () =>
+  services().navigator.open(name, {});
 
 export function GarageScreen() {
   const { t } = useTranslation();
@@ -65,6 +66,7 @@ export function GarageScreen() {
           />
         )}
         <Row icon="track" label={t('tracks.title')} onPress={open('tracks')} testID="open-tracks" />
+        <Row icon="sensor" label={t('sensor.title')} onPress={open('sensor')} testID="open-sensor" />
       </Panel>
       {mixing && <Premix onClose={() => setMixing(false)} />}
     </TabPage>
