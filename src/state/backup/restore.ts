@@ -124,10 +124,10 @@ export function restoreBackup(restore: Restore, pace: Pace = UNWATCHED): Promise
 
   async function takeBack(edit: Edit, made: readonly Revision[]): Promise<void> {
     const { revisions, whole } = await planWayBack(edit.sql, wayBack);
-    const left = new Map(made.map(({ kind, id, after }) => [keyOf(kind, id), after?.fact]));
-    const untouched = revisions.every(({ kind, id, before }) =>
-      isSameValue(before?.fact, left.get(keyOf(kind, id))),
-    );
+    const now = new Map(revisions.map(({ kind, id, before }) => [keyOf(kind, id), before?.fact ?? null]));
+    const untouched = made
+      .filter(changesFact)
+      .every(({ kind, id, after }) => isSameValue(now.get(keyOf(kind, id)), after?.fact ?? null));
     if (!whole || !untouched) throw new CannotUndoError();
     await edit.write(revisions);
     if (wayBack.settings) await writeSettings(edit.sql, wayBack.settings);
