@@ -6,6 +6,7 @@ import { services } from '../../state/services';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
 import { airMarks } from '../../widgets/air/airText';
+import { useTrackClock } from '../../widgets/runs/useTrackClock';
 import { useFormat } from '../../widgets/useFormat';
 
 const RUNS_A_PAGE = 10;
@@ -13,8 +14,9 @@ const RUNS_A_PAGE = 10;
 function RunRow({ run }: { run: Run }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const clock = useTrackClock();
   const details = [
-    format.dateTime(run.at),
+    clock.dateTime(run),
     run.wet && t('logbook.answer.wet'),
     run.lapTimeS && format.quantity('lapTimeS', run.lapTimeS),
     ...(run.weather ? airMarks(run.weather, t) : []),
