@@ -83,9 +83,9 @@ journey(
     await app.tap('sheets-done');
 
     await app.tap('open-preferences');
-    await pickLogbook(app, 'Date,Time,Kart,Main jet,Verdict\n2026-03-04,14:30,Blue,128,rich');
-    await app.sees('Verdict: Lean → Rich', 'correction');
-    await app.sees('Blue', 'gets-leaner');
+    await pickLogbook(app, 'Date,Time,Kart,Main jet,Verdict\n2026-04-05,10:10,Blue,130,lean');
+    await app.sees('Verdict: Right → Lean', 'correction');
+    await app.sees('Blue', 'gets-richer');
     await app.sees('Correct 1 row', 'confirm');
     await app.tap('confirm');
     await app.sees('1 row corrected');

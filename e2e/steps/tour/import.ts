@@ -24,7 +24,7 @@ export const importing: Tour = async (app, visit) => {
   await app.tap('confirm');
   await app.tap('sheets-done');
   await app.tap('open-preferences');
-  await pickLogbook(app, 'Date,Time,Kart,Main jet,Verdict\n2026-03-04,14:30,Blue,126,rich');
+  await pickLogbook(app, 'Date,Time,Kart,Main jet,Verdict\n2026-04-05,10:10,Blue,131,lean');
   await visit('import-corrections', 'correction');
   await app.restart('preferences');
   await pickLogbook(app, JSON.stringify([{ id: 'LIPO', site: 'Brescia' }]), 'stations.json');

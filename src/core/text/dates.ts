@@ -92,9 +92,13 @@ function dayOf(yearText = '', monthText = '', dayText = ''): number | null {
   return exists && year >= YEARS.min && year <= YEARS.max ? date.getTime() / DAY_MS : null;
 }
 
+const partsOf = remembering((text: string) => {
+  const numbers: string[] = text.normalize('NFKC').match(/\d+/g) ?? [];
+  return { numbers, words: numbers.length === 2 ? fold(text).split(/[^a-z]+/) : [] };
+});
+
 function readDay(text: string, order: DateOrder): number | null {
-  const words: string[] = fold(text).match(/[a-z]+|\d+/g) ?? [];
-  const numbers = words.filter((word) => /\d/.test(word));
+  const { words, numbers } = partsOf(text);
   const [first = '', second, third] = numbers;
   if (numbers.length === 1) {
     if (first.length !== 8) return null;
@@ -102,7 +106,7 @@ function readDay(text: string, order: DateOrder): number | null {
   }
   if (numbers.length === 2) {
     // The last month name, since a weekday may stand before it and look like one: "mar, 7 may 2024".
-    const month = words.flatMap((word) => (numbers.includes(word) ? [] : (monthOf(word) ?? []))).pop();
+    const month = words.flatMap((word) => monthOf(word) ?? []).pop();
     return first.length === 4 ? dayOf(first, month, second) : dayOf(second, month, first);
   }
   if (numbers.length !== 3) return null;
@@ -141,9 +145,13 @@ export function readLocalDate(text: string, order: DateOrder): LocalDate | null 
   return day === null ? null : { day, time };
 }
 
+const midnightOf = remembering((day: number) => new Date(1970, 0, 1 + day).getTime());
+
 /** In ms. With no offset, the time is the device's. */
 export function instantOf(day: number, seconds: number, utcOffsetMin: number | null = null): number {
   if (utcOffsetMin !== null) return day * DAY_MS + seconds * 1000 - utcOffsetMin * 60_000;
+  // Asking for a local time is slow, and needed only on a day when the clocks change.
+  if (midnightOf(day + 1) - midnightOf(day) === DAY_MS) return midnightOf(day) + seconds * 1000;
   return new Date(1970, 0, 1 + day, Math.floor(seconds / 3600), 0, seconds % 3600).getTime();
 }
 

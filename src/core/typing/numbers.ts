@@ -36,7 +36,7 @@ export function bareNumbers(cell: string): number[] {
   // Most cells are plain numbers, and Hermes is slow at the patterns below.
   const plain = Number(cell);
   if (plain >= 1 && plain < 1e9 && String(plain) === cell) {
-    return plain < 1000 && cell.at(-4) === '.' ? [Math.round(plain * 1000), plain] : [plain];
+    return plain < 1000 && cell.slice(-4)[0] === '.' ? [Math.round(plain * 1000), plain] : [plain];
   }
   const text = plainText(cell).normalize('NFKC').replace(/ ?°$/, '');
   // Only spreadsheets write exponents, so the readers of typed text leave them out.

@@ -42,7 +42,6 @@ test.each([
   ],
   ['without its times', UNTIMED],
   ['with a column more', LOG.map((line, at) => `${line},${at ? 'Sam' : 'Mechanic'}`)],
-  ['with the kart renamed', LOG.map((line) => line.replace('Blue', 'Number 7'))],
   ['upside down', [HEADER, ...UNTIMED.slice(1).reverse()]],
   ['in part', [HEADER, UNTIMED[3]]],
 ])('a logbook brings nothing new when it comes again %s', async (_, lines) => {
@@ -64,6 +63,12 @@ test('a row without a time does not overrule a run that was logged in the app', 
   const lines = ['Date,Kart,Main jet,Verdict', '2026-05-02,Blue,128,ok', '2026-05-02,Blue,128,lean'];
   expect(await plan(lines.slice(0, 2))).toMatchObject({ ...NOTHING, entries: [{ verdict: 'right' }] });
   expect(await plan(lines)).toMatchObject({ ...NOTHING, entries: [{ verdict: 'right' }], known: 1 });
+});
+
+test('a kart that is renamed in the logbook doubles no run', async () => {
+  await bringIn(LOG);
+  const planned = await plan(LOG.map((line) => line.replace('Blue', 'Number 7')));
+  expect([planned.entries, changesIn(planned)]).toEqual([[], ['2 kart', '3 kart', '4 kart']]);
 });
 
 test('appended rows are the only new ones, and need no answer twice', async () => {

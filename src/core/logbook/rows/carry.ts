@@ -5,15 +5,15 @@ import { ENGINE_FIELDS, type Field } from '../columns/fields';
 import type { RowReader } from './rowReader';
 
 /** What logbooks write only where it changes, each with what must be the same for an empty cell to mean "as above". */
-const CARRIED: [field: Field, within: Field[]][] = [
-  ['date', []],
-  ['track', ['date']],
-  ['altitudeM', ['date', 'track']],
-  ['kart', ['date', 'engine']],
-  ...[...ENGINE_FIELDS, 'engineName' as const].map((field): (typeof CARRIED)[0] => [
+const CARRIED: { field: Field; within: Field[] }[] = [
+  { field: 'date', within: [] },
+  { field: 'track', within: ['date'] },
+  { field: 'altitudeM', within: ['date', 'track'] },
+  { field: 'kart', within: ['date', 'engine'] },
+  ...[...ENGINE_FIELDS, 'engineName' as const].map((field): (typeof CARRIED)[0] => ({
     field,
-    ['date', 'kart', 'engine'],
-  ]),
+    within: ['date', 'kart', 'engine'],
+  })),
 ];
 
 /** Puts the cell above in place of each ditto mark, and of each empty cell that means the same. */
@@ -35,7 +35,7 @@ export function carryDown(row: RowReader, above: RowReader | undefined): void {
   if (!above) return;
   const isSame = (field: Field) =>
     !row.raw(field) || splitDate(row.raw(field)).date === splitDate(above.raw(field)).date;
-  CARRIED.forEach(([field, within]) => {
+  CARRIED.forEach(({ field, within }) => {
     if (!row.raw(field) && above.raw(field) && within.every(isSame)) carry(sheet.indexOf[field] ?? 0, field);
   });
 }

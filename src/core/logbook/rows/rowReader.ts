@@ -74,7 +74,16 @@ export function readingOf(columns: Column[], found: Survey, answers: Answers) {
   const numbers = columns.map((column, at) =>
     remembering((cell: string) => numberCell(cell, column, found.units[at] ?? [], answers)),
   );
-  return { ...found, columns, answers, indexOf, numbers };
+  const indexesOf = (field: Field) =>
+    columns.flatMap((column, index) => (column.field === field ? index : []));
+  return {
+    ...found,
+    columns,
+    answers,
+    indexOf,
+    numbers,
+    shared: { wet: indexesOf('wet'), note: indexesOf('note') },
+  };
 }
 
 /**
@@ -118,11 +127,10 @@ export class RowReader {
   }
 
   /** The cells of a field that several columns can hold. Only the first is ever taken from the note. */
-  peekAll(field: Field): string[] {
-    if (this.sheet.indexOf[field] === undefined) return [];
-    return this.cells.filter(
-      (cell, index) => cell && this.sheet.columns[index]?.field === field && unlessBlank(cell),
-    );
+  peekAll(field: 'wet' | 'note'): string[] {
+    return this.sheet.shared[field]
+      .map((index) => this.cells[index] ?? '')
+      .filter((cell) => cell && unlessBlank(cell));
   }
 
   take(field: Field): string {
@@ -180,7 +188,7 @@ export class RowReader {
     if (cell.questions.length > 0) cell.questions.forEach(this.ask, this);
     if (cell.value === undefined) return null;
     this.take(field);
-    return this.exact(field) ?? cell.value;
+    return (this.exported && this.exact(field)) ?? cell.value;
   }
 
   /** Whether the cell is this value, as far as its digits go. */
@@ -198,7 +206,7 @@ export class RowReader {
 
   /** The cell's number, else the user's for all such rows, else the usual one. */
   filled(field: NumberField, usual: number, as: FilledNumber = field): number {
-    const written = this.number(field);
+    const written = this.raw(field) ? this.number(field) : undefined;
     if (written !== undefined) return written;
     const given = this.sheet.answers[fillId(as)];
     const value = typeof given === 'number' && inRange(as, given) ? given : usual;
@@ -218,7 +226,8 @@ export class RowReader {
   note(own = false): string {
     const lines: string[] = [];
     this.left.forEach((left, index) => {
-      const column = left ? this.sheet.columns[index] : undefined;
+      if (!left) return;
+      const column = this.sheet.columns[index];
       const cell = this.cells[index] ?? '';
       if (!column || column.field === 'ignore' || column.field === 'record') return;
       const isNamed = !column.header || namesNotes(column.header);

@@ -41,9 +41,9 @@ export const SUMMARIES =
 
 export const OUTING_WORDS = {
   practice:
-    'free practice, FP, test, warm up, entrenamiento, entrenamientos, libres, prove, prova, prove libere, libere, Training, freies Training, essais, essais libres, entraînement, treino, treinos, treino livre',
+    'free practice, FP, test, warm up, entrenamiento, entrenamientos, entrenos, libres, prove, prova, prove libere, libere, Training, freies Training, essais, essais libres, entraînement, treino, treinos, treino livre',
   qualifying:
-    'qual, quali, qualy, clasificación, cronos, qualifica, qualifiche, Zeittraining, qualifications, qualification, qualifs, classificação, qualificação, tomada de tempo',
+    'qual, quali, qualy, clasificación, crono, cronos, chronos, qualifica, qualifiche, Zeittraining, qualifications, qualification, qualifs, classificação, qualificação, tomada, tomada de tempo',
   heat: 'prefinal, manga, manche, batteria, prefinale, Vorlauf, bateria',
   final: 'finale',
 };
