@@ -1,7 +1,14 @@
 import type * as phone from './updates';
 
 /** How long a start may be held up by a new build that is already on its way. */
-const DOWNLOAD_WAIT_MS = 3000;
+const WAIT_MS = 3000;
+
+/** Whether the worker reaches its next state in time. */
+const movesOn = (worker: ServiceWorker) =>
+  new Promise<boolean>((resume) => {
+    worker.addEventListener('statechange', () => resume(true));
+    setTimeout(resume, WAIT_MS, false);
+  });
 
 /**
  * The service worker keeps one whole build. A new one downloads beside it and takes over only here, before
@@ -22,18 +29,12 @@ export const takeUpdate: phone.TakeUpdate = async (alone) => {
   if (!(await alone)) return;
 
   const { installing } = registration;
-  if (installing) {
-    await new Promise((resume) => {
-      installing.addEventListener('statechange', resume);
-      setTimeout(resume, DOWNLOAD_WAIT_MS);
-    });
-  }
+  if (installing) await movesOn(installing);
   const { waiting } = registration;
   if (!waiting) return;
-  await new Promise((resume) => {
-    waiting.addEventListener('statechange', resume);
-    waiting.postMessage({ type: 'SKIP_WAITING' });
-  });
+  waiting.postMessage({ type: 'SKIP_WAITING' });
+  // The browser holds the new worker back for as long as the old one is busy, and a heat will not wait for that.
+  if (!(await movesOn(waiting))) return;
   location.reload();
   await new Promise(() => {});
 };
