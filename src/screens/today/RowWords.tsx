@@ -54,7 +54,7 @@ const Cautions = memo(function Cautions({
       {warning && (
         <Flag tone={TONES[warning]} text={t(`mixture.level.${warning}`)} testID={`flag-${warning}`} />
       )}
-      {doubted && <Flag tone="lean" text={t('run.doubt.title')} testID="flag-doubt" />}
+      {doubted && <Flag tone="lean" text={t('run.doubt.flag')} testID="flag-doubt" />}
       {jetToGet !== null && <Flag tone="lean" text={t('advice.get', { jet: jetToGet })} />}
     </>
   );

@@ -2,7 +2,6 @@ export { actions } from './actions';
 export { adapt } from './adapt';
 export { advice } from './advice';
 export { air } from './air';
-export { board } from './board';
 export { chart } from './chart';
 export { common } from './common';
 export { compare } from './compare';
