@@ -1,0 +1,62 @@
+export const loggers = {
+  "title": "Logger-Dateien",
+  "makers": "AiM und Alfano",
+  "pitch": "Jeder CSV-Export findet sein Kart und seinen Lauf und bringt Runden, Tempo, Drehzahl und Temperaturen mit.",
+  "choose": "Dateien wählen",
+  "notPicked": "Die Dateien ließen sich nicht öffnen. Speichere sie auf diesem Gerät und wähle sie erneut.",
+  "tooMany": "Wähle höchstens {{most}} Dateien auf einmal.",
+  "reading_one": "{{count}} Datei wird gelesen",
+  "reading_other": "{{count}} Dateien werden gelesen",
+  "confirm_one": "{{count}} Datei importieren",
+  "confirm_other": "{{count}} Dateien importieren",
+  "imported_one": "{{count}} Logger-Datei importiert",
+  "imported_other": "{{count}} Logger-Dateien importiert",
+  "waiting_one": "{{count}} Datei braucht eine Antwort",
+  "waiting_other": "{{count}} Dateien brauchen eine Antwort",
+  "state": {
+    "added": "Kommt zu seinem Lauf",
+    "made": "Ein neuer Lauf",
+    "corrected": "Korrigiert den Import",
+    "unchanged": "Schon importiert",
+    "waiting": "Braucht eine Antwort",
+    "leftOut": "Ausgelassen"
+  },
+  "madeNow": "Ein neuer Lauf, gerade eben",
+  "jet": "Düse\u00a0{{jet}}",
+  "laps": "Runden",
+  "newTrack": "{{name}} (neue Strecke)",
+  "moves": "Die Werte werden bei {{run}} entfernt.",
+  "caution": {
+    "noDate": "Die Datei hat kein Datum. Prüfe den Lauf.",
+    "noTime": "Die Datei hat keine Uhrzeit. Prüfe den Lauf.",
+    "clockAhead": "Diese Zeit liegt in der Zukunft. Prüfe den Lauf und die Uhr des Loggers.",
+    "fittedUnknown": "Was damals eingebaut war, ist nicht notiert, daher gelten die Teile von heute. Du kannst den Lauf danach korrigieren.",
+    "replaces": "Ersetzt Werte, die der Lauf schon hat.",
+    "outTwice": "Eine andere Datei hat dieses Kart zur selben Zeit auf der Strecke."
+  },
+  "change": "Ändern",
+  "leaveOut": "Diese Datei auslassen",
+  "whichKart": "Welches Kart ist das?",
+  "whichBike": "Welches Motorrad ist das?",
+  "whichDay": "Welcher Tag war es?",
+  "whichRun": "Welcher Lauf ist das?",
+  "whichUnits": "Welche Einheiten nutzt dieser Logger?",
+  "whichProbe": "{{channel}} erreichte {{peak}}. Was misst der Fühler?",
+  "role": {
+    "water": "Wasser",
+    "exhaust": "Abgas",
+    "other": "Etwas anderes"
+  },
+  "refusal": {
+    "unreadable": "Sie ließ sich nicht öffnen. Speichere sie auf diesem Gerät und wähle sie erneut.",
+    "tooLarge": "Sie ist größer als {{megabytes}} MB. Exportiere nur einen Lauf oder weniger Kanäle.",
+    "empty": "Sie ist leer. Exportiere sie erneut.",
+    "closedFormat": "Das ist kein Text. Das eigene Format eines Loggers, etwa .xrk oder .drk, ist geschlossen: Öffne den Lauf in Race Studio oder der Alfano-App und exportiere ihn als CSV.",
+    "archive": "Das ist ein Zip oder eine Tabelle. Entpacke sie oder speichere sie als CSV.",
+    "foreign": "Das ist kein CSV-Export aus AiM Race Studio oder der Alfano-App.",
+    "cut": "Sie bricht vor dem Ende des Laufs ab. Exportiere oder kopiere sie erneut.",
+    "brokenRow": "Zeile {{line}} ist beschädigt. Exportiere die Datei erneut.",
+    "noFigures": "Sie hat weder Runden noch Tempo, Drehzahl oder Temperatur. Exportiere sie mit allen Kanälen.",
+    "twice": "Das ist derselbe Lauf wie in einer anderen dieser Dateien."
+  }
+};

@@ -1,0 +1,62 @@
+export const loggers = {
+  "title": "Logger files",
+  "makers": "AiM and Alfano",
+  "pitch": "Each CSV export finds its kart and run, and brings laps, speed, revs and temperatures.",
+  "choose": "Choose files",
+  "notPicked": "The files could not be opened. Save them on this device and choose them again.",
+  "tooMany": "Choose at most {{most}} files at a time.",
+  "reading_one": "Reading {{count}} file",
+  "reading_other": "Reading {{count}} files",
+  "confirm_one": "Import {{count}} file",
+  "confirm_other": "Import {{count}} files",
+  "imported_one": "{{count}} logger file imported",
+  "imported_other": "{{count}} logger files imported",
+  "waiting_one": "{{count}} file needs an answer",
+  "waiting_other": "{{count}} files need an answer",
+  "state": {
+    "added": "Goes into its run",
+    "made": "A new run",
+    "corrected": "Corrects what was imported",
+    "unchanged": "Imported already",
+    "waiting": "Needs an answer",
+    "leftOut": "Left out"
+  },
+  "madeNow": "A new run, just now",
+  "jet": "jet\u00a0{{jet}}",
+  "laps": "Laps",
+  "newTrack": "{{name}} (a new track)",
+  "moves": "Its figures are taken back from {{run}}.",
+  "caution": {
+    "noDate": "The file has no date. Check the run.",
+    "noTime": "The file has no time of day. Check the run.",
+    "clockAhead": "That time has not come yet. Check the run, and the logger’s clock.",
+    "fittedUnknown": "Nothing says what was fitted then, so it gets today’s parts. You can correct the run afterwards.",
+    "replaces": "It replaces figures that the run has.",
+    "outTwice": "Another file has this kart out at the same time."
+  },
+  "change": "Change",
+  "leaveOut": "Leave this file out",
+  "whichKart": "Which kart is this?",
+  "whichBike": "Which bike is this?",
+  "whichDay": "Which day was it?",
+  "whichRun": "Which run is this?",
+  "whichUnits": "Which units does this logger use?",
+  "whichProbe": "{{channel}} reached {{peak}}. What does it measure?",
+  "role": {
+    "water": "Water",
+    "exhaust": "Exhaust",
+    "other": "Something else"
+  },
+  "refusal": {
+    "unreadable": "It could not be opened. Save it on this device and choose it again.",
+    "tooLarge": "It is over {{megabytes}} MB. Export one run, or fewer channels.",
+    "empty": "It is empty. Export it again.",
+    "closedFormat": "It is not text. A logger’s own format, such as .xrk or .drk, is closed: open the run in Race Studio or the Alfano app, and export it as CSV.",
+    "archive": "It is a zip or a workbook. Unpack it, or save it as CSV.",
+    "foreign": "It is not a CSV export of AiM Race Studio or the Alfano app.",
+    "cut": "It is cut off before the run ends. Export or copy it again.",
+    "brokenRow": "Row {{line}} is damaged. Export it again.",
+    "noFigures": "It has no laps, speed, revs or temperature. Export it with all its channels.",
+    "twice": "It is the same run as another of these files."
+  }
+} as const;

@@ -1,0 +1,62 @@
+export const loggers = {
+  "title": "Archivos del logger",
+  "makers": "AiM y Alfano",
+  "pitch": "Cada CSV exportado encuentra su kart y su tanda, y trae vueltas, velocidad, régimen y temperaturas.",
+  "choose": "Elegir archivos",
+  "notPicked": "No se pudieron abrir los archivos. Guárdalos en este dispositivo y vuelve a elegirlos.",
+  "tooMany": "Elige como máximo {{most}} archivos a la vez.",
+  "reading_one": "Leyendo {{count}} archivo",
+  "reading_other": "Leyendo {{count}} archivos",
+  "confirm_one": "Importar {{count}} archivo",
+  "confirm_other": "Importar {{count}} archivos",
+  "imported_one": "{{count}} archivo del logger importado",
+  "imported_other": "{{count}} archivos del logger importados",
+  "waiting_one": "{{count}} archivo necesita respuesta",
+  "waiting_other": "{{count}} archivos necesitan respuesta",
+  "state": {
+    "added": "Va a su tanda",
+    "made": "Una tanda nueva",
+    "corrected": "Corrige lo importado",
+    "unchanged": "Ya importado",
+    "waiting": "Necesita respuesta",
+    "leftOut": "Omitido"
+  },
+  "madeNow": "Una tanda nueva, de ahora",
+  "jet": "chiclé\u00a0{{jet}}",
+  "laps": "Vueltas",
+  "newTrack": "{{name}} (circuito nuevo)",
+  "moves": "Sus datos se quitan de {{run}}.",
+  "caution": {
+    "noDate": "El archivo no tiene fecha. Revisa la tanda.",
+    "noTime": "El archivo no tiene hora. Revisa la tanda.",
+    "clockAhead": "Esa hora aún no ha llegado. Revisa la tanda y el reloj del logger.",
+    "fittedUnknown": "No consta qué estaba montado, así que lleva las piezas de hoy. Luego puedes corregir la tanda.",
+    "replaces": "Sustituye datos que la tanda ya tiene.",
+    "outTwice": "Otro archivo tiene este kart en pista a la misma hora."
+  },
+  "change": "Cambiar",
+  "leaveOut": "Omitir este archivo",
+  "whichKart": "¿Qué kart es?",
+  "whichBike": "¿Qué moto es?",
+  "whichDay": "¿Qué día fue?",
+  "whichRun": "¿Qué tanda es?",
+  "whichUnits": "¿Qué unidades usa este logger?",
+  "whichProbe": "{{channel}} llegó a {{peak}}. ¿Qué mide?",
+  "role": {
+    "water": "Agua",
+    "exhaust": "Escape",
+    "other": "Otra cosa"
+  },
+  "refusal": {
+    "unreadable": "No se pudo abrir. Guárdalo en este dispositivo y vuelve a elegirlo.",
+    "tooLarge": "Supera los {{megabytes}} MB. Exporta una sola tanda o menos canales.",
+    "empty": "Está vacío. Vuelve a exportarlo.",
+    "closedFormat": "No es texto. El formato propio de un logger, como .xrk o .drk, es cerrado: abre la tanda en Race Studio o en la app de Alfano y expórtala como CSV.",
+    "archive": "Es un zip o un libro de cálculo. Descomprímelo o guárdalo como CSV.",
+    "foreign": "No es un CSV exportado de AiM Race Studio ni de la app de Alfano.",
+    "cut": "Se corta antes de que acabe la tanda. Vuelve a exportarlo o copiarlo.",
+    "brokenRow": "La fila {{line}} está dañada. Vuelve a exportarlo.",
+    "noFigures": "No tiene vueltas, velocidad, régimen ni temperatura. Expórtalo con todos sus canales.",
+    "twice": "Es la misma tanda que otro de estos archivos."
+  }
+};

@@ -1,0 +1,62 @@
+export const loggers = {
+  "title": "Fichiers d’acquisition",
+  "makers": "AiM et Alfano",
+  "pitch": "Chaque export CSV retrouve son kart et son roulage, et apporte tours, vitesse, régime et températures.",
+  "choose": "Choisir des fichiers",
+  "notPicked": "Impossible d’ouvrir les fichiers. Enregistrez-les sur cet appareil et choisissez-les à nouveau.",
+  "tooMany": "Choisissez au plus {{most}} fichiers à la fois.",
+  "reading_one": "Lecture de {{count}} fichier",
+  "reading_other": "Lecture de {{count}} fichiers",
+  "confirm_one": "Importer {{count}} fichier",
+  "confirm_other": "Importer {{count}} fichiers",
+  "imported_one": "{{count}} fichier d’acquisition importé",
+  "imported_other": "{{count}} fichiers d’acquisition importés",
+  "waiting_one": "{{count}} fichier attend une réponse",
+  "waiting_other": "{{count}} fichiers attendent une réponse",
+  "state": {
+    "added": "Rejoint son roulage",
+    "made": "Un nouveau roulage",
+    "corrected": "Corrige l’import",
+    "unchanged": "Déjà importé",
+    "waiting": "Attend une réponse",
+    "leftOut": "Écarté"
+  },
+  "madeNow": "Un nouveau roulage, à l’instant",
+  "jet": "gicleur\u00a0{{jet}}",
+  "laps": "Tours",
+  "newTrack": "{{name}} (nouveau circuit)",
+  "moves": "Ses mesures sont retirées de {{run}}.",
+  "caution": {
+    "noDate": "Le fichier n’a pas de date. Vérifiez le roulage.",
+    "noTime": "Le fichier n’a pas d’heure. Vérifiez le roulage.",
+    "clockAhead": "Cette heure n’est pas encore arrivée. Vérifiez le roulage et l’horloge de l’enregistreur.",
+    "fittedUnknown": "Rien n’indique ce qui était monté\u00a0: il reçoit les pièces actuelles. Vous pourrez corriger le roulage.",
+    "replaces": "Il remplace des mesures du roulage.",
+    "outTwice": "Un autre fichier place ce kart en piste au même moment."
+  },
+  "change": "Modifier",
+  "leaveOut": "Écarter ce fichier",
+  "whichKart": "Quel est ce kart\u00a0?",
+  "whichBike": "Quelle est cette moto\u00a0?",
+  "whichDay": "Quel jour était-ce\u00a0?",
+  "whichRun": "Quel est ce roulage\u00a0?",
+  "whichUnits": "Quelles unités cet enregistreur utilise-t-il\u00a0?",
+  "whichProbe": "{{channel}} a atteint {{peak}}. Que mesure cette sonde\u00a0?",
+  "role": {
+    "water": "Eau",
+    "exhaust": "Échappement",
+    "other": "Autre chose"
+  },
+  "refusal": {
+    "unreadable": "Impossible de l’ouvrir. Enregistrez-le sur cet appareil et choisissez-le à nouveau.",
+    "tooLarge": "Il dépasse {{megabytes}} Mo. Exportez un seul roulage, ou moins de canaux.",
+    "empty": "Il est vide. Exportez-le à nouveau.",
+    "closedFormat": "Ce n’est pas du texte. Le format propre d’un enregistreur, comme .xrk ou .drk, est fermé\u00a0: ouvrez le roulage dans Race Studio ou l’appli Alfano et exportez-le en CSV.",
+    "archive": "C’est un zip ou un classeur. Décompressez-le, ou enregistrez-le en CSV.",
+    "foreign": "Ce n’est pas un export CSV d’AiM Race Studio ni de l’appli Alfano.",
+    "cut": "Il est coupé avant la fin du roulage. Exportez-le ou copiez-le à nouveau.",
+    "brokenRow": "La ligne {{line}} est abîmée. Exportez-le à nouveau.",
+    "noFigures": "Il n’a ni tours, ni vitesse, ni régime, ni température. Exportez-le avec tous ses canaux.",
+    "twice": "C’est le même roulage qu’un autre de ces fichiers."
+  }
+};

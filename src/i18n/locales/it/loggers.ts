@@ -1,0 +1,62 @@
+export const loggers = {
+  "title": "File del logger",
+  "makers": "AiM e Alfano",
+  "pitch": "Ogni CSV esportato trova il suo kart e il suo turno, e porta giri, velocità, regime e temperature.",
+  "choose": "Scegli i file",
+  "notPicked": "Impossibile aprire i file. Salvali su questo dispositivo e sceglili di nuovo.",
+  "tooMany": "Scegli al massimo {{most}} file alla volta.",
+  "reading_one": "Lettura di {{count}} file",
+  "reading_other": "Lettura di {{count}} file",
+  "confirm_one": "Importa {{count}} file",
+  "confirm_other": "Importa {{count}} file",
+  "imported_one": "{{count}} file del logger importato",
+  "imported_other": "{{count}} file del logger importati",
+  "waiting_one": "{{count}} file attende una risposta",
+  "waiting_other": "{{count}} file attendono una risposta",
+  "state": {
+    "added": "Va nel suo turno",
+    "made": "Un nuovo turno",
+    "corrected": "Corregge i dati importati",
+    "unchanged": "Già importato",
+    "waiting": "Attende una risposta",
+    "leftOut": "Escluso"
+  },
+  "madeNow": "Un nuovo turno, appena finito",
+  "jet": "getto\u00a0{{jet}}",
+  "laps": "Giri",
+  "newTrack": "{{name}} (nuova pista)",
+  "moves": "I suoi dati vengono tolti da {{run}}.",
+  "caution": {
+    "noDate": "Il file non ha una data. Controlla il turno.",
+    "noTime": "Il file non ha l’ora. Controlla il turno.",
+    "clockAhead": "Quell’ora non è ancora arrivata. Controlla il turno e l’orologio del logger.",
+    "fittedUnknown": "Non risulta cosa fosse montato, quindi prende i pezzi di oggi. Puoi correggere il turno dopo.",
+    "replaces": "Sostituisce dati che il turno ha già.",
+    "outTwice": "Un altro file ha questo kart in pista alla stessa ora."
+  },
+  "change": "Modifica",
+  "leaveOut": "Escludi questo file",
+  "whichKart": "Quale kart è?",
+  "whichBike": "Quale moto è?",
+  "whichDay": "Che giorno era?",
+  "whichRun": "Quale turno è?",
+  "whichUnits": "Quali unità usa questo logger?",
+  "whichProbe": "{{channel}} è arrivata a {{peak}}. Cosa misura?",
+  "role": {
+    "water": "Acqua",
+    "exhaust": "Scarico",
+    "other": "Altro"
+  },
+  "refusal": {
+    "unreadable": "Impossibile aprirlo. Salvalo su questo dispositivo e sceglilo di nuovo.",
+    "tooLarge": "Supera {{megabytes}} MB. Esporta un solo turno o meno canali.",
+    "empty": "È vuoto. Esportalo di nuovo.",
+    "closedFormat": "Non è testo. Il formato proprio di un logger, come .xrk o .drk, è chiuso: apri il turno in Race Studio o nell’app Alfano ed esportalo in CSV.",
+    "archive": "È uno zip o una cartella di lavoro. Estrailo o salvalo in CSV.",
+    "foreign": "Non è un CSV esportato da AiM Race Studio o dall’app Alfano.",
+    "cut": "Si interrompe prima della fine del turno. Esportalo o copialo di nuovo.",
+    "brokenRow": "La riga {{line}} è danneggiata. Esportalo di nuovo.",
+    "noFigures": "Non ha giri, velocità, regime né temperatura. Esportalo con tutti i canali.",
+    "twice": "È lo stesso turno di un altro di questi file."
+  }
+};

@@ -1,0 +1,62 @@
+export const loggers = {
+  "title": "Arquivos do logger",
+  "makers": "AiM e Alfano",
+  "pitch": "Cada CSV exportado encontra o seu kart e a sua saída, e traz voltas, velocidade, rotação e temperaturas.",
+  "choose": "Escolher arquivos",
+  "notPicked": "Não foi possível abrir os arquivos. Salve-os neste aparelho e escolha-os de novo.",
+  "tooMany": "Escolha no máximo {{most}} arquivos por vez.",
+  "reading_one": "Lendo {{count}} arquivo",
+  "reading_other": "Lendo {{count}} arquivos",
+  "confirm_one": "Importar {{count}} arquivo",
+  "confirm_other": "Importar {{count}} arquivos",
+  "imported_one": "{{count}} arquivo do logger importado",
+  "imported_other": "{{count}} arquivos do logger importados",
+  "waiting_one": "{{count}} arquivo precisa de resposta",
+  "waiting_other": "{{count}} arquivos precisam de resposta",
+  "state": {
+    "added": "Vai para a sua saída",
+    "made": "Uma saída nova",
+    "corrected": "Corrige o que foi importado",
+    "unchanged": "Já importado",
+    "waiting": "Precisa de resposta",
+    "leftOut": "Fica de fora"
+  },
+  "madeNow": "Uma saída nova, de agora",
+  "jet": "giclê\u00a0{{jet}}",
+  "laps": "Voltas",
+  "newTrack": "{{name}} (pista nova)",
+  "moves": "Os dados dele são retirados de {{run}}.",
+  "caution": {
+    "noDate": "O arquivo não tem data. Confira a saída.",
+    "noTime": "O arquivo não tem hora. Confira a saída.",
+    "clockAhead": "Essa hora ainda não chegou. Confira a saída e o relógio do logger.",
+    "fittedUnknown": "Não há registro do que estava montado, então valem as peças de hoje. Depois você pode corrigir a saída.",
+    "replaces": "Substitui dados que a saída já tem.",
+    "outTwice": "Outro arquivo tem este kart na pista à mesma hora."
+  },
+  "change": "Alterar",
+  "leaveOut": "Deixar este arquivo de fora",
+  "whichKart": "Qual é o kart?",
+  "whichBike": "Qual é a moto?",
+  "whichDay": "Em que dia foi?",
+  "whichRun": "Qual é a saída?",
+  "whichUnits": "Que unidades este logger usa?",
+  "whichProbe": "{{channel}} chegou a {{peak}}. O que mede?",
+  "role": {
+    "water": "Água",
+    "exhaust": "Escape",
+    "other": "Outra coisa"
+  },
+  "refusal": {
+    "unreadable": "Não foi possível abri-lo. Salve-o neste aparelho e escolha-o de novo.",
+    "tooLarge": "Tem mais de {{megabytes}} MB. Exporte uma só saída ou menos canais.",
+    "empty": "Está vazio. Exporte-o de novo.",
+    "closedFormat": "Não é texto. O formato próprio de um logger, como .xrk ou .drk, é fechado: abra a saída no Race Studio ou no app Alfano e exporte-a como CSV.",
+    "archive": "É um zip ou uma planilha. Descompacte-o ou salve-o como CSV.",
+    "foreign": "Não é um CSV exportado do AiM Race Studio nem do app Alfano.",
+    "cut": "Está cortado antes do fim da saída. Exporte-o ou copie-o de novo.",
+    "brokenRow": "A linha {{line}} está danificada. Exporte-o de novo.",
+    "noFigures": "Não tem voltas, velocidade, rotação nem temperatura. Exporte-o com todos os canais.",
+    "twice": "É a mesma saída de outro destes arquivos."
+  }
+};

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { type Answers, NO_ANSWERS, withAnswers } from '../../core/loggers/matching/answers';
+import type { Batch, Chosen } from '../../core/loggers/matching/match';
+import type { OpenedFile } from '../../core/loggers/openLoggerFile';
+import { type FilePlan, type ImportPlan, planImport } from '../../state/loggers/importFiles';
+import { useRecentActions } from '../../state/actions/act';
+
+/** `said` holds for all like files, and `chosen` for this one. */
+export type Answer = (plan: FilePlan, said: Partial<Answers>, chosen?: Chosen) => void;
+
+/** The files with the user's answers, and what importing them would do. The last plan stays in view until the next is made. */
+export function useImport(files: readonly OpenedFile[]) {
+  const actions = useRecentActions((recent) => recent.actions);
+  const [batch, setBatch] = useState<Batch>({ files, said: NO_ANSWERS, chosen: {} });
+  const [planned, setPlanned] = useState<{ batch: Batch; plan: ImportPlan | null }>();
+  // biome-ignore lint/correctness/useExhaustiveDependencies: any action or undo may change the plan.
+  useEffect(() => {
+    let wanted = true;
+    planImport(batch).then((plan) => wanted && setPlanned({ batch, plan }));
+    return () => {
+      wanted = false;
+    };
+  }, [batch, actions]);
+
+  const answer: Answer = ({ file: { contentId } }, said, chosen) =>
+    setBatch((last) => ({
+      files,
+      said: withAnswers(last.said, said),
+      chosen: { ...last.chosen, [contentId]: { ...last.chosen[contentId], ...chosen } },
+    }));
+
+  /** Once files are in their runs, choosing "a new run" again would make another. */
+  const settle = () =>
+    setBatch((last) => ({
+      ...last,
+      chosen: Object.fromEntries(Object.entries(last.chosen).map(([id, chosen]) => [id, { ...chosen, runId: undefined }])),
+    }));
+
+  return { batch, plan: planned?.plan, isCurrent: planned?.batch === batch, answer, settle };
+}
