@@ -50,7 +50,7 @@ export type Device = {
     setLocation(position: Position | 'denied'): Promise<void>;
     setOffline(offline: boolean): Promise<void>;
     /** What the file picker returns from now on. Null cancels it. */
-    setPickedFile(file: TestFile | null): Promise<void>;
+    setPickedFile(file: TestFile | TestFile[] | null): Promise<void>;
     /** The sensors in range from now on. Call it before the app first uses Bluetooth. */
     setSensors(nearby: TestSensor[], bluetooth?: Paddock['bluetooth']): Promise<void>;
     /** The clock runs on from this time. */
@@ -166,4 +166,4 @@ export function appOn(device: Device) {
 }
 
 export type App = ReturnType<typeof appOn>;
-export type Journey = (name: string, steps: (app: App) => Promise<void>) => void;
+export type Journey = (name: string, steps: (app: App) => Promise<void>, options?: { skip: boolean }) => void;

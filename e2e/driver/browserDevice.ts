@@ -63,7 +63,7 @@ export async function openBrowser(page: Page, site: string): Promise<Device> {
   const urlOf = (link: string) => (link.includes('://') ? link : `${site}#/${link}`);
   // A short wait, since the driver looks again and retries when a redraw has replaced the element.
   const briefly = { timeout: 3000 };
-  let picked: TestFile | null = null;
+  let picked: TestFile | TestFile[] | null = null;
   let saved: SavedFile | undefined;
 
   async function handleOf({ key }: Shown) {
@@ -77,7 +77,9 @@ export async function openBrowser(page: Page, site: string): Promise<Device> {
 
   page.on('filechooser', (chooser) =>
     picked
-      ? chooser.setFiles({ name: picked.name, mimeType: '', buffer: Buffer.from(picked.content) })
+      ? chooser.setFiles(
+          [picked].flat().map(({ name, content }) => ({ name, mimeType: '', buffer: Buffer.from(content) })),
+        )
       : chooser.element().dispatchEvent('cancel'),
   );
   page.on('download', async (download) => {

@@ -6,8 +6,8 @@ export { expect } from '@jest/globals';
 
 const TIME_LIMIT_MS = 240_000;
 
-export const journey: Journey = (name, steps) =>
-  test(
+export const journey: Journey = (name, steps, options) =>
+  (options?.skip ? test.skip : test)(
     name,
     async () => {
       const errors = jest.spyOn(console, 'error');

@@ -4,4 +4,5 @@ import { test } from './browserTest';
 
 export { expect } from '@playwright/test';
 
-export const journey: Journey = (name, steps) => test(name, ({ app }) => steps(app));
+export const journey: Journey = (name, steps, options) =>
+  (options?.skip ? test.skip : test)(name, ({ app }) => steps(app));

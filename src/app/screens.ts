@@ -29,6 +29,7 @@ export const SCREENS: { [Name in RouteName]: () => Promise<ComponentType<RoutePa
   rules: async () => (await import('../screens/rules/RulesScreen')).RulesScreen,
   sensor: async () => (await import('../screens/sensor/SensorScreen')).SensorScreen,
   importMeter: async () => (await import('../screens/importMeter/ImportMeterScreen')).ImportMeterScreen,
+  importLogger: async () => (await import('../screens/importLogger/ImportLoggerScreen')).ImportLoggerScreen,
   tracks: async () => (await import('../screens/tracks/TracksScreen')).TracksScreen,
   preferences: async () => (await import('../screens/preferences/PreferencesScreen')).PreferencesScreen,
   recent: async () => (await import('../screens/recent/RecentScreen')).RecentScreen,

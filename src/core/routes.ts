@@ -29,6 +29,7 @@ export type RouteParams = {
   openFile: { kind?: string };
   sensor: Record<never, string>;
   importMeter: Record<never, string>;
+  importLogger: Record<never, string>;
   tracks: Record<never, string>;
   preferences: Record<never, string>;
   recent: Record<never, string>;
@@ -74,6 +75,7 @@ export const PRESENTATION: Record<RouteName, 'tab' | 'page' | 'modal' | 'sheet'>
   openFile: 'modal',
   sensor: 'page',
   importMeter: 'modal',
+  importLogger: 'modal',
   tracks: 'page',
   preferences: 'page',
   recent: 'sheet',

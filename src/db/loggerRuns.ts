@@ -18,7 +18,9 @@ const runsWithFiles = (sql: Sql, contentIds: readonly string[]) =>
 
 function loggedRun({ fact: run, stamps }: Stamped<StoredRun>, fittings: readonly Fitting[]): LoggedRun {
   const changes = fittings
-    .filter((fitting) => fitting.engineId === run.engineId && fitting.at > run.at && !isSameJetting(fitting, run))
+    .filter(
+      (fitting) => fitting.engineId === run.engineId && fitting.at > run.at && !isSameJetting(fitting, run),
+    )
     .map(({ at }) => Date.parse(at));
   const judged = run.verdict ? [timeOf(stampOfField(stamps, 'verdict'))] : [];
   return { ...run, openForMs: Math.max(0, Math.min(...changes, ...judged) - Date.parse(run.at)) };
@@ -46,7 +48,9 @@ export async function runsForFiles(
     fittings.push(...(await selectRecords(sql, 'fittings', ...around('engineId', engineIds))));
   }
   for (const kartId of kartIds)
-    runs.push(...(await selectStamped(sql, 'runs', 'WHERE kartId = ? ORDER BY at DESC LIMIT ?', [kartId, latest])));
+    runs.push(
+      ...(await selectStamped(sql, 'runs', 'WHERE kartId = ? ORDER BY at DESC LIMIT ?', [kartId, latest])),
+    );
   return [...new Map(runs.map((run) => [run.fact.id, run])).values()]
     .map((run) => loggedRun(run, fittings))
     .sort((a, b) => compareText(b.at, a.at) || compareText(a.id, b.id));

@@ -49,6 +49,7 @@ export const SCHEMA = [
   'CREATE INDEX runsByKart ON runs (kartId, at)',
   'CREATE INDEX runsByTrack ON runs (trackId, at)',
   'CREATE INDEX runsByFuel ON runs (fuelId)',
+  "CREATE INDEX runsByLoggerFile ON runs (data ->> 'loggerFile') WHERE data ->> 'loggerFile' IS NOT NULL",
   'CREATE INDEX setupsByFuel ON setups (fuelId)',
   'CREATE INDEX deletionsByRecord ON deletions (recordId)',
   ...SETUP_SEARCH,

@@ -1,4 +1,4 @@
-import { getBOMEncoding, TextDecoder as Decoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder as Decoder, getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { START_LENGTH } from '../instrumentCsv/table';
 import { type Steps, stretch } from '../steps';
 import { type LoggerFile, type LoggerRefusal, readLoggerFileInSteps } from './readLoggerFile';

@@ -38,6 +38,8 @@ export const RunSchema = v.object({
   peakRpm: v.nullable(whole('peakRpm')),
   exhaustTempC: v.nullable(ranged('exhaustTempC')),
   waterTempC: v.nullable(ranged('waterTempC')),
+  /** The content id of the logger's file that gave the figures. */
+  loggerFile: v.nullish(IdSchema, null),
   plugColour: v.nullable(v.picklist(PLUG_COLOURS)),
   gearing: NameSchema,
   tyres: NameSchema,
@@ -58,6 +60,7 @@ export const NO_RUN_DETAILS = {
   peakRpm: null,
   exhaustTempC: null,
   waterTempC: null,
+  loggerFile: null,
   plugColour: null,
   gearing: '',
   tyres: '',

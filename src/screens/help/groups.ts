@@ -9,7 +9,7 @@ const LISTED: Record<Group, readonly HelpTopic[]> = {
   start: ['startingJet', 'reference', 'graph', 'plug', 'presets', 'law'],
   setups: ['engine', 'carburetor', 'track', 'review', 'setup', 'adapt', 'compare'],
   air: ['weather', 'pressureKinds', 'stations', 'metar', 'sensor', 'meterLog'],
-  raceDay: ['today', 'tracks', 'plan', 'jetChart', 'symptoms', 'logbook', 'weekend', 'run'],
+  raceDay: ['today', 'tracks', 'plan', 'jetChart', 'symptoms', 'logbook', 'weekend', 'run', 'loggerFiles'],
   app: ['garage', 'kart', 'fuels', 'parts', 'preferences'],
 };
 

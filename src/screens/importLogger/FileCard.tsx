@@ -49,7 +49,15 @@ export function FileCard(props: FileProps) {
   const clock = useTrackClock();
   const [changing, setChanging] = useState(false);
   const { plan } = props;
-  const { file, opened, kart, state, ranAs, holder, start = file.starts.length === 1 ? file.starts[0] : undefined } = plan;
+  const {
+    file,
+    opened,
+    kart,
+    state,
+    ranAs,
+    holder,
+    start = file.starts.length === 1 ? file.starts[0] : undefined,
+  } = plan;
   const formerKart = useStore(({ karts }) => karts.find(({ id }) => id === holder?.kartId));
   const track = useTrackText(plan);
   const names = inOneLine(file.vehicle, file.driver);
@@ -89,7 +97,12 @@ export function FileCard(props: FileProps) {
         />
       )}
       {cautionsOf(plan).map((caution) => (
-        <Flag key={caution} tone="caution" text={t(`loggers.caution.${caution}`)} testID={`file-${caution}`} />
+        <Flag
+          key={caution}
+          tone="caution"
+          text={t(`loggers.caution.${caution}`)}
+          testID={`file-${caution}`}
+        />
       ))}
       {state !== 'leftOut' && !changing && <Questions {...props} />}
       {changing && <ChangeDialog {...props} onClose={() => setChanging(false)} />}

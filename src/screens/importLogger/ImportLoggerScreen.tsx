@@ -49,7 +49,9 @@ export function ImportLoggerScreen() {
   );
   return (
     <LoggerPage footer={toRead ? progress : <ChooseFiles kind="primary" />}>
-      {tooMany && <Banner tone="caution" text={t('loggers.tooMany', { most: MOST_FILES })} testID="import-refused" />}
+      {tooMany && (
+        <Banner tone="caution" text={t('loggers.tooMany', { most: MOST_FILES })} testID="import-refused" />
+      )}
       <Message icon="recommend" title={t('loggers.makers')} text={t('loggers.pitch')} />
     </LoggerPage>
   );

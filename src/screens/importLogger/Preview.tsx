@@ -49,7 +49,14 @@ export function Preview({ files, refused }: OpenedFiles) {
     }
     return (
       <>
-        {waiting > 0 && <Flag centred tone="caution" text={t('loggers.waiting', { count: waiting })} testID="files-waiting" />}
+        {waiting > 0 && (
+          <Flag
+            centred
+            tone="caution"
+            text={t('loggers.waiting', { count: waiting })}
+            testID="files-waiting"
+          />
+        )}
         <Button
           kind="primary"
           icon="check"
@@ -67,7 +74,6 @@ export function Preview({ files, refused }: OpenedFiles) {
       <WasItLean about={({ runId }) => plans.some(({ holder }) => holder?.id === runId)} />
       {needsKart && <Banner text={t('run.needsKart')} />}
       {refused.map((file, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: two files can have one name, and the list never changes.
         <Refused key={index} file={file} />
       ))}
       <Moves moves={plan?.moves ?? []} />

@@ -37,7 +37,9 @@ export function Questions({ plan, answer, all }: FileProps & { all?: boolean }) 
           label={t(isBike ? 'loggers.whichBike' : 'loggers.whichKart')}
           options={karts.map(({ id, name }) => ({ value: id, label: name }))}
           value={kart?.id ?? null}
-          onChange={(kartId) => answer(plan, { karts: kartAnswer(file, kartId) }, { kartId, runId: undefined })}
+          onChange={(kartId) =>
+            answer(plan, { karts: kartAnswer(file, kartId) }, { kartId, runId: undefined })
+          }
           testID="which-kart"
         />
       )}

@@ -16,7 +16,10 @@ export function useTrackText({ newTrack, ranAs }: FilePlan): string {
   const track = useTrack(ranAs?.trackId ?? undefined);
   if (!newTrack) return track?.name ?? t('tracks.none');
   const { name, altitudeM } = newTrack;
-  return inOneLine(t('loggers.newTrack', { name }), altitudeM !== null && format.quantity('altitudeM', altitudeM));
+  return inOneLine(
+    t('loggers.newTrack', { name }),
+    altitudeM !== null && format.quantity('altitudeM', altitudeM),
+  );
 }
 
 /** The track of a run that a file makes. */
@@ -32,7 +35,9 @@ export function TrackChoice({ plan, answer }: FileProps) {
       {picking && (
         <TrackPicker
           trackId={plan.ranAs?.trackId ?? null}
-          onPick={({ id }) => answer(plan, { tracks: named ? { [trackKey(named)]: id } : {} }, { trackId: id })}
+          onPick={({ id }) =>
+            answer(plan, { tracks: named ? { [trackKey(named)]: id } : {} }, { trackId: id })
+          }
           onNone={() => answer(plan, {}, { trackId: null })}
           onClose={() => setPicking(false)}
         />

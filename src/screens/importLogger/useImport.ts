@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { type Answers, NO_ANSWERS, withAnswers } from '../../core/loggers/matching/answers';
 import type { Batch, Chosen } from '../../core/loggers/matching/match';
 import type { OpenedFile } from '../../core/loggers/openLoggerFile';
-import { type FilePlan, type ImportPlan, planImport } from '../../state/loggers/importFiles';
 import { useRecentActions } from '../../state/actions/act';
+import { type FilePlan, type ImportPlan, planImport } from '../../state/loggers/importFiles';
 
 /** `said` holds for all like files, and `chosen` for this one. */
 export type Answer = (plan: FilePlan, said: Partial<Answers>, chosen?: Chosen) => void;
@@ -13,7 +13,6 @@ export function useImport(files: readonly OpenedFile[]) {
   const actions = useRecentActions((recent) => recent.actions);
   const [batch, setBatch] = useState<Batch>({ files, said: NO_ANSWERS, chosen: {} });
   const [planned, setPlanned] = useState<{ batch: Batch; plan: ImportPlan | null }>();
-  // biome-ignore lint/correctness/useExhaustiveDependencies: any action or undo may change the plan.
   useEffect(() => {
     let wanted = true;
     planImport(batch).then((plan) => wanted && setPlanned({ batch, plan }));
@@ -33,7 +32,9 @@ export function useImport(files: readonly OpenedFile[]) {
   const settle = () =>
     setBatch((last) => ({
       ...last,
-      chosen: Object.fromEntries(Object.entries(last.chosen).map(([id, chosen]) => [id, { ...chosen, runId: undefined }])),
+      chosen: Object.fromEntries(
+        Object.entries(last.chosen).map(([id, chosen]) => [id, { ...chosen, runId: undefined }]),
+      ),
     }));
 
   return { batch, plan: planned?.plan, isCurrent: planned?.batch === batch, answer, settle };

@@ -14,7 +14,11 @@ export const fileTitle = (name: string) => name.replace(/_+/g, '$&\u200b');
 
 /** "2 May 2026, 10:05 · jet 128 · Right" */
 export const runLine = (run: Omit<StoredRun, 'id' | 'entered'>, clock: TrackClock, t: TFunction) =>
-  inOneLine(clock.dateTime(run), t('loggers.jet', { jet: run.mainJet }), run.verdict && t(`terms.verdict.${run.verdict}`));
+  inOneLine(
+    clock.dateTime(run),
+    t('loggers.jet', { jet: run.mainJet }),
+    run.verdict && t(`terms.verdict.${run.verdict}`),
+  );
 
 export const runningTimeText = ({ runningTimeS }: LoggerFile) => {
   const seconds = Math.round(runningTimeS);
@@ -25,7 +29,13 @@ export function figureFacts(file: LoggerFile, format: Format, t: TFunction): (Fa
   const { bestLapS, lapCount } = file;
   const peaks = (['maxSpeedKmh', 'peakRpm', 'exhaustTempC', 'waterTempC'] as const).map((figure) => {
     const value = file[figure];
-    return value !== null && { label: t(`run.column.${figure}`), value: format.quantity(figure, value), testID: figure };
+    return (
+      value !== null && {
+        label: t(`run.column.${figure}`),
+        value: format.quantity(figure, value),
+        testID: figure,
+      }
+    );
   });
   return [
     bestLapS !== null && { label: t('run.bestLap'), value: lapText(bestLapS, format), testID: 'lapTimeS' },

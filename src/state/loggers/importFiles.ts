@@ -18,7 +18,6 @@ import {
   isOnlyItsFile,
   runIdFor,
 } from '../../core/loggers/matching/runFigures';
-import type { StoredRun } from '../../core/records/run';
 import { doubtedRuns } from '../../core/weekend/doubted';
 import { remove } from '../../db/edit/remove';
 import { runsForFiles } from '../../db/loggerRuns';
@@ -31,6 +30,7 @@ import { currentToday } from '../here/current';
 import { addRun, pastRun, type UnsavedRun } from '../runs/afterwards';
 import { correctRun } from '../runs/runs';
 import { useStore } from '../store';
+import { chooseTrack } from '../tracks/tracks';
 
 const REMEMBERED = { key: 'loggerAnswers', schema: AnswersSchema };
 
@@ -55,7 +55,13 @@ async function takeBack(edit: Edit, { holder, opened }: Match): Promise<void> {
   else await correctRun(edit, stored.fact.id, clearedFigures(stored.fact, opened));
 }
 
-async function makeRun(edit: Edit, match: Match, kartId: string, logged: Logged, answers: Answers): Promise<Outcome> {
+async function makeRun(
+  edit: Edit,
+  match: Match,
+  kartId: string,
+  logged: Logged,
+  answers: Answers,
+): Promise<Outcome> {
   const places = { tracks: useStore.getState().tracks, today: currentToday(edit.at), answers };
   const { newTrack, ...place } = placeOfNewRun(match, logged, places);
   const trackId = newTrack ? await chooseTrack(edit, newTrack) : place.trackId;
@@ -95,7 +101,11 @@ async function importInto(edit: Edit, batch: Batch): Promise<FilePlan[]> {
   const matches = matchFiles(batch, logged);
   const plans: FilePlan[] = [];
   for (const match of matches)
-    plans.push({ ...match, ...(await carryOut(edit, match, logged, answers)), outTwice: isOutTwice(match, matches) });
+    plans.push({
+      ...match,
+      ...(await carryOut(edit, match, logged, answers)),
+      outTwice: isOutTwice(match, matches),
+    });
   await writeSetting(edit.sql, REMEMBERED, toRemember(answers, matches));
   return plans;
 }
@@ -114,4 +124,5 @@ export async function planImport(batch: Batch): Promise<ImportPlan | null> {
 }
 
 /** Imports the files that wait for no answer, and remembers the answers given. */
-export const importFiles = (batch: Batch, message: NoticeMessage) => act(message, (edit) => importInto(edit, batch));
+export const importFiles = (batch: Batch, message: NoticeMessage) =>
+  act(message, (edit) => importInto(edit, batch));

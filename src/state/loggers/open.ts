@@ -22,7 +22,8 @@ async function open(picked: PickedFile, pace: Pace): Promise<OpenedFile | Cause>
   const bytes = await picked.bytes().catch(() => null);
   if (!bytes) return refuse('unreadable');
   const other = otherReaderOf(picked.name, bytes, 'logger');
-  if (other) return { ...refuse('elsewhere'), elsewhere: { file: picked, kind: other.kind, route: other.route } };
+  if (other)
+    return { ...refuse('elsewhere'), elsewhere: { file: picked, kind: other.kind, route: other.route } };
   return runSteps(openLoggerFile(picked.name, bytes), pace);
 }
 

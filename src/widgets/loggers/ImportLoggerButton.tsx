@@ -16,5 +16,7 @@ export function ImportLoggerButton({ kind, label, onPicked = openScreen, testID 
       (picked) => picked && onPicked?.(),
       () => postNotice({ text: t('loggers.notPicked') }, { tone: 'error' }),
     );
-  return <Button kind={kind} icon="upload" label={label ?? t('loggers.title')} onPress={pick} testID={testID} />;
+  return (
+    <Button kind={kind} icon="upload" label={label ?? t('loggers.title')} onPress={pick} testID={testID} />
+  );
 }

@@ -48,7 +48,13 @@ export const trackKey = (name: string) => `track|${fold(name)}`;
 /** Units and probes are set up once for the logger on a kart. */
 export const loggerKey = ({ maker }: LoggerFile, kartId: string | null) => `${maker}|${kartId}`;
 
-export type ProbeQuestion = { key: string; channel: string; peakC: number; choices: ProbeRole[]; role: ProbeRole | null };
+export type ProbeQuestion = {
+  key: string;
+  channel: string;
+  peakC: number;
+  choices: ProbeRole[];
+  role: ProbeRole | null;
+};
 
 /** A file's figures under the answers for its logger. `said` are those given for this import, `all` includes earlier ones. */
 export function answered(opened: OpenedFile, kartId: string | null, said: Answers, all: Answers) {
@@ -56,7 +62,8 @@ export function answered(opened: OpenedFile, kartId: string | null, said: Answer
   // The reader takes °F only for a heat that cannot be °C, which outweighs an earlier answer.
   const outdated = opened.file.assumedUnits === 'imperial' && all.units[logger] === 'metric';
   const units = outdated ? said.units[logger] : all.units[logger];
-  const read = opened.inOtherUnits && opened.inOtherUnits.assumedUnits === units ? opened.inOtherUnits : opened.file;
+  const read =
+    opened.inOtherUnits && opened.inOtherUnits.assumedUnits === units ? opened.inOtherUnits : opened.file;
   const probes = read.unclearProbes.map(({ channel, peakC, choices }): ProbeQuestion => {
     const key = `${logger}|${channel}`;
     return { key, channel, peakC, choices, role: choices.find((role) => role === all.roles[key]) ?? null };

@@ -62,7 +62,10 @@ function startAmong(starts: DateChoice[], said: Answers, { runs, remembered, now
   const inOrder = ({ dateOrder }: Answers) => starts.find(({ order }) => order === dateOrder);
   const racedOn = new Set([dayOf(now), ...runs.map(localDayOf)]);
   return (
-    theOnly(starts) ?? inOrder(said) ?? theOnly(starts.filter(({ at }) => racedOn.has(dayOf(at)))) ?? inOrder(remembered)
+    theOnly(starts) ??
+    inOrder(said) ??
+    theOnly(starts.filter(({ at }) => racedOn.has(dayOf(at)))) ??
+    inOrder(remembered)
   );
 }
 
@@ -74,16 +77,20 @@ function matchAlone(opened: OpenedFile, batch: Batch, logged: Logged): Match {
   const chosen = batch.chosen[file.contentId] ?? {};
   const holder = runs.find(({ loggerFile }) => loggerFile === file.contentId);
   const kartId = chosen.kartId ?? (holder ? holder.kartId : (kartOfFile(file, karts, answers)?.id ?? null));
-  const starts = file.starts.filter(({ at }) => (file.hasTimeOfDay ? !isAhead(at, now) : dayOf(at) <= dayOf(now)));
+  const starts = file.starts.filter(({ at }) =>
+    file.hasTimeOfDay ? !isAhead(at, now) : dayOf(at) <= dayOf(now),
+  );
   const start = startAmong(starts, batch.said, logged);
 
   const isAnothers = (run: LoggedRun) =>
     batch.files.some(
       ({ file: { contentId } }) =>
-        contentId !== file.contentId && (run.loggerFile === contentId || batch.chosen[contentId]?.runId === run.id),
+        contentId !== file.contentId &&
+        (run.loggerFile === contentId || batch.chosen[contentId]?.runId === run.id),
     );
   const free = runs.filter(
-    (run) => kartId && run.kartId === kartId && (run === holder || (hasRoomFor(file, run) && !isAnothers(run))),
+    (run) =>
+      kartId && run.kartId === kartId && (run === holder || (hasRoomFor(file, run) && !isAnothers(run))),
   );
   const ofDay = free.filter((run) => start && localDayOf(run) === dayOf(start.at));
   const drive = start && file.hasTimeOfDay ? driveOf(file, start) : undefined;
@@ -156,7 +163,8 @@ export function toRemember(answers: Answers, matches: readonly Match[]): Answers
   for (const { file, kart, run, holder } of matches) {
     if (!kart || !run || run === holder) continue;
     if (file.assumedUnits) kept.units[loggerKey(file, kart.id)] = file.assumedUnits;
-    for (const key of Object.keys(kartAnswer(file, kart.id))) if (kept.karts[key] !== kart.id) delete kept.karts[key];
+    for (const key of Object.keys(kartAnswer(file, kart.id)))
+      if (kept.karts[key] !== kart.id) delete kept.karts[key];
   }
   return kept;
 }

@@ -15,7 +15,8 @@ const wordsIn = (name: string) =>
 const sameAs = <Item extends Named>(words: string[], items: readonly Item[]) =>
   items.filter(({ name }) => words.length > 0 && wordsIn(name).join('') === words.join(''));
 
-const isPartOf = (some: string[], all: string[]) => some.length > 0 && some.every((word) => all.includes(word));
+const isPartOf = (some: string[], all: string[]) =>
+  some.length > 0 && some.every((word) => all.includes(word));
 
 /** Those of this name or, with none, those whose name holds it or is held in it: "21" and "Senior 21". */
 function answeringTo<Item extends Named>(words: string[], items: readonly Item[]): Item[] {
@@ -44,11 +45,16 @@ export function kartOfFile<Kart extends Named>(file: LoggerFile, karts: readonly
 }
 
 /** The track that the file `surely` names, and one that it `perhaps` does. */
-export function trackOfFile<Track extends Named>(file: LoggerFile, tracks: readonly Track[], answers: Answers) {
+export function trackOfFile<Track extends Named>(
+  file: LoggerFile,
+  tracks: readonly Track[],
+  answers: Answers,
+) {
   const name = file.track ?? '';
   return {
     surely:
-      tracks.find(({ id }) => id === answers.tracks[trackKey(name)]) ?? theOnly(sameAs(wordsIn(name), tracks)),
+      tracks.find(({ id }) => id === answers.tracks[trackKey(name)]) ??
+      theOnly(sameAs(wordsIn(name), tracks)),
     perhaps: theOnly(answeringTo(wordsIn(name), tracks)),
   };
 }

@@ -22,7 +22,9 @@ const asRun = (file: LoggerFile): Brought => ({
 
 const givenIn = (values: Brought) =>
   BROUGHT.filter(
-    (key) => (key === 'lapTimesS' ? values.lapTimeS : values[key]) !== null && v.is(RunSchema.entries[key], values[key]),
+    (key) =>
+      (key === 'lapTimesS' ? values.lapTimeS : values[key]) !== null &&
+      v.is(RunSchema.entries[key], values[key]),
   );
 
 /** What a file gives a run. A figure that the file lacks stays as it was typed. */
@@ -57,7 +59,8 @@ export const replacesFigures = (run: Brought, file: LoggerFile) =>
 const MADE_BY_FILE = 'logger-';
 
 /** The same on every phone, so that their runs merge into one. */
-export const runIdFor = (file: LoggerFile, kartId: string) => MADE_BY_FILE + fingerprint(file.contentId + kartId);
+export const runIdFor = (file: LoggerFile, kartId: string) =>
+  MADE_BY_FILE + fingerprint(file.contentId + kartId);
 
 /** Joining karts or tracks changes these. */
 const NOBODYS_WORK = new Set<string>([...BROUGHT, 'kartId', 'engineId', 'trackId']);

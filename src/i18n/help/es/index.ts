@@ -3,6 +3,7 @@ export * from './basics';
 export * from './data';
 export * from './garage';
 export * from './logbook';
+export * from './loggers';
 export * from './plan';
 export * from './sensor';
 export * from './setups';

@@ -15,6 +15,7 @@ export { home } from './home';
 export { input } from './input';
 export { install } from './install';
 export { logbook } from './logbook';
+export { loggers } from './loggers';
 export { merge } from './merge';
 export { mixture } from './mixture';
 export { notSure } from './notSure';
