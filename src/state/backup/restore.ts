@@ -17,6 +17,7 @@ import { beginEdit } from '../../db/edit/edit';
 import { CannotUndoError } from '../../db/edit/undo';
 import { factsAfter } from '../../db/facts';
 import { lastStampIn } from '../../db/lastStamp';
+import { dropDoubledRuns } from '../../db/loggerRuns';
 import { writeSettings } from '../../db/settings';
 import { act } from '../actions/act';
 import { type Pace, stage, UNWATCHED } from '../actions/job';
@@ -86,6 +87,7 @@ async function apply(edit: Edit, restore: Restore, pace: Pace) {
     const [keptId, otherId] = alike && theirId < ourId ? [theirId, ourId] : [ourId, theirId];
     await joinPair(edit, { kind, keptId, otherId });
   }
+  await dropDoubledRuns(edit, revisions);
   return { settings, namesakes };
 }
 
