@@ -19,7 +19,7 @@ function encodingOf(bytes: Uint8Array): string {
   }
 }
 
-export function* decodeInSteps(bytes: Uint8Array): Steps<string> {
+function* decodeInSteps(bytes: Uint8Array): Steps<string> {
   const decoder = new Decoder(encodingOf(bytes));
   const pieces: string[] = [];
   for (let at = 0; at < bytes.length; at += BYTES_PER_STEP) {
