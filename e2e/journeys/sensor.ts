@@ -52,6 +52,9 @@ journey(
     await arriveAtNewTrack(app, 'Lonato', '120');
     await addSensor(app);
     await answers(app, ['Leave 125']);
+    await app.tap('verdict-right');
+    await app.sees('run logged', 'notice');
+    await app.doesNotSee('without air');
 
     await app.setSensors([NEIGHBOUR]);
     await app.restart();

@@ -11,6 +11,8 @@ export const sensor: Tour = async (app, visit) => {
   await app.tap('open-board');
   await arriveAtNewTrack(app, 'Lonato', '120');
   await app.tap('verdict-lean');
+  await app.sees('125', 'notice');
+  await app.tap('dismiss-notice');
   await app.tap('other-ways');
   await app.tap('import-meter');
   await visit('meter-empty', 'choose-file');
