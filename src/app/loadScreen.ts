@@ -21,12 +21,15 @@ export async function loadScreen<Name extends RouteName>(name: Name): Promise<vo
 const FIRST_PAUSE_MS = 1000;
 const PAUSE_MS = 50;
 
+/** Most users have neither instrument. */
+const ON_DEMAND: readonly string[] = ['sensor', 'importMeter'] satisfies RouteName[];
+
 const pause = (ms: number) => new Promise((resume) => setTimeout(resume, ms));
 
-/** Loads every screen ahead of its first tap, one at a time, so that no tap waits long behind them. */
+/** Loads screens ahead of their first tap, one at a time, so that no tap waits long behind them. */
 export async function prefetchScreens(): Promise<void> {
   await pause(FIRST_PAUSE_MS);
-  for (const name of Object.keys(SCREENS).filter((key): key is RouteName => key in SCREENS)) {
+  for (const name of Object.keys(SCREENS).filter((key): key is RouteName => !ON_DEMAND.includes(key))) {
     await loadScreen(name).catch(() => {});
     await pause(PAUSE_MS);
   }

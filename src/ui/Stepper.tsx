@@ -1,4 +1,4 @@
-import { type Ref, use } from 'react';
+import { type Ref, use, useEffect } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { DoneLabel } from './doneLabel';
 import { Field, type FieldProps } from './Field';
@@ -87,11 +87,15 @@ export function NumberInput({
   style,
   ...input
 }: Figure & TextInputProps & { invalid: boolean; ref?: Ref<TextInput> }) {
+  useEffect(() => caret.end, []);
   return (
     <TextInput
       {...input}
       onFocus={caret.begin}
-      onChange={caret.end}
+      onChangeText={(typed) => {
+        caret.end();
+        input.onChangeText(typed);
+      }}
       onBlur={(event) => {
         caret.end();
         input.onBlur?.(event);

@@ -18,6 +18,8 @@ export function Tap({ style, role = 'button', onPress, repeats, ...rest }: Props
       onPressIn={finger.begin}
       onPressOut={finger.end}
       onPress={(event) => {
+        // A phone reports the lift late, and never if the tap has removed the control.
+        finger.end();
         if (isSecondTap(event)) return;
         if (!repeats) noteFirstTap(event);
         onPress();

@@ -1,4 +1,4 @@
-/** A control that goes away while it is in use never says that it has been let go. */
+/** A field may be left selected, with the phone put down. */
 const LONGEST_MS = 20_000;
 
 /** Long enough for a hand to reach the next control. */
