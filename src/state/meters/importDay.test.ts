@@ -1,5 +1,7 @@
+import { computeAir } from '../../core/air/density';
 import { air, tune } from '../../core/fixtures/tunes';
 import { NO_PLACE, placeAt } from '../../core/here/changes';
+import { realExport, realExportTest } from '../../core/instrumentCsv/testing/exports';
 import { daysOf, endsInRise } from '../../core/meters/meterDay';
 import { selectRecords } from '../../db/records';
 import { UNWATCHED } from '../actions/job';
@@ -115,3 +117,13 @@ test('it reads the same in any encoding, and is recognised by the other pickers'
   expect(await open(Buffer.from(`\ufeff${LOG}`, 'utf16le'))).toEqual(await open());
   expect(otherReaderOf('log.csv', Uint8Array.from(Buffer.from(LOG)), 'logbook').kind).toBe('meter');
 });
+
+realExportTest(
+  'a real log’s last reading, with no altitude given, has the meter’s own density altitude',
+  async () => {
+    setClock(new Date(2026, 3, 17, 10, 30));
+    const [day] = await open(Buffer.from(realExport('kestrel-5400.csv')));
+    await importDay(await planDay(day, NO_PLACE), true, { text: 'Imported' });
+    expect(Math.abs(computeAir(currentToday().weather).densityAltitudeM - 2865 * 0.3048)).toBeLessThan(15);
+  },
+);
