@@ -1,3 +1,4 @@
+import type { Stamped } from '../facts/kinds';
 import { isSameJetting, isSameType } from '../records/pick';
 import type { StoredRun } from '../records/run';
 
@@ -23,9 +24,14 @@ function isSameRun(last: StoredRun, next: StoredRun, withinMin: number): boolean
 export const awaitsVerdict = (last: StoredRun, next: StoredRun) =>
   last.verdict === null && isSameRun(last, next, VERDICT_WITHIN_MIN);
 
-/** Whether the kart's verdict came first, and has already logged its part in this outing. */
-export const isLoggedAlready = (last: StoredRun, next: StoredRun) =>
-  last.verdict !== null && isSameRun(last, next, SAME_OUTING_WITHIN_MIN);
+export const isSameOuting = (last: StoredRun, next: StoredRun) =>
+  isSameRun(last, next, SAME_OUTING_WITHIN_MIN);
+
+/** Of each kart's last run, those that a verdict has made since the last outing, whose own runs began without one. */
+export function judgedSinceOuting(lasts: readonly Stamped<StoredRun>[]): StoredRun[] {
+  const ofOutings = lasts.filter(({ fact, stamps }) => fact.verdict === null || stamps.edited?.verdict);
+  return lasts.map(({ fact }) => fact).filter(({ at }) => ofOutings.every(({ fact }) => fact.at < at));
+}
 
 /** `earlier` is the kart's runs, newest first. Rain changes the tyres, so they come from a run in like weather. */
 export const carriedOver = (earlier: readonly StoredRun[], wet: boolean) => ({

@@ -12,6 +12,7 @@ import { Row } from '../../ui/Row';
 import { RestoreOutcome, useRestore } from '../../widgets/backup/RestoreOutcome';
 import { type Facet, FacetChips, FacetDialog, optionOf } from '../../widgets/Facets';
 import { AddKartButton } from '../../widgets/karts/AddKartButton';
+import { ImportLoggerButton } from '../../widgets/loggers/ImportLoggerButton';
 import { useDoubted } from '../../widgets/runs/WasItLean';
 import { TabPage } from '../../widgets/TabPage';
 import { WeekendRow } from './WeekendRow';
@@ -72,6 +73,7 @@ export function LogbookScreen() {
               onPress={() => services().navigator.open('addRun', filter)}
               testID="add-run"
             />
+            <ImportLoggerButton kind="primary" />
           </Columns>
         )
       }
@@ -108,6 +110,14 @@ export function LogbookScreen() {
           onPress={() => restore.open()}
           testID="receive-weekend"
         />
+        {weekends.length > 0 && (
+          <Row
+            icon="air"
+            label={t('meter.import')}
+            onPress={() => services().navigator.open('importMeter', {})}
+            testID="logbook-import-meter"
+          />
+        )}
       </Panel>
       <RestoreOutcome {...restore} />
       {choosing && <FacetDialog facets={facets} onClose={() => setChoosing(false)} />}

@@ -12,6 +12,7 @@ import { Columns, Inline } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
 import { Text } from '../../ui/Text';
 import { inOneLine } from '../../widgets/karts/names';
+import { ImportLoggerButton } from '../../widgets/loggers/ImportLoggerButton';
 import { Page } from '../../widgets/Page';
 import { useTrackClock } from '../../widgets/runs/useTrackClock';
 import { useDoubted, WasItLean } from '../../widgets/runs/WasItLean';
@@ -70,6 +71,7 @@ export function WeekendScreen(params: RouteParams['weekend']) {
       }
       footer={
         <Columns>
+          <ImportLoggerButton />
           <ShareWeekend
             weekend={weekend}
             runIds={runIds}

@@ -26,7 +26,7 @@ export function weekendPage(
     const exhaust = run.exhaustTempC === null ? '' : format.quantity('exhaustTempC', run.exhaustTempC);
     return {
       figure: String(run.mainJet),
-      text: lines(verdictText, inOneLine(lap, exhaust)),
+      text: lines(verdictText, lap, exhaust),
       marks: [inDoubt && 'boxed', (inDoubt || run.verdict === 'lean') && 'warns'],
     };
   }

@@ -2,7 +2,13 @@ import { withFuel } from '../../core/records/fuel';
 import { jettingOf, typeOf } from '../../core/records/pick';
 import { localTime, NO_RUN_DETAILS, type Run, type StoredRun } from '../../core/records/run';
 import type { Jetting } from '../../core/records/tune';
-import { awaitsVerdict, carriedOver, correctionOf, isLoggedAlready } from '../../core/weekend/logging';
+import {
+  awaitsVerdict,
+  carriedOver,
+  correctionOf,
+  isSameOuting,
+  judgedSinceOuting,
+} from '../../core/weekend/logging';
 import { remove } from '../../db/edit/remove';
 import { findRecord, findStamped, requireRecord, selectRecords } from '../../db/records';
 import { runsUpTo } from '../../db/weekend/runs';
@@ -65,14 +71,17 @@ export const logRuns = (runs: readonly NewRun[], message: NoticeMessage) =>
 
 /** A run for each kart, but for one whose verdict has just logged its own. */
 export async function logOuting(runs: readonly NewRun[], message: NoticeMessage): Promise<boolean> {
-  const added: StoredRun[] = [];
+  let added: StoredRun[] = [];
   const saved = await act(message, async (edit) => {
-    for (const each of runs) {
-      const { run, last } = await runEndingNow(edit, each);
-      const stamps = last && (await findStamped(edit.sql, 'runs', [last.id])).get(last.id)?.stamps;
-      // A run that got its verdict later was made by an earlier outing.
-      if (!last || stamps?.edited?.verdict || !isLoggedAlready(last, run)) added.push(run);
-    }
+    const turns = [];
+    for (const each of runs) turns.push(await runEndingNow(edit, each));
+    const lasts = await findStamped(
+      edit.sql,
+      'runs',
+      turns.flatMap(({ last }) => last?.id ?? []),
+    );
+    const logged = judgedSinceOuting([...lasts.values()]);
+    added = turns.map(({ run }) => run).filter((run) => !logged.some((last) => isSameOuting(last, run)));
     await edit.add('runs', added);
   });
   if (saved && added.length === 0) postNotice(message);
