@@ -2,6 +2,7 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { START_LENGTH } from '../../core/instrumentCsv/table';
 import { csvHeaderOf } from '../../core/logbook/cells/csv';
 import { isWorkbook } from '../../core/logbook/cells/grid';
+import { looksLikeLoggerFile } from '../../core/loggers/readLoggerFile';
 import { looksLikeMeterLog } from '../../core/meters/readMeterLog';
 import type { Route } from '../../core/routes';
 import { APP } from '../../db/backup/format';
@@ -24,6 +25,11 @@ const READERS = [
     looksLike: ({ name, text }) =>
       /\.(?:csv|json)\.gz$/i.test(name) ||
       /station_id.*observation_time|^\s*[[{][\s\S]*"(?:site|siteName)":/.test(text),
+  },
+  {
+    kind: 'logger',
+    route: { name: 'importLogger', params: {} },
+    looksLike: ({ text }) => looksLikeLoggerFile(text),
   },
   {
     kind: 'meter',

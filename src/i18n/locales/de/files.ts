@@ -10,6 +10,7 @@ export const files = {
     found: 'Das ist eine Datei mit Wetterstationen',
     open: 'Stationen importieren',
   },
+  logger: { found: 'Das ist die Datei eines Loggers', open: 'Werte importieren' },
   meter: { found: 'Das ist das Log eines Messgeräts', open: 'Luft importieren' },
   logbook: { found: 'Das sieht nach einem Logbuch aus', open: 'Als Logbuch öffnen' },
 };

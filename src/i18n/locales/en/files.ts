@@ -10,6 +10,7 @@ export const files = {
     found: 'This is a file of weather stations',
     open: 'Import the stations',
   },
+  logger: { found: 'This is a lap logger’s file', open: 'Import its figures' },
   meter: { found: 'This is a weather meter’s log', open: 'Import its air' },
   logbook: { found: 'This looks like a logbook', open: 'Open it as a logbook' },
 } as const;

@@ -10,6 +10,7 @@ export const files = {
     found: 'Es un archivo de estaciones meteorológicas',
     open: 'Importar las estaciones',
   },
+  logger: { found: 'Es el archivo de un registrador de vueltas', open: 'Importar sus datos' },
   meter: { found: 'Es el registro de un medidor', open: 'Importar su aire' },
   logbook: { found: 'Parece un cuaderno', open: 'Abrirlo como cuaderno' },
 };

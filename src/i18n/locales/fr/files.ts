@@ -10,6 +10,7 @@ export const files = {
     found: 'C’est un fichier de stations météo',
     open: 'Importer les stations',
   },
+  logger: { found: 'C’est un fichier d’acquisition', open: 'Importer ses mesures' },
   meter: { found: 'C’est le journal d’un appareil météo', open: 'Importer son air' },
   logbook: { found: 'Cela ressemble à un carnet', open: 'L’ouvrir comme carnet' },
 };

@@ -6,6 +6,7 @@ export const files = {
     open: 'Guarda cosa contiene',
   },
   stations: { title: 'Stazioni meteo', found: 'È un file di stazioni meteo', open: 'Importa le stazioni' },
+  logger: { found: 'È il file di un logger', open: 'Importa i suoi dati' },
   meter: { found: 'È il registro di uno strumento meteo', open: 'Importa la sua aria' },
   logbook: { found: 'Sembra un registro', open: 'Aprilo come registro' },
 };

@@ -10,6 +10,7 @@ export const files = {
     found: 'É um arquivo de estações meteorológicas',
     open: 'Importar as estações',
   },
+  logger: { found: 'É o arquivo de um logger', open: 'Importar os dados' },
   meter: { found: 'É o registro de um medidor', open: 'Importar o ar' },
   logbook: { found: 'Parece um diário', open: 'Abrir como diário' },
 };
