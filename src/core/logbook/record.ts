@@ -64,6 +64,7 @@ const airIn = part(v.partial(AirSchema));
 const RestSchema = v.object({
   notLean: run.notLean,
   lapTimesS: run.lapTimesS,
+  loggerFile: IdSchema,
   hidden: v.boolean(),
   isReference: v.boolean(),
   parentId: IdSchema,
@@ -103,6 +104,7 @@ export function writeRecord(entry: Entry, around: Around, exact: unknown[]): str
   const rest = {
     notLean: entry.notLean || undefined,
     lapTimesS: entry.lapTimesS?.length ? entry.lapTimesS : undefined,
+    loggerFile: entry.loggerFile ?? undefined,
     hidden: setup?.hidden || undefined,
     isReference: around.isReference || undefined,
     parentId: setup?.parentId ?? undefined,

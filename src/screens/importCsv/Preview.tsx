@@ -22,6 +22,9 @@ import { Questions } from './Questions';
 import { usePlan } from './usePlan';
 import { assumptionWriter } from './wording';
 
+/** More would leave a small phone no room for the rest, and go at the top instead. */
+const MOVES_IN_FOOTER = 3;
+
 type DetailsProps = Omit<ReturnType<typeof usePlan>, 'taken' | 'checked' | 'moves'> & {
   name: string;
   plan: Planned;
@@ -107,7 +110,7 @@ export function Preview({ name, sheet, choices, chooseFile, onDone, onExit, onFa
     };
     return (
       <>
-        <Moves moves={moves} />
+        {moves.length <= MOVES_IN_FOOTER && <Moves moves={moves} />}
         <Button
           kind="primary"
           label={t(adds ? 'logbook.confirm' : 'logbook.correct', { count })}
@@ -123,6 +126,7 @@ export function Preview({ name, sheet, choices, chooseFile, onDone, onExit, onFa
       {plan && (
         // What is being written must stay what is shown.
         <Stack gap="l" style={{ pointerEvents: writing.fraction === null ? 'auto' : 'none' }}>
+          {moves.length > MOVES_IN_FOOTER && <Moves moves={moves} />}
           <Details {...details} name={name} plan={plan} />
         </Stack>
       )}

@@ -3,6 +3,7 @@ import type { Move } from '../../core/answer/moves';
 import type { Column } from '../../core/logbook/columns/headings';
 import type { Sheet } from '../../core/logbook/columns/sheet';
 import type { Answers } from '../../core/logbook/rows/findings';
+import { useRecentActions } from '../../state/actions/act';
 import { movesOf } from '../../state/logbook/confirm';
 import type { Choices } from '../../state/logbook/layouts';
 import { type Planned, planLogbook } from '../../state/logbook/plan';
@@ -19,6 +20,8 @@ export function usePlan(sheet: Sheet, recalled: Choices, onFailure: (error: unkn
   useEffect(() => {
     run((pace) => planLogbook(sheet, choices, pace)).then((made) => made && setPlan(made), onFailure);
   }, [run, sheet, choices, onFailure]);
+  // An earlier action can be undone from here, which outdates the plan.
+  useEffect(() => useRecentActions.subscribe(() => setChoices((last) => ({ ...last }))), []);
 
   const isReady = plan?.choices === choices && plan.waiting === 0;
   const taken = useMemo(() => (isReady ? takenOf(plan, ticks) : undefined), [isReady, plan, ticks]);

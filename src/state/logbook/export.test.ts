@@ -37,6 +37,7 @@ async function threeRuns() {
     ...DETAILS,
     lapTimesS: [51.2, 50.9],
     exhaustTempC: 611,
+    loggerFile: 'file-1',
     note: '=1+1; "ok"\n|',
   });
   await drive('Blue', 126, null, { weather: null });

@@ -44,9 +44,11 @@ test('a workbook’s dates, times, percentages, merged cells and formulas are re
 });
 
 test('a workbook that states too large a size is refused before it is unpacked', async () => {
-  const bytes = Buffer.from(WORKBOOK);
-  // The first part's data is spoilt, and the last one's size in the directory raised.
-  bytes.fill(0xff, 80, 120).writeUInt32LE(51 * 2 ** 20, bytes.lastIndexOf('PK\x01\x02') + 24);
+  // Marked as deflated, which it is not, so that any try at unpacking it would fail in another way.
+  const bytes = Buffer.from(zipSync({ [SHEET]: new Uint8Array(60_000).fill(0xff) }, { level: 0 }));
+  const entry = bytes.lastIndexOf('PK\x01\x02');
+  bytes.writeUInt16LE(8, entry + 10);
+  bytes.writeUInt32LE(51 * 2 ** 20, entry + 24);
   await expect(pagesOf(bytes)).rejects.toThrow('tooLarge');
 });
 

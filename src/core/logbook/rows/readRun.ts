@@ -73,4 +73,5 @@ export const readRun = (row: RowReader, rain: string) => ({
   tyres: row.text('tyres'),
   notLean: row.exported?.rest.notLean ?? false,
   lapTimesS: row.exported?.rest.lapTimesS ?? [],
+  loggerFile: row.exported?.rest.loggerFile ?? null,
 });
