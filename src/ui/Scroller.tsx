@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { createContext, type ReactNode, use, useCallback, useEffect, useRef } from 'react';
 import {
   type FocusEvent,
   type LayoutChangeEvent,
@@ -16,6 +16,22 @@ const MARGIN = 32;
 
 type Props = { style: StyleProp<ViewStyle>; contentStyle: StyleProp<ViewStyle>; children: ReactNode };
 
+const Reveal = createContext<(view: View) => void>(() => {});
+
+/** Scrolls into view as `when` turns true, as far as that leaves the field in use in view too. */
+export function InView({ when = true, children }: { when?: boolean; children: ReactNode }) {
+  const view = useRef<View>(null);
+  const reveal = use(Reveal);
+  useEffect(() => {
+    if (when && view.current) reveal(view.current);
+  }, [when, reveal]);
+  return (
+    <View ref={view} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
 /** Scrolls its content, and keeps the field in use in view when the keyboard takes its room. */
 export function Scroller({ style, contentStyle, children }: Props) {
   const scroller = useRef<ScrollView>(null);
@@ -25,14 +41,24 @@ export function Scroller({ style, contentStyle, children }: Props) {
     height: 0,
   }).current;
 
+  const reveal = useCallback(
+    (view: Pick<View, 'measureLayout'>) => {
+      const within = content.current;
+      if (!within) return;
+      view.measureLayout(within, (_x, y, _width, height) =>
+        (seen.field ?? view).measureLayout(within, (_left, fieldY) => {
+          const top = Math.min(fieldY - MARGIN, y + height + MARGIN - seen.height);
+          if (top > seen.top && seen.height > 0) scroller.current?.scrollTo({ y: top, animated: false });
+        }),
+      );
+    },
+    [seen],
+  );
+
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const lost = seen.height - layout.height;
     seen.height = layout.height;
-    if (lost < KEYBOARD_AT_LEAST || !content.current) return;
-    seen.field?.measureLayout(content.current, (_x, y, _width, height) => {
-      const top = Math.min(y - MARGIN, y + height + MARGIN - seen.height);
-      if (top > seen.top) scroller.current?.scrollTo({ y: top, animated: false });
-    });
+    if (lost >= KEYBOARD_AT_LEAST && seen.field) reveal(seen.field);
   }
 
   return (
@@ -59,7 +85,7 @@ export function Scroller({ style, contentStyle, children }: Props) {
           seen.field = undefined;
         }}
       >
-        {children}
+        <Reveal value={reveal}>{children}</Reveal>
       </View>
     </ScrollView>
   );

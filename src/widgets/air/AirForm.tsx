@@ -84,8 +84,8 @@ export function AirForm({ onPlace, today = null, showMissing, autoFocus, ...air 
           testID="assume-air"
         />
       )}
-      <PressureKindField {...air} problems={problems} />
       <PressureDoubt {...air} problems={problems} />
+      <PressureKindField {...air} problems={problems} />
       {today && !draft.recorded && hasNoReading(draft) && (
         <TodaysAir weather={today} onUse={(weather) => onChange(shownDraft(weather, trackIdOf(place)))} />
       )}

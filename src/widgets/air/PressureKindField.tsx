@@ -11,6 +11,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Inline, Stack } from '../../ui/Layout';
+import { InView } from '../../ui/Scroller';
 import { HelpButton } from '../Page';
 import { useFormat } from '../useFormat';
 import type { AirProps } from './airInput';
@@ -34,27 +35,29 @@ export function PressureKindField({ problems, ...air }: Props) {
   const has = (code: AirProblem['code']) => problems.some((problem) => problem.code === code);
   const reading = pressureReadingOf(draft, place);
   return (
-    <Inline gap="none">
-      <Stack grow>
-        <Choice
-          perLine={2}
-          label={t('air.blocked.pressureKindMissing')}
-          options={KINDS_AS_ASKED.map((kind) => ({ value: kind, label: t(`air.pressure.from.${kind}`) }))}
-          value={pressureKindOf(draft, place)}
-          onChange={(kind) => onChange(withPressureKind(draft, kind))}
-          error={has('pressureKindMissing') ? t('air.pressure.kindMissing') : undefined}
-          hint={
-            reading?.pressureKind === 'seaLevel' && !has('pressureDoubt')
-              ? t('air.pressure.atTrack', {
-                  pressure: format.quantity('pressureHpa', localPressureOf(reading)),
-                })
-              : t('air.pressure.kindHint')
-          }
-          testID="pressureKind"
-        />
-      </Stack>
-      <HelpButton topic="pressureKinds" testID="help-pressure-kinds" />
-    </Inline>
+    <InView when={has('pressureKindMissing')}>
+      <Inline gap="none">
+        <Stack grow>
+          <Choice
+            perLine={2}
+            label={t('air.blocked.pressureKindMissing')}
+            options={KINDS_AS_ASKED.map((kind) => ({ value: kind, label: t(`air.pressure.from.${kind}`) }))}
+            value={pressureKindOf(draft, place)}
+            onChange={(kind) => onChange(withPressureKind(draft, kind))}
+            error={has('pressureKindMissing') ? t('air.pressure.kindMissing') : undefined}
+            hint={
+              reading?.pressureKind === 'seaLevel' && !has('pressureDoubt')
+                ? t('air.pressure.atTrack', {
+                    pressure: format.quantity('pressureHpa', localPressureOf(reading)),
+                  })
+                : t('air.pressure.kindHint')
+            }
+            testID="pressureKind"
+          />
+        </Stack>
+        <HelpButton topic="pressureKinds" testID="help-pressure-kinds" />
+      </Inline>
+    </InView>
   );
 }
 
@@ -83,35 +86,37 @@ export function PressureDoubt({ draft, place, onChange, problems }: Props) {
         max: pressure(RANGES.seaLevelPressureHpa.max),
       });
   return (
-    <Banner tone="lean" text={text} testID="pressure-doubt">
-      {likelyKind && (
-        <Button
-          compact
-          label={t(`air.pressure.useAs.${likelyKind}`)}
-          onPress={() => onChange(withPressureKind(draft, likelyKind))}
-          testID="correct-pressure-kind"
-        />
-      )}
-      {fromMmHg !== null && (
-        <Button
-          compact
-          label={t('input.offer', {
-            typed: format.withUnit(format.number(reading.pressureHpa, 1, 0), UNITS.mmHg.symbol),
-            value: pressure(fromMmHg),
-          })}
-          onPress={() => onChange(withValue(draft, 'pressureHpa', fromMmHg, timestamp()))}
-          testID="read-as-mmHg"
-        />
-      )}
-      {doubt.confirmable && (
-        <Button
-          compact
-          kind="quiet"
-          label={t(`air.pressure.keepAs.${reading.pressureKind}`)}
-          onPress={() => onChange(withPressureConfirmed(draft, place))}
-          testID="confirm-pressure"
-        />
-      )}
-    </Banner>
+    <InView>
+      <Banner tone="lean" text={text} testID="pressure-doubt">
+        {likelyKind && (
+          <Button
+            compact
+            label={t(`air.pressure.useAs.${likelyKind}`)}
+            onPress={() => onChange(withPressureKind(draft, likelyKind))}
+            testID="correct-pressure-kind"
+          />
+        )}
+        {fromMmHg !== null && (
+          <Button
+            compact
+            label={t('input.offer', {
+              typed: format.withUnit(format.number(reading.pressureHpa, 1, 0), UNITS.mmHg.symbol),
+              value: pressure(fromMmHg),
+            })}
+            onPress={() => onChange(withValue(draft, 'pressureHpa', fromMmHg, timestamp()))}
+            testID="read-as-mmHg"
+          />
+        )}
+        {doubt.confirmable && (
+          <Button
+            compact
+            kind="quiet"
+            label={t(`air.pressure.keepAs.${reading.pressureKind}`)}
+            onPress={() => onChange(withPressureConfirmed(draft, place))}
+            testID="confirm-pressure"
+          />
+        )}
+      </Banner>
+    </InView>
   );
 }
