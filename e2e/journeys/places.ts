@@ -17,6 +17,10 @@ journey('old air is marked and kept out of runs, and a new day asks where you ar
   await app.count('old-air', 1);
   await app.tap('verdict-right');
   await app.sees('Saved without air', 'notice');
+  await app.tap('verdict-lean');
+  await answers(app, ['Fit 126.*125 ran lean']);
+  await app.tap('undo');
+  await answers(app, ['Leave 125']);
   await app.type('temperatureC', '21');
   await app.sees('just now', 'air-age');
   await app.count('old-air', 0);

@@ -1,5 +1,5 @@
 import { airDensityOf } from '../air/density';
-import { isRealAir } from '../records/reading';
+import { isRealAir, isSample } from '../records/reading';
 import type { StoredRun } from '../records/run';
 
 const DAY_MS = 86_400_000;
@@ -25,6 +25,7 @@ export function packBrief(run: StoredRun) {
     run.wet,
     run.exhaustTempC,
     run.durationS,
+    weather && !isRealAir(weather) && !isSample(weather) ? airDensityOf(weather) : null,
   ] as const;
 }
 export type PackedBrief = ReturnType<typeof packBrief>;
@@ -49,6 +50,8 @@ export const unpackBrief = (packed: PackedBrief) => ({
   wet: packed[14],
   exhaustTempC: packed[15],
   durationS: packed[16],
+  /** Of a reading that was already old. */
+  oldAirDensity: packed[17],
 });
 export type RunBrief = ReturnType<typeof unpackBrief>;
 

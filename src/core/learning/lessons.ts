@@ -31,12 +31,16 @@ export function lessonsOf({ type, engine, fuels, runs: all }: EngineFacts, law: 
   const runs = all.filter((run) => isSameType(run, type));
   const doubts = doubtsAbout(runs, engine?.exhaustLimitC ?? null);
   const lessons: Lesson[] = [];
+  const lean: Mark[] = [];
   for (const run of runs) {
-    const { verdict, airDensity } = run;
-    if (!verdict || airDensity === null) continue;
+    const { verdict } = run;
+    const airDensity = run.airDensity ?? run.oldAirDensity;
+    if (!verdict || !airDensity) continue;
     const { fuelDensity, oilPercent, ethanolPercent } = fuelNamed(run.fuelId, fuels);
     const mixture = mixtureIn({ airDensity, fuelDensity, oilPercent, ethanolPercent }, run.mainJet, law);
-    lessons.push({ run, verdict, mixture });
+    // Old air is too rough to learn from, but a mark can only err rich.
+    if (verdict === 'lean') lean.push({ run, level: mixture });
+    if (run.airDensity !== null) lessons.push({ run, verdict, mixture });
   }
   // Rain changes what feels right, so a wet run can show only that a mixture is lean.
   const dry = lessons.filter(({ run }) => !run.wet);
@@ -49,10 +53,7 @@ export function lessonsOf({ type, engine, fuels, runs: all }: EngineFacts, law: 
     // A run in doubt counts only where that is the richer guess.
     estimate: richer(estimateMixture(sure), estimateMixture(doubted)),
     lastDryRun: richer(sure.at(-1), doubted.at(-1)),
-    leanMark: gravestMark(
-      lessons.filter(({ verdict }) => verdict === 'lean').map(byMixture),
-      good.map(byMixture),
-    ),
+    leanMark: gravestMark(lean, good.map(byMixture)),
     leanWithoutAir: gravestMark(
       runs.filter(({ verdict, airDensity }) => verdict === 'lean' && airDensity === null).map(byJet),
       good.map(({ run }) => byJet(run)),

@@ -13,7 +13,7 @@ export const today: Topic = {
     },
     {
       heading: 'Nach einem Lauf',
-      text: 'Tippe auf „Mager“, „Passt“ oder „Fett“. Der Lauf wird mit den eingebauten Teilen und der heutigen Luft gespeichert, oder ohne Luft, wenn der Messwert über 3 Stunden alt ist. „Turn notieren“ speichert für jedes Kart einen Lauf ohne Urteil. Schalte bei Regen „Nass“ ein: Ein Regenlauf kann den Rat fetter machen, nie magerer.',
+      text: 'Tippe auf „Mager“, „Passt“ oder „Fett“. Der Lauf wird mit den eingebauten Teilen und der heutigen Luft gespeichert, oder ohne Luft, wenn der Messwert über 3 Stunden alt ist. Nur „Mager“ behält einen alten Messwert. „Turn notieren“ speichert für jedes Kart einen Lauf ohne Urteil. Schalte bei Regen „Nass“ ein: Ein Regenlauf kann den Rat fetter machen, nie magerer.',
     },
     {
       heading: 'Die Karte',

@@ -13,7 +13,7 @@ export const today: Topic = {
     },
     {
       heading: 'After a run',
-      text: 'Tap Lean, Right or Rich. The run is saved with what is fitted and today’s air, or without air once the reading is over 3 hours old. Log outing saves a run for every kart, with no verdict. Switch on Wet in the rain: a wet run can make advice richer, never leaner.',
+      text: 'Tap Lean, Right or Rich. The run is saved with what is fitted and today’s air, or without air once the reading is over 3 hours old. Only Lean keeps an old reading. Log outing saves a run for every kart, with no verdict. Switch on Wet in the rain: a wet run can make advice richer, never leaner.',
     },
     {
       heading: 'The card',

@@ -13,7 +13,7 @@ export const today: Topic = {
     },
     {
       heading: 'Tras una tanda',
-      text: 'Toca Pobre, Bien o Rica. La tanda se guarda con lo montado y el aire de hoy, o sin aire si la lectura tiene más de 3 horas. Anotar salida guarda una tanda de cada kart, sin veredicto. Activa Mojado con lluvia: una tanda en mojado puede enriquecer el consejo, nunca empobrecerlo.',
+      text: 'Toca Pobre, Bien o Rica. La tanda se guarda con lo montado y el aire de hoy, o sin aire si la lectura tiene más de 3 horas. Solo Pobre conserva una lectura antigua. Anotar salida guarda una tanda de cada kart, sin veredicto. Activa Mojado con lluvia: una tanda en mojado puede enriquecer el consejo, nunca empobrecerlo.',
     },
     {
       heading: 'La ficha',

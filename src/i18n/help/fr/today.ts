@@ -13,7 +13,7 @@ export const today: Topic = {
     },
     {
       heading: 'Après un roulage',
-      text: 'Touchez « Pauvre », « Bon » ou « Riche ». Le roulage est enregistré avec ce qui est monté et l’air du jour, ou sans air si le relevé a plus de 3 heures. « Noter la sortie » enregistre un roulage par kart, sans verdict. Activez « Mouillé » sous la pluie : un tel roulage peut enrichir le conseil, jamais l’appauvrir.',
+      text: 'Touchez « Pauvre », « Bon » ou « Riche ». Le roulage est enregistré avec ce qui est monté et l’air du jour, ou sans air si le relevé a plus de 3 heures. Seul « Pauvre » garde un relevé ancien. « Noter la sortie » enregistre un roulage par kart, sans verdict. Activez « Mouillé » sous la pluie : un tel roulage peut enrichir le conseil, jamais l’appauvrir.',
     },
     {
       heading: 'La fiche',

@@ -13,7 +13,7 @@ export const today: Topic = {
     },
     {
       heading: 'Dopo un turno',
-      text: 'Tocca «Magra», «Giusta» o «Grassa». Il turno è salvato con ciò che è montato e l’aria di oggi, o senza aria se la lettura ha più di 3 ore. «Registra uscita» salva un turno per ogni kart, senza giudizio. Attiva «Bagnato» se piove: un turno sul bagnato può ingrassare il consiglio, mai smagrirlo.',
+      text: 'Tocca «Magra», «Giusta» o «Grassa». Il turno è salvato con ciò che è montato e l’aria di oggi, o senza aria se la lettura ha più di 3 ore. Solo «Magra» conserva una lettura vecchia. «Registra uscita» salva un turno per ogni kart, senza giudizio. Attiva «Bagnato» se piove: un turno sul bagnato può ingrassare il consiglio, mai smagrirlo.',
     },
     {
       heading: 'La scheda',

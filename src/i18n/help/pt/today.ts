@@ -13,7 +13,7 @@ export const today: Topic = {
     },
     {
       heading: 'Depois de uma saída',
-      text: 'Toque em “Pobre”, “Certa” ou “Rica”. A saída é guardada com o que está montado e o ar de hoje, ou sem ar se a leitura tiver mais de 3 horas. “Anotar sessão” guarda uma saída de cada kart, sem veredito. Ative “Molhado” na chuva: uma saída no molhado pode enriquecer o conselho, nunca empobrecê-lo.',
+      text: 'Toque em “Pobre”, “Certa” ou “Rica”. A saída é guardada com o que está montado e o ar de hoje, ou sem ar se a leitura tiver mais de 3 horas. Só “Pobre” mantém uma leitura antiga. “Anotar sessão” guarda uma saída de cada kart, sem veredito. Ative “Molhado” na chuva: uma saída no molhado pode enriquecer o conselho, nunca empobrecê-lo.',
     },
     {
       heading: 'A ficha',
