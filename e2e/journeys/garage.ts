@@ -92,10 +92,10 @@ journey('the team goes onto the event’s E10, and is one 133 short', async (app
   await app.sees('Red, Blue', { id: 'fuel', having: 'Event' });
   await app.back();
   await enterAir(app, MILD_AIR);
-  await answers(app, ['Fit 133', 'Fit 133']);
+  await answers(app, ['Fit 133', 'Fit 135.*No 133 is free']);
   await app.sees('2 need a 133, and you have 1 Blue: the next richer one that is free is 135', 'shortage');
-  await app.tap('fitted-instead');
-  await app.count('fitted-instead', 0);
+  await app.tap('fitted-all');
+  await answers(app, ['Leave 133', 'Leave 135']);
   await app.tap('open-garage');
   await app.sees('135', kartRow('Blue'));
 });

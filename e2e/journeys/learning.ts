@@ -82,6 +82,7 @@ journey('after a lean verdict nothing calls that jet rich, or offers a leaner pa
   await seesIfLeft(app, 'Left on 128: 3 sizes rich (4.9%)');
   await logRun(app, 'lean');
   await answers(app, ['Fit 129']);
+  await app.sees('128 ran lean', 'flag-marked-lean');
   await seesIfLeft(app, 'Left on 128: it ran lean');
 
   await app.restart('simulation');

@@ -35,6 +35,8 @@ export type Question = {
   entered?: Jetting | null;
   /** Parts to take as fitted, for a plan that looks past a change. */
   fitted?: Jetting;
+  /** Set where other karts have all of the size that it needs: the jet that is left for it, if any. */
+  jetInstead?: number | null;
 };
 
 export type PartChange = { part: JettingField; from: string | number; to: string | number };
@@ -76,7 +78,7 @@ export type Answer = {
 };
 
 function prepare(facts: EngineFacts, question: Question, model: Model) {
-  const { weather, fuel, wet, from } = question;
+  const { weather, fuel, wet, from, jetInstead } = question;
   const { law } = model;
   const standing = standingOf(facts, model);
   const basis = from ? basisOfSetup(from, facts) : standing.basis;
@@ -94,8 +96,9 @@ function prepare(facts: EngineFacts, question: Question, model: Model) {
   const need = needFrom(anchor);
   const mainJet = chooseMainJet(need, box);
   const fitted = question.fitted ? { ...question.fitted, weather: null } : standing.fitted;
-  const leave = fitted !== null && jetCanStay(fitted.mainJet, need, box);
-  const jet = leave ? fitted.mainJet : (mainJet.chosen?.jet ?? null);
+  const wanted = fitted && jetCanStay(fitted.mainJet, need, box) ? fitted.mainJet : mainJet.chosen?.jet;
+  const jet = jetInstead === undefined ? (wanted ?? null) : jetInstead;
+  const leave = jet === fitted?.mainJet;
   return { standing, fitted, basis, occasion, wetJets, needFrom, box, anchor, need, mainJet, leave, jet };
 }
 

@@ -27,6 +27,15 @@ export function judge(tune: Tune, facts: EngineFacts, model: Model): Judgement {
   };
 }
 
-/** Whether it holds more than a note. */
-export const isWarnedOf = ({ warnings, markedLean, leanWithoutAir }: Judgement) =>
-  markedLean || leanWithoutAir || warnings.some(({ level }) => level !== 'note');
+/** The gravest thing that a judgement holds, for where there is room for only one. A note counts as nothing. */
+export function alarmOf(judgement: Judgement | null | undefined) {
+  const warns = (wanted: LeanWarning['level']) => judgement?.warnings.some(({ level }) => level === wanted);
+  if (warns('danger')) return 'danger';
+  if (judgement?.markedLean) return 'markedLean';
+  if (warns('caution')) return 'caution';
+  return judgement?.leanWithoutAir ? 'leanWithoutAir' : null;
+}
+
+export type Alarm = NonNullable<ReturnType<typeof alarmOf>>;
+
+export const isWarnedOf = (judgement: Judgement) => alarmOf(judgement) !== null;

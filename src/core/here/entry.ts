@@ -4,6 +4,7 @@ import { standingOf } from '../answer/standing';
 import type { EngineFacts } from '../facts/paddock';
 import type { Model } from '../model';
 import { availableMainJets } from '../parts/choices';
+import { shortagesOf } from '../parts/shortage';
 import type { Jetting } from '../records/tune';
 
 /** One kart on race day: its answer, and what each of its buttons would record. */
@@ -18,9 +19,11 @@ export type Entry = {
   ranOn: Jetting | null;
   /** One of its runs waits for the answer to "Was it lean?". */
   doubted: boolean;
+  /** The size that it needs, where other karts have all of them. */
+  lacks: number | null;
 };
 
-export function entryOf(facts: EngineFacts, question: Question | null, model: Model): Entry {
+export function entryOf(facts: EngineFacts, question: Question | null, model: Model) {
   const { fitted, doubts } = standingOf(facts, model);
   const given = question && answer(facts, question, model);
   const toRun = given?.toRun;
@@ -33,6 +36,23 @@ export function entryOf(facts: EngineFacts, question: Question | null, model: Mo
     ranOn: fitted ?? (given?.confirmCarburetor ? null : toFit),
     doubted: doubts.size > 0,
   };
+}
+
+/** They share one box, so a kart whose size is all taken gets the next richer jet that is free. */
+export function entriesOf(
+  entrants: readonly EngineFacts[],
+  question: Question | null,
+  model: Model,
+): Entry[] {
+  const short = new Map(
+    (question ? shortagesOf(entrants, question, model) : []).flatMap(({ jet, without }) =>
+      without.map(({ facts, instead }) => [facts, { lacks: jet, jetInstead: instead?.jet ?? null }] as const),
+    ),
+  );
+  return entrants.map((facts) => {
+    const { lacks = null, jetInstead } = short.get(facts) ?? {};
+    return { ...entryOf(facts, question && { ...question, jetInstead }, model), lacks };
+  });
 }
 
 /** The sizes in the box on either side of this one, smallest first. */

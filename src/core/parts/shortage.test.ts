@@ -3,6 +3,7 @@ import { buildModel } from '../../catalog/model';
 import { answerJet } from '../answer/answer';
 import { kartFacts } from '../fixtures/engines';
 import { air, SEEDED, unavailable } from '../fixtures/tunes';
+import { entriesOf } from '../here/entry';
 import { shortagesOf } from './shortage';
 
 const MILD = { weather: air() };
@@ -58,6 +59,29 @@ test('a richer size that another kart needs, or has just been given, is not free
 
 test('with nothing richer in the box it names no leaner jet', () => {
   expect(shortOf([kart('A', 200), kart('B', 200)], box({ 200: 1 }))[0].without).toEqual(['B none']);
+});
+
+test('a kart with nothing to put in keeps its jet, which no other is told to take', () => {
+  const model = box({ 195: 1, 199: 1, 200: 1 });
+  const onLeaner = [kart('A', 200, 200), kart('B', 200, 195), kart('C', 195)];
+  expect(shortOf(onLeaner, model).map(({ without }) => without)).toEqual([['C 196'], ['B none']]);
+  const onRicher = [kart('A', 195, 195), kart('B', 195, 200), kart('C', 200)];
+  expect(shortOf(onRicher, box({ 195: 1, 200: 1 }, [196, 197, 198, 199]))).toEqual([
+    { jet: 195, have: 1, needed: 2, without: ['B 200'] },
+    { jet: 200, have: 1, needed: 2, without: ['C none'] },
+  ]);
+});
+
+test('on race day Fitted and a verdict record the jet that a kart can have', () => {
+  const karts = [kart('A', 128), kart('B', 128.1), kart('C', 128.2, 130), kart('D', 200), kart('E', 200)];
+  const entries = entriesOf(karts, MILD, box({ 128: 1, 200: 1 }, [129]));
+  expect(entries.map(({ toFit, ranOn, lacks }) => [toFit?.mainJet, ranOn?.mainJet, lacks])).toEqual([
+    [128, 128, null],
+    [130, 130, 128],
+    [undefined, 130, 128],
+    [200, 200, null],
+    [undefined, undefined, 200],
+  ]);
 });
 
 test('a bike takes its jets from another box', () => {

@@ -1,5 +1,6 @@
 import { answerJet, type Question } from '../answer/answer';
 import { type JetOption, offIdealPct } from '../answer/mainJet';
+import { standingOf } from '../answer/standing';
 import type { EngineFacts } from '../facts/paddock';
 import type { Model } from '../model';
 import { FAMILIES, type Family } from '../records/tune';
@@ -15,29 +16,49 @@ export type Shortage = {
   without: { facts: EngineFacts; instead: JetOption | null }[];
 };
 
-type Claim = { facts: EngineFacts; jet: number; ideal: number; fitted: boolean };
+type Claim = { facts: EngineFacts; jet: number; ideal: number; fittedJet: number | null };
+
+const isFitted = ({ jet, fittedJet }: Claim) => jet === fittedJet;
 
 /** A jet stays in the kart that has it. The rest go to those that a richer one would suit least. */
-const firstServed = (a: Claim, b: Claim) => Number(b.fitted) - Number(a.fitted) || a.ideal - b.ideal;
+const firstServed = (a: Claim, b: Claim) => Number(isFitted(b)) - Number(isFitted(a)) || a.ideal - b.ideal;
 
-function shortagesIn(family: Family, claims: readonly Claim[], model: Model): Shortage[] {
-  const counts = [...model.jetCounts[family]].sort(([a], [b]) => a - b);
-  const claimsOn = (size: number) => claims.filter(({ jet }) => jet === size);
-  const spare = new Map(counts.map(([jet, have]) => [jet, have - claimsOn(jet).length]));
+/** `keeping` have nothing to put in, so the jets that are in them are free for no other kart. */
+function shortagesIn(
+  family: Family,
+  claims: readonly Claim[],
+  model: Model,
+  keeping: readonly Claim[] = [],
+): Shortage[] {
+  const sizes = [...model.jetCounts[family]]
+    .sort(([a], [b]) => a - b)
+    .map(([jet, have]) => {
+      const kept = keeping.filter(({ fittedJet }) => fittedJet === jet).length;
+      const queue = claims.filter((claim) => claim.jet === jet).sort(firstServed);
+      return { jet, have, needed: kept + queue.length, unserved: queue.slice(Math.max(0, have - kept)) };
+    });
+  const spare = new Map(sizes.map(({ jet, have, needed }) => [jet, have - needed]));
   const spareOf = (jet: number) => spare.get(jet) ?? Infinity;
+  const stranded: Claim[] = [];
 
-  function takeRicher({ facts, jet: wanted, ideal }: Claim): JetOption | null {
+  function richerFor(claim: Claim): number | undefined {
+    const { facts, jet: wanted, fittedJet } = claim;
+    if (fittedJet !== null && keeping.includes(claim)) return fittedJet > wanted ? fittedJet : undefined;
     const jet = availableMainJets(facts.type, model).find((size) => size > wanted && spareOf(size) > 0);
-    if (jet === undefined) return null;
-    spare.set(jet, spareOf(jet) - 1);
-    return { jet, deltaPct: offIdealPct(jet, ideal) };
+    if (jet !== undefined) spare.set(jet, spareOf(jet) - 1);
+    else if (fittedJet !== null && !isFitted(claim)) stranded.push(claim);
+    return jet;
   }
 
-  return counts.flatMap(([jet, have]) => {
-    const queue = claimsOn(jet).sort(firstServed);
-    const without = queue.slice(have).map((claim) => ({ facts: claim.facts, instead: takeRicher(claim) }));
-    return without.length > 0 ? { family, jet, have, needed: queue.length, without } : [];
+  const shortages = sizes.flatMap(({ unserved, ...size }) => {
+    const without = unserved.map((claim) => {
+      const jet = richerFor(claim);
+      const instead = jet === undefined ? null : { jet, deltaPct: offIdealPct(jet, claim.ideal) };
+      return { facts: claim.facts, instead };
+    });
+    return without.length > 0 ? { family, ...size, without } : [];
   });
+  return stranded.length > 0 ? shortagesIn(family, claims, model, [...keeping, ...stranded]) : shortages;
 }
 
 /** The sizes that run out when all of these karts go out in the same air. A size that nobody has counted never does. */
@@ -46,8 +67,9 @@ export function shortagesOf(entrants: readonly EngineFacts[], question: Question
     const claims = entrants
       .filter(({ type }) => model.presets[type.presetId].family === family)
       .flatMap((facts) => {
-        const { jet, need, leave } = answerJet(facts, question, model);
-        return jet === null ? [] : { facts, jet, ideal: need.ideal, fitted: leave };
+        const { jet, need } = answerJet(facts, question, model);
+        const fittedJet = standingOf(facts, model).fitted?.mainJet ?? null;
+        return jet === null ? [] : { facts, jet, ideal: need.ideal, fittedJet };
       });
     return shortagesIn(family, claims, model);
   });

@@ -19,7 +19,7 @@ import { WhichCarburetor } from './WhichCarburetor';
 export function CardAnswer({ entry, answer }: { entry: NamedEntry; answer: Answer }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { facts, name, fitted } = entry;
+  const { facts, name, fitted, lacks } = entry;
   const { toRun, leave, ifLeft, basis } = answer;
   return (
     <>
@@ -40,6 +40,7 @@ export function CardAnswer({ entry, answer }: { entry: NamedEntry; answer: Answe
       </Beside>
       {!fitted && toRun && <JettingFacts jetting={toRun.jetting} />}
       {answer.confirmCarburetor && facts.engine && <WhichCarburetor engine={facts.engine} name={name} />}
+      {lacks !== null && <Banner tone="caution" text={t('today.lacks', { jet: lacks })} />}
       <AdviceNotes answer={answer} />
       {facts.kart && basis.kind === 'reference' && (
         <Banner tone="caution" text={t('today.onReference', { name })} testID="on-reference" />

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Flag } from '../../ui/Flag';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
+import { AlarmFlag } from '../../widgets/mixture/LeanFlag';
 import { useFormat } from '../../widgets/useFormat';
 import type { Gist } from './gist';
-
-const TONES = { danger: 'lean', caution: 'caution' } as const;
 
 const Parts = memo(function Parts({ parts }: { parts: Gist['changes' | 'settings'] }) {
   const { t } = useTranslation();
@@ -35,7 +34,12 @@ function Note({ note }: { note: NonNullable<Gist['note']> }) {
 const IfLeft = memo(function IfLeft({ jet, level }: { jet: number; level: Gist['warningIfLeft'] }) {
   const { t } = useTranslation();
   if (level)
-    return <Flag tone={TONES[level]} text={t(`today.left.${level}`, { jet })} testID={`flag-${level}`} />;
+    return (
+      <AlarmFlag
+        alarm={level}
+        text={t(`today.left.${level === 'leanWithoutAir' ? 'markedLean' : level}`, { jet })}
+      />
+    );
   return (
     <Text variant="small" tone="quiet">
       {t('today.nowOn', { jet })}
@@ -46,16 +50,16 @@ const IfLeft = memo(function IfLeft({ jet, level }: { jet: number; level: Gist['
 const Cautions = memo(function Cautions({
   warning,
   jetToGet,
+  lacks,
   doubted,
-}: Pick<Gist, 'warning' | 'jetToGet' | 'doubted'>) {
+}: Pick<Gist, 'warning' | 'jetToGet' | 'lacks' | 'doubted'>) {
   const { t } = useTranslation();
   return (
     <>
-      {warning && (
-        <Flag tone={TONES[warning]} text={t(`mixture.level.${warning}`)} testID={`flag-${warning}`} />
-      )}
+      {warning && <AlarmFlag alarm={warning} />}
       {doubted && <Flag tone="lean" text={t('run.doubt.flag')} testID="flag-doubt" />}
       {jetToGet !== null && <Flag tone="lean" text={t('advice.get', { jet: jetToGet })} />}
+      {lacks !== null && <Flag tone="caution" text={t('today.lacks', { jet: lacks })} testID="flag-lacks" />}
     </>
   );
 });

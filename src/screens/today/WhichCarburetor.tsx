@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Engine } from '../../core/records/engine';
-import { act } from '../../state/actions/act';
+import { updateEngine } from '../../state/engines/engines';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Inline } from '../../ui/Layout';
@@ -12,9 +12,7 @@ export function WhichCarburetor({ engine: { id, evo }, name }: { engine: Engine;
   const { t } = useTranslation();
   const carburetor = carburetorName(!evo, t);
   const swap = () =>
-    act({ text: t('today.carburetorSet', { name, carburetor }) }, (edit) =>
-      edit.change('engines', id, { evo: !evo }),
-    );
+    updateEngine(id, { evo: !evo }, { text: t('today.carburetorSet', { name, carburetor }) });
   return (
     <Banner
       tone="caution"

@@ -1,15 +1,10 @@
 import type { Answer, PartChange } from '../../core/answer/answer';
-import { isWarnedOf, type Judgement } from '../../core/answer/judge';
+import { alarmOf } from '../../core/answer/judge';
 import type { NamedEntry } from './useEntries';
 
 const TRIMS = ['clip', 'airScrewTurns'] as const;
 
 const isOtherPart = ({ part }: PartChange) => part !== 'mainJet';
-
-function levelOf(judgement: Judgement | null | undefined) {
-  if (!judgement || !isWarnedOf(judgement)) return null;
-  return judgement.warnings.some(({ level }) => level === 'danger') ? 'danger' : 'caution';
-}
 
 /** The weightiest reason to open the card. */
 function noteOf({ restsOnSample, toRun, standing, basis }: Answer, isKart: boolean) {
@@ -23,7 +18,7 @@ function noteOf({ restsOnSample, toRun, standing, basis }: Answer, isKart: boole
 }
 
 /** All that a row shows. It is small and plain, so that a row whose gist is the same is not drawn again. */
-export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn, short, doubted }: NamedEntry) {
+export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn, lacks, doubted }: NamedEntry) {
   return {
     id,
     name,
@@ -32,12 +27,13 @@ export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn, short, d
     leave: answer?.leave ?? false,
     fittedJet: fitted?.mainJet ?? null,
     jetToGet: answer?.leave ? null : (answer?.mainJet.jetToGet ?? null),
+    lacks,
     changes: answer?.toRun?.changes.filter(isOtherPart) ?? [],
     /** Where what is in it is unknown, Fitted records these too. */
     settings: !fitted && toFit ? TRIMS.map((part) => ({ part, to: toFit[part] })) : [],
-    warning: levelOf(answer?.toRun),
-    warningIfLeft: answer?.toRun && !toFit ? null : levelOf(answer?.ifLeft),
-    note: short ? 'short' : answer && noteOf(answer, facts.kart !== null),
+    warning: alarmOf(answer?.toRun),
+    warningIfLeft: answer?.toRun && !toFit ? null : alarmOf(answer?.ifLeft),
+    note: answer && noteOf(answer, facts.kart !== null),
     doubted,
     canFit: toFit !== null,
     canJudge: ranOn !== null,

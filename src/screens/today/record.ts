@@ -23,7 +23,7 @@ export function fit({ facts, name }: NamedEntry, parts: Jetting, t: TFunction) {
 }
 
 /** All fitted leaves out a jet that the box lacks, and a baseline's, whose own button names the carburetor. */
-const needsItsOwnTap = ({ answer, short }: NamedEntry) => short || !answer?.toRun || answer.confirmCarburetor;
+const needsItsOwnTap = ({ answer }: NamedEntry) => !answer?.toRun || answer.confirmCarburetor;
 
 export const canFitAll = (entries: readonly NamedEntry[]) =>
   entries.some((entry) => entry.toFit && !needsItsOwnTap(entry));
@@ -42,7 +42,7 @@ const noticeOf = (done: string, weather: Reading | null, t: TFunction) => ({
 
 export async function logVerdict({ facts, name, ranOn }: NamedEntry, verdict: Verdict, t: TFunction) {
   if (!ranOn) return false;
-  const details = { ...runConditions(), verdict };
+  const details = { ...runConditions(verdict), verdict };
   const done = t('today.logged', { name, verdict: t(`terms.verdict.${verdict}`), jet: ranOn.mainJet });
   return judgeRun({ facts, name, parts: ranOn, details }, noticeOf(done, details.weather, t));
 }

@@ -1,21 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import type { Judgement } from '../../core/answer/judge';
+import { type Alarm, alarmOf, type Judgement } from '../../core/answer/judge';
 import { Flag } from '../../ui/Flag';
-import { gravest } from './LeanWarnings';
+
+const FLAGS = {
+  danger: { tone: 'lean', words: 'mixture.level.danger', testID: 'flag-danger' },
+  markedLean: { tone: 'lean', words: 'mixture.markedLean', testID: 'flag-marked-lean' },
+  caution: { tone: 'caution', words: 'mixture.level.caution', testID: 'flag-caution' },
+  leanWithoutAir: { tone: 'caution', words: 'mixture.leanWithoutAir', testID: 'flag-lean-without-air' },
+} as const;
+
+export function AlarmFlag({ alarm, text }: { alarm: Alarm; text?: string }) {
+  const { t } = useTranslation();
+  const { words, ...flag } = FLAGS[alarm];
+  return <Flag {...flag} text={text ?? t(words)} />;
+}
 
 /** The gravest warning in a few words, for where there is no room for its banner. */
 export function LeanFlag({ judgement }: { judgement: Judgement | null | undefined }) {
-  const { t } = useTranslation();
-  if (!judgement) return null;
-  const level = gravest(judgement.warnings)?.level;
-  if (level === 'danger') return <Flag tone="lean" text={t('mixture.level.danger')} testID="flag-danger" />;
-  if (judgement.markedLean)
-    return <Flag tone="lean" text={t('mixture.markedLean')} testID="flag-marked-lean" />;
-  if (level === 'caution')
-    return <Flag tone="caution" text={t('mixture.level.caution')} testID="flag-caution" />;
-  return (
-    judgement.leanWithoutAir && (
-      <Flag tone="caution" text={t('mixture.leanWithoutAir')} testID="flag-lean-without-air" />
-    )
-  );
+  const alarm = alarmOf(judgement);
+  return alarm && <AlarmFlag alarm={alarm} />;
 }

@@ -165,6 +165,5 @@ export const garage = {
     title: '{{needed}} brauchen eine {{jet}}, du hast {{have}}',
     instead: '{{name}}: Die nächste freie fettere ist {{jet}}, {{mixture}}.',
     none: '{{name}}: Keine fettere ist frei. Besorge noch eine {{jet}}.',
-    fitted: '{{jet}} ist in {{name}} eingebaut',
   },
 };

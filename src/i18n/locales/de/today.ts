@@ -18,6 +18,7 @@ export const today = {
   except: '{{done}}, aber nicht für {{names}}',
   nowOn: '{{jet}} ist drin',
   left: {
+    markedLean: '{{jet}} lief mager',
     caution: '{{jet}} ist mager',
     danger: 'Gefahr mit {{jet}}',
   },
@@ -27,8 +28,8 @@ export const today = {
     reference: 'Von deiner Referenz',
     changed: 'Am Motor ist etwas anders',
     missingPart: 'Ein Teil fehlt',
-    short: 'Zu wenige im Kasten',
   },
+  lacks: 'Keine {{jet}} mehr frei',
   howDry: 'Wie war der Lauf mit der {{jet}}?',
   howWet: 'Wie war der Regenlauf mit der {{jet}}?',
   logged: '{{name}}: Lauf mit der {{jet}} als „{{verdict}}“ notiert',

@@ -160,6 +160,5 @@ export const garage = {
     title: '{{needed}} need a {{jet}}, and you have {{have}}',
     instead: '{{name}}: the next richer one that is free is {{jet}}, {{mixture}}.',
     none: '{{name}}: no richer jet is free. Get another {{jet}}.',
-    fitted: '{{jet}} is fitted in {{name}}',
   },
 } as const;

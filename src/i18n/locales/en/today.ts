@@ -18,6 +18,7 @@ export const today = {
   except: '{{done}}, but not for {{names}}',
   nowOn: '{{jet}} is in',
   left: {
+    markedLean: '{{jet}} ran lean',
     caution: '{{jet}} is lean',
     danger: 'Danger on {{jet}}',
   },
@@ -27,8 +28,8 @@ export const today = {
     reference: 'From your reference',
     changed: 'The engine has changed',
     missingPart: 'A part is missing',
-    short: 'Too few in the box',
   },
+  lacks: 'No {{jet}} is free',
   howDry: 'How was the run on {{jet}}?',
   howWet: 'How was the wet run on {{jet}}?',
   logged: '{{name}}: run logged as “{{verdict}}” on {{jet}}',

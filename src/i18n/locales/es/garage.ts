@@ -166,6 +166,5 @@ export const garage = {
     title: '{{needed}} necesitan un {{jet}} y tienes {{have}}',
     instead: '{{name}}: el siguiente más rico que queda libre es el {{jet}}, {{mixture}}.',
     none: '{{name}}: no queda libre ninguno más rico. Consigue otro {{jet}}.',
-    fitted: '{{jet}} montado en {{name}}',
   },
 };

@@ -18,6 +18,7 @@ export const today = {
   except: '{{done}}, salvo en {{names}}',
   nowOn: 'Lleva el {{jet}}',
   left: {
+    markedLean: 'El {{jet}} fue pobre',
     caution: 'El {{jet}} va pobre',
     danger: 'Peligro con el {{jet}}',
   },
@@ -27,8 +28,8 @@ export const today = {
     reference: 'De tu referencia',
     changed: 'El motor ha cambiado',
     missingPart: 'Falta una pieza',
-    short: 'No hay bastantes',
   },
+  lacks: 'No queda ningún {{jet}}',
   howDry: '¿Cómo fue la tanda con el {{jet}}?',
   howWet: '¿Cómo fue la tanda en mojado con el {{jet}}?',
   logged: '{{name}}: tanda anotada como «{{verdict}}» con el {{jet}}',

@@ -169,6 +169,5 @@ export const garage = {
     title: 'Il faut {{needed}} gicleurs de {{jet}}, vous en avez {{have}}',
     instead: '{{name}}\u00a0: le premier plus riche disponible est le {{jet}}, {{mixture}}.',
     none: '{{name}}\u00a0: aucun plus riche n’est disponible. Procurez-vous un autre {{jet}}.',
-    fitted: '{{jet}} monté sur {{name}}',
   },
 };

@@ -18,6 +18,7 @@ export const today = {
   except: '{{done}}, sauf pour {{names}}',
   nowOn: '{{jet}} en place',
   left: {
+    markedLean: '{{jet}} a tourné pauvre',
     caution: '{{jet}} est pauvre',
     danger: 'Danger en {{jet}}',
   },
@@ -27,8 +28,8 @@ export const today = {
     reference: 'D’après la référence',
     changed: 'Le moteur a changé',
     missingPart: 'Il manque une pièce',
-    short: 'Pas assez dans la boîte',
   },
+  lacks: 'Plus de {{jet}} libre',
   howDry: 'Comment était le roulage en {{jet}} ?',
   howWet: 'Comment était le roulage sur le mouillé en {{jet}} ?',
   logged: '{{name}} : roulage en {{jet}} noté « {{verdict}} »',

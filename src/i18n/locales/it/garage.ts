@@ -166,6 +166,5 @@ export const garage = {
     title: 'Il {{jet}} serve a {{needed}} e ne hai {{have}}',
     instead: '{{name}}: il primo più grasso libero è il {{jet}}, {{mixture}}.',
     none: '{{name}}: nessun getto più grasso è libero. Procurati un altro {{jet}}.',
-    fitted: '{{jet}} montato su {{name}}',
   },
 };

@@ -18,6 +18,7 @@ export const today = {
   except: '{{done}}, tranne che per {{names}}',
   nowOn: 'Ha il {{jet}}',
   left: {
+    markedLean: 'Il {{jet}} era magro',
     caution: 'Il {{jet}} è magro',
     danger: 'Pericolo con il {{jet}}',
   },
@@ -27,8 +28,8 @@ export const today = {
     reference: 'Dal tuo riferimento',
     changed: 'Il motore è cambiato',
     missingPart: 'Manca un pezzo',
-    short: 'Non ce ne sono abbastanza',
   },
+  lacks: 'Nessun {{jet}} libero',
   howDry: 'Com’è andato il turno con il {{jet}}?',
   howWet: 'Com’è andato il turno sul bagnato con il {{jet}}?',
   logged: '{{name}}: turno registrato come «{{verdict}}» con il {{jet}}',

@@ -166,6 +166,5 @@ export const garage = {
     title: '{{needed}} precisam de um {{jet}} e há {{have}}',
     instead: '{{name}}: o próximo mais rico que está livre é o {{jet}}, {{mixture}}.',
     none: '{{name}}: nenhum mais rico está livre. Arranje outro {{jet}}.',
-    fitted: '{{jet}} montado em {{name}}',
   },
 };

@@ -18,6 +18,7 @@ export const today = {
   except: '{{done}}, exceto em {{names}}',
   nowOn: 'Está com o {{jet}}',
   left: {
+    markedLean: 'O {{jet}} andou pobre',
     caution: 'O {{jet}} fica pobre',
     danger: 'Perigo com o {{jet}}',
   },
@@ -27,8 +28,8 @@ export const today = {
     reference: 'Da sua referência',
     changed: 'O motor mudou',
     missingPart: 'Falta uma peça',
-    short: 'Não há o bastante',
   },
+  lacks: 'Nenhum {{jet}} livre',
   howDry: 'Como foi a saída com o {{jet}}?',
   howWet: 'Como foi a saída no molhado com o {{jet}}?',
   logged: '{{name}}: saída anotada como “{{verdict}}” com o {{jet}}',
