@@ -78,6 +78,7 @@ journey('the symptom guide steps from what is in the chosen kart, and judges the
   await app.sees('130 → 128', 'symptom-step');
   await app.count('lean-caution', 1);
   await app.tap('symptom-lean');
+  await app.tap('log-lean');
   await app.tap('fit-step');
   await app.sees('130 → 133', 'notice');
   await app.count('symptom-step', 0);
@@ -85,4 +86,6 @@ journey('the symptom guide steps from what is in the chosen kart, and judges the
   await app.sees('133 → 136', 'symptom-step');
   await app.tap('open-help');
   await app.sees('One step at a time');
+  await app.restart('today');
+  await answers(app, ['Fit 131', 'Leave 125']);
 });

@@ -29,5 +29,7 @@ export function symptomStep(
   if (!before) return null;
   const step = trialFor(before.tune, band, fault, model);
   const outcome = step && runOn({ ...from, [step.part]: step.to });
-  return { before: before.tune, trial: step && outcome && { ...step, outcome } };
+  // Until it is on record, the answer would go on asking for the jet that was lean.
+  const leanToLog = band === 'high' && fault === 'lean' && !before.markedLean && !before.leanWithoutAir;
+  return { before: before.tune, leanToLog, trial: step && outcome && { ...step, outcome } };
 }

@@ -71,5 +71,6 @@ export const guide = {
     'Dieses Teil hat in der Richtung keinen Schritt mehr, oder im Düsenkasten liegt keine Düse nah genug.',
   judgedIn: 'Geprüft in der heutigen Luft: {{air}}.',
   judgedWithoutAir: 'Nicht in der heutigen Luft geprüft. Gib zuerst unter Heute die Temperatur ein.',
+  logLean: 'Zuerst die {{jet}} als mager notieren',
   noted: '{{name}}: {{change}} notiert',
 };

@@ -70,5 +70,6 @@ export const guide = {
   noStep: 'This part has no further step that way, or your box has no jet near enough.',
   judgedIn: 'Checked in today’s air: {{air}}.',
   judgedWithoutAir: 'Not checked in today’s air. Enter the temperature on Today first.',
+  logLean: 'First, log the {{jet}} as lean',
   noted: '{{name}}: {{change}} noted',
 } as const;

@@ -67,5 +67,6 @@ export const guide = {
   noStep: 'Esta pieza no da más en ese sentido, o tu caja no tiene un chiclé lo bastante cercano.',
   judgedIn: 'Comprobado con el aire de hoy: {{air}}.',
   judgedWithoutAir: 'Sin comprobar con el aire de hoy. Escribe antes la temperatura en Hoy.',
+  logLean: 'Primero, anota el {{jet}} como pobre',
   noted: '{{name}}: {{change}} anotado',
 };

@@ -70,5 +70,6 @@ export const guide = {
   noStep: 'Cette pièce ne va pas plus loin dans ce sens, ou votre boîte n’a pas de gicleur assez proche.',
   judgedIn: 'Vérifié dans l’air du jour : {{air}}.',
   judgedWithoutAir: 'Non vérifié dans l’air du jour. Saisissez d’abord la température dans Aujourd’hui.',
+  logLean: 'D’abord, noter le {{jet}} comme pauvre',
   noted: '{{name}} : {{change}} noté',
 };

@@ -77,5 +77,6 @@ export const guide = {
     'Questo pezzo non ha un altro passo in quel verso, o nella scatola non c’è un getto abbastanza vicino.',
   judgedIn: 'Verificato nell’aria di oggi: {{air}}.',
   judgedWithoutAir: 'Non verificato nell’aria di oggi. Prima inserisci la temperatura in Oggi.',
+  logLean: 'Prima registra il {{jet}} come magro',
   noted: '{{name}}: {{change}} annotato',
 };

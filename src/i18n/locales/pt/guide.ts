@@ -70,5 +70,6 @@ export const guide = {
   noStep: 'Esta peça não vai mais longe nesse sentido, ou a sua caixa não tem um giclê próximo o bastante.',
   judgedIn: 'Verificado no ar de hoje: {{air}}.',
   judgedWithoutAir: 'Não verificado no ar de hoje. Informe antes a temperatura em Hoje.',
+  logLean: 'Primeiro, registre o {{jet}} como pobre',
   noted: '{{name}}: {{change}} anotado',
 };
