@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: ['journeys/*.ts', 'browser/**/*.spec.ts'],
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 10_000 },

@@ -20,15 +20,18 @@ const SHOTS = process.env.SHOTS;
 const SETTINGS = [
   { name: 'phone', width: 390, height: 844, locale: 'en-GB', colorScheme: 'light', axe: true },
   { name: 'desktop-dark', width: 1280, height: 800, locale: 'en-GB', colorScheme: 'dark', axe: true },
-  ...LANGUAGES.map((locale) => ({
-    name: `small-${locale}`,
-    width: 320,
-    height: 640,
-    locale,
-    colorScheme: locale === 'en' ? 'light' : 'dark',
-  })),
+  // German has the longest words, so the walk is taken in it, and each stop is drawn again in the others.
+  { name: 'small', width: 320, height: 640, locale: 'de', colorScheme: 'dark', everyLanguage: true },
   { name: 'double-text', width: 390, height: 844, locale: 'en-GB', colorScheme: 'light', fontPx: 32 },
 ];
+
+async function speak(page, language) {
+  await page.evaluate((tag) => {
+    Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, language);
+  await page.waitForFunction((tag) => document.documentElement.lang === tag, language);
+}
 
 async function saveScreenfuls(page, path) {
   const scrollOn = (share) =>
@@ -50,7 +53,7 @@ async function saveScreenfuls(page, path) {
   while (await scrollOn(0.95));
 }
 
-for (const { name, width, height, locale, colorScheme, axe, fontPx } of SETTINGS) {
+for (const { name, width, height, locale, colorScheme, axe, fontPx, everyLanguage } of SETTINGS) {
   test.describe(name, () => {
     test.use({ viewport: { width, height }, locale, colorScheme });
 
@@ -66,8 +69,7 @@ for (const { name, width, height, locale, colorScheme, axe, fontPx } of SETTINGS
           await app.restart();
           await expect(page.getByTestId('new-setup').locator('[dir]')).toHaveCSS('font-size', '34px');
         }
-        await tour(app, async (screen, waitFor) => {
-          await app.text(waitFor);
+        async function check(screen) {
           await page.evaluate(() => document.fonts.ready);
           const faults = async () => [
             ...(await page.evaluate(layoutFaults)),
@@ -79,6 +81,16 @@ for (const { name, width, height, locale, colorScheme, axe, fontPx } of SETTINGS
             .poll(faults, { message: screen, timeout: 20_000 })
             .toEqual([]);
           if (SHOTS) await saveScreenfuls(page, `${SHOTS}/${name}/${walk}/${screen}`);
+        }
+        await tour(app, async (screen, waitFor) => {
+          await app.text(waitFor);
+          await check(screen);
+          if (!everyLanguage) return;
+          for (const language of LANGUAGES.filter((other) => other !== locale)) {
+            await speak(page, language);
+            await check(`${language}/${screen}`);
+          }
+          await speak(page, locale);
         });
       });
     }

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 /** Each rule of axe's that the page breaks, with the first element that does. */
 export async function axeFaults(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, so axe need not open a second page to gather their results.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 160)}`);
 }
