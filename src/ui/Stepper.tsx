@@ -91,10 +91,13 @@ export function NumberInput({
   return (
     <TextInput
       {...input}
-      onFocus={caret.begin}
+      onFocus={(event) => {
+        caret.begin();
+        input.onFocus?.(event);
+      }}
       onChangeText={(typed) => {
         caret.end();
-        input.onChangeText(typed);
+        input.onChangeText?.(typed);
       }}
       onBlur={(event) => {
         caret.end();
