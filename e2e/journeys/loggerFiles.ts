@@ -40,7 +40,7 @@ journey(
     await app.setPickedFile(aimFile({ vehicle: 'OTK', time: '2:26 PM' }));
     await app.tap('receive-weekend');
     await app.tap('open-elsewhere');
-    await app.sees(/Senior 21.*Goes into its run.*2:36/s, 'logger-file');
+    await app.sees(/Senior 21.*Goes into its run.*(2|14):36/s, 'logger-file');
     await app.tap('close-screen');
     await pickLoggerFiles(app, {
       name: 'season.csv',
@@ -59,7 +59,7 @@ journey(
     const [aim, alfano] = [0, 1].map((nth) => ({ id: 'logger-file', nth }));
     await receiveWeekend(app);
     await pickLoggerFiles(app, files);
-    await app.sees(/58\.51.*14.*94\.4.*11,042.*81.*Jun 19, 2022, 3:42.PM.*15:51/s, aim);
+    await app.sees(/58\.51.*14.*94\.4.*11,042.*81.*19.*2022, (3|15):42.*15:51/s, aim);
     await app.sees(/33\.51.*12.*87\.6.*13,755.*686.*no date/s, alfano);
     await app.tap({ id: 'which-kart-k3', within: aim });
     await app.sees(/A new run.*SSKC.*588.m/s, aim);

@@ -69,7 +69,9 @@ export function FileCard(props: FileProps) {
             {kart?.name ?? (names || fileTitle(opened.name))}
           </Text>
           <Text variant="small" testID="file-run">
-            <Text variant="smallStrong">{t(`loggers.state.${state}`)}</Text>
+            <Text variant="smallStrong" tone={state === 'waiting' ? 'caution' : 'ink'}>
+              {t(`loggers.state.${state}`)}
+            </Text>
             {ranAs && `\n${inOneLine(runLine(ranAs, clock, t), state === 'made' && track)}`}
           </Text>
         </Stack>

@@ -53,20 +53,6 @@ export function Questions({ plan, answer, all }: FileProps & { all?: boolean }) 
           testID="dateOrder"
         />
       )}
-      {!needsDate && options.length > 0 && (all || waiting) && (
-        <Choice
-          compact
-          perLine={1}
-          label={t('loggers.whichRun')}
-          options={[
-            ...options.map((each) => ({ value: each.id, label: runLine(each, clock, t) })),
-            { value: NEW_RUN, label: t(start ? 'loggers.state.made' : 'loggers.madeNow') },
-          ]}
-          value={run === NEW_RUN ? run : (run?.id ?? null)}
-          onChange={(runId) => answer(plan, {}, { runId })}
-          testID="which-run"
-        />
-      )}
       {kart && opened.inOtherUnits && (all || unitsGuessed) && (
         <Choice
           compact
@@ -90,6 +76,20 @@ export function Questions({ plan, answer, all }: FileProps & { all?: boolean }) 
             testID="which-probe"
           />
         ))}
+      {!needsDate && options.length > 0 && (all || waiting) && (
+        <Choice
+          compact
+          perLine={1}
+          label={t('loggers.whichRun')}
+          options={[
+            ...options.map((each) => ({ value: each.id, label: runLine(each, clock, t) })),
+            { value: NEW_RUN, label: t(start ? 'loggers.state.made' : 'loggers.madeNow') },
+          ]}
+          value={run === NEW_RUN ? run : (run?.id ?? null)}
+          onChange={(runId) => answer(plan, {}, { runId })}
+          testID="which-run"
+        />
+      )}
     </>
   );
 }

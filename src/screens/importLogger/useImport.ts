@@ -8,6 +8,16 @@ import { type FilePlan, type ImportPlan, planImport } from '../../state/loggers/
 /** `said` holds for all like files, and `chosen` for this one. */
 export type Answer = (plan: FilePlan, said: Partial<Answers>, chosen?: Chosen) => void;
 
+const asks = ({ state, probes, unitsGuessed }: FilePlan) =>
+  state === 'waiting' || unitsGuessed || probes.some(({ role }) => !role);
+
+/** Files with a question come first, and stay where they are once it is answered. */
+function inOrder(plan: ImportPlan, last?: ImportPlan | null): ImportPlan {
+  const placeOf = (file: FilePlan) =>
+    last ? last.files.findIndex(({ opened }) => opened === file.opened) : Number(!asks(file));
+  return { ...plan, files: [...plan.files].sort((a, b) => placeOf(a) - placeOf(b)) };
+}
+
 /** The files with the user's answers, and what importing them would do. The last plan stays in view until the next is made. */
 export function useImport(files: readonly OpenedFile[]) {
   const actions = useRecentActions((recent) => recent.actions);
@@ -15,7 +25,9 @@ export function useImport(files: readonly OpenedFile[]) {
   const [planned, setPlanned] = useState<{ batch: Batch; plan: ImportPlan | null }>();
   useEffect(() => {
     let wanted = true;
-    planImport(batch).then((plan) => wanted && setPlanned({ batch, plan }));
+    planImport(batch).then(
+      (plan) => wanted && setPlanned((last) => ({ batch, plan: plan && inOrder(plan, last?.plan) })),
+    );
     return () => {
       wanted = false;
     };

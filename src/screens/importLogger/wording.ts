@@ -26,21 +26,20 @@ export const runningTimeText = ({ runningTimeS }: LoggerFile) => {
 };
 
 export function figureFacts(file: LoggerFile, format: Format, t: TFunction): (Fact | false)[] {
-  const { bestLapS, lapCount } = file;
-  const peaks = (['maxSpeedKmh', 'peakRpm', 'exhaustTempC', 'waterTempC'] as const).map((figure) => {
-    const value = file[figure];
-    return (
-      value !== null && {
-        label: t(`run.column.${figure}`),
-        value: format.quantity(figure, value),
-        testID: figure,
-      }
-    );
+  const { bestLapS, lapCount, maxSpeedKmh, peakRpm } = file;
+  const temperatures = (['exhaustTempC', 'waterTempC'] as const).map((probe) => {
+    const peak = file[probe];
+    return peak !== null && { label: t(`run.column.${probe}`), value: format.quantity(probe, peak) };
   });
   return [
     bestLapS !== null && { label: t('run.bestLap'), value: lapText(bestLapS, format), testID: 'lapTimeS' },
-    { label: t('loggers.laps'), value: format.number(lapCount), testID: 'lapCount' },
-    ...peaks,
+    { label: t('loggers.laps'), value: format.number(lapCount) },
+    maxSpeedKmh !== null && {
+      label: `${t('run.column.maxSpeedKmh')} ${format.symbol('maxSpeedKmh')}`,
+      value: format.bare('maxSpeedKmh', maxSpeedKmh),
+    },
+    peakRpm !== null && { label: t('run.column.peakRpm'), value: format.bare('peakRpm', peakRpm) },
+    ...temperatures,
   ];
 }
 
