@@ -24,6 +24,12 @@ function isSameRun(last: StoredRun, next: StoredRun, withinMin: number): boolean
 export const awaitsVerdict = (last: StoredRun, next: StoredRun) =>
   last.verdict === null && isSameRun(last, next, VERDICT_WITHIN_MIN);
 
+/** The verdict brings along any rain, and air that the run lacked or that has been corrected since. */
+export function verdictFor(last: StoredRun, { verdict, weather, wet }: StoredRun) {
+  const isCorrected = weather && weather.observedAt === last.weather?.observedAt;
+  return { verdict, weather: isCorrected ? weather : (last.weather ?? weather), wet: last.wet || wet };
+}
+
 export const isSameOuting = (last: StoredRun, next: StoredRun) =>
   isSameRun(last, next, SAME_OUTING_WITHIN_MIN);
 

@@ -64,6 +64,17 @@ describe('an outing', () => {
     expect(await runsOf('Red')).toMatchObject([{ verdict: 'rich', wet: true, weather: AIR }]);
   });
 
+  test('follows a corrected reading, but not a new one', async () => {
+    await outing({ weather: { ...AIR, temperatureC: 2 } });
+    await judgeRun(ran('Red', { verdict: 'right' }), SAID);
+    await judgeRun(
+      ran('Blue', { verdict: 'right', weather: { ...AIR, observedAt: instant('09:00') } }),
+      SAID,
+    );
+    const runs = [...(await runsOf('Red')), ...(await runsOf('Blue'))];
+    expect(runs.map(({ weather }) => weather.temperatureC)).toEqual([20, 2]);
+  });
+
   test('does not double a kart whose verdict came first, and the next one has every kart', async () => {
     await judgeRun(ran('Red', { verdict: 'right' }), SAID);
     await outing();

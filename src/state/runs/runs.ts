@@ -8,6 +8,7 @@ import {
   correctionOf,
   isSameOuting,
   judgedSinceOuting,
+  verdictFor,
 } from '../../core/weekend/logging';
 import { remove } from '../../db/edit/remove';
 import { findRecord, findStamped, requireRecord, selectRecords } from '../../db/records';
@@ -93,8 +94,7 @@ export const judgeRun = (judged: NewRun, message: NoticeMessage) =>
   act(message, async (edit) => {
     const { run, last } = await runEndingNow(edit, judged);
     if (!last || !awaitsVerdict(last, run)) return edit.add('runs', [run]);
-    const { verdict, weather, wet } = run;
-    await edit.change('runs', last.id, { verdict, weather: last.weather ?? weather, wet: last.wet || wet });
+    await edit.change('runs', last.id, verdictFor(last, run));
   });
 
 /** A step of an action. */
