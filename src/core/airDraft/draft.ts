@@ -125,16 +125,18 @@ export function altitudeOf({ altitude, recorded }: AirDraft, place: AirPlace | n
   return recorded ? altitude.value : (place?.altitudeM ?? altitude.value);
 }
 
-/** The reading's altitude. With a meter's own pressure it moves no jet, so an estimate serves where none is known. */
-export function airAltitudeOf(draft: AirDraft, place: AirPlace | null): number | null {
-  const given = altitudeOf(draft, place);
-  if (given !== null) return given;
+/** With a meter's own pressure the altitude moves no jet, so an estimate serves where none was given. */
+export function estimatedAltitudeOf(draft: AirDraft, place: AirPlace | null): number | null {
+  if (draft.recorded ? draft.altitude : altitudeOf(draft, place) !== null) return null;
   const { value, origin } = draft.entries.pressureHpa;
   if (value !== null)
     return origin === 'meter' ? clampToRange('altitudeM', roundTo(pressureAltitudeOf(value), 0)) : null;
   const { kept } = draft;
   return kept?.pressure?.origin === 'meter' && kept.trackId === trackIdOf(place) ? kept.altitudeM : null;
 }
+
+export const airAltitudeOf = (draft: AirDraft, place: AirPlace | null) =>
+  estimatedAltitudeOf(draft, place) ?? altitudeOf(draft, place);
 
 /** Null where the user still has to say. */
 export function pressureKindOf(draft: AirDraft, place: AirPlace | null): PressureKind | null {

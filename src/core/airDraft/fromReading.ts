@@ -36,7 +36,7 @@ function measuredDraft(reading: MeasuredReading, trackId: string | null): AirDra
     pressure: typed
       ? { kind: unasked ? null : pressureKind, named: false, settled: altitudeM }
       : { kind: pressureHpa === BLANK ? null : pressureKind, named: false, settled: true },
-    altitude: { value: altitudeM, trackId },
+    altitude: reading.altitudeEstimated ? null : { value: altitudeM, trackId },
     report: {
       name: reading.stationName,
       distanceKm: reading.stationDistanceKm,

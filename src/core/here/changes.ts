@@ -1,6 +1,6 @@
 import type { AirPlace } from '../airDraft/draft';
 import { type Here, NOWHERE } from '../records/here';
-import type { Reading } from '../records/reading';
+import { givenAltitude, type Reading } from '../records/reading';
 import type { Track } from '../records/track';
 import { isAirOf, type Place, todayOf } from './today';
 
@@ -30,4 +30,6 @@ export function arrived(here: Here, place: Place, tracks: readonly Track[], now:
 
 /** Where a reading was taken: at the place that it is said to be from, or else just at its own altitude. */
 export const placeOfAir = (weather: Reading, said: Place): Place =>
-  weather.kind === 'density' || isAirOf(said, weather) ? said : { track: null, altitudeM: weather.altitudeM };
+  weather.kind === 'density' || isAirOf(said, weather)
+    ? said
+    : { track: null, altitudeM: givenAltitude(weather) };

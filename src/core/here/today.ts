@@ -1,6 +1,6 @@
 import type { Question } from '../answer/answer';
 import { type Here, NOWHERE } from '../records/here';
-import type { Reading } from '../records/reading';
+import { givenAltitude, type Reading } from '../records/reading';
 import type { Track } from '../records/track';
 import { aged, STALE_AFTER_HOURS } from '../weather/age';
 
@@ -41,9 +41,7 @@ export const isOld = ({ caveats }: Reading) => caveats.includes('stale');
 
 /** A meter's density holds whatever the altitude is said to be, and its pressure needs none. */
 export const isAirOf = ({ altitudeM }: Pick<Place, 'altitudeM'>, weather: Reading) =>
-  weather.kind === 'density' ||
-  weather.altitudeM === altitudeM ||
-  (altitudeM === null && weather.origins.pressureHpa === 'meter');
+  weather.kind === 'density' || givenAltitude(weather) === altitudeM;
 
 export const isKnown = ({ track, altitudeM }: Place) => track !== null || altitudeM !== null;
 

@@ -51,6 +51,8 @@ export const ReadingSchema = v.variant('kind', [
     /** Set where the moisture was entered as a dew point. */
     dewPointC: v.optional(ranged('dewPointC')),
     origins: OriginsSchema,
+    /** Set where nobody gave the altitude, and a meter's pressure stands in for it. */
+    altitudeEstimated: v.optional(v.literal(true)),
     /** When a quantity that was kept from an earlier reading was itself measured. */
     keptFrom: v.optional(
       v.object({ humidityPct: v.optional(InstantSchema), pressureHpa: v.optional(InstantSchema) }),
@@ -75,3 +77,7 @@ export const isRealAir = (reading: Reading) => !isSample(reading) && !reading.ca
 
 export const isPartlyAssumed = (reading: Reading) =>
   reading.kind === 'measured' && Object.values(reading.origins).includes('assumed');
+
+/** The altitude that a track may take from its air. An estimate would spoil every sea-level pressure typed there. */
+export const givenAltitude = (reading: Reading | null) =>
+  reading?.kind === 'measured' && !reading.altitudeEstimated ? reading.altitudeM : null;

@@ -30,11 +30,7 @@ const isWithin = (ms: number, form: Form, now: string) => Date.parse(now) - Date
 const usable = (altitudeM: number | null) =>
   altitudeM !== null && inRange('altitudeM', altitudeM) ? altitudeM : null;
 
-/** A reading's altitude may be an estimate, which must not become the place's. */
-function draftOf(weather: Reading | null, { track, altitudeM }: Place): AirDraft {
-  const draft = liveAirDraft(weather, track?.id ?? null);
-  return altitudeM === null ? { ...draft, altitude: null } : draft;
-}
+const draftOf = (weather: Reading | null, { track }: Place) => liveAirDraft(weather, track?.id ?? null);
 
 /** What the header's fields show. */
 export function currentFields(now = timestamp()): Pick<Form, 'draft' | 'altitudeM'> {

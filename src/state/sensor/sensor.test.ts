@@ -1,7 +1,10 @@
 import { AppState } from 'react-native';
+import { airDraftFrom, shownDraft } from '../../core/airDraft/fromReading';
 import { withLiveValue } from '../../core/airDraft/live';
+import { resolveAir } from '../../core/airDraft/resolve';
 import { tune } from '../../core/fixtures/tunes';
 import { airPlaceOf, NO_PLACE, placeAt } from '../../core/here/changes';
+import { givenAltitude } from '../../core/records/reading';
 import { mayStandBy, placeInDoubt } from '../../core/sensors/place';
 import { selectRecords } from '../../db/records';
 import { write } from '../actions/write';
@@ -122,6 +125,16 @@ describe('the place', () => {
     expect(weather()).toMatchObject({ temperatureC: 18, pressureHpa: 999, pressureKind: 'local' });
     await type('pressureHpa', 1020);
     expect([weather(), trackNamed('Genk').altitudeM]).toEqual([null, null]);
+  });
+
+  test('gets no altitude from a form that takes over the air, or corrects it', async () => {
+    await say();
+    const [genk, lonato] = [trackNamed('Genk'), trackNamed('Lonato')];
+    const takenAt = (track) => resolveAir(shownDraft(weather(), track.id), track).weather;
+    expect([takenAt(genk), takenAt(lonato)]).toMatchObject([PIT, PIT]);
+    expect([takenAt(genk), takenAt(lonato)].map(givenAltitude)).toEqual([null, 120]);
+    await type('temperatureC', 18);
+    expect(resolveAir(airDraftFrom(weather(), lonato.id), lonato).weather).toEqual(weather());
   });
 
   test('is asked about on a new day, while the air counts at no track', async () => {

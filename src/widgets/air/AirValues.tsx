@@ -60,8 +60,9 @@ export function AirFacts({ weather, brief }: Props) {
           fact('pressureHpa', air.localPressureHpa, t('air.values.localPressure'), 'localPressureHpa'),
         ),
         ...densities,
-        fact('altitudeM', weather.altitudeM),
-        marked('pressureHpa', fact('seaLevelPressureHpa', air.seaLevelPressureHpa)),
+        !weather.altitudeEstimated && fact('altitudeM', weather.altitudeM),
+        !weather.altitudeEstimated &&
+          marked('pressureHpa', fact('seaLevelPressureHpa', air.seaLevelPressureHpa)),
         air.dewPointC !== null &&
           marked('humidityPct', fact('dewPointC', weather.dewPointC ?? air.dewPointC)),
         fact('airDensity', air.dryAirDensity, t('air.values.dryAirDensity'), 'dryAirDensity'),
