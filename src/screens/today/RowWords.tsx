@@ -76,7 +76,7 @@ export const RowWords = memo(function RowWords({ gist }: { gist: Gist }) {
       </View>
       <View style={styles.line}>
         <Parts parts={fittedJet === null ? gist.settings : gist.changes} />
-        <Cautions warning={gist.warning} jetToGet={gist.jetToGet} doubted={gist.doubted} />
+        <Cautions warning={gist.warning} jetToGet={gist.jetToGet} lacks={gist.lacks} doubted={gist.doubted} />
       </View>
     </View>
   );
