@@ -6,11 +6,10 @@ import { remembered } from '../mixture/remembered';
 import { conditionsOf, jetFor, mixtureOf } from '../mixture/richness';
 import { baselineTune, type Model } from '../model';
 import type { Basis } from '../records/basis';
-import { EQUIPMENT, type Equipment } from '../records/engine';
+import { EQUIPMENT, type Equipment, isAnotherPiece } from '../records/engine';
 import type { Fitting } from '../records/fitting';
 import { isSameJetting, isSameType, tuneOf } from '../records/pick';
 import type { Proof } from '../records/proof';
-import { nameKey } from '../records/track';
 import type { EngineType, Law, Tune } from '../records/tune';
 
 export type PassedOver = 'noReference' | 'otherEngine' | 'otherCarburetor' | 'otherRestrictor';
@@ -83,12 +82,14 @@ function fittedIn({ type, fittings }: EngineFacts): Fitting | null {
     : null;
 }
 
-/** Recording a piece for the first time changes nothing on the engine. */
-const changedSince = (proof: Proof | null, { engine }: EngineFacts) =>
-  EQUIPMENT.filter(
-    (piece) =>
-      engine && proof?.equipment[piece] && nameKey(proof.equipment[piece]) !== nameKey(engine[piece]),
+function changedSince(proof: Proof | null, { engine }: EngineFacts) {
+  if (!proof || !engine) return [];
+  return EQUIPMENT.filter((piece) =>
+    proof.engineId === null
+      ? (engine.replaced[piece] ?? '') > proof.entered
+      : isAnotherPiece(proof.equipment[piece], engine[piece]),
   );
+}
 
 export const standingOf = remembered((facts: EngineFacts, model): Standing => {
   const { type, proofs, reference } = facts;

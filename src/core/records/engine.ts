@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import { StampSchema } from '../facts/stamps';
 import { IdSchema, InstantSchema, NameSchema, ranged } from './ranges';
+import { nameKey } from './track';
 import { EngineTypeSchema } from './tune';
 
 /** In the user's own words, and empty where not recorded. None of it enters a formula. */
@@ -13,6 +15,10 @@ export type Equipment = v.InferOutput<typeof EquipmentSchema>;
 export const EQUIPMENT = v.keyof(EquipmentSchema).options;
 export const NO_EQUIPMENT: Equipment = { slide: '', exhaust: '', airbox: '', plug: '' };
 
+/** Recording a piece for the first time changes nothing on the engine. */
+export const isAnotherPiece = (was: string, is: string) =>
+  nameKey(was) !== '' && nameKey(was) !== nameKey(is);
+
 /** One physical engine and carburetor. Its fittings, runs and proofs follow it from kart to kart. */
 export const EngineSchema = v.object({
   id: IdSchema,
@@ -20,6 +26,8 @@ export const EngineSchema = v.object({
   name: NameSchema,
   ...EngineTypeSchema.entries,
   ...EquipmentSchema.entries,
+  /** When a piece last took another's place. The reference's proof holds no equipment to compare with. */
+  replaced: v.optional(v.record(v.keyof(EquipmentSchema), StampSchema), {}),
   /** The user's own limit for the exhaust's peak. */
   exhaustLimitC: v.nullable(ranged('exhaustTempC')),
   rebuiltAt: v.nullable(InstantSchema),
@@ -31,6 +39,7 @@ export type Engine = v.InferOutput<typeof EngineSchema>;
 export const NO_ENGINE_DETAILS = {
   name: '',
   ...NO_EQUIPMENT,
+  replaced: {},
   exhaustLimitC: null,
   rebuiltAt: null,
   retired: false,

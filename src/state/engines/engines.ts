@@ -1,5 +1,5 @@
 import { freeName } from '../../core/garage/names';
-import { type Engine, EQUIPMENT, type Equipment } from '../../core/records/engine';
+import { type Engine, EQUIPMENT, type Equipment, isAnotherPiece } from '../../core/records/engine';
 import type { Kart } from '../../core/records/kart';
 import { remove } from '../../db/edit/remove';
 import { requireRecord, selectRecords } from '../../db/records';
@@ -52,8 +52,12 @@ async function noteFormerEquipment(edit: Edit, engine: Engine, values: Partial<E
 
 export const updateEngine = (id: string, values: Partial<EngineValues>, message: NoticeMessage) =>
   act(message, async (edit) => {
-    await noteFormerEquipment(edit, await requireRecord(edit.sql, 'engines', id), values);
-    await edit.change('engines', id, values);
+    const engine = await requireRecord(edit.sql, 'engines', id);
+    await noteFormerEquipment(edit, engine, values);
+    const replaced = { ...engine.replaced };
+    for (const piece of EQUIPMENT)
+      if (isAnotherPiece(engine[piece], values[piece] ?? engine[piece])) replaced[piece] = edit.stamp;
+    await edit.change('engines', id, { ...values, replaced });
   });
 
 /** Its runs, fittings and proofs go with it. One that is in a kart is refused. */

@@ -7,6 +7,7 @@ import { restoreBackup } from '../backup/restore';
 import { createEngine, deleteEngine, swapEngine, updateEngine } from '../engines/engines';
 import { joinRecords, previewJoin } from '../joins/joins';
 import { dropProof, proveJetting } from '../proofs/proofs';
+import { createSetup } from '../setups/setups';
 import { useStore } from '../store';
 import { lastNotice, startDevice, undo } from '../testing/device';
 import { answersIn, backUp, storedFacts, twoPhones } from '../testing/phones';
@@ -159,4 +160,18 @@ describe('after a merge', () => {
       ['Fit 127'],
     ]);
   });
+});
+
+test('another exhaust gives a caution on an engine that rests on the reference, until there is a new one', async () => {
+  await startDevice();
+  await createSetup(TUNE, { asReference: true });
+  await createKart('A', TUNE, null);
+  await updateEngine(kart('A').engineId, { exhaust: 'Standard', plug: 'IW27' }, SAID);
+  await updateEngine(kart('A').engineId, { exhaust: 'Race' }, SAID);
+  expect(standing('A').changedSinceProof).toEqual(['exhaust']);
+  await undo();
+  expect(standing('A').changedSinceProof).toEqual([]);
+  await updateEngine(kart('A').engineId, { exhaust: 'Race' }, SAID);
+  await createSetup(TUNE, { asReference: true });
+  expect(standing('A').changedSinceProof).toEqual([]);
 });
