@@ -47,3 +47,12 @@ journey('a picked file ends the example, after asking about the user’s own set
   await app.count('setup-row', 1);
   await app.doesNotSee(/Danger|Example circuit/, rowOf('My own'));
 });
+
+journey('a link to one of the example’s setups says that its air is made up', async (app) => {
+  await loadExample(app);
+  for (const control of ['open-simulation', 'setup-row', 'share-setup']) await app.tap(control);
+  const link = await app.value('link');
+  await app.openLink('receive');
+  await app.type('shared-text', link);
+  await app.sees(/made.up/i, 'air-caveats');
+});

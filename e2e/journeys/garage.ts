@@ -1,7 +1,7 @@
 import { journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
 import { addProvenKart, backToToday, beginKart, finishKart, KARTS, kartRow, openKart } from '../steps/karts';
-import { MILD_AIR } from '../steps/setups';
+import { MILD_AIR, reviewFromWeatherStep } from '../steps/setups';
 import { answers, enterAir, logRun } from '../steps/today';
 
 const senior = (name, mainJet) => ({ ...KARTS[2], name, mainJet });
@@ -162,4 +162,31 @@ journey('premix takes a ratio, and a rule takes a list', async (app) => {
   await app.count('rule-needle-K99', 1);
   await app.tap('undo');
   await app.count('rule-needle-K57', 1);
+});
+
+journey('a form takes a named fuel, and other figures there leave that fuel as it is', async (app) => {
+  await addProvenKart(app, senior('Red', '130'));
+  await app.restart('fuels');
+  await app.tap('add-fuel');
+  await app.type('name', 'Event');
+  await app.tap('ethanolPercent-10');
+  await save(app);
+
+  await app.restart('simulation');
+  await app.tap('new-setup');
+  await app.tap({ text: 'Event' });
+  await app.selected('ethanolPercent-10');
+  await app.tap('step-weather');
+  await reviewFromWeatherStep(app);
+  await app.sees('Event', 'fact-fuel');
+  await app.tap('step-engine');
+  await app.type('oilPercent', '4');
+  await app.tap('step-review');
+  await app.count('save-manual', 1);
+  await app.count('fact-fuel', 0);
+  await app.tap('save-manual');
+  await app.count('setup-row', 1);
+  await app.restart('fuels');
+  await app.count('fuel', 3);
+  await app.sees('2% oil · E10', { id: 'fuel', having: 'Event' });
 });

@@ -7,7 +7,7 @@ import { services } from '../state/services';
 import { Toast } from '../ui/Toast';
 import { noticeText } from './actions/messageText';
 
-/** Long enough to read in a hurry. A failure, or an offer to undo, stays until it is dismissed or replaced. */
+/** Long enough to read in a hurry. A failure, a leaner answer or an offer to undo stays until it is dismissed or replaced. */
 const SHOWN_MS = 5000;
 
 /** Screens under a sheet stay mounted, so only the host that mounted last shows the notice. */
@@ -32,7 +32,7 @@ export function NoticeHost({ newOnly }: { newOnly?: boolean }) {
   }, [id]);
 
   useEffect(() => {
-    if (!notice || notice.undo || notice.tone === 'error') return;
+    if (!notice || notice.undo || notice.leaner?.length || notice.tone === 'error') return;
     const timer = setTimeout(() => dismissNotice(notice.id), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [notice]);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { routePath } from '../../core/routePath';
 import { writeShareCode } from '../../core/sharing/shareCode';
 import { postNotice } from '../../state/actions/notices';
+import { airAtBorder } from '../../state/example/border';
 import { services } from '../../state/services';
 import { useSetup } from '../../state/setups/queries';
 import { useStore } from '../../state/store';
@@ -24,12 +25,12 @@ export function ShareScreen({ setupId }: { setupId: string }) {
   const format = useFormat();
   const { data: setup, isPending } = useSetup(setupId);
   const track = useStore((state) => state.tracks.find(({ id }) => id === setup?.trackId));
-  const fuelName = useFuelName(setup?.fuelId);
+  const fuelName = useFuelName(setup);
   const page = { title: t('share.title'), help: 'sharing', testID: 'share-screen' } as const;
   if (!setup) return <Page {...page}>{!isPending && <Message icon="info" title={t('share.gone')} />}</Page>;
 
   const { sharing } = services();
-  const shared = { ...setup, fuelName, trackName: track?.name ?? '' };
+  const shared = { ...setup, weather: airAtBorder(setup.weather), fuelName, trackName: track?.name ?? '' };
   const link = sharing.linkBase() + routePath('receive', { code: writeShareCode(shared) });
 
   async function send(text: string) {

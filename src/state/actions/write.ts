@@ -8,6 +8,7 @@ import { CannotUndoError } from '../../db/edit/undo';
 import { MissingRecordError } from '../../db/records';
 import { refreshQueries } from '../database/queryClient';
 import { watchForDamage } from '../database/status';
+import { followJoin } from '../here/followJoin';
 import { todaysQuestion } from '../here/question';
 import { services } from '../services';
 import { type Store, showStore, storeAfter, useStore } from '../store';
@@ -33,14 +34,18 @@ export function causeOf(error: unknown): NoticeCode {
 
 const sayWhy = (code: NoticeCode) => postNotice({ code }, { tone: 'error' });
 
+export async function effectOf(sql: Sql, before: Store, revisions: Revision[]): Promise<Effect> {
+  await followJoin(sql, before, revisions);
+  const store = await storeAfter(sql, before, revisions);
+  return { revisions, store, moves: movesBetween(before, store, revisions, todaysQuestion(store)) };
+}
+
 async function perform(sql: Sql, work: Work): Promise<Effect> {
   const { now, newId } = services();
   const edit = await beginEdit(sql, now(), newId);
   await work(edit);
   const revisions = await edit.finish();
-  const before = useStore.getState();
-  const store = await storeAfter(sql, before, revisions);
-  return { revisions, store, moves: movesBetween(before, store, revisions, todaysQuestion(store)) };
+  return effectOf(sql, useStore.getState(), revisions);
 }
 
 type Hooks = { onDone?: (effect: Effect) => void; onFailure?: (cause: NoticeCode) => void };

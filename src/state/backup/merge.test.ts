@@ -1,5 +1,6 @@
 import { useRecentActions } from '../actions/act';
 import { correctFuel } from '../fuels/fuels';
+import { currentToday } from '../here/current';
 import { joinRecords } from '../joins/joins';
 import { deleteKart, renameKart } from '../karts/karts';
 import { saveParts } from '../parts/parts';
@@ -183,6 +184,21 @@ test('tracks of one name are joined unasked only at one altitude', async () => {
     async () => (await visit('Genk', 78)) && visit('Home', 1600),
   );
   expect(store().tracks.map(({ altitudeM }) => altitudeM)).toEqual([70, 120, 1600, 0]);
+});
+
+test('both phones keep their place and air when a merge joins the track that they are at', async () => {
+  const { apart, onBoth } = await team();
+  const arrive = (temperatureC) => () =>
+    createSetup(
+      { ...TUNE, weather: { ...TUNE.weather, temperatureC }, track: { name: 'Genk' } },
+      { asTodaysAir: true },
+    );
+  await apart(arrive(11), arrive(12));
+  const shown = ({ place, weather }) => [place.track?.name, weather?.temperatureC];
+  expect(await onBoth(() => shown(currentToday()))).toEqual([
+    ['Genk', 11],
+    ['Genk', 12],
+  ]);
 });
 
 describe('a deletion', () => {

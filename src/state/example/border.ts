@@ -1,6 +1,9 @@
+import { asMadeUp } from '../../core/example/madeUp';
 import type { Files } from '../../core/ports/device';
+import type { Reading } from '../../core/records/reading';
 import type { RouteName } from '../../core/routes';
 import { postNotice } from '../actions/notices';
+import { useExample } from './status';
 
 /*
  * Real data never enters the example, and its runs and proofs never leave it. Whatever comes from outside, as a file or
@@ -8,6 +11,9 @@ import { postNotice } from '../actions/notices';
  */
 
 export const takesLinks = (route: RouteName) => route === 'receive';
+
+/** A link may leave, since it can say that its air is made up. */
+export const airAtBorder = (weather: Reading) => (useExample.getState().open ? asMadeUp(weather) : weather);
 
 /** `leave` says whether the example has ended. */
 export function filesAtBorder(files: Files, leave: () => Promise<boolean>): Files {

@@ -5,6 +5,7 @@ import { exportBackup } from '../backup/backup';
 import { setDatabaseStatus, useDatabaseStatus } from '../database/status';
 import { currentToday } from '../here/current';
 import { createKart } from '../karts/karts';
+import { saveParts } from '../parts/parts';
 import { setPreferences } from '../preferences/preferences';
 import { services } from '../services';
 import { createSetup, updateSetup } from '../setups/setups';
@@ -65,6 +66,17 @@ test('it outlasts a restart, and leaves the user’s own data as it was', () =>
     expect(store().karts).toHaveLength(3);
     expect(entrant('Senior 21').facts.fittings).toMatchObject([{ mainJet: 127 }]);
   }));
+
+test('what is kept says so where it makes one of the user’s own answers leaner', async () => {
+  await startDevice();
+  await createKart('Mine', TUNE, null);
+  await loadExample(WORDS);
+  await saveParts(
+    ['130', '131'].map((value) => ({ family: 'rotax', kind: 'mainJet', value, available: false })),
+  );
+  await leave('keep');
+  expect(lastNotice().leaner).toMatchObject([{ name: 'Mine', from: 130, to: 129 }]);
+});
 
 test('what the user made there is kept if they wish, and rests on nothing of the example’s', async () => {
   await startDevice();

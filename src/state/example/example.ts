@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { buildModel } from '../../catalog/model';
+import { isLeaner } from '../../core/answer/moves';
 import { ownWorkIn } from '../../core/example/ownWork';
 import { type ExampleWords, exampleWeekend } from '../../core/example/weekend';
-import { KINDS, type Records } from '../../core/facts/kinds';
+import { KINDS, type Records, type Revision } from '../../core/facts/kinds';
 import type { Sql } from '../../core/ports/sql';
 import { InstantSchema } from '../../core/records/ranges';
 import { DEFAULT_TEAM } from '../../core/records/team';
@@ -14,7 +15,7 @@ import { emptyOut, fillWith } from '../../db/fill';
 import { readSetting, writeSetting, writeSettings } from '../../db/settings';
 import { UNWATCHED } from '../actions/job';
 import { postNotice } from '../actions/notices';
-import { causeOf, write } from '../actions/write';
+import { causeOf, type Effect, effectOf, write } from '../actions/write';
 import { type Opened, openFile, putToUse } from '../database/inUse';
 import { refreshQueries } from '../database/queryClient';
 import { useDatabaseStatus } from '../database/status';
@@ -92,15 +93,17 @@ async function askAbout(ownWork: Records): Promise<Parting> {
 
 /** Language, theme and units are the device's, so they come along whatever else does. */
 async function bringHome(sql: Sql, example: Edit, parting: Parting) {
+  const before = await readStore(sql);
+  let revisions: Revision[] = [];
   if (parting === 'keep') {
     const edit = await beginEdit(sql, services().now(), example.newId);
     await edit.moveClockPast(example.stamp);
     await edit.write(await planMerge(sql, await readOwnWork(example.sql), UNWATCHED));
-    await edit.finish();
+    revisions = await edit.finish();
   }
   await writeSettings(sql, { preferences: useStore.getState().preferences });
   await writeSetting(sql, EXAMPLE_OPEN, null);
-  return readStore(sql);
+  return effectOf(sql, before, revisions);
 }
 
 /** Asks first if the user has made something of their own there. True once their own database is back in use. */
@@ -110,18 +113,18 @@ export async function leaveExample(): Promise<boolean> {
     .db.transaction(readOwnWork)
     .then(askAbout, (error) => postNotice({ code: causeOf(error) }, { tone: 'error' }));
   if (!parting || parting === 'stay') return false;
-  let store: Opened['store'] | undefined;
+  let effect: Effect | undefined;
   function arrive(): void {
-    goHome(store);
-    postNotice({ code: 'exampleLeft' });
+    goHome(effect?.store);
+    postNotice({ code: 'exampleLeft' }, { leaner: effect?.moves.filter(isLeaner) });
   }
   await write(
     async (example) => {
       if (!useExample.getState().open) return;
-      store = await waiting?.db.transaction((sql) => bringHome(sql, example, parting));
+      effect = await waiting?.db.transaction((sql) => bringHome(sql, example, parting));
       await emptyOut(example.sql);
     },
-    { onDone: arrive, onFailure: (code) => (store ? arrive() : postNotice({ code }, { tone: 'error' })) },
+    { onDone: arrive, onFailure: (code) => (effect ? arrive() : postNotice({ code }, { tone: 'error' })) },
   );
   return !useExample.getState().open;
 }

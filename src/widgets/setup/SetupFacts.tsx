@@ -23,7 +23,7 @@ function useQuantityFact() {
 export function EnginePanel({ setup }: { setup: EngineType & FuelMix }) {
   const { t } = useTranslation();
   const fact = useQuantityFact();
-  const fuelName = useFuelName(setup.fuelId);
+  const fuelName = useFuelName(setup);
   return (
     <Panel label={t('setup.engineAndFuel')}>
       <Facts
