@@ -1,6 +1,7 @@
 import { journey } from '../driver/journey';
-import { typeFields } from '../steps/air';
+import { openWeatherStep, typeFields } from '../steps/air';
 import { addKart, boardInMildAir, KARTS } from '../steps/karts';
+import { MILD_AIR } from '../steps/setups';
 import { answers, arriveAtNewTrack, chooseTrack, localClock } from '../steps/today';
 
 journey('old air is marked and kept out of runs, and a new day asks where you are', async (app) => {
@@ -114,4 +115,19 @@ journey('All fitted, tapped twice, is undone by one Undo', async (app) => {
   await answers(app, ['Leave 128']);
   await app.tap('undo');
   await answers(app, ['Fit 128']);
+});
+
+journey('a setup that is given another altitude than its track’s leaves that track', async (app) => {
+  await openWeatherStep(app);
+  await app.tap('pick-track');
+  await app.tap('add-track');
+  await app.type('trackName', 'Denver');
+  await app.type({ id: 'altitudeM', within: 'track-form' }, '1600');
+  await app.tap({ id: 'confirm', within: 'track-form' });
+  await app.sees('Denver', 'pick-track');
+  await typeFields(app, MILD_AIR);
+  await app.tap('next');
+  await app.hasValue('trackName', '');
+  await app.tap('next');
+  await app.sees(/^\D*0\sm/, 'air-altitudeM');
 });

@@ -1,4 +1,4 @@
-import type { Provenance } from '../records/reading';
+import { isRealAir, type Provenance, type Reading } from '../records/reading';
 
 const HOUR_MS = 3_600_000;
 
@@ -17,11 +17,12 @@ export const isEarlierToday = (at: string, now: string) =>
   new Date(at).toDateString() === new Date(now).toDateString() && !isAhead(at, now);
 
 /** The provenance of a reading that is taken into use at `now`. */
-export function aged<Reading extends Pick<Provenance, 'observedAt' | 'caveats'>>(
-  reading: Reading,
-  now: string,
-): Reading {
+export function aged<Air extends Pick<Provenance, 'observedAt' | 'caveats'>>(reading: Air, now: string): Air {
   const { observedAt, caveats } = reading;
   const turned = observedAt !== null && isStale(observedAt, now) && !caveats.includes('stale');
   return turned ? { ...reading, caveats: [...caveats, 'stale'] } : reading;
 }
+
+/** Whether it could be the air now. One without a time could be from any day. */
+export const isFreshAir = (reading: Reading, now: string) =>
+  reading.observedAt !== null && isRealAir(aged(reading, now));

@@ -42,7 +42,7 @@ export function RanWellDialog({ name, fitted, usualFuel, onClose }: Props) {
       unsaved={!hasNoReading(air.draft)}
       onClose={onClose}
     >
-      <Folded label={t('tune.fuel')} summary={fuelText(usualFuel, format, t)} testID="other-fuel">
+      <Folded label={t('garage.found.fuel')} summary={fuelText(usualFuel, format, t)} testID="other-fuel">
         <FuelFields fuel={fuel} onChange={(change) => setFuel((current) => ({ ...current, ...change }))} />
       </Folded>
       <PastAir air={air} onChange={setAir} />

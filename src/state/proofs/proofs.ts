@@ -68,7 +68,7 @@ export const setKnownGood = (kartId: string, setupId: string, message: NoticeMes
 /** A track that had no altitude keeps the one that its air was given with. */
 export async function keepAltitude(edit: Edit, track: Track | null | undefined, weather: Reading | null) {
   if (track && weather?.kind === 'measured')
-    await chooseTrack(edit, { name: track.name, altitudeM: weather.altitudeM });
+    await chooseTrack(edit, { ...track, altitudeM: weather.altitudeM });
 }
 
 /** The user says that these parts ran well, with no setup to show for it. */

@@ -1,12 +1,13 @@
-import { isRealAir } from '../../core/records/reading';
+import { freeName } from '../../core/garage/names';
 import type { Setup } from '../../core/records/setup';
-import { aged } from '../../core/weather/age';
+import { isFreshAir } from '../../core/weather/age';
 import { act } from '../actions/act';
 import type { NoticeMessage } from '../actions/notices';
 import { addFitting } from '../fittings/fittings';
 import { currentToday } from '../here/current';
 import { makeTodaysAir } from '../here/here';
 import { addKart } from '../karts/newKart';
+import { useStore } from '../store';
 
 /**
  * Adds a kart that carries a setup's parts, which have yet to be run and so prove nothing. While the setup's air
@@ -14,9 +15,9 @@ import { addKart } from '../karts/newKart';
  */
 export const fitInNewKart = (setup: Setup, name: string, message: NoticeMessage) =>
   act(message, async (edit) => {
-    const kart = await addKart(edit, name, setup, setup);
+    const kart = await addKart(edit, freeName(name, useStore.getState().karts), setup, setup);
     await addFitting(edit, kart.engineId, setup, setup.weather);
     await edit.change('setups', setup.id, { kartId: kart.id });
-    if (!currentToday().weather && isRealAir(aged(setup.weather, edit.at)))
+    if (!currentToday().weather && isFreshAir(setup.weather, edit.at))
       await makeTodaysAir(edit, setup.weather, setup.trackId);
   });

@@ -15,6 +15,7 @@ import { logRuns } from '../runs/runs';
 import { services, timestamp } from '../services';
 import { useStore } from '../store';
 import { inFolder, lastNotice, startDevice, undo } from '../testing/device';
+import { updateTrack } from '../tracks/tracks';
 import { loadDraft, saveDraft } from './draft';
 import { fitInNewKart } from './firstKart';
 import { adaptationDraft, newSetupDraft } from './newSetup';
@@ -132,6 +133,23 @@ describe('a setup’s track', () => {
     expect(store().tracks).toMatchObject([{ altitudeM: 120, lengthM: 1200 }]);
   });
 
+  test('takes no altitude from a setup that is moved there from another track', async () => {
+    const denver = await loadSetup(await visit('Denver', 1600));
+    const moved = { ...denver, track: { name: 'Genk' } };
+    for (const name of ['Moved', 'Renamed']) await updateSetup(denver.id, { ...moved, name });
+    expect(store().tracks[1]).toMatchObject({ name: 'Genk', altitudeM: null });
+    await updateSetup(denver.id, { ...moved, weather: air({ altitudeM: 40 }) });
+    expect(store().tracks[1].altitudeM).toBe(40);
+  });
+
+  test('is not mistaken for another of the same name', async () => {
+    await visit('Home', 120);
+    const { id, trackId, weather } = await loadSetup(await visit('Away', 1600));
+    await updateTrack(trackId, { name: 'Home' });
+    await updateSetup(id, { ...tune({ weather }), track: { id: trackId, name: 'Home' } });
+    expect((await loadSetup(id)).trackId).toBe(trackId);
+  });
+
   test('becomes today’s place only if asked, and new forms start at today’s place', async () => {
     await visit('Lonato', 120, null, { asTodaysAir: true });
     const denver = await loadSetup(await visit('Denver', 1600));
@@ -187,6 +205,14 @@ test('a starting jet goes into a new kart unproven, and last week’s air does n
   );
   await fitInNewKart(await loadSetup(id), 'Mine', SAID);
   expect(store().paddock.karts).toMatchObject([{ fittings: [{ mainJet: 129 }], proofs: [] }]);
+  expect(currentToday().weather).toBeNull();
+});
+
+test('a starting jet’s kart gets a name of its own, and air of no known time does not become today’s', async () => {
+  const setup = await loadSetup(await createSetup(tune({ weather: air({ observedAt: null }) })));
+  await fitInNewKart(setup, 'Mine', SAID);
+  await fitInNewKart(setup, 'Mine', SAID);
+  expect(store().karts.map(({ name }) => name)).toEqual(['Mine', 'Mine 2']);
   expect(currentToday().weather).toBeNull();
 });
 

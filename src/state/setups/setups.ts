@@ -3,6 +3,7 @@ import { withFuel } from '../../core/records/fuel';
 import { manualSetup } from '../../core/records/manualSetup';
 import { isSameType } from '../../core/records/pick';
 import { TEXT_LIMITS } from '../../core/records/ranges';
+import type { Reading } from '../../core/records/reading';
 import type { Setup, StoredSetup } from '../../core/records/setup';
 import type { Track } from '../../core/records/track';
 import type { Tune } from '../../core/records/tune';
@@ -26,7 +27,7 @@ type Details = Pick<Setup, 'name' | 'lapTimeS' | 'maxSpeedKmh' | 'kartId' | 'adv
 export type SetupInput = Tune &
   Partial<Details> & {
     /** Found by name, whatever its case, or created. The rest only fills its blanks. Null or a blank name means no track. */
-    track?: (Pick<Track, 'name'> & Partial<Pick<Track, 'lengthM' | 'pressureKind'>>) | null;
+    track?: (Pick<Track, 'name'> & Partial<Pick<Track, 'id' | 'lengthM' | 'pressureKind'>>) | null;
   };
 
 export type SaveOptions = {
@@ -42,10 +43,14 @@ export type SaveOptions = {
   fromDraft?: boolean;
 };
 
-async function fieldsOf(edit: Edit, input: SetupInput, before: Details & Pick<Setup, 'trackId'>) {
+const altitudeIn = (weather: Reading) => (weather.kind === 'measured' ? weather.altitudeM : null);
+
+async function fieldsOf(edit: Edit, input: SetupInput, before: Details & Pick<Setup, 'trackId' | 'weather'>) {
   const { name, lapTimeS, maxSpeedKmh, kartId, advised, parentId } = { ...before, ...input };
   const { track, weather } = input;
-  const altitudeM = weather.kind === 'measured' ? weather.altitudeM : null;
+  // An altitude that came with the setup's track, or with a stranger's link, is given to no other.
+  const cameAlong = before.trackId !== null && altitudeIn(before.weather) === altitudeIn(weather);
+  const altitudeM = cameAlong ? null : altitudeIn(weather);
   const chosenId = track?.name.trim() ? await chooseTrack(edit, { ...track, altitudeM }) : null;
   if (chosenId && track?.pressureKind) {
     const { pressureKind } = await requireRecord(edit.sql, 'tracks', chosenId);
@@ -72,6 +77,7 @@ async function addSetup(edit: Edit, id: string, input: SetupInput): Promise<Stor
     maxSpeedKmh: null,
     kartId: null,
     trackId: null,
+    weather: input.weather,
   };
   const setup = { ...blank, ...(await fieldsOf(edit, input, blank)) };
   await edit.add('setups', [setup]);

@@ -5,17 +5,21 @@ import { act } from '../actions/act';
 import type { Edit } from '../actions/write';
 import { useStore } from '../store';
 
-export type NamedTrack = Pick<Track, 'name'> & Partial<Pick<Track, 'lengthM' | 'altitudeM'>>;
+export type NamedTrack = Pick<Track, 'name'> & Partial<Pick<Track, 'id' | 'lengthM' | 'altitudeM'>>;
 
-/** The id of the track of this name, whatever its case, which is added if need be. The figures only fill its blanks. */
+/**
+ * The id of the track of this name, whatever its case, which is added if need be. The figures only fill its blanks.
+ * `id` tells two of one name apart, which a merge can leave.
+ */
 export async function chooseTrack(
   edit: Edit,
-  { name, lengthM = null, altitudeM = null }: NamedTrack,
+  { id: meant, name, lengthM = null, altitudeM = null }: NamedTrack,
 ): Promise<string> {
   // SQLite folds the case of ASCII only, and there are few tracks.
-  const known = (await selectRecords(edit.sql, 'tracks', 'ORDER BY id')).find(
+  const named = (await selectRecords(edit.sql, 'tracks', 'ORDER BY id')).filter(
     (track) => nameKey(track.name) === nameKey(name),
   );
+  const known = named.find(({ id }) => id === meant) ?? named[0];
   const id = known?.id ?? edit.newId();
   if (known)
     await edit.change('tracks', id, {

@@ -142,7 +142,11 @@ export function AddKart({ onClose }: { onClose: () => void }) {
           <FoundFields {...draft} />
         </>
       )}
-      <Folded label={t('tune.fuel')} summary={fuelText(draft.usualFuel, format, t)} testID="other-fuel">
+      <Folded
+        label={t(shown.verdict ? 'garage.found.fuel' : 'tune.fuel')}
+        summary={fuelText(draft.usualFuel, format, t)}
+        testID="other-fuel"
+      >
         <FuelFields fuel={fuel} onChange={draft.updateFuel} />
       </Folded>
       {told && found?.weather && found.verdict === 'right' && (

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { altitudeOf } from '../../core/airDraft/draft';
-import { isRealAir } from '../../core/records/reading';
 import { atTrack } from '../../core/setupDraft';
-import { aged } from '../../core/weather/age';
+import { isFreshAir } from '../../core/weather/age';
 import { useNow } from '../../state/here/clock';
 import { useToday } from '../../state/here/today';
 import { CheckRow } from '../../ui/Row';
@@ -40,7 +39,7 @@ export function useCanBeTodaysAir({ draft, weather }: DraftForm): boolean {
   return (
     !draft.setupId &&
     weather !== null &&
-    isRealAir(aged(weather, now)) &&
+    isFreshAir(weather, now) &&
     weather.observedAt !== today.weather?.observedAt
   );
 }

@@ -7,7 +7,7 @@ import type { DraftForm } from './useSetupDraft';
 
 /** What to store for a form: its own values, or the advice that the user accepted in their place. */
 export function setupInput(
-  { draft, facts, trackName, lengthM }: DraftForm,
+  { draft, facts, track, trackName, lengthM }: DraftForm,
   chosen: Tune | Advice,
 ): SetupInput {
   const { name, lapTimeS, maxSpeedKmh } = draft;
@@ -21,6 +21,6 @@ export function setupInput(
     kartId: isSameType(tune, draft) ? kartId : null,
     lapTimeS,
     maxSpeedKmh,
-    track: { name: trackName, lengthM, pressureKind: namedPressureKind(draft.air) },
+    track: { id: track?.id, name: trackName, lengthM, pressureKind: namedPressureKind(draft.air) },
   };
 }

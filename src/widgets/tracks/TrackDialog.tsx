@@ -1,15 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { placeAt } from '../../core/here/changes';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { nameKey, type Track } from '../../core/records/track';
 import { inRange } from '../../core/units/quantities';
+import { useStore } from '../../state/store';
 import { addTrack, deleteTrack, trackNamed, updateTrack } from '../../state/tracks/tracks';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
 import { EditButtons } from '../EditButtons';
+import { placeText } from '../here/placeText';
 import { Dialog } from '../Page';
 import { QuantityField } from '../QuantityField';
 import { useBusy } from '../useBusy';
+import { useFormat } from '../useFormat';
 import { AltitudeField } from './AltitudeField';
 import { JoinQuestion } from './JoinQuestion';
 
@@ -23,7 +27,13 @@ type Props = { track?: Track; onSaved?: (track: Track) => void; onClose: () => v
 /** Edits a track or, given none, adds one. */
 export function TrackDialog({ track, onSaved, onClose }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const start = track ?? BLANK;
+  // Only a merge leaves two tracks of one name.
+  const twin = useStore(
+    ({ tracks }) =>
+      track && tracks.find(({ id, name }) => id !== track.id && nameKey(name) === nameKey(track.name)),
+  );
   const [edits, setEdits] = useState<Partial<Values>>({});
   const [tried, setTried] = useState(false);
   const [joining, setJoining] = useState<Track>();
@@ -97,6 +107,15 @@ export function TrackDialog({ track, onSaved, onClose }: Props) {
         start={1000}
         hint={t('common.optional')}
       />
+      {twin && (
+        <Button
+          compact
+          icon="join"
+          label={t('garage.join.with', { name: placeText(placeAt(twin), format) })}
+          onPress={() => setJoining(twin)}
+          testID="join-track"
+        />
+      )}
     </Dialog>
   );
 }

@@ -20,6 +20,7 @@ export const garage = {
   nameEmpty: 'Gib einen Namen ein. Bis dahin bleibt es „{{name}}“.',
   nameTaken: 'Der Name ist schon vergeben. Wähle einen anderen.',
   found: {
+    fuel: 'Der Kraftstoff, mit dem er lief',
     jet: 'Welche Hauptdüse ist gerade drin?',
     jetHint: 'Die Zahl steht auf der Düse. Lass das Feld leer, wenn du sie nicht kennst.',
     otherParts: 'Übrige Teile',

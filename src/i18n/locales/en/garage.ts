@@ -20,6 +20,7 @@ export const garage = {
   nameEmpty: 'Type a name. Until then it stays “{{name}}”.',
   nameTaken: 'That name is taken. Choose another.',
   found: {
+    fuel: 'The fuel that it ran on',
     jet: 'Which main jet is in it now?',
     jetHint: 'The number is stamped on the jet. Leave it empty if you don’t know.',
     otherParts: 'Other parts',

@@ -20,6 +20,7 @@ export const garage = {
   nameEmpty: 'Escribe un nombre. Mientras tanto sigue siendo «{{name}}».',
   nameTaken: 'Ese nombre ya existe. Elige otro.',
   found: {
+    fuel: 'El combustible con que rodó',
     jet: '¿Qué chiclé de alta lleva ahora?',
     jetHint: 'El número va grabado en el chiclé. Déjalo vacío si no lo sabes.',
     otherParts: 'Otras piezas',

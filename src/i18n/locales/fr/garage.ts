@@ -20,6 +20,7 @@ export const garage = {
   nameEmpty: 'Saisissez un nom. D’ici là, il reste «\u00a0{{name}}\u00a0».',
   nameTaken: 'Ce nom est déjà pris. Choisissez-en un autre.',
   found: {
+    fuel: 'Le carburant utilisé alors',
     jet: 'Quel gicleur principal est monté\u00a0?',
     jetHint: 'Le numéro est gravé sur le gicleur. Laissez vide si vous l’ignorez.',
     otherParts: 'Autres pièces',

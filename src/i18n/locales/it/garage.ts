@@ -20,6 +20,7 @@ export const garage = {
   nameEmpty: 'Scrivi un nome. Fino ad allora resta «{{name}}».',
   nameTaken: 'Questo nome esiste già. Scegline un altro.',
   found: {
+    fuel: 'Il carburante con cui ha girato',
     jet: 'Che getto del massimo monta ora?',
     jetHint: 'Il numero è inciso sul getto. Lascia vuoto se non lo sai.',
     otherParts: 'Altri pezzi',

@@ -20,6 +20,7 @@ export const garage = {
   nameEmpty: 'Digite um nome. Até lá continua “{{name}}”.',
   nameTaken: 'Esse nome já existe. Escolha outro.',
   found: {
+    fuel: 'O combustível com que andou',
     jet: 'Que giclê de alta tem agora?',
     jetHint: 'O número está gravado no giclê. Deixe vazio se não souber.',
     otherParts: 'Outras peças',
