@@ -14,7 +14,7 @@ import { deletePart, keepOnlyParts, saveParts } from '../parts/parts';
 import { resetRules, saveRules } from '../parts/rules';
 import { setPreferences, setTeamChoices } from '../preferences/preferences';
 import { acceptEstimate, dropProof, setKnownGood, setReference } from '../proofs/proofs';
-import { deleteRun, logRuns, updateRun } from '../runs/runs';
+import { deleteRun, judgeRun, logOuting, updateRun } from '../runs/runs';
 import { discardDraft } from '../setups/draft';
 import { addNote, deleteNote, editNote } from '../setups/notes';
 import { createSetup, deleteSetup, duplicateSetup, setHidden, updateSetup } from '../setups/setups';
@@ -81,7 +81,7 @@ const OWN_PART = { family: 'rotax', kind: 'needle', value: 'X99' } as const;
 const jet = (size: number, available: boolean) =>
   ({ family: 'rotax', kind: 'mainJet', value: String(size), available }) as const;
 
-function logRun({ entrants, tune, track, verdict, oneOf }: Aim) {
+function runsOf({ entrants, tune, track, verdict, oneOf }: Aim) {
   const details = {
     trackId: track,
     verdict,
@@ -89,10 +89,7 @@ function logRun({ entrants, tune, track, verdict, oneOf }: Aim) {
     wet: oneOf([false, false, false, true], false),
     exhaustTempC: oneOf([null, null, 620, 700], null),
   };
-  return logRuns(
-    entrants.map((entrant) => ({ ...entrant, parts: tune, details })),
-    SAID,
-  );
+  return entrants.map((entrant) => ({ ...entrant, parts: tune, details }));
 }
 
 /**
@@ -168,7 +165,8 @@ export const ACTIONS = {
       at.entrants.map((entrant) => ({ ...entrant, parts: at.tune, weather: AIR })),
       SAID,
     ),
-  'log a run': logRun,
+  'log a run': async (at) => (await Promise.all(runsOf(at).map((run) => judgeRun(run, SAID)))).every(Boolean),
+  'log an outing': (at) => logOuting(runsOf({ ...at, verdict: null }), SAID),
   'correct a run': (at) =>
     updateRun(
       at.run,

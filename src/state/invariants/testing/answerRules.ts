@@ -8,7 +8,7 @@ import { isSameType, tuneOf } from '../../../core/records/pick';
 import type { Reading } from '../../../core/records/reading';
 import type { FuelFigures } from '../../../core/records/tune';
 import { todaysQuestion } from '../../here/question';
-import { deleteRun, logRuns } from '../../runs/runs';
+import { deleteRun, logOuting } from '../../runs/runs';
 import { services } from '../../services';
 import { readStore, type Store, useStore } from '../../store';
 import { AIR, SAID, TUNE } from '../../testing/season';
@@ -52,8 +52,14 @@ const sameFactsSameAnswer: Rule = {
   async atEnd() {
     const before = useStore.getState();
     for (const facts of before.paddock.karts) {
-      const details = { id: services().newId(), trackId: null, weather: AIR, verdict: 'lean' } as const;
-      assert(await logRuns([{ facts, name: '', parts: { ...TUNE, mainJet: 140 }, details }], SAID));
+      const details = {
+        id: services().newId(),
+        trackId: null,
+        weather: AIR,
+        verdict: 'lean',
+        at: '2026-06-01T10:00:00.000Z',
+      } as const;
+      assert(await logOuting([{ facts, name: '', parts: { ...TUNE, mainJet: 140 }, details }], SAID));
       assert(await deleteRun(details.id, SAID));
     }
     assert.deepEqual(everyAnswer(useStore.getState()), everyAnswer(before));

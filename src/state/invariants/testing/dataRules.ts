@@ -94,7 +94,10 @@ const phonesAgree: Rule = {
       if (merged !== lastActions[place]) assert(await merged?.undo());
       assertSame(await storedFacts(), factsIn(place === 0 ? ofA : ofB));
     });
-    for (let round = 0; round < 3; round++) assert.deepEqual(await exchange(), [true, true]);
+    for (let round = 0; round < 3; round++) {
+      assert.deepEqual(await exchange(), [true, true]);
+      if (isDeepStrictEqual(...(await onBoth(storedFacts)))) break;
+    }
     await agree();
   },
 };

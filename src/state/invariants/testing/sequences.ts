@@ -41,20 +41,21 @@ const COMMON = [
 const LATE_UNDOS = 5;
 const HOUR_MS = 3_600_000;
 
-const anySequence = fc.array(
-  fc.noBias(
-    fc.record({
-      name: fc.oneof(
-        { arbitrary: fc.constantFrom(...NAMES), weight: 3 },
-        { arbitrary: fc.constantFrom(...COMMON), weight: 2 },
-      ),
-      onA: fc.boolean(),
-      choice: fc.nat(1_000_000),
-      skewHours: fc.constantFrom(0, 0, 0, 0, 0, 2, -2, 9000),
-    }),
-  ),
-  { maxLength: 40, size: 'max' },
-);
+const anySequence = (maxLength: number) =>
+  fc.array(
+    fc.noBias(
+      fc.record({
+        name: fc.oneof(
+          { arbitrary: fc.constantFrom(...NAMES), weight: 3 },
+          { arbitrary: fc.constantFrom(...COMMON), weight: 2 },
+        ),
+        onA: fc.boolean(),
+        choice: fc.nat(1_000_000),
+        skewHours: fc.constantFrom(0, 0, 0, 0, 0, 2, -2, 9000),
+      }),
+    ),
+    { maxLength, size: 'max' },
+  );
 
 const stateNow = async (): Promise<State> => ({
   store: useStore.getState(),
@@ -69,8 +70,9 @@ const EXCUSES = ['recordMissing', 'inUse', 'cannotUndo'];
 export function checkRules(
   rules: readonly Rule[],
   parameters: { seed: number; numRuns: number },
+  mostActions = 40,
 ): Promise<void> {
-  const property = fc.asyncProperty(fc.noBias(anySequence), async (sequence) => {
+  const property = fc.asyncProperty(fc.noBias(anySequence(mostActions)), async (sequence) => {
     const phones = await twoPhones(fillSeason);
     const states = await phones.onBoth(stateNow);
     const history = new Map<number | undefined, Step>();
