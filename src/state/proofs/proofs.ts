@@ -4,7 +4,7 @@ import { NO_EQUIPMENT } from '../../core/records/engine';
 import { withFuel } from '../../core/records/fuel';
 import { isSameType } from '../../core/records/pick';
 import type { StoredProof } from '../../core/records/proof';
-import type { Reading } from '../../core/records/reading';
+import { givenAltitude, type Reading } from '../../core/records/reading';
 import type { Track } from '../../core/records/track';
 import type { StoredTune, Tune } from '../../core/records/tune';
 import { remove } from '../../db/edit/remove';
@@ -68,7 +68,7 @@ export const setKnownGood = (kartId: string, setupId: string, message: NoticeMes
 /** A track that had no altitude keeps the one that its air was given with. */
 export async function keepAltitude(edit: Edit, track: Track | null | undefined, weather: Reading | null) {
   if (track && weather?.kind === 'measured')
-    await chooseTrack(edit, { ...track, altitudeM: weather.altitudeM });
+    await chooseTrack(edit, { ...track, altitudeM: givenAltitude(weather) });
 }
 
 /** The user says that these parts ran well, with no setup to show for it. */

@@ -3,7 +3,7 @@ import { withFuel } from '../../core/records/fuel';
 import { manualSetup } from '../../core/records/manualSetup';
 import { isSameType } from '../../core/records/pick';
 import { TEXT_LIMITS } from '../../core/records/ranges';
-import type { Reading } from '../../core/records/reading';
+import { givenAltitude } from '../../core/records/reading';
 import type { Setup, StoredSetup } from '../../core/records/setup';
 import type { Track } from '../../core/records/track';
 import type { Tune } from '../../core/records/tune';
@@ -43,14 +43,12 @@ export type SaveOptions = {
   fromDraft?: boolean;
 };
 
-const altitudeIn = (weather: Reading) => (weather.kind === 'measured' ? weather.altitudeM : null);
-
 async function fieldsOf(edit: Edit, input: SetupInput, before: Details & Pick<Setup, 'trackId' | 'weather'>) {
   const { name, lapTimeS, maxSpeedKmh, kartId, advised, parentId } = { ...before, ...input };
   const { track, weather } = input;
   // An altitude that came with the setup's track, or with a stranger's link, is given to no other.
-  const cameAlong = before.trackId !== null && altitudeIn(before.weather) === altitudeIn(weather);
-  const altitudeM = cameAlong ? null : altitudeIn(weather);
+  const cameAlong = before.trackId !== null && givenAltitude(before.weather) === givenAltitude(weather);
+  const altitudeM = cameAlong ? null : givenAltitude(weather);
   const chosenId = track?.name.trim() ? await chooseTrack(edit, { ...track, altitudeM }) : null;
   if (chosenId && track?.pressureKind) {
     const { pressureKind } = await requireRecord(edit.sql, 'tracks', chosenId);
