@@ -33,8 +33,8 @@ useDatabaseStatus.subscribe(({ state }) => state === 'ready' && openOn(openingTa
 // A screen that fails to load says so when it is shown.
 const load = (tab: TabName) => loadScreen(tab).catch(() => {});
 
-// Today loads while the database opens, except on a first visit, which has no kart yet and may have little signal.
-if (!isFirstVisit()) load('today');
+// The likelier tab loads while the database opens. A first visit has no kart yet.
+load(isFirstVisit() ? 'simulation' : 'today');
 
 // A database that did not open has a screen of its own.
 const takeRegionsUnits = () =>

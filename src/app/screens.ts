@@ -1,11 +1,10 @@
 import type { ComponentType } from 'react';
 import type { RouteName, RouteParams } from '../core/routes';
-import { SimulationScreen } from '../screens/simulation/SimulationScreen';
 
-/** What a fresh install opens on comes with the first script. Every other screen is fetched when it is first needed. */
+/** Each screen is fetched when it is first needed. */
 export const SCREENS: { [Name in RouteName]: () => Promise<ComponentType<RouteParams[Name]>> } = {
   weather: async () => (await import('../screens/weather/WeatherScreen')).WeatherScreen,
-  simulation: async () => SimulationScreen,
+  simulation: async () => (await import('../screens/simulation/SimulationScreen')).SimulationScreen,
   today: async () => (await import('../screens/today/TodayScreen')).TodayScreen,
   logbook: async () => (await import('../screens/logbook/LogbookScreen')).LogbookScreen,
   garage: async () => (await import('../screens/garage/GarageScreen')).GarageScreen,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Fact, Kind } from '../../core/facts/kinds';
 import { type Link, targetsOf } from '../../core/facts/links';
-import type { Steps } from '../../core/steps';
+import { eachInSteps, type Steps } from '../../core/steps';
 import { BACKUP_LIMITS, UNLIMITED_LISTS } from './format';
 import { pathOf, Refused } from './refusal';
 
@@ -34,17 +34,23 @@ export function* parseList<Item>(
 }
 
 /** What the database would refuse, found first so that the message can say where. */
-export function checkIdsAndLinks(lists: ReadonlyMap<Kind, readonly Fact[]>, links: readonly Link[]): void {
+export function* checkIdsAndLinks(
+  lists: ReadonlyMap<Kind, readonly Fact[]>,
+  links: readonly Link[],
+): Steps<void> {
   const ids = new Map<Kind, Set<string>>();
   for (const [list, facts] of lists) {
     const seen = new Set<string>();
-    const position = facts.findIndex(({ id }) => seen.size === seen.add(id).size) + 1;
-    if (position > 0) throw new Refused({ code: 'duplicate', list, position, field: 'id' });
+    yield* eachInSteps(facts, ({ id }, index) => {
+      if (seen.size === seen.add(id).size)
+        throw new Refused({ code: 'duplicate', list, position: index + 1, field: 'id' });
+    });
     ids.set(list, seen);
   }
   for (const link of links) {
-    const isBroken = (fact: Fact) => targetsOf(fact, link).some((id) => !ids.get(link.to)?.has(id));
-    const position = (lists.get(link.from) ?? []).findIndex(isBroken) + 1;
-    if (position > 0) throw new Refused({ code: 'brokenLink', list: link.from, position, field: link.key });
+    yield* eachInSteps(lists.get(link.from) ?? [], (fact, index) => {
+      if (targetsOf(fact, link).some((id) => !ids.get(link.to)?.has(id)))
+        throw new Refused({ code: 'brokenLink', list: link.from, position: index + 1, field: link.key });
+    });
   }
 }

@@ -1,4 +1,3 @@
-import { utf8toString } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
 import { type Fact, KINDS, type Kind, recordsFrom, SCHEMAS, type Stamped } from '../../core/facts/kinds';
 import { LINKS } from '../../core/facts/links';
@@ -6,6 +5,7 @@ import { StampsSchema } from '../../core/facts/stamps';
 import { type Steps, stretch } from '../../core/steps';
 import { backupInFormat1 } from '../format1/backup';
 import { APP, BACKUP_LIMITS, type Backup, BackupHeadSchema, FORMAT } from './format';
+import { parseInSteps } from './json';
 import { checkIdsAndLinks, listIn, parseList } from './lists';
 import { type BackupRefusal, pathOf, Refused } from './refusal';
 
@@ -16,24 +16,7 @@ type Envelope = v.InferOutput<typeof EnvelopeSchema>;
 
 const StampedSchema = v.object({ stamps: StampsSchema });
 
-function textOf(bytes: Uint8Array): string {
-  if (bytes.length > BACKUP_LIMITS.bytes) throw new Refused({ code: 'tooLarge' });
-  try {
-    // Trimming also drops the byte order mark that some editors add.
-    return utf8toString(bytes).trim();
-  } catch {
-    throw new Refused({ code: 'notUtf8' });
-  }
-}
-
-function envelopeOf(text: string): Envelope {
-  if (!text) throw new Refused({ code: 'empty' });
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch {
-    throw new Refused({ code: text.startsWith('{') && text.includes(APP) ? 'cutShort' : 'notBackup' });
-  }
+function envelopeOf(json: unknown): Envelope {
   if (!v.is(EnvelopeSchema, json)) throw new Refused({ code: 'notBackup' });
   if (json.format > FORMAT) throw new Refused({ code: 'newer' });
   return json;
@@ -58,20 +41,18 @@ function* backupIn(file: Envelope): Steps<Backup> {
     );
     done += items.length;
   }
-  checkIdsAndLinks(
-    facts,
-    LINKS.filter(({ hold }) => hold !== 'loose'),
-  );
+  const firmLinks = LINKS.filter(({ hold }) => hold !== 'loose');
+  yield* stretch(1, 1, checkIdsAndLinks(facts, firmLinks));
   return { ...head.output, records: recordsFrom((kind) => records.get(kind) ?? []) };
 }
 
 /** Whatever this accepts can be restored. */
 export function* readBackup(bytes: Uint8Array): Steps<BackupReading> {
   try {
-    const text = textOf(bytes);
-    yield 0;
-    const file = envelopeOf(text);
-    return { ok: true, backup: yield* (file.format === 1 ? backupInFormat1 : backupIn)(file) };
+    if (bytes.length > BACKUP_LIMITS.bytes) throw new Refused({ code: 'tooLarge' });
+    const file = envelopeOf(yield* stretch(0, 0.2, parseInSteps(bytes)));
+    const checking = (file.format === 1 ? backupInFormat1 : backupIn)(file);
+    return { ok: true, backup: yield* stretch(0.2, 1, checking) };
   } catch (error) {
     if (error instanceof Refused) return { ok: false, refusal: error.refusal };
     throw error;

@@ -30,10 +30,8 @@ export function* backupInFormat1(file: Record<string, unknown>): Steps<Backup> {
     );
     done += share * items.length;
   }
-  checkIdsAndLinks(
-    lists,
-    LINKS_1.map((link) => ({ ...link, hold: 'needed' })),
-  );
+  const links = LINKS_1.map((link) => ({ ...link, hold: 'needed' as const }));
+  yield* stretch(0.5, 0.5, checkIdsAndLinks(lists, links));
   const data = data1From(head.output.settings, lists);
   const [, position] = data.setups.flatMap(({ isReference }, place) => (isReference ? place + 1 : []));
   if (position) throw new Refused({ code: 'badValue', list: 'setups', position, field: 'isReference' });
