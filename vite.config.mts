@@ -1,5 +1,6 @@
+import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig, normalizePath, type Plugin, type Rolldown } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { sqlitePlugin } from './scripts/sqlite-plugin.mts';
 
@@ -52,6 +53,20 @@ const installable = VitePWA({
   },
 });
 
+const OPENING_TABS = ['today/TodayScreen', 'simulation/SimulationScreen'].map((screen) =>
+  normalizePath(resolve(`src/screens/${screen}.tsx`)),
+);
+
+/** A module and all of the app's own that must load with it. */
+function importsOf(first: string, graph: Rolldown.ChunkingContext): Set<string> {
+  const ids = new Set([first]);
+  for (const id of ids) {
+    for (const next of graph.getModuleInfo(id)?.importedIds ?? [])
+      if (!next.includes('node_modules')) ids.add(next);
+  }
+  return ids;
+}
+
 export default defineConfig(({ mode }) => ({
   base: './',
   plugins: [react(), sqlitePlugin(), contentSecurityPolicy, installable],
@@ -82,13 +97,19 @@ export default defineConfig(({ mode }) => ({
       // Only Hermes lacks plural rules.
       treeshake: { moduleSideEffects: [{ test: /intl-pluralrules/, sideEffects: false }] },
       output: {
-        // The first screen comes in three files. The libraries change less often than the app, so an update
-        // seldom fetches them again.
+        // The libraries change less often than the app, so an update seldom fetches them again.
         codeSplitting: {
           groups: [
             { name: 'react', test: /node_modules[\\/](react|react-dom|scheduler)[\\/]/ },
             { name: 'libraries', test: /node_modules/, tags: ['$initial'] },
             { name: 'app', tags: ['$initial'] },
+            // Each opening tab would otherwise come in some fifty small files.
+            {
+              name: (id, graph) =>
+                OPENING_TABS.every((tab) => importsOf(tab, graph).has(id)) ? 'tabs' : null,
+            },
+            { name: 'today', test: /TodayScreen\.tsx/ },
+            { name: 'simulation', test: /SimulationScreen\.tsx/ },
           ],
         },
       },

@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Clash, clashesAmong } from '../../core/garage/clashes';
 import type { Kart } from '../../core/records/kart';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { SwapDialog } from '../engines/SwapDialog';
-import { JoinKarts } from './JoinDialog';
+
+const SwapDialog = lazy(async () => ({ default: (await import('../engines/SwapDialog')).SwapDialog }));
+const JoinKarts = lazy(async () => ({ default: (await import('./JoinDialog')).JoinKarts }));
 
 function ClashBanner({ over, kart, other }: Clash) {
   const { t } = useTranslation();
@@ -39,8 +40,10 @@ function ClashBanner({ over, kart, other }: Clash) {
           />
         ))
       )}
-      {joining && <JoinKarts kept={kart} other={other} onClose={() => setJoining(false)} />}
-      {swapping && <SwapDialog kart={swapping} onClose={() => setSwapping(null)} />}
+      <Suspense>
+        {joining && <JoinKarts kept={kart} other={other} onClose={() => setJoining(false)} />}
+        {swapping && <SwapDialog kart={swapping} onClose={() => setSwapping(null)} />}
+      </Suspense>
     </Banner>
   );
 }
