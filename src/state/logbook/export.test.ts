@@ -45,6 +45,8 @@ async function threeRuns() {
   await act(SAID, async (edit) => {
     await edit.change('engines', engine.id, { name: 'Seal 8812' });
     await edit.change('fuels', fuel.fuelId, { name: 'Pump 98' });
+    // In daytime, whatever zone the tests run in.
+    for (const run of entrant('Blue').facts.runs) await edit.change('runs', run.id, { utcOffsetMin: 120 });
     await edit.change('runs', id, { at: '2026-04-30T23:30:00.000Z', utcOffsetMin: 600 });
   });
 }
