@@ -1,5 +1,5 @@
 import { test } from '../driver/browserTest';
-import { boardInMildAir } from '../steps/karts';
+import { todayInMildAir } from '../steps/karts';
 import { localClock } from '../steps/today';
 
 for (const [ahead, day, hour] of [
@@ -10,7 +10,7 @@ for (const [ahead, day, hour] of [
     app,
   }) => {
     await app.setClock(localClock(day, hour));
-    await boardInMildAir(app);
+    await todayInMildAir(app);
     await app.tap('wet');
     await app.tap('verdict-rich');
     await app.sees('run logged', 'notice');

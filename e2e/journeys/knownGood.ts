@@ -1,5 +1,5 @@
 import { journey } from '../driver/journey';
-import { addProvenKart, boardInMildAir, KARTS } from '../steps/karts';
+import { addProvenKart, KARTS, todayInMildAir } from '../steps/karts';
 import { createSetup, MILD_AIR, recommendIn, reviewFromWeatherStep, rowOf, THIN_AIR } from '../steps/setups';
 import { answers, logRun } from '../steps/today';
 
@@ -11,7 +11,7 @@ async function edit(app, name, step = 'engine') {
 }
 
 journey('trying a jet on a known-good setup moves nothing until it is confirmed', async (app) => {
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   await edit(app, 'Senior 21 good', 'carburetor');
   await app.type('mainJet', '112');
   await app.tap('save-manual');
@@ -34,7 +34,7 @@ journey('trying a jet on a known-good setup moves nothing until it is confirmed'
 });
 
 journey('a slip that is mended moves the proof, and a new name asks nothing', async (app) => {
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   await edit(app, 'Senior 21 good', 'carburetor');
   await app.type('mainJet', '128');
   await app.tap('save-manual');
@@ -61,7 +61,7 @@ journey('advice saved while editing the reference becomes a new setup', async (a
 journey(
   'a setup that names no kart is judged and advised by the runs of the one that matches',
   async (app) => {
-    await boardInMildAir(app);
+    await todayInMildAir(app);
     await logRun(app, 'lean');
     await app.tap('open-simulation');
     await app.count('flag-marked-lean', 1);

@@ -1,14 +1,14 @@
 import { journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
 import {
-  acceptTarget,
+  acceptEstimate,
   addKart,
   addProvenKart,
   backToToday,
-  boardInMildAir,
   correctFitted,
   KARTS,
   openKart,
+  todayInMildAir,
 } from '../steps/karts';
 import { createSetup, MILD_AIR, recommendIn, reviewFromWeatherStep, rowOf } from '../steps/setups';
 import { answers, enterAir, logRun, openCard } from '../steps/today';
@@ -52,10 +52,10 @@ journey('a jet that was bracketed and found right stays, once the estimate is ac
 journey('a rich run above a lean one does not lead back to the lean jet', async (app) => {
   await provenOn(app, '125');
   await logRun(app, 'lean');
-  await acceptTarget(app);
+  await acceptEstimate(app);
   await backToToday(app);
   await runOn(app, '127', 'rich');
-  await acceptTarget(app);
+  await acceptEstimate(app);
   await backToToday(app);
   await answers(app, ['Fit 126|Leave 127']);
 });
@@ -63,7 +63,7 @@ journey('a rich run above a lean one does not lead back to the lean jet', async 
 journey('a lean run that is deleted leaves an accepted estimate as it was', async (app) => {
   await provenOn(app, '125');
   await logRun(app, 'right');
-  await acceptTarget(app);
+  await acceptEstimate(app);
   await backToToday(app);
   await answers(app, ['Leave 125']);
   await logRun(app, 'lean');
@@ -77,7 +77,7 @@ journey('a lean run that is deleted leaves an accepted estimate as it was', asyn
 });
 
 journey('after a lean verdict nothing calls that jet rich, or offers a leaner part', async (app) => {
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   await correctFitted(app, { mainJet: '128' });
   await seesIfLeft(app, 'Left on 128: 3 sizes rich (4.9%)');
   await logRun(app, 'lean');
@@ -95,10 +95,10 @@ journey('after a lean verdict nothing calls that jet rich, or offers a leaner pa
 });
 
 journey('an accepted estimate reaches the known-good setup’s warnings, until it is dropped', async (app) => {
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   await correctFitted(app, { mainJet: '131' });
   for (let run = 0; run < 3; run++) await logRun(app, 'right');
-  await acceptTarget(app);
+  await acceptEstimate(app);
   await app.tap('open-jet-chart');
   await app.sees('131', 'chart-today');
 
@@ -116,9 +116,9 @@ journey('an accepted estimate reaches the known-good setup’s warnings, until i
 
 journey('a new known-good setup covers the estimate, and changes no part in the kart', async (app) => {
   await createSetup(app, 'Rebuilt', { mainJet: '132' });
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   await logRun(app, 'rich');
-  await acceptTarget(app);
+  await acceptEstimate(app);
   await app.tap({ id: 'known-good', having: 'Rebuilt' });
   await app.sees('Rebuilt', 'proof');
   await app.tap('other-proofs');
@@ -155,7 +155,7 @@ journey(
   async (app) => {
     await provenOn(app, '125');
     await runOn(app, '131', 'right');
-    await acceptTarget(app);
+    await acceptEstimate(app);
     await app.tap('run-row');
     await app.type('mainJet', '136');
     await app.tap('confirm');

@@ -1,12 +1,12 @@
 import { journey } from '../driver/journey';
 import { openWeatherStep, typeFields } from '../steps/air';
-import { addKart, boardInMildAir, KARTS } from '../steps/karts';
+import { addKart, KARTS, todayInMildAir } from '../steps/karts';
 import { MILD_AIR } from '../steps/setups';
 import { answers, arriveAtNewTrack, chooseTrack, localClock } from '../steps/today';
 
 journey('old air is marked and kept out of runs, and a new day asks where you are', async (app) => {
   await app.setClock(localClock(1, 9));
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   await app.tap('wet');
   await app.tap('verdict-rich');
   await app.sees('run logged', 'notice');
@@ -108,7 +108,7 @@ journey(
 );
 
 journey('All fitted, tapped twice, is undone by one Undo', async (app) => {
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   await typeFields(app, { temperatureC: '0', pressureHpa: '1030' });
   await answers(app, ['Fit 128']);
   await app.doubleTap('fitted-all', 200);

@@ -1,6 +1,6 @@
 import { journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
-import { addKart, boardInMildAir, KARTS } from '../steps/karts';
+import { addKart, KARTS, todayInMildAir } from '../steps/karts';
 import { createSetup, MILD_AIR, reviewFromWeatherStep, THIN_AIR } from '../steps/setups';
 import { answers, enterAir, inCard, on, openCard } from '../steps/today';
 
@@ -87,7 +87,7 @@ journey('Today, the chart and the wizard agree for a kart', async (app) => {
 });
 
 journey('the card fits the best jet or a test jet, and logs a run on it', async (app) => {
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   // ρ 1.1684: the ideal is 124.2, and the 125 is 1.3% rich.
   await app.type('temperatureC', '27');
   await answers(app, ['Leave 125']);
@@ -134,7 +134,7 @@ journey(
 );
 
 journey('with no safe jet in the box, the row names the jet to get', async (app) => {
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   await app.restart('parts');
   await app.tap('parts-none');
   await app.selected('part-125', false);

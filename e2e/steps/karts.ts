@@ -54,7 +54,7 @@ export async function backToToday(app) {
 }
 
 /** Today with one Senior, whose known-good 125 is right for this air. */
-export async function boardInMildAir(app) {
+export async function todayInMildAir(app) {
   await addKart(app, KARTS[2]);
   await enterAir(app, MILD_AIR);
   await answers(app, ['Leave 125']);
@@ -71,7 +71,7 @@ export async function correctFitted(app, fields, name = '') {
 }
 
 /** From any tab, to the kart's page over the Garage. */
-export async function acceptTarget(app) {
+export async function acceptEstimate(app) {
   await openKart(app);
   await app.tap('accept-target');
   await app.sees('Estimate accepted', 'notice');

@@ -1,11 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import * as v from 'valibot';
-import { MODEL, tune } from '../core/fixtures/tunes';
+import { illegalParts, MODEL, tune } from '../core/fixtures/tunes';
 import { unknownParts } from '../core/mixture/needle';
 import { baselineTune } from '../core/model';
 import { availableMainJets, offeredParts } from '../core/parts/choices';
-import { illegalParts } from '../core/parts/legality';
 import { PRESET_IDS, TuneSchema } from '../core/records/tune';
 import { buildModel } from './model';
 import { NEEDLES } from './needles';

@@ -156,4 +156,3 @@ export function resolveDraft(draft: SetupDraft, tracks: readonly Track[], model:
     tune,
   };
 }
-export type ResolvedDraft = ReturnType<typeof resolveDraft>;

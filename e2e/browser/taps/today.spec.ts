@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../../driver/browserTest';
 import { thumb } from '../../driver/thumb';
-import { addProvenKart, boardInMildAir, KARTS } from '../../steps/karts';
+import { addProvenKart, KARTS, todayInMildAir } from '../../steps/karts';
 import { answers, arriveAtNewTrack, localClock } from '../../steps/today';
 
 test('from the start to every jet: no tap the same day, one on a new day, two at another track', async ({
@@ -55,7 +55,7 @@ test('a fresh install gets a kart and its jet with four taps and two numbers', a
 });
 
 test('a test jet one size away takes three taps and no number', async ({ app, page }) => {
-  await boardInMildAir(app);
+  await todayInMildAir(app);
   const { tap, count } = await thumb(page);
   for (const id of ['board-answer', 'test-jet-124', 'fit-test-jet']) await tap(id);
   await app.sees('124 noted as fitted', 'notice');

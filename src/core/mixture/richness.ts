@@ -35,13 +35,13 @@ export function conditionsRatio(from: Conditions, to: Conditions, law: Law): num
   return densities ** LAW_EXPONENT[law] * petrol * (airPerFuel(to) / airPerFuel(from));
 }
 
-/** The jet, unrounded, that keeps the source's full-throttle mixture. Flow goes with the jet's area. */
+/** The jet, unrounded, that keeps the full-throttle mixture as it was. Flow goes with the jet's area. */
 export function idealMainJet(
-  source: Conditions & { mainJet: number },
+  then: Conditions & { mainJet: number },
   now: Conditions,
   law: Law = 'venturi',
 ): number {
-  return source.mainJet / Math.sqrt(conditionsRatio(source, now, law));
+  return then.mainJet / Math.sqrt(conditionsRatio(then, now, law));
 }
 
 const STANDARD: Conditions = { airDensity: 1.225, fuelDensity: 0.75, oilPercent: 2 };

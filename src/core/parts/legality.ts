@@ -1,6 +1,6 @@
 import type { Model } from '../model';
 import type { RuleLists } from '../records/parts';
-import type { EngineType, Jetting } from '../records/tune';
+import type { EngineType } from '../records/tune';
 import { canonicalPartName } from './names';
 
 export const RULED_PARTS = ['needle', 'atomizer', 'idleJet', 'floatWeight'] as const;
@@ -18,8 +18,4 @@ export function isLegal(engine: EngineType, part: RuledPart, value: string | num
   const allowed = ruleListsOf(engine, model)[part];
   const name = canonicalPartName(value);
   return allowed.length === 0 || allowed.some((entry) => canonicalPartName(entry) === name);
-}
-
-export function illegalParts(setup: EngineType & Jetting, model: Model): RuledPart[] {
-  return RULED_PARTS.filter((part) => !isLegal(setup, part, setup[part], model));
 }

@@ -9,8 +9,7 @@ import {
   TuneSchema,
 } from './tune';
 
-export const BASIS_KINDS = ['setup', 'estimate', 'knownGood', 'reference', 'baseline'] as const;
-export type BasisKind = (typeof BASIS_KINDS)[number];
+const BASIS_KINDS = ['setup', 'estimate', 'knownGood', 'reference', 'baseline'] as const;
 
 /** What an answer starts from: a proof, the baseline, or the setup that is being adapted. */
 const BasisSchema = v.object({

@@ -18,7 +18,7 @@ export const ORIGINS = ['typed', 'meter', 'station', 'assumed'] as const;
 export type Origin = (typeof ORIGINS)[number];
 const OriginSchema = v.picklist(ORIGINS);
 
-export const OriginsSchema = v.object({
+const OriginsSchema = v.object({
   temperatureC: OriginSchema,
   humidityPct: OriginSchema,
   pressureHpa: OriginSchema,

@@ -8,7 +8,7 @@ import { type Edit, type Effect, type Work, write } from './write';
 
 export type RecentAction = { id: number; at: string; message: NoticeMessage; undo: () => Promise<boolean> };
 
-export const ACTIONS_KEPT = 30;
+const ACTIONS_KEPT = 30;
 
 /** Newest first, since the app was opened. */
 export const useRecentActions = create<{ actions: RecentAction[] }>(() => ({ actions: [] }));

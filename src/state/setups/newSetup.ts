@@ -34,7 +34,7 @@ export async function startingValues(type: EngineType, facts = factsFor(useStore
 }
 
 /** The default engine, or else the reference's, with the carburetor that it last had. Evo at first. */
-export async function startingEngine(): Promise<EngineType> {
+async function startingEngine(): Promise<EngineType> {
   const { preferences, paddock } = useStore.getState();
   const { reference } = paddock;
   const owned = paddock.karts.map(({ type }) => type);
