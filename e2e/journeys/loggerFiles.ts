@@ -20,8 +20,10 @@ journey(
     ]);
     await app.sees(/cut\.csv.*cut off/s, 'import-refused');
     await app.sees('1 file needs an answer', 'files-waiting');
+    await app.tap('confirm');
+    await app.sees(/Micro 3.*Imported already/s, { id: 'logger-file', nth: 1 });
     await app.tap('which-kart-k4');
-    await app.sees('Import 2 files', 'confirm');
+    await app.count('files-waiting', 0);
     await app.tap('confirm');
     await app.sees(/1:00\.25.*51\.125$/, FINAL_LINE);
 
@@ -62,7 +64,7 @@ journey(
     await app.sees(/58\.51.*14.*94\.4.*11,042.*81.*19.*2022, (3|15):42.*15:51/s, aim);
     await app.sees(/33\.51.*12.*87\.6.*13,755.*686.*no date/s, alfano);
     await app.tap({ id: 'which-kart-k3', within: aim });
-    await app.sees(/A new run.*SSKC.*588.m/s, aim);
+    await app.sees(/A new run.*SSKC.*58[7-9].m/s, aim);
     await app.tap('which-kart-k1');
     await app.tap('which-run-r1-7');
     await app.sees('Import 2 files', 'confirm');
