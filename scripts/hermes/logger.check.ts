@@ -13,12 +13,12 @@ const code = bundle('scripts/hermes/loggerEntry.ts');
 async function readAsInNode(files: Record<string, Buffer>) {
   const named = Object.entries(files);
   const input = named.map(([name, bytes]) => ({ name, base64: bytes.toString('base64') }));
-  const read = JSON.parse(runBundle(await code, input));
+  const printed = runBundle(await code, input);
   assert.deepEqual(
-    read,
+    JSON.parse(printed),
     named.map(([name, bytes]) => finish(openLoggerFile(name, bytes))),
   );
-  return read;
+  return JSON.parse(printed);
 }
 
 test('logger files read the same in Hermes as in Node, in each encoding', async () => {
