@@ -1,10 +1,10 @@
-import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import { Fragment, memo, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Circle, Line as SvgLine, Path as SvgPath, Rect as SvgRect, Text } from 'react-native-svg';
 import { FONTS, useColours } from '../theme';
 import { type Pen, strokeOf } from './lines';
+import { clamped, linear, ticksIn } from './scale';
 import { spread } from './spread';
 
 // Their props are all plain values, so a shape that has not moved is not drawn again.
@@ -61,8 +61,9 @@ export function LineChart(props: Props) {
   for (const zone of zones) if (zone.axis === 'y') values.push(zone.from, zone.to);
   const [low, high] = values.length ? [Math.min(...values), Math.max(...values)] : [1, 1];
   const margin = Math.max((minSpan - (high - low)) / 2, (high - low) * 0.1);
-  const x = scaleLinear(xDomain, [left, right]).clamp(true);
-  const y = scaleLinear([low - margin, high + margin], [bottom, top]);
+  const x = clamped(xDomain, [left, right]);
+  const yDomain = [low - margin, high + margin] as const;
+  const y = linear(yDomain, [bottom, top]);
   const path = line<Point>(
     (point) => x(point.x),
     (point) => y(point.y),
@@ -70,7 +71,8 @@ export function LineChart(props: Props) {
   const ends = lines.map(({ points }) => y(points.at(-1)?.y ?? low));
   const tagHeights = spread(ends, 13, top + 4, bottom);
   const lettering = { fontFamily: FONTS.bold, fontSize: 12, fill: colours.quiet };
-  const touch = (event: GestureResponderEvent) => onProbe?.(x.invert(event.nativeEvent.locationX));
+  const touch = (event: GestureResponderEvent) =>
+    onProbe?.(clamped([left, right], xDomain)(event.nativeEvent.locationX));
 
   return (
     <View
@@ -96,7 +98,7 @@ export function LineChart(props: Props) {
                 : { x: left, width: right - left, y: y(to), height: y(from) - y(to) })}
             />
           ))}
-          {y.ticks(Math.round(height / 50)).map((tick) => (
+          {ticksIn(yDomain, Math.round(height / 50)).map((tick) => (
             <Fragment key={tick}>
               <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={colours.hairline} />
               <SvgText x={left - 5} y={y(tick) + 4} textAnchor="end" {...lettering}>
