@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { PRESENTATION, type Route } from '../core/routes';
 import { useDatabaseStatus } from '../state/database/status';
@@ -22,6 +23,8 @@ export const Frame = (props: Props) => (
 
 function Content({ route, isTop }: Props) {
   const status = useDatabaseStatus();
+  // Being covered or uncovered is no reason to draw a screen again.
+  const content = useMemo(() => <RouteScreen name={route.name} params={route.params} />, [route]);
   if (status.state === 'upgrading' && isTop) return <Upgrading fraction={status.fraction} />;
   if (status.state !== 'ready') return isTop ? <NotReady status={status} /> : null;
   const isTab = PRESENTATION[route.name] === 'tab';
@@ -29,7 +32,7 @@ function Content({ route, isTop }: Props) {
     <ErrorBoundary key={route.name} fallbackRender={(fallback) => <Crashed {...fallback} isHome={isTab} />}>
       <OnTop value={isTop}>
         <ExampleBorder route={route.name} isTop={isTop}>
-          <RouteScreen name={route.name} params={route.params} />
+          {content}
         </ExampleBorder>
         {isTab && <OnIphone />}
       </OnTop>

@@ -1,18 +1,9 @@
 import { type CSSProperties, memo, useLayoutEffect, useRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
-import { PRESENTATION } from '../../core/routes';
+import { PRESENTATION, type Route } from '../../core/routes';
 import { followHistory } from './history.web';
-import {
-  type Entry,
-  type NavigationDriver,
-  navigator,
-  openOn,
-  screensOf,
-  stack,
-  topOf,
-  type Views,
-} from './stack';
+import { type NavigationDriver, navigator, openOn, screensOf, stack, topOf, type Views } from './stack';
 
 /** Not painted, but it keeps its layout and the place that it was scrolled to. */
 const PUT_AWAY: CSSProperties = {
@@ -23,9 +14,9 @@ const PUT_AWAY: CSSProperties = {
   contentVisibility: 'hidden',
 };
 
-type LayerProps = Pick<Views, 'Frame'> & { entry: Entry; isTop: boolean; isSheet: boolean; inView: boolean };
+type LayerProps = Pick<Views, 'Frame'> & { route: Route; isTop: boolean; isSheet: boolean; inView: boolean };
 
-const Layer = memo(function Layer({ Frame, entry, isTop, isSheet, inView }: LayerProps) {
+const Layer = memo(function Layer({ Frame, route, isTop, isSheet, inView }: LayerProps) {
   const layer = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
 
@@ -52,7 +43,7 @@ const Layer = memo(function Layer({ Frame, entry, isTop, isSheet, inView }: Laye
         if (isSheet && inside && key === 'Escape') navigator.back();
       }}
     >
-      <Frame route={entry.route} isTop={isTop} />
+      <Frame route={route} isTop={isTop} />
     </div>
   );
 });
@@ -70,7 +61,7 @@ function Layers({ Frame }: Pick<Views, 'Frame'>) {
         <Layer
           key={entry.id}
           Frame={Frame}
-          entry={entry}
+          route={entry.route}
           isTop={entry === topOf(entries)}
           isSheet={index > page}
           inView={index >= page}

@@ -24,7 +24,8 @@ function catchUp(): void {
     history.go(depthKept - shown.length);
     return;
   }
-  record('replaceState', wanted.slice(0, depthKept));
+  if (depthKept === wanted.length || countKept(shown, wanted) < depthKept)
+    record('replaceState', wanted.slice(0, depthKept));
   for (let depth = depthKept + 1; depth <= wanted.length; depth++)
     record('pushState', wanted.slice(0, depth));
 }

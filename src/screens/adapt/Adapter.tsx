@@ -4,6 +4,7 @@ import type { Setup } from '../../core/records/setup';
 import type { SetupDraft } from '../../core/setupDraft';
 import { showAllSetups } from '../../state/setups/filter';
 import { createSetup } from '../../state/setups/setups';
+import { Later } from '../../ui/Later';
 import { Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { useWide } from '../../ui/theme';
@@ -53,8 +54,10 @@ export function Adapter({ draft: initial, adapted }: { draft: SetupDraft; adapte
         <AssumedSpread facts={asked.facts} question={asked.question} />
         <ChangeOver facts={asked.facts} question={asked.question} />
       </Stack>
-      <AdviceDetails asked={asked} />
-      <AdviceCurve answer={asked.answer} />
+      <Later>
+        <AdviceDetails asked={asked} />
+        <AdviceCurve answer={asked.answer} />
+      </Later>
     </Stack>
   );
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSameType } from '../../core/records/pick';
 import type { RouteParams } from '../../core/routes';
+import { NO_FILTER } from '../../state/setups/filter';
 import { useGraphSetups, useSetupsById } from '../../state/setups/queries';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -31,7 +32,8 @@ export function CompareScreen({ setupIds }: RouteParams['compare']) {
   const { t } = useTranslation();
   const wide = useWide();
   const reference = useReference();
-  const newest = useGraphSetups({}, COLUMNS_AT_FIRST).data?.setups ?? [];
+  // The same question as Simulation's graph asks, so the answer is usually at hand.
+  const newest = useGraphSetups(NO_FILTER, PEN_COUNT + 1).data?.setups ?? [];
   const [picked, setPicked] = useState<string[]>();
   const [choosing, setChoosing] = useState(false);
 

@@ -1,12 +1,16 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { Later } from '../../ui/Later';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
-import { RADIUS, SPACE, themedStyles } from '../../ui/theme';
+import { RADIUS, SPACE, themedStyles, useWide } from '../../ui/theme';
 import type { CellText, ChartText } from './wording';
 
 /** Six columns have to share a phone's width, whatever the size of its text. */
 const MAX_SCALE = 1.15;
+
+/** As many as show under the air's fields. */
+const ROWS_ON_A_PHONE = 5;
 
 function Heading({ text, role }: { text: string; role: 'columnheader' | 'rowheader' }) {
   return (
@@ -41,6 +45,15 @@ function Cell({ jet, note, spoken, today, leave, warns }: CellText) {
 
 export const ChartTable = memo(function ChartTable({ chart }: { chart: ChartText }) {
   const styles = useStyles();
+  const rows = chart.rows.map(({ label, cells }) => (
+    <View key={label} role="row" style={styles.row}>
+      <Heading text={label} role="rowheader" />
+      {cells.map((cell, column) => (
+        <Cell key={chart.headings[column + 1]} {...cell} />
+      ))}
+    </View>
+  ));
+  const inView = useWide() ? rows.length : ROWS_ON_A_PHONE;
   return (
     <Stack gap="s">
       <Text variant="smallStrong" tone="quiet" centred role="heading" aria-level={2}>
@@ -52,14 +65,8 @@ export const ChartTable = memo(function ChartTable({ chart }: { chart: ChartText
             <Heading key={text} text={text} role="columnheader" />
           ))}
         </View>
-        {chart.rows.map(({ label, cells }) => (
-          <View key={label} role="row" style={styles.row}>
-            <Heading text={label} role="rowheader" />
-            {cells.map((cell, column) => (
-              <Cell key={chart.headings[column + 1]} {...cell} />
-            ))}
-          </View>
-        ))}
+        {rows.slice(0, inView)}
+        <Later>{rows.slice(inView)}</Later>
       </View>
       {chart.boxed && (
         <Text variant="smallStrong" tone="right" testID="chart-boxed">

@@ -4,6 +4,7 @@ import type { Setup } from '../../core/records/setup';
 import type { RouteParams } from '../../core/routes';
 import { isSameTune } from '../../core/setupProofs';
 import { services } from '../../state/services';
+import { useLookForDraft } from '../../state/setups/draft';
 import { useSetup } from '../../state/setups/queries';
 import { useStore } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';
@@ -47,6 +48,7 @@ export function SetupScreen({ setupId }: RouteParams['setup']) {
   const track = useStore((state) => state.tracks.find(({ id }) => id === setup?.trackId));
   const kart = useStore((state) => state.karts.find(({ id }) => id === setup?.kartId));
   const [menuOpen, setMenuOpen] = useState(false);
+  useLookForDraft();
   if (!setup) return <MissingSetup loading={isPending} />;
 
   const { navigator } = services();

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { judge } from '../../core/answer/judge';
 import { standingOf } from '../../core/answer/standing';
 import type { Setup } from '../../core/records/setup';
@@ -7,13 +9,13 @@ import { Inline, Stack } from '../../ui/Layout';
 import { basisLabel } from '../../widgets/advice/basisName';
 import { LeanFlag } from '../../widgets/mixture/LeanFlag';
 import { MixturePreview } from '../../widgets/mixture/MixturePreview';
-import type { DraftForm } from '../../widgets/setup/useSetupDraft';
+import { useWizardForm } from './form';
 
 /** The draft's curve against the saved setup or, for a new one, against what advice would start from. */
-export function LivePreview({ form, saved }: { form: DraftForm; saved: Setup | null }) {
+export const LivePreview = memo(function LivePreview({ saved }: { saved: Setup | null }) {
   const { t } = useTranslation();
   const model = useModel();
-  const { facts, parts, weather, tune } = form;
+  const { facts, parts, weather, tune } = useWizardForm();
   const { basis } = standingOf(facts, model);
   const against = saved
     ? { name: t('wizard.saved'), tune: saved }
@@ -27,9 +29,11 @@ export function LivePreview({ form, saved }: { form: DraftForm; saved: Setup | n
   return (
     <Stack gap="xs">
       <MixturePreview compact subject={subject} against={against} />
-      <Inline style={{ justifyContent: 'center', minHeight: 20 }}>
+      <Inline style={styles.flag}>
         <LeanFlag judgement={tune && judge(tune, facts, model)} />
       </Inline>
     </Stack>
   );
-}
+});
+
+const styles = StyleSheet.create({ flag: { justifyContent: 'center', minHeight: 20 } });

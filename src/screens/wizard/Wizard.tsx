@@ -6,24 +6,14 @@ import type { SetupDraft, Step } from '../../core/setupDraft';
 import { services } from '../../state/services';
 import { discardDraft, saveDraft } from '../../state/setups/draft';
 import { showAllSetups } from '../../state/setups/filter';
-import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { Panel } from '../../ui/Panel';
-import { useWide } from '../../ui/theme';
 import { Menu } from '../../widgets/Menu';
-import { Page } from '../../widgets/Page';
-import { SetupAir } from '../../widgets/setup/SetupAir';
 import { useSetupDraft } from '../../widgets/setup/useSetupDraft';
 import { AdvicePage } from './AdvicePage';
 import { baselineJetIn } from './baselineJet';
-import { LivePreview } from './LivePreview';
+import { WizardForm } from './form';
 import { CarburetorDialog, ProofDialog } from './questions';
-import { ReviewStep } from './ReviewStep';
-import { StepBar } from './StepBar';
-import { CarburetorStep, EngineStep } from './steps';
-import { TrackStep } from './TrackStep';
+import { StepPage } from './StepPage';
 import { useWizardSave } from './useWizardSave';
-import { WizardFooter } from './WizardFooter';
 
 type Props = {
   draft: SetupDraft;
@@ -36,9 +26,8 @@ const contentOf = (draft: SetupDraft) => JSON.stringify({ ...draft, step: null }
 
 export function Wizard({ draft: initial, saved, onStartOver }: Props) {
   const { t } = useTranslation();
-  const wide = useWide();
   const form = useSetupDraft(initial);
-  const { draft, tune, update } = form;
+  const { draft, update } = form;
   const { step } = draft;
   const [advising, setAdvising] = useState(false);
   const [leaving, setLeaving] = useState(false);
@@ -61,10 +50,9 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
   );
   const proofDialog = proofQuestion && <ProofDialog {...proofQuestion} />;
 
-  const exit = () => (touched ? setLeaving(true) : navigator.back());
-
-  // On a phone it is pinned only where each tap moves the curve; elsewhere the form needs the room.
-  const preview = <LivePreview form={form} saved={saved} />;
+  const exit = useLatestCallback(() => (touched ? setLeaving(true) : navigator.back()));
+  const save = useLatestCallback(() => (baselineJetIn(form) === 'advised' ? setNaming(true) : saveOwn()));
+  const recommend = useLatestCallback(() => setAdvising(true));
 
   if (advising)
     return (
@@ -80,38 +68,18 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
       </>
     );
   return (
-    <Page
-      title={t(`wizard.step.${step}`)}
-      help={step}
-      exit="close"
-      onExit={exit}
-      testID="wizard"
-      scrollKey={step}
-      subheader={<StepBar step={step} blockedAt={form.blockedAt} onGo={go} />}
-      aside={(wide || step === 'carburetor') && preview}
-      pinAside
-      footer={
-        <WizardFooter
-          form={form}
-          busy={busy}
-          onGo={go}
-          onExit={exit}
-          onSave={() => (baselineJetIn(form) === 'advised' ? setNaming(true) : saveOwn())}
-          onRecommend={() => setAdvising(true)}
-        />
-      }
-    >
-      {onStartOver && step === initial.step && (
-        <Banner text={t('wizard.resumed')} testID="draft-resumed">
-          <Button compact label={t('wizard.startOver')} onPress={onStartOver} testID="discard-draft" />
-        </Banner>
-      )}
-      {step === 'engine' && <EngineStep form={form} />}
-      {step === 'carburetor' && <CarburetorStep form={form} />}
-      {step === 'weather' && <SetupAir form={form} />}
-      {!wide && (step === 'engine' || step === 'weather') && <Panel>{preview}</Panel>}
-      {step === 'track' && <TrackStep form={form} />}
-      {step === 'review' && tune && <ReviewStep form={form} tune={tune} saved={saved} />}
+    <WizardForm value={form}>
+      <StepPage
+        step={step}
+        blockedAt={form.blockedAt}
+        saved={saved}
+        busy={busy}
+        onGo={go}
+        onExit={exit}
+        onSave={save}
+        onRecommend={recommend}
+        onStartOver={step === initial.step ? onStartOver : undefined}
+      />
       {proofDialog}
       {naming && (
         <CarburetorDialog form={form} busy={busy} onSave={saveOwn} onClose={() => setNaming(false)} />
@@ -132,6 +100,6 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
           ]}
         />
       )}
-    </Page>
+    </WizardForm>
   );
 }

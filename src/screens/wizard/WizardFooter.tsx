@@ -1,16 +1,16 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STEPS, type Step } from '../../core/setupDraft';
 import { Button, IconButton } from '../../ui/Button';
 import { Flag } from '../../ui/Flag';
 import { Columns, Inline, Stack } from '../../ui/Layout';
 import { blockerText } from '../../widgets/setup/blockerText';
-import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 import { carburetorName } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 import { baselineJetIn } from './baselineJet';
+import { useWizardForm } from './form';
 
-type Props = {
-  form: DraftForm;
+export type FooterProps = {
   busy: boolean;
   onGo: (step: Step) => void;
   onExit: () => void;
@@ -18,10 +18,64 @@ type Props = {
   onRecommend: () => void;
 };
 
+type KeysProps = FooterProps &
+  Record<'editing' | 'decided' | 'stuck' | 'blocked', boolean> & {
+    previous?: Step;
+    next?: Step;
+    saveLabel: string;
+  };
+
+const Keys = memo(function Keys(props: KeysProps) {
+  const { previous, next, saveLabel, editing, decided, stuck, blocked } = props;
+  const { busy, onGo, onExit, onSave, onRecommend } = props;
+  const { t } = useTranslation();
+  return (
+    <Inline gap="xs">
+      <IconButton
+        icon="back"
+        label={t('common.back')}
+        onPress={previous ? () => onGo(previous) : onExit}
+        testID="back"
+      />
+      <Stack grow>
+        <Columns minWidth={100}>
+          {(editing || !next) && (
+            <Button
+              kind={decided && !next ? 'primary' : 'secondary'}
+              label={saveLabel}
+              disabled={busy || blocked}
+              onPress={onSave}
+              testID="save-manual"
+            />
+          )}
+          {next ? (
+            <Button
+              kind="primary"
+              label={t('common.next')}
+              disabled={stuck}
+              onPress={() => onGo(next)}
+              testID="next"
+            />
+          ) : (
+            <Button
+              kind={decided ? 'secondary' : 'primary'}
+              label={t('wizard.recommend')}
+              disabled={blocked}
+              onPress={onRecommend}
+              testID="recommend"
+            />
+          )}
+        </Columns>
+      </Stack>
+    </Inline>
+  );
+});
+
 /** A saved setup can be saved again from any step, so that one change takes few taps. */
-export function WizardFooter({ form, busy, onGo, onExit, onSave, onRecommend }: Props) {
+export function WizardFooter(props: FooterProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const form = useWizardForm();
   const { draft, blockedAt } = form;
   const at = STEPS.indexOf(draft.step);
   const [previous, next] = [STEPS[at - 1], STEPS[at + 1]];
@@ -43,50 +97,22 @@ export function WizardFooter({ form, busy, onGo, onExit, onSave, onRecommend }: 
               compact
               icon="edit"
               label={t(`wizard.step.${blockedAt}`)}
-              onPress={() => onGo(blockedAt)}
+              onPress={() => props.onGo(blockedAt)}
               testID="go-to-blocker"
             />
           )}
         </>
       )}
-      <Inline gap="xs">
-        <IconButton
-          icon="back"
-          label={t('common.back')}
-          onPress={previous ? () => onGo(previous) : onExit}
-          testID="back"
-        />
-        <Stack grow>
-          <Columns minWidth={100}>
-            {(editing || !next) && (
-              <Button
-                kind={decided && !next ? 'primary' : 'secondary'}
-                label={saveLabel}
-                disabled={busy || blockedAt !== null}
-                onPress={onSave}
-                testID="save-manual"
-              />
-            )}
-            {next ? (
-              <Button
-                kind="primary"
-                label={t('common.next')}
-                disabled={stuck}
-                onPress={() => onGo(next)}
-                testID="next"
-              />
-            ) : (
-              <Button
-                kind={decided ? 'secondary' : 'primary'}
-                label={t('wizard.recommend')}
-                disabled={blockedAt !== null}
-                onPress={onRecommend}
-                testID="recommend"
-              />
-            )}
-          </Columns>
-        </Stack>
-      </Inline>
+      <Keys
+        {...props}
+        previous={previous}
+        next={next}
+        saveLabel={saveLabel}
+        editing={editing}
+        decided={decided}
+        stuck={stuck}
+        blocked={blockedAt !== null}
+      />
     </>
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
 import type { RouteParams } from '../../core/routes';
 import { draftOfSetup, type SetupDraft, SetupDraftSchema } from '../../core/setupDraft';
-import { discardDraft, loadDraft } from '../../state/setups/draft';
+import { discardDraft, loadDraft, surelyNoDraft } from '../../state/setups/draft';
 import { newSetupDraft } from '../../state/setups/newSetup';
-import { loadSetup } from '../../state/setups/queries';
+import { loadSetup, setupAtHand } from '../../state/setups/queries';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Page } from '../../widgets/Page';
@@ -18,10 +18,12 @@ type Start = { draft: SetupDraft; saved: Setup | null };
 /** `fresh` is what was asked for, and null if that setup is gone. `unfinished` was left from last time. */
 type Opening = { fresh: Start | null; unfinished: Start | null };
 
+const editOf = (saved: Setup): Start => ({ saved, draft: draftOfSetup(saved) });
+
 async function freshStart({ setupId, kartId }: RouteParams['wizard']): Promise<Start | null> {
   if (!setupId) return { draft: await newSetupDraft(kartId), saved: null };
   const saved = await loadSetup(setupId);
-  return saved && { saved, draft: draftOfSetup(saved) };
+  return saved && editOf(saved);
 }
 
 async function unfinishedStart(): Promise<Start | null> {
@@ -31,18 +33,25 @@ async function unfinishedStart(): Promise<Start | null> {
   return draft && { saved, draft: { ...draft, setupId: saved?.id ?? null } };
 }
 
+/** Null where the database has to be asked. */
+function openingAtHand(setupId?: string): Opening | null {
+  const saved = setupId && surelyNoDraft() && setupAtHand(setupId);
+  return saved ? { fresh: editOf(saved), unfinished: null } : null;
+}
+
 /** Decides where the wizard starts. There is one draft, so another is never begun without asking. */
 export function WizardScreen({ setupId, kartId }: RouteParams['wizard']) {
   const { t } = useTranslation();
-  const [opening, setOpening] = useState<Opening | null>(null);
+  const [opening, setOpening] = useState(() => openingAtHand(setupId));
   const [resuming, setResuming] = useState(false);
 
   useEffect(() => {
+    if (opening) return;
     Promise.all([freshStart({ setupId, kartId }), unfinishedStart()]).then(
       ([fresh, unfinished]) => setOpening({ fresh, unfinished }),
       () => setOpening({ fresh: null, unfinished: null }),
     );
-  }, [setupId, kartId]);
+  }, [opening, setupId, kartId]);
 
   if (!opening) return <MissingSetup loading />;
   const { fresh, unfinished } = opening;

@@ -1,14 +1,20 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Setup } from '../../core/records/setup';
 import { Text } from '../../ui/Text';
+import { SetupAir } from '../../widgets/setup/SetupAir';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 import { EngineFields } from '../../widgets/tune/EngineFields';
 import { FuelFields } from '../../widgets/tune/FuelFields';
 import { JettingFields } from '../../widgets/tune/JettingFields';
 import { engineName } from '../../widgets/tune/names';
+import { useWizardForm } from './form';
+import { ReviewStep } from './ReviewStep';
+import { TrackStep } from './TrackStep';
 
 type Props = { form: DraftForm };
 
-export function EngineStep({ form: { draft, update, setEngine } }: Props) {
+function EngineStep({ form: { draft, update, setEngine } }: Props) {
   return (
     <>
       <EngineFields engine={draft} onChange={setEngine} />
@@ -17,7 +23,7 @@ export function EngineStep({ form: { draft, update, setEngine } }: Props) {
   );
 }
 
-export function CarburetorStep({ form: { draft, update } }: Props) {
+function CarburetorStep({ form: { draft, update } }: Props) {
   const { t } = useTranslation();
   return (
     <>
@@ -28,3 +34,13 @@ export function CarburetorStep({ form: { draft, update } }: Props) {
     </>
   );
 }
+
+const FIELDS = { engine: EngineStep, carburetor: CarburetorStep, weather: SetupAir, track: TrackStep };
+
+export const StepFields = memo(function StepFields({ saved }: { saved: Setup | null }) {
+  const form = useWizardForm();
+  const { step } = form.draft;
+  if (step === 'review') return form.tune && <ReviewStep form={form} tune={form.tune} saved={saved} />;
+  const Fields = FIELDS[step];
+  return <Fields form={form} />;
+});

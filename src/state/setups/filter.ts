@@ -6,14 +6,14 @@ import { type SetupFilter, useEnginesInUse } from './queries';
 
 type ListFilter = Required<Pick<SetupFilter, 'search' | 'kartId' | 'presetId' | 'trackId'>>;
 
-const NO_FILTER: ListFilter = { search: '', kartId: null, presetId: null, trackId: null };
+export const NO_FILTER: ListFilter = { search: '', kartId: null, presetId: null, trackId: null };
 
 /** Outside the screen, so that it is still there after a look at one of the results. */
 const useChosen = create<ListFilter>(() => NO_FILTER);
 
 export const setFilter = (change: Partial<ListFilter>) => useChosen.setState(change);
 
-export const clearFilter = () => setFilter(NO_FILTER);
+export const clearFilter = () => useChosen.setState(NO_FILTER, true);
 
 /** Simulation's filter, without whatever has gone since it was chosen. */
 export function useListFilter(): ListFilter {

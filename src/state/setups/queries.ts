@@ -70,7 +70,7 @@ function setupInStore(id: string) {
 }
 
 /** A list counts only if it has been read since the last write. */
-const setupAtHand = (id: string) =>
+export const setupAtHand = (id: string) =>
   setupInStore(id) ??
   queryClient
     .getQueriesData<InfiniteData<SetupPage>>({ queryKey: ['setupList'], stale: false, fetchStatus: 'idle' })

@@ -1,3 +1,4 @@
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 import * as v from 'valibot';
 import { answer } from '../../core/answer/answer';
 import { judge } from '../../core/answer/judge';
@@ -16,7 +17,7 @@ import { services, timestamp } from '../services';
 import { useStore } from '../store';
 import { inFolder, lastNotice, startDevice, undo } from '../testing/device';
 import { updateTrack } from '../tracks/tracks';
-import { loadDraft, saveDraft } from './draft';
+import { discardDraft, flushDraft, loadDraft, saveDraft, surelyNoDraft, useLookForDraft } from './draft';
 import { fitInNewKart } from './firstKart';
 import { adaptationDraft, newSetupDraft } from './newSetup';
 import { addNote } from './notes';
@@ -227,6 +228,25 @@ test('deleting a setup takes its notes and log, leaves its kart’s proof, and i
   expect([await records(), store().reference, jetInMildAir()]).toEqual([[[], [], []], null, 125]);
   await undo();
   expect([await records(), store().reference.id]).toEqual([before, id]);
+});
+
+test('a draft is never taken to be absent, whether it is waiting, being stored or stored', async () => {
+  await startDevice();
+  expect(surelyNoDraft()).toBe(false);
+  renderHook(useLookForDraft);
+  await waitFor(() => expect(surelyNoDraft()).toBe(true));
+
+  saveDraft({ step: 1 });
+  expect(surelyNoDraft()).toBe(false);
+  await act(async () => {
+    const stored = flushDraft();
+    expect(surelyNoDraft()).toBe(false);
+    await stored;
+  });
+  expect(surelyNoDraft()).toBe(false);
+
+  await act(discardDraft);
+  expect(surelyNoDraft()).toBe(true);
 });
 
 test('the draft outlasts a restart, and goes with the save', () =>

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { PerBand } from '../../core/mixture/curve';
 import { BANDS } from '../../core/records/tune';
 import { mixtureSide } from '../../i18n/format';
@@ -17,7 +19,7 @@ type Props = {
 };
 
 /** A richness difference in its colour and with its word; a dash when there is nothing to compare with. */
-export function Delta({ pct, mainJet, variant = 'strong', ...rest }: Props) {
+export const Delta = memo(function Delta({ pct, mainJet, variant = 'strong', ...rest }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const side = pct === null ? 'same' : mixtureSide(pct);
@@ -26,13 +28,13 @@ export function Delta({ pct, mainJet, variant = 'strong', ...rest }: Props) {
       {pct === null ? '—' : mainJet ? mixtureText(mainJet, pct, format, t) : format.mixture(pct)}
     </Text>
   );
-}
+});
 
 /** The difference in each throttle band. Test ids are `delta-low`, `delta-mid` and `delta-high`. */
 export function BandDeltas({ deltas }: { deltas: PerBand | null }) {
   const { t } = useTranslation();
   return (
-    <Inline gap="xs" style={{ alignItems: 'flex-start' }}>
+    <Inline gap="xs" style={styles.bands}>
       {BANDS.map((band) => (
         <Stack key={band} gap="none" grow accessible>
           <Text variant="label" tone="quiet" centred>
@@ -44,3 +46,5 @@ export function BandDeltas({ deltas }: { deltas: PerBand | null }) {
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({ bands: { alignItems: 'flex-start' } });

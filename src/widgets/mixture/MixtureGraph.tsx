@@ -112,17 +112,23 @@ export function MixtureGraph({ curves, height = 190, bare }: Props) {
   );
 }
 
+const LegendEntry = memo(function LegendEntry({ name, pen, tag }: Pick<Curve, 'name' | 'pen' | 'tag'>) {
+  return (
+    <Inline gap="xs" style={styles.entry}>
+      <LineSample pen={pen} tag={tag} />
+      <Text variant="small" numberOfLines={1}>
+        {name}
+      </Text>
+    </Inline>
+  );
+});
+
 /** Names the lines, where no list of rows does. */
 export function Legend({ curves }: { curves: readonly Curve[] }) {
   return (
     <Inline wrap gap="m" style={styles.legend}>
       {curves.map(({ key, name, pen, tag }) => (
-        <Inline key={key} gap="xs" style={styles.entry}>
-          <LineSample pen={pen} tag={tag} />
-          <Text variant="small" numberOfLines={1}>
-            {name}
-          </Text>
-        </Inline>
+        <LegendEntry key={key} name={name} pen={pen} tag={tag} />
       ))}
     </Inline>
   );

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { kartsOfType } from '../../core/facts/paddock';
 import { isSameType, jettingOf } from '../../core/records/pick';
 import type { EngineType } from '../../core/records/tune';
@@ -15,16 +16,13 @@ export function useSetupDraft(initial: SetupDraft) {
   const [draft, setDraft] = useState(initial);
   const resolved = useMemo(() => resolveDraft(draft, tracks, model), [draft, tracks, model]);
   const facts = useFactsFor(draft);
-  const karts = kartsOfType(
-    useStore((state) => state.paddock),
-    draft,
-  );
+  const paddock = useStore((state) => state.paddock);
   const update = useCallback(
     (change: Partial<SetupDraft>) => setDraft((current) => ({ ...current, ...change })),
     [],
   );
 
-  async function setEngine(engine: EngineType) {
+  const setEngine = useLatestCallback(async (engine: EngineType) => {
     if (isSameType(engine, draft)) return;
     // Advice for one engine says nothing of another, and a kart has one engine.
     update({ ...engine, advised: null, kartId: null, forNoKart: false, asKnownGood: false });
@@ -34,18 +32,21 @@ export function useSetupDraft(initial: SetupDraft) {
       ...withStartingValues(current, before, after),
       ...(draft.advised && jettingOf(after)),
     }));
-  }
+  });
 
-  return {
-    draft,
-    ...resolved,
-    facts,
-    /** Those whose engine matches. */
-    karts,
-    needsKart: karts.length > 1 && !facts.kart && !draft.forNoKart,
-    update,
-    setEngine,
-  };
+  return useMemo(() => {
+    const karts = kartsOfType(paddock, draft);
+    return {
+      draft,
+      ...resolved,
+      facts,
+      /** Those whose engine matches. */
+      karts,
+      needsKart: karts.length > 1 && !facts.kart && !draft.forNoKart,
+      update,
+      setEngine,
+    };
+  }, [draft, resolved, facts, paddock, update, setEngine]);
 }
 
 export type DraftForm = ReturnType<typeof useSetupDraft>;
