@@ -1,5 +1,5 @@
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import { services } from '../state/services';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import { start, startInNewFile } from '../state/database/start';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';

@@ -1,6 +1,6 @@
 import { lazy, Suspense } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isDiskFull } from '../core/ports/sql';
+import { useTranslation } from '../i18n/useTranslation';
 import { reload } from '../platform/updates';
 import { start } from '../state/database/start';
 import type { DatabaseStatus } from '../state/database/status';

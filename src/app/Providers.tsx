@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useTranslation } from '../i18n/useTranslation';
 import { driver } from '../platform/navigation/driver';
 import { textZoom } from '../platform/textZoom';
 import { useStore } from '../state/store';
@@ -10,7 +10,7 @@ import { ThemeProvider, useColours, useScheme } from '../ui/theme';
 import { ReloadOffer } from './ReloadOffer';
 
 function Surround() {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   const dark = useScheme() === 'dark';
   const { ground, panel } = useColours();
   useEffect(

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type RouteName, TABS, type TabName } from '../core/routes';
+import { useTranslation } from '../i18n/useTranslation';
 import { services } from '../state/services';
 import type { IconName } from '../ui/icons';
 import { TabBar } from '../ui/TabBar';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import { saveSettings } from '../state/preferences/preferences';
 import { useStore } from '../state/store';
 import { Strip } from '../ui/Strip';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import { exportBackup } from '../state/backup/backup';
 import { useStorageKept } from '../state/database/status';
 import { services } from '../state/services';

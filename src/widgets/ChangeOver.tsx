@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { relativeFromDensity } from '../core/air/density';
 import type { Question } from '../core/answer/answer';
 import { changeOver, type ChangeOver as Span } from '../core/chart/changeOver';
 import type { EngineFacts } from '../core/facts/paddock';
 import { roundTo, unitOf } from '../core/units/quantities';
 import type { Format } from '../i18n/format';
+import { useTranslation } from '../i18n/useTranslation';
 import { useModel } from '../state/answers/model';
 import { Text } from '../ui/Text';
 import { useFormat } from './useFormat';

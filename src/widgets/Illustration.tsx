@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import { Icon } from '../ui/Icon';
 import { Inline, Stack } from '../ui/Layout';
 import { Plate } from '../ui/Plate';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { isSameType } from '../core/records/pick';
 import type { Setup } from '../core/records/setup';
 import type { EngineType } from '../core/records/tune';
+import { useTranslation } from '../i18n/useTranslation';
 import { useSetupList } from '../state/setups/queries';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';

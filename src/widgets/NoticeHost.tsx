@@ -1,6 +1,6 @@
 import { useEffect, useId, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
+import { useTranslation } from '../i18n/useTranslation';
 import { useRecentActions } from '../state/actions/act';
 import { dismissNotice, useNotices } from '../state/actions/notices';
 import { services } from '../state/services';

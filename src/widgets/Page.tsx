@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { HelpTopic } from '../i18n/help/load';
+import { useTranslation } from '../i18n/useTranslation';
 import { services } from '../state/services';
 import { Button, IconButton } from '../ui/Button';
 import { Columns } from '../ui/Layout';

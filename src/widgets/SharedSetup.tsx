@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { SharedSetup } from '../core/sharing/shareCode';
+import { useTranslation } from '../i18n/useTranslation';
 import { Inline, Stack } from '../ui/Layout';
 import { Plate } from '../ui/Plate';
 import { Text } from '../ui/Text';

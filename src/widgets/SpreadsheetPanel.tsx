@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ExportOptions } from '../core/logbook/export';
+import { useTranslation } from '../i18n/useTranslation';
 import { postNotice } from '../state/actions/notices';
 import { handOver } from '../state/files/pick';
 import { Button } from '../ui/Button';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Kart } from '../core/records/kart';
+import { useTranslation } from '../i18n/useTranslation';
 import { setKnownGood } from '../state/proofs/proofs';
 
 /** Makes a proof of a setup for the kart's engine, and says so. */

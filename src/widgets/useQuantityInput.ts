@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type FieldReading, fieldText, type Offer, readField, toggleSign } from '../core/typing/readField';
 import {
   clampToRange,
@@ -10,6 +9,7 @@ import {
   unitOf,
 } from '../core/units/quantities';
 import { UNITS } from '../core/units/units';
+import { useTranslation } from '../i18n/useTranslation';
 import { useFormat } from './useFormat';
 
 export type QuantityInput = {

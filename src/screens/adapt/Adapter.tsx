@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Advice } from '../../core/answer/answer';
 import type { Setup } from '../../core/records/setup';
 import type { SetupDraft } from '../../core/setupDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { showAllSetups } from '../../state/setups/filter';
 import { createSetup } from '../../state/setups/setups';
 import { Later } from '../../ui/Later';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Answer } from '../../core/answer/answer';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Flag } from '../../ui/Flag';
 import { Beside } from '../../ui/Layout';
 import { Plate } from '../../ui/Plate';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isSameType } from '../../core/records/pick';
 import type { RouteParams } from '../../core/routes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { NO_FILTER } from '../../state/setups/filter';
 import { useGraphSetups, useSetupsById } from '../../state/setups/queries';
 import { Banner } from '../../ui/Banner';

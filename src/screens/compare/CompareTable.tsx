@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { bandDeltas } from '../../core/mixture/curve';
 import { BANDS, type Band } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useStore } from '../../state/store';
 import { LineSample } from '../../ui/chart/lines';

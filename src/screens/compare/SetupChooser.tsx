@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useSetupList } from '../../state/setups/queries';
 import { Button } from '../../ui/Button';
 import { PEN_COUNT } from '../../ui/chart/lines';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isNameTaken } from '../../core/garage/names';
 import type { Fuel } from '../../core/records/fuel';
 import { isSameFuel } from '../../core/records/pick';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { type FuelDraft, resolveFuel } from '../../core/tuneDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { correctFuel, createFuel, deleteFuel, type FuelValues, useFuelUses } from '../../state/fuels/fuels';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';

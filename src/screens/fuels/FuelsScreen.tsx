@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Fuel } from '../../core/records/fuel';
 import { isSameFuel } from '../../core/records/pick';
+import { useTranslation } from '../../i18n/useTranslation';
 import { putTeamOnFuel } from '../../state/fuels/fuels';
 import { useStore } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { fuelNamed } from '../../core/records/fuel';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { Icon } from '../../ui/Icon';

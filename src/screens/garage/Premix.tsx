@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { premixOilMl } from '../../core/garage/premix';
 import { inRange, unitOf } from '../../core/units/quantities';
 import { UNITS } from '../../core/units/units';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStore } from '../../state/store';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';

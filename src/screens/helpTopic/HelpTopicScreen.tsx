@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
 import { inUnits } from '../../i18n/help/inUnits';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { SheetPage } from '../../widgets/Page';

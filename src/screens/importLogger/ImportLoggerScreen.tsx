@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../core/ports/device';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MOST_FILES, type OpenedFiles, openLoggerFiles } from '../../state/loggers/open';
 import { forgetPickedFiles, usePickedFiles } from '../../state/loggers/pick';
 import { services } from '../../state/services';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ImportLoggerButton } from '../../widgets/loggers/ImportLoggerButton';
 import { Page, type PageProps } from '../../widgets/Page';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { changesRun, importFiles } from '../../state/loggers/importFiles';
 import type { OpenedFiles } from '../../state/loggers/open';
 import { services } from '../../state/services';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { kartAnswer, loggerKey } from '../../core/loggers/matching/answers';
 import { awaitsDate, NEW_RUN } from '../../core/loggers/matching/match';
 import { UNIT_SYSTEMS } from '../../core/records/preferences';
 import { unitOf } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { FilePlan } from '../../state/loggers/importFiles';
 import { useStore } from '../../state/store';
 import { Choice } from '../../ui/Choice';

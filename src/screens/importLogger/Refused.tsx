@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { LONGEST_FILE } from '../../core/instrumentCsv/refusal';
+import { useTranslation } from '../../i18n/useTranslation';
 import { handOver } from '../../state/files/pick';
 import type { RefusedFile } from '../../state/loggers/open';
 import { Banner } from '../../ui/Banner';

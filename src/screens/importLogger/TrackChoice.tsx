@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { trackKey } from '../../core/loggers/matching/answers';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { FilePlan } from '../../state/loggers/importFiles';
 import { useTrack } from '../../state/weekend/weekends';
 import { Panel } from '../../ui/Panel';

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { daysOf, endsInRise, type MeterDay } from '../../core/meters/meterDay';
 import type { MeterLog } from '../../core/meters/readMeterLog';
 import type { Format } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { changeCount, importDay } from '../../state/meters/importDay';
 import { services, timestamp } from '../../state/services';
 import { Button } from '../../ui/Button';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { changeCount, type DayPlan } from '../../state/meters/importDay';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LONGEST_FILE, refuse } from '../../core/instrumentCsv/refusal';
 import { type MeterLog, type MeterRefusal, MOST_METER_READINGS } from '../../core/meters/readMeterLog';
 import type { DateOrder } from '../../core/text/dates';
+import { useTranslation } from '../../i18n/useTranslation';
 import { openMeterLog } from '../../state/meters/open';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Page, type PageProps } from '../../widgets/Page';
 
 export function MeterPage(page: Pick<PageProps, 'footer' | 'children'>) {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { CHART_AXES } from '../../core/chart/jetChart';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Choice } from '../../ui/Choice';
 import { Later } from '../../ui/Later';

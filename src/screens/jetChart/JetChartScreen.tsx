@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Message } from '../../ui/Message';
 import { Page } from '../../widgets/Page';
 import { Chart } from './Chart';

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { answer } from '../../core/answer/answer';
 import { type ChartAxis, jetChart } from '../../core/chart/jetChart';
 import { assumedAir } from '../../core/chart/scales';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useToday } from '../../state/here/today';
 import { useFormat } from '../../widgets/useFormat';

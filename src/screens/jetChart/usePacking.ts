@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Question } from '../../core/answer/answer';
 import { type MainScale, mainFigureOf } from '../../core/chart/scales';
 import type { EngineFacts } from '../../core/facts/paddock';
 import { spanOf, type TypedSpan } from '../../core/plan/forecast';
 import { packLists } from '../../core/plan/packList';
 import { airAround, dayAround } from '../../core/plan/sweep';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { spanText } from '../../widgets/plan/packText';
 import { useFormat } from '../../widgets/useFormat';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { standingOf } from '../../core/answer/standing';
 import type { EngineFacts } from '../../core/facts/paddock';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { services } from '../../state/services';
 import { Banner } from '../../ui/Banner';

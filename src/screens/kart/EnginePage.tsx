@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { standingOf } from '../../core/answer/standing';
 import { EQUIPMENT } from '../../core/records/engine';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Later } from '../../ui/Later';
 import { Message } from '../../ui/Message';

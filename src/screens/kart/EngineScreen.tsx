@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { deleteEngine, updateEngine } from '../../state/engines/engines';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Kart } from '../../core/records/kart';
 import type { EngineType } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { IconButton } from '../../ui/Button';

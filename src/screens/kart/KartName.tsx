@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { isNameTaken } from '../../core/garage/names';
 import type { Kart } from '../../core/records/kart';
 import { TEXT_LIMITS } from '../../core/records/ranges';
+import { useTranslation } from '../../i18n/useTranslation';
 import { renameKart } from '../../state/karts/karts';
 import { useStore } from '../../state/store';
 import { TextField } from '../../ui/TextField';

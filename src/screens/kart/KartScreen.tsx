@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fuelNamed } from '../../core/records/fuel';
 import type { Kart } from '../../core/records/kart';
 import type { RouteParams } from '../../core/routes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useKartFacts } from '../../state/answers/facts';
 import { deleteKart, outlivesKart } from '../../state/karts/karts';
 import { services } from '../../state/services';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { lessonsInJets } from '../../core/garage/lessonsInJets';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useToday } from '../../state/here/today';
 import { acceptEstimate } from '../../state/proofs/proofs';

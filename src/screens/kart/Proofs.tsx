@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { standingOf } from '../../core/answer/standing';
 import { fuelOf, isSameJetting, isSameType } from '../../core/records/pick';
 import type { Proof } from '../../core/records/proof';
 import type { EngineType } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { dropProof } from '../../state/proofs/proofs';
 import { Button, IconButton } from '../../ui/Button';

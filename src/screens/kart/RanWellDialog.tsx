@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasNoReading } from '../../core/airDraft/draft';
 import { resolveAir } from '../../core/airDraft/resolve';
 import type { Fitting } from '../../core/records/fitting';
 import type { FuelMix } from '../../core/records/tune';
 import { type FuelDraft, resolveFuel } from '../../core/tuneDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { proveJetting } from '../../state/proofs/proofs';
 import { Flag } from '../../ui/Flag';
 import { airBlocker } from '../../widgets/air/airText';

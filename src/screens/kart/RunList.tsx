@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Run } from '../../core/records/run';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useRuns } from '../../state/runs/runs';
 import { services } from '../../state/services';
 import { Panel } from '../../ui/Panel';

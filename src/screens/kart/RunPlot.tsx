@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { type LessonsInJets, RUNS_PLOTTED } from '../../core/garage/lessonsInJets';
 import { VERDICTS } from '../../core/records/run';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LineChart } from '../../ui/chart/LineChart';
 import { Inline } from '../../ui/Layout';
 import { Text } from '../../ui/Text';

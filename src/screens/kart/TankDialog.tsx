@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type Fuel, mixOf } from '../../core/records/fuel';
 import type { Kart } from '../../core/records/kart';
 import { isSameFuel } from '../../core/records/pick';
 import { type FuelDraft, resolveFuel } from '../../core/tuneDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { changeFuel, correctFuel, type FuelValues } from '../../state/fuels/fuels';
 import { Button } from '../../ui/Button';
 import { FormDialog } from '../../widgets/FormDialog';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { WeekendFilter } from '../../core/weekend/weekends';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { useWeekends } from '../../state/weekend/weekends';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { writeDayNumber } from '../../core/weekend/localTime';
 import type { Weekend } from '../../core/weekend/weekends';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { useTrack } from '../../state/weekend/weekends';

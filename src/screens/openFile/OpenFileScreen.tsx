@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';

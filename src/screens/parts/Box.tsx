@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Part } from '../../core/records/parts';
+import { useTranslation } from '../../i18n/useTranslation';
 import { saveParts } from '../../state/parts/parts';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { baselineOf } from '../../core/model';
 import { needlesLeanToRich } from '../../core/parts/needleOrder';
 import type { EngineType, Family } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { saveParts } from '../../state/parts/parts';
 import { useStore } from '../../state/store';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CATALOGUE } from '../../catalog/parts';
 import { PRESETS } from '../../catalog/presets';
 import { PART_KINDS, type PartKind } from '../../core/records/parts';
 import { FAMILIES, type Family } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { deletePart, keepOnlyParts, saveParts } from '../../state/parts/parts';
 import { useStore } from '../../state/store';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isUsualMainJet } from '../../core/parts/choices';
 import { inRange } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
 import { CheckRow } from '../../ui/Row';

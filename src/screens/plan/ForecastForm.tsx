@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Forecast } from '../../core/plan/forecast';
 import { isEarlierToday } from '../../core/weather/age';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useNow } from '../../state/here/clock';
 import { Choice } from '../../ui/Choice';
 import { Stack } from '../../ui/Layout';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { KartPlan } from '../../core/plan/plan';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Flag } from '../../ui/Flag';
 import { Beside, Inline, Stack } from '../../ui/Layout';
 import { Plate } from '../../ui/Plate';

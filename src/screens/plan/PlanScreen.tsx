@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useKeptForecast } from '../../state/plan/forecast';
 import { useStore } from '../../state/store';
 import { Message } from '../../ui/Message';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EngineFacts } from '../../core/facts/paddock';
 import type { Forecast } from '../../core/plan/forecast';
+import { useTranslation } from '../../i18n/useTranslation';
 import { timestamp } from '../../state/services';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';

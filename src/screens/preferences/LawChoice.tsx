@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Move } from '../../core/answer/moves';
 import { LAWS, type Law } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { previewTeamChoices, setTeamChoices } from '../../state/preferences/preferences';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { PRESETS } from '../../catalog/presets';
 import { LANGUAGES, type Language, THEMES, UNIT_SYSTEMS } from '../../core/records/preferences';
 import { PRESET_IDS } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { setPreferences } from '../../state/preferences/preferences';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { readShare, type SharedSetup } from '../../core/sharing/shareCode';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { services } from '../../state/services';
 import { showAllSetups } from '../../state/setups/filter';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RULED_PARTS, type RuledPart } from '../../core/parts/legality';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { isOwnRule, resetRules, saveRules } from '../../state/parts/rules';
 import { useStore } from '../../state/store';

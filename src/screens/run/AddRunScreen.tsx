@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { withFuel } from '../../core/records/fuel';
 import { localTime } from '../../core/records/run';
 import type { RouteParams } from '../../core/routes';
 import { readWhen, type When } from '../../core/weekend/localTime';
+import { useTranslation } from '../../i18n/useTranslation';
 import { currentToday } from '../../state/here/today';
 import { saveNewRun, usePastRun, useRunChanges } from '../../state/runs/form';
 import { services, timestamp } from '../../state/services';

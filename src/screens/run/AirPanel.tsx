@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { airDraftFrom } from '../../core/airDraft/fromReading';
 import type { ResolvedAir } from '../../core/airDraft/resolve';
 import { isRealAir } from '../../core/records/reading';
 import { noAirDraft } from '../../core/weekend/runDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useNearestAir } from '../../state/runs/form';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

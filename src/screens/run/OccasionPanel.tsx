@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { writeLocal } from '../../core/text/dates';
 import { localMsOf, type When, type WhenProblem } from '../../core/weekend/localTime';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Choice } from '../../ui/Choice';
 import { Panel } from '../../ui/Panel';
 import { TextField } from '../../ui/TextField';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { When, WhenProblem } from '../../core/weekend/localTime';
 import { type RunValues, resolveRun, resolveRunAir, runDraftOf } from '../../core/weekend/runDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import type { useRunChanges } from '../../state/runs/form';
 import { services } from '../../state/services';

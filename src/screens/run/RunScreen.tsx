@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
 import { readWhen } from '../../core/weekend/localTime';
+import { useTranslation } from '../../i18n/useTranslation';
 import { saveCorrection, useRunChanges } from '../../state/runs/form';
 import { deleteRun, useRun } from '../../state/runs/runs';
 import { services } from '../../state/services';

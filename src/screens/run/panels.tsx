@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isSameFuel } from '../../core/records/pick';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { PLUG_COLOURS, VERDICTS } from '../../core/records/run';
 import type { Track } from '../../core/records/track';
 import { roundTo } from '../../core/units/quantities';
 import { FIGURES, isUsableFigure, type RunDraft, type RunValues } from '../../core/weekend/runDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RunChanges } from '../../state/runs/form';
 import { Choice } from '../../ui/Choice';
 import { Columns } from '../../ui/Layout';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Sensors } from '../../core/ports/sensor';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Panel } from '../../ui/Panel';

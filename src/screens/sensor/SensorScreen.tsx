@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { forgetSensor } from '../../state/sensor/sensor';
 import { useSensorStatus } from '../../state/sensor/status';
 import { services } from '../../state/services';

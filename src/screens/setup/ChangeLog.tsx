@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DETAIL_FIELDS } from '../../core/mixture/changes';
 import type { Change } from '../../core/records/setup';
 import { mixtureSide } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useChanges } from '../../state/setups/queries';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { Note } from '../../core/records/setup';
+import { useTranslation } from '../../i18n/useTranslation';
 import { addNote, deleteNote, editNote } from '../../state/setups/notes';
 import { useNotes } from '../../state/setups/queries';
 import { Button, IconButton } from '../../ui/Button';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { changesBetween } from '../../core/mixture/changes';
 import { isSameType } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
 import { isSameTune, proofsOf } from '../../core/setupProofs';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { proveAgain } from '../../state/setups/setups';
 import { useStore } from '../../state/store';

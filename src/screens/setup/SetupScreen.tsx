@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
 import type { RouteParams } from '../../core/routes';
 import { isSameTune } from '../../core/setupProofs';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { useLookForDraft } from '../../state/setups/draft';
 import { useSetup } from '../../state/setups/queries';

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { isSample } from '../../core/records/reading';
 import { authorshipOf, type Setup } from '../../core/records/setup';
 import { JETTING_FIELDS } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Beside } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';

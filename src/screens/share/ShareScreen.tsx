@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { routePath } from '../../core/routePath';
 import { writeShareCode } from '../../core/sharing/shareCode';
+import { useTranslation } from '../../i18n/useTranslation';
 import { postNotice } from '../../state/actions/notices';
 import { airAtBorder } from '../../state/example/border';
 import { services } from '../../state/services';

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { setFilter, useListFilter } from '../../state/setups/filter';
 import { type SetupFilter, useEnginesInUse } from '../../state/setups/queries';
 import { useStore } from '../../state/store';

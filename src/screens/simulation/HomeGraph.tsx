@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { useWide } from '../../ui/theme';

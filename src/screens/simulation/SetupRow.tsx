@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { airDensityOf } from '../../core/air/density';
 import { isSample } from '../../core/records/reading';
 import type { Setup } from '../../core/records/setup';
 import { isSameTune, proofsOf } from '../../core/setupProofs';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { IconButton } from '../../ui/Button';

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Setup } from '../../core/records/setup';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { clearFilter, isFiltering, useListFilter } from '../../state/setups/filter';
 import { useGraphSetups, useSetupList } from '../../state/setups/queries';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';

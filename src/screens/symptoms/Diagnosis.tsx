@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Symptom } from '../../core/plan/symptomStep';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';

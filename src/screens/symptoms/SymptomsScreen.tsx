@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FAULTS, type Fault } from '../../core/mixture/symptoms';
 import { BANDS, type Band } from '../../core/records/tune';
 import type { RouteParams } from '../../core/routes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStore } from '../../state/store';
 import { Choice } from '../../ui/Choice';
 import { Page } from '../../widgets/Page';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { NOAA_CACHE, REPORTS_FILE, STATIONS_FILE } from '../../core/weather/noaaFiles';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';

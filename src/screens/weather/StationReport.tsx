@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { Position } from '../../core/ports/device';
 import type { Observation } from '../../core/ports/stations';
 import type { Reading } from '../../core/records/reading';
 import { pressureOf } from '../../core/weather/observation';
 import { type altitudeChoices, distanceKm, type FormPlace } from '../../core/weather/stationWeather';
+import { useTranslation } from '../../i18n/useTranslation';
 import { timestamp } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { Chip } from '../../ui/Chip';

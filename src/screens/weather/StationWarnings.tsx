@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { Observation } from '../../core/ports/stations';
 import { isSample, type MeasuredReading } from '../../core/records/reading';
 import { STALE_AFTER_HOURS } from '../../core/weather/age';
 import { isOtherHeight } from '../../core/weather/height';
 import { NEARBY_KM } from '../../core/weather/stationWeather';
+import { useTranslation } from '../../i18n/useTranslation';
 import { timestamp } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { Stack } from '../../ui/Layout';

@@ -1,5 +1,4 @@
 import { Fragment, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { StationAir } from '../../core/airDraft/report';
 import type { Observation } from '../../core/ports/stations';
@@ -12,6 +11,7 @@ import {
   NEARBY_KM,
   stationWeather,
 } from '../../core/weather/stationWeather';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services, timestamp } from '../../state/services';
 import { acceptStationAir, useStationAir } from '../../state/stations/stationAir';
 import { Button } from '../../ui/Button';

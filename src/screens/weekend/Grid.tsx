@@ -1,9 +1,9 @@
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { StoredRun } from '../../core/records/run';
 import type { Outing } from '../../core/weekend/outings';
 import { type Lane, quickestOf, type Review, runIn } from '../../core/weekend/review';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COMPARED, type JetStep, type JetTest, jetTestsIn } from '../../core/weekend/jetTests';
 import { type Lane, quickestOf } from '../../core/weekend/review';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Flag } from '../../ui/Flag';
 import { Inline, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';

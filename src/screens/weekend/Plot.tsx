@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { type Review, relativeDensityOf, runIn } from '../../core/weekend/review';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LineChart } from '../../ui/chart/LineChart';
 import { LineSample } from '../../ui/chart/lines';
 import { Inline, Stack } from '../../ui/Layout';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Weekend } from '../../core/weekend/weekends';
+import { useTranslation } from '../../i18n/useTranslation';
 import { UNWATCHED } from '../../state/actions/job';
 import { postNotice } from '../../state/actions/notices';
 import { watchForDamage } from '../../state/database/status';
@@ -16,7 +16,7 @@ import { useFormat } from '../../widgets/useFormat';
 type Props = { weekend: Weekend; runIds: string[]; page: () => PrintedPage };
 
 export function ShareWeekend({ weekend, runIds, page }: Props) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { units, decimalMark } = useFormat();
   const [open, setOpen] = useState(false);
   const [busy, run] = useBusy();
@@ -66,7 +66,7 @@ export function ShareWeekend({ weekend, runIds, page }: Props) {
             {
               icon: 'plan',
               label: t('weekend.share.page'),
-              onPress: sharing(() => sharePage(page(), name, i18n.language)),
+              onPress: sharing(() => sharePage(page(), name, language)),
               testID: 'print-weekend',
             },
             {

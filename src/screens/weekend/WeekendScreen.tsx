@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../../core/routes';
 import { readDayNumber, writeDayNumber } from '../../core/weekend/localTime';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useKartFacts } from '../../state/answers/facts';
 import { services } from '../../state/services';
 import { useReview, useTrack, useWeekend } from '../../state/weekend/weekends';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Advice } from '../../core/answer/answer';
 import type { SetupInHand } from '../../core/answer/inHand';
 import { isSameType } from '../../core/records/pick';
 import type { Setup } from '../../core/records/setup';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { judge } from '../../core/answer/judge';
 import { standingOf } from '../../core/answer/standing';
 import type { Setup } from '../../core/records/setup';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Inline, Stack } from '../../ui/Layout';
 import { basisLabel } from '../../widgets/advice/basisName';

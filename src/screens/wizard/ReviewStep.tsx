@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { judge } from '../../core/answer/judge';
 import type { Setup } from '../../core/records/setup';
 import type { Tune } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Banner } from '../../ui/Banner';
 import { Beside, Stack } from '../../ui/Layout';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { STEPS, type Step } from '../../core/setupDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Icon } from '../../ui/Icon';
 import type { IconName } from '../../ui/icons';
 import { Tap } from '../../ui/Tap';

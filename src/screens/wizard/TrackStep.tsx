@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { averageSpeedKmh } from '../../core/lap';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { nameKey } from '../../core/records/track';
 import { atTrack } from '../../core/setupDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import type { Setup } from '../../core/records/setup';
 import type { SetupDraft, Step } from '../../core/setupDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { discardDraft, saveDraft } from '../../state/setups/draft';
 import { showAllSetups } from '../../state/setups/filter';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { STEPS, type Step } from '../../core/setupDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, IconButton } from '../../ui/Button';
 import { Flag } from '../../ui/Flag';
 import { Columns, Inline, Stack } from '../../ui/Layout';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
 import type { RouteParams } from '../../core/routes';
 import { draftOfSetup, type SetupDraft, SetupDraftSchema } from '../../core/setupDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { discardDraft, loadDraft, surelyNoDraft } from '../../state/setups/draft';
 import { newSetupDraft } from '../../state/setups/newSetup';
 import { loadSetup, setupAtHand } from '../../state/setups/queries';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Text } from '../../ui/Text';
 import { SetupAir } from '../../widgets/setup/SetupAir';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';

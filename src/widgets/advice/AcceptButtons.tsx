@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Advice } from '../../core/answer/answer';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Flag } from '../../ui/Flag';
 import { blockerText } from '../setup/blockerText';

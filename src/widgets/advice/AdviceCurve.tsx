@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Answer } from '../../core/answer/answer';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Panel } from '../../ui/Panel';
 import { MixturePreview } from '../mixture/MixturePreview';
 import { basisLabel } from './basisName';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Inline, Stack } from '../../ui/Layout';
 import { Divider, Panel } from '../../ui/Panel';

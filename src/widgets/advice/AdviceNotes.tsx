@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Advice, Answer } from '../../core/answer/answer';
 import { RANGES } from '../../core/records/ranges';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { LeanWarnings } from '../mixture/LeanWarnings';
 import { partText } from '../tune/names';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Outcome } from '../../core/answer/answer';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Text } from '../../ui/Text';
 import { Delta } from '../mixture/Delta';
 

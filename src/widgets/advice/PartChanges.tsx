@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { PartChange } from '../../core/answer/answer';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Text } from '../../ui/Text';
 import { partText } from '../tune/names';
 import { useFormat } from '../useFormat';

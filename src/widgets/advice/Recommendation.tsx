@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { nameOf } from '../../core/facts/paddock';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Beside } from '../../ui/Layout';
 import { Plate } from '../../ui/Plate';
 import { Text } from '../../ui/Text';

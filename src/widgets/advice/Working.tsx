@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Split } from '../../core/answer/split';
 import { roundTo } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Inline, Stack } from '../../ui/Layout';
 import { Divider } from '../../ui/Panel';
 import { Text } from '../../ui/Text';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   AIR_MODE_FIELDS,
   type AirDraft,
@@ -13,6 +12,7 @@ import { withRestAssumed } from '../../core/airDraft/kept';
 import { resolveAir } from '../../core/airDraft/resolve';
 import type { Reading } from '../../core/records/reading';
 import type { Track } from '../../core/records/track';
+import { useTranslation } from '../../i18n/useTranslation';
 import { timestamp } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useId, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AIR_MODES, type AirDraft, altitudeOf } from '../../core/airDraft/draft';
 import { withAltitude, withMode } from '../../core/airDraft/edit';
 import { type StationAir, withMetar, withStation } from '../../core/airDraft/report';
 import type { Metar } from '../../core/weather/metar';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services, timestamp } from '../../state/services';
 import { askForStationAir, stationByCode, watchStationAir } from '../../state/stations/stationAir';
 import { Button } from '../../ui/Button';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Reading } from '../../core/records/reading';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../useFormat';
 import { airSummary } from './airText';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   airDensityOf,
   computeAir,
@@ -8,6 +7,7 @@ import {
 import type { Origins, Reading } from '../../core/records/reading';
 import type { Quantity } from '../../core/units/quantities';
 import { STALE_AFTER_HOURS } from '../../core/weather/age';
+import { useTranslation } from '../../i18n/useTranslation';
 import { timestamp } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { type Fact, Facts } from '../../ui/Facts';

@@ -1,5 +1,4 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   AIR_MODE_FIELDS,
   type AirField,
@@ -10,6 +9,7 @@ import {
 import { withPressureKind } from '../../core/airDraft/edit';
 import { withLiveValue } from '../../core/airDraft/live';
 import { type AirProblem, resolveAir } from '../../core/airDraft/resolve';
+import { useTranslation } from '../../i18n/useTranslation';
 import { timestamp } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../core/ports/device';
 import { OBSERVATION_LIMITS } from '../../core/weather/fileLimits';
+import { useTranslation } from '../../i18n/useTranslation';
 import { type ImportOutcome, importObservations } from '../../state/stations/observations';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type Metar, type MetarRefusal, readMetar } from '../../core/weather/metar';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Inline, Stack } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';

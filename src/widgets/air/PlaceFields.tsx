@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type AirDraft, altitudeOf, isDensityField } from '../../core/airDraft/draft';
 import { withAltitude } from '../../core/airDraft/edit';
 import type { Track } from '../../core/records/track';
 import { inRange } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { localPressureOf, seaLevelPressureOf } from '../../core/air/pressure';
 import { altitudeOf, isDensityField, pressureKindOf } from '../../core/airDraft/draft';
 import { withPressureConfirmed, withPressureKind, withValue } from '../../core/airDraft/edit';
@@ -6,6 +5,7 @@ import { isPlausible, PRESSURE_KIND_MATTERS_ABOVE_M } from '../../core/airDraft/
 import { type AirProblem, pressureReadingOf } from '../../core/airDraft/resolve';
 import { RANGES } from '../../core/records/ranges';
 import { UNITS } from '../../core/units/units';
+import { useTranslation } from '../../i18n/useTranslation';
 import { timestamp } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { altitudeOf } from '../../core/airDraft/draft';
 import { withAltitude, withReportAt } from '../../core/airDraft/edit';
 import type { AirProblem } from '../../core/airDraft/resolve';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useFormat } from '../useFormat';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Reading } from '../../core/records/reading';
 import { aged } from '../../core/weather/age';
+import { useTranslation } from '../../i18n/useTranslation';
 import { timestamp } from '../../state/services';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';

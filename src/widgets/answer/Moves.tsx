@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { isLeaner, type Move } from '../../core/answer/moves';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { moveText } from './moveText';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Kind, Records } from '../../core/facts/kinds';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Facts } from '../../ui/Facts';
 import { Panel } from '../../ui/Panel';
 import { useFormat } from '../useFormat';

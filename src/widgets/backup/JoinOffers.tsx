@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Records } from '../../core/facts/kinds';
 import type { Facts } from '../../core/facts/paddock';
 import type { Namesakes } from '../../core/merge/namesakes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { isJoined } from '../../state/backup/restore';
 import { useStore } from '../../state/store';
 import { Panel } from '../../ui/Panel';

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { previewRestore, type Restore, type RestoreEffect, restoreBackup } from '../../state/backup/restore';
 import { Button } from '../../ui/Button';
 import { Moves } from '../answer/Moves';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Kind } from '../../core/facts/kinds';
 import type { PickedFile } from '../../core/ports/device';
+import { useTranslation } from '../../i18n/useTranslation';
 import { BACKUP_LIMITS, type Backup, openBackup, type RestoreRefusal } from '../../state/backup/open';
 import { countHere } from '../../state/backup/restore';
 import { watchForDamage } from '../../state/database/status';

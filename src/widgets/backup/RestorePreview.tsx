@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FACT_KINDS, type Kind } from '../../core/facts/kinds';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Backup } from '../../state/backup/open';
 import { Choice } from '../../ui/Choice';
 import { Text } from '../../ui/Text';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FactKind, Revision } from '../../core/facts/kinds';
 import { noticeable } from '../../core/merge/noticeable';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Effect } from '../../state/actions/write';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useFormat } from '../useFormat';
 import { CallOut, Figure, Marking } from './Figure';
 import { Legend } from './Legend';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Path, Rect } from 'react-native-svg';
+import { useTranslation } from '../../i18n/useTranslation';
 import { CallOut, Figure, Marking } from './Figure';
 import { Legend } from './Legend';
 import { usePaints } from './paints';

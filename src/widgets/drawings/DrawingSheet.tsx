@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { AirScrewDrawing } from './AirScrewDrawing';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BAND_RANGES } from '../../core/mixture/curve';
 import { BANDS, type Band } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Inline } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { SPACE, themedStyles } from '../../ui/theme';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { VERDICTS } from '../../core/records/run';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Beside } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { freeName, isNameTaken } from '../../core/garage/names';
 import { dayText, readPastDay } from '../../core/garage/rebuildDay';
 import { type Engine, EQUIPMENT, NO_ENGINE_DETAILS } from '../../core/records/engine';
@@ -8,6 +7,7 @@ import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { EngineType } from '../../core/records/tune';
 import { isEngineComplete } from '../../core/tuneDraft';
 import { inRange } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { createEngine, type EngineValues, updateEngine } from '../../state/engines/engines';
 import { timestamp } from '../../state/services';

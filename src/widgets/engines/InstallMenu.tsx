@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { swapEngine } from '../../state/engines/engines';
 import { useStore } from '../../state/store';
 import { engineTitle, inOneLine, typeText } from '../karts/names';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Kart } from '../../core/records/kart';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useKartFacts } from '../../state/answers/facts';
 import { swapEngine } from '../../state/engines/engines';
 import { useStore } from '../../state/store';

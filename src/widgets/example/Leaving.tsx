@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { leaveExample } from '../../state/example/example';
 import type { ExampleStatus } from '../../state/example/status';
 import { services } from '../../state/services';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { leaveExample } from '../../state/example/example';
 import { Strip } from '../../ui/Strip';
 import { useBusy } from '../useBusy';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../core/ports/device';
+import { useTranslation } from '../../i18n/useTranslation';
 import { type FileKind, handOver, type Misplaced, pickFile } from '../../state/files/pick';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';

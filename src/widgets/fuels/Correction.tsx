@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Fuel } from '../../core/records/fuel';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Effect } from '../../state/actions/write';
 import { correctFuel, type FuelValues, previewCorrection, useFuelUses } from '../../state/fuels/fuels';
 import { Button } from '../../ui/Button';

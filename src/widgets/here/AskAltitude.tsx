@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Track } from '../../core/records/track';
 import { inRange } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { keepAltitude } from '../../state/here/air';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Question } from '../../core/answer/answer';
 import type { EngineFacts } from '../../core/facts/paddock';
 import { assumedSpread } from '../../core/here/entry';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../useFormat';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { resolveAir } from '../../core/airDraft/resolve';
 import { airPlaceOf } from '../../core/here/changes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Text } from '../../ui/Text';
 import { airBlocker } from '../air/airText';
 import { useFormat } from '../useFormat';

@@ -1,7 +1,7 @@
 import { lazy, Suspense, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { airPlaceOf, NO_PLACE, placeAt } from '../../core/here/changes';
 import { isOld } from '../../core/here/today';
+import { useTranslation } from '../../i18n/useTranslation';
 import { endNumber, enterAir } from '../../state/here/air';
 import { choosePlace, forgetWhatIsAhead } from '../../state/here/here';
 import { useStore } from '../../state/store';

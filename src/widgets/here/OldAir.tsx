@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { AIR_MODE_FIELDS, type AirDraft, type AirPlace } from '../../core/airDraft/draft';
 import { withLiveValue } from '../../core/airDraft/live';
+import { useTranslation } from '../../i18n/useTranslation';
 import { enterAir } from '../../state/here/air';
 import { timestamp } from '../../state/services';
 import { Button } from '../../ui/Button';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Place } from '../../core/here/today';
+import { useTranslation } from '../../i18n/useTranslation';
 import { enterAltitude } from '../../state/here/air';
 import { useNow } from '../../state/here/clock';
 import { setWet } from '../../state/here/here';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { judge } from '../../core/answer/judge';
 import { bareFacts } from '../../core/facts/paddock';
 import { freeName, isNameTaken } from '../../core/garage/names';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { Tune } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { createKart, createKartAround } from '../../state/karts/karts';
 import { useStore } from '../../state/store';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { standingOf } from '../../core/answer/standing';
 import { fuelOf, jettingOf } from '../../core/records/pick';
 import { isRealAir } from '../../core/records/reading';
 import { type FuelDraft, type JettingDraft, resolveFuel, resolveJetting } from '../../core/tuneDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { recordFitted } from '../../state/fittings/fittings';
 import { currentToday } from '../../state/here/current';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { baselineOf } from '../../core/model';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Choice } from '../../ui/Choice';
 import { DrawingButton } from '../drawings/DrawingButton';

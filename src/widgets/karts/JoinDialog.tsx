@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { standingOf } from '../../core/answer/standing';
 import type { Kart } from '../../core/records/kart';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Effect } from '../../state/actions/write';
 import { joinRecords, type Pair, previewJoin } from '../../state/joins/joins';
 import { type Store, useStore } from '../../state/store';

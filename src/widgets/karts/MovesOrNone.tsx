@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Move } from '../../core/answer/moves';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Text } from '../../ui/Text';
 import { Moves } from '../answer/Moves';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { type AirDraft, blankAirDraft } from '../../core/airDraft/draft';
 import type { Track } from '../../core/records/track';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useToday } from '../../state/here/today';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';

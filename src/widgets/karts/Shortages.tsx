@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Question } from '../../core/answer/answer';
 import { nameOf } from '../../core/facts/paddock';
 import { type Shortage, shortagesOf } from '../../core/parts/shortage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { postNotice } from '../../state/actions/notices';
 import { pickLoggerFiles } from '../../state/loggers/pick';
 import { services } from '../../state/services';

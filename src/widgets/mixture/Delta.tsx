@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PerBand } from '../../core/mixture/curve';
 import { BANDS } from '../../core/records/tune';
 import { mixtureSide } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Inline, Stack } from '../../ui/Layout';
 import { Text, type TextVariant } from '../../ui/Text';
 import { useFormat } from '../useFormat';

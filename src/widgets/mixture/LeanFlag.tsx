@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { type Alarm, alarmOf, type Judgement } from '../../core/answer/judge';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Flag } from '../../ui/Flag';
 
 const FLAGS = {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Judgement } from '../../core/answer/judge';
 import type { LeanWarning } from '../../core/mixture/warnings';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Banner } from '../../ui/Banner';
 import { basisName } from '../advice/basisName';

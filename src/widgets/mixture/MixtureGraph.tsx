@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BAND_RANGES, mixtureCurve } from '../../core/mixture/curve';
 import { remembered } from '../../core/mixture/remembered';
 import { BANDS, type Tune } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { CHART_INSET, LineChart, type Point } from '../../ui/chart/LineChart';
 import { LineSample, type Pen } from '../../ui/chart/lines';

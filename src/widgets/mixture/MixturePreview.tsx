@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { bandDeltas } from '../../core/mixture/curve';
 import { isSameType } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';

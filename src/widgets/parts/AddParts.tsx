@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RuledPart } from '../../core/parts/legality';
 import { readParts } from '../../core/parts/typedPart';
 import { RANGES, TEXT_LIMITS } from '../../core/records/ranges';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Inline, Stack } from '../../ui/Layout';

@@ -1,5 +1,5 @@
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useToday } from '../../state/here/today';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';

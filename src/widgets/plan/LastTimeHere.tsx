@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Question } from '../../core/answer/answer';
 import { type EngineFacts, nameOf } from '../../core/facts/paddock';
 import { carriedToToday, type Visit } from '../../core/plan/lastVisit';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useLastVisits } from '../../state/plan/lastVisits';
 import { Inline, Stack } from '../../ui/Layout';

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PackList } from '../../core/plan/packList';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Text } from '../../ui/Text';
 import { ShortageBanner } from '../karts/Shortages';

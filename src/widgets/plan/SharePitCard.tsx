@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { postNotice } from '../../state/actions/notices';
 import { Button } from '../../ui/Button';
 import type { PrintedPage } from '../print/page';
@@ -7,10 +7,10 @@ import { useBusy } from '../useBusy';
 
 /** `card` is null while there is nothing to put on one. */
 export function SharePitCard({ card }: { card: (() => PrintedPage) | null }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const [busy, run] = useBusy();
   const share = (page: PrintedPage) =>
-    sharePage(page, t('chart.fileName', { name: page.title }), i18n.language).catch(() =>
+    sharePage(page, t('chart.fileName', { name: page.title }), language).catch(() =>
       postNotice({ text: t('chart.shareFailed') }, { tone: 'error' }),
     );
   return (

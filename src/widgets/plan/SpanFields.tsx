@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TypedSpan } from '../../core/plan/forecast';
 import type { Quantity } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { FigureCell, FigureRow } from '../../ui/FigureCell';
 import { Stack } from '../../ui/Layout';

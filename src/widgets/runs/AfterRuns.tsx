@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isOfToday } from '../../core/here/today';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useNow } from '../../state/here/clock';
 import { useToday } from '../../state/here/today';
 import { useReview, useWeekends } from '../../state/weekend/weekends';

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import type { StoredRun } from '../../core/records/run';
 import type { Outing } from '../../core/weekend/outings';
 import { type Lane, runIn } from '../../core/weekend/review';
 import { FIGURES, isUsableFigure } from '../../core/weekend/runDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { updateRuns } from '../../state/runs/runs';
 import { useTrack } from '../../state/weekend/weekends';
 import { Choice } from '../../ui/Choice';

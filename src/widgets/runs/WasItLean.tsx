@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EXHAUST_FALL_C, EXHAUST_OVER_USUAL_C } from '../../core/learning/doubts';
 import { type Doubted, doubtedRuns } from '../../core/weekend/doubted';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { updateRun, useRun } from '../../state/runs/runs';
 import { useStore } from '../../state/store';

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StoredRun } from '../../core/records/run';
 import { MAX_WET_JETS } from '../../core/records/team';
 import { localDayOf } from '../../core/weekend/localTime';
 import { lastWetRuns } from '../../core/weekend/wetRuns';
+import { useTranslation } from '../../i18n/useTranslation';
 import { setTeamChoices } from '../../state/preferences/preferences';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';

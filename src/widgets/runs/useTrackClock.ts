@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { DAY_MS } from '../../core/text/dates';
 import { remembering } from '../../core/text/remembering';
 import { localMsOf, type When } from '../../core/weekend/localTime';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const clockIn = remembering((language: string) => {
   const formatter = (options: Intl.DateTimeFormatOptions) =>
@@ -25,4 +25,4 @@ const clockIn = remembering((language: string) => {
 export type TrackClock = ReturnType<typeof clockIn>;
 
 /** Days and times as they were at the track, wherever the phone is now. */
-export const useTrackClock = () => clockIn(useTranslation().i18n.language);
+export const useTrackClock = () => clockIn(useTranslation().language);

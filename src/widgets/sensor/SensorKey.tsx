@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useSensorStatus } from '../../state/sensor/status';
 import { services } from '../../state/services';
 import { Icon } from '../../ui/Icon';

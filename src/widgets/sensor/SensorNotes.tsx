@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { confirmSensorRise, handBackToSensor, retrySensor } from '../../state/sensor/sensor';
 import { useSensorStatus } from '../../state/sensor/status';
 import { Banner } from '../../ui/Banner';

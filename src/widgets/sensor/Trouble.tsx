@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { SensorTrouble } from '../../core/ports/sensor';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';

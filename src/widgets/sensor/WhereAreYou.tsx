@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { mayStandBy, placeInDoubt } from '../../core/sensors/place';
+import { useTranslation } from '../../i18n/useTranslation';
 import { shownHere, useShown } from '../../state/here/shown';
 import { dismissPlace, standByPlace } from '../../state/sensor/sensor';
 import { useStore } from '../../state/store';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { isPartlyAssumed, type Reading } from '../../core/records/reading';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Flag } from '../../ui/Flag';
 
 /** What a setup's air is marked with. Advice that rests on made-up air is made up too, whatever air it was for. */

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { kartsOfType } from '../../core/facts/paddock';
 import type { Setup } from '../../core/records/setup';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { fitInNewKart } from '../../state/setups/firstKart';
 import { useStore } from '../../state/store';

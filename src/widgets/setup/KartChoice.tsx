@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Choice } from '../../ui/Choice';
 import { vehicleOf } from '../karts/names';
 import type { DraftForm } from './useSetupDraft';

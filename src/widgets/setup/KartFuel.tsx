@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { isSameFuel } from '../../core/records/pick';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { fuelText } from '../tune/names';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Text } from '../../ui/Text';
 import { airSummary } from '../air/airText';
 import { useFormat } from '../useFormat';

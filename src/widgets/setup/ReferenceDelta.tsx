@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { richnessDelta } from '../../core/mixture/richness';
 import { isSameType } from '../../core/records/pick';
 import type { Tune } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useStore } from '../../state/store';
 import { Text, type TextVariant } from '../../ui/Text';

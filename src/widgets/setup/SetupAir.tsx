@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { altitudeOf } from '../../core/airDraft/draft';
 import { atTrack } from '../../core/setupDraft';
 import { isFreshAir } from '../../core/weather/age';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useNow } from '../../state/here/clock';
 import { useToday } from '../../state/here/today';
 import { CheckRow } from '../../ui/Row';

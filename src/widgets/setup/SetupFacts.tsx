@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { averageSpeedKmh, isPossibleLap } from '../../core/lap';
 import type { EngineType, FuelMix } from '../../core/records/tune';
 import type { Quantity } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Facts } from '../../ui/Facts';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Setup } from '../../core/records/setup';
+import { useTranslation } from '../../i18n/useTranslation';
 import { setReference } from '../../state/proofs/proofs';
 import { services } from '../../state/services';
 import { deleteSetup, duplicateSetup, setHidden } from '../../state/setups/setups';

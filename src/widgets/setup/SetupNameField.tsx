@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { TEXT_LIMITS } from '../../core/records/ranges';
+import { useTranslation } from '../../i18n/useTranslation';
 import { TextField } from '../../ui/TextField';
 import { engineName } from '../tune/names';
 import type { DraftForm } from './useSetupDraft';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { inRange } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Flag } from '../../ui/Flag';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Track } from '../../core/records/track';
+import { useTranslation } from '../../i18n/useTranslation';
 import { joinRecords } from '../../state/joins/joins';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { placeAt } from '../../core/here/changes';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { nameKey, type Track } from '../../core/records/track';
 import { inRange } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStore } from '../../state/store';
 import { addTrack, deleteTrack, trackNamed, updateTrack } from '../../state/tracks/tracks';
 import { Button } from '../../ui/Button';

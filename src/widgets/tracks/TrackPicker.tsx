@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Track } from '../../core/records/track';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStore } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';
 import { Inline, Stack } from '../../ui/Layout';

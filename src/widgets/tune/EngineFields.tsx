@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { PRESETS } from '../../catalog/presets';
 import { typeOf } from '../../core/records/pick';
 import { type EngineType, FAMILIES, type Family, PRESET_IDS, type PresetId } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Choice } from '../../ui/Choice';
 import { DrawingButton } from '../drawings/DrawingButton';

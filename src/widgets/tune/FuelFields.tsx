@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fuelNamed, mixOf } from '../../core/records/fuel';
 import { isSameFuel } from '../../core/records/pick';
 import type { FuelDraft } from '../../core/tuneDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStore } from '../../state/store';
 import { Choice } from '../../ui/Choice';
 import { QuantityField } from '../QuantityField';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Jetting } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Facts } from '../../ui/Facts';
 import { useFormat } from '../useFormat';
 import { partText } from './names';

@@ -1,10 +1,10 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { groovesOf } from '../../core/mixture/needle';
 import { availableMainJets, isAvailable, offeredParts } from '../../core/parts/choices';
 import { RANGES } from '../../core/records/ranges';
 import type { EngineType } from '../../core/records/tune';
 import type { JettingDraft } from '../../core/tuneDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Choice } from '../../ui/Choice';
 import { DrawingButton } from '../drawings/DrawingButton';

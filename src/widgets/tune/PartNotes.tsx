@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { unknownParts } from '../../core/mixture/needle';
 import { isLegal, RULED_PARTS, type RuledPart, ruleListsOf } from '../../core/parts/legality';
 import type { EngineType } from '../../core/records/tune';
 import type { JettingDraft } from '../../core/tuneDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../useFormat';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { canonicalPartName } from '../../core/parts/names';
 import { TEXT_LIMITS } from '../../core/records/ranges';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Choice } from '../../ui/Choice';
 import { Stack } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';

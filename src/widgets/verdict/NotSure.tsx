@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Verdict } from '../../core/records/run';
 import { nextStep, type Question, REPLIES, type Reply } from '../../core/verdict/notSure';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
