@@ -5,18 +5,7 @@ import { openBrowser } from './driver/browserDevice';
 import { chromiumPath } from './driver/chromium';
 import { BUILT_APP, serve } from './driver/serve';
 import { typeFields } from './steps/air';
-import { addKart, KARTS } from './steps/karts';
-import { createSetup, MILD_AIR, recommendIn } from './steps/setups';
-import { answers, on } from './steps/today';
-
-const COLD_AIR = { ...MILD_AIR, temperatureC: '6', humidityPct: '70', pressureHpa: '1021' };
-const RUNS = [
-  ['6', 'right'],
-  ['2', 'right'],
-  ['21', 'rich'],
-  ['26', 'rich'],
-  ['12', 'right'],
-] as const;
+import { loadExample } from './steps/tour/tour';
 
 async function main(): Promise<void> {
   const { url, close } = await serve(BUILT_APP);
@@ -41,46 +30,26 @@ async function main(): Promise<void> {
     await sheet.close();
   }
 
-  await createSetup(app, 'Spring test', { reference: true });
-  await createSetup(app, 'Richer for the final', { mainJet: '128' });
-  await recommendIn(app, COLD_AIR);
-  const advice = await shot('recommendation');
-  await app.tap('confirm');
-  await app.count('graph-line', 3);
-  const home = await shot('graph');
-
-  await app.reinstall();
-  for (const kart of KARTS) await addKart(app, kart);
-  await app.tap('open-board');
-  await typeFields(app, COLD_AIR);
-  const board = await shot('board-answer');
+  await app.setClock('2026-05-03T14:00:00Z');
+  await loadExample(app);
+  await app.tap({ text: 'Yes, lean' });
+  await app.tap('dismiss-notice');
+  await typeFields(app, { temperatureC: '19' });
+  const today = await shot('board-answer');
   await app.tap({ id: 'board-answer', nth: 2 });
   const card = await shot('opened-card');
   await app.tap('close-sheet');
-  await app.tap('fitted-all');
-  await answers(app, ['Leave']);
+  await app.tap('open-simulation');
+  const simulation = await shot('graph-line');
+  await app.tap('open-logbook');
+  await app.tap('weekend-row');
+  const weekend = await shot('weekend-plot');
+  await app.tap({ id: 'jet-test', having: '124' });
+  const jetTest = await shot('test-step');
 
-  for (const [index, [temperatureC, verdict]] of RUNS.entries()) {
-    await app.setClock(new Date(Date.now() + index * 5 * 3_600_000).toISOString());
-    await typeFields(app, { temperatureC });
-    await app.tap(on('Senior', `verdict-${verdict}`));
-    await app.sees('run logged', 'notice');
-    await app.tap('dismiss-notice');
-  }
-  await app.tap(on('Senior', 'open-kart'));
-  const kart = await shot('estimate');
-  await app.tap('run-row');
-  const run = await shot('when');
-  await app.back();
-  await app.tap('open-jet-chart');
-  const chart = await shot('jet-chart');
-  await page.getByTestId('hottest').scrollIntoViewIfNeeded();
-  const packing = await shot('jets-to-pack');
-
-  await save('overview', [home, advice, board]);
-  await save('workshop', [chart, packing]);
-  await save('board', [board, card]);
-  await save('runs', [kart, run]);
+  await save('overview', [today, weekend, simulation]);
+  await save('today', [today, card]);
+  await save('weekend', [weekend, jetTest]);
   await browser.close();
   close();
 }
