@@ -3,7 +3,11 @@ export const mixture = {
   graphInWords: 'Grafico della ricchezza in funzione dell’apertura del gas. Più in alto è più grassa.',
   lineInWords: '{{name}}: {{closed}} a gas chiuso, {{half}} a metà gas, {{full}} a tutto gas.',
   atThrottle: 'A {{throttle}}',
-  governs: { low: 'Getto minimo, vite aria', mid: 'Spillo, tacca, polveriz\u00adzatore', high: 'Getto massimo' },
+  governs: {
+    low: 'Getto minimo, vite aria',
+    mid: 'Spillo, tacca, polveriz\u00adzatore',
+    high: 'Getto massimo',
+  },
   level: {
     note: 'Magra in apertura',
     caution: 'Attenzione: magra',
