@@ -12,7 +12,7 @@ import { JettingFacts } from '../../widgets/tune/JettingFacts';
 import { engineName, fuelText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 import { AnswerPlate } from './AnswerPlate';
-import type { NamedEntry } from './useEntries';
+import type { NamedEntry } from './entries';
 import { WhichCarburetor } from './WhichCarburetor';
 
 /** The answer in full, with all that must be known before it is followed. */

@@ -18,9 +18,9 @@ import { NotSure } from '../../widgets/verdict/NotSure';
 import { BestParts } from './BestParts';
 import { CardAnswer } from './CardAnswer';
 import { CardWorking } from './CardWorking';
+import type { NamedEntry } from './entries';
 import { fit, logVerdict } from './record';
 import { TestJet } from './TestJet';
-import type { NamedEntry } from './useEntries';
 
 type Props = { entry: NamedEntry; question: Question | null; onClose: () => void };
 

@@ -58,7 +58,8 @@ const Frame = memo(function Frame({ name, answered, layout, ...keys }: FrameProp
 
 /** One kart: its answer, which opens its card, and the keys for what happens next. */
 export const KartRow = memo(function KartRow({ gist, words, ...common }: Figures & Common) {
-  const { id, name, answered, canFit, canJudge, evo } = gist;
+  const { id, name, answered, evo } = gist;
+  const { canFit, canJudge } = words;
   return (
     <RowFigures value={{ gist, words }}>
       <Frame {...{ id, name, answered, canFit, canJudge, evo }} {...common} />

@@ -1,24 +1,23 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { lazy, Suspense, useDeferredValue, useRef, useState } from 'react';
+import { lazy, Suspense, startTransition, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
-import type { Question } from '../../core/answer/answer';
 import { Panel } from '../../ui/Panel';
 import { useNarrow, useTextScale } from '../../ui/textScale';
 import { useWide } from '../../ui/theme';
+import { useEntries } from './entries';
 import { type Gist, gistOf } from './gist';
 import { KartRow, type RowLayout } from './KartRow';
 import type { OnRowAction } from './RowKeys';
 import { fit, logVerdict } from './record';
-import type { NamedEntry } from './useEntries';
 
 const KartCard = lazy(async () => ({ default: (await import('./KartCard')).KartCard }));
 
 /** How many rows with a large plate show without scrolling. */
 const LARGE_ROWS = { phone: 2, wide: 3 };
 
-/** Every plate follows a keystroke at once. The words beside those further down follow a moment later. */
-const ROWS_IN_VIEW = 5;
+/** Rows further down are drawn a moment after these. At a keystroke, their plates alone change at once. */
+const ROWS_IN_VIEW = 6;
 
 function useRowLayout(rows: number): RowLayout {
   const [wide, narrow, scale] = [useWide(), useNarrow(), useTextScale()];
@@ -26,13 +25,8 @@ function useRowLayout(rows: number): RowLayout {
   return rows <= LARGE_ROWS[wide ? 'wide' : 'phone'] ? 'large' : 'tight';
 }
 
-export function KartRows({
-  entries,
-  question,
-}: {
-  entries: readonly NamedEntry[];
-  question: Question | null;
-}) {
+export function KartRows() {
+  const { entries, question } = useEntries();
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = entries.find(({ id }) => id === openId);
@@ -40,13 +34,15 @@ export function KartRows({
   const gists = useRef<Gist[]>([]);
   gists.current = replaceEqualDeep(gists.current, entries.map(gistOf));
   const behind = useDeferredValue(gists.current);
+  const drawn = useDeferredValue(true, false) ? gists.current : gists.current.slice(0, ROWS_IN_VIEW);
   const wordsOf = (gist: Gist, row: number) =>
     row >= ROWS_IN_VIEW && behind[row]?.id === gist.id ? behind[row] : gist;
 
   const onAction = useLatestCallback<OnRowAction>((id, action) => {
     const entry = entries.find((each) => each.id === id);
     if (!entry) return;
-    if (action === 'open') setOpenId(id);
+    // Outside a transition, React holds a card whose script had to be fetched back for 300 ms.
+    if (action === 'open') startTransition(() => setOpenId(id));
     else if (action !== 'fitted') logVerdict(entry, action, t);
     else if (entry.toFit) fit(entry, entry.toFit, t);
   });
@@ -54,7 +50,7 @@ export function KartRows({
   return (
     <>
       <Panel rows>
-        {gists.current.map((gist, row) => (
+        {drawn.map((gist, row) => (
           <KartRow key={gist.id} gist={gist} words={wordsOf(gist, row)} layout={layout} onAction={onAction} />
         ))}
       </Panel>

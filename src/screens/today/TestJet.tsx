@@ -11,7 +11,7 @@ import { Field } from '../../ui/Field';
 import { Columns, Stack } from '../../ui/Layout';
 import { Delta } from '../../widgets/mixture/Delta';
 import { LeanWarnings } from '../../widgets/mixture/LeanWarnings';
-import type { NamedEntry } from './useEntries';
+import type { NamedEntry } from './entries';
 
 type Props = {
   entry: NamedEntry;

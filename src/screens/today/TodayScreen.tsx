@@ -2,39 +2,49 @@ import { lazy, Suspense, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isOld } from '../../core/here/today';
-import { useToday } from '../../state/here/today';
-import { Button } from '../../ui/Button';
-import { Columns, Stack } from '../../ui/Layout';
+import { currentToday } from '../../state/here/today';
+import { useStore } from '../../state/store';
+import { Later } from '../../ui/Later';
+import { Stack } from '../../ui/Layout';
 import { SPACE, useWide } from '../../ui/theme';
 import { Blocker } from '../../widgets/here/Blocker';
 import { HereAndNow } from '../../widgets/here/HereAndNow';
 import { Clashes } from '../../widgets/karts/Clashes';
 import { Shortages } from '../../widgets/karts/Shortages';
 import { TabPage } from '../../widgets/TabPage';
+import { EntriesProvider, useEntries } from './entries';
+import { Footer } from './Footer';
 import { KartRows } from './KartRows';
-import { canFitAll, fitAll, logForAll } from './record';
-import { useEntries } from './useEntries';
 
 const Start = lazy(async () => ({ default: (await import('./Start')).Start }));
 
 const Ahead = lazy(async () => ({ default: (await import('../../widgets/plan/Ahead')).Ahead }));
 const AfterRuns = lazy(async () => ({ default: (await import('../../widgets/runs/AfterRuns')).AfterRuns }));
 const afterRuns = (
-  <Suspense>
-    <AfterRuns />
-  </Suspense>
+  <Later>
+    <Suspense>
+      <AfterRuns />
+    </Suspense>
+  </Later>
 );
 const ahead = (
-  <Suspense>
-    <Ahead />
-  </Suspense>
+  <Later>
+    <Suspense>
+      <Ahead />
+    </Suspense>
+  </Later>
 );
+
+const TodaysShortages = () => <Shortages question={useEntries().question} />;
 
 let shownBefore = false;
 
 /** The app is opened to type a temperature. After that, the keypad rises only where there is no fresh air. */
-function useWantsAir(hasFreshAir: boolean): boolean {
-  const [wants] = useState(!shownBefore || !hasFreshAir);
+function useWantsAir(): boolean {
+  const [wants] = useState(() => {
+    const { question } = currentToday();
+    return !shownBefore || !question || isOld(question.weather);
+  });
   useEffect(() => {
     shownBefore = true;
   }, []);
@@ -44,12 +54,11 @@ function useWantsAir(hasFreshAir: boolean): boolean {
 export function TodayScreen() {
   const { t } = useTranslation();
   const wide = useWide();
-  const { question } = useToday();
-  const entries = useEntries(question);
-  const here = <HereAndNow autoFocus={useWantsAir(question !== null && !isOld(question.weather))} />;
+  const isEmpty = useStore(({ paddock }) => paddock.entrants.length === 0);
+  const here = <HereAndNow autoFocus={useWantsAir()} />;
   const page = { title: t('tabs.today'), help: 'today', testID: 'board' } as const;
 
-  if (entries.length === 0)
+  if (isEmpty)
     return (
       <TabPage {...page}>
         <Suspense>
@@ -58,50 +67,35 @@ export function TodayScreen() {
       </TabPage>
     );
   return (
-    <TabPage
-      {...page}
-      aside={
-        wide && (
+    <EntriesProvider>
+      {' '}
+      <TabPage
+        {...page}
+        aside={
+          wide && (
+            <>
+              {here}
+              {ahead}
+            </>
+          )
+        }
+        footer={
           <>
-            {here}
-            {ahead}
+            <Blocker />
+            <Footer />
           </>
-        )
-      }
-      footer={
-        <>
-          <Blocker />
-          <Columns>
-            {entries.length > 1 && (
-              <Button
-                icon="logbook"
-                label={t('today.logOuting')}
-                disabled={!entries.some(({ ranOn }) => ranOn)}
-                onPress={() => logForAll(entries, t)}
-                testID="log-outing"
-              />
-            )}
-            <Button
-              kind="primary"
-              icon="check"
-              label={t('today.allFitted')}
-              disabled={!canFitAll(entries)}
-              onPress={() => fitAll(entries, t)}
-              testID="fitted-all"
-            />
-          </Columns>
-        </>
-      }
-    >
-      <Stack gap="s" style={!wide && styles.tight}>
-        {!wide && here}
-        <Clashes />
-        <KartRows entries={entries} question={question} />
-        <Shortages question={question} />
-      </Stack>
-      {afterRuns}
-      {!wide && ahead}
-    </TabPage>
+        }
+      >
+        <Stack gap="s" style={!wide && styles.tight}>
+          {!wide && here}
+          <Clashes />
+          <KartRows />
+          <TodaysShortages />
+        </Stack>
+        {afterRuns}
+        {!wide && ahead}
+      </TabPage>
+    </EntriesProvider>
   );
 }
 

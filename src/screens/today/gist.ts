@@ -1,6 +1,6 @@
 import type { Answer, PartChange } from '../../core/answer/answer';
 import { alarmOf } from '../../core/answer/judge';
-import type { NamedEntry } from './useEntries';
+import type { NamedEntry } from './entries';
 
 const TRIMS = ['clip', 'airScrewTurns'] as const;
 

@@ -5,7 +5,7 @@ import type { Jetting } from '../../core/records/tune';
 import { recordFitted } from '../../state/fittings/fittings';
 import { runConditions } from '../../state/here/runConditions';
 import { judgeRun, logOuting } from '../../state/runs/runs';
-import type { NamedEntry } from './useEntries';
+import type { NamedEntry } from './entries';
 
 // Each of these takes entries as they were drawn, so what is recorded is what was on screen.
 

@@ -1,25 +1,38 @@
-import { useMemo } from 'react';
+import { createContext, type ReactNode, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Question } from '../../core/answer/answer';
 import { nameOf } from '../../core/facts/paddock';
 import { type Entry, entriesOf } from '../../core/here/entry';
 import { useModel } from '../../state/answers/model';
+import { useToday } from '../../state/here/today';
 import { useStore } from '../../state/store';
 import { engineName } from '../../widgets/tune/names';
 
 export type NamedEntry = Entry & { id: string; name: string };
 
-export function useEntries(question: Question | null): NamedEntry[] {
+const Entries = createContext<{ entries: NamedEntry[]; question: Question | null }>({
+  entries: [],
+  question: null,
+});
+
+export const useEntries = () => use(Entries);
+
+/** Hands each keystroke's answers to the parts that show them, past the page around those. */
+export function EntriesProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
+  const { question } = useToday();
   const model = useModel();
   const entrants = useStore(({ paddock }) => paddock.entrants);
-  return useMemo(
-    () =>
-      entriesOf(entrants, question, model).map((entry) => ({
+  const value = useMemo(
+    () => ({
+      question,
+      entries: entriesOf(entrants, question, model).map((entry) => ({
         ...entry,
         id: entry.facts.kart?.id ?? 'reference',
         name: nameOf(entry.facts) || engineName(entry.facts.type, t),
       })),
+    }),
     [entrants, question, model, t],
   );
+  return <Entries value={value}>{children}</Entries>;
 }

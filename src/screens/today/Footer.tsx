@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { Columns } from '../../ui/Layout';
+import { useEntries } from './entries';
+import { canFitAll, fitAll, logForAll } from './record';
+
+export function Footer() {
+  const { t } = useTranslation();
+  const { entries } = useEntries();
+  return (
+    <Columns>
+      {entries.length > 1 && (
+        <Button
+          icon="logbook"
+          label={t('today.logOuting')}
+          disabled={!entries.some(({ ranOn }) => ranOn)}
+          onPress={() => logForAll(entries, t)}
+          testID="log-outing"
+        />
+      )}
+      <Button
+        kind="primary"
+        icon="check"
+        label={t('today.allFitted')}
+        disabled={!canFitAll(entries)}
+        onPress={() => fitAll(entries, t)}
+        testID="fitted-all"
+      />
+    </Columns>
+  );
+}
