@@ -4,8 +4,6 @@ const UNCOMPILED = [
   '@react-native[^/]*',
   '@op-engineering',
   '@exodus',
-  'd3-[^/]+',
-  'internmap',
   'lucide[^/]*',
   'uqr',
   'rettime',

@@ -9,8 +9,8 @@ import type { CellText, ChartText } from './wording';
 /** Six columns have to share a phone's width, whatever the size of its text. */
 const MAX_SCALE = 1.15;
 
-/** As many as show under the air's fields. */
-const ROWS_ON_A_PHONE = 5;
+/** A phone has no room for all, so those down to the middle, where today's air is, are drawn first. */
+const FIRST_ROWS = 5;
 
 function Heading({ text, role }: { text: string; role: 'columnheader' | 'rowheader' }) {
   return (
@@ -53,7 +53,7 @@ export const ChartTable = memo(function ChartTable({ chart }: { chart: ChartText
       ))}
     </View>
   ));
-  const inView = useWide() ? rows.length : ROWS_ON_A_PHONE;
+  const atOnce = useWide() ? rows.length : FIRST_ROWS;
   return (
     <Stack gap="s">
       <Text variant="smallStrong" tone="quiet" centred role="heading" aria-level={2}>
@@ -65,8 +65,8 @@ export const ChartTable = memo(function ChartTable({ chart }: { chart: ChartText
             <Heading key={text} text={text} role="columnheader" />
           ))}
         </View>
-        {rows.slice(0, inView)}
-        <Later>{rows.slice(inView)}</Later>
+        {rows.slice(0, atOnce)}
+        <Later>{rows.slice(atOnce)}</Later>
       </View>
       {chart.boxed && (
         <Text variant="smallStrong" tone="right" testID="chart-boxed">

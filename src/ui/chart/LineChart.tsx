@@ -1,4 +1,3 @@
-import { line } from 'd3-shape';
 import { Fragment, memo, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Circle, Line as SvgLine, Path as SvgPath, Rect as SvgRect, Text } from 'react-native-svg';
@@ -38,6 +37,8 @@ export const CHART_INSET = { left: 36, right: 28, top: 8, bottom: 20 };
 /** Letters make room for each other, so a stroke this long ties each to the end of its line. */
 const LEADER = 16;
 
+const tenths = (pixels: number) => Math.round(pixels * 10) / 10;
+
 export function LineChart(props: Props) {
   const {
     label,
@@ -64,10 +65,9 @@ export function LineChart(props: Props) {
   const x = clamped(xDomain, [left, right]);
   const yDomain = [low - margin, high + margin] as const;
   const y = linear(yDomain, [bottom, top]);
-  const path = line<Point>(
-    (point) => x(point.x),
-    (point) => y(point.y),
-  ).digits(1);
+  const path = (points: readonly Point[]) =>
+    points.map((point, index) => `${index ? 'L' : 'M'}${tenths(x(point.x))},${tenths(y(point.y))}`).join('');
+  const yTicks = ticksIn(yDomain, Math.round(height / 50));
   const ends = lines.map(({ points }) => y(points.at(-1)?.y ?? low));
   const tagHeights = spread(ends, 13, top + 4, bottom);
   const lettering = { fontFamily: FONTS.bold, fontSize: 12, fill: colours.quiet };
@@ -98,13 +98,15 @@ export function LineChart(props: Props) {
                 : { x: left, width: right - left, y: y(to), height: y(from) - y(to) })}
             />
           ))}
-          {ticksIn(yDomain, Math.round(height / 50)).map((tick) => (
-            <Fragment key={tick}>
-              <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={colours.hairline} />
-              <SvgText x={left - 5} y={y(tick) + 4} textAnchor="end" {...lettering}>
-                {formatY(tick)}
-              </SvgText>
-            </Fragment>
+          <Path
+            d={yTicks.map((tick) => `M${left},${tenths(y(tick))}H${right}`).join('')}
+            fill="none"
+            stroke={colours.hairline}
+          />
+          {yTicks.map((tick) => (
+            <SvgText key={tick} x={left - 5} y={y(tick) + 4} textAnchor="end" {...lettering}>
+              {formatY(tick)}
+            </SvgText>
           ))}
           <Path d={`M${left},${top}V${bottom}H${right}`} fill="none" stroke={colours.outline} />
           {xTicks.map(({ at, text }) => (
@@ -115,7 +117,7 @@ export function LineChart(props: Props) {
           {lines.map(({ key, points, pen, tag, testID }, index) => (
             <Fragment key={key}>
               <Path
-                d={path(points) ?? ''}
+                d={path(points)}
                 fill="none"
                 strokeLinejoin="round"
                 testID={testID}
