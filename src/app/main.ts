@@ -36,11 +36,13 @@ const load = (tab: TabName) => loadScreen(tab).catch(() => {});
 // The likelier tab loads while the database opens. A first visit has no kart yet.
 load(isFirstVisit() ? 'simulation' : 'today');
 
+const regionsUnits = unitsOfRegion(
+  deviceLanguages()[0] ?? '',
+  new Intl.DateTimeFormat().resolvedOptions().timeZone,
+);
+
 // A database that did not open has a screen of its own.
-const takeRegionsUnits = () =>
-  startInUnits(
-    unitsOfRegion(deviceLanguages()[0] ?? '', new Intl.DateTimeFormat().resolvedOptions().timeZone),
-  ).catch(() => {});
+const takeRegionsUnits = () => startInUnits(regionsUnits).catch(() => {});
 
 // The first screen is drawn once, in the user's own language, units and theme.
 const ready = Promise.all([

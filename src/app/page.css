@@ -55,6 +55,11 @@ article {
   contain-intrinsic-size: auto 440px;
 }
 
+[id^="kart-row-"] {
+  content-visibility: auto;
+  contain-intrinsic-size: auto 96px;
+}
+
 /* Drawn inside the control, where no panel or scroller can clip it, in two tones so that it shows on yellow. */
 :focus-visible {
   outline: 3px solid CanvasText;
@@ -71,6 +76,17 @@ article {
   align-items: center;
   justify-content: center;
   font-family: sans-serif;
+}
+
+/* Loads the text faces while the database opens, so that the first screen is laid out once. */
+.splash::before,
+.splash::after {
+  content: "\a0";
+  font-family: Barlow-Medium, sans-serif;
+}
+
+.splash::after {
+  font-family: Barlow-Bold, sans-serif;
 }
 
 .splash h1 {

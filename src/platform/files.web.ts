@@ -1,3 +1,4 @@
+import { piecesOf } from '../core/longText';
 import type { Delivery, Files, OutgoingFile, PickedFile } from '../core/ports/device';
 import { homeScreen } from './homeScreen.web';
 
@@ -21,9 +22,19 @@ async function pickFiles(multiple: boolean): Promise<PickedFile[]> {
   }));
 }
 
-async function download({ name, mimeType, text }: OutgoingFile): Promise<Delivery> {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
+/** The screen gets a turn between the pieces of a long text. */
+async function fileOf({ name, mimeType, text }: OutgoingFile): Promise<File> {
+  const parts: Blob[] = [];
+  for (const piece of piecesOf(text)) {
+    if (parts.length > 0) await new Promise((resume) => setTimeout(resume));
+    parts.push(new Blob([piece]));
+  }
+  return new File(parts, name, { type: mimeType });
+}
+
+async function download(file: OutgoingFile): Promise<Delivery> {
+  const href = URL.createObjectURL(await fileOf(file));
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_LIFETIME_MS);
   return 'handedOver';
 }
@@ -35,7 +46,7 @@ const hasShareSheet =
 async function share(file: OutgoingFile): Promise<Delivery> {
   if (!hasShareSheet) return download(file);
   try {
-    await navigator.share({ files: [new File([file.text], file.name, { type: file.mimeType })] });
+    await navigator.share({ files: [await fileOf(file)] });
     return 'handedOver';
   } catch (error) {
     if (error instanceof DOMException && error.name === 'AbortError') return 'cancelled';

@@ -1,4 +1,4 @@
-import type { Data1, Kart1, Run1, Track1, Weather1 } from './schemas';
+import { type Data1, type Kart1, LIST_NAMES_1, type Run1, type Track1, type Weather1 } from './schemas';
 
 /* Release 0.1 kept its example weekend among the user's records. These are its values, in its six languages. */
 
@@ -51,6 +51,10 @@ const isAsSurveyed = ({ name, lengthM, altitudeM }: Track1) =>
 
 /** Without the example's records that the user has neither changed nor added anything to. */
 export function withoutUntouchedExample(data: Data1): Data1 {
+  const { boardAir: air } = data.settings;
+  const hasRecords = LIST_NAMES_1.some((list) => data[list].some(isExample));
+  if (!hasRecords && !(air && isExampleAir(air.weather))) return data;
+
   const needed = new Set<string | null>();
   function staying<Item extends { id: string }>(
     items: Item[],
@@ -85,7 +89,6 @@ export function withoutUntouchedExample(data: Data1): Data1 {
     // The user's own engines never took advice from it.
     isReference: setup.isReference && !isExample(setup),
   }));
-  const { boardAir: air } = data.settings;
   const boardAir = air && !isExampleAir(air.weather) ? { ...air, trackId: linked(air.trackId) } : null;
   return { ...data, runs, notes, karts, setups, tracks, settings: { ...data.settings, boardAir } };
 }

@@ -108,14 +108,20 @@ function dryRunsOf({ karts, runs }: Data1): Map<string, Run1[]> {
   return byKart;
 }
 
-function addPaddock(data: Data1, dryRuns: Map<string, Run1[]>, { add, addFuel }: Collector): FormerFooting[] {
+function* addPaddock(
+  data: Data1,
+  dryRuns: Map<string, Run1[]>,
+  { add, addFuel }: Collector,
+): Steps<FormerFooting[]> {
   const { law } = data.settings.preferences;
   const setups = new Map<unknown, Setup1>(data.setups.map((setup) => [setup.id, setup]));
   const reference = data.setups.find(({ isReference }) => isReference);
   const ofReference = reference && proofOf(reference, null, law);
   const proofs = ofReference ? [ofReference] : [];
 
-  const former = [...data.karts, ...kartOfReference(data, reference)].map((kart) => {
+  const former: FormerFooting[] = [];
+  for (const kart of [...data.karts, ...kartOfReference(data, reference)]) {
+    yield 1;
     const { id, name, createdAt } = kart;
     const knownGood = setups.get(kart.knownGoodSetupId);
     const facts = factsOfKart(kart, {
@@ -132,8 +138,8 @@ function addPaddock(data: Data1, dryRuns: Map<string, Run1[]>, { add, addFuel }:
     add('karts', { id, name, engineId: engine.id, fuelId: fuel.id, createdAt }, createdAt, filled);
     if (fitting) add('fittings', fitting, fitting.at);
     proofs.push(...facts.proofs);
-    return facts.former;
-  });
+    former.push(facts.former);
+  }
   for (const proof of proofs) {
     addFuel(upgradeFuel(proof));
     add('proofs', proof, proof.at);
@@ -169,7 +175,7 @@ export function* upgrade(old: Data1): Steps<Upgraded> {
       add('runs', upgradeRun(run), run.at, filledIn(run, RUN_DETAILS, run.at));
     }),
   );
-  const former = addPaddock(data, dryRunsOf(old), into);
+  const former = yield* addPaddock(data, dryRunsOf(old), into);
   const { law: _, ...preferences } = data.settings.preferences;
   return { records: into.records(), settings: { preferences, here: hereOf(data) }, former };
 }

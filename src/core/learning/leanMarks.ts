@@ -15,10 +15,14 @@ const follows = (run: RunBrief, earlier: RunBrief) =>
   (run.atMs > earlier.atMs || run.entered > earlier.entered);
 
 /** The richest of the `lean` runs that no `good` run at or below its level has followed. */
-export function gravestMark(lean: readonly Mark[], good: readonly Mark[]): Mark | null {
+export function gravestMark<Good extends Pick<Mark, 'run'>>(
+  lean: readonly Mark[],
+  good: readonly Good[],
+  levelOf: (good: Good) => number,
+): Mark | null {
   const latestFirst = [...good].reverse();
   const stands = (mark: Mark) =>
-    !latestFirst.some(({ run, level }) => level <= mark.level * (1 + ROUNDING) && follows(run, mark.run));
+    !latestFirst.some((each) => levelOf(each) <= mark.level * (1 + ROUNDING) && follows(each.run, mark.run));
   return lean.reduceRight<Mark | null>(
     (gravest, mark) => (mark.level > (gravest?.level ?? 0) && stands(mark) ? mark : gravest),
     null,

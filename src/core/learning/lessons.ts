@@ -46,17 +46,17 @@ export function lessonsOf({ type, engine, fuels, runs: all }: EngineFacts, law: 
   const dry = lessons.filter(({ run }) => !run.wet);
   const sure = dry.filter(({ run }) => !doubts.has(run.id));
   const good = sure.filter(({ verdict }) => verdict !== 'lean');
-  const byMixture = ({ run, mixture }: Lesson): Mark => ({ run, level: mixture });
   const byJet = (run: RunBrief): Mark => ({ run, level: run.mainJet });
   const doubted = sure.length < dry.length ? dry : [];
   return {
     // A run in doubt counts only where that is the richer guess.
     estimate: richer(estimateMixture(sure), estimateMixture(doubted)),
     lastDryRun: richer(sure.at(-1), doubted.at(-1)),
-    leanMark: gravestMark(lean, good.map(byMixture)),
+    leanMark: gravestMark(lean, good, ({ mixture }) => mixture),
     leanWithoutAir: gravestMark(
       runs.filter(({ verdict, airDensity }) => verdict === 'lean' && airDensity === null).map(byJet),
-      good.map(({ run }) => byJet(run)),
+      good,
+      ({ run }) => run.mainJet,
     ),
     doubts,
   };

@@ -24,14 +24,16 @@ export type Backup = v.InferOutput<typeof BackupHeadSchema> & { records: Records
 /** One record a line, so that the file can be read, searched and compared. */
 export function* backupText({ exportedAt, settings, records }: Backup): Steps<string> {
   const head = Object.entries({ app: APP, format: FORMAT, exportedAt, settings });
-  const entries = head.map(([key, value]) => `"${key}": ${JSON.stringify(value)}`);
+  // Added to bit by bit, since joining a season's lists would hold the screen still.
+  let text = `{${head.map(([key, value]) => `\n"${key}": ${JSON.stringify(value)}`)}`;
   for (const [place, kind] of KINDS.entries()) {
-    const parts: string[] = [];
-    for (const batch of batchesOf<Stamped>(records[kind])) {
-      parts.push(batch.map(({ fact, stamps }) => `\n${JSON.stringify({ ...fact, stamps })}`).join());
+    text += `,\n"${kind}": [`;
+    for (const [index, batch] of batchesOf<Stamped>(records[kind]).entries()) {
+      if (index > 0) text += ',';
+      text += batch.map(({ fact, stamps }) => `\n${JSON.stringify({ ...fact, stamps })}`).join();
       yield place / KINDS.length;
     }
-    entries.push(`"${kind}": [${parts.join()}\n]`);
+    text += '\n]';
   }
-  return `{\n${entries.join(',\n')}\n}\n`;
+  return `${text}\n}\n`;
 }

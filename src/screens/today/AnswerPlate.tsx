@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Plate } from '../../ui/Plate';
 
 type Props = { jet: number | null; leave: boolean; size: 'small' | 'large' };

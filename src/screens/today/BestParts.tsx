@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Answer } from '../../core/answer/answer';
 import { isSameJetting } from '../../core/records/pick';
 import type { Jetting } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Columns, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Answer } from '../../core/answer/answer';
 import { isSameFuel } from '../../core/records/pick';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Beside } from '../../ui/Layout';
 import { Text } from '../../ui/Text';

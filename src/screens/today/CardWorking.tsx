@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Answer, Question } from '../../core/answer/answer';
 import type { EngineFacts } from '../../core/facts/paddock';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';

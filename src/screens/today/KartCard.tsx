@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Question } from '../../core/answer/answer';
 import { VERDICTS, type Verdict } from '../../core/records/run';
 import type { Jetting } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';

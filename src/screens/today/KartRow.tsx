@@ -32,7 +32,13 @@ type FrameProps = Common & Pick<Gist, 'id' | 'name' | 'answered' | 'canFit' | 'c
 const Frame = memo(function Frame({ name, answered, layout, ...keys }: FrameProps) {
   const tight = layout === 'tight';
   return (
-    <View role="group" aria-label={name} testID="board-card" style={tight ? styles.tightRow : styles.row}>
+    <View
+      id={`kart-row-${keys.id}`}
+      role="group"
+      aria-label={name}
+      testID="board-card"
+      style={tight ? styles.tightRow : styles.row}
+    >
       <Tap
         onPress={() => keys.onAction(keys.id, 'open')}
         testID={answered ? 'board-answer' : 'no-answer'}

@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { lazy, Suspense, startTransition, useDeferredValue, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Panel } from '../../ui/Panel';
 import { useNarrow, useTextScale } from '../../ui/textScale';
 import { useWide } from '../../ui/theme';

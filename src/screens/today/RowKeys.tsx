@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VERDICTS, type Verdict } from '../../core/records/run';
+import { useTranslation } from '../../i18n/useTranslation';
 import { memoControl } from '../../ui/memoControl';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Flag } from '../../ui/Flag';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { answer, type Question } from '../../core/answer/answer';
 import { jetsBeside } from '../../core/here/entry';
 import { jettingOf } from '../../core/records/pick';
 import type { Jetting } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';

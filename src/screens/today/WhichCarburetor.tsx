@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Engine } from '../../core/records/engine';
+import { useTranslation } from '../../i18n/useTranslation';
 import { updateEngine } from '../../state/engines/engines';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, use, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Question } from '../../core/answer/answer';
 import { nameOf } from '../../core/facts/paddock';
 import { type Entry, entriesOf } from '../../core/here/entry';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useToday } from '../../state/here/today';
 import { useStore } from '../../state/store';

@@ -20,7 +20,7 @@ import { lastStampIn } from '../../db/lastStamp';
 import { dropDoubledRuns } from '../../db/loggerRuns';
 import { writeSettings } from '../../db/settings';
 import { act } from '../actions/act';
-import { type Pace, stage, UNWATCHED } from '../actions/job';
+import { type Pace, runSteps, stage, UNWATCHED } from '../actions/job';
 import { postNotice } from '../actions/notices';
 import { type Edit, type Effect, preview } from '../actions/write';
 import { startInNewFile } from '../database/start';
@@ -64,7 +64,7 @@ async function plan(
     };
   }
   const { records, settings } = restore.backup;
-  await edit.moveClockPast(lastStampIn(records));
+  await edit.moveClockPast(await runSteps(lastStampIn(records), stage(pace, 0, 0)));
   return restore.mode === 'merge'
     ? { revisions: await planMerge(edit.sql, records, pace), settings: null }
     : { revisions: await planReplacement(edit.sql, records, pace), settings };

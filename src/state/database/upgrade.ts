@@ -30,7 +30,7 @@ async function keepSetAside(edit: Edit, setAside: unknown, pace: Pace): Promise<
       settings,
       records,
     } = await runSteps(backupInFormat1(setAside), stage(pace, 0, 0.5));
-    await edit.moveClockPast(lastStampIn(records));
+    await edit.moveClockPast(await runSteps(lastStampIn(records), stage(pace, 0.5, 0.5)));
     const revisions = await planReplacement(edit.sql, records, stage(pace, 0.5, 1));
     const former = revisions.map(({ kind, id, after }) => ({ kind, id, before: after }));
     await keepWayBack(edit.sql, { at, stamp: edit.stamp, former, settings }, stage(pace, 1, 1));
@@ -65,6 +65,6 @@ export async function upgradeDatabase(sql: Sql): Promise<void> {
   await writeDocument(sql, 'wizardDraft', upgradeDraft(documents.wizardDraft, tracks));
 
   const edit = await beginEdit(sql, services().now(), services().newId);
-  await edit.moveClockPast(lastStampIn(records));
+  await edit.moveClockPast(await runSteps(lastStampIn(records), stage(pace, 0.9, 0.9)));
   await keepSetAside(edit, documents.setAside, stage(pace, 0.9, 1));
 }

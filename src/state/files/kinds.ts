@@ -50,6 +50,6 @@ export type FileKind = (typeof READERS)[number]['kind'];
 export function otherReaderOf(name: string, whole: Uint8Array, expected: FileKind) {
   const bytes = whole.subarray(0, START_LENGTH);
   const glimpse = { name, bytes, text: utf8toStringLoose(bytes) };
-  const readers = READERS.filter(({ looksLike }) => looksLike(glimpse));
-  return readers.some(({ kind }) => kind === expected) ? undefined : readers[0];
+  const isExpected = READERS.some(({ kind, looksLike }) => kind === expected && looksLike(glimpse));
+  return isExpected ? undefined : READERS.find(({ looksLike }) => looksLike(glimpse));
 }
