@@ -10,9 +10,9 @@ import { LOGBOOK_LIMITS } from './cells/grid';
 import { tidyText } from './cells/values';
 import { FIELDS, type Field, isNumberField } from './columns/fields';
 import { type Entry, localMsOf } from './entry';
-import { EXACT, writeRecord } from './record';
-import { COLUMN_NAMES } from './vocabulary/headings';
-import { ENGINE_NAMES, RESTRICTOR_NAMES } from './vocabulary/values';
+import { writeRecord } from './record';
+import engines from './vocabulary/engines.json';
+import headings from './vocabulary/headings.json';
 
 /** Where `decimalMark` is a comma, Excel expects semicolons between cells. */
 export type ExportOptions = { table: Entry['kind']; units: UnitSystem; decimalMark: '.' | ',' };
@@ -45,26 +45,18 @@ function valuesOf({ fact, stamps }: { fact: Entry; stamps: Stamps }, names: Name
     kart: kart?.name,
     track: track?.name,
     lengthM: track?.lengthM,
-    engine: ENGINE_NAMES[fact.presetId].name,
+    engine: engines.presets[fact.presetId].name,
     evo: yesOrNo(fact.evo),
-    restrictor: fact.restrictor && RESTRICTOR_NAMES[fact.restrictor],
+    restrictor: fact.restrictor && engines.restrictors[fact.restrictor],
     engineName: names.engines.find(({ id }) => id === fact.engineId)?.name,
     fuel: names.fuels.find(({ id }) => id === fact.fuelId)?.name,
     wet: yesOrNo(fact.wet),
     durationS: fact.durationS && fact.durationS / 60,
   };
   const values: Values = Object.assign({}, fact, weather, own);
-  const around = {
-    kart,
-    track,
-    changed: everyStamp(stamps).sort().pop() ?? '',
-    isReference: fact.id === names.reference?.id,
-  };
-  values.record = writeRecord(
-    fact,
-    around,
-    EXACT.map((field) => values[field]),
-  );
+  const changed = everyStamp(stamps).sort().pop() ?? '';
+  const isReference = fact.id === names.reference?.id;
+  values.record = writeRecord(fact, { kart, track, changed, isReference }, values);
   values.airDensity = weather && airDensityOf(weather);
   if (values.pressureKind === 'seaLevel') values.pressureKind = 'sea level';
   return values;
@@ -90,7 +82,7 @@ export function csvWriter({ table, units, decimalMark }: ExportOptions, names: N
   const lineOf = (cells: string[]) => `${cells.join(decimalMark === ',' ? ';' : ',')}\r\n`;
   const columns = FIELDS.flatMap((field) => {
     if (field === 'ignore' || LEFT_OUT[table].includes(field)) return [];
-    const [name = ''] = COLUMN_NAMES[field].split(',');
+    const [name = ''] = headings.fields[field].split(',');
     const symbol = isNumberField(field) ? unitOf(field, units).symbol : field === 'durationS' && 'min';
     const write = remembering((value: Values[Field]) => cellOf(field, value));
     return { field, header: symbol ? `${name} (${symbol})` : name, write };

@@ -4,7 +4,7 @@ import { ExportedRow1 } from '../format1/exportedRow';
 import { stampOf, upgradeFuel } from '../format1/records';
 import { AdvisedSchema } from '../records/basis';
 import { between, IdSchema, InstantSchema, NameSchema } from '../records/ranges';
-import { ProvenanceSchema, type Reading, ReadingSchema } from '../records/reading';
+import { ProvenanceSchema, ReadingSchema } from '../records/reading';
 import { RunSchema } from '../records/run';
 import { remembering } from '../text/remembering';
 import { tidyText } from './cells/values';
@@ -28,7 +28,7 @@ export const EXACT = [
 ] as const;
 
 const { entries: run } = RunSchema;
-const [{ entries: measured }, { entries: density }] = ReadingSchema.options;
+const [measured, density] = ReadingSchema.options;
 const TimeSchema = between(0, Date.UTC(9999, 0));
 const NamedSchema = v.nullable(v.tuple([IdSchema, NameSchema]));
 const exactValues = v.custom<unknown[]>(Array.isArray);
@@ -51,14 +51,16 @@ const ownIn = part(
     exactValues,
   ]),
 );
-const ownersIn = part(v.tuple([NamedSchema, NamedSchema, IdSchema, v.nullable(IdSchema)]));
-const { origins, dewPointC, keptFrom } = measured;
+const ownersIn = part(
+  v.pipe(
+    v.tuple([NamedSchema, NamedSchema, IdSchema, v.nullable(IdSchema)]),
+    v.transform(([kart, track, fuelId, engineId]) => ({ kart, track, fuelId, engineId })),
+  ),
+);
 const AirSchema = v.object({
-  ...ProvenanceSchema.entries,
-  origins,
-  dewPointC,
-  keptFrom,
-  enteredAs: density.enteredAs,
+  ...v.pick(measured, ['origins', 'dewPointC', 'keptFrom']).entries,
+  ...v.omit(ProvenanceSchema, ['observedAt']).entries,
+  enteredAs: density.entries.enteredAs,
 });
 const airIn = part(v.partial(AirSchema));
 const RestSchema = v.object({
@@ -81,40 +83,33 @@ type Around = { kart: Named; track: Named; changed: string; isReference: boolean
 
 const pair = (named: Named) => (named ? [named.id, named.name] : null);
 
-/** Nothing, for air that was simply typed in. */
-function marksOf(weather: Reading) {
-  const { stationName, stationDistanceKm, caveats } = weather;
-  const marks =
-    stationName !== null || stationDistanceKm !== null || caveats.length > 0
-      ? { stationName, stationDistanceKm, caveats }
-      : {};
-  if (weather.kind === 'density') return { ...marks, enteredAs: weather.enteredAs };
-  const isTyped = Object.values(weather.origins).every((origin) => origin === 'typed');
-  return {
-    origins: isTyped ? undefined : weather.origins,
-    dewPointC: weather.dewPointC,
-    keptFrom: weather.keptFrom,
-    ...marks,
-  };
+type Values = Record<string, unknown>;
+
+/** Those of a schema's values that say something. A run whose air was simply typed in has none. */
+function marksOf({ entries }: { entries: object }, values: Values): Values {
+  const marks: Values = {};
+  for (const key in entries) {
+    const value = values[key] ?? false;
+    const says =
+      typeof value === 'object' ? Object.values(value).some((each) => each !== 'typed') : value !== false;
+    if (says) marks[key] = value;
+  }
+  return marks;
 }
 
-export function writeRecord(entry: Entry, around: Around, exact: unknown[]): string {
+/** `values` are those of its cells, in storage units. */
+export function writeRecord(entry: Entry, around: Around, values: Values): string {
   const setup = entry.kind === 'setups' ? entry : undefined;
   const observedMs = Date.parse(entry.weather?.observedAt ?? '');
-  const rest = {
-    notLean: entry.notLean || undefined,
-    lapTimesS: entry.lapTimesS?.length ? entry.lapTimesS : undefined,
-    loggerFile: entry.loggerFile ?? undefined,
-    hidden: setup?.hidden || undefined,
-    isReference: around.isReference || undefined,
-    parentId: setup?.parentId ?? undefined,
-    notes: setup?.notes.map(({ id, createdAt, text }) => [id, createdAt, tidyText(text).length]),
-  };
+  const exact = EXACT.map((field) => values[field]);
+  const rest = marksOf(RestSchema, entry);
+  rest.isReference = around.isReference || undefined;
+  rest.notes = setup?.notes.map(({ id, createdAt, text }) => [id, createdAt, tidyText(text).length]);
   const parts = [
     2,
     [entry.id, Date.parse(entry.at), entry.utcOffsetMin, around.changed, entry.entered, observedMs, exact],
     [pair(around.kart), pair(around.track), entry.fuelId, entry.engineId ?? around.kart?.engineId],
-    entry.weather ? marksOf(entry.weather) : {},
+    marksOf(AirSchema, entry.weather ?? {}),
     rest,
     ...(setup?.advised ? [setup.advised.basis, { ...setup.advised, basis: undefined }] : []),
   ];
@@ -129,25 +124,9 @@ function readFormat2(cell: string) {
   const [own, owners, air, rest] = [ownIn(parts[1]), ownersIn(parts[2]), airIn(parts[3]), restIn(parts[4])];
   if (parts[0] !== '2' || !own || !owners || !air || !rest) return undefined;
   const [id, atMs, utcOffsetMin, changed, entered, observedMs, exact] = own;
-  const [kart, track, fuelId, engineId] = owners;
   const [basis, advice] = [basisIn(parts[5]), adviceIn(parts[6])];
   const advised = basis && advice ? { basis, ...advice } : null;
-  return {
-    id,
-    atMs,
-    utcOffsetMin,
-    changed,
-    entered,
-    observedMs,
-    exact,
-    kart,
-    track,
-    fuelId,
-    engineId,
-    air,
-    rest,
-    advised,
-  };
+  return { id, atMs, utcOffsetMin, changed, entered, observedMs, exact, owners, air, rest, advised };
 }
 
 /** `whole` is the entry as it was exported, which only release 0.1 wrote, in place of a stamp. */
@@ -163,15 +142,9 @@ function readFormat1(cell: string): Exported | undefined {
   whole.utcOffsetMin = Math.ceil(
     (Date.parse(`${date?.replace(' ', 'T')}:00Z`) - Date.parse(whole.at)) / 60_000,
   );
-  const values: Record<string, unknown> = { lengthM: old.track?.lengthM, ...whole, ...whole.weather };
+  const values = { lengthM: old.track?.lengthM, ...whole, ...whole.weather };
   const around = { ...old, changed: stampOf(null), isReference: 'setup' in old && old.setup.isReference };
-  const exported = readFormat2(
-    writeRecord(
-      whole,
-      around,
-      EXACT.map((field) => values[field]),
-    ),
-  );
+  const exported = readFormat2(writeRecord(whole, around, values));
   return exported && { ...exported, whole };
 }
 

@@ -25,7 +25,7 @@ const keyOf = (text: string) => {
 /** Finds the meaning whose comma-separated spellings include the text, however it is spaced or accented. */
 export function dictionary<Meaning extends string>(
   meanings: readonly Meaning[],
-  spellings: Partial<Record<Meaning, string>>,
+  spellings: Partial<Record<NoInfer<Meaning>, string>>,
 ): (text: string) => Meaning | undefined {
   const byKey = new Map<string, Meaning>();
   for (const meaning of meanings) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Plan } from '../../core/logbook/facts/plan';
-import { type Answers, type DefaultFill, fillId } from '../../core/logbook/rows/findings';
+import type { Answers } from '../../core/logbook/questions';
+import { type DefaultFill, fillId } from '../../core/logbook/rows/findings';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { inRange, isWhole } from '../../core/units/quantities';
 import { Banner } from '../../ui/Banner';

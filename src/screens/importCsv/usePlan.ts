@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Move } from '../../core/answer/moves';
 import type { Column } from '../../core/logbook/columns/headings';
 import type { Sheet } from '../../core/logbook/columns/sheet';
-import type { Answers } from '../../core/logbook/rows/findings';
+import type { Answers } from '../../core/logbook/questions';
 import { useRecentActions } from '../../state/actions/act';
 import { movesOf } from '../../state/logbook/confirm';
 import type { Choices } from '../../state/logbook/layouts';

@@ -9,7 +9,7 @@ import {
 } from '../../core/logbook/cells/meanings';
 import { FIELDS } from '../../core/logbook/columns/fields';
 import { recognise } from '../../core/logbook/columns/headings';
-import { COLUMN_NAMES } from '../../core/logbook/vocabulary/headings';
+import headings from '../../core/logbook/vocabulary/headings.json';
 import { LANGUAGES } from '../../core/records/preferences';
 import { setLanguage, startI18n } from '../../i18n/language';
 import { fieldName } from './wording';
@@ -42,7 +42,7 @@ test.each(LANGUAGES)('a logbook may use the words that the app shows in %s', asy
 });
 
 test('no heading is claimed by two fields', () => {
-  const claimed = Object.entries(COLUMN_NAMES).flatMap(([field, names]) =>
+  const claimed = Object.entries(headings.fields).flatMap(([field, names]) =>
     names.split(', ').filter((name) => recognise(name)?.field !== field),
   );
   expect(claimed).toEqual([]);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { FIELDS } from '../../core/logbook/columns/fields';
 import { assignField, type Column, unitsFor } from '../../core/logbook/columns/headings';
-import type { Answers } from '../../core/logbook/rows/findings';
+import type { Answers } from '../../core/logbook/questions';
 import type { Sql } from '../../core/ports/sql';
 import { fold } from '../../core/text/words';
 import { readSetting, writeSetting } from '../../db/settings';

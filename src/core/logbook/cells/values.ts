@@ -6,7 +6,7 @@ import { type FieldReading, readField } from '../../typing/readField';
 import { inRange, isWhole, roundTo } from '../../units/quantities';
 import { UNITS, type UnitId } from '../../units/units';
 import type { NumberField } from '../columns/fields';
-import { NUMBER_WORDS } from '../vocabulary/values';
+import words from '../vocabulary/values.json';
 
 /** What the mark in "1,600" or "1.600" is. */
 export const MARKS = ['thousands', 'decimal'] as const;
@@ -19,13 +19,23 @@ export const valuesIn = (field: NumberField, numbers: number[], unit: UnitId) =>
 export const withMark = (cell: string, mark: Mark) =>
   cell.replace(/([.,])(\d{3})/, (_, sign, digits) => (mark === 'thousands' ? digits : `${sign}${digits}0`));
 
+const AROUND_NUMBERS: Partial<Record<NumberField, Record<string, string>>> = words.aroundNumbers;
+const rewritesOf = remembering((field: NumberField) =>
+  Object.entries(AROUND_NUMBERS[field] ?? {}).map(([pattern, put]) => ({
+    said: new RegExp(pattern, 'g'),
+    put,
+  })),
+);
+
 /** Reads a cell in its column's unit, unless it names its own or has a notation such as 50:1 or 1:02.35. */
 export function readNumber(field: NumberField, cell: string, unit: UnitId): FieldReading {
   const numbers = bareNumbers(cell);
   const [first] = numbers;
   if (first === undefined) {
-    const rewrites = NUMBER_WORDS[field] ?? [];
-    const text = rewrites.reduce((plain, [words, put]) => plain.replace(words, put), plainText(cell));
+    const text = rewritesOf(field).reduce(
+      (plain, { said, put }) => plain.replace(said, put),
+      plainText(cell),
+    );
     return readField(field, text.normalize('NFKC'), 'metric');
   }
   const [value, other] = valuesIn(field, numbers, unit);

@@ -3,8 +3,8 @@ import { dictionary, fold } from '../../text/words';
 import { SPELLINGS, TYPED_UNITS } from '../../typing/otherUnits';
 import { unitOf } from '../../units/quantities';
 import type { UnitId } from '../../units/units';
-import { COLUMN_NAMES, HEADER_SPELLINGS, NEUTRAL } from '../vocabulary/headings';
-import { PRESSURE_KIND_WORDS } from '../vocabulary/values';
+import headings from '../vocabulary/headings.json';
+import values from '../vocabulary/values.json';
 import { FIELDS, type Field, isNumberField } from './fields';
 
 export type Column = {
@@ -18,10 +18,12 @@ export type Column = {
 
 const fieldNamed = dictionary(
   FIELDS.filter((field) => field !== 'ignore'),
-  COLUMN_NAMES,
+  headings.fields,
 );
 
 const LONGEST_HEADER = 80;
+const HEADER_SPELLINGS: typeof SPELLINGS = headings.units;
+const NEUTRAL = new RegExp(`^(?:${headings.neutral})$`);
 
 export const unitsFor = (field: Field): readonly UnitId[] =>
   isNumberField(field) ? (TYPED_UNITS[field] ?? [unitOf(field, 'metric').id]) : [];
@@ -64,14 +66,14 @@ function nameAndUnit(text: string): Pick<Column, 'field' | 'unit'> | undefined {
 }
 
 const KIND_WORDS = PRESSURE_KINDS.flatMap((pressureKind) =>
-  PRESSURE_KIND_WORDS[pressureKind].split(',').map((word) => ({ pressureKind, word: fold(word) })),
+  values.pressureKinds[pressureKind].split(',').map((word) => ({ pressureKind, word: fold(word) })),
 );
 
 function pressureOfKind(text: string): Omit<Column, 'header'> | undefined {
   for (const { pressureKind, word } of KIND_WORDS) {
     if (!` ${text} `.includes(` ${word} `)) continue;
     const rest = ` ${text} `.replace(` ${word} `, ' ').trim();
-    const standsAlone = /^(?:qnh|qfe|slp|mslp|altimeter)/.test(word);
+    const standsAlone = word.search(headings.wholePressureNames) === 0;
     const match = nameAndUnit(rest) ?? (standsAlone ? nameAndUnit(`pressure ${rest}`.trim()) : undefined);
     if (match?.field === 'pressureHpa') return { ...match, pressureKind };
   }

@@ -3,7 +3,7 @@ import { dictionary, isBlank } from '../../text/words';
 import { type GridRow, HEADER_SEARCH_ROWS, LOGBOOK_LIMITS, Refusal } from '../cells/grid';
 import { conditionOf, hintsIn, isDitto, verdictOf } from '../cells/meanings';
 import { readNumber, startsWithDigit } from '../cells/values';
-import { DRIVER, MAY_ALSO_HOLD } from '../vocabulary/headings';
+import headings from '../vocabulary/headings.json';
 import type { Field } from './fields';
 import { assignField, type Column, columnAs, isShared, recognise } from './headings';
 
@@ -36,26 +36,37 @@ export function sampleOf(rows: readonly GridRow[], index: number): string[] {
   return sample.filter((cell) => !isBlank(cell) && !isDitto(cell));
 }
 
-const LOOKS: Partial<Record<Field, (cell: string) => unknown>> = {
-  date: (cell) => DATE_ORDERS.some((order) => readLocalDate(cell, order)),
-  time: (cell) => readTime(cell) && !/^0?0:0\d:/.test(cell),
-  lapTimeS: (cell) => readNumber('lapTimeS', cell, 'second').ok && !/^(?:0?[7-9]|[12]\d):\d\d$/.test(cell),
-  mainJet: (cell) => readNumber('mainJet', cell, 'none').ok,
-  oilPercent: (cell) => readNumber('oilPercent', cell, 'percent').ok,
-  verdict: verdictOf,
-  wet: conditionOf,
+const isDate = (cell: string) => DATE_ORDERS.some((order) => readLocalDate(cell, order));
+const isLap = (cell: string) =>
+  readNumber('lapTimeS', cell, 'second').ok && !/^(?:0?[7-9]|[12]\d):\d\d$/.test(cell);
+
+/**
+ * What a field's cells look like, and what else its heading may stand over. "Tempo" is a lap time, a time of day
+ * or the weather; "Mixture" a verdict or the share of oil. `note` stands for any unknown heading.
+ */
+const LOOKS: Partial<Record<Field, { fits?: (cell: string) => unknown; or?: Field[] }>> = {
+  date: { fits: isDate, or: [] },
+  time: { fits: (cell) => readTime(cell) && !/^0?0:0\d:/.test(cell), or: ['date', 'lapTimeS'] },
+  lapTimeS: { fits: isLap, or: ['time', 'wet'] },
+  mainJet: { fits: (cell) => readNumber('mainJet', cell, 'none').ok },
+  oilPercent: { fits: (cell) => readNumber('oilPercent', cell, 'percent').ok, or: ['verdict'] },
+  verdict: { fits: verdictOf, or: ['oilPercent', 'mainJet'] },
+  wet: { fits: conditionOf },
+  evo: { or: ['verdict'] },
+  track: { or: ['wet'] },
   // Litres under "Fuel" name no fuel.
-  note: startsWithDigit,
+  fuel: { or: ['note'] },
+  note: { fits: startsWithDigit, or: ['wet', 'verdict'] },
 };
 
 /** What a column holds: what its name says, unless most of its values say otherwise. */
 function fieldOf(named: Field | undefined, rows: GridRow[], index: number): Field {
   const field = named ?? 'note';
-  const others = MAY_ALSO_HOLD[field] ?? [];
-  if (named === 'note' || (others.length === 0 && field !== 'date')) return field;
+  const others = LOOKS[field]?.or;
+  if (named === 'note' || !others) return field;
   const values = sampleOf(rows, index);
   const seen = [field, ...others].find(
-    (each) => values.filter((cell) => LOOKS[each]?.(cell)).length > values.length / 2,
+    (each) => values.filter((cell) => LOOKS[each]?.fits?.(cell)).length > values.length / 2,
   );
   // "Good" is said of grip and brakes too.
   if (!named && seen === 'verdict' && !values.some((cell) => hintsIn(cell).verdict)) return 'note';
@@ -65,7 +76,7 @@ function fieldOf(named: Field | undefined, rows: GridRow[], index: number): Fiel
   return seen ?? field;
 }
 
-const namesDriver = dictionary(['driver'], { driver: DRIVER });
+const namesDriver = dictionary(['driver'], headings);
 
 /** One column for each field, and first the one that is named for it. Any other goes to the notes, so that nothing is dropped. */
 function matchColumns(headers: string[], rows: GridRow[]): Column[] {
@@ -74,7 +85,7 @@ function matchColumns(headers: string[], rows: GridRow[]): Column[] {
   const fields = named.map((field, index) => (isExport && field ? field : fieldOf(field, rows, index)));
   const columns = fields.map((field, index) => {
     const isApt = (at: number) =>
-      named[at] === field && (field !== 'date' || sampleOf(rows, at).some((cell) => LOOKS.date?.(cell)));
+      named[at] === field && (field !== 'date' || sampleOf(rows, at).some(isDate));
     const rivals = fields.flatMap((other, at) => (other === field && !isShared(field) ? at : []));
     const wins = rivals.length < 2 || (rivals.find(isApt) ?? rivals[0]) === index;
     return columnAs(headers[index] ?? '', wins ? field : 'note');

@@ -1,20 +1,17 @@
+import { JETTING_FIELDS } from '../../records/tune';
 import { eachInSteps, type Steps } from '../../steps';
 import { DATE_ORDERS, type DateOrder, readLocalDate, readTime, splitDate } from '../../text/dates';
+import { remembering } from '../../text/remembering';
+import { isBlank } from '../../text/words';
 import { bareNumbers } from '../../typing/numbers';
-import type { UnitId } from '../../units/units';
+import { roundTo } from '../../units/quantities';
+import { UNITS, type UnitId } from '../../units/units';
 import type { GridRow } from '../cells/grid';
-import { valuesIn } from '../cells/values';
-import { isNumberField } from './fields';
+import { readNumber, valuesIn, withMark } from '../cells/values';
+import { type Answers, ask, type Question } from '../questions';
+import { type Field, FUEL_FIELDS, isNumberField } from './fields';
 import { type Column, unitsFor } from './headings';
 import { type Sheet, sampleOf } from './sheet';
-
-/** What whole columns tell. Where more than one reading is left and it matters, the user is asked. */
-export type Survey = {
-  units: UnitId[][];
-  dateOrders: DateOrder[];
-  /** Whether any time is written as 14:30, which makes 2:30 doubtful. */
-  has24Hours: boolean;
-};
 
 /** A unit stays possible while it fits this share of the values, so that a few typing errors settle nothing. */
 const POSSIBLE_SHARE = 0.1;
@@ -48,11 +45,41 @@ function possibleOrders(header: string, dates: string[]): DateOrder[] {
   return DATE_ORDERS.filter((_, at) => (read[at] ?? 0) >= Math.max(1, enough));
 }
 
-export function* survey({ columns, rows }: Sheet): Steps<Survey> {
-  const [dateAt = -1, timeAt = -1, recordAt = -1] = ['date', 'time', 'record'].map((name) =>
-    columns.findIndex(({ field }) => field === name),
-  );
+const SETTINGS: readonly Field[] = [...JETTING_FIELDS, ...FUEL_FIELDS];
+
+/** What a cell of a column of numbers says and asks. `slack` is how far off a value may be that rounds to it. */
+function numberCell(cell: string, { field, header: subject }: Column, options: UnitId[], answers: Answers) {
+  if (!isNumberField(field) || isBlank(cell)) return undefined;
+  const questions: Question[] = [];
+  const about = { subject, example: cell };
+  // No question where the units agree: 0 m is 0 ft, and 1.013 is the same pressure in bar and in hPa.
+  const disagree =
+    options.length > 1 &&
+    new Set(options.map((id) => valuesIn(field, bareNumbers(cell), id).join())).size > 1;
+  const unit = disagree ? ask(questions, answers, { kind: 'unit', ...about, options }) : options[0];
+  if (!unit) return { questions };
+  let reading = readNumber(field, cell, unit);
+  if (!reading.ok && reading.problem.code === 'ambiguous') {
+    const mark = ask(questions, answers, { kind: 'mark', ...about });
+    if (!mark) return { questions };
+    reading = readNumber(field, withMark(cell, mark), unit);
+  }
+  if (!reading.ok) return { questions, problem: reading.problem.code };
+  const { toMetric, fromMetric } = UNITS[unit];
+  const shown = roundTo(fromMetric(reading.value), 6);
+  // An air screw or an oil share that goes from 1.5 to 2 was changed, not rounded.
+  const half = 0.5 / 10 ** (SETTINGS.includes(field) ? 4 : (String(shown).split('.')[1]?.length ?? 0));
+  return { questions, value: reading.value, slack: Math.abs(toMetric(shown + half) - reading.value) };
+}
+
+/** What whole columns tell the reader of each row. Where more than one reading is left and it matters, the user is asked. */
+export function* survey({ columns, rows }: Sheet, answers: Answers) {
+  const indexesOf = (name: Field) => columns.flatMap(({ field }, index) => (field === name ? index : []));
+  const indexOf: Partial<Record<Field, number>> = {};
+  for (const [index, { field }] of columns.entries()) indexOf[field] ??= index;
+  const { date: dateAt = -1, time: timeAt = -1, record: recordAt = -1 } = indexOf;
   const found = new Set<string>();
+  // Any time that is written as 14:30 makes 2:30 doubtful.
   let has24Hours = recordAt >= 0;
   yield* eachInSteps(rows, ({ cells }) => {
     const cell = dateAt < 0 ? '' : (cells[dateAt] ?? '');
@@ -67,5 +94,11 @@ export function* survey({ columns, rows }: Sheet): Steps<Survey> {
   const units = columns.map((column, index) =>
     recordAt >= 0 && column.unit ? [column.unit] : possibleUnits(column, index, rows),
   );
-  return { units, dateOrders: possibleOrders(columns[dateAt]?.header ?? '', [...found]), has24Hours };
+  const numbers = columns.map((column, at) =>
+    remembering((cell: string) => numberCell(cell, column, units[at] ?? [], answers)),
+  );
+  const dateOrders = possibleOrders(columns[dateAt]?.header ?? '', [...found]);
+  const shared = { wet: indexesOf('wet'), note: indexesOf('note') };
+  return { columns, answers, indexOf, shared, units, numbers, dateOrders, has24Hours };
 }
+export type Survey = ReturnType<typeof survey> extends Steps<infer Result> ? Result : never;

@@ -1,6 +1,7 @@
 import type { Stamped } from '../../facts/kinds';
 import { fingerprint } from '../../fingerprint';
 import { eachInSteps, type Steps, stretch } from '../../steps';
+import { DAY_MS } from '../../text/dates';
 import { remembering } from '../../text/remembering';
 import { type Entry, localMsOf } from '../entry';
 import { dayAndKartOf, type GoodRow } from '../rows/readRows';
@@ -13,8 +14,11 @@ import { type Buried, heirOf, looseKey } from './owners';
 /** `day` is 0 for none. `minute` is on a 12-hour clock, so that it does not matter how "2:30" was read, and -1 for none. */
 type Mark = { day: number; kart: unknown; minute: number; jet: number };
 
+/** What the app has, or had, that a file's rows may stand for. */
+export type Existing = { stored: Stamped<Entry>[]; buried: Buried; karts: readonly { id: string }[] };
+
 /** A record of the app's, or without `stored` one that was deleted. */
-export type Held = { id: string; stored?: Stamped<Entry> };
+type Held = { id: string; stored?: Stamped<Entry> };
 type Candidate = Held & { mark: Mark };
 
 const kartPrint = remembering((name: string) => fingerprint(looseKey(name)));
@@ -22,12 +26,10 @@ const kartPrint = remembering((name: string) => fingerprint(looseKey(name)));
 export const idsOfDay = (day: number) => `row_${String(day).padStart(5, '0')}_`;
 const idOf = ({ day, kart, minute, jet }: Mark) => `${idsOfDay(day)}${kart}_${minute}_${jet}_`;
 
-const markOf = ({ when: { day, seconds }, entry }: GoodRow, kart: unknown): Mark => ({
-  day: day ?? 0,
-  kart,
-  minute: seconds === null ? -1 : Math.floor(seconds / 60) % 720,
-  jet: entry.mainJet,
-});
+const minuteOf = (seconds: number | null) => (seconds === null ? -1 : Math.floor(seconds / 60) % 720);
+function markOf({ when, entry }: GoodRow, kart: unknown): Mark {
+  return { day: when.day ?? 0, kart, minute: minuteOf(when.seconds), jet: entry.mainJet };
+}
 const writtenMark = (good: GoodRow) =>
   markOf(good, kartPrint(good.row.raw('kart') || (good.entry.kartId ?? '')));
 
@@ -38,14 +40,9 @@ function candidatesOf(held: Held): Candidate[] {
     prefix === 'row' ? [{ day: Number(day), kart, minute: Number(minute), jet: Number(jet) }] : [];
   const entry = held.stored?.fact;
   if (entry) {
-    const minutes = Math.floor(localMsOf(entry) / 60_000);
-    const isTimed = marks[0]?.minute !== -1;
-    const mark = {
-      day: Math.floor(minutes / 1440),
-      kart: entry.kartId,
-      minute: isTimed ? minutes % 720 : -1,
-      jet: entry.mainJet,
-    };
+    const localMs = localMsOf(entry);
+    const time = marks[0]?.minute === -1 ? -1 : minuteOf(localMs / 1000);
+    const mark = { day: Math.floor(localMs / DAY_MS), kart: entry.kartId, minute: time, jet: entry.mainJet };
     // Release 0.1 gave a row without a date that of its import.
     marks.push(mark, ...(entry.weather?.observedAt === null ? [{ ...mark, day: 0 }] : []));
   }
@@ -77,12 +74,7 @@ function mayBeSame({ kind, verdict }: Entry, old: Entry, isSameTime: boolean): b
 const MOST_COMPARED = 50;
 
 /** The record that each row stands for, if the app has or had one. Every other row gets its id. */
-export function* identify(
-  rows: GoodRow[],
-  stored: Stamped<Entry>[],
-  buried: Buried,
-  karts: readonly { id: string }[],
-): Steps<Map<GoodRow, Held>> {
+export function* identify(rows: GoodRow[], { stored, buried, karts }: Existing): Steps<Map<GoodRow, Held>> {
   const held = new Map<string, Held>(
     stored.map((each) => [each.fact.id, { id: each.fact.id, stored: each }]),
   );

@@ -85,7 +85,7 @@ export class Owners {
     kart: Kart | undefined,
     kartName: string,
   ): Engine {
-    const { exported } = row;
+    const exported = row.exported?.owners;
     // An export's engine may have been in the kart before the one that is now, unless that is another team's kart.
     const wasId = !kart || kart.id === exported?.kart?.[0] ? exported?.engineId : undefined;
     const was = wasId ? this.byId.engines.get(heirOf(wasId, this.buried)) : undefined;
@@ -99,13 +99,7 @@ export class Owners {
     const id = heirOf(wasId ?? (name ? `csv-engine-${idFor(name)}` : engineIdOf(kartId)), this.buried);
     const renamed = this.byId.engines.get(id);
     const mayBeFitted = !renamed && !wasId && fitted?.name === '' && isSameType(fitted, type);
-    const question = {
-      kind: 'sameEngine',
-      subject: name,
-      example: kartName,
-      options: ['yes', 'no'],
-    } as const;
-    if (mayBeFitted && row.ask(question) === 'yes') return fitted;
+    if (mayBeFitted && row.ask('sameEngine', name, { example: kartName }) === 'yes') return fitted;
     return renamed ?? { ...NO_ENGINE_DETAILS, ...type, id, name, createdAt: this.createdAt };
   }
 

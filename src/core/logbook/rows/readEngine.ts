@@ -1,10 +1,8 @@
 import type { Model } from '../../model';
-import { type EngineType, PRESET_IDS } from '../../records/tune';
-import { engineIn, GENERATIONS, generationIn, generationOf, restrictorOf } from '../cells/meanings';
+import type { EngineType } from '../../records/tune';
+import { engineIn, generationIn, generationOf, restrictorOf } from '../cells/meanings';
 import { oneLine } from '../cells/values';
 import type { RowReader } from './rowReader';
-
-const ENGINE_OPTIONS = [...PRESET_IDS, 'skip'] as const;
 
 /**
  * The row's engine: from its cells, else from its kart if the app knows that, else by asking.
@@ -18,7 +16,7 @@ export function readEngine(row: RowReader, kartName: string, kart: EngineType | 
   if (named && !/\d{4}/.test(text)) row.take('engine');
 
   const kartsOwn = text ? undefined : kart?.presetId;
-  const presetId = named ?? kartsOwn ?? row.ask({ kind: 'engine', subject, options: ENGINE_OPTIONS });
+  const presetId = named ?? kartsOwn ?? row.ask('engine', subject);
   if (presetId === 'skip') row.problems.push({ code: 'skippedEngine', cell: subject });
   if (!presetId || presetId === 'skip') return undefined;
   const preset = model.presets[presetId];
@@ -29,9 +27,7 @@ export function readEngine(row: RowReader, kartName: string, kart: EngineType | 
   if (inColumn && !contradicts) row.take('evo');
   const stated = contradicts ? undefined : (inName ?? inColumn);
   const kartsGeneration = sameKart && !contradicts && (sameKart.evo ? 'evo' : 'nonEvo');
-  const generation = preset.evo
-    ? (stated ?? (kartsGeneration || row.ask({ kind: 'evo', subject, options: GENERATIONS })))
-    : 'nonEvo';
+  const generation = preset.evo ? (stated ?? (kartsGeneration || row.ask('evo', subject))) : 'nonEvo';
 
   const options = preset.restrictors;
   const written = oneLine(row.peek('restrictor'));
@@ -42,7 +38,7 @@ export function readEngine(row: RowReader, kartName: string, kart: EngineType | 
       ? null
       : (statedRestrictor ??
         (written ? undefined : sameKart?.restrictor) ??
-        row.ask({ kind: 'restrictor', subject: [subject, written].filter(Boolean).join(' · '), options }));
+        row.ask('restrictor', [subject, written].filter(Boolean).join(' · '), { options }));
 
   if (!generation || restrictor === undefined) return undefined;
   if (sameKart && (!named || (preset.evo && !stated) || (restrictor && !written))) {

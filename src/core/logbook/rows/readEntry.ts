@@ -38,7 +38,7 @@ function askKart(row: RowReader, owners: Owners): string {
   const subject = oneLine(row.peek('engine')).slice(0, TEXT_LIMITS.name);
   const names = [...owners.byId.karts.values()].map(({ name }) => name);
   const options = [...new Set([...names, subject || 'Kart', ''])];
-  return row.ask({ kind: 'kart', subject, options }) ?? '';
+  return row.ask('kart', subject, { options }) ?? '';
 }
 
 /** An export's notes one by one, while the cell is as long as they were. */
@@ -64,11 +64,12 @@ export function readEntry(
   model: Model,
 ): Entry | undefined {
   const { exported } = row;
+  const was = exported?.owners;
   const verdict = exported && !exported.entered ? null : readVerdict(row);
   const kartName = row.text('kart') || (verdict && !exported ? askKart(row, owners) : '');
   const [trackName, fuelName] = [row.text('track'), row.text('fuel')];
-  const kart = owners.find('karts', kartName, exported?.kart);
-  const track = owners.find('tracks', trackName, exported?.track);
+  const kart = owners.find('karts', kartName, was?.kart);
+  const track = owners.find('tracks', trackName, was?.track);
   if (kart && exported && kart.name !== kartName)
     row.fills.push({ from: 'renamed', value: `${kartName} → ${kart.name}` });
   const withAir = hasAir(row);
@@ -100,32 +101,18 @@ export function readEntry(
   if (!type || !when || weather === undefined || row.waiting || row.problems.length > 0) return undefined;
 
   const altitudeM = weather?.kind === 'measured' ? weather.altitudeM : null;
-  const fuelId = owners.fuelId(parts, fuelName, exported?.fuelId);
+  const fuelId = owners.fuelId(parts, fuelName, was?.fuelId);
   const trackId = trackName
-    ? owners.trackId(track, { name: trackName, lengthM, altitudeM }, exported?.track)
+    ? owners.trackId(track, { name: trackName, lengthM, altitudeM }, was?.track)
     : null;
   const kartId =
-    engine && kartName ? (kart?.id ?? owners.addKart(kartName, engine, fuelId, exported?.kart)) : null;
-  const common = {
-    id: '',
-    at,
-    utcOffsetMin: when.utcOffsetMin,
-    kartId,
-    trackId,
-    fuelId,
-    note,
-    ...type,
-    ...parts,
-  };
+    engine && kartName ? (kart?.id ?? owners.addKart(kartName, engine, fuelId, was?.kart)) : null;
+  const { utcOffsetMin } = when;
+  const common = { id: '', at, utcOffsetMin, kartId, trackId, fuelId, note, ...type, ...parts };
   if (run && engine) {
     const engineId = owners.keep('engines', engine);
-    return Object.assign(common, run, {
-      kind: 'runs',
-      weather,
-      verdict,
-      engineId,
-      entered: exported?.entered ?? '',
-    } as const);
+    const entered = exported?.entered ?? '';
+    return Object.assign(common, run, { kind: 'runs', weather, verdict, engineId, entered } as const);
   }
   const { hidden = false, parentId = null } = exported?.rest ?? {};
   const own = { name, notes, hidden, parentId, advised: exported?.advised ?? null, createdAt: at };

@@ -6,13 +6,13 @@ import type { Sheet } from '../columns/sheet';
 import { survey } from '../columns/survey';
 import type { Entry } from '../entry';
 import type { Owners } from '../facts/owners';
+import type { Answers } from '../questions';
 import { readRecord } from '../record';
 import { carryDown } from './carry';
-import type { Answers } from './findings';
 import { readEntry } from './readEntry';
 import { rainAfter } from './readRun';
 import { readWhen, type When } from './readWhen';
-import { RowReader, readingOf } from './rowReader';
+import { RowReader } from './rowReader';
 
 /** A row that reads without a problem or an open question. */
 export type GoodRow = { row: RowReader; when: When; entry: Entry };
@@ -30,8 +30,7 @@ function isNewestFirst(good: GoodRow[]): boolean {
   if (steps.reduce((sum, step) => sum + step, 0) >= 0) return false;
   const untimed = good.filter(({ when, entry }) => when.seconds === null && entry.kind === 'runs');
   if (new Set(untimed.map(dayAndKartOf)).size === untimed.length) return false;
-  const question = { kind: 'rowOrder', subject: '', options: ['oldestFirst', 'newestFirst'] } as const;
-  return untimed.map(({ row }) => row.ask(question))[0] === 'newestFirst';
+  return untimed.map(({ row }) => row.ask('rowOrder', ''))[0] === 'newestFirst';
 }
 
 export function* readRows(
@@ -41,7 +40,7 @@ export function* readRows(
   model: Model,
   now: number,
 ): Steps<Rows> {
-  const reading = readingOf(sheet.columns, yield* stretch(0, 0.1, survey(sheet)), answers);
+  const reading = yield* stretch(0, 0.1, survey(sheet, answers));
   const recordAt = reading.indexOf.record;
   const rows: Rows = { all: [], good: [] };
   const kartsLast = new Map<string, When>();

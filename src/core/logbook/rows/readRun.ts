@@ -1,34 +1,18 @@
-import { VERDICTS } from '../../records/run';
-import {
-  conditionOf,
-  hintsIn,
-  outingOf,
-  plugColourOf,
-  verdictOf,
-  WETNESS,
-  wetnessOf,
-} from '../cells/meanings';
+import { conditionOf, hintsIn, outingOf, plugColourOf, verdictOf, wetnessOf } from '../cells/meanings';
 import { oneLine, readDuration } from '../cells/values';
 import type { RowReader } from './rowReader';
 
-const VERDICT_OPTIONS = [...VERDICTS, 'none'] as const;
-
 /** An export's notes were written beside its verdict and weather, and add nothing to them. */
-const hintOf = (row: RowReader, about: 'wet' | 'verdict') =>
-  row.exported
-    ? undefined
-    : row
-        .peekAll('note')
-        .map((cell) => hintsIn(cell)[about])
-        .find(Boolean);
+function hintOf(row: RowReader, about: 'wet' | 'verdict') {
+  return row.exported ? undefined : hintsIn(row.peekAll('note').join('\n'))[about];
+}
 
 export function readVerdict(row: RowReader) {
   const understood = row.word('verdict', verdictOf);
   if (understood) return understood;
   const written = oneLine(row.peek('verdict')).toLowerCase();
   const subject = written || hintOf(row, 'verdict');
-  const verdict =
-    subject && row.ask({ kind: written ? 'verdict' : 'verdictNote', subject, options: VERDICT_OPTIONS });
+  const verdict = subject && row.ask(written ? 'verdict' : 'verdictNote', subject);
   return verdict && verdict !== 'none' ? verdict : null;
 }
 
@@ -37,11 +21,9 @@ function readWet(row: RowReader, rain: string): boolean {
   const cells = row.peekAll('wet');
   row.word('wet', wetnessOf);
   const ask = (kind: 'wet' | 'stillWet' | 'wetNote', words: string) =>
-    row.ask({ kind, subject: oneLine(words).toLowerCase(), options: WETNESS }) === 'wet';
-  if (cells.length > 0) {
-    const agreed = WETNESS.find((wetness) => cells.every((cell) => wetnessOf(cell) === wetness));
-    if (agreed !== 'dry') return agreed === 'wet' || ask('wet', cells.join(' · '));
-  }
+    row.ask(kind, oneLine(words).toLowerCase()) === 'wet';
+  if (cells.some((cell) => wetnessOf(cell) !== 'dry'))
+    return cells.every((cell) => wetnessOf(cell) === 'wet') || ask('wet', cells.join(' · '));
   const hint = hintOf(row, 'wet');
   if (hint) return ask('wetNote', hint);
   return cells.length === 0 && rain !== '' && ask('stillWet', rain);

@@ -2,7 +2,7 @@ import { densityFromDensityAltitude, densityFromRelative } from '../../air/densi
 import { humidityFromDewPoint } from '../../air/humidity';
 import { STANDARD_PRESSURE_HPA } from '../../air/pressure';
 import { doubtPressure, isPlausible, PRESSURE_KIND_MATTERS_ABOVE_M } from '../../airDraft/pressureCheck';
-import { type MeasuredReading, type Origins, PRESSURE_KINDS, type Reading } from '../../records/reading';
+import { type MeasuredReading, type Origins, type Reading } from '../../records/reading';
 import { pressureKindOf } from '../cells/meanings';
 import type { RowReader } from './rowReader';
 
@@ -36,13 +36,11 @@ function readPressure(row: RowReader, track: Place) {
   const stated = row.word('pressureKind', pressureKindOf) ?? row.column('pressureHpa')?.pressureKind;
   if (altitudeM === undefined) return undefined;
   if (!cell) return { pressureHpa, pressureKind: 'seaLevel', altitudeM } as const;
-  const question = {
-    kind: 'pressureKind',
-    subject: track.name,
-    example: cell,
-    options: PRESSURE_KINDS,
-  } as const;
-  const pressureKind = stated ?? (altitudeM > PRESSURE_KIND_MATTERS_ABOVE_M ? row.ask(question) : 'local');
+  const pressureKind =
+    stated ??
+    (altitudeM > PRESSURE_KIND_MATTERS_ABOVE_M
+      ? row.ask('pressureKind', track.name, { example: cell })
+      : 'local');
   if (!pressureKind || !row.shows('pressureHpa', pressureHpa)) return undefined;
   const reading = { pressureHpa, pressureKind, altitudeM };
   // The user has stood by an exported pressure already.

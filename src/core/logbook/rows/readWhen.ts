@@ -30,7 +30,7 @@ function readDay(row: RowReader, cell: string, above: When | undefined) {
   const dates = year ? datesIn(`${cell} ${year}`) : written;
   let date = dates[0];
   if (dates.some((other) => other?.day !== date?.day)) {
-    const order = row.ask({ kind: 'dateOrder', subject: '', example: cell, options });
+    const order = row.ask('dateOrder', '', { example: cell, options });
     if (!order) return undefined;
     date = dates[options.indexOf(order)];
   }
@@ -51,7 +51,7 @@ function inDaytime(row: RowReader, { seconds, namesHalf, utcOffsetMin }: TimeOfD
   const isDoubtful = seconds < OPENING || (isPlain && earlier >= NOON && seconds + NOON > earlier);
   if (!isDoubtful) return seconds;
   const subject = writeLocal(seconds * 1000).slice(11);
-  return seconds + (row.ask({ kind: 'half', subject, options: ['am', 'pm'] }) === 'pm' ? NOON : 0);
+  return seconds + (row.ask('half', subject) === 'pm' ? NOON : 0);
 }
 
 /** `above` is of the nearest row above that had a date, and `kartsLast` of this kart's. */

@@ -1,90 +1,23 @@
 import { canonicalPartName } from '../../parts/names';
 import { TEXT_LIMITS } from '../../records/ranges';
-import { JETTING_FIELDS } from '../../records/tune';
 import { remembering } from '../../text/remembering';
 import { dictionary, isBlank } from '../../text/words';
-import { bareNumbers } from '../../typing/numbers';
-import { inRange, roundTo } from '../../units/quantities';
-import { UNITS } from '../../units/units';
-import { MARKS, oneLine, readNumber, startsWithDigit, tidyText, valuesIn, withMark } from '../cells/values';
-import { type Field, FUEL_FIELDS, isNumberField, type NumberField } from '../columns/fields';
+import { inRange } from '../../units/quantities';
+import { oneLine, startsWithDigit, tidyText } from '../cells/values';
+import type { Field, NumberField } from '../columns/fields';
 import type { Column } from '../columns/headings';
 import type { Survey } from '../columns/survey';
+import { ask, type Details, type Question, type QuestionKind, questionId } from '../questions';
 import { EXACT, type Exported } from '../record';
-import { COLUMN_NAMES } from '../vocabulary/headings';
-import {
-  type Answers,
-  type Fill,
-  type FilledNumber,
-  fillId,
-  type Problem,
-  type Question,
-  questionId,
-} from './findings';
+import headings from '../vocabulary/headings.json';
+import { type Fill, type FilledNumber, fillId, type Problem } from './findings';
 
-const namesNotes = dictionary(['note'], { note: COLUMN_NAMES.note });
+const namesNotes = dictionary(['note'], headings.fields);
 const unlessBlank = remembering((cell: string) => (isBlank(cell) ? '' : cell));
 const nameIn = remembering((cell: string) => oneLine(cell).replace(/^(?:[-–—]+|n\/a)$/i, ''));
 const partIn = remembering(canonicalPartName);
 
 const PLACES = Object.fromEntries(EXACT.map((field, place) => [field, place]));
-const SETTINGS: readonly Field[] = [...JETTING_FIELDS, ...FUEL_FIELDS];
-
-function answerTo<Asked extends Question>(question: Asked, answers: Answers) {
-  const options: readonly Asked['options'][number][] = question.options;
-  return options.find((option) => option === answers[questionId(question)]);
-}
-
-/** What a cell of a column of numbers says and asks. `slack` is how far off a value may be that rounds to it. */
-function numberCell(
-  cell: string,
-  { field, header: subject }: Column,
-  options: Survey['units'][0],
-  answers: Answers,
-) {
-  const questions: Question[] = [];
-  const ask = <Asked extends Question>(question: Asked) =>
-    questions.push(question) && answerTo(question, answers);
-  if (!isNumberField(field) || isBlank(cell)) return undefined;
-  // No question where the units agree: 0 m is 0 ft, and 1.013 is the same pressure in bar and in hPa.
-  const disagree =
-    options.length > 1 &&
-    new Set(options.map((id) => valuesIn(field, bareNumbers(cell), id).join())).size > 1;
-  const unit = disagree ? ask({ kind: 'unit', subject, example: cell, options }) : options[0];
-  if (!unit) return { questions };
-  let reading = readNumber(field, cell, unit);
-  if (!reading.ok && reading.problem.code === 'ambiguous') {
-    const mark = ask({ kind: 'mark', subject, example: cell, options: MARKS });
-    if (!mark) return { questions };
-    reading = readNumber(field, withMark(cell, mark), unit);
-  }
-  if (!reading.ok) return { questions, problem: reading.problem.code };
-  const { toMetric, fromMetric } = UNITS[unit];
-  const shown = roundTo(fromMetric(reading.value), 6);
-  // An air screw or an oil share that goes from 1.5 to 2 was changed, not rounded.
-  const half = 0.5 / 10 ** (SETTINGS.includes(field) ? 4 : (String(shown).split('.')[1]?.length ?? 0));
-  return { questions, value: reading.value, slack: Math.abs(toMetric(shown + half) - reading.value) };
-}
-
-/** What the readers of one sheet's rows share. */
-export function readingOf(columns: Column[], found: Survey, answers: Answers) {
-  const indexOf: Partial<Record<Field, number>> = Object.fromEntries(
-    columns.map(({ field }, index) => [field, index]).reverse(),
-  );
-  const numbers = columns.map((column, at) =>
-    remembering((cell: string) => numberCell(cell, column, found.units[at] ?? [], answers)),
-  );
-  const indexesOf = (field: Field) =>
-    columns.flatMap((column, index) => (column.field === field ? index : []));
-  return {
-    ...found,
-    columns,
-    answers,
-    indexOf,
-    numbers,
-    shared: { wet: indexesOf('wet'), note: indexesOf('note') },
-  };
-}
 
 /**
  * Reads one row and gathers what it finds on the way. A method returns undefined where it has no value to give.
@@ -99,7 +32,7 @@ export class RowReader {
   private readonly left: string[];
 
   constructor(
-    readonly sheet: ReturnType<typeof readingOf>,
+    readonly sheet: Survey,
     readonly line: number,
     readonly cells: string[],
     readonly exported: Exported | undefined,
@@ -107,8 +40,9 @@ export class RowReader {
     this.left = cells.slice();
   }
 
-  /** Whether a question is still unanswered. */
-  waiting = false;
+  get waiting(): boolean {
+    return this.questions.some(({ answer }) => answer === undefined);
+  }
 
   column(field: Field): Column | undefined {
     return this.sheet.columns[this.sheet.indexOf[field] ?? this.sheet.columns.length];
@@ -156,14 +90,14 @@ export class RowReader {
     return text;
   }
 
-  ask<Asked extends Question>(question: Asked) {
-    return this.raise(question, answerTo(question, this.sheet.answers));
+  ask<Kind extends QuestionKind>(kind: Kind, subject: string, details?: Details<Kind>) {
+    return ask(this.questions, this.sheet.answers, { kind, subject, ...details });
   }
 
   askAltitude(subject: string): number | undefined {
-    const question = { kind: 'altitude', subject, options: [] } as const;
-    const given = this.sheet.answers[questionId(question)];
-    return this.raise(question, typeof given === 'number' && inRange('altitudeM', given) ? given : undefined);
+    const answer = this.typed(questionId({ kind: 'altitude', subject }), 'altitudeM');
+    this.questions.push({ kind: 'altitude', subject, options: [], answer });
+    return answer;
   }
 
   /** A number that the mixture depends on: a cell that cannot be read makes the row a bad one. */
@@ -185,7 +119,7 @@ export class RowReader {
   optional(field: NumberField): number | null {
     const cell = this.read(field);
     if (!cell) return null;
-    if (cell.questions.length > 0) cell.questions.forEach(this.ask, this);
+    if (cell.questions.length > 0) this.questions.push(...cell.questions);
     if (cell.value === undefined) return null;
     this.take(field);
     return (this.exported && this.exact(field)) ?? cell.value;
@@ -208,8 +142,7 @@ export class RowReader {
   filled(field: NumberField, usual: number, as: FilledNumber = field): number {
     const written = this.raw(field) ? this.number(field) : undefined;
     if (written !== undefined) return written;
-    const given = this.sheet.answers[fillId(as)];
-    const value = typeof given === 'number' && inRange(as, given) ? given : usual;
+    const value = this.typed(fillId(as), as) ?? usual;
     this.fills.push({ from: 'default', field: as, value });
     return value;
   }
@@ -243,9 +176,8 @@ export class RowReader {
     return cell ? this.sheet.numbers[this.sheet.indexOf[field] ?? 0]?.(cell) : undefined;
   }
 
-  private raise<Answer>(question: Question, answer: Answer | undefined): Answer | undefined {
-    this.questions.push(question);
-    if (answer === undefined) this.waiting = true;
-    return answer;
+  private typed(answerId: string, field: FilledNumber): number | undefined {
+    const given = this.sheet.answers[answerId];
+    return typeof given === 'number' && inRange(field, given) ? given : undefined;
   }
 }

@@ -4,7 +4,7 @@ import { assignField } from '../../../core/logbook/columns/headings';
 import { sheetOf } from '../../../core/logbook/columns/sheet';
 import { type Entry, localMsOf } from '../../../core/logbook/entry';
 import type { ExportOptions } from '../../../core/logbook/export';
-import type { Answers } from '../../../core/logbook/rows/findings';
+import type { Answers } from '../../../core/logbook/questions';
 import { UNWATCHED } from '../../actions/job';
 import { confirmImport } from '../confirm';
 import { exportCsv } from '../export';
