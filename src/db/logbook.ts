@@ -1,7 +1,7 @@
 import type { Stamped } from '../core/facts/kinds';
 import { type Entry, runEntry, setupEntry } from '../core/logbook/entry';
 import { idsOfDay } from '../core/logbook/facts/identity';
-import { type Buried, OWNER_KINDS } from '../core/logbook/facts/owners';
+import { type Buried, type Grave, OWNER_KINDS } from '../core/logbook/facts/owners';
 import type { Sql } from '../core/ports/sql';
 import type { Note } from '../core/records/setup';
 import { DAY_MS } from '../core/text/dates';
@@ -57,14 +57,14 @@ export async function eachEntryBatch(
 
 /** All that a logbook could name and that has been deleted, or joined to something else. */
 export async function readBuried(sql: Sql): Promise<Buried> {
-  const buried = new Map<string, string | undefined>();
+  const buried = new Map<string, Grave>();
   for (const kind of [...OWNER_KINDS, ...ENTRY_KINDS]) {
-    const rows = await sql.run<{ recordId: string; heir: string | null }>(
-      `SELECT recordId, data ->> 'into' AS heir FROM deletions
+    const rows = await sql.run<{ recordId: string; heir: string | null; undone: 1 | null }>(
+      `SELECT recordId, data ->> 'into' AS heir, data ->> 'undone' AS undone FROM deletions
         WHERE data ->> 'kind' = ? AND recordId NOT IN (SELECT id FROM ${kind}) ORDER BY id`,
       [kind],
     );
-    for (const { recordId, heir } of rows) buried.set(recordId, heir ?? undefined);
+    for (const { recordId, heir, undone } of rows) buried.set(recordId, { heir, wasUndone: undone === 1 });
   }
   return buried;
 }

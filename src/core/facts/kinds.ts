@@ -44,6 +44,8 @@ const DeletionSchema = v.object({
   seen: v.array(StampSchema),
   /** The record that it was joined to, which takes over links to it. */
   into: v.optional(IdSchema),
+  /** Set where the action that made the record was undone, which says nothing against making it again. */
+  undone: v.optional(v.literal(true)),
 });
 export type Deletion = v.InferOutput<typeof DeletionSchema>;
 

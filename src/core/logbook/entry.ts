@@ -29,3 +29,12 @@ export const setupEntry = (setup: StoredSetup, notes: Note[], fuels: readonly Fu
 /** Its time in ms, as the clock at the track showed it. */
 export const localMsOf = ({ at, utcOffsetMin }: Pick<Entry, 'at' | 'utcOffsetMin'>) =>
   Date.parse(at) + utcOffsetMin * 60_000;
+
+/** `day` counts from 1970 and `seconds` from midnight, on the track's clock. Each is null where a row gives none. */
+export type When = { day: number | null; seconds: number | null; atMs: number; utcOffsetMin: number };
+
+/** To the minute, as a row would give it. */
+export function whenOf(atMs: number, utcOffsetMin: number) {
+  const minutes = Math.floor(atMs / 60_000 + utcOffsetMin);
+  return { day: Math.floor(minutes / 1440), seconds: (minutes % 1440) * 60, atMs, utcOffsetMin };
+}

@@ -4,7 +4,6 @@ import { PRESET_IDS, RESTRICTORS } from '../records/tune';
 import { DATE_ORDERS } from '../text/dates';
 import type { UnitId } from '../units/units';
 import { GENERATIONS, WETNESS } from './cells/meanings';
-import { MARKS } from './cells/values';
 
 /** The answers that each kind of question takes. Units and karts depend on the file, and an altitude is typed. */
 const OPTIONS = {
@@ -19,7 +18,7 @@ const OPTIONS = {
   half: ['am', 'pm'],
   rowOrder: ['oldestFirst', 'newestFirst'],
   unit: [] as UnitId[],
-  mark: MARKS,
+  mark: ['thousands', 'decimal'],
   kart: [] as string[],
   engine: [...PRESET_IDS, 'skip'],
   evo: GENERATIONS,

@@ -58,7 +58,7 @@ const ownersIn = part(
   ),
 );
 const AirSchema = v.object({
-  ...v.pick(measured, ['origins', 'dewPointC', 'keptFrom']).entries,
+  ...v.pick(measured, ['origins', 'dewPointC', 'keptFrom', 'altitudeEstimated']).entries,
   ...v.omit(ProvenanceSchema, ['observedAt']).entries,
   enteredAs: density.entries.enteredAs,
 });

@@ -68,7 +68,7 @@ function otherReadings(field: Quantity, text: string, units: UnitSystem): Offer[
   return offers.filter((offer) => inRange(field, offer.value));
 }
 
-function checked(field: Quantity, value: number): FieldReading {
+export function checked(field: Quantity, value: number): FieldReading {
   if (!inRange(field, value)) return { ok: false, problem: { code: 'outOfRange', value } };
   if (isWhole(field) && !Number.isInteger(value)) return { ok: false, problem: { code: 'notWhole' } };
   return { ok: true, value };

@@ -7,7 +7,9 @@ import type { Edit } from './edit';
 /** Another record cannot do without the one that was to be deleted. */
 export class InUseError extends Error {}
 
-async function bury(edit: Edit, kind: FactKind, records: readonly Stamped[], into?: string): Promise<void> {
+type Manner = Pick<Deletion, 'into' | 'undone'>;
+
+async function bury(edit: Edit, kind: FactKind, records: readonly Stamped[], how?: Manner): Promise<void> {
   if (records.length === 0) return;
   await edit.write(records.map((before) => ({ kind, id: before.fact.id, before, after: null })));
   const seen = new Map(records.map(({ fact, stamps }) => [fact.id, everyStamp(stamps)]));
@@ -30,15 +32,20 @@ async function bury(edit: Edit, kind: FactKind, records: readonly Stamped[], int
         recordId,
         stamp,
         seen: lastPerDevice(stamps),
-        ...(into && { into }),
+        ...how,
       }),
     ),
   );
 }
 
 /** Deletes records with all that they own, and leaves word of it for other devices. */
-export async function remove(edit: Edit, kind: FactKind, ids: readonly string[]): Promise<void> {
-  await bury(edit, kind, [...(await findStamped(edit.sql, kind, ids)).values()]);
+export async function remove(
+  edit: Edit,
+  kind: FactKind,
+  ids: readonly string[],
+  how?: Manner,
+): Promise<void> {
+  await bury(edit, kind, [...(await findStamped(edit.sql, kind, ids)).values()], how);
 }
 
 /**
@@ -64,6 +71,6 @@ export async function join(edit: Edit, kind: FactKind, keptId: string, otherId: 
       linking.map(({ fact }) => ({ id: fact.id, [link.key]: id })),
     );
   }
-  await bury(edit, kind, [gone], id);
+  await bury(edit, kind, [gone], { into: id });
   return id;
 }

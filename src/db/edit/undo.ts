@@ -51,7 +51,7 @@ export async function undoRevisions(edit: Edit, revisions: readonly Revision[]):
       if (linking.some(({ fact }) => link.from !== kind || !made.includes(fact.id)))
         throw new CannotUndoError();
     }
-    await remove(edit, kind, made);
+    await remove(edit, kind, made, { undone: true });
   }
 
   const deletedAt = revisionsOf('deletions', revisions).flatMap(({ after }) => after?.fact.stamp ?? []);

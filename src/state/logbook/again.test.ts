@@ -128,7 +128,8 @@ test('what was corrected or deleted in the app stays so, unless it is ticked', a
 test('an import that was undone can be made again, once', async () => {
   await bringIn(LOG);
   await undo();
-  await confirm(await plan(LOG), { deleted: true });
+  expect(await plan(LOG)).toMatchObject({ entries: [{}, {}, {}], deleted: [] });
+  await bringIn(LOG);
   expect(await plan(LOG)).toMatchObject({ ...NOTHING, known: 3 });
   expect(useStore.getState().karts).toHaveLength(1);
 });

@@ -1,12 +1,13 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { remove } from '../../db/edit/remove';
 import { selectRecords } from '../../db/records';
 import { act } from '../actions/act';
 import { UNWATCHED } from '../actions/job';
 import { services } from '../services';
 import { createSetup } from '../setups/setups';
 import { useStore } from '../store';
-import { inFolder, startDevice } from '../testing/device';
+import { inFolder, startDevice, undo } from '../testing/device';
 import { AIR, drive, entrant, fillSeason, provenKart, SAID, TUNE } from '../testing/season';
 import { movesOf } from './confirm';
 import { takenOf } from './taken';
@@ -68,6 +69,38 @@ test.each([
   await confirm(await plan(text));
   expect(await stored()).toEqual(before);
   expect(await plan(text)).toMatchObject(NOTHING);
+});
+
+test('an export whose import was undone comes in again, but not a run that was deleted since', async () => {
+  await threeRuns();
+  const text = await exported(device);
+  await startDevice(':memory:', 'other');
+  await bringIn(text);
+  await undo();
+  await bringIn(text);
+  const runs = await all('runs');
+  expect(runs).toHaveLength(3);
+  await act(SAID, (edit) => remove(edit, 'runs', [runs[0].id]));
+  expect(await plan(text)).toMatchObject({ ...NOTHING, known: 2, deleted: [{}] });
+});
+
+test('a night-time run that is moved to the afternoon in an export is corrected', async () => {
+  await provenKart('Blue');
+  const id = await drive('Blue', 125, 'lean');
+  await act(SAID, (edit) => edit.change('runs', id, { at: '2026-04-18T02:30:00.000Z', utcOffsetMin: 0 }));
+  await bringIn((await exported(device)).replace('2026-04-18 02:30', '2026-04-18 14:30'));
+  expect(await all('runs')).toMatchObject([{ at: '2026-04-18T14:30:00.000Z' }]);
+  expect(await plan((await exported(device)).replace(' 14:30', ' 2:30'))).toMatchObject(NOTHING);
+});
+
+test('an estimated altitude stays one, and does not become the track’s', async () => {
+  await provenKart('Blue');
+  await drive('Blue', 125, 'right', { weather: { ...AIR, altitudeM: 80, altitudeEstimated: true } });
+  const text = edited(await exported(device), (row) => ({ ...row, Track: 'Genk' }));
+  await startDevice(':memory:', 'other');
+  await bringIn(text);
+  expect(await all('runs')).toMatchObject([{ weather: { altitudeM: 80, altitudeEstimated: true } }]);
+  expect(await all('tracks')).toMatchObject([{ name: 'Genk', altitudeM: null }]);
 });
 
 test('runs that come in after their kart’s setups count for that kart', async () => {

@@ -82,6 +82,8 @@ test.each([
   ['pressureKind', [HEADER, ROW.replace(/,0$/, ',200')]],
   ['kart', [`${HEADER},Verdict`, `${ROW},lean`]],
   ['verdict', [`${HEADER},Kart,Verdict`, `${ROW},Blue,not lean`]],
+  ['verdict', [`${HEADER},Kart,Verdict`, `${ROW},Blue,trop peu riche`]],
+  ['verdict', [`${HEADER},Kart,Verdict`, `${ROW},Blue,poco grassa`]],
   ['verdictNote', [`${HEADER},Kart,Notes`, `${ROW},Blue,seized on lap 3`]],
   ['wet', runs('Weather', 'drying')],
   ['wet', runs('Weather', 'sun and showers')],
@@ -92,6 +94,14 @@ test.each([
   ['half', runs('Date;Time', '2026-05-23;02:30:00 AM')],
 ])('%s is asked, not guessed: %j', async (kind, lines) => {
   expect(await plan(lines)).toMatchObject({ questions: [{ kind }], entries: [], waiting: 1 });
+});
+
+test('a seizure in a note is asked about, whatever else the note says', async () => {
+  const lines = [`${HEADER},Kart,Notes`, `${ROW},Blue,rich low down then seized`];
+  expect(await plan(lines, { 'verdictNote:rich': 'rich' })).toMatchObject({
+    questions: [{ subject: 'seized' }],
+    entries: [],
+  });
 });
 
 describe('weather', () => {
@@ -225,6 +235,18 @@ describe('cells that are carried down', () => {
     expect(entries).toMatchObject([{}, { kartId: entries[0].kartId, trackId: entries[0].trackId }]);
     expect(fills).toContainEqual({ fill: { from: 'rowAbove', field: 'kart' }, rows: 1 });
     expect(questions).toMatchObject([{ kind: 'kart', options: expect.arrayContaining(['Blue']) }]);
+  });
+
+  test.each(['idem', ''])('as “%s” do not skip over a row with too many cells', async (kart) => {
+    const planned = await plan([
+      ...TOP,
+      '2026-05-23;Genk;Red;Junior Evo;126;K98;98;ok;quick',
+      `2026-05-23;Genk;${kart};Junior Evo;124;K98;98;lean`,
+      `2026-05-23;Genk;${kart};Junior Evo;125;K98;98;lean`,
+      '2026-05-23;Genk;Red;Junior Evo;127;K98;98;ok',
+    ]);
+    expect(problemsOf(planned)).toEqual(['3 extraCells', '4 nothingAbove', '5 nothingAbove']);
+    expect(planned.entries.map(({ mainJet }) => mainJet)).toEqual([128, 127]);
   });
 
   test('need something above them', async () => {

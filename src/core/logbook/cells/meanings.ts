@@ -17,28 +17,27 @@ export const isDitto = dictionary(['ditto'], words);
 const isDegree = dictionary(['very'], words);
 
 /** Reads a phrase whose words, but for those of degree, all mean the same: "light rain", "sunny and hot". */
-function phrases<Meaning>(meaningOf: (text: string) => Meaning | undefined) {
+function phrases<Meaning>(meaningOf: (text: string) => Meaning | undefined, doubtful?: RegExp) {
   return remembering((text: string) => {
     const telling = fold(text).split(' ');
     const [first, ...others] = telling.filter((word) => !isDegree(word)).map(meaningOf);
-    if (text.includes('?')) return undefined;
+    if (text.includes('?') || doubtful?.test(fold(text))) return undefined;
     return meaningOf(text) ?? (others.every((other) => other === first) ? first : undefined);
   });
 }
-export const verdictOf = phrases(dictionary(VERDICTS, words.verdicts));
+export const verdictOf = phrases(dictionary(VERDICTS, words.verdicts), new RegExp(words.hardly));
 export const conditionOf = phrases(dictionary(WETNESS, words.conditions));
 const answerToWet = dictionary(WETNESS, { dry: words.no, wet: words.yes });
 export const wetnessOf = (cell: string) => conditionOf(cell) ?? answerToWet(cell);
 
 const DENIED = new RegExp(`\\b(?:${words.without}) \\w+`, 'g');
 
-/** The words of a free text that may mean rain, or a mixture that was off. */
+/** The words of a free text that may mean rain, or a mixture that was off. A lean one comes first. */
 export const hintsIn = remembering((text: string) => {
   const said = text.split('\n').flatMap((line) => fold(line).replace(DENIED, '').split(' '));
-  return {
-    wet: said.find((word) => conditionOf(word) === 'wet'),
-    verdict: said.find((word) => (verdictOf(word) ?? 'right') !== 'right'),
-  };
+  const wordFor = (verdict: string) => said.find((word) => verdictOf(word) === verdict);
+  const wet = said.find((word) => conditionOf(word) === 'wet');
+  return { wet, verdict: wordFor('lean') ?? wordFor('rich') };
 });
 
 const NON_EVO = new RegExp(`\\b(?:(?:${words.without}) ?evo|qd|qs)\\b`);

@@ -2,21 +2,18 @@ import * as v from 'valibot';
 import { RunSchema } from '../../records/run';
 import { remembering } from '../../text/remembering';
 import { bareNumbers, plainText } from '../../typing/numbers';
-import { type FieldReading, readField } from '../../typing/readField';
-import { inRange, isWhole, roundTo } from '../../units/quantities';
+import { checked, type FieldReading, readField } from '../../typing/readField';
+import { inRange, roundTo } from '../../units/quantities';
 import { UNITS, type UnitId } from '../../units/units';
 import type { NumberField } from '../columns/fields';
 import words from '../vocabulary/values.json';
-
-/** What the mark in "1,600" or "1.600" is. */
-export const MARKS = ['thousands', 'decimal'] as const;
-export type Mark = (typeof MARKS)[number];
 
 /** The stored values, within range, that a bare number can mean in this unit. */
 export const valuesIn = (field: NumberField, numbers: number[], unit: UnitId) =>
   numbers.map((number) => roundTo(UNITS[unit].toMetric(number), 9)).filter((value) => inRange(field, value));
 
-export const withMark = (cell: string, mark: Mark) =>
+/** "1,600" or "1.600", spelt so that it reads only one way. */
+export const withMark = (cell: string, mark: 'thousands' | 'decimal') =>
   cell.replace(/([.,])(\d{3})/, (_, sign, digits) => (mark === 'thousands' ? digits : `${sign}${digits}0`));
 
 const AROUND_NUMBERS: Partial<Record<NumberField, Record<string, string>>> = words.aroundNumbers;
@@ -38,13 +35,8 @@ export function readNumber(field: NumberField, cell: string, unit: UnitId): Fiel
     );
     return readField(field, text.normalize('NFKC'), 'metric');
   }
-  const [value, other] = valuesIn(field, numbers, unit);
-  if (value === undefined) {
-    return { ok: false, problem: { code: 'outOfRange', value: UNITS[unit].toMetric(first) } };
-  }
-  if (other !== undefined) return { ok: false, problem: { code: 'ambiguous' } };
-  if (isWhole(field) && !Number.isInteger(value)) return { ok: false, problem: { code: 'notWhole' } };
-  return { ok: true, value };
+  const [value = UNITS[unit].toMetric(first), other] = valuesIn(field, numbers, unit);
+  return other === undefined ? checked(field, value) : { ok: false, problem: { code: 'ambiguous' } };
 }
 
 export const startsWithDigit = (cell: string) => cell >= '0' && cell < ':';

@@ -9,16 +9,16 @@ export const AIR_FIELDS = [
   'pressureKind',
   'altitudeM',
 ] as const;
-export const FIGURES = ['lapTimeS', 'maxSpeedKmh', 'peakRpm', 'exhaustTempC', 'waterTempC'] as const;
-export const RUN_DETAILS = ['plugColour', 'outing', 'durationS', 'gearing', 'tyres'] as const;
+const FIGURES = ['lapTimeS', 'maxSpeedKmh', 'peakRpm', 'exhaustTempC', 'waterTempC'] as const;
+export const RESULTS = [...FIGURES, 'plugColour', 'outing', 'durationS', 'gearing', 'tyres'] as const;
 
 /** What a column can hold, in an export's order. `note` and `wet` take any number of columns. Only the user chooses `ignore`. */
 export const FIELDS = [
   ...(['date', 'time', 'name', 'kart', 'track', ...ENGINE_FIELDS, 'verdict', 'wet'] as const),
   ...(['mainJet', 'needle', 'clip', 'atomizer', 'idleJet', 'airScrewTurns', 'floatWeight'] as const),
   ...(['fuelDensity', 'oilPercent', ...AIR_FIELDS, 'dewPointC'] as const),
-  ...(['airDensity', 'relativeAirDensityPct', 'densityAltitudeM', 'lengthM', ...FIGURES] as const),
-  ...([...RUN_DETAILS, 'engineName', 'fuel', 'ethanolPercent', 'note', 'record', 'ignore'] as const),
+  ...(['airDensity', 'relativeAirDensityPct', 'densityAltitudeM', 'lengthM', ...RESULTS] as const),
+  ...(['engineName', 'fuel', 'ethanolPercent', 'note', 'record', 'ignore'] as const),
 ] as const;
 export type Field = (typeof FIELDS)[number];
 export type NumberField = Field & Quantity;

@@ -6,16 +6,15 @@ import { oneLine } from '../cells/values';
 import {
   AIR_FIELDS,
   ENGINE_FIELDS,
-  FIGURES,
   type Field,
   FUEL_FIELDS,
   isNumberField,
-  RUN_DETAILS,
+  RESULTS,
 } from '../columns/fields';
-import { type Entry, localMsOf } from '../entry';
+import { type Entry, whenOf } from '../entry';
 import type { GoodRow } from '../rows/readRows';
 
-const PLAIN = ['name', 'verdict', 'wet', ...JETTING_FIELDS, ...FIGURES, ...RUN_DETAILS] as const;
+const PLAIN = ['name', 'verdict', 'wet', ...JETTING_FIELDS, ...RESULTS] as const;
 
 /** What a row can correct besides its plain values, each with the keys that change together. */
 const KEYS = {
@@ -39,17 +38,17 @@ export function corrected(old: Entry, read: Entry, aspect: Aspect): Entry {
 }
 
 function timeDiffers({ row, when }: GoodRow, old: Entry): boolean {
-  if (when.day === null || (row.exported && when.atMs === Date.parse(old.at))) return false;
-  const minutes = Math.floor(localMsOf(old) / 60_000) - when.day * 1440;
-  return when.seconds === null ? minutes < 0 || minutes >= 1440 : minutes !== Math.floor(when.seconds / 60);
+  const was = whenOf(Date.parse(old.at), old.utcOffsetMin);
+  if (when.day === null || (row.exported && when.atMs === was.atMs)) return false;
+  const seconds = when.seconds ?? was.seconds;
+  return when.day !== was.day || seconds - (seconds % 60) !== was.seconds;
 }
 
 function airDiffers({ row, entry: { weather } }: GoodRow, { weather: old }: Entry): boolean {
   if (!weather || !old) return weather !== null;
   if (weather.kind === 'density') {
-    return (
-      Math.abs(weather.airDensity - airDensityOf(old)) > 1e-6 && !row.shows('airDensity', airDensityOf(old))
-    );
+    const was = airDensityOf(old);
+    return Math.abs(weather.airDensity - was) > 1e-6 && !row.shows('airDensity', was);
   }
   if (old.kind === 'density' || (row.peek('dewPointC') && weather.dewPointC !== old.dewPointC)) return true;
   return AIR_FIELDS.some((field) =>

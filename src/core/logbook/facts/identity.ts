@@ -1,9 +1,8 @@
 import type { Stamped } from '../../facts/kinds';
 import { fingerprint } from '../../fingerprint';
 import { eachInSteps, type Steps, stretch } from '../../steps';
-import { DAY_MS } from '../../text/dates';
 import { remembering } from '../../text/remembering';
-import { type Entry, localMsOf } from '../entry';
+import { type Entry, whenOf } from '../entry';
 import { dayAndKartOf, type GoodRow } from '../rows/readRows';
 import { differences } from './differences';
 import { type Buried, heirOf, looseKey } from './owners';
@@ -26,9 +25,9 @@ const kartPrint = remembering((name: string) => fingerprint(looseKey(name)));
 export const idsOfDay = (day: number) => `row_${String(day).padStart(5, '0')}_`;
 const idOf = ({ day, kart, minute, jet }: Mark) => `${idsOfDay(day)}${kart}_${minute}_${jet}_`;
 
-const minuteOf = (seconds: number | null) => (seconds === null ? -1 : Math.floor(seconds / 60) % 720);
-function markOf({ when, entry }: GoodRow, kart: unknown): Mark {
-  return { day: when.day ?? 0, kart, minute: minuteOf(when.seconds), jet: entry.mainJet };
+function markOf({ when, entry }: Omit<GoodRow, 'row'>, kart: unknown): Mark {
+  const minute = when.seconds === null ? -1 : Math.floor(when.seconds / 60) % 720;
+  return { day: when.day ?? 0, kart, minute, jet: entry.mainJet };
 }
 const writtenMark = (good: GoodRow) =>
   markOf(good, kartPrint(good.row.raw('kart') || (good.entry.kartId ?? '')));
@@ -40,9 +39,8 @@ function candidatesOf(held: Held): Candidate[] {
     prefix === 'row' ? [{ day: Number(day), kart, minute: Number(minute), jet: Number(jet) }] : [];
   const entry = held.stored?.fact;
   if (entry) {
-    const localMs = localMsOf(entry);
-    const time = marks[0]?.minute === -1 ? -1 : minuteOf(localMs / 1000);
-    const mark = { day: Math.floor(localMs / DAY_MS), kart: entry.kartId, minute: time, jet: entry.mainJet };
+    const mark = markOf({ entry, when: whenOf(Date.parse(entry.at), entry.utcOffsetMin) }, entry.kartId);
+    if (marks[0]?.minute === -1) mark.minute = -1;
     // Release 0.1 gave a row without a date that of its import.
     marks.push(mark, ...(entry.weather?.observedAt === null ? [{ ...mark, day: 0 }] : []));
   }
@@ -75,10 +73,11 @@ const MOST_COMPARED = 50;
 
 /** The record that each row stands for, if the app has or had one. Every other row gets its id. */
 export function* identify(rows: GoodRow[], { stored, buried, karts }: Existing): Steps<Map<GoodRow, Held>> {
-  const held = new Map<string, Held>(
-    stored.map((each) => [each.fact.id, { id: each.fact.id, stored: each }]),
-  );
-  for (const id of buried.keys()) held.set(id, { id });
+  // An import that was undone never happened, but its ids are spent.
+  const undone = new Map([...buried].filter(([, { wasUndone }]) => wasUndone));
+  const held = new Map<string, Held>();
+  for (const each of stored) held.set(each.fact.id, { id: each.fact.id, stored: each });
+  for (const id of buried.keys()) if (!undone.has(id)) held.set(id, { id });
   const matches = new Map<GoodRow, Held>();
   const claimed = new Set<string>();
   function claim(good: GoodRow, id: string, match = held.get(id)) {
@@ -90,7 +89,7 @@ export function* identify(rows: GoodRow[], { stored, buried, karts }: Existing):
     const was = good.row.exported?.id;
     const id = was && heirOf(was, buried);
     // A row that was copied in the spreadsheet carries the id of another.
-    if (id && !claimed.has(id)) claim(good, id, held.get(id) ?? held.get(was));
+    if (id && !claimed.has(id)) claim(good, id, held.get(id) ?? held.get(heirOf(was, undone)));
   }
 
   const left = () => rows.filter(({ entry }) => !entry.id);
@@ -128,7 +127,7 @@ export function* identify(rows: GoodRow[], { stored, buried, karts }: Existing):
   for (const good of rows.filter(({ entry }) => !entry.id || buried.has(entry.id))) {
     const start = idOf(writtenMark(good));
     let count = (counts.get(start) ?? 0) + 1;
-    while (held.has(start + count) || claimed.has(start + count)) count++;
+    while (held.has(start + count) || undone.has(start + count) || claimed.has(start + count)) count++;
     counts.set(start, count);
     good.entry.id = start + count;
   }

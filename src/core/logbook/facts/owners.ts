@@ -4,7 +4,7 @@ import { engineIdOf, idFrom } from '../../format1/records';
 import { type Engine, NO_ENGINE_DETAILS } from '../../records/engine';
 import type { Kart } from '../../records/kart';
 import { isSameFuel, isSameType } from '../../records/pick';
-import { nameKey, type Track } from '../../records/track';
+import { nameKey } from '../../records/track';
 import type { EngineType, FuelFigures } from '../../records/tune';
 import { remembering } from '../../text/remembering';
 import type { Entry } from '../entry';
@@ -17,8 +17,9 @@ type Index = { [Each in Kind]: Map<unknown, Stored[Each]> };
 /** The id and name that an export gave. */
 type Was = readonly [id: string, name: string] | null;
 
-/** The ids of records that are gone, each with that of the record it was joined to, if any. */
-export type Buried = ReadonlyMap<string, string | undefined>;
+/** A record that is gone: the one it was joined to, if any, and whether Undo took it. */
+export type Grave = { heir: string | null; wasUndone: boolean };
+export type Buried = ReadonlyMap<string, Grave>;
 
 /** A keyboard's full stop, wide letters or a spreadsheet's zeros make no second kart or track. */
 export const looseKey = remembering((name: string) =>
@@ -30,10 +31,11 @@ const idFor = remembering((name: string) => fingerprint(nameKey(name)));
 export function heirOf(id: string, buried: Buried): string {
   let heir = id;
   for (let steps = 0; buried.has(heir) && steps <= buried.size; steps++)
-    heir = buried.get(heir) ?? idFrom('again', heir);
+    heir = buried.get(heir)?.heir ?? idFrom('again', heir);
   return heir;
 }
 
+const BLANK_TRACK = { altitudeM: null, lengthM: null, pressureKind: null };
 const emptyIndex = (): Index => ({
   tracks: new Map(),
   fuels: new Map(),
@@ -54,10 +56,10 @@ export class Owners {
     for (const kind of OWNER_KINDS) for (const item of existing[kind]) this.keep(kind, item);
   }
 
-  keep<Each extends Kind>(kind: Each, item: Stored[Each]): string {
+  keep<Each extends Kind>(kind: Each, item: Stored[Each]): Stored[Each] {
     this.byId[kind].set(item.id, item);
     this.byName[kind].set(looseKey(item.name), item).set(item.name, item);
-    return item.id;
+    return item;
   }
 
   /** By the id that it was exported with, unless the cell now names another. One renamed in the app is found by its first name too. */
@@ -114,26 +116,23 @@ export class Owners {
     let id = heirOf(wasId && !was ? wasId : idFrom('fuel', ...content), this.buried);
     // A fuel keeps its id when its figures are corrected.
     while (this.byId.fuels.has(id)) id = heirOf(idFrom('again', id), this.buried);
-    return this.keep('fuels', { id, name, ...figures });
+    return this.keep('fuels', { id, name, ...figures }).id;
   }
 
   /** A new track takes the first altitude and length that its rows give. The app's own keep theirs. */
-  trackId(found: Track | undefined, written: Omit<Track, 'id' | 'pressureKind'>, was?: Was): string {
-    if (!found)
-      return this.keep('tracks', {
-        ...written,
-        id: this.newId('tracks', written.name, was),
-        pressureKind: null,
-      });
-    if (this.existing.tracks.includes(found)) return found.id;
-    found.altitudeM ??= written.altitudeM;
-    found.lengthM ??= written.lengthM;
-    return found.id;
+  trackId(name: string, altitudeM: number | null, lengthM: number | null, was?: Was): string {
+    const track =
+      this.find('tracks', name, was) ??
+      this.keep('tracks', { ...BLANK_TRACK, id: this.newId('tracks', name, was), name });
+    if (this.existing.tracks.includes(track)) return track.id;
+    track.altitudeM ??= altitudeM;
+    track.lengthM ??= lengthM;
+    return track.id;
   }
 
   addKart(name: string, engine: Engine, fuelId: string, was?: Was): string {
-    const [id, engineId] = [this.newId('karts', name, was), this.keep('engines', engine)];
-    return this.keep('karts', { id, name, engineId, fuelId, createdAt: this.createdAt });
+    const [id, engineId] = [this.newId('karts', name, was), this.keep('engines', engine).id];
+    return this.keep('karts', { id, name, engineId, fuelId, createdAt: this.createdAt }).id;
   }
 
   /** Those that these entries need and the app lacks. A new kart holds the engine and fuel of its last row. */
@@ -155,11 +154,8 @@ export class Owners {
       const { engineId = kart.engineId, fuelId = kart.fuelId } = last.get(kart.id) ?? {};
       const engine = this.byId.engines.get(engineId);
       // No engine is in two karts.
-      const other =
-        engine &&
-        fitted.has(engineId) &&
-        this.keep('engines', { ...engine, name: '', id: idFrom('spare', kart.id) });
-      Object.assign(kart, { engineId: other || engineId, fuelId });
+      const spare = engine && fitted.has(engineId) && { ...engine, name: '', id: idFrom('spare', kart.id) };
+      Object.assign(kart, { engineId: spare ? this.keep('engines', spare).id : engineId, fuelId });
       fitted.add(kart.engineId);
       used.add(kart.engineId);
     }

@@ -1,41 +1,39 @@
 import { splitDate } from '../../text/dates';
 import { isDitto } from '../cells/meanings';
 import { startsWithDigit } from '../cells/values';
-import { ENGINE_FIELDS, type Field } from '../columns/fields';
+import type { Field } from '../columns/fields';
 import type { RowReader } from './rowReader';
 
 /** What logbooks write only where it changes, each with what must be the same for an empty cell to mean "as above". */
-const CARRIED: { field: Field; within: Field[] }[] = [
-  { field: 'date', within: [] },
-  { field: 'track', within: ['date'] },
-  { field: 'altitudeM', within: ['date', 'track'] },
-  { field: 'kart', within: ['date', 'engine'] },
-  ...[...ENGINE_FIELDS, 'engineName' as const].map((field): (typeof CARRIED)[0] => ({
-    field,
-    within: ['date', 'kart', 'engine'],
-  })),
+const CARRIED: { fields: Field[]; within: Field[] }[] = [
+  { fields: ['date'], within: [] },
+  { fields: ['track', 'altitudeM'], within: ['date', 'track'] },
+  { fields: ['kart', 'engine', 'evo', 'restrictor', 'engineName'], within: ['date', 'kart', 'engine'] },
 ];
 
+/** Stands for a cell that cannot be known. A ditto mark that finds nothing above it does too. */
+export const UNKNOWN = '"';
+const isMark = (cell: string | undefined) => cell && !startsWithDigit(cell) && isDitto(cell);
+
 /** Puts the cell above in place of each ditto mark, and of each empty cell that means the same. */
-export function carryDown(row: RowReader, above: RowReader | undefined): void {
+export function carryDown(row: RowReader, above: readonly string[]): void {
   const { cells, sheet } = row;
   function carry(index: number, field: Field) {
-    cells[index] = above?.cells[index] ?? '';
-    row.fills.push({ from: 'rowAbove', field });
+    cells[index] = above[index] || cells[index] || '';
+    if (!isMark(cells[index])) row.fills.push({ from: 'rowAbove', field });
+    else if (field !== 'note') row.problems.push({ code: 'nothingAbove', field });
   }
   sheet.columns.forEach(({ field }, index) => {
-    const cell = cells[index];
-    if (!cell || startsWithDigit(cell) || field === 'ignore' || !isDitto(cell)) return;
-    if (above?.cells[index]) carry(index, field);
-    else if (field !== 'note') {
-      row.problems.push({ code: 'nothingAbove', field });
-      cells[index] = '';
-    }
+    if (field !== 'ignore' && isMark(cells[index])) carry(index, field);
   });
-  if (!above) return;
+  const over = (field: Field) => above[sheet.indexOf[field] ?? above.length] ?? '';
   const isSame = (field: Field) =>
-    !row.raw(field) || splitDate(row.raw(field)).date === splitDate(above.raw(field)).date;
-  CARRIED.forEach(({ field, within }) => {
-    if (!row.raw(field) && above.raw(field) && within.every(isSame)) carry(sheet.indexOf[field] ?? 0, field);
-  });
+    !row.raw(field) ||
+    over(field) === UNKNOWN ||
+    splitDate(row.raw(field)).date === splitDate(over(field)).date;
+  for (const { fields, within } of CARRIED) {
+    for (const field of fields) {
+      if (over(field) && !row.raw(field) && within.every(isSame)) carry(sheet.indexOf[field] ?? 0, field);
+    }
+  }
 }

@@ -1,15 +1,15 @@
 import { groovesOf } from '../../mixture/needle';
 import { baselineTune, type Model } from '../../model';
 import { TEXT_LIMITS } from '../../records/ranges';
+import { givenAltitude } from '../../records/reading';
 import type { Note } from '../../records/setup';
 import type { EngineType, FuelFigures, Tune } from '../../records/tune';
 import { oneLine } from '../cells/values';
-import { BETWEEN_NOTES, type Entry } from '../entry';
+import { BETWEEN_NOTES, type Entry, type When } from '../entry';
 import type { Owners } from '../facts/owners';
 import { readEngine } from './readEngine';
 import { readRun, readVerdict } from './readRun';
 import { hasAir, readWeather } from './readWeather';
-import type { When } from './readWhen';
 import type { RowReader } from './rowReader';
 
 /** Stands in while a row's engine is unknown, so that all of its problems and questions show at once. */
@@ -80,12 +80,11 @@ export function readEntry(
   const type = readEngine(row, kart?.name ?? kartName, owners.typeOf(kart, engineName), model);
 
   // Noon keeps a setup's day when the device travels. A run has its own offset for that.
-  const at = when
-    ? new Date(when.atMs + (isRun || when.seconds !== null ? 0 : 43_200_000)).toISOString()
-    : '';
-  if (isRun && !withAir && !exported) row.fills.push({ from: 'noAir' });
-  const weather =
-    isRun && !withAir ? null : readWeather(row, track ?? { name: trackName }, when?.day ? at : null);
+  const noonMs = isRun || when?.seconds !== null ? 0 : 43_200_000;
+  const at = when ? new Date(when.atMs + noonMs).toISOString() : '';
+  const isAirless = isRun && !withAir;
+  if (isAirless && !exported) row.fills.push({ from: 'noAir' });
+  const weather = isAirless ? null : readWeather(row, track ?? { name: trackName }, when?.day ? at : null);
   const parts = readParts(row, baselineTune(type ?? ANY_TYPE, model), owners.usualFuel(kart, fuelName));
   if (type && parts.clip > groovesOf(parts.needle, model))
     row.problems.push({ code: 'noSuchGroove', cell: parts.needle });
@@ -100,17 +99,14 @@ export function readEntry(
     type && (kartName || isRun) ? owners.engineFor(row, type, engineName, kart, kartName) : undefined;
   if (!type || !when || weather === undefined || row.waiting || row.problems.length > 0) return undefined;
 
-  const altitudeM = weather?.kind === 'measured' ? weather.altitudeM : null;
   const fuelId = owners.fuelId(parts, fuelName, was?.fuelId);
-  const trackId = trackName
-    ? owners.trackId(track, { name: trackName, lengthM, altitudeM }, was?.track)
-    : null;
+  const trackId = trackName ? owners.trackId(trackName, givenAltitude(weather), lengthM, was?.track) : null;
   const kartId =
     engine && kartName ? (kart?.id ?? owners.addKart(kartName, engine, fuelId, was?.kart)) : null;
   const { utcOffsetMin } = when;
   const common = { id: '', at, utcOffsetMin, kartId, trackId, fuelId, note, ...type, ...parts };
   if (run && engine) {
-    const engineId = owners.keep('engines', engine);
+    const engineId = owners.keep('engines', engine).id;
     const entered = exported?.entered ?? '';
     return Object.assign(common, run, { kind: 'runs', weather, verdict, engineId, entered } as const);
   }

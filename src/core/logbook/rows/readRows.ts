@@ -4,14 +4,14 @@ import { isSummary } from '../cells/meanings';
 import { startsWithDigit } from '../cells/values';
 import type { Sheet } from '../columns/sheet';
 import { survey } from '../columns/survey';
-import type { Entry } from '../entry';
+import type { Entry, When } from '../entry';
 import type { Owners } from '../facts/owners';
 import type { Answers } from '../questions';
 import { readRecord } from '../record';
-import { carryDown } from './carry';
+import { carryDown, UNKNOWN } from './carry';
 import { readEntry } from './readEntry';
 import { rainAfter } from './readRun';
-import { readWhen, type When } from './readWhen';
+import { readWhen } from './readWhen';
 import { RowReader } from './rowReader';
 
 /** A row that reads without a problem or an open question. */
@@ -33,6 +33,8 @@ function isNewestFirst(good: GoodRow[]): boolean {
   return untimed.map(({ row }) => row.ask('rowOrder', ''))[0] === 'newestFirst';
 }
 
+const saysTotal = (cell = '') => !startsWithDigit(cell) && isSummary(cell);
+
 export function* readRows(
   sheet: Sheet,
   answers: Answers,
@@ -44,28 +46,32 @@ export function* readRows(
   const recordAt = reading.indexOf.record;
   const rows: Rows = { all: [], good: [] };
   const kartsLast = new Map<string, When>();
-  const above: { row?: RowReader; when?: When; rain: string } = { rain: '' };
+  const above: { cells: string[]; when?: When; rain: string } = { cells: [], rain: '' };
 
   const reads = eachInSteps(sheet.rows, ({ line, cells, isCut }) => {
     const record = recordAt !== undefined && cells[recordAt];
     const row = new RowReader(reading, line, cells.slice(), record ? readRecord(record) : undefined);
     rows.all.push(row);
     if (isCut) row.problems.push({ code: 'cut' });
-    else if (cells.slice(sheet.columns.length).some(Boolean)) row.problems.push({ code: 'extraCells' });
-    else if (
-      !row.exported &&
-      [cells.find(Boolean) ?? '', row.raw('date')].some((cell) => !startsWithDigit(cell) && isSummary(cell))
-    )
+    else if (cells.slice(sheet.columns.length).some(Boolean)) {
+      row.problems.push({ code: 'extraCells' });
+      // Any of its cells may have slipped into the next column.
+      above.cells = cells.map((cell, index) => (cell ? UNKNOWN : (above.cells[index] ?? '')));
+    } else if (!row.exported && (saysTotal(cells.find(Boolean)) || saysTotal(row.raw('date')))) {
       row.problems.push({ code: 'summary' });
+    } else {
+      if (!row.exported) carryDown(row, above.cells);
+      above.cells = row.cells;
+    }
     if (row.problems.length > 0) return;
 
-    if (!row.exported) carryDown(row, above.row);
     const when = readWhen(row, now, above.when, kartsLast.get(row.raw('kart')));
     const rain = when?.day === above.when?.day ? above.rain : '';
     const entry = readEntry(row, when, rain, owners, model);
     if (when && entry) rows.good.push({ row, when, entry });
     if (when) kartsLast.set(row.raw('kart'), when);
-    Object.assign(above, { row, when: when ?? above.when, rain: row.exported ? '' : rainAfter(row, rain) });
+    above.when = when ?? above.when;
+    above.rain = row.exported ? '' : rainAfter(row, rain);
   });
   yield* stretch(0.1, 1, reads);
   if (isNewestFirst(rows.good)) rows.good.reverse();

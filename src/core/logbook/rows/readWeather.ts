@@ -2,7 +2,7 @@ import { densityFromDensityAltitude, densityFromRelative } from '../../air/densi
 import { humidityFromDewPoint } from '../../air/humidity';
 import { STANDARD_PRESSURE_HPA } from '../../air/pressure';
 import { doubtPressure, isPlausible, PRESSURE_KIND_MATTERS_ABOVE_M } from '../../airDraft/pressureCheck';
-import { type MeasuredReading, type Origins, type Reading } from '../../records/reading';
+import type { Origins, Reading } from '../../records/reading';
 import { pressureKindOf } from '../cells/meanings';
 import type { RowReader } from './rowReader';
 
@@ -61,19 +61,14 @@ export function readWeather(row: RowReader, track: Place, at: string | null): Re
       : METER_READINGS.find(({ field }) => row.peek(field));
   // Air that was stale, distant or made up is still so when another cell of its row has been edited.
   const kept = row.exact(meter?.field ?? 'temperatureC') === undefined ? undefined : row.exported;
-  const { stationName = null, stationDistanceKm = null, caveats = [], enteredAs, keptFrom } = kept?.air ?? {};
   const keptTime = kept?.observedMs ? new Date(kept.observedMs).toISOString() : null;
-  const provenance = { stationName, stationDistanceKm, observedAt: kept ? keptTime : at, caveats };
+  const observedAt = kept ? keptTime : at;
+  const marks = { stationName: null, stationDistanceKm: null, observedAt, caveats: [], ...kept?.air };
   if (meter) {
     const shown = row.number(meter.field);
-    const written = meter.field === 'densityAltitudeM' ? meter.field : 'relativeAirDensityPct';
+    const enteredAs = meter.field === 'densityAltitudeM' ? meter.field : 'relativeAirDensityPct';
     if (shown === undefined) return undefined;
-    return {
-      kind: 'density',
-      airDensity: meter.toDensity(shown),
-      enteredAs: enteredAs ?? written,
-      ...provenance,
-    };
+    return { kind: 'density', airDensity: meter.toDensity(shown), enteredAs, ...marks };
   }
   // It follows from the rest.
   row.take('airDensity');
@@ -97,16 +92,9 @@ export function readWeather(row: RowReader, track: Place, at: string | null): Re
     humidityPct: originOf('humidityPct'),
     pressureHpa: originOf('pressureHpa'),
   };
-  const weather: MeasuredReading = {
-    kind: 'measured',
-    temperatureC,
-    humidityPct,
-    ...pressure,
-    origins,
-    ...provenance,
-  };
-  const dewPoint = dewPointC ?? (row.exact('humidityPct') === undefined ? undefined : kept?.air.dewPointC);
-  if (dewPoint !== undefined) weather.dewPointC = dewPoint;
-  if (keptFrom) weather.keptFrom = keptFrom;
-  return weather;
+  // An export's mark on one value goes when that value is edited.
+  marks.dewPointC = row.exact('humidityPct') === undefined ? dewPointC : marks.dewPointC;
+  marks.altitudeEstimated =
+    row.exact('altitudeM') === undefined ? undefined : row.exported?.air.altitudeEstimated;
+  return Object.assign(marks, pressure, { kind: 'measured', temperatureC, humidityPct, origins } as const);
 }

@@ -1,4 +1,3 @@
-import { localTime } from '../../records/run';
 import {
   DATE_ORDERS,
   DAY_MS,
@@ -8,11 +7,8 @@ import {
   type TimeOfDay,
   writeLocal,
 } from '../../text/dates';
-import { localMsOf } from '../entry';
+import { type When, whenOf } from '../entry';
 import type { RowReader } from './rowReader';
-
-/** `day` counts from 1970 and `seconds` from midnight, on the track's clock. Each is null where the row gives none. */
-export type When = { day: number | null; seconds: number | null; atMs: number; utcOffsetMin: number };
 
 const HOUR = 3600;
 const NOON = 12 * HOUR;
@@ -54,25 +50,24 @@ function inDaytime(row: RowReader, { seconds, namesHalf, utcOffsetMin }: TimeOfD
   return seconds + (row.ask('half', subject) === 'pm' ? NOON : 0);
 }
 
+/** Whether an export's cell is still this time: a spreadsheet may drop the time, or show 14:30 as 2:30. */
+function stillShows(cell: string, { day, seconds }: ReturnType<typeof whenOf>): boolean {
+  if (!cell || cell === writeLocal(day * DAY_MS + seconds * 1000)) return true;
+  const date = DATE_ORDERS.map((order) => readLocalDate(cell, order)).find((read) => read?.day === day);
+  if (!date?.time?.seconds) return Boolean(date);
+  const dial = date.time.namesHalf || date.time.seconds >= NOON + HOUR ? 2 * NOON : NOON;
+  return date.time.seconds % dial === seconds % dial;
+}
+
 /** `above` is of the nearest row above that had a date, and `kartsLast` of this kart's. */
 export function readWhen(row: RowReader, now: number, above?: When, kartsLast?: When): When | undefined {
   const [cell, timeCell] = [row.peek('date'), row.peek('time')];
   row.take('date');
   const { exported } = row;
-  const exportedS = exported ? Math.floor(exported.atMs / 60_000 + exported.utcOffsetMin) * 60 : 0;
-  const kept = exported && {
-    day: Math.floor(exportedS / 86_400),
-    seconds: exportedS % 86_400,
-    atMs: exported.atMs,
-    utcOffsetMin: exported.utcOffsetMin,
-  };
-  const stillShows = (order: (typeof DATE_ORDERS)[number]) => {
-    const { day, time } = readLocalDate(cell, order) ?? {};
-    return day === kept?.day && (!time?.seconds || time.seconds % NOON === exportedS % NOON);
-  };
-  if (kept && (!cell || cell === writeLocal(exportedS * 1000) || DATE_ORDERS.some(stillShows))) return kept;
+  const kept = exported && whenOf(exported.atMs, exported.utcOffsetMin);
+  if (kept && stillShows(cell, kept)) return kept;
 
-  const today = () => Math.floor(localMsOf(localTime(new Date(now).toISOString())) / DAY_MS);
+  const today = () => whenOf(now, -new Date(now).getTimezoneOffset()).day;
   if (!cell) row.fills.push({ from: 'today' });
   const date = cell ? readDay(row, cell, above) : { day: today(), time: null };
   // Midnight is how spreadsheets write a date that has no time.

@@ -138,7 +138,7 @@ export const logbook = {
     oddDate: 'In „{{cell}}“ stehen Tag und Monat anders herum als in den übrigen Daten.',
     future: '„{{cell}}“ liegt in der Zukunft.',
     notATime: '„{{cell}}“ ist keine Uhrzeit.',
-    nothingAbove: '{{field}} hat ein Wiederholungszeichen, aber darüber steht nichts.',
+    nothingAbove: '{{field}} wiederholt die Zelle darüber, die leer oder nicht lesbar ist.',
     cut: 'Die Datei endet mitten in dieser Zeile.',
   },
   columns: 'Spalten',

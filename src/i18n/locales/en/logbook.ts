@@ -131,7 +131,7 @@ export const logbook = {
     oddDate: '“{{cell}}” has day and month the other way round from the other dates.',
     future: '“{{cell}}” is in the future.',
     notATime: '“{{cell}}” is not a time of day.',
-    nothingAbove: '{{field}} has a ditto mark, with nothing above it.',
+    nothingAbove: '{{field}} repeats the cell above, which is empty or cannot be read.',
     cut: 'The file ends in the middle of this row.',
   },
   columns: 'Columns',

@@ -135,7 +135,7 @@ export const logbook = {
     oddDate: '«{{cell}}» tiene el día y el mes al revés que las demás fechas.',
     future: '«{{cell}}» está en el futuro.',
     notATime: '«{{cell}}» no es una hora del día.',
-    nothingAbove: '{{field}} tiene un signo de ídem, sin nada encima.',
+    nothingAbove: '{{field}} repite la celda de arriba, que está vacía o no se puede leer.',
     cut: 'El archivo termina en mitad de esta fila.',
   },
   columns: 'Columnas',

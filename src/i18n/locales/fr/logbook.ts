@@ -139,7 +139,7 @@ export const logbook = {
     oddDate: '« {{cell}} » a le jour et le mois inversés par rapport aux autres dates.',
     future: '« {{cell}} » est dans le futur.',
     notATime: '« {{cell}} » n’est pas une heure.',
-    nothingAbove: '{{field}} a un signe « idem », sans rien au-dessus.',
+    nothingAbove: '{{field}} reprend la cellule du dessus, qui est vide ou illisible.',
     cut: 'Le fichier s’arrête au milieu de cette ligne.',
   },
   columns: 'Colonnes',

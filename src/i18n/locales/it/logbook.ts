@@ -137,7 +137,7 @@ export const logbook = {
     oddDate: '«{{cell}}» ha giorno e mese invertiti rispetto alle altre date.',
     future: '«{{cell}}» è nel futuro.',
     notATime: '«{{cell}}» non è un orario.',
-    nothingAbove: '{{field}} ha un segno di idem, senza nulla sopra.',
+    nothingAbove: '{{field}} ripete la cella sopra, che è vuota o illeggibile.',
     cut: 'Il file finisce a metà di questa riga.',
   },
   columns: 'Colonne',

@@ -136,7 +136,7 @@ export const logbook = {
     oddDate: '“{{cell}}” tem o dia e o mês trocados em relação às outras datas.',
     future: '“{{cell}}” está no futuro.',
     notATime: '“{{cell}}” não é uma hora do dia.',
-    nothingAbove: '{{field}} tem um sinal de idem, sem nada acima.',
+    nothingAbove: '{{field}} repete a célula acima, que está vazia ou não pode ser lida.',
     cut: 'O arquivo termina no meio desta linha.',
   },
   columns: 'Colunas',
