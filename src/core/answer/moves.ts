@@ -1,6 +1,7 @@
 import { heirsIn, type Revision } from '../facts/kinds';
 import { type EngineFacts, nameOf, type Paddock } from '../facts/paddock';
 import type { Model } from '../model';
+import { goingWithout } from '../parts/shortage';
 import { isSameType } from '../records/pick';
 import type { EngineType } from '../records/tune';
 import { type Advice, type Answer, answer, type Question } from './answer';
@@ -21,16 +22,21 @@ const everyEngine = ({ entrants, spares }: Paddock) => [
 const sizeIn = (advice: Advice | null, { mainJet }: Answer, part: Move['part']) =>
   advice?.jetting[part] ?? (part === 'mainJet' ? mainJet.jetToGet : null);
 
-function movesOf(
-  old: EngineFacts,
-  before: Model,
-  facts: EngineFacts,
-  after: Model,
-  today: Question | null,
-): Move[] {
-  if (old === facts && before === after) return [];
-  const question = today ?? { weather: standingOf(old, before).basis.tune.weather };
-  const [was, is] = [answer(old, question, before), answer(facts, question, after)];
+/** An engine on one side of an action. */
+type Side = { facts: EngineFacts; model: Model } & Pick<Question, 'jetInstead'>;
+
+function sidesIn({ paddock, model }: State, today: Question | null) {
+  const short = goingWithout(paddock.entrants, today, model);
+  return (facts: EngineFacts): Side => ({ facts, model, jetInstead: short.get(facts)?.jetInstead });
+}
+
+function movesOf(before: Side, after: Side, today: Question | null): Move[] {
+  const { facts } = after;
+  if (before.facts === facts && before.model === after.model && before.jetInstead === after.jetInstead)
+    return [];
+  const question = today ?? { weather: standingOf(before.facts, before.model).basis.tune.weather };
+  const answerOn = ({ facts, model, jetInstead }: Side) => answer(facts, { ...question, jetInstead }, model);
+  const [was, is] = [answerOn(before), answerOn(after)];
   return (['mainJet', 'clip'] as const).flatMap((part) => {
     // A fitted part may stay for now although the best one has moved, and that is worth saying too.
     const moves = (['toRun', 'advice'] as const).flatMap((which): Move[] => {
@@ -52,12 +58,13 @@ export function movesBetween(
 ): Move[] {
   const heirOf = heirsIn(revisions);
   const engines = everyEngine(after.paddock);
+  const [sideBefore, sideAfter] = [sidesIn(before, today), sidesIn(after, today)];
   return everyEngine(before.paddock).flatMap((old) => {
     const ids = old.engine && [old.engine.id, heirOf('engines', old.engine.id)];
     const same = engines.filter(({ engine, type }) =>
       engine ? ids?.includes(engine.id) : !ids && isSameType(old.type, type),
     );
     const facts = same.find(({ kart }) => kart?.id === old.kart?.id) ?? same[0];
-    return facts ? movesOf(old, before.model, facts, after.model, today) : [];
+    return facts ? movesOf(sideBefore(old), sideAfter(facts), today) : [];
   });
 }

@@ -54,7 +54,7 @@ function provenBy(setup: Setup1, law: Law): Tune1 {
   if (origin?.kind !== 'confirmed' || !isSameEngine(origin.tune, setup)) return setup;
   const { tune: confirmed } = origin;
   const richer = mixtureOf1(setup, law) >= mixtureOf1(confirmed, law) ? setup : confirmed;
-  const clip = setup.needle === confirmed.needle ? Math.max(setup.clip, confirmed.clip) : confirmed.clip;
+  const clip = Math.max(setup.clip, confirmed.clip);
   return { ...richer, ...jettingOf(confirmed), mainJet: richer.mainJet, clip };
 }
 

@@ -4,7 +4,7 @@ import { standingOf } from '../answer/standing';
 import type { EngineFacts } from '../facts/paddock';
 import type { Model } from '../model';
 import { availableMainJets } from '../parts/choices';
-import { shortagesOf } from '../parts/shortage';
+import { goingWithout } from '../parts/shortage';
 import type { Jetting } from '../records/tune';
 
 /** One kart on race day: its answer, and what each of its buttons would record. */
@@ -44,11 +44,7 @@ export function entriesOf(
   question: Question | null,
   model: Model,
 ): Entry[] {
-  const short = new Map(
-    (question ? shortagesOf(entrants, question, model) : []).flatMap(({ jet, without }) =>
-      without.map(({ facts, instead }) => [facts, { lacks: jet, jetInstead: instead?.jet ?? null }] as const),
-    ),
-  );
+  const short = goingWithout(entrants, question, model);
   return entrants.map((facts) => {
     const { lacks = null, jetInstead } = short.get(facts) ?? {};
     return { ...entryOf(facts, question && { ...question, jetInstead }, model), lacks };

@@ -74,3 +74,11 @@ export function shortagesOf(entrants: readonly EngineFacts[], question: Question
     return shortagesIn(family, claims, model);
   });
 }
+
+/** For each kart that goes without: the size that it lacks, and the question's `jetInstead`. */
+export const goingWithout = (entrants: readonly EngineFacts[], question: Question | null, model: Model) =>
+  new Map(
+    (question ? shortagesOf(entrants, question, model) : []).flatMap(({ jet, without }) =>
+      without.map(({ facts, instead }) => [facts, { lacks: jet, jetInstead: instead?.jet ?? null }] as const),
+    ),
+  );

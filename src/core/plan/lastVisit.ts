@@ -43,8 +43,8 @@ export function carriedToToday(run: Run, facts: EngineFacts, question: Question,
   const { ifLeft, standing } = answer(facts, { ...question, entered: jettingOf(run) }, model);
   if (!ifLeft) return null;
   const { weather } = run;
-  const trusted = weather && isRealAir(weather) && run.verdict !== 'lean' && !standing.doubts.has(run.id);
-  const again = trusted && withMixture(ifLeft.tune, mixtureOf({ ...run, weather }, model.law), model.law);
+  const sound = weather && isRealAir(weather) && run.verdict !== 'lean' && !standing.doubts.has(run.id);
+  const again = sound && withMixture(ifLeft.tune, mixtureOf({ ...run, weather }, model.law), model.law);
   return {
     outcome: ifLeft,
     sameMixtureJet: again && !isWarnedOf(judge(again, facts, model)) ? again.mainJet : null,

@@ -44,7 +44,7 @@ export function Step({ facts, symptom, onFitted }: Props) {
   }
 
   function logLean(parts: Jetting) {
-    const details = { ...runConditions(), verdict: 'lean' as const };
+    const details = { ...runConditions('lean'), verdict: 'lean' as const };
     const done = t('today.logged', { name, verdict: t('terms.verdict.lean'), jet: parts.mainJet });
     judgeRun(
       { facts, name, parts, details },

@@ -219,6 +219,16 @@ test('a run that was dated in the future clears no later lean mark', async () =>
   expect(answersIn()[0]).toBe('Fit 130');
 });
 
+test('a clip that was edited richer together with its needle does not go back', async () => {
+  await restoreOld('team-1.json', ({ setups }) => {
+    Object.assign(
+      setups.find(({ name }) => name === 'Edited leaner'),
+      { needle: 'K98', clip: 5 },
+    );
+  });
+  expect(entrant('Edited leaner').facts.proofs).toMatchObject([{ needle: 'K57', clip: 5 }]);
+});
+
 test('of the old example only what was touched stays, in air that is marked as made up', async () => {
   const examples = async () =>
     Object.keys(await storedFacts())

@@ -1,8 +1,11 @@
 import { CATALOGUE } from '../../catalog/parts';
 import { availableMainJets } from '../../core/parts/choices';
+import { write } from '../actions/write';
+import { makeTodaysAir } from '../here/here';
+import { deleteKart } from '../karts/karts';
 import { useStore } from '../store';
 import { lastNotice, startDevice } from '../testing/device';
-import { TUNE } from '../testing/season';
+import { AIR, drive, entrant, provenKart, SAID, TUNE } from '../testing/season';
 import { keepOnlyParts, saveParts } from './parts';
 import { resetRules, saveRules } from './rules';
 
@@ -45,4 +48,16 @@ test('a size that is struck out and put back has its count again', async () => {
   expect([...model().jetCounts.rotax]).toEqual([]);
   await saveParts([jet(128)]);
   expect([...model().jetCounts.rotax]).toEqual([[128, 2]]);
+});
+
+test('a smaller jet that comes free for a kart is said like any leaner answer', async () => {
+  await startDevice();
+  await write((edit) => makeTodaysAir(edit, AIR, null));
+  await saveParts([{ family: 'rotax', kind: 'mainJet', value: '126', available: true, count: 1 }]);
+  for (const name of ['A', 'B']) {
+    await provenKart(name);
+    await drive(name, 125, 'lean');
+  }
+  await deleteKart(entrant('A').facts.kart.id, SAID);
+  expect(lastNotice().leaner).toMatchObject([{ name: 'B', from: 127, to: 126 }]);
 });
