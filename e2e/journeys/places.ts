@@ -131,3 +131,25 @@ journey('a setup that is given another altitude than its track’s leaves that t
   await app.tap('next');
   await app.sees(/^\D*0\sm/, 'air-altitudeM');
 });
+
+journey('two tracks of one name can be joined', async (app) => {
+  await app.restart('tracks');
+  async function addHome(altitudeM) {
+    await app.tap('add-track');
+    await typeFields(app, { trackName: 'Home', altitudeM });
+    await app.tap('confirm');
+    await app.count('track-form', 0);
+  }
+  await addHome('120');
+  for (const control of ['track-row', 'delete']) await app.tap(control);
+  await addHome('150');
+  await app.tap('notice-recent');
+  await app.tap({ id: 'undo-action', nth: 1 });
+  await app.count('undo-action', 2);
+  await app.back();
+  await app.tap({ id: 'track-row', having: '120' });
+  await app.tap('join-track');
+  await app.tap({ id: 'confirm', within: 'join-tracks' });
+  await app.count('track-row', 1);
+  await app.sees(/150\sm/, 'track-row');
+});

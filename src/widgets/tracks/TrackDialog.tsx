@@ -29,7 +29,7 @@ export function TrackDialog({ track, onSaved, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const start = track ?? BLANK;
-  // Only a merge leaves two tracks of one name.
+  // A merge or an undo can leave two tracks of one name.
   const twin = useStore(
     ({ tracks }) =>
       track && tracks.find(({ id, name }) => id !== track.id && nameKey(name) === nameKey(track.name)),
