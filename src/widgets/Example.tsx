@@ -1,6 +1,6 @@
 import { lazy, type ReactNode, Suspense } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RouteName } from '../core/routes';
+import { useTranslation } from '../i18n/useTranslation';
 import { takesLinks } from '../state/example/border';
 import { useExample } from '../state/example/status';
 import { services } from '../state/services';

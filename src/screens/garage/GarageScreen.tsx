@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
 import { Message } from '../../ui/Message';

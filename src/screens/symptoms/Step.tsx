@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type EngineFacts, nameOf } from '../../core/facts/paddock';
 import { type Symptom, symptomStep } from '../../core/plan/symptomStep';
 import type { Jetting } from '../../core/records/tune';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { recordFitted } from '../../state/fittings/fittings';
 import { runConditions } from '../../state/here/runConditions';
