@@ -91,6 +91,9 @@ test.each([
   ['wet', runs('Weather;Track', 'cloudy;wet')],
   ['wet', runs('Wet;Forecast', 'no;rain')],
   ['wetNote', runs('Bemerkung', 'ab Runde 4 Regen')],
+  ['wetNote', runs('Tyres', 'wets')],
+  ['wetNote', runs('Session', 'Heat 2 (rain)')],
+  ['verdictNote', [`${HEADER},Kart,Best lap`, `${ROW},Blue,DNF seized`]],
   ['half', runs('Date;Time', '2026-05-23;02:30:00 AM')],
 ])('%s is asked, not guessed: %j', async (kind, lines) => {
   expect(await plan(lines)).toMatchObject({ questions: [{ kind }], entries: [], waiting: 1 });
@@ -168,6 +171,11 @@ describe('times', () => {
       '2026-05-23 16:00',
       '2026-05-23 19:30',
     ]);
+  });
+
+  test('7:30 below a later morning run is asked about', async () => {
+    const { questions } = await plan(runs('Date;Time', '2026-05-23;11:30', ';7:30'));
+    expect(questions).toMatchObject([{ kind: 'half', subject: '07:30' }]);
   });
 
   test('rows without one, or with the same, keep the file’s order', async () => {

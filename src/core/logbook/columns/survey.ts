@@ -45,6 +45,8 @@ function possibleOrders(header: string, dates: string[]): DateOrder[] {
   return DATE_ORDERS.filter((_, at) => (read[at] ?? 0) >= Math.max(1, enough));
 }
 
+/** Where a remark may tell of rain or a seizure: "Heat 2 (rain)", "DNF, seized". */
+const REMARKS: Field[] = ['note', 'name', 'outing', 'tyres', 'verdict', 'lapTimeS'];
 const SETTINGS: readonly Field[] = [...JETTING_FIELDS, ...FUEL_FIELDS];
 
 /** What a cell of a column of numbers says and asks. `slack` is how far off a value may be that rounds to it. */
@@ -74,7 +76,7 @@ function numberCell(cell: string, { field, header: subject }: Column, options: U
 
 /** What whole columns tell the reader of each row. Where more than one reading is left and it matters, the user is asked. */
 export function* survey({ columns, rows }: Sheet, answers: Answers) {
-  const indexesOf = (name: Field) => columns.flatMap(({ field }, index) => (field === name ? index : []));
+  const indexesOf = (names: Field[]) => columns.flatMap(({ field }, at) => (names.includes(field) ? at : []));
   const indexOf: Partial<Record<Field, number>> = {};
   for (const [index, { field }] of columns.entries()) indexOf[field] ??= index;
   const { date: dateAt = -1, time: timeAt = -1, record: recordAt = -1 } = indexOf;
@@ -98,7 +100,7 @@ export function* survey({ columns, rows }: Sheet, answers: Answers) {
     remembering((cell: string) => numberCell(cell, column, units[at] ?? [], answers)),
   );
   const dateOrders = possibleOrders(columns[dateAt]?.header ?? '', [...found]);
-  const shared = { wet: indexesOf('wet'), note: indexesOf('note') };
+  const shared = { wet: indexesOf(['wet']), remarks: indexesOf(REMARKS) };
   return { columns, answers, indexOf, shared, units, numbers, dateOrders, has24Hours };
 }
 export type Survey = ReturnType<typeof survey> extends Steps<infer Result> ? Result : never;

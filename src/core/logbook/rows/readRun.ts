@@ -2,9 +2,11 @@ import { conditionOf, hintsIn, outingOf, plugColourOf, verdictOf, wetnessOf } fr
 import { oneLine, readDuration } from '../cells/values';
 import type { RowReader } from './rowReader';
 
+const hasWords = (cell: string) => /[a-z]/i.test(cell);
+
 /** An export's notes were written beside its verdict and weather, and add nothing to them. */
 function hintOf(row: RowReader, about: 'wet' | 'verdict') {
-  return row.exported ? undefined : hintsIn(row.peekAll('note').join('\n'))[about];
+  return row.exported ? undefined : hintsIn(row.peekAll('remarks').filter(hasWords).join('\n'))[about];
 }
 
 export function readVerdict(row: RowReader) {

@@ -44,7 +44,7 @@ function inDaytime(row: RowReader, { seconds, namesHalf, utcOffsetMin }: TimeOfD
     row.fills.push({ from: 'afternoon' });
     return seconds + NOON;
   }
-  const isDoubtful = seconds < OPENING || (isPlain && earlier >= NOON && seconds + NOON > earlier);
+  const isDoubtful = seconds < OPENING || (isPlain && seconds < earlier && seconds + NOON > earlier);
   if (!isDoubtful) return seconds;
   const subject = writeLocal(seconds * 1000).slice(11);
   return seconds + (row.ask('half', subject) === 'pm' ? NOON : 0);

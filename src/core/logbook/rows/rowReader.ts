@@ -14,6 +14,7 @@ import { type Fill, type FilledNumber, fillId, type Problem } from './findings';
 
 const namesNotes = dictionary(['note'], headings.fields);
 const unlessBlank = remembering((cell: string) => (isBlank(cell) ? '' : cell));
+const filledIn = (cell = '') => (!cell || startsWithDigit(cell) ? cell : unlessBlank(cell));
 const nameIn = remembering((cell: string) => oneLine(cell).replace(/^(?:[-–—]+|n\/a)$/i, ''));
 const partIn = remembering(canonicalPartName);
 
@@ -56,15 +57,12 @@ export class RowReader {
 
   /** The cell, or '' where it has no value. */
   peek(field: Field): string {
-    const cell = this.raw(field);
-    return !cell || startsWithDigit(cell) ? cell : unlessBlank(cell);
+    return filledIn(this.raw(field));
   }
 
-  /** The cells of a field that several columns can hold. Only the first is ever taken from the note. */
-  peekAll(field: 'wet' | 'note'): string[] {
-    return this.sheet.shared[field]
-      .map((index) => this.cells[index] ?? '')
-      .filter((cell) => cell && unlessBlank(cell));
+  /** The cells of several columns that tell of one thing. */
+  peekAll(group: keyof Survey['shared']): string[] {
+    return this.sheet.shared[group].map((index) => filledIn(this.cells[index])).filter(Boolean);
   }
 
   take(field: Field): string {
