@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FIELDS } from '../../core/logbook/columns/fields';
 import { assignField, type Column, unitsFor } from '../../core/logbook/columns/headings';
 import { UNITS } from '../../core/units/units';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Planned } from '../../state/logbook/plan';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Correction } from '../../core/logbook/facts/plan';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Planned } from '../../state/logbook/plan';
 import { isTicked, type Ticks, tickId } from '../../state/logbook/taken';
 import { Button } from '../../ui/Button';

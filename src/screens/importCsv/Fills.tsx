@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Plan } from '../../core/logbook/facts/plan';
 import type { Answers } from '../../core/logbook/questions';
 import { type DefaultFill, fillId } from '../../core/logbook/rows/findings';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import { inRange, isWhole } from '../../core/units/quantities';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LOGBOOK_LIMITS, Refusal } from '../../core/logbook/cells/grid';
 import { type Sheet, sheetOf } from '../../core/logbook/columns/sheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { type Choices, recallChoices } from '../../state/logbook/layouts';
 import { openLogbook, type Page } from '../../state/logbook/open';
 import { services } from '../../state/services';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Page } from '../../widgets/Page';
 
 type Props = { footer: ReactNode; onExit?: () => void; children?: ReactNode };

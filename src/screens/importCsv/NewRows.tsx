@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Entry } from '../../core/logbook/entry';
 import type { Aspect } from '../../core/logbook/facts/differences';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Planned } from '../../state/logbook/plan';
 import { Inline, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Plan } from '../../core/logbook/facts/plan';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Planned } from '../../state/logbook/plan';
 import { Banner } from '../../ui/Banner';
 import { Facts } from '../../ui/Facts';

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Sheet } from '../../core/logbook/columns/sheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { confirmImport } from '../../state/logbook/confirm';
 import type { Choices } from '../../state/logbook/layouts';
 import type { Planned } from '../../state/logbook/plan';

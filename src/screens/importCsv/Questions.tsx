@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { withMark } from '../../core/logbook/cells/values';
 import { type Answers, type Question, questionId } from '../../core/logbook/questions';
 import { instantOf, readDate, readTime } from '../../core/text/dates';
 import { UNITS } from '../../core/units/units';
 import type { Format } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Choice, type Option } from '../../ui/Choice';
 import { Stack } from '../../ui/Layout';
