@@ -1,4 +1,4 @@
-import { type Ref, use, useEffect } from 'react';
+import { type Ref, use, useEffect, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { DoneLabel } from './doneLabel';
 import { Field, type FieldProps } from './Field';
@@ -88,11 +88,15 @@ export function NumberInput({
   ...input
 }: Figure & TextInputProps & { invalid: boolean; ref?: Ref<TextInput> }) {
   useEffect(() => caret.end, []);
+  // A browser selects a moment after the focus, which would swallow the first keys typed into an empty field.
+  // Android selects again when the prop turns true, so it holds still while the field has the focus.
+  const [hadText, setHadText] = useState<boolean | null>(null);
   return (
     <TextInput
       {...input}
       onFocus={(event) => {
         caret.begin();
+        setHadText(text !== '');
         input.onFocus?.(event);
       }}
       onChangeText={(typed) => {
@@ -101,6 +105,7 @@ export function NumberInput({
       }}
       onBlur={(event) => {
         caret.end();
+        setHadText(null);
         input.onBlur?.(event);
       }}
       value={text}
@@ -109,7 +114,7 @@ export function NumberInput({
       autoComplete="off"
       inputAccessoryViewButtonLabel={use(DoneLabel)}
       autoCorrect={false}
-      selectTextOnFocus
+      selectTextOnFocus={hadText ?? text !== ''}
       maxLength={24}
       {...useScaledText([useStyles().input, style], 1.2)}
     />
