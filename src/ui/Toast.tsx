@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useNarrow, useTextScale } from './textScale';
 import { COMPACT_CONTROL, RADIUS, SPACE, themedStyles } from './theme';
 
 type Props = {
@@ -15,8 +16,14 @@ type Props = {
   onClose: () => void;
 };
 
+/** How many letters fill about three lines beside the action. */
+const LETTERS_BESIDE = { narrow: 45, usual: 90 };
+
 export function Toast({ text, failure, action, more, closeLabel, onClose }: Props) {
   const styles = useStyles();
+  const narrow = useNarrow();
+  const long = text.length * useTextScale() ** 2 > LETTERS_BESIDE[narrow ? 'narrow' : 'usual'];
+  const above = action !== undefined && long;
   // A browser reads it out for its role. A phone has to be told.
   useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
   const words = (
@@ -28,16 +35,18 @@ export function Toast({ text, failure, action, more, closeLabel, onClose }: Prop
     <View
       role={failure ? 'alert' : 'status'}
       testID="notice"
-      style={[styles.toast, failure && styles.failure]}
+      style={[styles.toast, above && styles.wrapping, failure && styles.failure]}
     >
-      {more ? (
-        <Tap accessibilityHint={more.hint} onPress={more.onPress} testID={more.testID} style={styles.more}>
-          <Icon name="clock" tone="ground" size={20} />
-          {words}
-        </Tap>
-      ) : (
-        words
-      )}
+      <View style={[styles.words, above && styles.wholeLine]}>
+        {more ? (
+          <Tap accessibilityHint={more.hint} onPress={more.onPress} testID={more.testID} style={styles.more}>
+            {!narrow && <Icon name="clock" tone="ground" size={20} />}
+            {words}
+          </Tap>
+        ) : (
+          words
+        )}
+      </View>
       {action && (
         <Tap onPress={action.onPress} testID={action.testID} style={styles.action}>
           <Text variant="smallStrong">{action.label}</Text>
@@ -61,6 +70,9 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS,
     backgroundColor: colours.ink,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  words: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  wholeLine: { flexBasis: '100%' },
   failure: { backgroundColor: colours.lean },
   text: { flex: 1, paddingRight: SPACE.s },
   more: { flex: 1, minHeight: COMPACT_CONTROL, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
