@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
@@ -71,8 +71,17 @@ export function SheetFrame({
   );
 }
 
+/** Tells the sheet around this one, if there is one, whether it is covered. */
+const CoverOuter = createContext((_covered: boolean) => {});
+
 /** A sheet that belongs to a screen, such as a menu or a question. It shows while it is mounted and that screen is on top. */
 export function Sheet(props: SheetProps) {
+  const [covered, setCovered] = useState(false);
+  const coverOuter = use(CoverOuter);
+  useEffect(() => {
+    coverOuter(true);
+    return () => coverOuter(false);
+  }, [coverOuter]);
   return (
     <Modal
       visible={use(OnTop)}
@@ -80,12 +89,15 @@ export function Sheet(props: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
+      aria-hidden={covered}
       onRequestClose={props.onClose}
     >
       {/* On Android a Modal is a window of its own, which unlike the screen reaches under the navigation bar. */}
       <SafeAreaProvider>
         <TapGuard>
-          <SheetFrame {...props} />
+          <CoverOuter value={setCovered}>
+            <SheetFrame {...props} />
+          </CoverOuter>
         </TapGuard>
       </SafeAreaProvider>
     </Modal>
