@@ -16,9 +16,10 @@ describe.each(['android', 'ios'])('on %s', (system) => {
     expect([await files().save(CARD), phone.saved]).toEqual(['saved', ARRIVED]);
   });
 
-  test('a shared file counts as handed over', async () => {
+  test('a shared file counts as handed over only where the phone says so', async () => {
     const { phone } = onPhone(system);
-    expect([await files().share(CARD), phone.saved]).toEqual(['handedOver', ARRIVED]);
+    const delivery = { android: 'offered', ios: 'handedOver' }[system];
+    expect([await files().share(CARD), phone.saved]).toEqual([delivery, ARRIVED]);
   });
 
   test('closing a dialog is no error', async () => {

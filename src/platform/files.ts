@@ -59,8 +59,9 @@ export const files: Files = {
   async share(file) {
     const { url } = await inCache(file);
     const { success } = await Share.open({ url, type: file.mimeType, failOnCancel: false });
+    if (success) return 'handedOver';
     // Android's chooser ends as "cancelled" whether or not an app took the file.
-    return success || Platform.OS === 'android' ? 'handedOver' : 'cancelled';
+    return Platform.OS === 'android' ? 'offered' : 'cancelled';
   },
   canShare: true,
 };

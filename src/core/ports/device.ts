@@ -16,8 +16,11 @@ export type PickedFile = { name: string; sizeBytes: number; bytes(): Promise<Uin
 
 export type OutgoingFile = { name: string; mimeType: string; text: string };
 
-/** `handedOver`: the browser or another app has the file, and does not say what became of it. */
-export type Delivery = 'saved' | 'handedOver' | 'cancelled';
+/**
+ * `handedOver`: the browser or another app has the file, and does not say what became of it.
+ * `offered`: the share sheet has closed without saying whether any app took the file.
+ */
+export type Delivery = 'saved' | 'handedOver' | 'offered' | 'cancelled';
 
 export type Files = {
   /** Null when the user cancels. */

@@ -29,6 +29,7 @@ export type NoticeCode =
   | 'kartRenamed'
   | 'backupSaved'
   | 'backupHandedOver'
+  | 'backupOffered'
   | 'backupFailed'
   | 'backupTooLarge'
   | 'wentBack'
@@ -47,6 +48,8 @@ export type Notice = {
   leaner?: Move[];
   /** Takes the action back and dismisses the notice. If that fails, it says so and offers to try again. */
   undo?: () => Promise<boolean>;
+  /** It has made room for newer answers, and shows only in Today's title bar. */
+  folded?: true;
 };
 
 /** One notice shows at a time: a new one takes the place of the last. */
@@ -63,4 +66,11 @@ export function postNotice(
 
 export function dismissNotice(id: number): void {
   if (useNotices.getState().notice?.id === id) useNotices.setState({ notice: null });
+}
+
+/** A failure or a leaner answer stays in full. */
+export function foldNotice(): void {
+  const { notice } = useNotices.getState();
+  if (notice?.undo && !notice.folded && notice.tone === 'info' && !notice.leaner?.length)
+    useNotices.setState({ notice: { ...notice, folded: true } });
 }

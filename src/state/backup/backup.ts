@@ -26,6 +26,7 @@ export async function exportBackup(way: 'save' | 'share' = 'save', pace: Pace = 
     const name = `carb-tuner-backup-${writeDay(now())}.json`;
     const delivery = await files[way]({ name, mimeType: 'application/json', text });
     if (delivery === 'cancelled') return;
+    if (delivery === 'offered') return postNotice({ code: 'backupOffered' });
     // On a full disk the date cannot be noted, but the backup is made all the same.
     await saveSettings({ lastBackupAt: exportedAt });
     postNotice({ code: delivery === 'saved' ? 'backupSaved' : 'backupHandedOver' });

@@ -15,6 +15,8 @@ export const actions = {
     backupSaved: 'Backup erstellt. Bewahre eine Kopie außerhalb dieses Geräts auf.',
     backupHandedOver:
       'Backup erstellt. Prüfe, ob die Datei angekommen ist, und bewahre eine Kopie außerhalb dieses Geräts auf.',
+    backupOffered:
+      'Prüfe, ob die Datei angekommen ist. Das Handy meldet es nicht, daher zählt nur „Jetzt sichern“ als Backup.',
     backupFailed: 'Das Backup ließ sich nicht erstellen. Prüfe den freien Speicher und versuche es erneut.',
     backupTooLarge:
       'Hier ist mehr, als in ein Backup passt. Exportiere Setups und Läufe als Tabellen, lösche die ältesten und versuche es erneut.',

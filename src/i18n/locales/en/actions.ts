@@ -14,6 +14,8 @@ export const actions = {
     backupSaved: 'Backup made. Keep a copy somewhere other than this device.',
     backupHandedOver:
       'Backup made. Check that the file arrived, and keep a copy somewhere other than this device.',
+    backupOffered:
+      'Check that the file arrived. The phone does not say, so only “Back up now” counts as a backup.',
     backupFailed: 'The backup could not be made. Check that there is free storage and try again.',
     backupTooLarge:
       'There is more here than one backup can hold. Export your setups and runs as spreadsheets, delete the oldest, and try again.',

@@ -14,6 +14,8 @@ export const actions = {
     backupSaved: 'Copia hecha. Guárdala fuera de este dispositivo.',
     backupHandedOver:
       'Copia hecha. Comprueba que el archivo ha llegado y guárdalo fuera de este dispositivo.',
+    backupOffered:
+      'Comprueba que el archivo ha llegado. El teléfono no lo indica, así que solo «Hacer copia» cuenta como copia.',
     backupFailed: 'No se pudo hacer la copia. Comprueba que hay espacio y reinténtalo.',
     backupTooLarge:
       'Hay más datos de los que caben en una copia. Exporta reglajes y tandas a hojas de cálculo, elimina los más antiguos y reinténtalo.',

@@ -15,6 +15,8 @@ export const actions = {
     backupSaved: 'Sauvegarde faite. Gardez-en une copie ailleurs que sur cet appareil.',
     backupHandedOver:
       'Sauvegarde faite. Vérifiez que le fichier est arrivé et gardez-en une copie ailleurs que sur cet appareil.',
+    backupOffered:
+      'Vérifiez que le fichier est arrivé. Le téléphone ne le dit pas, donc seul « Sauvegarder » compte comme sauvegarde.',
     backupFailed: 'La sauvegarde a échoué. Vérifiez l’espace libre et réessayez.',
     backupTooLarge:
       'Il y a plus de données qu’une sauvegarde n’en contient. Exportez réglages et roulages vers un tableur, supprimez les plus anciens et réessayez.',

@@ -15,6 +15,8 @@ export const actions = {
     backupSaved: 'Backup fatto. Tienine una copia fuori da questo dispositivo.',
     backupHandedOver:
       'Backup fatto. Controlla che il file sia arrivato e tienine una copia fuori da questo dispositivo.',
+    backupOffered:
+      'Controlla che il file sia arrivato. Il telefono non lo dice, quindi solo «Fai il backup» conta come backup.',
     backupFailed: 'Impossibile fare il backup. Controlla lo spazio libero e riprova.',
     backupTooLarge:
       'Qui c’è più di quanto stia in un backup. Esporta setup e turni come fogli di calcolo, elimina i più vecchi e riprova.',

@@ -14,6 +14,8 @@ export const actions = {
     rulesReset: 'Listas repostas',
     backupSaved: 'Backup feito. Guarde uma cópia fora deste dispositivo.',
     backupHandedOver: 'Backup feito. Confira se o arquivo chegou e guarde uma cópia fora deste dispositivo.',
+    backupOffered:
+      'Confira se o arquivo chegou. O celular não informa, então só “Fazer backup” conta como backup.',
     backupFailed: 'Não foi possível fazer o backup. Verifique o espaço livre e tente de novo.',
     backupTooLarge:
       'Há mais dados do que cabem num backup. Exporte acertos e saídas como planilhas, apague os mais antigos e tente de novo.',
