@@ -9,6 +9,7 @@ import type { Reading } from '../../core/records/reading';
 import type { Track } from '../../core/records/track';
 import { inRange } from '../../core/units/quantities';
 import { remove } from '../../db/edit/remove';
+import { foldNotice } from '../actions/notices';
 import { services, timestamp } from '../services';
 import { useStore } from '../store';
 import { updateTrack } from '../tracks/tracks';
@@ -61,6 +62,7 @@ function enter(field: string, fields: Pick<Form, 'draft' | 'altitudeM'>, next: H
   const here = next ?? before;
   const { place } = todayOf(here, useStore.getState().tracks, now);
   const typed = { ...fields, blocked: next === null, place, at: now, typing };
+  foldNotice();
   return showHere(here, typed, async (edit) => {
     const { readingId } = last;
     if (readingId && readingId !== here.readingId && readingId !== before.readingId)

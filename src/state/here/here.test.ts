@@ -247,3 +247,28 @@ test('no sequence of actions, restarts and days answers for another altitude, or
   expect(seen.fresh).toBeGreaterThan(100);
   expect(seen.old).toBeGreaterThan(5);
 });
+
+test('keys typed faster than the disk are saved together, as the last one left the air', async () => {
+  const device = await start();
+  await goTo('Lonato');
+  let commits = 0;
+  device.intercept = (statement) => {
+    if (statement === 'COMMIT') commits += 1;
+  };
+  const place = airPlaceOf(currentToday().place);
+  const key = (value) =>
+    enterAir(withLiveValue(currentFields().draft, place, 'temperatureC', value, timestamp()));
+  await Promise.all([2, 24, 245, 24, 24.5].map(key));
+  expect(commits).toBe(1);
+  expect(await kept()).toMatchObject([{ temperatureC: 24.5 }]);
+  expect(useStore.getState().here.weather.temperatureC).toBe(24.5);
+});
+
+test('typing the air folds an offer to undo, which still works', async () => {
+  await start();
+  await goTo('Lonato');
+  await type('temperatureC', 12);
+  expect(lastNotice()).toMatchObject({ folded: true, message: { name: 'Denver' } });
+  await lastNotice().undo();
+  expect(useStore.getState().tracks).toMatchObject([{ name: 'Lonato' }]);
+});

@@ -17,11 +17,31 @@ export async function keepReading(edit: Edit, { weather, readingId: id, trackId 
 
 let saving = 0;
 
+/** Changes that wait for the database share one transaction, so the last key is never more than two from the disk. */
+let waiting: { works: Work[]; saved: Promise<boolean> } | null = null;
+
+function saveSoon(work: Work): Promise<boolean> {
+  if (waiting) {
+    waiting.works.push(work);
+    return waiting.saved;
+  }
+  const works = [work];
+  const close = () => {
+    if (waiting?.works === works) waiting = null;
+  };
+  const saved = write(async (edit) => {
+    close();
+    for (const each of works) await each(edit);
+  }).finally(close);
+  waiting = { works, saved };
+  return saved;
+}
+
 /** Shows a change at once and saves it after, so that no answer waits for the database, or for room in it. */
 export async function showHere(here: Here, form: Form | null, also?: Work): Promise<boolean> {
   useShown.setState({ shown: { here, form, over: null } });
   saving += 1;
-  const saved = await write(async (edit) => {
+  const saved = await saveSoon(async (edit) => {
     await writeSettings(edit.sql, { here });
     await also?.(edit);
   });
