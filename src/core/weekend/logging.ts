@@ -1,6 +1,7 @@
 import type { Stamped } from '../facts/kinds';
-import { isSameJetting, isSameType } from '../records/pick';
+import { fuelOf, isSameJetting, isSameType, jettingOf, typeOf } from '../records/pick';
 import type { StoredRun } from '../records/run';
+import type { RunValues } from './runDraft';
 
 const MINUTE_MS = 60_000;
 
@@ -8,6 +9,8 @@ const MINUTE_MS = 60_000;
 const VERDICT_WITHIN_MIN = 30;
 /** Too short for a kart to have been out again. */
 const SAME_OUTING_WITHIN_MIN = 10;
+/** Time to come in and fetch a logger's file. */
+const LOGGER_FETCHED_WITHIN_MIN = 20;
 
 function isSameRun(last: StoredRun, next: StoredRun, withinMin: number): boolean {
   const sinceMs = Date.parse(next.at) - Date.parse(last.at);
@@ -31,11 +34,13 @@ export function verdictFor(last: StoredRun, { verdict, weather, wet }: StoredRun
 }
 
 export const isSameOuting = (last: StoredRun, next: StoredRun) =>
-  isSameRun(last, next, SAME_OUTING_WITHIN_MIN);
+  isSameRun(last, next, last.loggerFile ? LOGGER_FETCHED_WITHIN_MIN : SAME_OUTING_WITHIN_MIN);
 
-/** Of each kart's last run, those that a verdict has made since the last outing, whose own runs began without one. */
-export function judgedSinceOuting(lasts: readonly Stamped<StoredRun>[]): StoredRun[] {
-  const ofOutings = lasts.filter(({ fact, stamps }) => fact.verdict === null || stamps.edited?.verdict);
+/** Of each kart's last run, those that a verdict or a logger's file has made since the last outing, whose own runs began with neither. */
+export function madeSinceOuting(lasts: readonly Stamped<StoredRun>[]): StoredRun[] {
+  const ofOutings = lasts.filter(({ fact, stamps }) =>
+    (['verdict', 'loggerFile'] as const).every((key) => fact[key] === null || stamps.edited?.[key]),
+  );
   return lasts.map(({ fact }) => fact).filter(({ at }) => ofOutings.every(({ fact }) => fact.at < at));
 }
 
@@ -51,6 +56,22 @@ export function correctionOf(run: StoredRun, values: Partial<StoredRun>): Partia
   return mainJet === run.mainJet && exhaustTempC === run.exhaustTempC
     ? values
     : { ...values, notLean: false };
+}
+
+/** A run that was logged on the wrong kart. What was seen stays; what it ran on is as `other` says of the right kart then. */
+export function movedTo(run: RunValues, other: RunValues): RunValues {
+  const { kartId, engineId, fuelId, gearing, tyres } = other;
+  return {
+    ...run,
+    ...typeOf(other),
+    ...jettingOf(other),
+    ...fuelOf(other),
+    kartId,
+    engineId,
+    fuelId,
+    gearing,
+    tyres,
+  };
 }
 
 /** The item nearest to `at`, if any is within this many hours. */

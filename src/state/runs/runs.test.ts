@@ -1,17 +1,18 @@
 import { standingOf } from '../../core/answer/standing';
 import { air } from '../../core/fixtures/tunes';
+import { movedTo } from '../../core/weekend/logging';
 import { resolveRun, runDraftOf } from '../../core/weekend/runDraft';
 import { selectRecords } from '../../db/records';
 import { act } from '../actions/act';
 import { fillTank } from '../fuels/chooseFuel';
 import { services } from '../services';
 import { useStore } from '../store';
-import { undo } from '../testing/device';
+import { lastNotice, undo } from '../testing/device';
 import { answersIn, startPhone, storedFacts } from '../testing/phones';
 import { AIR, drive, entrant, fit, provenKart, SAID, TUNE } from '../testing/season';
 import { pastRun } from './afterwards';
 import { saveCorrection } from './form';
-import { judgeRun, logOuting, runOf, updateRun } from './runs';
+import { judgeRun, logOuting, logRuns, runOf, updateRun } from './runs';
 
 const clock = { ms: 0 };
 const instant = (time) => `2026-05-02T${time}:00.000Z`;
@@ -87,6 +88,15 @@ describe('an outing', () => {
     ]);
   });
 
+  test('does not double a run that a logger’s file has just made', async () => {
+    await logRuns([ran('Red', { at: instant('08:35'), durationS: 600, loggerFile: 'file' })], SAID);
+    await outing();
+    expect([await verdictsOf('Red'), await verdictsOf('Blue')]).toEqual([[null], [null]]);
+    at('09:40');
+    await outing();
+    expect([(await runsOf('Red')).length, (await runsOf('Blue')).length]).toEqual([2, 2]);
+  });
+
   test('carries gearing over, and tyres from the last run in like weather', async () => {
     await drive('Red', 125, null, { gearing: '12/78', tyres: 'Slicks' });
     await updateRun(await drive('Red', 125, null, { wet: true }), { gearing: '12/82' }, SAID);
@@ -155,6 +165,19 @@ describe('a run’s form', () => {
     const edited = resolveRun({ ...runDraftOf(run), ...changes }, run, null, useStore.getState().model);
     await saveCorrection(run.id, run, edited, SAID);
   }
+
+  test('moves a Lean given on the wrong row to the other kart, with that kart’s jet', async () => {
+    await fit('Blue', 127);
+    at('09:30');
+    await judgeRun(ran('Red', { verdict: 'lean', lapTimeS: 54.3 }), SAID);
+    const run = runOf((await runsOf('Red'))[0]);
+    const ofBlue = await pastRun(services().db, { ...run, kartId: entrant('Blue').facts.kart.id });
+    await saveCorrection(run.id, run, movedTo(run, runOf(ofBlue.run)), SAID);
+    expect(await runsOf('Blue')).toMatchObject([{ verdict: 'lean', lapTimeS: 54.3, mainJet: 127 }]);
+    expect([answersIn(), lastNotice().leaner.length]).toEqual([['Leave 125', 'Fit 128'], 1]);
+    await undo();
+    expect([await verdictsOf('Red'), await verdictsOf('Blue')]).toEqual([['lean'], []]);
+  });
 
   test('changes that run alone: other oil chooses another fuel', async () => {
     await drive('Red', 125, 'right');

@@ -7,7 +7,7 @@ import {
   carriedOver,
   correctionOf,
   isSameOuting,
-  judgedSinceOuting,
+  madeSinceOuting,
   verdictFor,
 } from '../../core/weekend/logging';
 import { remove } from '../../db/edit/remove';
@@ -70,7 +70,7 @@ export const logRuns = (runs: readonly NewRun[], message: NoticeMessage) =>
     for (const each of runs) await edit.add('runs', [(await runEndingNow(edit, each)).run]);
   });
 
-/** A run for each kart, but for one whose verdict has just logged its own. */
+/** A run for each kart, but for one whose verdict or logger file has just logged its own. */
 export async function logOuting(runs: readonly NewRun[], message: NoticeMessage): Promise<boolean> {
   let added: StoredRun[] = [];
   const saved = await act(message, async (edit) => {
@@ -81,7 +81,7 @@ export async function logOuting(runs: readonly NewRun[], message: NoticeMessage)
       'runs',
       turns.flatMap(({ last }) => last?.id ?? []),
     );
-    const logged = judgedSinceOuting([...lasts.values()]);
+    const logged = madeSinceOuting([...lasts.values()]);
     added = turns.map(({ run }) => run).filter((run) => !logged.some((last) => isSameOuting(last, run)));
     await edit.add('runs', added);
   });
