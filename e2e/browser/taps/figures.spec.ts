@@ -35,6 +35,8 @@ test('five karts and eight outings are in view at once, and print on one sheet',
   await app.tap('print-weekend');
   const sheet = await page.context().newPage();
   await sheet.setContent((await app.savedFile()).text);
+  await expect(sheet.getByRole('img', { name: 'Main jet' }).locator('polyline')).toHaveCount(5);
+  await expect(sheet.getByRole('img', { name: /air density/ }).locator('polyline')).toHaveCount(1);
   for (const format of ['A4', 'Letter'])
     expect((await sheet.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
 });

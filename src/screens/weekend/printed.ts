@@ -1,15 +1,11 @@
-import type { TFunction } from 'i18next';
 import type { StoredRun } from '../../core/records/run';
 import { airOf, type Review, runIn } from '../../core/weekend/review';
-import type { Format } from '../../i18n/format';
 import { airSummary } from '../../widgets/air/airText';
 import { inOneLine } from '../../widgets/karts/names';
 import type { Cell, PrintedPage } from '../../widgets/print/page';
 import { kartTitle } from '../../widgets/runs/runText';
-import type { TrackClock } from '../../widgets/runs/useTrackClock';
+import { chartsOf, type Words } from './charts';
 import { cellWords, outingWords } from './wording';
-
-type Words = { t: TFunction; format: Format; clock: TrackClock };
 
 const lines = (...texts: string[]) => texts.filter(Boolean).join('\n');
 
@@ -48,5 +44,9 @@ export function weekendPage(
     t('setup.air'),
     ...lanes.map(({ facts }) => kartTitle(facts, t)),
   ];
-  return { title, blocks: [{ headings, widths: [1.2, 1.4, ...lanes.map(() => 1)], rows }] };
+  return {
+    title,
+    blocks: [{ headings, widths: [1.2, 1.4, ...lanes.map(() => 1)], rows }],
+    charts: chartsOf({ lanes, outings }, { t, format, clock })?.all,
+  };
 }

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { COLOURS } from '../../ui/theme';
+import { CHART_WIDTH, type Chart, chartHtml } from './chart';
 
 export type Cell = {
   /** Printed large, above the text. */
@@ -19,7 +20,8 @@ export type Table = {
 
 export type Block = Table | { text: string; kind?: 'warns' | 'strong' };
 
-export type PrintedPage = { title: string; blocks: readonly Block[] };
+/** The charts come last, and keep their size. */
+export type PrintedPage = { title: string; blocks: readonly Block[]; charts?: readonly Chart[] };
 
 const { ink, accent, outline, lean } = COLOURS.light;
 
@@ -40,6 +42,7 @@ h1 { margin: 0; font-size: ${EM.large}em }
 h1, p, th, td { overflow-wrap: anywhere; white-space: pre-line }
 p, table { margin: 0.5em 0 }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; text-align: center }
+svg { display: block; width: 100% }
 tr { break-inside: avoid }
 th, td { padding: 0.15em; border: 1px solid ${outline} }
 b { display: block; font-size: ${EM.large}em; line-height: 1 }
@@ -71,11 +74,12 @@ function blockHeight(block: Block, width: number): number {
 }
 
 /** The page has no script to measure itself, so its height is reckoned from its text. */
-function sizeToFit({ title, blocks }: PrintedPage): number {
+function sizeToFit({ title, blocks, charts = [] }: PrintedPage): number {
+  const room = ROOM_PT.height - sum(charts.map(({ height }) => (height / CHART_WIDTH) * ROOM_PT.width));
   const fits = (sizePt: number) => {
     const width = ROOM_PT.width / sizePt;
     const body = sum(blocks.map((block) => EM.around + blockHeight(block, width)));
-    return (EM.large * textHeight(title, width / EM.large) + body) * sizePt <= ROOM_PT.height;
+    return (EM.large * textHeight(title, width / EM.large) + body) * sizePt <= room;
   };
   return SIZES_PT.find(fits) ?? SMALLEST_PT;
 }
@@ -110,6 +114,7 @@ export function pageHtml(page: PrintedPage, language: string): string {
     `<style>${styleOf(sizeToFit(page))}</style>`,
     element('h1', page.title),
     ...page.blocks.map(blockHtml),
+    ...(page.charts ?? []).map(chartHtml),
     '</html>',
   ].join('\n');
 }
