@@ -151,6 +151,23 @@ journey('a correction that was left unsaved says so, and air can be taken off a 
   await app.hasValue('temperatureC', '20');
 });
 
+journey('a verdict given on the wrong row moves to the right kart', async (app) => {
+  await atGenk(app, [KARTS[1], SENIOR]);
+  await app.tap(on('Junior', 'verdict-lean'));
+  await answers(app, ['Fit 131', 'Leave 128']);
+  await app.tap('open-logbook');
+  await app.tap('weekend-row');
+  await app.tap('grid-run');
+  await app.tap('run-kart');
+  await app.tap({ text: SENIOR.name });
+  await app.hasValue('mainJet', '128');
+  await app.tap('confirm');
+  await app.sees('128', 'grid-run');
+  await app.back();
+  await app.tap('open-board');
+  await answers(app, ['Leave 130', 'Fit 129']);
+});
+
 journey('a wet day adds only the team’s own offset, and shows the last wet runs', async (app) => {
   await atGenk(app, [SENIOR]);
   await app.tap('wet');

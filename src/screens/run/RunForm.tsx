@@ -17,6 +17,7 @@ import { Page } from '../../widgets/Page';
 import { useBusy } from '../../widgets/useBusy';
 import { useFormat } from '../../widgets/useFormat';
 import { AirPanel } from './AirPanel';
+import { KartRow } from './KartRow';
 import { OccasionPanel } from './OccasionPanel';
 import { FiguresPanel, TunePanel, VerdictPanel } from './panels';
 
@@ -109,6 +110,7 @@ export function RunForm({
       {!onDelete && occasion}
       <VerdictPanel {...fields} />
       <TunePanel {...fields} run={run} jetHint={changes?.mainJet === undefined ? jetHint : undefined} />
+      {onDelete && <KartRow {...fields} />}
       {onDelete && occasion}
       <Later>
         <FiguresPanel {...fields} />

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { withFuel } from '../../core/records/fuel';
 import type { RouteParams } from '../../core/routes';
 import { readWhen } from '../../core/weekend/localTime';
+import { movedTo } from '../../core/weekend/logging';
 import { useTranslation } from '../../i18n/useTranslation';
-import { saveCorrection, useRunChanges } from '../../state/runs/form';
+import { saveCorrection, usePastRun, useRunChanges } from '../../state/runs/form';
 import { deleteRun, useRun } from '../../state/runs/runs';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
@@ -21,7 +23,15 @@ export function RunScreen({ runId }: RouteParams['run']) {
   if (stored && stored !== kept) keep(stored);
   const unsaved = useRunChanges(`run ${runId}`);
   const kartName = useStore(({ karts }) => karts.find(({ id }) => id === kept?.kartId)?.name);
+  const fuels = useStore((store) => store.fuels);
   const track = useTrack(kept?.trackId);
+  const kartId = unsaved.changes?.kartId;
+  const move =
+    kept && kartId && kartId !== kept.kartId
+      ? { kartId, trackId: kept.trackId, at: kept.at, utcOffsetMin: kept.utcOffsetMin }
+      : null;
+  const past = usePastRun(move);
+  const other = move && !past.isPlaceholderData ? past.data : null;
   if (!kept)
     return (
       <Page title={t('run.title')} exit="close">
@@ -35,9 +45,12 @@ export function RunScreen({ runId }: RouteParams['run']) {
     <RunForm
       {...unsaved}
       title={inOneLine(t('run.title'), kartName)}
-      run={run}
+      run={other ? movedTo(run, withFuel(other.run, fuels)) : run}
+      jetHint={other ? t(other.fittedKnown ? 'run.fittedThen' : 'run.fittedUnknown') : undefined}
       when={typed === undefined ? run : readWhen(typed, run, run.utcOffsetMin, services().now())}
-      onSave={(edited) => saveCorrection(runId, run, edited, { text: t('run.corrected') })}
+      onSave={
+        move && !other ? null : (edited) => saveCorrection(runId, run, edited, { text: t('run.corrected') })
+      }
       onDelete={() => deleteRun(runId, { text: t('run.deleted') })}
     >
       <WasItLean about={(doubted) => doubted.runId === runId} />

@@ -23,8 +23,10 @@ export function useRunChanges(key: string) {
 }
 
 /** `isPlaceholderData` while the run shown is still that of the occasion before. */
-export const usePastRun = (occasion: Occasion) =>
-  useDatabaseQuery(['pastRun', occasion], (sql) => pastRun(sql, occasion), { keepPrevious: true });
+export const usePastRun = (occasion: Occasion | null) =>
+  useDatabaseQuery(['pastRun', occasion], async (sql) => occasion && pastRun(sql, occasion), {
+    keepPrevious: true,
+  });
 
 export const useNearestAir = (trackId: string | null, at: string) =>
   useDatabaseQuery(['conditions', trackId, at], (sql) => conditionsAt(sql, trackId, at)).data?.weather;
