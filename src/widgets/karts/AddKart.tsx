@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PRESETS } from '../../catalog/presets';
 import { judge } from '../../core/answer/judge';
 import { bareFacts } from '../../core/facts/paddock';
 import { freeName, isNameTaken } from '../../core/garage/names';
@@ -75,7 +76,15 @@ export function AddKart({ onClose }: { onClose: () => void }) {
   const name = typedName.trim() || usualName;
   const nameError = !busy && isNameTaken(name, karts) ? t('garage.nameTaken') : undefined;
   const unanswered = draft.asksVerdict && shown.reply === null ? t('garage.found.sayHow') : undefined;
-  const blocker = nameError ?? unanswered ?? (draft.resolvedAir && airBlocker(draft.resolvedAir, t, format));
+  const unrestricted =
+    !type.restrictor && PRESETS[type.presetId].restrictors.length > 0
+      ? t('tune.restrictorNeeded')
+      : undefined;
+  const blocker =
+    nameError ??
+    unrestricted ??
+    unanswered ??
+    (draft.resolvedAir && airBlocker(draft.resolvedAir, t, format));
   const found = told?.found;
 
   async function add() {
