@@ -21,7 +21,9 @@ export function NoticeHost({ newOnly }: { newOnly?: boolean }) {
   const id = useId();
   const onTop = useHosts(({ ids }) => ids.at(-1) === id);
   const [older] = useState(newOnly && useNotices.getState().notice);
-  const notice = useNotices((state) => (onTop && state.notice !== older ? state.notice : null));
+  const notice = useNotices((state) =>
+    onTop && state.notice !== older && !state.notice?.folded ? state.notice : null,
+  );
   const hasEarlier = useRecentActions(
     ({ actions }) => notice !== null && actions.some(({ undo }) => undo !== notice.undo),
   );

@@ -12,7 +12,8 @@ test('twenty figures for five karts take two taps, and none between numbers', as
   await expect(page.getByTestId('lapTimeS').first()).toBeFocused();
   for (const first of [50, 110, 13_000, 600]) {
     for (let kart = 0; kart < 5; kart++) {
-      await afterFocus(page);
+      // Only the laps hold a number to type over.
+      if (first === 50) await afterFocus(page);
       await page.keyboard.type(String(first + kart));
       await page.keyboard.press('Enter');
     }

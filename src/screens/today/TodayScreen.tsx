@@ -7,6 +7,7 @@ import { useStore } from '../../state/store';
 import { Later } from '../../ui/Later';
 import { Stack } from '../../ui/Layout';
 import { SPACE, useWide } from '../../ui/theme';
+import { FoldedNotice } from '../../widgets/FoldedNotice';
 import { Blocker } from '../../widgets/here/Blocker';
 import { HereAndNow } from '../../widgets/here/HereAndNow';
 import { Clashes } from '../../widgets/karts/Clashes';
@@ -36,6 +37,8 @@ const ahead = (
 );
 
 const TodaysShortages = () => <Shortages question={useEntries().question} />;
+
+const folded = <FoldedNotice />;
 
 let shownBefore = false;
 
@@ -71,6 +74,7 @@ export function TodayScreen() {
       {' '}
       <TabPage
         {...page}
+        actions={folded}
         aside={
           wide && (
             <>
