@@ -1,5 +1,5 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { writeDay } from '../../core/text/dates';
+import { utf8InSteps } from '../../core/text/utf8';
 import { dumpEverything } from '../../db/backup/dump';
 import { backupText } from '../../db/backup/format';
 import { readBackup } from '../../db/backup/read';
@@ -17,8 +17,9 @@ export async function exportBackup(way: 'save' | 'share' = 'save', pace: Pace = 
     const exportedAt = timestamp();
     const backup = await db.transaction((sql) => dumpEverything(sql, exportedAt, stage(pace, 0, 0.4)));
     const text = await runSteps(backupText(backup), stage(pace, 0.4, 0.6));
+    const bytes = await runSteps(utf8InSteps(text), stage(pace, 0.6, 0.6));
     // A backup that cannot be restored is worse than none, because it is trusted.
-    const check = await runSteps(readBackup(utf8fromString(text)), stage(pace, 0.6, 1));
+    const check = await runSteps(readBackup(bytes), stage(pace, 0.6, 1));
     if (!check.ok) {
       const overLimit = check.refusal.code === 'tooLarge' || check.refusal.code === 'tooMany';
       return postNotice({ code: overLimit ? 'backupTooLarge' : 'backupFailed' }, { tone: 'error' });
