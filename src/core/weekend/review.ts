@@ -1,4 +1,3 @@
-import { airDensityOf, relativeFromDensity } from '../air/density';
 import type { EngineFacts, Paddock } from '../facts/paddock';
 import { isRealAir } from '../records/reading';
 import type { StoredRun } from '../records/run';
@@ -32,11 +31,6 @@ export const runIn = (outing: Outing<StoredRun>, lane: Lane) =>
 /** That of its first run in real air. */
 export const airOf = ({ runs }: Outing<StoredRun>) =>
   runs.flatMap(({ weather }) => weather ?? []).find(isRealAir);
-
-export function relativeDensityOf(outing: Outing<StoredRun>) {
-  const weather = airOf(outing);
-  return weather && relativeFromDensity(airDensityOf(weather));
-}
 
 /** A kart's quickest run, where it has more than one that was timed. */
 export function quickestOf(runs: readonly StoredRun[]): StoredRun | undefined {

@@ -1,4 +1,3 @@
-import type { Review } from '../../core/weekend/review';
 import { useTranslation } from '../../i18n/useTranslation';
 import { LineChart } from '../../ui/chart/LineChart';
 import { LineSample } from '../../ui/chart/lines';
@@ -7,9 +6,9 @@ import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { useTrackClock } from '../../widgets/runs/useTrackClock';
 import { useFormat } from '../../widgets/useFormat';
-import { chartsOf } from './charts';
+import { chartsOf, type Plotted } from './charts';
 
-export function Plot(review: Review) {
+export function Plot(review: Plotted) {
   const { t } = useTranslation();
   const charts = chartsOf(review, { t, format: useFormat(), clock: useTrackClock() });
   if (!charts) return null;

@@ -4,7 +4,7 @@ import { readDayNumber, writeDayNumber } from '../../core/weekend/localTime';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useKartFacts } from '../../state/answers/facts';
 import { services } from '../../state/services';
-import { useReview, useTrack, useWeekend } from '../../state/weekend/weekends';
+import { useReadings, useReview, useTrack, useWeekend } from '../../state/weekend/weekends';
 import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Later } from '../../ui/Later';
@@ -33,6 +33,7 @@ export function WeekendScreen(params: RouteParams['weekend']) {
   const weekend = useWeekend(track?.id ?? null, readDayNumber(params.day) ?? 0);
   const runIds = weekend?.runs.filter((run) => !kart || run.kartId === kart.id).map(({ id }) => id) ?? [];
   const review = useReview(runIds);
+  const readings = useReadings(review);
   const doubted = new Set(useDoubted().map(({ runId }) => runId));
   const page = { title: track?.name ?? t('tracks.none'), help: 'weekend', testID: 'weekend' } as const;
 
@@ -75,13 +76,19 @@ export function WeekendScreen(params: RouteParams['weekend']) {
           <ShareWeekend
             weekend={weekend}
             runIds={runIds}
-            page={() => weekendPage(inOneLine(track?.name, days), review, doubted, { t, format, clock })}
+            page={() =>
+              weekendPage(inOneLine(track?.name, days), { ...review, readings }, doubted, {
+                t,
+                format,
+                clock,
+              })
+            }
           />
         </Columns>
       }
     >
       <Later>
-        <Plot {...review} />
+        <Plot {...review} readings={readings} />
         <JetTests lanes={review.lanes} doubted={doubted} />
       </Later>
     </Page>

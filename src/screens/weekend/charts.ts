@@ -1,9 +1,11 @@
 import type { TFunction } from 'i18next';
-import { type Review, relativeDensityOf, runIn } from '../../core/weekend/review';
+import { airPlotOf, type TimedAir } from '../../core/weekend/airPlot';
+import { type Review, runIn } from '../../core/weekend/review';
 import type { Format } from '../../i18n/format';
 import { kartTitle } from '../../widgets/runs/runText';
 import type { TrackClock } from '../../widgets/runs/useTrackClock';
 
+export type Plotted = Review & { readings: readonly TimedAir[] };
 export type Words = { t: TFunction; format: Format; clock: TrackClock };
 
 const TAGS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -17,7 +19,7 @@ const stepsOf = (values: readonly (number | undefined)[]) =>
   );
 
 /** The air and each kart's jet, for the screen and for paper. Outings are evenly spaced, since nights would take most of a time axis. */
-export function chartsOf({ lanes, outings }: Review, { t, format, clock }: Words) {
+export function chartsOf({ lanes, outings, readings }: Plotted, { t, format, clock }: Words) {
   if (outings.length < 2) return null;
   const dayOfEach = outings.map(({ day }) => day);
   const days = [...new Set(dayOfEach)].map((day) => ({
@@ -30,7 +32,7 @@ export function chartsOf({ lanes, outings }: Review, { t, format, clock }: Words
     xTicks: days.map(({ day, from, to }) => ({ at: (from + to) / 2, text: clock.weekday(day) })),
     zones: days.filter((_, at) => at % 2 === 1).map(({ from, to }) => ({ axis: 'x', from, to }) as const),
   } as const;
-  const points = stepsOf(outings.map(relativeDensityOf));
+  const points = airPlotOf(outings, readings);
   const air = {
     ...axis,
     label: `${t('terms.field.relativeAirDensityPct')} (%)`,

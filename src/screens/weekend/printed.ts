@@ -1,17 +1,17 @@
 import type { StoredRun } from '../../core/records/run';
-import { airOf, type Review, runIn } from '../../core/weekend/review';
+import { airOf, runIn } from '../../core/weekend/review';
 import { airSummary } from '../../widgets/air/airText';
 import { inOneLine } from '../../widgets/karts/names';
 import type { Cell, PrintedPage } from '../../widgets/print/page';
 import { kartTitle } from '../../widgets/runs/runText';
-import { chartsOf, type Words } from './charts';
+import { chartsOf, type Plotted, type Words } from './charts';
 import { cellWords, outingWords } from './wording';
 
 const lines = (...texts: string[]) => texts.filter(Boolean).join('\n');
 
 export function weekendPage(
   title: string,
-  { lanes, outings }: Review,
+  { lanes, outings, readings }: Plotted,
   doubted: ReadonlySet<string>,
   { t, format, clock }: Words,
 ): PrintedPage {
@@ -47,6 +47,6 @@ export function weekendPage(
   return {
     title,
     blocks: [{ headings, widths: [1.2, 1.4, ...lanes.map(() => 1)], rows }],
-    charts: chartsOf({ lanes, outings }, { t, format, clock })?.all,
+    charts: chartsOf({ lanes, outings, readings }, { t, format, clock })?.all,
   };
 }

@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { reviewOf } from '../../core/weekend/review';
+import { STALE_AFTER_HOURS } from '../../core/weather/age';
+import { type Review, reviewOf } from '../../core/weekend/review';
 import { latestWeekends, type Weekend, type WeekendFilter, weekendOn } from '../../core/weekend/weekends';
 import { findRecords } from '../../db/records';
+import { atTrackAround } from '../../db/weekend/runs';
 import { useDatabaseQuery } from '../database/queryClient';
 import { useStore } from '../store';
 
@@ -27,6 +29,17 @@ export function useReview(ids: readonly string[]) {
   const runs = useWholeRuns(ids);
   const paddock = useStore((store) => store.paddock);
   return useMemo(() => runs && reviewOf(runs, paddock), [runs, paddock]);
+}
+
+/** What was typed, heard from a sensor or imported from a meter while these outings went on. */
+export function useReadings(review: Review | undefined) {
+  const [first, to] = [review?.outings[0]?.runs[0], review?.outings.at(-1)?.at];
+  const span = first && { from: first.at, to, hours: STALE_AFTER_HOURS };
+  const trackId = first?.trackId ?? null;
+  const { data } = useDatabaseQuery(['readings', trackId, span], async (sql) =>
+    span ? atTrackAround(sql, 'readings', trackId, span) : [],
+  );
+  return data ?? [];
 }
 
 export const useTrack = (trackId: string | null | undefined) =>
