@@ -1,7 +1,7 @@
 import { lazy, Suspense, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isOld } from '../../core/here/today';
+import { useTranslation } from '../../i18n/useTranslation';
 import { currentToday } from '../../state/here/today';
 import { useStore } from '../../state/store';
 import { Later } from '../../ui/Later';

@@ -1,5 +1,5 @@
+import { utf8InSteps } from '../../core/longText';
 import { writeDay } from '../../core/text/dates';
-import { utf8InSteps } from '../../core/text/utf8';
 import { dumpEverything } from '../../db/backup/dump';
 import { backupText } from '../../db/backup/format';
 import { readBackup } from '../../db/backup/read';
