@@ -32,6 +32,7 @@ export type NoticeCode =
   | 'backupOffered'
   | 'backupFailed'
   | 'backupTooLarge'
+  | 'weekendReceived'
   | 'wentBack'
   | 'exampleLeft'
   | 'exampleStays'

@@ -136,5 +136,7 @@ export function restoreBackup(restore: Restore, pace: Pace = UNWATCHED): Promise
     if (useStore.getState().restoredAt === wayBack.at) await keepWayBack(edit.sql, null);
   }
 
-  return act({ code: restore.mode === 'back' ? 'wentBack' : 'restored' }, work, { takeBack });
+  const code =
+    restore.mode === 'back' ? 'wentBack' : restore.backup.settings ? 'restored' : 'weekendReceived';
+  return act({ code }, work, { takeBack });
 }

@@ -49,7 +49,7 @@ export function RestoreDialog({ title, restore, fresh, onClose, children }: Prop
             label={t(
               restore.mode === 'back'
                 ? 'merge.goBack'
-                : `data.restore.confirm.${fresh ? 'fresh' : restore.mode}`,
+                : `data.restore.confirm.${fresh && restore.mode === 'replace' ? 'fresh' : restore.mode}`,
             )}
             disabled={!ready || fraction !== null}
             onPress={confirm}

@@ -24,7 +24,12 @@ export function RestorePreview({ backup, here, onClose }: Props) {
   const restore = useMemo(() => ({ mode, backup, joins }), [mode, backup, joins]);
 
   return (
-    <RestoreDialog title={t('data.restore.title')} restore={restore} fresh={fresh} onClose={onClose}>
+    <RestoreDialog
+      title={t(isWhole ? 'data.restore.title' : 'weekend.receive')}
+      restore={restore}
+      fresh={fresh}
+      onClose={onClose}
+    >
       {(effect) => (
         <>
           <Text tone="quiet">{t('data.restore.made', { when: format.dateTime(backup.exportedAt) })}</Text>

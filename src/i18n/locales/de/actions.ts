@@ -24,6 +24,7 @@ export const actions = {
     exampleStays:
       'Das Beispiel lässt sich nicht sichern oder exportieren. Schließe es, um zu deinen Daten zu kommen.',
     restored: 'Backup eingespielt',
+    weekendReceived: 'Wochenende empfangen',
     wentBack: 'Die Daten sind wieder wie vorher',
     trackSaved: 'Strecke gespeichert',
     rulesChanged: 'Regeln geändert',

@@ -22,6 +22,7 @@ export const actions = {
     exampleLeft: 'Example closed',
     exampleStays: 'The example cannot be backed up or exported. Close it to get to your own data.',
     restored: 'Backup restored',
+    weekendReceived: 'Weekend received',
     wentBack: 'The data is back as it was',
     trackSaved: 'Track saved',
     rulesChanged: 'Rules changed',

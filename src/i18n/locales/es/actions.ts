@@ -22,6 +22,7 @@ export const actions = {
     exampleLeft: 'Ejemplo cerrado',
     exampleStays: 'El ejemplo no se puede copiar ni exportar. Ciérralo para volver a tus datos.',
     restored: 'Copia restaurada',
+    weekendReceived: 'Fin de semana recibido',
     wentBack: 'Los datos vuelven a estar como antes',
     trackSaved: 'Circuito guardado',
     rulesChanged: 'Reglas cambiadas',

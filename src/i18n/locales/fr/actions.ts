@@ -23,6 +23,7 @@ export const actions = {
     exampleLeft: 'Exemple fermé',
     exampleStays: 'L’exemple ne peut être ni sauvegardé ni exporté. Fermez-le pour retrouver vos données.',
     restored: 'Sauvegarde restaurée',
+    weekendReceived: 'Week-end reçu',
     wentBack: 'Les données sont revenues comme avant',
     trackSaved: 'Circuit enregistré',
     rulesChanged: 'Règles modifiées',

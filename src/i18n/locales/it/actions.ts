@@ -23,6 +23,7 @@ export const actions = {
     exampleLeft: 'Esempio chiuso',
     exampleStays: 'L’esempio non si può salvare né esportare. Chiudilo per tornare ai tuoi dati.',
     restored: 'Backup ripristinato',
+    weekendReceived: 'Weekend ricevuto',
     wentBack: 'I dati sono tornati com’erano',
     trackSaved: 'Pista salvata',
     rulesChanged: 'Regole modificate',

@@ -22,6 +22,7 @@ export const actions = {
     exampleLeft: 'Exemplo fechado',
     exampleStays: 'O exemplo não pode ser salvo nem exportado. Feche-o para voltar aos seus dados.',
     restored: 'Backup restaurado',
+    weekendReceived: 'Fim de semana recebido',
     wentBack: 'Os dados voltaram a ser como eram',
     trackSaved: 'Pista salva',
     rulesChanged: 'Regras alteradas',
