@@ -19,13 +19,15 @@ export function HelpButton({ topic, testID = 'open-help' }: { topic: HelpTopic; 
 
 export type PageProps = Omit<ScreenProps, 'leading' | 'notice'> & {
   help?: HelpTopic;
+  /** In the title bar before its buttons, so that none of them moves when it comes. */
+  status?: ScreenProps['actions'];
   /** A page goes `back`, a modal has `close`, and a tab has `none`. */
   exit?: 'back' | 'close' | 'none';
   onExit?: () => void;
 };
 
 /** What every page and modal is drawn in: its way out, its help, and the place where notices show. */
-export function Page({ help, exit = 'back', onExit = goBack, actions, ...screen }: PageProps) {
+export function Page({ help, status, exit = 'back', onExit = goBack, actions, ...screen }: PageProps) {
   const { t } = useTranslation();
   return (
     <Screen
@@ -37,6 +39,7 @@ export function Page({ help, exit = 'back', onExit = goBack, actions, ...screen 
       }
       actions={
         <>
+          {status}
           {help && <HelpButton topic={help} />}
           {actions}
         </>

@@ -22,10 +22,10 @@ export function RunScreen({ runId }: RouteParams['run']) {
   const [kept, keep] = useState(stored);
   if (stored && stored !== kept) keep(stored);
   const unsaved = useRunChanges(`run ${runId}`);
-  const kartName = useStore(({ karts }) => karts.find(({ id }) => id === kept?.kartId)?.name);
+  const kartId = unsaved.changes?.kartId ?? kept?.kartId;
+  const kartName = useStore(({ karts }) => karts.find(({ id }) => id === kartId)?.name);
   const fuels = useStore((store) => store.fuels);
   const track = useTrack(kept?.trackId);
-  const kartId = unsaved.changes?.kartId;
   const move =
     kept && kartId && kartId !== kept.kartId
       ? { kartId, trackId: kept.trackId, at: kept.at, utcOffsetMin: kept.utcOffsetMin }

@@ -74,7 +74,7 @@ export function TodayScreen() {
       {' '}
       <TabPage
         {...page}
-        actions={folded}
+        status={folded}
         aside={
           wide && (
             <>
