@@ -33,6 +33,6 @@ test('a drawing over a sheet is the only dialog, and closing it brings the sheet
   await app.tap('drawing-stamp');
   await app.count('drawing', 1);
   expect(await axeFaults(page)).toEqual([]);
-  await app.tap('close-sheet');
+  await app.tap({ id: 'close-sheet', within: 'drawing' });
   await expect(page.getByRole('dialog', { name: 'Add a kart' })).toBeVisible();
 });
