@@ -126,10 +126,11 @@ export function restoreBackup(restore: Restore, pace: Pace = UNWATCHED): Promise
 
   async function takeBack(edit: Edit, made: readonly Revision[]): Promise<void> {
     const { revisions, whole } = await planWayBack(edit.sql, wayBack);
-    const now = new Map(revisions.map(({ kind, id, before }) => [keyOf(kind, id), before?.fact ?? null]));
-    const untouched = made
-      .filter(changesFact)
-      .every(({ kind, id, after }) => isSameValue(now.get(keyOf(kind, id)), after?.fact ?? null));
+    const steps = new Map(revisions.map((step) => [keyOf(step.kind, step.id), step]));
+    // A record that needs no step is as it was before the restore.
+    const factNow = (revision: Revision) =>
+      (steps.get(keyOf(revision.kind, revision.id)) ?? revision).before?.fact;
+    const untouched = made.every((revision) => isSameValue(factNow(revision), revision.after?.fact));
     if (!whole || !untouched) throw new CannotUndoError();
     await edit.write(revisions);
     if (wayBack.settings) await writeSettings(edit.sql, wayBack.settings);
