@@ -1,7 +1,7 @@
-import { scaleLinear } from 'd3-scale';
 import escapeHtml from 'escape-html';
 import type { ChartLine } from '../../ui/chart/LineChart';
 import { strokeOf } from '../../ui/chart/lines';
+import { clamped, linear, ticksIn } from '../../ui/chart/scale';
 import { spread } from '../../ui/chart/spread';
 import { COLOURS } from '../../ui/theme';
 
@@ -29,10 +29,9 @@ export function chartHtml({ label, lines, zones, xDomain, xTicks, minSpan, forma
   const values = lines.flatMap(({ points }) => points.map((point) => point.y));
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const half = Math.max(minSpan, (high - low) * 1.2) / 2;
-  const x = scaleLinear().domain(xDomain).rangeRound([LEFT, RIGHT]).clamp(true);
-  const y = scaleLinear()
-    .domain([-half, half].map((off) => (low + high) / 2 + off))
-    .rangeRound([bottom, TOP]);
+  const ySpan = [(low + high) / 2 - half, (low + high) / 2 + half] as const;
+  const x = clamped(xDomain, [LEFT, RIGHT]);
+  const y = linear(ySpan, [bottom, TOP]);
   const ends = spread(
     lines.map(({ points }) => y(points.at(-1)?.y ?? low)),
     LETTER,
@@ -46,12 +45,10 @@ export function chartHtml({ label, lines, zones, xDomain, xTicks, minSpan, forma
       ({ from, to }) =>
         `<path d="M${x(from)},${TOP}H${x(to)}V${bottom}H${x(from)}" fill="${colours.ground}"/>`,
     ),
-    ...y
-      .ticks(Math.round(height / 50))
-      .flatMap((tick) => [
-        `<path d="M${LEFT},${y(tick)}H${RIGHT}" stroke="${colours.hairline}"/>`,
-        text(formatY(tick), LEFT - 6, y(tick), 'end'),
-      ]),
+    ...ticksIn(ySpan, Math.round(height / 50)).flatMap((tick) => [
+      `<path d="M${LEFT},${y(tick)}H${RIGHT}" stroke="${colours.hairline}"/>`,
+      text(formatY(tick), LEFT - 6, y(tick), 'end'),
+    ]),
     ...xTicks.map((tick) => text(tick.text, x(tick.at), height - LETTER / 2, 'middle')),
     ...lines.flatMap(({ points, pen, name = '' }, at) => {
       const { stroke, strokeWidth, strokeDasharray = 'none' } = strokeOf(pen, colours);
