@@ -9,10 +9,10 @@ import { services } from '../services';
 import { useStore } from '../store';
 import { lastNotice, undo } from '../testing/device';
 import { answersIn, startPhone, storedFacts } from '../testing/phones';
-import { AIR, drive, entrant, fit, provenKart, SAID, TUNE } from '../testing/season';
+import { AIR, drive, entrant, fit, logRuns, provenKart, SAID, TUNE } from '../testing/season';
 import { pastRun } from './afterwards';
 import { saveCorrection } from './form';
-import { judgeRun, logOuting, logRuns, runOf, updateRun } from './runs';
+import { judgeRun, logOuting, runOf, updateRun } from './runs';
 
 const clock = { ms: 0 };
 const instant = (time) => `2026-05-02T${time}:00.000Z`;

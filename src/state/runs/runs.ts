@@ -48,7 +48,7 @@ export type NewRun = Entrant & {
 };
 
 /** A run that has just ended, on the fuel in the kart's tank, and the kart's run before it. */
-async function runEndingNow(edit: Edit, { parts, details, ...entrant }: NewRun) {
+export async function runEndingNow(edit: Edit, { parts, details, ...entrant }: NewRun) {
   const { id: kartId, engineId, fuelId } = await kartOf(edit, entrant);
   const type = typeOf(await requireRecord(edit.sql, 'engines', engineId));
   if (!entrant.facts.kart) await addFitting(edit, engineId, parts, details.weather);
@@ -64,11 +64,6 @@ async function runEndingNow(edit: Edit, { parts, details, ...entrant }: NewRun) 
   };
   return { run, last: earlier[0] };
 }
-
-export const logRuns = (runs: readonly NewRun[], message: NoticeMessage) =>
-  act(message, async (edit) => {
-    for (const each of runs) await edit.add('runs', [(await runEndingNow(edit, each)).run]);
-  });
 
 /** A run for each kart, but for one whose verdict or logger file has just logged its own. */
 export async function logOuting(runs: readonly NewRun[], message: NoticeMessage): Promise<boolean> {

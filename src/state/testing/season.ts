@@ -2,6 +2,8 @@ import { air, tune } from '../../core/fixtures/tunes';
 import { NO_ENGINE_DETAILS } from '../../core/records/engine';
 import type { StoredRun } from '../../core/records/run';
 import type { Tune } from '../../core/records/tune';
+import { act } from '../actions/act';
+import type { NoticeMessage } from '../actions/notices';
 import { createEngine } from '../engines/engines';
 import { recordFitted } from '../fittings/fittings';
 import { createFuel } from '../fuels/fuels';
@@ -11,7 +13,7 @@ import { saveParts } from '../parts/parts';
 import { saveRules } from '../parts/rules';
 import { setPreferences } from '../preferences/preferences';
 import { acceptEstimate } from '../proofs/proofs';
-import { logRuns } from '../runs/runs';
+import { type NewRun, runEndingNow } from '../runs/runs';
 import { addNote } from '../setups/notes';
 import { createSetup, duplicateSetup, setHidden, updateSetup } from '../setups/setups';
 import { useStore } from '../store';
@@ -35,6 +37,12 @@ export async function provenKart(name: string, values: Partial<Tune> = {}): Prom
 
 export const fit = (name: string, mainJet: number) =>
   recordFitted([{ ...entrant(name), parts: { ...TUNE, mainJet }, weather: AIR }], SAID);
+
+/** Each as a run of its own, however close in time. */
+export const logRuns = (runs: readonly NewRun[], message: NoticeMessage) =>
+  act(message, async (edit) => {
+    for (const each of runs) await edit.add('runs', [(await runEndingNow(edit, each)).run]);
+  });
 
 /** Fits a jet and logs a run on it. Returns the run's id. */
 export async function drive(

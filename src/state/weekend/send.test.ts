@@ -5,11 +5,11 @@ import { latestWeekends } from '../../core/weekend/weekends';
 import { readBackup } from '../../db/backup/read';
 import { saveParts } from '../parts/parts';
 import { setTeamChoices } from '../preferences/preferences';
-import { deleteRun, logRuns, updateRun } from '../runs/runs';
+import { deleteRun, updateRun } from '../runs/runs';
 import { services } from '../services';
 import { useStore } from '../store';
 import { answersIn, merge, startPhone, storedFacts, twoPhones } from '../testing/phones';
-import { AIR, accept, drive, entrant, fillSeason, provenKart, SAID, TUNE } from '../testing/season';
+import { AIR, accept, drive, entrant, fillSeason, logRuns, provenKart, SAID, TUNE } from '../testing/season';
 import { sendWeekend } from './send';
 
 const WEEK_MS = 7 * 86_400_000;
