@@ -4,6 +4,8 @@ const UNCOMPILED = [
   '@react-native[^/]*',
   '@op-engineering',
   '@exodus',
+  'd3-[^/]+',
+  'internmap',
   'lucide[^/]*',
   'uqr',
   'rettime',

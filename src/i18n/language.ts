@@ -1,6 +1,5 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { LANGUAGES, type Language } from '../core/records/preferences';
 import * as english from './locales/en';
 import type { Strings } from './strings';
@@ -21,7 +20,7 @@ export const languageOf = (tag: string) => LANGUAGES.find((language) => language
 
 /** Makes English available at once. */
 export function startI18n(): void {
-  i18next.use(initReactI18next).init({
+  i18next.init({
     lng: 'en',
     fallbackLng: 'en',
     resources: { en: { translation: { ...english } } },

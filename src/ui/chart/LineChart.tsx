@@ -1,9 +1,9 @@
+import { scaleLinear } from 'd3-scale';
 import { Fragment, memo, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Circle, Line as SvgLine, Path as SvgPath, Rect as SvgRect, Text } from 'react-native-svg';
 import { FONTS, useColours } from '../theme';
 import { type Pen, strokeOf } from './lines';
-import { clamped, linear, ticksIn } from './scale';
 import { spread } from './spread';
 
 // Their props are all plain values, so a shape that has not moved is not drawn again.
@@ -62,17 +62,16 @@ export function LineChart(props: Props) {
   for (const zone of zones) if (zone.axis === 'y') values.push(zone.from, zone.to);
   const [low, high] = values.length ? [Math.min(...values), Math.max(...values)] : [1, 1];
   const margin = Math.max((minSpan - (high - low)) / 2, (high - low) * 0.1);
-  const x = clamped(xDomain, [left, right]);
+  const x = scaleLinear(xDomain, [left, right]).clamp(true);
   const yDomain = [low - margin, high + margin] as const;
-  const y = linear(yDomain, [bottom, top]);
+  const y = scaleLinear(yDomain, [bottom, top]);
   const path = (points: readonly Point[]) =>
     points.map((point, index) => `${index ? 'L' : 'M'}${tenths(x(point.x))},${tenths(y(point.y))}`).join('');
-  const yTicks = ticksIn(yDomain, Math.round(height / 50));
+  const yTicks = y.ticks(Math.round(height / 50));
   const ends = lines.map(({ points }) => y(points.at(-1)?.y ?? low));
   const tagHeights = spread(ends, 13, top + 4, bottom);
   const lettering = { fontFamily: FONTS.bold, fontSize: 12, fill: colours.quiet };
-  const touch = (event: GestureResponderEvent) =>
-    onProbe?.(clamped([left, right], xDomain)(event.nativeEvent.locationX));
+  const touch = (event: GestureResponderEvent) => onProbe?.(x.invert(event.nativeEvent.locationX));
 
   return (
     <View

@@ -1,7 +1,7 @@
+import { scaleLinear } from 'd3-scale';
 import escapeHtml from 'escape-html';
 import type { ChartLine } from '../../ui/chart/LineChart';
 import { strokeOf } from '../../ui/chart/lines';
-import { clamped, linear, ticksIn } from '../../ui/chart/scale';
 import { spread } from '../../ui/chart/spread';
 import { COLOURS } from '../../ui/theme';
 
@@ -30,8 +30,8 @@ export function chartHtml({ label, lines, zones, xDomain, xTicks, minSpan, forma
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const half = Math.max(minSpan, (high - low) * 1.2) / 2;
   const ySpan = [(low + high) / 2 - half, (low + high) / 2 + half] as const;
-  const x = clamped(xDomain, [LEFT, RIGHT]);
-  const y = linear(ySpan, [bottom, TOP]);
+  const x = scaleLinear(xDomain, [LEFT, RIGHT]).clamp(true);
+  const y = scaleLinear(ySpan, [bottom, TOP]);
   const ends = spread(
     lines.map(({ points }) => y(points.at(-1)?.y ?? low)),
     LETTER,
@@ -45,10 +45,12 @@ export function chartHtml({ label, lines, zones, xDomain, xTicks, minSpan, forma
       ({ from, to }) =>
         `<path d="M${x(from)},${TOP}H${x(to)}V${bottom}H${x(from)}" fill="${colours.ground}"/>`,
     ),
-    ...ticksIn(ySpan, Math.round(height / 50)).flatMap((tick) => [
-      `<path d="M${LEFT},${y(tick)}H${RIGHT}" stroke="${colours.hairline}"/>`,
-      text(formatY(tick), LEFT - 6, y(tick), 'end'),
-    ]),
+    ...y
+      .ticks(Math.round(height / 50))
+      .flatMap((tick) => [
+        `<path d="M${LEFT},${y(tick)}H${RIGHT}" stroke="${colours.hairline}"/>`,
+        text(formatY(tick), LEFT - 6, y(tick), 'end'),
+      ]),
     ...xTicks.map((tick) => text(tick.text, x(tick.at), height - LETTER / 2, 'middle')),
     ...lines.flatMap(({ points, pen, name = '' }, at) => {
       const { stroke, strokeWidth, strokeDasharray = 'none' } = strokeOf(pen, colours);
