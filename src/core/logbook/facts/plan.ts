@@ -1,5 +1,6 @@
 import { fieldOf, type Stamped } from '../../facts/kinds';
 import { eachInSteps, type Steps, stretch } from '../../steps';
+import { remembering } from '../../text/remembering';
 import type { Entry } from '../entry';
 import { type Question, questionId } from '../questions';
 import type { DefaultFill, Fill } from '../rows/findings';
@@ -69,6 +70,9 @@ function questionsOf(rows: RowReader[]): Question[] {
   return Object.values(byId);
 }
 
+/** Hermes is slow to write a number, and a file's fills have few. */
+const textOf = remembering(String);
+
 export function* planImport({ all, good }: Rows, holdings: Holdings): Steps<Plan> {
   const matches = yield* stretch(0, 0.7, identify(good, holdings));
   keepOrder(good, matches);
@@ -77,7 +81,7 @@ export function* planImport({ all, good }: Rows, holdings: Holdings): Steps<Plan
 
   /** Returns the first fill that was like it, so that rows share one object. */
   function count(fill: Fill): Fill {
-    const key = `${fill.from}${fill.field}${fill.value}`;
+    const key = fill.from + fill.field + textOf(fill.value);
     const tally = tallies.get(key) ?? { fill, rows: 0 };
     if (tally.rows++ === 0) tallies.set(key, tally);
     return tally.fill;

@@ -31,9 +31,9 @@ export function carryDown(row: RowReader, above: readonly string[]): void {
     !row.raw(field) ||
     over(field) === UNKNOWN ||
     splitDate(row.raw(field)).date === splitDate(over(field)).date;
-  for (const { fields, within } of CARRIED) {
-    for (const field of fields) {
+  CARRIED.forEach(({ fields, within }) => {
+    fields.forEach((field) => {
       if (over(field) && !row.raw(field) && within.every(isSame)) carry(sheet.indexOf[field] ?? 0, field);
-    }
-  }
+    });
+  });
 }
