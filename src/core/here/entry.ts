@@ -38,14 +38,15 @@ export function entryOf(facts: EngineFacts, question: Question | null, model: Mo
   };
 }
 
-/** They share one box, so a kart whose size is all taken gets the next richer jet that is free. */
+/** The first `count`. All share one box, so a kart whose size is all taken gets the next richer jet that is free. */
 export function entriesOf(
   entrants: readonly EngineFacts[],
   question: Question | null,
   model: Model,
+  count = entrants.length,
 ): Entry[] {
   const short = goingWithout(entrants, question, model);
-  return entrants.map((facts) => {
+  return entrants.slice(0, count).map((facts) => {
     const { lacks = null, jetInstead } = short.get(facts) ?? {};
     return { ...entryOf(facts, question && { ...question, jetInstead }, model), lacks };
   });

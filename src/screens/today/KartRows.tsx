@@ -5,7 +5,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { Panel } from '../../ui/Panel';
 import { useNarrow, useTextScale } from '../../ui/textScale';
 import { useWide } from '../../ui/theme';
-import { useEntries } from './entries';
+import { ROWS_IN_VIEW, useEntries } from './entries';
 import { type Gist, gistOf } from './gist';
 import { KartRow, type RowLayout } from './KartRow';
 import type { OnRowAction } from './RowKeys';
@@ -15,9 +15,6 @@ const KartCard = lazy(async () => ({ default: (await import('./KartCard')).KartC
 
 /** How many rows with a large plate show without scrolling. */
 const LARGE_ROWS = { phone: 2, wide: 3 };
-
-/** Rows further down are drawn a moment after these. At a keystroke, their plates alone change at once. */
-const ROWS_IN_VIEW = 6;
 
 function useRowLayout(rows: number): RowLayout {
   const [wide, narrow, scale] = [useWide(), useNarrow(), useTextScale()];
@@ -34,7 +31,6 @@ export function KartRows() {
   const gists = useRef<Gist[]>([]);
   gists.current = replaceEqualDeep(gists.current, entries.map(gistOf));
   const behind = useDeferredValue(gists.current);
-  const drawn = useDeferredValue(true, false) ? gists.current : gists.current.slice(0, ROWS_IN_VIEW);
   const wordsOf = (gist: Gist, row: number) =>
     row >= ROWS_IN_VIEW && behind[row]?.id === gist.id ? behind[row] : gist;
 
@@ -50,7 +46,7 @@ export function KartRows() {
   return (
     <>
       <Panel rows>
-        {drawn.map((gist, row) => (
+        {gists.current.map((gist, row) => (
           <KartRow key={gist.id} gist={gist} words={wordsOf(gist, row)} layout={layout} onAction={onAction} />
         ))}
       </Panel>

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useMemo } from 'react';
+import { createContext, type ReactNode, use, useDeferredValue, useMemo } from 'react';
 import type { Question } from '../../core/answer/answer';
 import { nameOf } from '../../core/facts/paddock';
 import { type Entry, entriesOf } from '../../core/here/entry';
@@ -9,6 +9,9 @@ import { useStore } from '../../state/store';
 import { engineName } from '../../widgets/tune/names';
 
 export type NamedEntry = Entry & { id: string; name: string };
+
+/** Rows further down are drawn a moment after these. At a keystroke, their plates alone change at once. */
+export const ROWS_IN_VIEW = 6;
 
 const Entries = createContext<{ entries: NamedEntry[]; question: Question | null }>({
   entries: [],
@@ -23,16 +26,17 @@ export function EntriesProvider({ children }: { children: ReactNode }) {
   const { question } = useToday();
   const model = useModel();
   const entrants = useStore(({ paddock }) => paddock.entrants);
+  const count = useDeferredValue(true, false) ? entrants.length : Math.min(entrants.length, ROWS_IN_VIEW);
   const value = useMemo(
     () => ({
       question,
-      entries: entriesOf(entrants, question, model).map((entry) => ({
+      entries: entriesOf(entrants, question, model, count).map((entry) => ({
         ...entry,
         id: entry.facts.kart?.id ?? 'reference',
         name: nameOf(entry.facts) || engineName(entry.facts.type, t),
       })),
     }),
-    [entrants, question, model, t],
+    [entrants, question, model, count, t],
   );
   return <Entries value={value}>{children}</Entries>;
 }
