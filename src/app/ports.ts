@@ -8,7 +8,6 @@ import { network } from '../platform/network';
 import { sharing } from '../platform/sharing';
 import { keepStorage } from '../platform/storage';
 import type { Ports } from '../state/database/start';
-import { importedObservations } from '../state/stations/observations';
 
 export const ports: Ports = {
   navigator,
@@ -16,7 +15,9 @@ export const ports: Ports = {
   network,
   files,
   sharing,
-  stations: new BundledStationSource(importedObservations),
+  stations: new BundledStationSource(async () =>
+    (await import('../state/stations/observations')).importedObservations(),
+  ),
   loadSensors: async () => (await import('../platform/sensors/driver')).sensors,
   openDatabase,
   keepStorage,

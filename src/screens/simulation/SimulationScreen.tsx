@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { lazy, Suspense, startTransition, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Setup } from '../../core/records/setup';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -14,7 +14,6 @@ import { Message } from '../../ui/Message';
 import { useContentStyle } from '../../ui/Screen';
 import { SPACE, useWide } from '../../ui/theme';
 import { FirstRun } from '../../widgets/setup/FirstRun';
-import { SetupMenu } from '../../widgets/setup/SetupMenu';
 import { setupCurves } from '../../widgets/setup/setupCurves';
 import { useReference } from '../../widgets/setup/useReference';
 import { TabPage } from '../../widgets/TabPage';
@@ -22,6 +21,8 @@ import { FilterBar } from './FilterBar';
 import { HomeGraph } from './HomeGraph';
 import { SetupRow } from './SetupRow';
 import { Welcome } from './Welcome';
+
+const SetupMenu = lazy(async () => ({ default: (await import('../../widgets/setup/SetupMenu')).SetupMenu }));
 
 /** As many rows as a tall phone shows. */
 const SCREENFUL = 6;
@@ -40,6 +41,7 @@ export function SimulationScreen() {
   // One more than there are pens, since the reference may be among them. A search hides a phone's graph.
   const graphed = useGraphSetups(wide ? filter : { ...filter, search: '' }, PEN_COUNT + 1).data;
   const [menuFor, setMenuFor] = useState<Setup | null>(null);
+  const openMenu = useCallback((setup: Setup) => startTransition(() => setMenuFor(setup)), []);
 
   // A new filter's first screenful is drawn before the rest, so many matches take no longer than a few.
   const [listedFor, setListedFor] = useState(filter);
@@ -108,7 +110,7 @@ export function SimulationScreen() {
           extraData={curves}
           renderItem={({ item }) => {
             const curve = curves.find(({ key }) => key === item.id);
-            return <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={setMenuFor} />;
+            return <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={openMenu} />;
           }}
           onEndReached={() => !justListed && list.hasNextPage && !list.isFetching && list.fetchNextPage()}
           initialNumToRender={SCREENFUL}
@@ -133,7 +135,9 @@ export function SimulationScreen() {
           }
         />
       )}
-      {menuFor && <SetupMenu setup={menuFor} onClose={() => setMenuFor(null)} onDuplicated={clearFilter} />}
+      <Suspense>
+        {menuFor && <SetupMenu setup={menuFor} onClose={() => setMenuFor(null)} onDuplicated={clearFilter} />}
+      </Suspense>
     </TabPage>
   );
 }
