@@ -41,6 +41,9 @@ export const lastPerDevice = (stamps: readonly Stamp[]): Stamp[] =>
 export const wasSeen = (stamp: Stamp, seen: readonly Stamp[]) =>
   seen.some((last) => last >= stamp && deviceOf(last) === deviceOf(stamp));
 
+export const covers = (seen: readonly Stamp[], stamps: Stamps) =>
+  everyStamp(stamps).every((stamp) => wasSeen(stamp, seen));
+
 /** In the one form that every device gives them. `history` is every stamp that the record has carried. */
 export function stampsOf(made: Stamp, edited: Record<string, Stamp>, history: readonly Stamp[]): Stamps {
   const edits = Object.entries(edited).sort(([a], [b]) => (a < b ? -1 : 1));

@@ -8,7 +8,7 @@ import {
   type Stamped,
 } from '../facts/kinds';
 import { linksFrom, targetsOf } from '../facts/links';
-import { everyStamp, type Stamp, stampOfField, wasSeen } from '../facts/stamps';
+import { covers, type Stamp, stampOfField, wasSeen } from '../facts/stamps';
 import { mergeFields } from './fields';
 
 /** All that either device knows of one record. */
@@ -19,9 +19,6 @@ export type Dossier = {
   theirs: Stamped | null;
   deletions: Deletion[];
 };
-
-const covers = ({ seen }: Deletion, { stamps }: Stamped) =>
-  everyStamp(stamps).every((stamp) => wasSeen(stamp, seen));
 
 const copiesIn = ({ ours, theirs }: Dossier) => [ours, theirs].filter((copy) => copy !== null);
 
@@ -79,7 +76,7 @@ export class Reconciler {
 
   private survivors(dossier: Dossier): Stamped[] {
     return copiesIn(dossier).filter(
-      (copy) => !this.standing(dossier).some((deletion) => covers(deletion, copy)),
+      (copy) => !this.standing(dossier).some(({ seen }) => covers(seen, copy.stamps)),
     );
   }
 

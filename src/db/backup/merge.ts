@@ -12,20 +12,11 @@ import { LINKS } from '../../core/facts/links';
 import { type Dossier, Reconciler } from '../../core/merge/reconcile';
 import type { Sql } from '../../core/ports/sql';
 import type { OnProgress } from '../edit/edit';
-import {
-  batchesOf,
-  findLinking,
-  findRecords,
-  findStamped,
-  IN_LIST,
-  missingIds,
-  selectRecords,
-} from '../records';
+import { standingDeletions } from '../edit/revive';
+import { batchesOf, findLinking, findRecords, findStamped, missingIds } from '../records';
 
 type Dossiers = Map<string, Dossier>;
 type Wanted = { id: string; theirs?: Stamped };
-
-const STANDING = "data ->> 'stamp' NOT IN (SELECT id FROM revivals)";
 
 /** Looks up our side of records that have no dossier yet. */
 async function open(sql: Sql, dossiers: Dossiers, kind: FactKind, wanted: readonly Wanted[]): Promise<void> {
@@ -43,9 +34,7 @@ async function open(sql: Sql, dossiers: Dossiers, kind: FactKind, wanted: readon
       deletions: [],
     });
   }
-  const deletions = await selectRecords(sql, 'deletions', `WHERE recordId ${IN_LIST} AND ${STANDING}`, [
-    JSON.stringify(ids),
-  ]);
+  const deletions = await standingDeletions(sql, ids);
   await file(sql, dossiers, kind, deletions);
 }
 

@@ -1,15 +1,9 @@
-import {
-  FACT_KINDS,
-  type Fact,
-  fieldsThatDiffer,
-  type Revision,
-  revisionsOf,
-  valuesOf,
-} from '../../core/facts/kinds';
+import { FACT_KINDS, type Fact, fieldsThatDiffer, type Revision, valuesOf } from '../../core/facts/kinds';
 import { linksTo } from '../../core/facts/links';
-import { findLinking, findStamped, missingIds } from '../records';
+import { findLinking, findStamped } from '../records';
 import type { Edit } from './edit';
 import { remove } from './remove';
+import { reviveRestored } from './revive';
 
 /** Something done since rests on the action, or has changed the same thing again. */
 export class CannotUndoError extends Error {}
@@ -54,9 +48,5 @@ export async function undoRevisions(edit: Edit, revisions: readonly Revision[]):
     await remove(edit, kind, made, { undone: true });
   }
 
-  const deletedAt = revisionsOf('deletions', revisions).flatMap(({ after }) => after?.fact.stamp ?? []);
-  await edit.add(
-    'revivals',
-    (await missingIds(sql, 'revivals', deletedAt)).map((id) => ({ id })),
-  );
+  await reviveRestored(edit);
 }

@@ -234,6 +234,16 @@ describe('a deletion', () => {
     expect([(await loadSetup(ids.setup)).name, store().tracks.length]).toEqual([KART, 1]);
   });
 
+  test('that both phones made is undone on both by one', async () => {
+    const { ids, apart } = await team();
+    await apart(
+      () => deleteRun(ids.run, SAID),
+      () => deleteRun(ids.run, SAID),
+    );
+    await apart(useRecentActions.getState().actions[0].undo, () => {});
+    expect(runsOf(KART)).toEqual([125]);
+  });
+
   test('that has travelled can still be undone', async () => {
     const { ids, apart } = await team();
     await apart(

@@ -14,6 +14,7 @@ import { planMerge } from '../../db/backup/merge';
 import { planReplacement } from '../../db/backup/replace';
 import { keepWayBack, planWayBack, readWayBack, type WayBack } from '../../db/backup/wayBack';
 import { beginEdit } from '../../db/edit/edit';
+import { reviveRestored } from '../../db/edit/revive';
 import { CannotUndoError } from '../../db/edit/undo';
 import { factsAfter } from '../../db/facts';
 import { lastStampIn } from '../../db/lastStamp';
@@ -74,6 +75,7 @@ async function apply(edit: Edit, restore: Restore, pace: Pace) {
   const { revisions, settings } = await plan(edit, restore, stage(pace, 0, 0.3));
   await edit.write(revisions, stage(pace, 0.3, 1));
   if (settings) await writeSettings(edit.sql, settings);
+  if (restore.mode === 'back') await reviveRestored(edit);
   if (restore.mode !== 'merge') return { settings, namesakes: [] };
   const before = useStore.getState();
   const after = await factsAfter(
@@ -133,6 +135,7 @@ export function restoreBackup(restore: Restore, pace: Pace = UNWATCHED): Promise
     const untouched = made.every((revision) => isSameValue(factNow(revision), revision.after?.fact));
     if (!whole || !untouched) throw new CannotUndoError();
     await edit.write(revisions);
+    await reviveRestored(edit);
     if (wayBack.settings) await writeSettings(edit.sql, wayBack.settings);
     if (useStore.getState().restoredAt === wayBack.at) await keepWayBack(edit.sql, null);
   }
