@@ -5,10 +5,10 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: ['journeys/*.ts', 'browser/**/*.spec.ts'],
   fullyParallel: true,
-  workers: '100%',
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
-  timeout: 180_000,
-  expect: { timeout: 10_000 },
+  timeout: 360_000,
+  expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },

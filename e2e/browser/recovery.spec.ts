@@ -48,7 +48,7 @@ test('a damaged database is kept, and a restore carries on', async ({ app, page,
   await app.tap('restore-backup');
   await app.tap('confirm');
   await app.count('setup-row', 3);
-  await app.restart();
+  await app.restart('simulation');
   await app.count('setup-row', 3);
   expect((await databaseFile(page, site)) === damaged).toBe(true);
 });

@@ -58,7 +58,8 @@ export type Device = {
   };
 };
 
-const PATIENCE_MS = 10_000;
+/** Only a failure waits this long. It has to hold on a machine whose every core runs a test. */
+const PATIENCE_MS = 30_000;
 
 async function eventually<Result>(check: () => Result | Promise<Result>): Promise<Result> {
   // Made before the first wait, while the stack still holds the journey's line.

@@ -1,13 +1,13 @@
 import type * as phone from './updates';
 
 /** How long a start may be held up by a new build that is already on its way. */
-const WAIT_MS = 3000;
+const WAIT_MS = { download: 3000, takeOver: 10_000 };
 
 /** Whether the worker reaches its next state in time. */
-const movesOn = (worker: ServiceWorker) =>
+const movesOn = (worker: ServiceWorker, waitMs: number) =>
   new Promise<boolean>((resume) => {
     worker.addEventListener('statechange', () => resume(true));
-    setTimeout(resume, WAIT_MS, false);
+    setTimeout(resume, waitMs, false);
   });
 
 /**
@@ -29,12 +29,12 @@ export const takeUpdate: phone.TakeUpdate = async (alone) => {
   if (!(await alone)) return;
 
   const { installing } = registration;
-  if (installing) await movesOn(installing);
+  if (installing) await movesOn(installing, WAIT_MS.download);
   const { waiting } = registration;
   if (!waiting) return;
   waiting.postMessage({ type: 'SKIP_WAITING' });
   // The browser holds the new worker back for as long as the old one is busy, and a heat will not wait for that.
-  if (!(await movesOn(waiting))) return;
+  if (!(await movesOn(waiting, WAIT_MS.takeOver))) return;
   location.reload();
   await new Promise(() => {});
 };
