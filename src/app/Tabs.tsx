@@ -8,7 +8,7 @@ import { ExampleBanner } from '../widgets/Example';
 import { Upgraded } from './Upgraded';
 
 const KEYS: Record<TabName, { icon: IconName; testID: string }> = {
-  today: { icon: 'board', testID: 'open-board' },
+  today: { icon: 'today', testID: 'open-board' },
   simulation: { icon: 'simulation', testID: 'open-simulation' },
   logbook: { icon: 'logbook', testID: 'open-logbook' },
   garage: { icon: 'garage', testID: 'open-garage' },

@@ -29,7 +29,7 @@ export function LoadExample() {
   return (
     <Button
       kind="quiet"
-      icon="board"
+      icon="today"
       label={t('example.load')}
       disabled={busy}
       onPress={() => run(load)}

@@ -27,7 +27,7 @@ type Lesson = { run: RunBrief; verdict: Verdict; mixture: number };
 const richer = <Item extends { mixture: number }>(a: Item | null = null, b: Item | null = null) =>
   a && b && b.mixture > a.mixture ? b : a;
 
-export function lessonsOf({ type, engine, fuels, runs: all }: EngineFacts, law: Law): Lessons {
+function learnFrom({ type, engine, fuels, runs: all }: EngineFacts, law: Law): Lessons {
   const runs = all.filter((run) => isSameType(run, type));
   const doubts = doubtsAbout(runs, engine?.exhaustLimitC ?? null);
   const lessons: Lesson[] = [];
@@ -60,4 +60,16 @@ export function lessonsOf({ type, engine, fuels, runs: all }: EngineFacts, law: 
     ),
     doubts,
   };
+}
+
+const learned = new WeakMap<EngineFacts['runs'], { given: string; lessons: Lessons }>();
+
+/** Kept for as long as the runs are, since fitting a jet or striking one out changes nothing that they show. */
+export function lessonsOf(facts: EngineFacts, law: Law): Lessons {
+  const given = JSON.stringify([facts.type, facts.engine?.exhaustLimitC, facts.fuels, law]);
+  const known = learned.get(facts.runs);
+  if (known?.given === given) return known.lessons;
+  const lessons = learnFrom(facts, law);
+  learned.set(facts.runs, { given, lessons });
+  return lessons;
 }

@@ -1,4 +1,11 @@
-import { KINDS, type Kind, type Records, recordsFrom, type Stamped } from '../../core/facts/kinds';
+import {
+  FACT_KINDS,
+  KINDS,
+  type Kind,
+  type Records,
+  recordsFrom,
+  type Stamped,
+} from '../../core/facts/kinds';
 import type { Sql } from '../../core/ports/sql';
 import type { OnProgress } from '../edit/edit';
 import { BATCH, selectStamped } from '../records';
@@ -13,6 +20,12 @@ async function perKind(sql: Sql, figure: string): Promise<(kind: Kind) => number
 }
 
 export const countRecords = (sql: Sql) => perKind(sql, 'count(*)');
+
+/** Unlike counting, this reads no table through. */
+export async function holdsFacts(sql: Sql): Promise<boolean> {
+  const lastRow = await perKind(sql, 'max(rowid)');
+  return FACT_KINDS.some((kind) => lastRow(kind) > 0);
+}
 
 /** Every record, in the order written. Run it in a transaction, so that no write falls between two lists. */
 export async function readRecords(sql: Sql, onProgress?: OnProgress): Promise<Records> {

@@ -58,7 +58,7 @@ export function GarageScreen() {
         />
         {hasRules && (
           <Row
-            icon="board"
+            icon="today"
             label={t('parts.rulesTitle')}
             detail={t('parts.rulesDetail')}
             onPress={open('rules')}

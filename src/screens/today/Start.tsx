@@ -6,7 +6,7 @@ import { AddKartButton } from '../../widgets/karts/AddKartButton';
 export function Start() {
   const { t } = useTranslation();
   return (
-    <Message icon="board" title={t('today.empty')} text={t('today.emptyDetail')}>
+    <Message icon="today" title={t('today.empty')} text={t('today.emptyDetail')}>
       <AddKartButton kind="primary" />
     </Message>
   );

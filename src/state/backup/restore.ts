@@ -1,14 +1,6 @@
-import {
-  changesFact,
-  FACT_KINDS,
-  isSameValue,
-  type Kind,
-  keyOf,
-  type Revision,
-} from '../../core/facts/kinds';
+import { changesFact, isSameValue, type Kind, keyOf, type Revision } from '../../core/facts/kinds';
 import { type Namesakes, namesakesIn } from '../../core/merge/namesakes';
-import type { Sql } from '../../core/ports/sql';
-import { countRecords } from '../../db/backup/dump';
+import { countRecords, holdsFacts } from '../../db/backup/dump';
 import type { Backup } from '../../db/backup/format';
 import { planMerge } from '../../db/backup/merge';
 import { planReplacement } from '../../db/backup/replace';
@@ -46,11 +38,6 @@ const isDamaged = () => useDatabaseStatus.getState().state === 'damaged';
 /** How many records of each kind are here. A damaged database has none that can be used. */
 export const countHere = async (): Promise<(kind: Kind) => number> =>
   isDamaged() ? () => 0 : countRecords(services().db);
-
-async function holdsFacts(sql: Sql): Promise<boolean> {
-  const count = await countRecords(sql);
-  return FACT_KINDS.some((kind) => count(kind) > 0);
-}
 
 async function plan(
   edit: Edit,
