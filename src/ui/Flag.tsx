@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
@@ -7,7 +8,7 @@ type Props = { tone: 'lean' | 'caution'; text: string; centred?: boolean; testID
 /** A warning of a few words. */
 export function Flag({ tone, text, centred, testID }: Props) {
   return (
-    <Inline gap="xs" testID={testID} style={centred && { justifyContent: 'center' }}>
+    <Inline gap="xs" testID={testID} style={[styles.flag, centred && styles.centred]}>
       <Icon name="warning" tone={tone} size={16} />
       <Text variant="smallStrong" tone={tone}>
         {text}
@@ -15,3 +16,5 @@ export function Flag({ tone, text, centred, testID }: Props) {
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({ flag: { maxWidth: '100%' }, centred: { justifyContent: 'center' } });
