@@ -5,7 +5,7 @@ export const mixture = {
   atThrottle: 'A {{throttle}}',
   governs: {
     low: 'Getto minimo, vite aria',
-    mid: 'Spillo, tacca, polveriz\u00adzatore',
+    mid: 'Spillo, tacca, polverizz.',
     high: 'Getto massimo',
   },
   level: {
