@@ -6,6 +6,7 @@ import { tapTwice } from './browserDoubleTap';
 
 declare global {
   var shownElements: Element[];
+  var unanswered: number;
 }
 
 /** Runs in the page. */
@@ -48,6 +49,21 @@ function shiftClock(offsetMs: number): void {
   Date.now = () => Math.round(performance.timeOrigin + performance.now() + offsetMs);
 }
 
+/** Runs in the page. Counts the statements that SQLite's worker has yet to answer. */
+function countStatements(): void {
+  globalThis.unanswered = 0;
+  globalThis.Worker = class extends Worker {
+    constructor(...args: ConstructorParameters<typeof Worker>) {
+      super(...args);
+      this.addEventListener('message', () => globalThis.unanswered--);
+    }
+    postMessage(message: unknown) {
+      globalThis.unanswered++;
+      super.postMessage(message);
+    }
+  };
+}
+
 /** Resolves once the service worker holds the whole app and answers this page's requests. */
 export async function installed(page: Page): Promise<void> {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
@@ -86,6 +102,7 @@ export async function openBrowser(page: Page, site: string): Promise<Device> {
     saved = { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
   });
   await context.grantPermissions(clipboard);
+  await page.addInitScript(countStatements);
   await open();
 
   return {
@@ -110,6 +127,8 @@ export async function openBrowser(page: Page, site: string): Promise<Device> {
       leaveField: () => page.evaluate(() => document.querySelector<HTMLElement>(':focus')?.blur()),
       back: async () => void (await page.goBack()),
       async restart(link) {
+        // Today shows a change just before it is saved, and no hand closes an app within that moment.
+        await page.waitForFunction(() => !(globalThis.unanswered > 0));
         await page.goto('about:blank');
         await open(link);
       },
