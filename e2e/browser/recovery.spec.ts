@@ -47,6 +47,8 @@ test('a damaged database is kept, and a restore carries on', async ({ app, page,
   await app.setPickedFile(SEASON);
   await app.tap('restore-backup');
   await app.tap('confirm');
+  await app.count('board-card', 1);
+  await app.tap('open-simulation');
   await app.count('setup-row', 3);
   await app.restart('simulation');
   await app.count('setup-row', 3);
