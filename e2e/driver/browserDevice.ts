@@ -57,7 +57,7 @@ function countStatements(): void {
       super(...args);
       this.addEventListener('message', () => globalThis.unanswered--);
     }
-    postMessage(message: unknown) {
+    override postMessage(message: unknown) {
       globalThis.unanswered++;
       super.postMessage(message);
     }

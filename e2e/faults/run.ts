@@ -1,5 +1,6 @@
 /** Kills Chromium while it saves, and closes one tab as another opens. No confirmed save may be lost. */
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -57,13 +58,16 @@ async function openChecked(context: BrowserContext, url: string): Promise<Page> 
 async function killWhileSaving(url: string, delayMs: number): Promise<void> {
   const context = await launch();
   const devtools = await context.browser()?.newBrowserCDPSession();
-  const processes = (await devtools?.send('SystemInfo.getProcessInfo'))?.processInfo;
-  const browser = processes?.find(({ type }) => type === 'browser') ?? assert.fail('No browser process');
   await startSaving(await openChecked(context, url));
+  const processes = (await devtools?.send('SystemInfo.getProcessInfo'))?.processInfo ?? [];
+  assert(
+    processes.some(({ type }) => type === 'renderer'),
+    'No process for the tab and its worker',
+  );
   await sleep(delayMs);
   const closed = context.waitForEvent('close');
-  // Playwright starts the browser in a process group of its own, which holds the tab and its worker too.
-  process.kill(-browser.id, 'SIGKILL');
+  // Unlike `process.kill`, the shell's passes over one that has just ended.
+  spawnSync('sh', ['-c', `kill -9 ${processes.map(({ id }) => id).join(' ')}`]);
   await closed;
 }
 

@@ -57,7 +57,7 @@ type Cells = Record<string, string>;
 
 /** Changes each row of a CSV text, as someone would in a spreadsheet. */
 export const edited = (text: string, change: (row: Cells, index: number) => Cells | Cells[]) =>
-  Papa.unparse(Papa.parse<Cells>(text, { header: true, skipEmptyLines: true }).data.flatMap(change));
+  Papa.unparse(Papa.parse<Cells>(text, { header: true, skipEmptyLines: true }).data.flatMap<Cells>(change));
 
 /** "2026-03-14 09:30", on the track's clock. */
 export const clockOf = (entry: Entry) =>
