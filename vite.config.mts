@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig, normalizePath, type Plugin, type Rolldown } from 'vite';
@@ -6,10 +7,20 @@ import { sqlitePlugin } from './scripts/sqlite-plugin.mts';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
+/**
+ * A new build can take the old one's place, on the host or in the service worker, between a page and its scripts.
+ * No script of the app's then runs, so the page itself loads again, once.
+ */
+const SECOND_TRY = `addEventListener('error', ({ target }) => {
+  if (!(target instanceof HTMLScriptElement) || sessionStorage.missingScript === target.src) return;
+  sessionStorage.missingScript = target.src;
+  location.reload();
+}, true);`;
+
 // react-native-web writes its styles into the page, and SQLite is WebAssembly.
 const POLICY = [
   "default-src 'self'",
-  "script-src 'self' 'wasm-unsafe-eval'",
+  `script-src 'self' 'wasm-unsafe-eval' 'sha256-${createHash('sha256').update(SECOND_TRY).digest('base64')}'`,
   "style-src 'self' 'unsafe-inline'",
   "img-src 'self' data:",
   "object-src 'none'",
@@ -23,6 +34,7 @@ const contentSecurityPolicy: Plugin = {
   apply: 'build',
   transformIndexHtml: () => [
     { tag: 'meta', attrs: { 'http-equiv': 'Content-Security-Policy', content: POLICY } },
+    { tag: 'script', children: SECOND_TRY },
   ],
 };
 

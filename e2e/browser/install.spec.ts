@@ -42,7 +42,14 @@ async function publishNextBuild(outDir: string) {
   });
 }
 
-const runsNextBuild = (page: Page) => page.evaluate(() => document.scripts[0]?.src.includes('/next-'));
+const runsNextBuild = (page: Page) =>
+  page.evaluate(() => document.querySelector('script[src]').src.includes('/next-'));
+
+/** A browser may change workers between a page and its scripts. The page then misses those, and loads again. */
+function forgiveOldScripts(problems: string[]) {
+  const isOld = (problem) => problem.includes('404') && assets().some((name) => problem.includes(name));
+  expect(problems.splice(0).filter((problem) => !isOld(problem))).toEqual([]);
+}
 
 hosted('Chromium finds the app installable from a sub-path', async ({ app, page, context, host }) => {
   await app.sees('No setups yet');
@@ -75,7 +82,7 @@ hosted('after one visit the whole app works with its host gone', async ({ app, p
   expect(await unreachable(page, assets())).toEqual([]);
 });
 
-hosted('a new build waits for the next start, and keeps the data', async ({ app, page, context, host }) => {
+hosted('a new build waits for the next start, and keeps the data', async ({ app, page, context, host, problems }) => {
   await app.tap('open-preferences');
   await app.tap('units-imperial');
   await app.selected('units-imperial');
@@ -96,6 +103,7 @@ hosted('a new build waits for the next start, and keeps the data', async ({ app,
 
   expect(await unreachable(page, assets())).toEqual([]);
   expect(reloads).toBe(0);
+  expect(problems).toEqual([]);
 
   // A browser that is slow to retire the old worker leaves the new build for the start after.
   await expect(async () => {
@@ -103,9 +111,10 @@ hosted('a new build waits for the next start, and keeps the data', async ({ app,
     await app.selected('units-imperial');
     expect(await runsNextBuild(page)).toBe(true);
   }).toPass({ timeout: 90_000 });
+  forgiveOldScripts(problems);
 });
 
-hosted('a hosted copy picks up a new build by being opened again', async ({ app, page, host }) => {
+hosted('a hosted copy picks up a new build by being opened again', async ({ app, page, host, problems }) => {
   await installed(page);
   await publishNextBuild(host.folder);
   // One start is enough when the download is quick; a slow one finishes behind the app, for the next start.
@@ -114,4 +123,5 @@ hosted('a hosted copy picks up a new build by being opened again', async ({ app,
     await app.sees('No setups yet');
     expect(await runsNextBuild(page)).toBe(true);
   }).toPass({ intervals: [3000], timeout: 90_000 });
+  forgiveOldScripts(problems);
 });
