@@ -6,7 +6,7 @@ const LAYERS = {
   platform: ['core'],
   state: ['core', 'catalog', 'db'],
   i18n: ['core'],
-  ui: [],
+  ui: ['platform'],
   widgets: ['core', 'catalog', 'state', 'i18n', 'ui'],
   screens: ['core', 'catalog', 'state', 'i18n', 'ui', 'widgets'],
 };

@@ -88,6 +88,7 @@ export default defineConfig(({ mode }) => ({
     extensions: mode === 'sample' ? extensions : ['.refreshed.json', ...extensions],
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^lucide-react-native\//, replacement: 'lucide-react/' },
       {
         find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/,
         replacement: '@sqlite.org/sqlite-wasm/sqlite3.wasm?url',

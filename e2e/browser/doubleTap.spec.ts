@@ -23,12 +23,14 @@ const step = fc.noBias(fc.record({ pick: fc.nat(), gapMs: fc.integer({ min: 80, 
 function controls() {
   const top = [...document.querySelectorAll('.layer:not([inert]), [aria-modal]')].at(-1);
   const roles = ':is(button, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab])';
-  return [...top.querySelectorAll(`${roles}[data-testid]:not([aria-disabled=true])`)]
+  return [...top.querySelectorAll(`${roles}[data-testid]:not([aria-disabled=true], .put-away *)`)]
     .map((control) => {
       const id = control.dataset.testid;
       return {
         id,
-        nth: [...document.querySelectorAll(`[data-testid="${id}"]:not([inert] *)`)].indexOf(control),
+        nth: [...document.querySelectorAll(`[data-testid="${id}"]:not([inert] *, .put-away *)`)].indexOf(
+          control,
+        ),
       };
     })
     .filter(({ id }) => !/-(up|down|sign)$|^dismiss-notice$/.test(id));
@@ -36,7 +38,7 @@ function controls() {
 
 /** Runs in the page. All that a user could tell two screens apart by. */
 function appearance() {
-  const all = (selector) => [...document.querySelectorAll(`:is(${selector}):not([inert] *)`)];
+  const all = (selector) => [...document.querySelectorAll(`:is(${selector}):not([inert] *, .put-away *)`)];
   return {
     words: all('[dir]').map((it) => it.textContent),
     chosen: all('[aria-checked=true], [aria-selected=true], [aria-pressed=true]').map((it) => it.textContent),

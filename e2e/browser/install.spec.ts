@@ -82,37 +82,40 @@ hosted('after one visit the whole app works with its host gone', async ({ app, p
   expect(await unreachable(page, assets())).toEqual([]);
 });
 
-hosted('a new build waits for the next start, and keeps the data', async ({ app, page, context, host, problems }) => {
-  await app.tap('open-preferences');
-  await app.tap('units-imperial');
-  await app.selected('units-imperial');
-  await installed(page);
-  let reloads = 0;
-  page.on('load', () => reloads++);
-
-  await publishNextBuild(host.folder);
-  const second = await context.newPage();
-  await second.goto(host.url);
-  await expect(second.getByText('open in another tab')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)))
-    .toBe(true);
-  await second.reload();
-  await expect(second.getByText('open in another tab')).toBeVisible();
-  await second.close();
-
-  expect(await unreachable(page, assets())).toEqual([]);
-  expect(reloads).toBe(0);
-  expect(problems).toEqual([]);
-
-  // A browser that is slow to retire the old worker leaves the new build for the start after.
-  await expect(async () => {
-    await page.reload();
+hosted(
+  'a new build waits for the next start, and keeps the data',
+  async ({ app, page, context, host, problems }) => {
+    await app.tap('open-preferences');
+    await app.tap('units-imperial');
     await app.selected('units-imperial');
-    expect(await runsNextBuild(page)).toBe(true);
-  }).toPass({ timeout: 90_000 });
-  forgiveOldScripts(problems);
-});
+    await installed(page);
+    let reloads = 0;
+    page.on('load', () => reloads++);
+
+    await publishNextBuild(host.folder);
+    const second = await context.newPage();
+    await second.goto(host.url);
+    await expect(second.getByText('open in another tab')).toBeVisible();
+    await expect
+      .poll(() => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)))
+      .toBe(true);
+    await second.reload();
+    await expect(second.getByText('open in another tab')).toBeVisible();
+    await second.close();
+
+    expect(await unreachable(page, assets())).toEqual([]);
+    expect(reloads).toBe(0);
+    expect(problems).toEqual([]);
+
+    // A browser that is slow to retire the old worker leaves the new build for the start after.
+    await expect(async () => {
+      await page.reload();
+      await app.selected('units-imperial');
+      expect(await runsNextBuild(page)).toBe(true);
+    }).toPass({ timeout: 90_000 });
+    forgiveOldScripts(problems);
+  },
+);
 
 hosted('a hosted copy picks up a new build by being opened again', async ({ app, page, host, problems }) => {
   await installed(page);

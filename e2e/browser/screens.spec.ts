@@ -37,7 +37,7 @@ async function saveScreenfuls(page, path) {
   const scrollOn = (share) =>
     page.evaluate((by) => {
       const top = [...document.querySelectorAll('.layer:not([inert]), [aria-modal]')].at(-1);
-      const scrollers = [...top.querySelectorAll('*')].filter(
+      const scrollers = [...top.querySelectorAll(':not(.put-away *)')].filter(
         (it) => getComputedStyle(it).overflowY === 'auto',
       );
       const moves = scrollers.map((it) => {

@@ -27,7 +27,9 @@ export function describePage(): Shown {
       inline: element.matches('span'),
       children: [...element.childNodes].flatMap<Shown | string>((child) => {
         if (child instanceof Text) return isField ? [] : child.data;
-        return child instanceof Element && !child.matches('[inert], script, noscript') ? describe(child) : [];
+        return child instanceof Element && !child.matches('[inert], .put-away, script, noscript')
+          ? describe(child)
+          : [];
       }),
     };
   }

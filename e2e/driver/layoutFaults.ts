@@ -19,6 +19,7 @@ export function layoutFaults(): string[] {
 
   const texts = document.createTreeWalker(top, NodeFilter.SHOW_TEXT);
   for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+    if (text.parentElement?.closest('.put-away')) continue;
     const within = text.parentElement && room(text.parentElement);
     if (!within) continue;
     for (const word of (text.textContent ?? '').matchAll(/[\p{L}\d]+/gu)) {

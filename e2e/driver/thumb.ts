@@ -6,7 +6,7 @@ export async function thumb(page) {
     globalThis.taps = 0;
     addEventListener('pointerdown', () => globalThis.taps++, true);
   });
-  const control = (id) => page.locator('.layer:not([inert]), [aria-modal]').getByTestId(id).last();
+  const control = (id) => page.locator(`[data-testid="${id}"]:not([inert] *, .put-away *)`).last();
   const tap = (id) => control(id).click();
   async function fill(fields) {
     for (const [id, digits] of Object.entries(fields)) {

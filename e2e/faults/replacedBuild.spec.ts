@@ -32,7 +32,10 @@ async function replacedAt(script, page, info) {
   return serve(hosted());
 }
 
-test('a page whose first script went with the old build starts the new one', async ({ page, problems }, info) => {
+test('a page whose first script went with the old build starts the new one', async ({
+  page,
+  problems,
+}, info) => {
   const host = await replacedAt('index', page, info);
   await page.goto(host.url, { waitUntil: 'commit' });
   await expect(page.getByText('No setups yet')).toBeVisible();

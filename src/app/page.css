@@ -42,6 +42,7 @@ body {
 /* The root fills the window too, because the safe area is measured against it. */
 #root,
 .layer,
+.put-away,
 .splash {
   position: fixed;
   inset: 0;
@@ -49,15 +50,33 @@ body {
   flex-direction: column;
 }
 
-/* A team's cards that are out of view are not laid out. */
-article {
-  content-visibility: auto;
-  contain-intrinsic-size: auto 440px;
+.pane {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
 }
 
+/* Neither painted nor reachable, but it keeps its styles, its layout and the place that it was scrolled to. */
+.put-away {
+  content-visibility: hidden;
+  z-index: -1;
+}
+
+@supports not (content-visibility: hidden) {
+  .put-away {
+    visibility: hidden;
+  }
+}
+
+/* Rows that are out of view are not laid out. */
 [id^="kart-row-"] {
   content-visibility: auto;
   contain-intrinsic-size: auto 96px;
+}
+
+[data-tap]:active:not([aria-disabled]) {
+  opacity: 0.55;
 }
 
 /* Drawn inside the control, where no panel or scroller can clip it, in two tones so that it shows on yellow. */

@@ -85,8 +85,11 @@ function runsAfter(runs: Facts['runs'], revisions: readonly Revision[]): Facts['
   return new Map([...runs, ...touched]);
 }
 
-/** What `readFacts` would now give, at a cost that goes with the change and not with the database. */
+/** What `readFacts` would now give, at a cost that goes with the change. They are the same facts if it touched none. */
 export function factsAfter(sql: Sql, facts: Facts, revisions: readonly Revision[]): Promise<Facts> {
-  const changed = new Set<unknown>(revisions.map(({ kind }) => kind));
-  return withLists(sql, { ...facts, runs: runsAfter(facts.runs, revisions) }, (kind) => changed.has(kind));
+  const proven = new Set(facts.proofs.map(({ setupId }) => setupId));
+  const bearing = revisions.filter(({ kind, id }) => kind !== 'setups' || proven.has(id));
+  const changed = new Set<unknown>(bearing.map(({ kind }) => kind));
+  const runs = runsAfter(facts.runs, revisions);
+  return withLists(sql, runs === facts.runs ? facts : { ...facts, runs }, (kind) => changed.has(kind));
 }

@@ -15,12 +15,15 @@ import { readSettings } from '../db/settings';
 /** Everything that is wanted at once: a copy of part of the database, which only a write changes, and what follows from it. */
 export type Store = Settings & Facts & { paddock: Paddock; model: Model; reference: Setup | null };
 
-/** What has not changed since `last` keeps its identity, so only what shows a change is worked out and drawn again. */
-function storeOf(settings: Settings, facts: Facts, last?: Store): Store {
+function withPaddock(facts: Facts) {
   const paddock = paddockOf(facts);
   const stored = facts.provenSetups.find(({ id }) => id === paddock.reference?.setupId);
-  const reference = stored ? setupOf(stored, facts.fuels, paddock.reference) : null;
-  const next = replaceEqualDeep(last, { ...facts, ...settings, paddock, reference });
+  return { ...facts, paddock, reference: stored ? setupOf(stored, facts.fuels, paddock.reference) : null };
+}
+
+/** What has not changed since `last` keeps its identity, so only what shows a change is worked out and drawn again. */
+function storeOf(settings: Settings, facts: Facts, last?: Store): Store {
+  const next = replaceEqualDeep(last, { ...(facts === last ? last : withPaddock(facts)), ...settings });
   const {
     team: { law, wetJets },
     parts,
@@ -42,7 +45,8 @@ export async function readStore(sql: Sql): Promise<Store> {
 }
 
 export async function storeAfter(sql: Sql, last: Store, revisions: readonly Revision[]): Promise<Store> {
-  return storeOf(await readSettings(sql), await factsAfter(sql, last, revisions), last);
+  const [settings, facts] = await Promise.all([readSettings(sql), factsAfter(sql, last, revisions)]);
+  return storeOf(settings, facts, last);
 }
 
 export function showStore(next: Store): void {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { NumberInput, type NumberProps, StepperKeys, useFrame } from './Stepper';
 import { Text } from './Text';
@@ -21,7 +21,16 @@ const MAX_SCALE = 1.3;
 const useCellScale = () => Math.min(useTextScale(), MAX_SCALE);
 
 /** A number in as little room as a thumb allows, with its words inside the frame. */
-export function FigureCell({ caption, main, standIn, mark, down, up, sign, ...input }: Props) {
+export const FigureCell = memo(function FigureCell({
+  caption,
+  main,
+  standIn,
+  mark,
+  down,
+  up,
+  sign,
+  ...input
+}: Props) {
   const styles = useStyles();
   const scale = useCellScale();
   const small = (words: string | undefined) => (
@@ -48,7 +57,7 @@ export function FigureCell({ caption, main, standIn, mark, down, up, sign, ...in
       <StepperKeys narrow sign={sign} {...(main && { down, up })} testID={input.testID} />
     </View>
   );
-}
+});
 
 /** Cells side by side. On the smallest phones the main one has a line to itself. */
 export function FigureRow({ children: [main, ...rest] }: { children: ReactNode[] }) {

@@ -1,4 +1,4 @@
-import { type Ref, use, useEffect, useState } from 'react';
+import { memo, type Ref, use, useEffect, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { DoneLabel } from './doneLabel';
 import { Field, type FieldProps } from './Field';
@@ -58,7 +58,13 @@ const Key = memoControl(function Key({ label, icon, narrow, ...tap }: KeyProps) 
 });
 
 /** The keys beside a number. Their test ids are `<testID>-down`, `-up` and `-sign`. */
-export function StepperKeys({ down, up, sign, narrow, testID }: Keys & { narrow?: boolean }) {
+export const StepperKeys = memo(function StepperKeys({
+  down,
+  up,
+  sign,
+  narrow,
+  testID,
+}: Keys & { narrow?: boolean }) {
   const key = (action: StepperKey | undefined, icon: IconName, id: string) =>
     action && (
       <Key
@@ -77,7 +83,7 @@ export function StepperKeys({ down, up, sign, narrow, testID }: Keys & { narrow?
       {key(up, 'add', 'up')}
     </>
   );
-}
+});
 
 export function NumberInput({
   label,

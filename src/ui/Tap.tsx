@@ -1,4 +1,5 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { pressedLook } from '../platform/pressedLook';
 import { isSecondTap, noteFirstTap } from './doubleTap';
 import { finger } from './hands';
 
@@ -24,9 +25,7 @@ export function Tap({ style, role = 'button', onPress, repeats, ...rest }: Props
         if (!repeats) noteFirstTap(event);
         onPress();
       }}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressedLook(style)}
     />
   );
 }
-
-const styles = StyleSheet.create({ pressed: { opacity: 0.55 } });

@@ -1,25 +1,28 @@
-import { useEffect, useId, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { useTranslation } from '../i18n/useTranslation';
 import { useRecentActions } from '../state/actions/act';
 import { dismissNotice, useNotices } from '../state/actions/notices';
 import { services } from '../state/services';
+import { OnTop } from '../ui/onTop';
 import { Toast } from '../ui/Toast';
 import { noticeText } from './actions/messageText';
 
 /** Long enough to read in a hurry. A failure, a leaner answer or an offer to undo stays until it is dismissed or replaced. */
 const SHOWN_MS = 5000;
 
-/** Screens under a sheet stay mounted, so only the host that mounted last shows the notice. */
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+/** The top screen's hosts, numbered as they mounted. Only the last shows the notice: it is in the uppermost dialog. */
+const useHosts = create<{ ids: number[] }>(() => ({ ids: [] }));
+let lastId = 0;
 
 const openRecent = () => services().navigator.open('recent', {});
 
 /** `Page`, `SheetPage` and `Dialog` each hold one. In a sheet, an older notice would seem to be about the sheet. */
 export function NoticeHost({ newOnly }: { newOnly?: boolean }) {
   const { t } = useTranslation();
-  const id = useId();
-  const onTop = useHosts(({ ids }) => ids.at(-1) === id);
+  const [id] = useState(() => ++lastId);
+  const isUncovered = use(OnTop);
+  const onTop = useHosts(({ ids }) => isUncovered && id >= Math.max(...ids));
   const [older] = useState(newOnly && useNotices.getState().notice);
   const notice = useNotices((state) =>
     onTop && state.notice !== older && !state.notice?.folded ? state.notice : null,
@@ -29,9 +32,10 @@ export function NoticeHost({ newOnly }: { newOnly?: boolean }) {
   );
 
   useEffect(() => {
+    if (!isUncovered) return;
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
+  }, [id, isUncovered]);
 
   useEffect(() => {
     if (!notice || notice.undo || notice.leaner?.length || notice.tone === 'error') return;

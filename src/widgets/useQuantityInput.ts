@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { type FieldReading, fieldText, type Offer, readField, toggleSign } from '../core/typing/readField';
 import {
   clampToRange,
@@ -47,6 +48,13 @@ function valueIn(reading: FieldReading): number | null {
 const nextSize = (sizes: readonly number[], value: number, direction: 1 | -1) =>
   sizes.filter((size) => (size - value) * direction > 0).sort((a, b) => (a - b) * direction)[0];
 
+/** The same object for as long as the key looks the same, so that one field's change draws no other. */
+function useKey(label: string, onPress: (() => void) | undefined) {
+  const press = useLatestCallback(() => onPress?.());
+  const works = onPress !== undefined;
+  return useMemo(() => ({ label, onPress: works ? press : undefined }), [label, works, press]);
+}
+
 /** Typing and stepping a number: the user's unit and notation outside, the storage unit inside. */
 export function useQuantityInput(props: QuantityInput) {
   const { field, value, onChange, required, start, sizes } = props;
@@ -83,17 +91,15 @@ export function useQuantityInput(props: QuantityInput) {
     onChange(next);
   }
 
-  function stepKey(direction: 1 | -1) {
+  function stepping(direction: 1 | -1) {
     const step = (from: number) =>
       sizes
         ? nextSize(sizes, from, direction)
         : stepValue(field, clampToRange(field, from), direction, units);
     const next = known ? step(value) : start;
-    return {
-      label: t(direction === 1 ? 'input.increase' : 'input.decrease', { label }),
-      onPress: next === undefined || next === value ? undefined : () => set(next),
-    };
+    return next === undefined || next === value ? undefined : () => set(next);
   }
+  const sign = useKey(t('input.sign', { label }), () => type(toggleSign(text)));
 
   function problem(): string | undefined {
     if (unfinished) return undefined;
@@ -115,14 +121,13 @@ export function useQuantityInput(props: QuantityInput) {
     control: {
       label,
       text,
-      onChangeText: type,
-      onBlur: () => setSettled(typed),
+      onChangeText: useLatestCallback(type),
+      onBlur: useLatestCallback(() => setSettled(typed)),
       unit: format.symbol(field),
       inputMode,
-      down: stepKey(-1),
-      up: stepKey(1),
-      sign:
-        min < 0 ? { label: t('input.sign', { label }), onPress: () => type(toggleSign(text)) } : undefined,
+      down: useKey(t('input.decrease', { label }), stepping(-1)),
+      up: useKey(t('input.increase', { label }), stepping(1)),
+      sign: min < 0 ? sign : undefined,
     } as const,
     error: problem(),
     offer: offer && { label: offerLabel(offer), onPress: () => set(offer.value) },

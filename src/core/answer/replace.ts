@@ -1,5 +1,6 @@
 import { bandDeltas } from '../mixture/curve';
 import { groovesOf, unknownParts } from '../mixture/needle';
+import { remembered } from '../mixture/remembered';
 import type { Model } from '../model';
 import { isAvailable, offeredParts } from '../parts/choices';
 import { isLegal, RULED_PARTS, type RuledPart, ruleListsOf } from '../parts/legality';
@@ -35,7 +36,7 @@ function mismatch(candidate: Tune, basis: Tune, model: Model): number {
 }
 
 /** The basis with each illegal or unavailable part swapped for the one that runs most like it. */
-export function withUsableParts(basis: Tune, model: Model): Tune {
+export const withUsableParts = remembered((basis: Tune, model): Tune => {
   let tune = basis;
   for (const part of RULED_PARTS) {
     const objection = objectionTo(tune, part, model);
@@ -50,7 +51,7 @@ export function withUsableParts(basis: Tune, model: Model): Tune {
     tune = ranked[0]?.candidate ?? tune;
   }
   return tune;
-}
+});
 
 export function replacementsBetween(wanted: Tune, given: Tune, model: Model): Replacement[] {
   return RULED_PARTS.flatMap((part) => {

@@ -9,7 +9,7 @@ import {
   type Revision,
   type Stored,
 } from '../../core/facts/kinds';
-import { LINKS, targetsOf } from '../../core/facts/links';
+import { LINKS, type Link, targetsOf } from '../../core/facts/links';
 import { everyStamp, type Stamp, stampsOf, timeOf } from '../../core/facts/stamps';
 import type { Sql } from '../../core/ports/sql';
 import { batchesOf, findStamped, MissingRecordError, missingIds, writeRows } from '../records';
@@ -132,7 +132,7 @@ export class Edit {
   /** All that has changed. It throws if a record now lacks one that it cannot do without. */
   async finish(): Promise<Revision[]> {
     const revisions = this.revisions();
-    for (const link of LINKS.filter(({ hold }) => hold !== 'loose')) {
+    const check = async (link: Link) => {
       const targets = revisions
         .filter(({ kind }) => kind === link.from)
         .flatMap(({ before, after }) =>
@@ -140,7 +140,8 @@ export class Edit {
         );
       const [missing] = await missingIds(this.sql, link.to, targets);
       if (missing) throw new MissingRecordError(`No ${missing} in ${link.to}`);
-    }
+    };
+    await Promise.all(LINKS.filter(({ hold }) => hold !== 'loose').map(check));
     return revisions;
   }
 

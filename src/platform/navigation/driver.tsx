@@ -120,7 +120,7 @@ export const driver: NavigationDriver = {
       const route = useStore(stack, (entries) => (entry.id === ROOT ? tabOf(entries) : entry.route));
       return (
         <Providers>
-          <Frame route={route} isTop={isTop} />
+          <Frame route={route} isTop={isTop} inSight />
         </Providers>
       );
     });

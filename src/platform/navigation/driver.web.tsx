@@ -1,22 +1,23 @@
-import { type CSSProperties, memo, useLayoutEffect, useRef } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
-import { PRESENTATION, type Route } from '../../core/routes';
+import { PRESENTATION } from '../../core/routes';
 import { followHistory } from './history.web';
-import { type NavigationDriver, navigator, openOn, screensOf, stack, topOf, type Views } from './stack';
+import {
+  type Entry,
+  type FrameProps,
+  type NavigationDriver,
+  navigator,
+  openOn,
+  screensOf,
+  stack,
+  topOf,
+  type Views,
+} from './stack';
 
-/** Not painted, but it keeps its layout and the place that it was scrolled to. */
-const PUT_AWAY: CSSProperties = {
-  position: 'fixed',
-  inset: 0,
-  display: 'flex',
-  flexDirection: 'column',
-  contentVisibility: 'hidden',
-};
+type LayerProps = Pick<Views, 'Frame'> & FrameProps & { isSheet: boolean };
 
-type LayerProps = Pick<Views, 'Frame'> & { route: Route; isTop: boolean; isSheet: boolean; inView: boolean };
-
-const Layer = memo(function Layer({ Frame, route, isTop, isSheet, inView }: LayerProps) {
+const Layer = memo(function Layer({ Frame, route, isTop, isSheet, inSight }: LayerProps) {
   const layer = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
 
@@ -30,10 +31,9 @@ const Layer = memo(function Layer({ Frame, route, isTop, isSheet, inView }: Laye
     // biome-ignore lint/a11y/noStaticElementInteractions: it only hears events that rise from its controls
     <div
       ref={layer}
-      className={inView ? 'layer' : undefined}
-      style={inView ? undefined : PUT_AWAY}
+      className={inSight ? 'layer' : 'put-away'}
       tabIndex={-1}
-      inert={!isTop}
+      inert={inSight && !isTop}
       onFocus={({ target }) => {
         if (layer.current?.contains(target)) lastFocused.current = target;
       }}
@@ -43,30 +43,35 @@ const Layer = memo(function Layer({ Frame, route, isTop, isSheet, inView }: Laye
         if (isSheet && inside && key === 'Escape') navigator.back();
       }}
     >
-      <Frame route={route} isTop={isTop} />
+      <Frame route={route} isTop={isTop} inSight={inSight} />
     </div>
   );
 });
 
+const inSightAmong = (entries: readonly Entry[]) =>
+  entries.slice(entries.map(({ route }) => PRESENTATION[route.name] === 'sheet').lastIndexOf(false));
+
 /**
- * The top page or modal, and the sheets over it. A tab that is a list waits under them, so going back draws
- * nothing anew. Today does not: its fields would be in the page twice under any form that asks for air.
+ * The top page or modal, and the sheets over it. The tab waits under them, so going back draws nothing anew. Any
+ * other screen is taken down once the next one shows.
  */
 function Layers({ Frame }: Pick<Views, 'Frame'>) {
-  const entries = screensOf(useStore(stack));
-  const page = entries.map(({ route }) => PRESENTATION[route.name] === 'sheet').lastIndexOf(false);
-  return entries.map(
-    (entry, index) =>
-      ((index === 0 && entry.route.name !== 'today') || index >= page) && (
-        <Layer
-          key={entry.id}
-          Frame={Frame}
-          route={entry.route}
-          isTop={entry === topOf(entries)}
-          isSheet={index > page}
-          inView={index >= page}
-        />
-      ),
+  const wanted = useStore(stack);
+  const entries = screensOf(wanted);
+  const shown = inSightAmong(entries);
+  const leaving = inSightAmong(screensOf(useDeferredValue(wanted)));
+  const staying = [...new Set([...entries.slice(0, 1), ...shown])];
+  return [...staying, ...leaving.filter(({ id }) => !staying.some((entry) => entry.id === id))].map(
+    (entry) => (
+      <Layer
+        key={entry.id}
+        Frame={Frame}
+        route={entry.route}
+        isTop={entry === topOf(entries)}
+        isSheet={shown.indexOf(entry) > 0}
+        inSight={shown.includes(entry)}
+      />
+    ),
   );
 }
 

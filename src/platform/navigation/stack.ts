@@ -7,10 +7,13 @@ import { newId } from '../ids';
 
 export type Entry = { id: string; route: Route };
 
+/** A screen under a sheet is still `inSight`. */
+export type FrameProps = { route: Route; isTop: boolean; inSight: boolean };
+
 export type Views = {
   /** Goes around each React root: one in a browser, one a screen on a phone. */
   Providers: ComponentType<{ children: ReactNode }>;
-  Frame: ComponentType<{ route: Route; isTop: boolean }>;
+  Frame: ComponentType<FrameProps>;
 };
 
 /** What the system draws around the app: its bars, and the ground behind a moving screen. */

@@ -1,5 +1,4 @@
 import { lazy, Suspense, startTransition, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 import type { Setup } from '../../core/records/setup';
 import { useTranslation } from '../../i18n/useTranslation';
 import { services } from '../../state/services';
@@ -9,50 +8,43 @@ import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { PEN_COUNT } from '../../ui/chart/lines';
-import { Columns, Stack } from '../../ui/Layout';
+import { Columns } from '../../ui/Layout';
 import { Message } from '../../ui/Message';
-import { useContentStyle } from '../../ui/Screen';
-import { SPACE, useWide } from '../../ui/theme';
+import { useWide } from '../../ui/theme';
 import { FirstRun } from '../../widgets/setup/FirstRun';
 import { setupCurves } from '../../widgets/setup/setupCurves';
 import { useReference } from '../../widgets/setup/useReference';
 import { TabPage } from '../../widgets/TabPage';
 import { FilterBar } from './FilterBar';
 import { HomeGraph } from './HomeGraph';
-import { SetupRow } from './SetupRow';
+import { SetupList } from './SetupList';
 import { Welcome } from './Welcome';
 
 const SetupMenu = lazy(async () => ({ default: (await import('../../widgets/setup/SetupMenu')).SetupMenu }));
-
-/** As many rows as a tall phone shows. */
-const SCREENFUL = 6;
 
 const open = (name: 'adapt' | 'compare' | 'wizard') => () => services().navigator.open(name, {});
 
 export function SimulationScreen() {
   const { t } = useTranslation();
   const wide = useWide();
-  const contentStyle = useContentStyle();
   const filter = useListFilter();
-  const filtering = isFiltering(filter);
   const reference = useStore((state) => state.reference);
   const proven = useReference();
   const list = useSetupList(filter);
   // One more than there are pens, since the reference may be among them. A search hides a phone's graph.
-  const graphed = useGraphSetups(wide ? filter : { ...filter, search: '' }, PEN_COUNT + 1).data;
+  const graphed = useDeferredValue(
+    useGraphSetups(wide ? filter : { ...filter, search: '' }, PEN_COUNT + 1).data,
+  );
   const [menuFor, setMenuFor] = useState<Setup | null>(null);
   const openMenu = useCallback((setup: Setup) => startTransition(() => setMenuFor(setup)), []);
 
-  // A new filter's first screenful is drawn before the rest, so many matches take no longer than a few.
   const [listedFor, setListedFor] = useState(filter);
   if (!list.isPlaceholderData && listedFor !== filter) setListedFor(filter);
-  const justListed = useDeferredValue(listedFor) !== listedFor;
+  const filtering = isFiltering(filter);
   const rows = useMemo(() => {
     const setups = list.data ?? [];
-    const all =
-      reference && !filtering ? [reference, ...setups.filter(({ id }) => id !== reference.id)] : setups;
-    return justListed ? all.slice(0, SCREENFUL) : all;
-  }, [list.data, reference, filtering, justListed]);
+    return reference && !filtering ? [reference, ...setups.filter(({ id }) => id !== reference.id)] : setups;
+  }, [list.data, reference, filtering]);
   const curves = useMemo(
     () => setupCurves(proven?.hidden ? null : proven, graphed?.setups ?? [], t),
     [proven, graphed, t],
@@ -64,14 +56,31 @@ export function SimulationScreen() {
   const more = Boolean(
     graphed?.more || graphed?.setups.some(({ id }) => !curves.some(({ key }) => key === id)),
   );
-  const graph = loaded && !empty && <HomeGraph curves={curves} more={more} filtering={filtering} />;
+  const graph = useMemo(
+    () => <HomeGraph curves={curves} more={more} filtering={filtering} />,
+    [curves, more, filtering],
+  );
+  const showsGraph = !wide && !filter.search;
+  const header = useMemo(
+    () => (
+      <>
+        {newest && !filtering && <FirstRun setup={newest} />}
+        <FilterBar />
+        {showsGraph && graph}
+        {!reference && newest?.advised?.basis.kind !== 'baseline' && (
+          <Banner testID="no-reference" text={t('home.noReference')} />
+        )}
+      </>
+    ),
+    [newest, filtering, showsGraph, graph, reference, t],
+  );
 
   return (
     <TabPage
       title={t('tabs.simulation')}
       testID="home"
       scroll={empty}
-      aside={wide && graph}
+      aside={wide && loaded && !empty && graph}
       actions={
         !empty && (
           <IconButton
@@ -105,35 +114,7 @@ export function SimulationScreen() {
       )}
       {empty && <Welcome />}
       {loaded && !empty && (
-        <FlatList
-          data={rows}
-          extraData={curves}
-          renderItem={({ item }) => {
-            const curve = curves.find(({ key }) => key === item.id);
-            return <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={openMenu} />;
-          }}
-          onEndReached={() => !justListed && list.hasNextPage && !list.isFetching && list.fetchNextPage()}
-          initialNumToRender={SCREENFUL}
-          maxToRenderPerBatch={3}
-          windowSize={3}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[contentStyle, styles.rows]}
-          ListHeaderComponent={
-            <Stack gap="s">
-              {newest && !filtering && <FirstRun setup={newest} />}
-              <FilterBar />
-              {!wide && !filter.search && graph}
-              {!reference && newest?.advised?.basis.kind !== 'baseline' && (
-                <Banner testID="no-reference" text={t('home.noReference')} />
-              )}
-            </Stack>
-          }
-          ListEmptyComponent={
-            <Message icon="search" title={t('home.noMatch')} testID="no-match">
-              <Button label={t('home.showAll')} onPress={clearFilter} testID="clear-filter" />
-            </Message>
-          }
-        />
+        <SetupList rows={rows} filter={listedFor} curves={curves} header={header} onMenu={openMenu} />
       )}
       <Suspense>
         {menuFor && <SetupMenu setup={menuFor} onClose={() => setMenuFor(null)} onDuplicated={clearFilter} />}
@@ -141,5 +122,3 @@ export function SimulationScreen() {
     </TabPage>
   );
 }
-
-const styles = StyleSheet.create({ rows: { gap: SPACE.s } });

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
@@ -7,6 +8,7 @@ import { canFitAll, fitAll, logForAll } from './record';
 export function Footer() {
   const { t } = useTranslation();
   const { entries } = useEntries();
+  const canFit = useDeferredValue(canFitAll(entries));
   return (
     <Columns>
       {entries.length > 1 && (
@@ -22,7 +24,7 @@ export function Footer() {
         kind="primary"
         icon="check"
         label={t('today.allFitted')}
-        disabled={!canFitAll(entries)}
+        disabled={!canFit}
         onPress={() => fitAll(entries, t)}
         testID="fitted-all"
       />

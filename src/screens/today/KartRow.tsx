@@ -1,9 +1,10 @@
-import { createContext, memo, use } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Tap } from '../../ui/Tap';
 import { COMPACT_CONTROL, SPACE } from '../../ui/theme';
 import { AnswerPlate } from './AnswerPlate';
+import { useEntries } from './entries';
 import type { Gist } from './gist';
 import { type OnRowAction, RowKeys } from './RowKeys';
 import { RowWords } from './RowWords';
@@ -11,65 +12,47 @@ import { RowWords } from './RowWords';
 /** `tight` has the keys beside a small plate; the others have them below. */
 export type RowLayout = 'tight' | 'small' | 'large';
 
-type Figures = { gist: Gist; words: Gist };
+const Jet = memo(function Jet({ id, size }: { id: string; size: 'small' | 'large' }) {
+  const answer = useEntries().entries.find((entry) => entry.id === id)?.answer;
+  return (
+    <AnswerPlate jet={answer?.toRun?.jetting.mainJet ?? null} leave={answer?.leave ?? false} size={size} />
+  );
+});
 
-// A keystroke changes only a row's plate and words, so these reach them past its frame and keys.
-const RowFigures = createContext<Figures | null>(null);
+type Props = { gist: Gist; layout: RowLayout; onAction: OnRowAction };
 
-function Jet({ size }: { size: 'small' | 'large' }) {
-  const gist = use(RowFigures)?.gist;
-  return gist && <AnswerPlate jet={gist.jet} leave={gist.leave} size={size} />;
-}
-
-function Words() {
-  const words = use(RowFigures)?.words;
-  return words && <RowWords gist={words} />;
-}
-
-type Common = { layout: RowLayout; onAction: OnRowAction };
-type FrameProps = Common & Pick<Gist, 'id' | 'name' | 'answered' | 'canFit' | 'canJudge' | 'evo'>;
-
-const Frame = memo(function Frame({ name, answered, layout, ...keys }: FrameProps) {
+/** One kart: its answer, which opens its card, and the keys for what happens next. */
+export const KartRow = memo(function KartRow({ gist, layout, onAction }: Props) {
+  const { id, name, answered, canFit, canJudge, evo } = gist;
   const tight = layout === 'tight';
   return (
     <View
-      id={`kart-row-${keys.id}`}
+      id={`kart-row-${id}`}
       role="group"
       aria-label={name}
       testID="board-card"
       style={tight ? styles.tightRow : styles.row}
     >
       <Tap
-        onPress={() => keys.onAction(keys.id, 'open')}
+        onPress={() => onAction(id, 'open')}
         testID={answered ? 'board-answer' : 'no-answer'}
         style={styles.answer}
       >
         <View style={styles.plate}>
-          <Jet size={layout === 'large' ? 'large' : 'small'} />
+          <Jet id={id} size={layout === 'large' ? 'large' : 'small'} />
         </View>
         <View style={[styles.words, tight && styles.aboveKeys]}>
-          <Words />
+          <RowWords gist={gist} />
           <Icon name="chevron" tone="quiet" size={20} />
         </View>
       </Tap>
       {/* A button may not hold others, so the keys lie over the corner that the answer leaves free. */}
-      {(tight || keys.canFit || keys.canJudge) && (
+      {(tight || canFit || canJudge) && (
         <View style={tight ? styles.keysBeside : styles.keysBelow}>
-          <RowKeys {...keys} />
+          <RowKeys {...{ id, canFit, canJudge, evo, onAction }} />
         </View>
       )}
     </View>
-  );
-});
-
-/** One kart: its answer, which opens its card, and the keys for what happens next. */
-export const KartRow = memo(function KartRow({ gist, words, ...common }: Figures & Common) {
-  const { id, name, answered, evo } = gist;
-  const { canFit, canJudge } = words;
-  return (
-    <RowFigures value={{ gist, words }}>
-      <Frame {...{ id, name, answered, canFit, canJudge, evo }} {...common} />
-    </RowFigures>
   );
 });
 

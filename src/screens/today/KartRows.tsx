@@ -1,11 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { lazy, Suspense, startTransition, useDeferredValue, useRef, useState } from 'react';
+import { lazy, memo, Suspense, startTransition, useDeferredValue, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Panel } from '../../ui/Panel';
 import { useNarrow, useTextScale } from '../../ui/textScale';
 import { useWide } from '../../ui/theme';
-import { ROWS_IN_VIEW, useEntries } from './entries';
+import { type NamedEntry, useEntries } from './entries';
 import { type Gist, gistOf } from './gist';
 import { KartRow, type RowLayout } from './KartRow';
 import type { OnRowAction } from './RowKeys';
@@ -22,17 +22,25 @@ function useRowLayout(rows: number): RowLayout {
   return rows <= LARGE_ROWS[wide ? 'wide' : 'phone'] ? 'large' : 'tight';
 }
 
+const Rows = memo(function Rows({ entries, onAction }: { entries: NamedEntry[]; onAction: OnRowAction }) {
+  const layout = useRowLayout(entries.length);
+  const gists = useRef<Gist[]>([]);
+  gists.current = replaceEqualDeep(gists.current, entries.map(gistOf));
+  return (
+    <Panel rows>
+      {gists.current.map((gist) => (
+        <KartRow key={gist.id} gist={gist} layout={layout} onAction={onAction} />
+      ))}
+    </Panel>
+  );
+});
+
+/** A change of air reaches every plate at once, and the rest of each row in the next drawing. */
 export function KartRows() {
   const { entries, question } = useEntries();
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = entries.find(({ id }) => id === openId);
-  const layout = useRowLayout(entries.length);
-  const gists = useRef<Gist[]>([]);
-  gists.current = replaceEqualDeep(gists.current, entries.map(gistOf));
-  const behind = useDeferredValue(gists.current);
-  const wordsOf = (gist: Gist, row: number) =>
-    row >= ROWS_IN_VIEW && behind[row]?.id === gist.id ? behind[row] : gist;
 
   const onAction = useLatestCallback<OnRowAction>((id, action) => {
     const entry = entries.find((each) => each.id === id);
@@ -45,11 +53,7 @@ export function KartRows() {
 
   return (
     <>
-      <Panel rows>
-        {gists.current.map((gist, row) => (
-          <KartRow key={gist.id} gist={gist} words={wordsOf(gist, row)} layout={layout} onAction={onAction} />
-        ))}
-      </Panel>
+      <Rows entries={useDeferredValue(entries)} onAction={onAction} />
       <Suspense>
         {opened && <KartCard entry={opened} question={question} onClose={() => setOpenId(null)} />}
       </Suspense>

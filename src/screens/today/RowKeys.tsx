@@ -21,21 +21,18 @@ type KeyProps = {
 };
 
 /** Narrower than a button, so that four stand beside a plate. */
-const Key = memoControl(function Key({ kind, label, offered, ...tap }: KeyProps) {
+const Key = memoControl(function Key({ kind, label, offered, onPress, testID }: KeyProps) {
   const styles = useStyles();
-  const words = (
-    <Text variant="smallStrong" tone={kind === 'fitted' ? 'ink' : kind} centred>
-      {label}
-    </Text>
-  );
-  return offered ? (
-    <Tap {...tap} style={[styles.key, styles[kind]]}>
-      {words}
+  return (
+    <Tap
+      onPress={onPress}
+      {...(offered ? { testID } : { disabled: true, 'aria-hidden': true })}
+      style={[styles.key, styles[kind], !offered && styles.gap]}
+    >
+      <Text variant="smallStrong" tone={kind === 'fitted' ? 'ink' : kind} centred>
+        {label}
+      </Text>
     </Tap>
-  ) : (
-    <View aria-hidden style={[styles.key, styles.gap]}>
-      {words}
-    </View>
   );
 });
 

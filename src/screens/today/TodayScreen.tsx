@@ -1,4 +1,4 @@
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { lazy, type ReactNode, Suspense, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isOld } from '../../core/here/today';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -6,6 +6,7 @@ import { currentToday } from '../../state/here/today';
 import { useStore } from '../../state/store';
 import { Later } from '../../ui/Later';
 import { Stack } from '../../ui/Layout';
+import { WhileInSight } from '../../ui/onTop';
 import { SPACE, useWide } from '../../ui/theme';
 import { FoldedNotice } from '../../widgets/FoldedNotice';
 import { Blocker } from '../../widgets/here/Blocker';
@@ -21,20 +22,14 @@ const Start = lazy(async () => ({ default: (await import('./Start')).Start }));
 
 const Ahead = lazy(async () => ({ default: (await import('../../widgets/plan/Ahead')).Ahead }));
 const AfterRuns = lazy(async () => ({ default: (await import('../../widgets/runs/AfterRuns')).AfterRuns }));
-const afterRuns = (
-  <Later>
-    <Suspense>
-      <AfterRuns />
-    </Suspense>
-  </Later>
+const later = (part: ReactNode) => (
+  <WhileInSight>
+    <Later>
+      <Suspense>{part}</Suspense>
+    </Later>
+  </WhileInSight>
 );
-const ahead = (
-  <Later>
-    <Suspense>
-      <Ahead />
-    </Suspense>
-  </Later>
-);
+const [afterRuns, ahead] = [later(<AfterRuns />), later(<Ahead />)];
 
 const TodaysShortages = () => <Shortages question={useEntries().question} />;
 
@@ -43,7 +38,7 @@ const folded = <FoldedNotice />;
 let shownBefore = false;
 
 /** The app is opened to type a temperature. After that, the keypad rises only where there is no fresh air. */
-function useWantsAir(): boolean {
+function Air() {
   const [wants] = useState(() => {
     const { question } = currentToday();
     return !shownBefore || !question || isOld(question.weather);
@@ -51,14 +46,19 @@ function useWantsAir(): boolean {
   useEffect(() => {
     shownBefore = true;
   }, []);
-  return wants;
+  return <HereAndNow autoFocus={wants} />;
 }
+
+const here = (
+  <WhileInSight>
+    <Air />
+  </WhileInSight>
+);
 
 export function TodayScreen() {
   const { t } = useTranslation();
   const wide = useWide();
   const isEmpty = useStore(({ paddock }) => paddock.entrants.length === 0);
-  const here = <HereAndNow autoFocus={useWantsAir()} />;
   const page = { title: t('tabs.today'), help: 'today', testID: 'board' } as const;
 
   if (isEmpty)
@@ -71,7 +71,6 @@ export function TodayScreen() {
     );
   return (
     <EntriesProvider>
-      {' '}
       <TabPage
         {...page}
         status={folded}
@@ -85,7 +84,9 @@ export function TodayScreen() {
         }
         footer={
           <>
-            <Blocker />
+            <WhileInSight>
+              <Blocker />
+            </WhileInSight>
             <Footer />
           </>
         }

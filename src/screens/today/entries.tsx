@@ -6,12 +6,13 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useToday } from '../../state/here/today';
 import { useStore } from '../../state/store';
+import { useLastSeen } from '../../ui/onTop';
 import { engineName } from '../../widgets/tune/names';
 
 export type NamedEntry = Entry & { id: string; name: string };
 
-/** Rows further down are drawn a moment after these. At a keystroke, their plates alone change at once. */
-export const ROWS_IN_VIEW = 6;
+/** Rows further down are drawn a moment after these. */
+const ROWS_IN_VIEW = 6;
 
 const Entries = createContext<{ entries: NamedEntry[]; question: Question | null }>({
   entries: [],
@@ -23,9 +24,9 @@ export const useEntries = () => use(Entries);
 /** Hands each keystroke's answers to the parts that show them, past the page around those. */
 export function EntriesProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const { question } = useToday();
-  const model = useModel();
-  const entrants = useStore(({ paddock }) => paddock.entrants);
+  const question = useLastSeen(useToday().question);
+  const model = useLastSeen(useModel());
+  const entrants = useLastSeen(useStore(({ paddock }) => paddock.entrants));
   const count = useDeferredValue(true, false) ? entrants.length : Math.min(entrants.length, ROWS_IN_VIEW);
   const value = useMemo(
     () => ({

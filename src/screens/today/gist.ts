@@ -17,13 +17,12 @@ function noteOf({ restsOnSample, toRun, standing, basis }: Answer, isKart: boole
   return isKart && basis.kind === 'reference' ? 'reference' : null;
 }
 
-/** All that a row shows. It is small and plain, so that a row whose gist is the same is not drawn again. */
+/** All that a row shows beside its plate. It is small and plain, so that a row whose gist is the same is not drawn again. */
 export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn, lacks, doubted }: NamedEntry) {
   return {
     id,
     name,
     answered: answer !== null,
-    jet: answer?.toRun?.jetting.mainJet ?? null,
     leave: answer?.leave ?? false,
     fittedJet: fitted?.mainJet ?? null,
     jetToGet: answer?.leave ? null : (answer?.mainJet.jetToGet ?? null),

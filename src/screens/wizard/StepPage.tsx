@@ -4,6 +4,7 @@ import type { Step } from '../../core/setupDraft';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Later } from '../../ui/Later';
 import { Panel } from '../../ui/Panel';
 import { useWide } from '../../ui/theme';
 import { Page } from '../../widgets/Page';
@@ -43,7 +44,11 @@ export const StepPage = memo(function StepPage({ step, blockedAt, saved, onStart
         </Banner>
       )}
       <StepFields saved={saved} />
-      {!wide && (step === 'engine' || step === 'weather') && <Panel>{preview}</Panel>}
+      {!wide && (step === 'engine' || step === 'weather') && (
+        <Later>
+          <Panel>{preview}</Panel>
+        </Later>
+      )}
     </Page>
   );
 });

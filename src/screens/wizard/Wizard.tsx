@@ -73,7 +73,6 @@ export function Wizard({ draft: initial, saved, onStartOver }: Props) {
         step={step}
         blockedAt={form.blockedAt}
         saved={saved}
-        busy={busy}
         onGo={go}
         onExit={exit}
         onSave={save}

@@ -11,7 +11,6 @@ import { baselineJetIn } from './baselineJet';
 import { useWizardForm } from './form';
 
 export type FooterProps = {
-  busy: boolean;
   onGo: (step: Step) => void;
   onExit: () => void;
   onSave: () => void;
@@ -27,7 +26,7 @@ type KeysProps = FooterProps &
 
 const Keys = memo(function Keys(props: KeysProps) {
   const { previous, next, saveLabel, editing, decided, stuck, blocked } = props;
-  const { busy, onGo, onExit, onSave, onRecommend } = props;
+  const { onGo, onExit, onSave, onRecommend } = props;
   const { t } = useTranslation();
   return (
     <Inline gap="xs">
@@ -43,7 +42,7 @@ const Keys = memo(function Keys(props: KeysProps) {
             <Button
               kind={decided && !next ? 'primary' : 'secondary'}
               label={saveLabel}
-              disabled={busy || blocked}
+              disabled={blocked}
               onPress={onSave}
               testID="save-manual"
             />

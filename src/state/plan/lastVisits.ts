@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { lastDaysAt, visitOf } from '../../core/plan/lastVisit';
 import { findRecords } from '../../db/records';
 import { useDatabaseQuery } from '../database/queryClient';
@@ -8,7 +8,7 @@ import { useStore } from '../store';
 
 /** How each kart's last day at a track went. */
 export function useLastVisits(trackId: string, wet: boolean) {
-  const karts = useStore(({ paddock }) => paddock.karts);
+  const karts = useDeferredValue(useStore(({ paddock }) => paddock.karts));
   const today = new Date(useNow()).toDateString();
   const days = useMemo(() => lastDaysAt(karts, trackId, today), [karts, trackId, today]);
   const ids = days.flatMap(({ runs }) => runs.map(({ id }) => id));

@@ -52,10 +52,16 @@ export async function loadDraft<Draft>(schema: v.GenericSchema<unknown, Draft>):
   return readSetting(services().db, { key: KEY, schema });
 }
 
-/** Part of the write that ends the wizard, so that the draft stays if that fails. Flush it first. */
+/** Part of the write that ends the wizard, so that the draft stays if that fails. */
 export const clearDraft = ({ sql }: Edit) => writeDocument(sql, KEY, null);
 
-export async function discardDraft(): Promise<boolean> {
+/** For that write. A draft that is waiting is stored only if the write fails. */
+export async function endDraft(writing: () => Promise<boolean>): Promise<boolean> {
+  clearTimeout(pending?.timer);
+  const done = await writing();
+  if (done) pending = undefined;
   await flushDraft();
-  return write(clearDraft);
+  return done;
 }
+
+export const discardDraft = () => endDraft(() => write(clearDraft));

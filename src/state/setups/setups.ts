@@ -19,7 +19,7 @@ import { addProof, markReference, proveSetup } from '../proofs/proofs';
 import { services } from '../services';
 import { useStore } from '../store';
 import { chooseTrack } from '../tracks/tracks';
-import { clearDraft, flushDraft } from './draft';
+import { clearDraft, endDraft } from './draft';
 
 type Details = Pick<Setup, 'name' | 'lapTimeS' | 'maxSpeedKmh' | 'kartId' | 'advised' | 'parentId'>;
 
@@ -90,13 +90,13 @@ async function doAsAsked(edit: Edit, { id, kartId, trackId, weather }: StoredSet
   if (options.beside) await addSetup(edit, edit.newId(), { ...options.beside, parentId: id });
 }
 
-async function save({ name }: SetupInput, { fromDraft }: SaveOptions, work: Work): Promise<boolean> {
-  if (fromDraft) await flushDraft();
+function save({ name }: SetupInput, { fromDraft }: SaveOptions, work: Work): Promise<boolean> {
   const whole: Work = async (edit) => {
     await work(edit);
     if (fromDraft) await clearDraft(edit);
   };
-  return act({ code: 'setupSaved', name }, whole, { quiet: true });
+  const saving = () => act({ code: 'setupSaved', name }, whole, { quiet: true });
+  return fromDraft ? endDraft(saving) : saving();
 }
 
 /** Returns the new setup's id, or null if it could not be saved. */
@@ -125,7 +125,7 @@ export async function editSetup(
   const stored = await requireRecord(edit.sql, 'setups', id);
   const edited = { ...stored, ...(await fieldsOf(edit, input, stored)) };
   await edit.change('setups', id, edited);
-  const [before, after] = [await asLogged(edit, stored), await asLogged(edit, edited)];
+  const [before, after] = await Promise.all([asLogged(edit, stored), asLogged(edit, edited)]);
   const entries = [
     ...changesBetween(before, after, paddock.reference, model),
     ...detailChanges(before, after),

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { STALE_AFTER_HOURS } from '../../core/weather/age';
 import { type Review, reviewOf } from '../../core/weekend/review';
@@ -11,7 +11,7 @@ import { useStore } from '../store';
 const useLog = () => useStore(useShallow(({ runs, tracks }) => ({ runs, tracks })));
 
 export function useWeekends({ kartId, trackId }: WeekendFilter, count: number): Weekend[] {
-  const log = useLog();
+  const log = useDeferredValue(useLog());
   return useMemo(() => latestWeekends(log, { kartId, trackId }, count), [log, kartId, trackId, count]);
 }
 

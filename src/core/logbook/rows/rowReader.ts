@@ -16,7 +16,6 @@ const namesNotes = dictionary(['note'], headings.fields);
 const unlessBlank = remembering((cell: string) => (isBlank(cell) ? '' : cell));
 const filledIn = (cell = '') => (!cell || startsWithDigit(cell) ? cell : unlessBlank(cell));
 const nameIn = remembering((cell: string) => oneLine(cell).replace(/^(?:[-–—]+|n\/a)$/i, ''));
-const partIn = remembering(canonicalPartName);
 
 const PLACES = Object.fromEntries(EXACT.map((field, place) => [field, place]));
 
@@ -146,9 +145,9 @@ export class RowReader {
   }
 
   part(field: 'needle' | 'atomizer', usual: string): string {
-    const written = this.peek(field) && partIn(this.text(field, TEXT_LIMITS.part));
+    const written = this.peek(field) && canonicalPartName(this.text(field, TEXT_LIMITS.part));
     if (written) return written;
-    const value = partIn(this.sheet.answers[fillId(field)] ?? '') || usual;
+    const value = canonicalPartName(this.sheet.answers[fillId(field)] ?? '') || usual;
     this.fills.push({ from: 'default', field, value });
     return value;
   }
