@@ -1,7 +1,6 @@
 /** Saves a filled database and a backup in today's formats. Every later release must open them. */
 import { copyFileSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { finish } from '../src/core/steps';
 import { backupText, FORMAT } from '../src/db/backup/format';
 import { fileName } from '../src/db/files';
 import { schemaVersion } from '../src/db/migrations';
@@ -21,5 +20,5 @@ inFolder(async (folder) => {
   const database = join(FIXTURES, `database-${await schemaVersion(services().db)}.sqlite`);
   const backup = join(FIXTURES, `backup-${FORMAT}.json`);
   if (!existsSync(database)) copyFileSync(join(folder, fileName(1)), database);
-  if (!existsSync(backup)) writeFileSync(backup, finish(backupText(await dump())));
+  if (!existsSync(backup)) writeFileSync(backup, backupText(await dump()));
 });

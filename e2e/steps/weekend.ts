@@ -3,7 +3,6 @@ import { stampAt } from '../../src/core/facts/stamps';
 import { air, tune } from '../../src/core/fixtures/tunes';
 import { NO_ENGINE_DETAILS } from '../../src/core/records/engine';
 import { NO_RUN_DETAILS } from '../../src/core/records/run';
-import { finish } from '../../src/core/steps';
 import { backupText } from '../../src/db/backup/format';
 import type { App } from '../driver/app';
 
@@ -53,7 +52,7 @@ function teamWeekend(): string {
   const records = recordsFrom((kind) =>
     (lists[kind] ?? []).map((fact) => ({ fact: checked(kind, fact), stamps: { made } })),
   );
-  return finish(backupText({ exportedAt: at, settings: null, records }));
+  return backupText({ exportedAt: at, settings: null, records });
 }
 
 /** From any tab to the Logbook. */

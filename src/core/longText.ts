@@ -1,21 +1,8 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import type { Steps } from './steps';
 
-const PIECE_LENGTH = 500_000;
-
-/** A long text in pieces that each take a moment to encode. They end with a line, so no character is cut in two. */
-export function piecesOf(text: string): string[] {
-  const pieces: string[] = [];
-  for (let from = 0; from < text.length; ) {
-    const to = text.indexOf('\n', from + PIECE_LENGTH) + 1 || text.length;
-    pieces.push(text.slice(from, to));
-    from = to;
-  }
-  return pieces;
-}
-
-export function* utf8InSteps(text: string): Steps<Uint8Array> {
-  const pieces = piecesOf(text);
+/** A long text's bytes, a piece at a time. */
+export function* utf8InSteps(pieces: readonly string[]): Steps<Uint8Array> {
   const encoded: Uint8Array[] = [];
   for (const piece of pieces) yield encoded.push(utf8fromString(piece)) / pieces.length;
   const bytes = new Uint8Array(encoded.reduce((sum, { length }) => sum + length, 0));

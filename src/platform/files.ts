@@ -1,4 +1,11 @@
-import { CachesDirectoryPath, copyFile, readFile, stat, writeFile } from '@dr.pogodin/react-native-fs';
+import {
+  appendFile,
+  CachesDirectoryPath,
+  copyFile,
+  readFile,
+  stat,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import {
   type DocumentPickerResponse,
   errorCodes,
@@ -38,8 +45,11 @@ async function pickFiles(allowMultiSelection: boolean): Promise<PickedFile[]> {
 async function inCache({ name, text }: OutgoingFile) {
   // A name may hold a setup's own name, and so a slash.
   const fileName = name.replace(/[\\/:*?"<>|#%]/g, '_');
-  await writeFile(`${CachesDirectoryPath}/${fileName}`, text, 'utf8');
-  return { fileName, url: encodeURI(`file://${CachesDirectoryPath}/${fileName}`) };
+  const path = `${CachesDirectoryPath}/${fileName}`;
+  const [first = '', ...rest] = [text].flat();
+  await writeFile(path, first, 'utf8');
+  for (const piece of rest) await appendFile(path, piece, 'utf8');
+  return { fileName, url: encodeURI(`file://${path}`) };
 }
 
 export const files: Files = {

@@ -1,4 +1,3 @@
-import { piecesOf } from '../core/longText';
 import type { Delivery, Files, OutgoingFile, PickedFile } from '../core/ports/device';
 import { homeScreen } from './homeScreen.web';
 
@@ -22,10 +21,9 @@ async function pickFiles(multiple: boolean): Promise<PickedFile[]> {
   }));
 }
 
-/** The screen gets a turn between the pieces of a long text. */
 async function fileOf({ name, mimeType, text }: OutgoingFile): Promise<File> {
   const parts: Blob[] = [];
-  for (const piece of piecesOf(text)) {
+  for (const piece of [text].flat()) {
     if (parts.length > 0) await new Promise((resume) => setTimeout(resume));
     parts.push(new Blob([piece]));
   }

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { type Pace, startJob } from '../state/actions/job';
-import { WriteCancelled } from '../state/actions/write';
+import { type Pace, startJob, WriteCancelled } from '../state/actions/job';
 
 /**
  * Long work with its progress. Starting more, or leaving the screen, cancels what is under way.

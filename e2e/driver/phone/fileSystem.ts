@@ -26,6 +26,8 @@ export function mockFileSystem(): Disk {
     readFile: async (path: string, encoding: BufferEncoding) => read(path).toString(encoding),
     writeFile: async (path: string, text: string, encoding: BufferEncoding) =>
       write(path, Buffer.from(text, encoding)),
+    appendFile: async (path: string, text: string, encoding: BufferEncoding) =>
+      write(path, Buffer.concat([read(path), Buffer.from(text, encoding)])),
     copyFile: async (from: string, to: string) => write(to, read(from)),
     async stat(path: string) {
       // It looks for a file behind a content URI, and a cloud drive has none.

@@ -8,13 +8,15 @@ import { allFrom, type Reading } from '../records/reading';
 import { localTime, NO_RUN_DETAILS, type Run } from '../records/run';
 import type { StoredSetup } from '../records/setup';
 import type { EngineType, FuelFigures, Tune } from '../records/tune';
+import { remembering } from '../text/remembering';
 import type { Engine1, Kart1, Origin1, Run1, Setup1, Tune1, Weather1 } from './schemas';
 
 /** The same on every device that upgrades the same data, so that a merge doubles nothing. */
 export const idFrom = (kind: string, ...content: unknown[]) =>
   `${kind}-${fingerprint(JSON.stringify(content))}`;
 
-export const engineIdOf = (kartId: string) => idFrom('engine', kartId);
+export const engineIdOf = remembering((kartId: string) => idFrom('engine', kartId));
+const fuelIdOf = remembering((density: number) => remembering((oil: number) => idFrom('fuel', density, oil)));
 
 /** Format 1 knew no devices. What has no time is older than any later change. */
 export const stampOf = (at: string | null, laterByMs = 0) =>
@@ -30,7 +32,7 @@ export const isSameEngine = (a: Engine1, b: Engine1) => isSameType(upgradeType(a
 
 export function upgradeFuel({ fuelDensity, oilPercent }: Pick<Tune1, 'fuelDensity' | 'oilPercent'>): Fuel {
   return {
-    id: idFrom('fuel', fuelDensity, oilPercent),
+    id: fuelIdOf(fuelDensity)(oilPercent),
     name: '',
     fuelDensity,
     oilPercent,
@@ -40,8 +42,8 @@ export function upgradeFuel({ fuelDensity, oilPercent }: Pick<Tune1, 'fuelDensit
 
 export function upgradeWeather({ source, ...weather }: Weather1): Reading {
   return weather.kind === 'density'
-    ? { ...weather, enteredAs: 'relativeAirDensityPct' }
-    : { ...weather, origins: allFrom(source === 'manual' ? 'typed' : 'station') };
+    ? Object.assign(weather, { enteredAs: 'relativeAirDensityPct' } as const)
+    : Object.assign(weather, { origins: allFrom(source === 'manual' ? 'typed' : 'station') });
 }
 
 export type FuelledTune = Tune & { fuelId: string };

@@ -7,7 +7,12 @@ test.each([
 ])('an export is split before it passes %s, and each file has the header', (_, batch, rows) => {
   const csv = csvFiles('H');
   for (let count = 0; count < 3; count++) csv.add(batch, rows);
-  expect(csv.texts().map((text) => [text[0], (text.length - 1) / batch.length])).toEqual([
+  expect(
+    csv
+      .texts()
+      .map((pieces) => pieces.join(''))
+      .map((text) => [text[0], (text.length - 1) / batch.length]),
+  ).toEqual([
     ['H', 2],
     ['H', 1],
   ]);

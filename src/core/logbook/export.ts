@@ -115,6 +115,6 @@ export function csvFiles(header: string) {
       file.bytes += bytes;
       file.rows += rows;
     },
-    texts: () => files.map(({ parts }) => parts.join('')),
+    texts: () => files.map(({ parts }) => parts),
   };
 }

@@ -14,7 +14,8 @@ export type Network = {
 
 export type PickedFile = { name: string; sizeBytes: number; bytes(): Promise<Uint8Array> };
 
-export type OutgoingFile = { name: string; mimeType: string; text: string };
+/** A long `text` comes in pieces, and the screen gets a turn between them. */
+export type OutgoingFile = { name: string; mimeType: string; text: string | string[] };
 
 /**
  * `handedOver`: the browser or another app has the file, and does not say what became of it.

@@ -1,9 +1,7 @@
 import * as v from 'valibot';
-import { KINDS, type Records, type Stamped } from '../../core/facts/kinds';
+import { KINDS, type Kind, type Records } from '../../core/facts/kinds';
 import { InstantSchema } from '../../core/records/ranges';
 import { SettingsSchema } from '../../core/records/settings';
-import type { Steps } from '../../core/steps';
-import { batchesOf } from '../records';
 
 export const APP = 'carb-tuner';
 
@@ -19,21 +17,30 @@ export const BackupHeadSchema = v.object({
   /** Null in a file that holds only a part of the data, such as one weekend. That can only be merged. */
   settings: v.nullable(v.pick(SettingsSchema, ['preferences', 'here'])),
 });
-export type Backup = v.InferOutput<typeof BackupHeadSchema> & { records: Records };
+type BackupHead = v.InferOutput<typeof BackupHeadSchema>;
+export type Backup = BackupHead & { records: Records };
 
-/** One record a line, so that the file can be read, searched and compared. */
-export function* backupText({ exportedAt, settings, records }: Backup): Steps<string> {
+/** One record a line, so that the file can be read, searched and compared. Both parts are JSON. */
+export const recordLine = (fact: string, stamps: string) => `\n${fact.slice(0, -1)},"stamps":${stamps}}`;
+
+/** The file in pieces, since joining a season's would hold the screen still. Each of `linesOf` has one or more records. */
+export function backupPieces(
+  { exportedAt, settings }: BackupHead,
+  linesOf: (kind: Kind) => string[],
+): string[] {
   const head = Object.entries({ app: APP, format: FORMAT, exportedAt, settings });
-  // Added to bit by bit, since joining a season's lists would hold the screen still.
-  let text = `{${head.map(([key, value]) => `\n"${key}": ${JSON.stringify(value)}`)}`;
-  for (const [place, kind] of KINDS.entries()) {
-    text += `,\n"${kind}": [`;
-    for (const [index, batch] of batchesOf<Stamped>(records[kind]).entries()) {
-      if (index > 0) text += ',';
-      text += batch.map(({ fact, stamps }) => `\n${JSON.stringify({ ...fact, stamps })}`).join();
-      yield place / KINDS.length;
-    }
-    text += '\n]';
-  }
-  return `${text}\n}\n`;
+  return [
+    `{${head.map(([key, value]) => `\n"${key}": ${JSON.stringify(value)}`)}`,
+    ...KINDS.flatMap((kind) => [
+      `,\n"${kind}": [`,
+      ...linesOf(kind).map((lines, index) => (index > 0 ? `,${lines}` : lines)),
+      '\n]',
+    ]),
+    '\n}\n',
+  ];
 }
+
+export const backupText = (backup: Backup): string =>
+  backupPieces(backup, (kind) =>
+    backup.records[kind].map(({ fact, stamps }) => recordLine(JSON.stringify(fact), JSON.stringify(stamps))),
+  ).join('');

@@ -1,5 +1,7 @@
 import type { Steps } from '../../core/steps';
-import { WriteCancelled } from './write';
+
+/** Thrown inside work that the user has called off. A write then rolls back, and nothing is reported. */
+export class WriteCancelled extends Error {}
 
 /** Long work in progress. Awaiting it between chunks lets the screen draw, and throws once it is cancelled. */
 export type Pace = (fraction: number) => Promise<void>;

@@ -1,4 +1,5 @@
 import { type Move, movesBetween } from '../../core/answer/moves';
+import { standingOf } from '../../core/answer/standing';
 import type { Revision } from '../../core/facts/kinds';
 import { isDiskFull, type Sql } from '../../core/ports/sql';
 import { createQueue } from '../../core/queue';
@@ -12,6 +13,7 @@ import { followJoin } from '../here/followJoin';
 import { todaysQuestion } from '../here/question';
 import { services } from '../services';
 import { type Store, showStore, storeAfter, useStore } from '../store';
+import { startJob, WriteCancelled } from './job';
 import { type NoticeCode, postNotice } from './notices';
 
 export type { Edit };
@@ -20,10 +22,10 @@ export type Work = (edit: Edit) => Promise<unknown>;
 /** What some work changes: the records, the store with them, and whose answer moves. */
 export type Effect = { revisions: Revision[]; store: Store; moves: Move[] };
 
-/** Thrown inside a write that the user has called off: it rolls back, and nothing is reported. */
-export class WriteCancelled extends Error {}
-
 const inTurn = createQueue();
+
+/** More than one tap makes, unless it brings in a file. */
+const FEW_REVISIONS = 100;
 
 export function causeOf(error: unknown): NoticeCode {
   if (error instanceof MissingRecordError) return 'recordMissing';
@@ -34,9 +36,19 @@ export function causeOf(error: unknown): NoticeCode {
 
 const sayWhy = (code: NoticeCode) => postNotice({ code }, { tone: 'error' });
 
+/** A merge can change every engine's runs, and learning from all of them at once would hold the screen still. */
+async function learnInTurn({ paddock, model }: Store): Promise<void> {
+  const { pace } = startJob(() => {});
+  for (const facts of [...paddock.karts, ...paddock.spares]) {
+    standingOf(facts, model);
+    await pace(1);
+  }
+}
+
 export async function effectOf(sql: Sql, before: Store, revisions: Revision[]): Promise<Effect> {
   await followJoin(sql, before, revisions);
   const store = await storeAfter(sql, before, revisions);
+  if (revisions.length > FEW_REVISIONS) await learnInTurn(store);
   return { revisions, store, moves: movesBetween(before, store, revisions, todaysQuestion(store)) };
 }
 

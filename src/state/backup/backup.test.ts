@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { finish } from '../../core/steps';
-import { backupText as backupSteps } from '../../db/backup/format';
+import { backupText } from '../../db/backup/format';
 import { readBackup } from '../../db/backup/read';
 import { write } from '../actions/write';
 import { createKart } from '../karts/karts';
@@ -23,7 +23,6 @@ beforeAll(async () => {
   season = await dump();
 });
 
-const backupText = (backup) => finish(backupSteps(backup));
 const read = (text) => finish(readBackup(Buffer.from(text)));
 const inAnyOrder = (backup) => backupText(backup).split(/,?\n/).sort();
 const edited = (edit) => {

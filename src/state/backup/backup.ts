@@ -1,11 +1,9 @@
 import { utf8InSteps } from '../../core/longText';
 import { writeDay } from '../../core/text/dates';
 import { dumpEverything } from '../../db/backup/dump';
-import { backupText } from '../../db/backup/format';
 import { readBackup } from '../../db/backup/read';
-import { type Pace, runSteps, stage, UNWATCHED } from '../actions/job';
+import { type Pace, runSteps, stage, UNWATCHED, WriteCancelled } from '../actions/job';
 import { postNotice } from '../actions/notices';
-import { WriteCancelled } from '../actions/write';
 import { watchForDamage } from '../database/status';
 import { saveSettings } from '../preferences/preferences';
 import { services, timestamp } from '../services';
@@ -15,11 +13,10 @@ export async function exportBackup(way: 'save' | 'share' = 'save', pace: Pace = 
   const { db, files, now } = services();
   try {
     const exportedAt = timestamp();
-    const backup = await db.transaction((sql) => dumpEverything(sql, exportedAt, stage(pace, 0, 0.4)));
-    const text = await runSteps(backupText(backup), stage(pace, 0.4, 0.6));
-    const bytes = await runSteps(utf8InSteps(text), stage(pace, 0.6, 0.6));
+    const text = await db.transaction((sql) => dumpEverything(sql, exportedAt, stage(pace, 0, 0.3)));
+    const bytes = await runSteps(utf8InSteps(text), stage(pace, 0.3, 0.3));
     // A backup that cannot be restored is worse than none, because it is trusted.
-    const check = await runSteps(readBackup(bytes), stage(pace, 0.6, 1));
+    const check = await runSteps(readBackup(bytes), stage(pace, 0.3, 1));
     if (!check.ok) {
       const overLimit = check.refusal.code === 'tooLarge' || check.refusal.code === 'tooMany';
       return postNotice({ code: overLimit ? 'backupTooLarge' : 'backupFailed' }, { tone: 'error' });

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { localPressureOf } from '../../core/air/pressure';
 import { SEEDED } from '../../core/fixtures/tunes';
 import { selectRecords } from '../../db/records';
-import { WriteCancelled } from '../actions/write';
+import { WriteCancelled } from '../actions/job';
 import { services } from '../services';
 import { startDevice, storedRows } from '../testing/device';
 import { openLogbook } from './open';

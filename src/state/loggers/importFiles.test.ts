@@ -2,8 +2,7 @@ import { kartAnswer, loggerKey, NO_ANSWERS, withAnswers } from '../../core/logge
 import { NEW_RUN } from '../../core/loggers/matching/match';
 import { madeUpAimFile, madeUpAlfanoFile } from '../../core/loggers/testing/madeUpFiles';
 import { selectRecords } from '../../db/records';
-import { startJob, UNWATCHED } from '../actions/job';
-import { WriteCancelled } from '../actions/write';
+import { startJob, UNWATCHED, WriteCancelled } from '../actions/job';
 import { updateRun } from '../runs/runs';
 import { services } from '../services';
 import { useStore } from '../store';

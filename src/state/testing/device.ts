@@ -45,7 +45,7 @@ export async function startDevice(folder = ':memory:', idPrefix = 'id') {
     bytes: async () => device.picked,
   });
   const save: Ports['files']['save'] = async (file) => {
-    device.saved.push(file);
+    device.saved.push({ ...file, text: [file.text].flat().join('') });
     return 'saved';
   };
 

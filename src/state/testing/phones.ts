@@ -2,9 +2,10 @@ import { answer } from '../../core/answer/answer';
 import { FACT_KINDS, type Fact, keyOf } from '../../core/facts/kinds';
 import type { Reading } from '../../core/records/reading';
 import { finish } from '../../core/steps';
-import { dumpEverything } from '../../db/backup/dump';
-import { type Backup, backupText } from '../../db/backup/format';
+import { dumpEverything, readRecords } from '../../db/backup/dump';
+import type { Backup } from '../../db/backup/format';
 import { readBackup } from '../../db/backup/read';
+import { readSettings } from '../../db/settings';
 import { useRecentActions } from '../actions/act';
 import { useNotices } from '../actions/notices';
 import { restoreBackup } from '../backup/restore';
@@ -13,11 +14,19 @@ import { showStore, useStore } from '../store';
 import { startDevice } from './device';
 import { AIR } from './season';
 
-export const dump = () => services().db.transaction((sql) => dumpEverything(sql, '2026-05-02T07:00:00.000Z'));
+const EXPORTED_AT = '2026-05-02T07:00:00.000Z';
+
+/** All that is stored, unchecked. */
+export const dump = () =>
+  services().db.transaction(async (sql): Promise<Backup> => {
+    const { preferences, here } = await readSettings(sql);
+    return { exportedAt: EXPORTED_AT, settings: { preferences, here }, records: await readRecords(sql) };
+  });
 
 /** A backup as another phone would read it from the file. */
 export async function backUp(): Promise<Backup> {
-  const reading = finish(readBackup(Buffer.from(finish(backupText(await dump())))));
+  const pieces = await services().db.transaction((sql) => dumpEverything(sql, EXPORTED_AT));
+  const reading = finish(readBackup(Buffer.from(pieces.join(''))));
   if (!reading.ok) throw new Error(JSON.stringify(reading.refusal));
   return reading.backup;
 }

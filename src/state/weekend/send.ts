@@ -2,7 +2,6 @@ import { writeDayNumber } from '../../core/weekend/localTime';
 import type { Weekend } from '../../core/weekend/weekends';
 import { backupText } from '../../db/backup/format';
 import { readParcel } from '../../db/weekend/parcel';
-import { runSteps, UNWATCHED } from '../actions/job';
 import { services, timestamp } from '../services';
 import { useStore } from '../store';
 
@@ -15,6 +14,6 @@ export async function sendWeekend(weekend: Weekend) {
     const { paddock, model } = useStore.getState();
     return readParcel(sql, weekend, paddock, model.law);
   });
-  const text = await runSteps(backupText({ exportedAt: timestamp(), settings: null, records }), UNWATCHED);
+  const text = backupText({ exportedAt: timestamp(), settings: null, records });
   return files.share({ name: `${fileNameOf(weekend)}.json`, mimeType: 'application/json', text });
 }
