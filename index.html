@@ -13,11 +13,10 @@
     <script type="module" src="/src/app/main.ts"></script>
   </head>
   <body>
-    <div id="root">
-      <main class="splash">
-        <h1>Carb Tuner</h1>
-        <noscript>Carb Tuner needs JavaScript. Switch it on for this site, then reload.</noscript>
-      </main>
-    </div>
+    <div id="root"></div>
+    <main class="splash">
+      <h1>Carb Tuner</h1>
+      <noscript>Carb Tuner needs JavaScript. Switch it on for this site, then reload.</noscript>
+    </main>
   </body>
 </html>

@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { afterFocus } from '../driver/browserDevice';
 import { test } from '../driver/browserTest';
 import { openWeatherStep } from '../steps/air';
 import { openKart } from '../steps/karts';
@@ -22,7 +21,6 @@ test('a setup is made, marked and fitted on Today by keyboard alone', async ({ a
   const typeAir = async (fields) => {
     for (const [id, text] of Object.entries(fields)) {
       await tabTo(page, id);
-      await afterFocus(page);
       await page.keyboard.type(text);
     }
   };

@@ -71,9 +71,6 @@ export async function installed(page: Page): Promise<void> {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 }
 
-/** A field selects its text in a timer after it is focused, which no finger can beat but a test can. */
-export const afterFocus = (page: Page) => page.evaluate(() => new Promise((resume) => setTimeout(resume)));
-
 export async function openBrowser(page: Page, site: string): Promise<Device> {
   const context = page.context();
   const devtools = await context.newCDPSession(page);

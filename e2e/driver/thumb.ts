@@ -1,5 +1,3 @@
-import { afterFocus } from './browserDevice';
-
 /** Counts real presses, and types only into the field that has the focus, as a phone's keypad does. */
 export async function thumb(page) {
   await page.evaluate(() => {
@@ -11,7 +9,6 @@ export async function thumb(page) {
   async function fill(fields) {
     for (const [id, digits] of Object.entries(fields)) {
       if (!(await control(id).evaluate((field) => field === document.activeElement))) await tap(id);
-      await afterFocus(page);
       await page.keyboard.type(digits);
     }
   }

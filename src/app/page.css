@@ -75,6 +75,13 @@ body {
   contain-intrinsic-size: auto 96px;
 }
 
+/* A new jet then lays out its plate, and not its row. */
+[id^="kart-plate-"] > div {
+  position: absolute;
+  inset: 0;
+  contain: size layout;
+}
+
 [data-tap]:active:not([aria-disabled]) {
   opacity: 0.55;
 }

@@ -4,7 +4,7 @@ import { idsOfDay } from '../core/logbook/facts/identity';
 import { type Buried, type Grave, OWNER_KINDS } from '../core/logbook/facts/owners';
 import type { Sql } from '../core/ports/sql';
 import type { Note } from '../core/records/setup';
-import { DAY_MS } from '../core/text/dates';
+import { DAY_MS } from '../core/time';
 import { batchesOf, findStamped, IN_LIST, selectRecords } from './records';
 
 export const ENTRY_KINDS = ['runs', 'setups'] as const;

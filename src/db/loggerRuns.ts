@@ -8,7 +8,7 @@ import type { Sql } from '../core/ports/sql';
 import type { Fitting } from '../core/records/fitting';
 import { isSameJetting } from '../core/records/pick';
 import type { StoredRun } from '../core/records/run';
-import { DAY_MS } from '../core/text/dates';
+import { DAY_MS } from '../core/time';
 import type { Edit } from './edit/edit';
 import { remove } from './edit/remove';
 import { IN_LIST, selectRecords, selectStamped } from './records';

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { UnitSystem } from '../core/records/preferences';
+import { MINUTE_MS } from '../core/time';
 import { fieldText } from '../core/typing/readField';
 import { type Quantity, roundTo, shownValue, unitOf } from '../core/units/quantities';
 
@@ -10,8 +11,6 @@ const FIXED_PLACES: readonly Quantity[] = [
   'relativeAirDensityPct',
   'floatWeight',
 ];
-
-const MINUTE_MS = 60_000;
 
 export type Format = ReturnType<typeof createFormat>;
 

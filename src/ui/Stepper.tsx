@@ -1,5 +1,6 @@
-import { memo, type Ref, use, useEffect, useState } from 'react';
+import { memo, type Ref, use, useEffect } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { selectOnFocus } from '../platform/selectOnFocus';
 import { DoneLabel } from './doneLabel';
 import { Field, type FieldProps } from './Field';
 import { caret } from './hands';
@@ -94,15 +95,13 @@ export function NumberInput({
   ...input
 }: Figure & TextInputProps & { invalid: boolean; ref?: Ref<TextInput> }) {
   useEffect(() => caret.end, []);
-  // A browser selects a moment after the focus, which would swallow the first keys typed into an empty field.
-  // Android selects again when the prop turns true, so it holds still while the field has the focus.
-  const [hadText, setHadText] = useState<boolean | null>(null);
   return (
     <TextInput
       {...input}
+      {...selectOnFocus}
       onFocus={(event) => {
         caret.begin();
-        setHadText(text !== '');
+        selectOnFocus.onFocus?.(event);
         input.onFocus?.(event);
       }}
       onChangeText={(typed) => {
@@ -111,7 +110,6 @@ export function NumberInput({
       }}
       onBlur={(event) => {
         caret.end();
-        setHadText(null);
         input.onBlur?.(event);
       }}
       value={text}
@@ -120,7 +118,6 @@ export function NumberInput({
       autoComplete="off"
       inputAccessoryViewButtonLabel={use(DoneLabel)}
       autoCorrect={false}
-      selectTextOnFocus={hadText ?? text !== ''}
       maxLength={24}
       {...useScaledText([useStyles().input, style], 1.2)}
     />

@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { afterFocus } from '../../driver/browserDevice';
 import { test } from '../../driver/browserTest';
 import { thumb } from '../../driver/thumb';
 import { receiveWeekend } from '../../steps/weekend';
@@ -13,7 +12,6 @@ test('twenty figures for five karts take two taps, and none between numbers', as
   for (const first of [50, 110, 13_000, 600]) {
     for (let kart = 0; kart < 5; kart++) {
       // Only the laps hold a number to type over.
-      if (first === 50) await afterFocus(page);
       await page.keyboard.type(String(first + kart));
       await page.keyboard.press('Enter');
     }

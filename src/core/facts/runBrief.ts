@@ -1,8 +1,7 @@
 import { airDensityOf } from '../air/density';
 import { isRealAir, isSample } from '../records/reading';
 import type { StoredRun } from '../records/run';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../time';
 
 /** What answers and lists need of a run, packed small enough to read every run at start-up. */
 export function packBrief(run: StoredRun) {

@@ -38,19 +38,26 @@ export function entryOf(facts: EngineFacts, question: Question | null, model: Mo
   };
 }
 
-/** The first `count`. All share one box, so a kart whose size is all taken gets the next richer jet that is free. */
-export function entriesOf(
-  entrants: readonly EngineFacts[],
-  question: Question | null,
-  model: Model,
-  count = entrants.length,
-): Entry[] {
-  const short = goingWithout(entrants, question, model);
-  return entrants.slice(0, count).map((facts) => {
-    const { lacks = null, jetInstead } = short.get(facts) ?? {};
-    return { ...entryOf(facts, question && { ...question, jetInstead }, model), lacks };
-  });
-}
+/** For the first `count`. All share one box, so a kart whose size is all taken gets the next richer jet that is free. */
+const forTeam =
+  <Each>(each: (facts: EngineFacts, question: Question | null, model: Model) => Each) =>
+  (entrants: readonly EngineFacts[], question: Question | null, model: Model, count = entrants.length) => {
+    const short = goingWithout(entrants, question, model);
+    return entrants.slice(0, count).map((facts) => {
+      const { lacks = null, jetInstead } = short.get(facts) ?? {};
+      return { ...each(facts, question && { ...question, jetInstead }, model), lacks };
+    });
+  };
+
+export const entriesOf = forTeam(entryOf);
+
+/** The main jet of an entry's answer alone. */
+export type Jet = { facts: EngineFacts; jet: number | null; leave: boolean };
+
+export const jetsOf = forTeam((facts, question, model): Jet => {
+  const { jet = null, leave = false } = question ? answerJet(facts, question, model) : {};
+  return { facts, jet, leave };
+});
 
 /** The sizes in the box on either side of this one, smallest first. */
 export function jetsBeside(jet: number, { type }: EngineFacts, model: Model): number[] {

@@ -2,6 +2,7 @@ import type { Question } from '../answer/answer';
 import { type Here, NOWHERE } from '../records/here';
 import { givenAltitude, type Reading } from '../records/reading';
 import type { Track } from '../records/track';
+import { HOUR_MS } from '../time';
 import { aged, STALE_AFTER_HOURS } from '../weather/age';
 
 /** A track, or just an altitude. Until the user has said, it is neither. */
@@ -18,8 +19,6 @@ export type Today = {
   /** What to ask `answer`. Null without air. */
   question: Question | null;
 };
-
-const HOUR_MS = 3_600_000;
 
 /** A clock that sets itself moves by less. */
 const CLOCK_SLACK_MS = 5 * 60_000;

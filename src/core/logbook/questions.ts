@@ -11,7 +11,7 @@ const OPTIONS = {
   stillWet: WETNESS,
   wetNote: WETNESS,
   verdict: [...VERDICTS, 'none'],
-  verdictNote: [...VERDICTS, 'none'],
+  verdictNote: [...VERDICTS, 'ignore'],
   sameEngine: ['yes', 'no'],
   reference: ['yes', 'no'],
   dateOrder: DATE_ORDERS,

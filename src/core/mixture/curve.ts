@@ -42,14 +42,23 @@ const SAMPLES = Array.from({ length: 100 / STEP_PCT + 1 }, (_, step) => sampleAt
 
 const gapCurves = remembered(() => new Map<string, number[]>());
 
-/** The logarithm of the needle's gap at each sample where it acts. A team has few needles, so each is kept. */
-function logGaps(tune: Tune, model: Model): readonly number[] {
+/** The logarithm of the needle's gap against the baseline's, at each sample where it acts. A team has few needles, so each is kept. */
+function logGaps(tune: Tune, baseline: Tune, model: Model): readonly number[] {
   const known = gapCurves(model, model);
-  const key = JSON.stringify([tune.presetId, tune.evo, tune.needle, tune.clip, tune.atomizer]);
+  const key = JSON.stringify([
+    tune.presetId,
+    tune.evo,
+    tune.restrictor,
+    tune.needle,
+    tune.clip,
+    tune.atomizer,
+  ]);
   let curve = known.get(key);
   if (!curve) {
-    const gap = needleGap(tune, model);
-    curve = SAMPLES.map(({ throttlePct, needle }) => (needle > 0 ? Math.log(gap(throttlePct / 100)) : 0));
+    const [own, usual] = [needleGap(tune, model), needleGap(baseline, model)];
+    curve = SAMPLES.map(({ throttlePct, needle }) =>
+      needle > 0 ? Math.log(own(throttlePct / 100)) - Math.log(usual(throttlePct / 100)) : 0,
+    );
     known.set(key, curve);
   }
   return curve;
@@ -67,9 +76,9 @@ function richnessOf(tune: Tune, model: Model): (sample: Sample, place: number) =
   const idleCircuit =
     2 * IDLE_JET_DAMPING * Math.log(tune.idleJet / baseline.idleJet) +
     Math.log(AIR_SCREW_PER_TURN) * (baseline.airScrewTurns - tune.airScrewTurns);
-  const [gaps, baselineGaps] = [logGaps(tune, model), logGaps(baseline, model)];
+  const gaps = logGaps(tune, baseline, model);
   return ({ idle, needle, main }, place) => {
-    const gap = GAP_DAMPING * ((gaps[place] ?? 0) - (baselineGaps[place] ?? 0));
+    const gap = GAP_DAMPING * (gaps[place] ?? 0);
     return conditions * mainJet ** main * Math.exp(float * (1 - main) + idleCircuit * idle + gap * needle);
   };
 }

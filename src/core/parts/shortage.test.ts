@@ -3,7 +3,7 @@ import { buildModel } from '../../catalog/model';
 import { answerJet } from '../answer/answer';
 import { kartFacts } from '../fixtures/engines';
 import { air, SEEDED, unavailable } from '../fixtures/tunes';
-import { entriesOf } from '../here/entry';
+import { entriesOf, jetsOf } from '../here/entry';
 import { shortagesOf } from './shortage';
 
 const MILD = { weather: air() };
@@ -81,6 +81,13 @@ test('on race day Fitted and a verdict record the jet that a kart can have', () 
     [undefined, 130, 128],
     [200, 200, null],
     [undefined, undefined, 200],
+  ]);
+  expect(jetsOf(karts, MILD, box({ 128: 1, 200: 1 }, [129])).map(({ jet, leave }) => [jet, leave])).toEqual([
+    [128, false],
+    [130, false],
+    [130, true],
+    [200, false],
+    [null, false],
   ]);
 });
 

@@ -11,9 +11,14 @@ import type { Run } from '../records/run';
 
 /** An engine's runs on its latest day at a track, oldest first. */
 function latestDayAt({ runs, type }: EngineFacts, trackId: string): RunBrief[] {
-  const there = runs.filter((run) => run.trackId === trackId && isSameType(run, type));
-  const latest = there.at(-1)?.day;
-  return there.filter(({ day }) => day === latest);
+  const found: RunBrief[] = [];
+  for (let at = runs.length - 1; at >= 0; at--) {
+    const [run, latest] = [runs[at], found[0]];
+    // A change of time zone can put one day's runs among the next day's.
+    if (!run || (latest && run.day < latest.day - 2)) break;
+    if (run.trackId === trackId && isSameType(run, type) && run.day === (latest ?? run).day) found.push(run);
+  }
+  return found.reverse();
 }
 
 /** Empty once any kart has been out there `today`, which is a `Date.toDateString()`. */

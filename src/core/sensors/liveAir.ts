@@ -1,9 +1,7 @@
 import * as v from 'valibot';
 import { RANGES } from '../records/ranges';
+import { HOUR_MS, MINUTE_MS } from '../time';
 import type { SensorAir } from './sensorType';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** A sensor in the sun or in a van reads hot, and hot air asks for a leaner jet. Real air does not warm this fast. */
 export const SUDDEN_RISE = { overC: 5, withinMs: 10 * MINUTE_MS };

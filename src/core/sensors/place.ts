@@ -3,8 +3,7 @@ import { isPlausible } from '../airDraft/pressureCheck';
 import { isKnown, type Place, type Today } from '../here/today';
 import { type Here, NOWHERE } from '../records/here';
 import type { Track } from '../records/track';
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '../time';
 
 /** Short of a storm. It is about 230 m of altitude either way. */
 const USUAL_SEA_LEVEL_HPA = { min: 985, max: 1040 };

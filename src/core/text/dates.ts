@@ -1,3 +1,4 @@
+import { DAY_MS } from '../time';
 import { remembering } from './remembering';
 import { dictionary, fold } from './words';
 
@@ -39,7 +40,6 @@ const ALONE = new RegExp(
   'i',
 );
 
-export const DAY_MS = 86_400_000;
 const NOON = 43_200;
 /** Spreadsheets count days from 30 December 1899. */
 const SERIAL_OF_1970 = 25_569;

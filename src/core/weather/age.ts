@@ -1,6 +1,5 @@
 import { isRealAir, type Provenance, type Reading } from '../records/reading';
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '../time';
 
 export const STALE_AFTER_HOURS = 3;
 

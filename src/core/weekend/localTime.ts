@@ -1,13 +1,6 @@
 import { localTime, type StoredRun } from '../records/run';
-import {
-  DATE_ORDERS,
-  DAY_MS,
-  instantOf,
-  readLocalDate,
-  readTime,
-  splitDate,
-  writeLocal,
-} from '../text/dates';
+import { DATE_ORDERS, instantOf, readLocalDate, readTime, splitDate, writeLocal } from '../text/dates';
+import { DAY_MS } from '../time';
 
 export type When = Pick<StoredRun, 'at' | 'utcOffsetMin'>;
 

@@ -1,9 +1,8 @@
 import type { Stamped } from '../facts/kinds';
 import { fuelOf, isSameJetting, isSameType, jettingOf, typeOf } from '../records/pick';
 import type { StoredRun } from '../records/run';
+import { MINUTE_MS } from '../time';
 import type { RunValues } from './runDraft';
-
-const MINUTE_MS = 60_000;
 
 /** Time to drive an outing that was logged as it began, and to come back and say how it went. */
 const VERDICT_WITHIN_MIN = 30;

@@ -1,7 +1,7 @@
+import { DAY_MS } from '../time';
 import { outingsOf } from './outings';
 import { latestWeekends, weekendOn } from './weekends';
 
-const DAY_MS = 86_400_000;
 const dayOf = (date) => Date.parse(date) / DAY_MS;
 const dateOf = (day) => new Date(day * DAY_MS).toISOString().slice(5, 10);
 const tracks = [{ id: 'genk' }, { id: 'lonato' }];

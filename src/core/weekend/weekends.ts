@@ -1,6 +1,6 @@
 import type { Facts } from '../facts/paddock';
 import { inRunOrder, type RunBrief } from '../facts/runBrief';
-import { DAY_MS } from '../text/dates';
+import { DAY_MS } from '../time';
 
 /** Days in a row at one track, or at none. Days are local, and count from 1970. */
 export type Weekend = {

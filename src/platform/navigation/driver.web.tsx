@@ -56,6 +56,7 @@ const inSightAmong = (entries: readonly Entry[]) =>
  * other screen is taken down once the next one shows.
  */
 function Layers({ Frame }: Pick<Views, 'Frame'>) {
+  useLayoutEffect(() => document.querySelector('.splash')?.remove(), []);
   const wanted = useStore(stack);
   const entries = screensOf(wanted);
   const shown = inSightAmong(entries);
@@ -77,10 +78,13 @@ function Layers({ Frame }: Pick<Views, 'Frame'>) {
 
 export const driver: NavigationDriver = {
   async start({ Providers, Frame }, ready, openingTab) {
+    // The safe area is measured while the database opens.
+    const root = createRoot(document.getElementById('root') ?? document.body);
+    root.render(<Providers>{null}</Providers>);
     await ready;
     openOn(openingTab());
     followHistory();
-    createRoot(document.getElementById('root') ?? document.body).render(
+    root.render(
       <Providers>
         <Layers Frame={Frame} />
       </Providers>,

@@ -50,7 +50,9 @@ function optionsOf(question: Question, format: Format, t: TFunction): Option<str
     case 'verdict':
     case 'verdictNote':
       return labelled(question.options, (verdict) =>
-        verdict === 'none' ? t('logbook.answer.none') : t(`terms.verdict.${verdict}`),
+        verdict === 'none' || verdict === 'ignore'
+          ? t(`logbook.answer.${verdict}`)
+          : t(`terms.verdict.${verdict}`),
       );
     default:
       return labelled(question.options, (answer) => t(`logbook.answer.${answer}`));

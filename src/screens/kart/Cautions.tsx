@@ -5,11 +5,12 @@ import { useModel } from '../../state/answers/model';
 import { services } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { WasItLean } from '../../widgets/runs/WasItLean';
 import { useFormat } from '../../widgets/useFormat';
 
 const MARKS = ['leanMark', 'leanWithoutAir'] as const;
 
-/** The lean marks that stand, and what has been changed since the proof. */
+/** The runs in doubt, the lean marks that stand, and what has been changed since the proof. */
 export function Cautions({ facts }: { facts: EngineFacts }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -17,6 +18,7 @@ export function Cautions({ facts }: { facts: EngineFacts }) {
   const pieces = standing.changedSinceProof.map((piece) => t(`advice.piece.${piece}`)).join(', ');
   return (
     <>
+      <WasItLean about={(doubted) => doubted.facts.engine?.id === facts.engine?.id} />
       {MARKS.map((kind) => {
         const run = standing[kind]?.run;
         return (

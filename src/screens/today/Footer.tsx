@@ -1,22 +1,21 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
-import { useEntries } from './entries';
+import { useEntries, useEntriesSoon } from './entries';
 import { canFitAll, fitAll, logForAll } from './record';
 
 export function Footer() {
   const { t } = useTranslation();
   const { entries } = useEntries();
-  const canFit = useDeferredValue(canFitAll(entries));
+  const drawn = useEntriesSoon();
   return (
     <Columns>
       {entries.length > 1 && (
         <Button
           icon="logbook"
           label={t('today.logOuting')}
-          disabled={!entries.some(({ ranOn }) => ranOn)}
-          onPress={() => logForAll(entries, t)}
+          disabled={!drawn.some(({ ranOn }) => ranOn)}
+          onPress={() => logForAll(entries(), t)}
           testID="log-outing"
         />
       )}
@@ -24,8 +23,8 @@ export function Footer() {
         kind="primary"
         icon="check"
         label={t('today.allFitted')}
-        disabled={!canFit}
-        onPress={() => fitAll(entries, t)}
+        disabled={!canFitAll(drawn)}
+        onPress={() => fitAll(entries(), t)}
         testID="fitted-all"
       />
     </Columns>

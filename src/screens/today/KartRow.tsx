@@ -13,10 +13,8 @@ import { RowWords } from './RowWords';
 export type RowLayout = 'tight' | 'small' | 'large';
 
 const Jet = memo(function Jet({ id, size }: { id: string; size: 'small' | 'large' }) {
-  const answer = useEntries().entries.find((entry) => entry.id === id)?.answer;
-  return (
-    <AnswerPlate jet={answer?.toRun?.jetting.mainJet ?? null} leave={answer?.leave ?? false} size={size} />
-  );
+  const { jet = null, leave = false } = useEntries().jets.get(id) ?? {};
+  return <AnswerPlate jet={jet} leave={leave} size={size} />;
 });
 
 type Props = { gist: Gist; layout: RowLayout; onAction: OnRowAction };
@@ -38,7 +36,7 @@ export const KartRow = memo(function KartRow({ gist, layout, onAction }: Props) 
         testID={answered ? 'board-answer' : 'no-answer'}
         style={styles.answer}
       >
-        <View style={styles.plate}>
+        <View id={tight ? `kart-plate-${id}` : undefined} style={tight ? styles.fixedPlate : styles.plate}>
           <Jet id={id} size={layout === 'large' ? 'large' : 'small'} />
         </View>
         <View style={[styles.words, tight && styles.aboveKeys]}>
@@ -63,6 +61,7 @@ const styles = StyleSheet.create({
   tightRow: { paddingLeft: SPACE.s, paddingRight: SPACE.xs, paddingBottom: SPACE.xs },
   answer: { flexDirection: 'row', gap: SPACE.s },
   plate: { minWidth: PLATE_WIDTH, justifyContent: 'center' },
+  fixedPlate: { width: PLATE_WIDTH, height: 71, alignSelf: 'center' },
   words: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: COMPACT_CONTROL + 2 },
   aboveKeys: { marginBottom: COMPACT_CONTROL },
   keysBeside: { marginTop: -COMPACT_CONTROL, marginLeft: PLATE_WIDTH + SPACE.s },

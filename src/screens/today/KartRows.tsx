@@ -1,11 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { lazy, memo, Suspense, startTransition, useDeferredValue, useRef, useState } from 'react';
+import { lazy, memo, Suspense, startTransition, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Panel } from '../../ui/Panel';
 import { useNarrow, useTextScale } from '../../ui/textScale';
 import { useWide } from '../../ui/theme';
-import { type NamedEntry, useEntries } from './entries';
+import { type NamedEntry, useEntries, useEntriesSoon } from './entries';
 import { type Gist, gistOf } from './gist';
 import { KartRow, type RowLayout } from './KartRow';
 import type { OnRowAction } from './RowKeys';
@@ -35,15 +35,14 @@ const Rows = memo(function Rows({ entries, onAction }: { entries: NamedEntry[]; 
   );
 });
 
-/** A change of air reaches every plate at once, and the rest of each row in the next drawing. */
 export function KartRows() {
   const { entries, question } = useEntries();
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string | null>(null);
-  const opened = entries.find(({ id }) => id === openId);
+  const opened = openId !== null && entries().find(({ id }) => id === openId);
 
   const onAction = useLatestCallback<OnRowAction>((id, action) => {
-    const entry = entries.find((each) => each.id === id);
+    const entry = entries().find((each) => each.id === id);
     if (!entry) return;
     // Outside a transition, React holds a card whose script had to be fetched back for 300 ms.
     if (action === 'open') startTransition(() => setOpenId(id));
@@ -53,7 +52,7 @@ export function KartRows() {
 
   return (
     <>
-      <Rows entries={useDeferredValue(entries)} onAction={onAction} />
+      <Rows entries={useEntriesSoon()} onAction={onAction} />
       <Suspense>
         {opened && <KartCard entry={opened} question={question} onClose={() => setOpenId(null)} />}
       </Suspense>

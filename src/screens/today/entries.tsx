@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use, useDeferredValue, useMemo } from 'react';
 import type { Question } from '../../core/answer/answer';
-import { nameOf } from '../../core/facts/paddock';
-import { type Entry, entriesOf } from '../../core/here/entry';
+import { type EngineFacts, nameOf } from '../../core/facts/paddock';
+import { type Entry, entriesOf, type Jet, jetsOf } from '../../core/here/entry';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useToday } from '../../state/here/today';
@@ -14,12 +14,17 @@ export type NamedEntry = Entry & { id: string; name: string };
 /** Rows further down are drawn a moment after these. */
 const ROWS_IN_VIEW = 6;
 
-const Entries = createContext<{ entries: NamedEntry[]; question: Question | null }>({
-  entries: [],
-  question: null,
-});
+/** `jets` is by an entry's id. The rest of each answer is worked out only once `entries` is called. */
+type Board = { question: Question | null; jets: ReadonlyMap<string, Jet>; entries: () => NamedEntry[] };
+
+const Entries = createContext<Board>({ question: null, jets: new Map(), entries: () => [] });
 
 export const useEntries = () => use(Entries);
+
+/** A change of air reaches every plate at once, and whatever is drawn from these in the next drawing. */
+export const useEntriesSoon = () => useDeferredValue(useEntries()).entries();
+
+const idOf = ({ kart }: EngineFacts) => kart?.id ?? 'reference';
 
 /** Hands each keystroke's answers to the parts that show them, past the page around those. */
 export function EntriesProvider({ children }: { children: ReactNode }) {
@@ -28,16 +33,20 @@ export function EntriesProvider({ children }: { children: ReactNode }) {
   const model = useLastSeen(useModel());
   const entrants = useLastSeen(useStore(({ paddock }) => paddock.entrants));
   const count = useDeferredValue(true, false) ? entrants.length : Math.min(entrants.length, ROWS_IN_VIEW);
-  const value = useMemo(
-    () => ({
+  const board = useMemo((): Board => {
+    let entries: NamedEntry[] | undefined;
+    return {
       question,
-      entries: entriesOf(entrants, question, model, count).map((entry) => ({
-        ...entry,
-        id: entry.facts.kart?.id ?? 'reference',
-        name: nameOf(entry.facts) || engineName(entry.facts.type, t),
-      })),
-    }),
-    [entrants, question, model, count, t],
-  );
-  return <Entries value={value}>{children}</Entries>;
+      jets: new Map(jetsOf(entrants, question, model, count).map((jet) => [idOf(jet.facts), jet])),
+      entries() {
+        entries ??= entriesOf(entrants, question, model, count).map((entry) => ({
+          ...entry,
+          id: idOf(entry.facts),
+          name: nameOf(entry.facts) || engineName(entry.facts.type, t),
+        }));
+        return entries;
+      },
+    };
+  }, [entrants, question, model, count, t]);
+  return <Entries value={board}>{children}</Entries>;
 }

@@ -3,7 +3,7 @@ import type { Sheet } from '../../core/logbook/columns/sheet';
 import { type Buried, heirOf, Owners } from '../../core/logbook/facts/owners';
 import { type Holdings, type Plan, planImport } from '../../core/logbook/facts/plan';
 import { type GoodRow, readRows } from '../../core/logbook/rows/readRows';
-import { DAY_MS } from '../../core/text/dates';
+import { DAY_MS } from '../../core/time';
 import { type Among, ENTRY_KINDS, eachEntryBatch, readBuried } from '../../db/logbook';
 import { selectStamped } from '../../db/records';
 import { readSetting } from '../../db/settings';

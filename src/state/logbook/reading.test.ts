@@ -107,6 +107,16 @@ test('a seizure in a note is asked about, whatever else the note says', async ()
   });
 });
 
+test('a seizure in a note is asked about beside a good verdict too', async () => {
+  const lines = [`${HEADER},Kart,Verdict,Notes`, `${ROW},Blue,ok,seized on the in-lap`];
+  expect(await plan(lines)).toMatchObject({ questions: [{ kind: 'verdictNote' }], entries: [] });
+  for (const [answer, verdict] of [
+    ['lean', 'lean'],
+    ['ignore', 'right'],
+  ])
+    expect((await plan(lines, { 'verdictNote:seized': answer })).entries).toMatchObject([{ verdict }]);
+});
+
 describe('weather', () => {
   test.each([
     ['Weather', 'Partly cloudy;Clear;Light rain;Wet'],

@@ -6,8 +6,8 @@ import { isJoined } from '../../state/backup/restore';
 import { useStore } from '../../state/store';
 import { Panel } from '../../ui/Panel';
 import { CheckRow } from '../../ui/Row';
+import { typeText } from '../karts/names';
 import { useFormat } from '../useFormat';
-import { typeText } from './recordText';
 
 type Joins = Record<string, boolean>;
 type Props = {

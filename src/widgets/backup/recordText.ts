@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { type FactKind, isFactKind, type Revision, revisionsOf, type Stored } from '../../core/facts/kinds';
 import type { Facts } from '../../core/facts/paddock';
-import type { EngineType } from '../../core/records/tune';
 import type { Format } from '../../i18n/format';
 import { airSummary } from '../air/airText';
+import { typeText } from '../karts/names';
 import { engineName, fuelText } from '../tune/names';
 
 /** The facts on both sides of a restore, so that what comes and what goes can both be named. */
@@ -11,11 +11,6 @@ export type Wording = { t: TFunction; format: Format; before: Facts; after: Fact
 
 const LONGEST = 80;
 export const shortened = (text: string) => (text.length > LONGEST ? `${text.slice(0, LONGEST)}…` : text);
-
-export const typeText = (type: EngineType, t: TFunction) =>
-  type.restrictor
-    ? `${engineName(type, t)}, ${t(`terms.restrictor.${type.restrictor}`)}`
-    : engineName(type, t);
 
 /** What a link's target is called among these facts. An engine goes by its kart's name. */
 export function nameIn(

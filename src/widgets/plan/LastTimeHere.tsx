@@ -1,11 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Question } from '../../core/answer/answer';
+import { standingOf } from '../../core/answer/standing';
 import { type EngineFacts, nameOf } from '../../core/facts/paddock';
 import { carriedToToday, type Visit } from '../../core/plan/lastVisit';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useLastVisits } from '../../state/plan/lastVisits';
+import { Flag } from '../../ui/Flag';
 import { Inline, Stack } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
@@ -22,6 +24,7 @@ const Then = memo(function Then({ facts, run, bestLapS }: KartVisit) {
   const { t } = useTranslation();
   const format = useFormat();
   const { mainJet, verdict, at, wet, weather } = run;
+  const doubted = standingOf(facts, useModel()).doubts.has(run.id);
   return (
     <>
       <Inline wrap style={styles.head}>
@@ -32,6 +35,7 @@ const Then = memo(function Then({ facts, run, bestLapS }: KartVisit) {
             {t(`terms.verdict.${verdict}`)}
           </Text>
         )}
+        {doubted && <Flag tone="lean" text={t('run.doubt.flag')} testID="last-time-doubt" />}
         {bestLapS !== null && (
           <Text variant="small">
             {t('plan.last.bestLap', { lap: format.quantity('lapTimeS', bestLapS) })}
@@ -74,7 +78,13 @@ export const LastTimeHere = memo(function LastTimeHere({ trackId, wet, question 
   return (
     <Panel rows label={t('plan.last.title')} testID="last-time">
       {visits.map((visit) => (
-        <Stack key={visit.run.id} gap="none" testID="last-time-kart" style={styles.row}>
+        <Stack
+          key={visit.run.id}
+          gap="none"
+          id={`kart-row-last-${visit.run.id}`}
+          testID="last-time-kart"
+          style={styles.row}
+        >
           <Then {...visit} />
           {question && <Now {...visit} question={question} />}
         </Stack>

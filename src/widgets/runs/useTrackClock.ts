@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../core/text/dates';
 import { remembering } from '../../core/text/remembering';
+import { DAY_MS } from '../../core/time';
 import { localMsOf, type When } from '../../core/weekend/localTime';
 import { useTranslation } from '../../i18n/useTranslation';
 

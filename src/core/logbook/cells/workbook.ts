@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
-import { DAY_MS } from '../../text/dates';
+import { DAY_MS } from '../../time';
 import { addRow, type GridRow, HEADER_SEARCH_ROWS, LOGBOOK_LIMITS, Refusal } from './grid';
 
 // The library gives each cell's value. It does not tell which are merged or shown as percentages, so those tags are read here.

@@ -9,13 +9,15 @@ function hintOf(row: RowReader, about: 'wet' | 'verdict') {
   return row.exported ? undefined : hintsIn(row.peekAll('remarks').filter(hasWords).join('\n'))[about];
 }
 
+/** A remark such as "seized" is asked about even beside a good verdict. */
 export function readVerdict(row: RowReader) {
   const understood = row.word('verdict', verdictOf);
-  if (understood) return understood;
-  const written = oneLine(row.peek('verdict')).toLowerCase();
-  const subject = written || hintOf(row, 'verdict');
+  const hint = hintOf(row, 'verdict') ?? '';
+  if (understood === 'lean' || (understood && verdictOf(hint) !== 'lean')) return understood;
+  const written = understood ? '' : oneLine(row.peek('verdict')).toLowerCase();
+  const subject = written || hint;
   const verdict = subject && row.ask(written ? 'verdict' : 'verdictNote', subject);
-  return verdict && verdict !== 'none' ? verdict : null;
+  return verdict && verdict !== 'none' && verdict !== 'ignore' ? verdict : understood;
 }
 
 /** A wet run must not teach, and a dry one must, so any doubt is asked about. `rain` is the day's last word for it. */

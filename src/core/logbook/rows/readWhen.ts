@@ -1,12 +1,12 @@
 import {
   DATE_ORDERS,
-  DAY_MS,
   instantOf,
   readLocalDate,
   readTime,
   type TimeOfDay,
   writeLocal,
 } from '../../text/dates';
+import { DAY_MS } from '../../time';
 import { type When, whenOf } from '../entry';
 import type { RowReader } from './rowReader';
 

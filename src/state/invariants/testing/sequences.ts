@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
+import { HOUR_MS } from '../../../core/time';
 import type { Backup } from '../../../db/backup/format';
 import { useRecentActions } from '../../actions/act';
 import type { Notice } from '../../actions/notices';
@@ -39,7 +40,6 @@ const COMMON = [
   'undo',
 ] as const;
 const LATE_UNDOS = 5;
-const HOUR_MS = 3_600_000;
 
 const anySequence = (maxLength: number) =>
   fc.array(
