@@ -97,7 +97,7 @@ test('no link with missing or junk parameters breaks a screen', async ({ app, pa
         await app.openLink('home');
         await app.sees(EMPTY_HOME);
         await app.openLink(`${name}?${query}`);
-        await expect(page.locator('.layer:not([inert]) h1')).toBeVisible();
+        await expect(page.locator('.layer:not([inert]) h1:not(.put-away *)')).toBeVisible();
       });
     }
   }

@@ -6,16 +6,16 @@ import { canFitAll, fitAll, logForAll } from './record';
 
 export function Footer() {
   const { t } = useTranslation();
-  const { entries } = useEntries();
+  const { getEntries } = useEntries();
   const drawn = useEntriesSoon();
   return (
     <Columns>
-      {entries.length > 1 && (
+      {drawn.length > 1 && (
         <Button
           icon="logbook"
           label={t('today.logOuting')}
           disabled={!drawn.some(({ ranOn }) => ranOn)}
-          onPress={() => logForAll(entries(), t)}
+          onPress={() => logForAll(getEntries(), t)}
           testID="log-outing"
         />
       )}
@@ -24,7 +24,7 @@ export function Footer() {
         icon="check"
         label={t('today.allFitted')}
         disabled={!canFitAll(drawn)}
-        onPress={() => fitAll(entries(), t)}
+        onPress={() => fitAll(getEntries(), t)}
         testID="fitted-all"
       />
     </Columns>

@@ -36,13 +36,13 @@ const Rows = memo(function Rows({ entries, onAction }: { entries: NamedEntry[]; 
 });
 
 export function KartRows() {
-  const { entries, question } = useEntries();
+  const { getEntries, question } = useEntries();
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string | null>(null);
-  const opened = openId !== null && entries().find(({ id }) => id === openId);
+  const opened = openId !== null && getEntries().find(({ id }) => id === openId);
 
   const onAction = useLatestCallback<OnRowAction>((id, action) => {
-    const entry = entries().find((each) => each.id === id);
+    const entry = getEntries().find((each) => each.id === id);
     if (!entry) return;
     // Outside a transition, React holds a card whose script had to be fetched back for 300 ms.
     if (action === 'open') startTransition(() => setOpenId(id));

@@ -14,15 +14,15 @@ export type NamedEntry = Entry & { id: string; name: string };
 /** Rows further down are drawn a moment after these. */
 const ROWS_IN_VIEW = 6;
 
-/** `jets` is by an entry's id. The rest of each answer is worked out only once `entries` is called. */
-type Board = { question: Question | null; jets: ReadonlyMap<string, Jet>; entries: () => NamedEntry[] };
+/** `jets` is by an entry's id. The rest of each answer is worked out only once `getEntries` is called. */
+type Board = { question: Question | null; jets: ReadonlyMap<string, Jet>; getEntries: () => NamedEntry[] };
 
-const Entries = createContext<Board>({ question: null, jets: new Map(), entries: () => [] });
+const Entries = createContext<Board>({ question: null, jets: new Map(), getEntries: () => [] });
 
 export const useEntries = () => use(Entries);
 
 /** A change of air reaches every plate at once, and whatever is drawn from these in the next drawing. */
-export const useEntriesSoon = () => useDeferredValue(useEntries()).entries();
+export const useEntriesSoon = () => useDeferredValue(useEntries()).getEntries();
 
 const idOf = ({ kart }: EngineFacts) => kart?.id ?? 'reference';
 
@@ -38,7 +38,7 @@ export function EntriesProvider({ children }: { children: ReactNode }) {
     return {
       question,
       jets: new Map(jetsOf(entrants, question, model, count).map((jet) => [idOf(jet.facts), jet])),
-      entries() {
+      getEntries() {
         entries ??= entriesOf(entrants, question, model, count).map((entry) => ({
           ...entry,
           id: idOf(entry.facts),
