@@ -1,27 +1,26 @@
 import { memo } from 'react';
 import { useTranslation } from '../../i18n/useTranslation';
+import { isFiltering, useListFilter } from '../../state/setups/filter';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { useWide } from '../../ui/theme';
-import { type Curve, Legend, MixtureGraph } from '../../widgets/mixture/MixtureGraph';
+import { Legend, MixtureGraph } from '../../widgets/mixture/MixtureGraph';
+import { useCurves } from './useCurves';
 
-type Props = {
-  curves: readonly Curve[];
-  /** Whether visible setups were left out. */
-  more: boolean;
-  /** The reference is drawn whatever the filter, so it may have no row to name it. */
-  filtering: boolean;
-};
+const Graph = memo(MixtureGraph);
 
-export const HomeGraph = memo(function HomeGraph({ curves, more, filtering }: Props) {
+export const HomeGraph = memo(function HomeGraph() {
   const { t } = useTranslation();
   const wide = useWide();
+  const filter = useListFilter();
+  const { curves, more } = useCurves(filter);
   const note =
     curves.length === 0 ? t('home.nothingDrawn') : more && t('home.someDrawn', { lines: curves.length });
   return (
     <Panel>
-      {filtering && <Legend curves={curves.filter(({ pen }) => pen === 'bold')} />}
-      <MixtureGraph curves={curves} height={wide ? 420 : 176} />
+      {/* The reference is drawn whatever the filter, so it may have no row to name it. */}
+      {isFiltering(filter) && <Legend curves={curves.filter(({ pen }) => pen === 'bold')} />}
+      <Graph curves={curves} height={wide ? 420 : 176} />
       {note && (
         <Text variant="small" tone="quiet" centred testID="graph-note">
           {note}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Setup } from '../../core/records/setup';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -34,7 +34,7 @@ function NextPage({ filter }: Pick<Props, 'filter'>) {
   return null;
 }
 
-export const SetupList = memo(function SetupList({ rows, filter, curves, header, onMenu }: Props) {
+export function SetupList({ rows, filter, curves, header, onMenu }: Props) {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   // A new filter's first screenful is drawn before the rest, so many matches take no longer than a few.
@@ -66,6 +66,6 @@ export const SetupList = memo(function SetupList({ rows, filter, curves, header,
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ rows: { gap: SPACE.s } });

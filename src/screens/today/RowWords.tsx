@@ -68,7 +68,7 @@ const Cautions = memo(function Cautions({
 export const RowWords = memo(function RowWords({ gist }: { gist: Gist }) {
   const { name, leave, fittedJet, warningIfLeft } = gist;
   return (
-    <View style={styles.lines}>
+    <View testID="row-words" style={styles.lines}>
       <View style={styles.line}>
         <Text variant="strong">{name}</Text>
         {fittedJet !== null && (!leave || warningIfLeft) && <IfLeft jet={fittedJet} level={warningIfLeft} />}
