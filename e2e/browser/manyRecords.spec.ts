@@ -54,6 +54,19 @@ test('a search reaches its oldest match, well past the first screenful', async (
   await expect(await scrollToRow(page, 'Day 0')).toBeInViewport();
 });
 
+test('older setups load before the list is scrolled to its very end', async ({ app, page }) => {
+  await importSetups(app);
+  const rows = page.getByTestId('setup-row');
+  await expect(async () => {
+    await rows.first().evaluate((row) => {
+      let list = row;
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      list.scrollTop = list.scrollHeight - list.clientHeight - 50;
+    });
+    await expect(rows.getByText('Day 0', { exact: true })).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+});
+
 test('the last of twenty cards follows a change of air, and takes a tap', async ({ app, page }) => {
   const answer = page.getByTestId('board-answer').nth(KARTS - 1);
   const card = page.getByTestId('board-card').nth(KARTS - 1);

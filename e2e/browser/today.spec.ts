@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { axeFaults } from '../driver/axeFaults';
 import { test } from '../driver/browserTest';
 import { addProvenKart, beginKart, KARTS } from '../steps/karts';
-import { answers, arriveAtNewTrack, enterAir } from '../steps/today';
+import { answers, arriveAtNewTrack, enterAir, openCard } from '../steps/today';
 
 test('five karts’ answers and keys show without scrolling, each with a warning and a screw to turn', async ({
   app,
@@ -35,4 +35,43 @@ test('a drawing over a sheet is the only dialog, and closing it brings the sheet
   expect(await axeFaults(page)).toEqual([]);
   await app.tap({ id: 'close-sheet', within: 'drawing' });
   await expect(page.getByRole('dialog', { name: 'Add a kart' })).toBeVisible();
+});
+
+test('a key typed at the instant of focus is kept', async ({ app, page }) => {
+  await addProvenKart(app, KARTS[0]);
+  await enterAir(app, { altitudeM: '0', temperatureC: '18' });
+  await app.leaveField();
+  const field = page.getByTestId('temperatureC');
+  await field.evaluate(async (input) => {
+    input.focus();
+    document.execCommand('insertText', false, '-');
+    await new Promise((resume) => setTimeout(resume, 50));
+  });
+  await page.keyboard.press('5');
+  await expect(field).toHaveValue('-5');
+});
+
+test('Today never shows the jet of air that was changed while it was out of sight', async ({ app, page }) => {
+  await addProvenKart(app, KARTS[0]);
+  await enterAir(app, { altitudeM: '0', temperatureC: '40' });
+  const jetIn = (text) => /\d{3}/.exec(text)[0];
+  const hot = jetIn(await page.getByTestId('board-answer').textContent());
+  await openCard(app);
+  await app.tap('open-jet-chart');
+  await app.type('temperatureC', '-10');
+  await expect(page.getByTestId('chart-today')).toHaveAttribute('aria-label', /−10/);
+  const cold = jetIn(await page.getByTestId('chart-today').textContent());
+  expect(Number(cold)).toBeGreaterThan(Number(hot));
+
+  const firstShown = await page.getByTestId('board-answer').evaluate(
+    (row) =>
+      new Promise((resolve) => {
+        new MutationObserver(() => row.closest('.put-away') || resolve(row.textContent)).observe(document, {
+          subtree: true,
+          attributes: true,
+        });
+        history.back();
+      }),
+  );
+  expect(jetIn(firstShown)).toBe(cold);
 });

@@ -52,6 +52,7 @@ journey('a jet test that ends too hot is questioned, and never leads below 126',
   await app.sees('judgement', 'was-it-lean');
   await answers(app, ['Fit 128']);
   await openKart(app);
+  await app.sees('705 °C', 'was-it-lean');
   await app.tap('accept-target');
   await app.sees('Estimate accepted', 'notice');
   await app.back();
@@ -204,5 +205,28 @@ journey(
     await app.back();
     await app.tap('open-board');
     await app.hasValue('temperatureC', '20');
+  },
+);
+
+journey(
+  'a run that is still in doubt is not shown as plainly right the next time at its track',
+  async (app) => {
+    await atGenk(app, [SENIOR]);
+    for (const [hour, exhaust] of [
+      [10, '610'],
+      [11, '705'],
+    ]) {
+      await app.setClock(localClock(1, hour));
+      await logRun(app, 'right');
+      await app.tap('open-figures');
+      await app.tap('column-exhaustTempC');
+      await app.type('exhaustTempC', exhaust);
+      await app.tap('confirm');
+      await app.count('figures', 0);
+    }
+    await app.setClock(localClock(20, 9));
+    await app.restart();
+    await app.tap('same-place');
+    await app.count('last-time-doubt', 1);
   },
 );
