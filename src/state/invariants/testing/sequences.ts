@@ -4,12 +4,30 @@ import { HOUR_MS } from '../../../core/time';
 import type { Backup } from '../../../db/backup/format';
 import { useRecentActions } from '../../actions/act';
 import type { Notice } from '../../actions/notices';
+import { confirm, plan } from '../../logbook/testing/files';
 import { services } from '../../services';
 import { type Store, useStore } from '../../store';
-import { ACTIONS, type ActionName, aim } from '../../testing/actions';
+import { type Aim, aim, ACTIONS as WRITES } from '../../testing/actions';
 import { lastNotice } from '../../testing/device';
 import { dump, twoPhones } from '../../testing/phones';
 import { fillSeason } from '../../testing/season';
+
+/** Its few days, times and jets recur, so a later file corrects or repeats an earlier one. */
+async function importLogbook({ oneOf, entrants, name, verdict, tune }: Aim) {
+  const kart = oneOf([entrants[0]?.name ?? name, 'Blue'], '');
+  const rows = ['9:30', oneOf(['11:30', '2:30'], '')].map((time) => [
+    ...['2026-04-25', time, name, kart, 'Senior Evo', tune.mainJet, tune.clip, tune.oilPercent, verdict],
+    ...[tune.weather.temperatureC, 50, 1013, 0],
+  ]);
+  const header =
+    'Date,Time,Track,Kart,Engine,Main jet,Clip,Oil (%),Verdict,Temp (°C),RH (%),QFE (hPa),Altitude (m)';
+  const planned = await plan([header, ...rows.map(String)]);
+  assert.equal(planned.waiting, 0);
+  return confirm(planned);
+}
+
+const ACTIONS = { ...WRITES, 'import a logbook': importLogbook };
+type ActionName = keyof typeof ACTIONS;
 
 export type State = { store: Store; stored: Backup; actionId?: number };
 
@@ -36,6 +54,7 @@ const COMMON = [
   'accept an estimate',
   'record what is fitted',
   'merge a backup',
+  'import a logbook',
   'undo',
   'undo',
 ] as const;
