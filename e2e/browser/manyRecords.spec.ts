@@ -67,6 +67,15 @@ test('older setups load before the list is scrolled to its very end', async ({ a
   }).toPass({ intervals: [0], timeout: 60_000 });
 });
 
+test('a fast scroll reaches the oldest setup', async ({ app, page }) => {
+  await importSetups(app);
+  await page.getByTestId('setup-row').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(page.getByText('Day 0', { exact: true })).toBeAttached({ timeout: 90 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+});
+
 test('the last of twenty cards follows a change of air, and takes a tap', async ({ app, page }) => {
   const answer = page.getByTestId('board-answer').nth(KARTS - 1);
   const card = page.getByTestId('board-card').nth(KARTS - 1);

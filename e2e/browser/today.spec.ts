@@ -15,7 +15,6 @@ test('five karts’ answers and keys show without scrolling, each with a warning
   for (const kart of [...KARTS, ...more]) await addProvenKart(app, kart);
   await app.tap('open-board');
   await arriveAtNewTrack(app, 'Lonato', '120');
-  await app.sees('Track saved', 'notice');
   await enterAir(app, { temperatureC: '-5', pressureHpa: '1035' });
   await app.sees('Track saved', 'undo');
   await app.tap('pressureKind-seaLevel');
@@ -23,6 +22,17 @@ test('five karts’ answers and keys show without scrolling, each with a warning
   await expect(page.getByTestId('temperatureC')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('board-answer').last()).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('verdict-rich').last()).toBeInViewport({ ratio: 1 });
+
+  await app.tap('verdict-lean');
+  await app.sees('run logged', 'undo');
+  await expect(page.getByTestId('verdict-lean').first()).toHaveAttribute('aria-current', 'true');
+  await expect(page.getByTestId('verdict-rich').last()).toBeInViewport({ ratio: 1 });
+
+  await page.getByTestId('open-plan').scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('air-age')).not.toBeInViewport();
+  await app.tap('open-garage');
+  await app.tap('open-board');
+  await expect(page.getByTestId('air-age')).toBeInViewport();
 });
 
 test('a drawing over a sheet is the only dialog, and closing it brings the sheet back', async ({

@@ -66,6 +66,7 @@ journey('a lean run that is deleted leaves an accepted estimate as it was', asyn
   await acceptEstimate(app);
   await backToToday(app);
   await answers(app, ['Leave 125']);
+  await app.setClock(new Date(Date.now() + 20 * 60_000).toISOString());
   await logRun(app, 'lean');
   await answers(app, ['Fit 1(2[6-9]|3)']);
   await openKart(app);

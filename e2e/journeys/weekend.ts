@@ -230,3 +230,16 @@ journey(
     await app.count('last-time-doubt', 1);
   },
 );
+
+journey('a verdict that follows a change of jet asks which jet it is about', async (app) => {
+  await atGenk(app, [KARTS[1], SENIOR]);
+  await app.tap('log-outing');
+  await app.sees('Outing logged', 'notice');
+  await app.setClock(new Date(Date.parse(localClock(1, 9)) + 20 * 60_000).toISOString());
+  await fitOnToday(app, '127');
+  await app.tap(on('Senior', 'verdict-lean'));
+  await app.sees('127', 'on-jet-now');
+  await app.tap({ id: 'on-jet-before', having: '128' });
+  await app.sees('“Lean” on 128', 'notice');
+  await app.sees(/Fit 129/i, { id: 'board-answer', having: 'Senior' });
+});

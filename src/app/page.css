@@ -82,10 +82,6 @@ body {
   contain: size layout;
 }
 
-[data-tap]:active:not([aria-disabled]) {
-  opacity: 0.55;
-}
-
 /* Drawn inside the control, where no panel or scroller can clip it, in two tones so that it shows on yellow. */
 :focus-visible {
   outline: 3px solid CanvasText;

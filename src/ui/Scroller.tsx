@@ -1,4 +1,13 @@
-import { createContext, type ReactNode, use, useCallback, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type RefObject,
+  use,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import {
   type FocusEvent,
   type LayoutChangeEvent,
@@ -30,6 +39,14 @@ export function InView({ when = true, children }: { when?: boolean; children: Re
       {children}
     </View>
   );
+}
+
+const ScrollerRef = createContext<RefObject<ScrollView | null> | null>(null);
+
+/** Returns the content around the caller to its top, as the caller mounts. */
+export function useStartAtTop(): void {
+  const scroller = use(ScrollerRef);
+  useLayoutEffect(() => scroller?.current?.scrollTo({ y: 0, animated: false }), [scroller]);
 }
 
 /** Scrolls its content, and keeps the field in use in view when the keyboard takes its room. */
@@ -85,7 +102,9 @@ export function Scroller({ style, contentStyle, children }: Props) {
           seen.field = undefined;
         }}
       >
-        <Reveal value={reveal}>{children}</Reveal>
+        <ScrollerRef value={scroller}>
+          <Reveal value={reveal}>{children}</Reveal>
+        </ScrollerRef>
       </View>
     </ScrollView>
   );

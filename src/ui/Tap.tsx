@@ -1,5 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { pressedLook } from '../platform/pressedLook';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { isSecondTap, noteFirstTap } from './doubleTap';
 import { finger } from './hands';
 
@@ -25,7 +24,9 @@ export function Tap({ style, role = 'button', onPress, repeats, ...rest }: Props
         if (!repeats) noteFirstTap(event);
         onPress();
       }}
-      {...pressedLook(style)}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );
 }
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.55 } });

@@ -8,7 +8,7 @@ export type Stamp = string;
 export const StampSchema = v.pipe(v.string(), v.regex(/^[0-9a-y][0-9a-z]{8}-[0-9a-z]{1,16}$/));
 
 export const timeOf = (stamp: Stamp) => Number.parseInt(stamp.slice(0, TIME_DIGITS), 36);
-const deviceOf = (stamp: Stamp) => stamp.slice(TIME_DIGITS + 1);
+export const deviceOf = (stamp: Stamp) => stamp.slice(TIME_DIGITS + 1);
 
 export const stampAt = (timeMs: number, device: string): Stamp =>
   `${Math.min(LAST_MS, Math.max(0, timeMs)).toString(36).padStart(TIME_DIGITS, '0')}-${device}`;

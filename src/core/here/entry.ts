@@ -2,10 +2,15 @@ import { assumedExtremes } from '../airDraft/extremes';
 import { type Answer, answer, answerJet, type Question } from '../answer/answer';
 import { standingOf } from '../answer/standing';
 import type { EngineFacts } from '../facts/paddock';
+import type { RunBrief } from '../facts/runBrief';
 import type { Model } from '../model';
 import { availableMainJets } from '../parts/choices';
 import { goingWithout } from '../parts/shortage';
+import type { Verdict } from '../records/run';
 import type { Jetting } from '../records/tune';
+import { MINUTE_MS } from '../time';
+import { SAME_OUTING_WITHIN_MIN, VERDICT_WITHIN_MIN } from '../weekend/logging';
+import { isOfToday } from './today';
 
 /** One kart on race day: its answer, and what each of its buttons would record. */
 export type Entry = {
@@ -58,6 +63,24 @@ export const jetsOf = forTeam((facts, question, model): Jet => {
   const { jet = null, leave = false } = question ? answerJet(facts, question, model) : {};
   return { facts, jet, leave };
 });
+
+/** What was said today of the latest run, if its jet is still in. */
+export function verdictGiven({ facts, fitted }: Entry, now: string): Verdict | null {
+  const last = facts.runs.at(-1);
+  return last && last.mainJet === fitted?.mainJet && isOfToday(new Date(last.atMs).toISOString(), now)
+    ? last.verdict
+    : null;
+}
+
+/** An unjudged run whose jet came out too recently for the kart to have been out on the next. */
+export function runLeftWaiting({ runs, fittings: [fitting] }: EngineFacts, now: string): RunBrief | null {
+  const last = runs.at(-1);
+  if (!last || last.verdict || !fitting || fitting.mainJet === last.mainJet) return null;
+  const isWithin = (minutes: number, atMs: number) => Math.abs(Date.parse(now) - atMs) < minutes * MINUTE_MS;
+  return isWithin(VERDICT_WITHIN_MIN, last.atMs) && isWithin(SAME_OUTING_WITHIN_MIN, Date.parse(fitting.at))
+    ? last
+    : null;
+}
 
 /** The sizes in the box on either side of this one, smallest first. */
 export function jetsBeside(jet: number, { type }: EngineFacts, model: Model): number[] {

@@ -5,9 +5,12 @@ export const EXHAUST_OVER_USUAL_C = 50;
 export const EXHAUST_FALL_C = 30;
 
 /** Why a run's exhaust peak suggests that it was lean, and the temperature that it was compared with. */
-export type Doubt = { cause: 'overLimit' | 'overUsual' | 'fellWhenLeaned'; againstC: number };
+type Cause = { cause: 'overLimit' | 'overUsual' | 'fellWhenLeaned'; againstC: number };
+export type Doubt = Cause & { peakC: number };
 
 type Probed = RunBrief & { exhaustTempC: number };
+
+const isProbed = (run: RunBrief): run is Probed => run.exhaustTempC !== null;
 
 function medianOf(sorted: readonly number[]): number | null {
   const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
@@ -29,7 +32,7 @@ function doubtAbout(
   sameDay: readonly Probed[],
   limitC: number | null,
   usualC: number | null,
-): Doubt | null {
+): Cause | null {
   if (limitC !== null && run.exhaustTempC > limitC) return { cause: 'overLimit', againstC: limitC };
   if (usualC !== null && run.exhaustTempC > usualC + EXHAUST_OVER_USUAL_C)
     return { cause: 'overUsual', againstC: usualC };
@@ -41,17 +44,40 @@ function doubtAbout(
     : null;
 }
 
-/** The Right and Rich runs of one engine to ask "Was it lean?" about, by id. `runs` is oldest first. */
+/** A verdict that came late made a run of its own. It goes with the figures of the unjudged run before it. */
+function probedAmong(runs: readonly RunBrief[]): Probed[] {
+  const probed: Probed[] = [];
+  runs.forEach((run, place) => {
+    const before = probed.at(-1);
+    if (isProbed(run)) probed.push(run);
+    else if (
+      before &&
+      before === runs[place - 1] &&
+      run.verdict &&
+      !before.verdict &&
+      before.day === run.day &&
+      before.mainJet === run.mainJet
+    )
+      probed.splice(-1, 1, {
+        ...run,
+        exhaustTempC: before.exhaustTempC,
+        notLean: run.notLean || before.notLean,
+      });
+  });
+  return probed;
+}
+
+/** The runs of one engine to ask "Was it lean?" about, by id. `runs` is oldest first. */
 export function doubtsAbout(runs: readonly RunBrief[], limitC: number | null): Map<string, Doubt> {
-  const probed = runs.filter((run): run is Probed => run.exhaustTempC !== null);
+  const probed = probedAmong(runs);
   const days = new Map<number, Probed[]>(probed.map(({ day }) => [day, []]));
   for (const run of probed) days.get(run.day)?.push(run);
   const doubts = new Map<string, Doubt>();
   const whenRight: number[] = [];
   for (const run of probed) {
-    if (run.verdict === null || run.verdict === 'lean') continue;
+    if (run.verdict === 'lean') continue;
     const doubt = !run.notLean && doubtAbout(run, days.get(run.day) ?? [], limitC, medianOf(whenRight));
-    if (doubt) doubts.set(run.id, doubt);
+    if (doubt) doubts.set(run.id, { ...doubt, peakC: run.exhaustTempC });
     else if (run.verdict === 'right' && !run.wet) insertInOrder(whenRight, run.exhaustTempC);
   }
   return doubts;

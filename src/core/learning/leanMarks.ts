@@ -1,4 +1,6 @@
 import type { RunBrief } from '../facts/runBrief';
+import { deviceOf } from '../facts/stamps';
+import { MINUTE_MS } from '../time';
 
 /** A lean mark bars every mixture up to this much richer than its own. */
 export const BARRED_SHARE = 0.01;
@@ -8,11 +10,16 @@ const ROUNDING = 1e-9;
 /** A run and how rich it was: its mixture or, where its air is unknown, its jet. */
 export type Mark = { run: RunBrief; level: number };
 
+/** Two mechanics may each have logged the same heat. */
+const mayBeOneRun = (run: RunBrief, earlier: RunBrief) =>
+  run.atMs - earlier.atMs < 30 * MINUTE_MS && deviceOf(run.entered) !== deviceOf(earlier.entered);
+
 /** Both by the clock and by the order of entry, since clocks go wrong. */
 const follows = (run: RunBrief, earlier: RunBrief) =>
   run.atMs >= earlier.atMs &&
   run.entered >= earlier.entered &&
-  (run.atMs > earlier.atMs || run.entered > earlier.entered);
+  (run.atMs > earlier.atMs || run.entered > earlier.entered) &&
+  !mayBeOneRun(run, earlier);
 
 /** The richest of the `lean` runs that no `good` run at or below its level has followed. */
 export function gravestMark<Good extends Pick<Mark, 'run'>>(

@@ -18,7 +18,7 @@ export type Lessons = {
   leanMark: Mark | null;
   /** The largest jet that ran lean in unknown air and has not been cleared. */
   leanWithoutAir: Mark | null;
-  /** By run id: Right and Rich runs whose figures look lean, until the user has said whether they were. */
+  /** By run id: runs whose figures look lean, until the user has said whether they were. */
   doubts: ReadonlyMap<string, Doubt>;
 };
 

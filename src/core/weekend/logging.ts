@@ -1,13 +1,17 @@
 import type { Stamped } from '../facts/kinds';
+import { stampOfField, timeOf } from '../facts/stamps';
 import { fuelOf, isSameJetting, isSameType, jettingOf, typeOf } from '../records/pick';
 import type { StoredRun } from '../records/run';
 import { MINUTE_MS } from '../time';
+import { airOnceKnown } from './lateAir';
 import type { RunValues } from './runDraft';
 
-/** Time to drive an outing that was logged as it began, and to come back and say how it went. */
-const VERDICT_WITHIN_MIN = 30;
+/** Time to drive an outing that was logged as it began, to come back, enter its figures and say how it went. */
+export const VERDICT_WITHIN_MIN = 60;
 /** Too short for a kart to have been out again. */
-const SAME_OUTING_WITHIN_MIN = 10;
+export const SAME_OUTING_WITHIN_MIN = 10;
+/** Time to notice that the wrong verdict was tapped. */
+const SLIP_WITHIN_MIN = 5;
 /** Time to come in and fetch a logger's file. */
 const LOGGER_FETCHED_WITHIN_MIN = 20;
 
@@ -22,25 +26,37 @@ function isSameRun(last: StoredRun, next: StoredRun, withinMin: number): boolean
   );
 }
 
-/** Whether the verdict of `next` is meant for the kart's last run. */
-export const awaitsVerdict = (last: StoredRun, next: StoredRun) =>
-  last.verdict === null && isSameRun(last, next, VERDICT_WITHIN_MIN);
+/** Whether the verdict of `next` is meant for the kart's last run, as its first or in place of a slip. */
+export function takesVerdict({ fact: last, stamps }: Stamped<StoredRun>, next: StoredRun): boolean {
+  const sinceVerdictMs = timeOf(next.entered) - timeOf(stampOfField(stamps, 'verdict'));
+  const isOpen = last.verdict === null || sinceVerdictMs < SLIP_WITHIN_MIN * MINUTE_MS;
+  return isOpen && isSameRun(last, next, VERDICT_WITHIN_MIN);
+}
 
-/** The verdict brings along any rain, and air that the run lacked or that has been corrected since. */
-export function verdictFor(last: StoredRun, { verdict, weather, wet }: StoredRun) {
+/** The verdict brings along any rain, and air that the run lacked, that has been corrected since, or that is thinner. */
+export function verdictFor(
+  last: StoredRun,
+  { verdict, weather, wet }: Pick<StoredRun, 'verdict' | 'weather' | 'wet'>,
+) {
   const isCorrected = weather && weather.observedAt === last.weather?.observedAt;
-  return { verdict, weather: isCorrected ? weather : (last.weather ?? weather), wet: last.wet || wet };
+  return {
+    verdict,
+    weather: isCorrected ? weather : (airOnceKnown({ ...last, verdict }, weather) ?? weather),
+    wet: last.wet || wet,
+  };
 }
 
 export const isSameOuting = (last: StoredRun, next: StoredRun) =>
   isSameRun(last, next, last.loggerFile ? LOGGER_FETCHED_WITHIN_MIN : SAME_OUTING_WITHIN_MIN);
 
-/** Of each kart's last run, those that a verdict or a logger's file has made since the last outing, whose own runs began with neither. */
-export function madeSinceOuting(lasts: readonly Stamped<StoredRun>[]): StoredRun[] {
+/** Of each kart's last run, those still unjudged, and those that a verdict or a logger's file has made since the last outing. */
+export function mayBeOfThisOuting(lasts: readonly Stamped<StoredRun>[]): StoredRun[] {
   const ofOutings = lasts.filter(({ fact, stamps }) =>
     (['verdict', 'loggerFile'] as const).every((key) => fact[key] === null || stamps.edited?.[key]),
   );
-  return lasts.map(({ fact }) => fact).filter(({ at }) => ofOutings.every(({ fact }) => fact.at < at));
+  return lasts
+    .map(({ fact }) => fact)
+    .filter(({ at, verdict }) => verdict === null || ofOutings.every(({ fact }) => fact.at < at));
 }
 
 /** `earlier` is the kart's runs, newest first. Rain changes the tyres, so they come from a run in like weather. */

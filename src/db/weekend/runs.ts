@@ -1,12 +1,12 @@
 import type { Sql } from '../../core/ports/sql';
-import { selectRecords } from '../records';
+import { selectRecords, selectStamped } from '../records';
 
 /** Enough to reach back past a wet day to the last dry tyres. */
 const LOOKED_BACK = 20;
 
 /** A kart's latest runs up to this time, newest first. */
 export const runsUpTo = (sql: Sql, kartId: string, at: string) =>
-  selectRecords(
+  selectStamped(
     sql,
     'runs',
     `WHERE kartId = ? AND at <= ? ORDER BY at DESC, rowid DESC LIMIT ${LOOKED_BACK}`,

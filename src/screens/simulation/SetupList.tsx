@@ -1,5 +1,5 @@
 import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Setup } from '../../core/records/setup';
 import { useTranslation } from '../../i18n/useTranslation';
 import { clearFilter } from '../../state/setups/filter';
@@ -48,7 +48,11 @@ export function SetupList({ rows, filter, curves, header, onMenu }: Props) {
       extraData={curves}
       renderItem={({ item }) => {
         const curve = curves.find(({ key }) => key === item.id);
-        return <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={onMenu} />;
+        return (
+          <View style={styles.spaced}>
+            <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={onMenu} />
+          </View>
+        );
       }}
       onEndReached={() => setEndedAt(drawn.at(-1)?.id)}
       onEndReachedThreshold={1}
@@ -56,8 +60,12 @@ export function SetupList({ rows, filter, curves, header, onMenu }: Props) {
       maxToRenderPerBatch={3}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[contentStyle, styles.rows]}
-      ListHeaderComponent={<Stack gap="s">{header}</Stack>}
+      contentContainerStyle={[contentStyle, styles.content]}
+      ListHeaderComponent={
+        <Stack gap="s" style={styles.spaced}>
+          {header}
+        </Stack>
+      }
       ListFooterComponent={endedAt === rows.at(-1)?.id ? <NextPage filter={filter} /> : null}
       ListEmptyComponent={
         <Message icon="search" title={t('home.noMatch')} testID="no-match">
@@ -68,4 +76,8 @@ export function SetupList({ rows, filter, curves, header, onMenu }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: SPACE.s } });
+// A list that is scrolled to a gap between its rows cannot tell which are in view.
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingBottom: 0 },
+  spaced: { paddingBottom: SPACE.s },
+});

@@ -19,18 +19,25 @@ import { BestParts } from './BestParts';
 import { CardAnswer } from './CardAnswer';
 import { CardWorking } from './CardWorking';
 import type { NamedEntry } from './entries';
-import { fit, logVerdict } from './record';
+import { fit } from './record';
 import { TestJet } from './TestJet';
 
-type Props = { entry: NamedEntry; question: Question | null; onClose: () => void };
+type Props = {
+  entry: NamedEntry;
+  question: Question | null;
+  /** Opened only for the questions that lead to a verdict. */
+  notSure: boolean;
+  onJudge: (entry: NamedEntry, verdict: Verdict) => Promise<boolean>;
+  onClose: () => void;
+};
 
-export function KartCard({ entry, question, onClose }: Props) {
+export function KartCard({ entry, question, notSure, onJudge, onClose }: Props) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState<'fitted' | 'verdict' | null>(null);
   const { facts, name, answer, toFit, ranOn } = entry;
   const { kart, type } = facts;
   const onFit = async (parts: Jetting) => (await fit(entry, parts, t)) && onClose();
-  const onVerdict = async (verdict: Verdict) => (await logVerdict(entry, verdict, t)) && onClose();
+  const onVerdict = async (verdict: Verdict) => (await onJudge(entry, verdict)) && onClose();
   const { navigator } = services();
   const ofKart = kart ? { kartId: kart.id } : {};
   const leavingFor = (open: () => void) => () => {
@@ -38,8 +45,10 @@ export function KartCard({ entry, question, onClose }: Props) {
     open();
   };
 
-  if (asking === 'verdict')
-    return <NotSure evo={type.evo} onVerdict={onVerdict} onClose={() => setAsking(null)} />;
+  if (notSure || asking === 'verdict')
+    return (
+      <NotSure evo={type.evo} onVerdict={onVerdict} onClose={notSure ? onClose : () => setAsking(null)} />
+    );
   if (asking === 'fitted') return <FittedDialog facts={facts} name={name} onClose={onClose} />;
   return (
     <Dialog

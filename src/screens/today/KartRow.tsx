@@ -21,7 +21,7 @@ type Props = { gist: Gist; layout: RowLayout; onAction: OnRowAction };
 
 /** One kart: its answer, which opens its card, and the keys for what happens next. */
 export const KartRow = memo(function KartRow({ gist, layout, onAction }: Props) {
-  const { id, name, answered, canFit, canJudge, evo } = gist;
+  const { id, name, answered, canFit, canJudge, evo, verdict } = gist;
   const tight = layout === 'tight';
   return (
     <View
@@ -47,7 +47,7 @@ export const KartRow = memo(function KartRow({ gist, layout, onAction }: Props) 
       {/* A button may not hold others, so the keys lie over the corner that the answer leaves free. */}
       {(tight || canFit || canJudge) && (
         <View style={tight ? styles.keysBeside : styles.keysBelow}>
-          <RowKeys {...{ id, canFit, canJudge, evo, onAction }} />
+          <RowKeys {...{ id, canFit, canJudge, evo, verdict, onAction }} roomy={layout === 'large'} />
         </View>
       )}
     </View>

@@ -1,7 +1,9 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { lazy, memo, Suspense, startTransition, useRef, useState } from 'react';
+import { lazy, memo, Suspense, startTransition, use, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useTranslation } from '../../i18n/useTranslation';
+import { useNow } from '../../state/here/clock';
+import { InSight } from '../../ui/onTop';
 import { Panel } from '../../ui/Panel';
 import { useNarrow, useTextScale } from '../../ui/textScale';
 import { useWide } from '../../ui/theme';
@@ -9,7 +11,8 @@ import { type NamedEntry, useEntries, useEntriesSoon } from './entries';
 import { type Gist, gistOf } from './gist';
 import { KartRow, type RowLayout } from './KartRow';
 import type { OnRowAction } from './RowKeys';
-import { fit, logVerdict } from './record';
+import { fit } from './record';
+import { useVerdicts } from './useVerdicts';
 
 const KartCard = lazy(async () => ({ default: (await import('./KartCard')).KartCard }));
 
@@ -24,8 +27,12 @@ function useRowLayout(rows: number): RowLayout {
 
 const Rows = memo(function Rows({ entries, onAction }: { entries: NamedEntry[]; onAction: OnRowAction }) {
   const layout = useRowLayout(entries.length);
+  const now = useNow();
   const gists = useRef<Gist[]>([]);
-  gists.current = replaceEqualDeep(gists.current, entries.map(gistOf));
+  gists.current = replaceEqualDeep(
+    gists.current,
+    entries.map((entry) => gistOf(entry, now)),
+  );
   return (
     <Panel rows>
       {gists.current.map((gist) => (
@@ -38,15 +45,18 @@ const Rows = memo(function Rows({ entries, onAction }: { entries: NamedEntry[]; 
 export function KartRows() {
   const { getEntries, question } = useEntries();
   const { t } = useTranslation();
-  const [openId, setOpenId] = useState<string | null>(null);
-  const opened = openId !== null && getEntries().find(({ id }) => id === openId);
+  const verdicts = useVerdicts();
+  const [open, setOpen] = useState<{ id: string; notSure: boolean } | null>(null);
+  if (!use(InSight) && open) setOpen(null);
+  const opened = open && getEntries().find(({ id }) => id === open.id);
 
   const onAction = useLatestCallback<OnRowAction>((id, action) => {
     const entry = getEntries().find((each) => each.id === id);
     if (!entry) return;
     // Outside a transition, React holds a card whose script had to be fetched back for 300 ms.
-    if (action === 'open') startTransition(() => setOpenId(id));
-    else if (action !== 'fitted') logVerdict(entry, action, t);
+    if (action === 'open' || action === 'notSure')
+      startTransition(() => setOpen({ id, notSure: action === 'notSure' }));
+    else if (action !== 'fitted') verdicts.give(entry, action);
     else if (entry.toFit) fit(entry, entry.toFit, t);
   });
 
@@ -54,8 +64,17 @@ export function KartRows() {
     <>
       <Rows entries={useEntriesSoon()} onAction={onAction} />
       <Suspense>
-        {opened && <KartCard entry={opened} question={question} onClose={() => setOpenId(null)} />}
+        {opened && (
+          <KartCard
+            entry={opened}
+            question={question}
+            notSure={open.notSure}
+            onJudge={verdicts.give}
+            onClose={() => setOpen(null)}
+          />
+        )}
       </Suspense>
+      {verdicts.question}
     </>
   );
 }

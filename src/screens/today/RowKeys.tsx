@@ -9,48 +9,73 @@ import { COMPACT_CONTROL, RADIUS, SPACE, themedStyles } from '../../ui/theme';
 import { carburetorName } from '../../widgets/tune/names';
 import type { Gist } from './gist';
 
-export type RowAction = 'open' | 'fitted' | Verdict;
+export type RowAction = 'open' | 'fitted' | 'notSure' | Verdict;
 export type OnRowAction = (id: string, action: RowAction) => void;
 
 type KeyProps = {
-  kind: 'fitted' | Verdict;
+  kind: Exclude<RowAction, 'open'>;
   label: string;
   offered: boolean;
+  chosen?: boolean;
   onPress: () => void;
   testID: string;
 };
 
 /** Narrower than a button, so that four stand beside a plate. */
-const Key = memoControl(function Key({ kind, label, offered, onPress, testID }: KeyProps) {
+const Key = memoControl(function Key({ kind, label, offered, chosen, onPress, testID }: KeyProps) {
   const styles = useStyles();
   return (
     <Tap
       onPress={onPress}
       {...(offered ? { testID } : { disabled: true, 'aria-hidden': true })}
-      style={[styles.key, styles[kind], !offered && styles.gap]}
+      aria-current={chosen || undefined}
+      style={[styles.key, styles[kind], chosen && styles.chosen, !offered && styles.gap]}
     >
-      <Text variant="smallStrong" tone={kind === 'fitted' ? 'ink' : kind} centred>
+      <Text variant="smallStrong" tone={kind === 'fitted' || kind === 'notSure' ? 'ink' : kind} centred>
         {label}
       </Text>
     </Tap>
   );
 });
 
-type Props = Pick<Gist, 'id' | 'canFit' | 'canJudge' | 'evo'> & { onAction: OnRowAction };
+type Props = Pick<Gist, 'id' | 'canFit' | 'canJudge' | 'evo' | 'verdict'> & {
+  roomy: boolean;
+  onAction: OnRowAction;
+};
 
 /** A key that is not offered leaves its gap, so that no verdict moves to where Fitted was. */
-export const RowKeys = memo(function RowKeys({ id, canFit, canJudge, evo, onAction }: Props) {
+export const RowKeys = memo(function RowKeys({
+  id,
+  canFit,
+  canJudge,
+  evo,
+  verdict: given,
+  roomy,
+  onAction,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.keys}>
-      <Key
-        kind="fitted"
-        label={evo === null ? t('today.fitted') : t('today.fittedIn', { carburetor: carburetorName(evo, t) })}
-        offered={canFit}
-        onPress={() => onAction(id, 'fitted')}
-        testID="fitted"
-      />
+      {roomy && canJudge && !canFit ? (
+        <Key
+          kind="notSure"
+          label={t('notSure.title')}
+          offered
+          onPress={() => onAction(id, 'notSure')}
+          testID="row-not-sure"
+        />
+      ) : (
+        <Key
+          kind="fitted"
+          label={
+            evo === null ? t('today.fitted') : t('today.fittedIn', { carburetor: carburetorName(evo, t) })
+          }
+          offered={canFit}
+          onPress={() => onAction(id, 'fitted')}
+          testID="fitted"
+        />
+      )}
       {evo === null &&
         VERDICTS.map((verdict) => (
           <Key
@@ -58,6 +83,7 @@ export const RowKeys = memo(function RowKeys({ id, canFit, canJudge, evo, onActi
             kind={verdict}
             label={t(`terms.verdict.${verdict}`)}
             offered={canJudge}
+            chosen={verdict === given}
             onPress={() => onAction(id, verdict)}
             testID={`verdict-${verdict}`}
           />
@@ -82,5 +108,7 @@ const useStyles = themedStyles((colours) => ({
   lean: { backgroundColor: colours.leanWash, borderColor: colours.leanWash },
   right: { backgroundColor: colours.rightWash, borderColor: colours.rightWash },
   rich: { backgroundColor: colours.richWash, borderColor: colours.richWash },
+  notSure: { borderColor: 'transparent' },
+  chosen: { borderColor: colours.ink },
   gap: { opacity: 0 },
 }));

@@ -7,6 +7,7 @@ import { useStore } from '../../state/store';
 import { Later } from '../../ui/Later';
 import { Stack } from '../../ui/Layout';
 import { WhileInSight } from '../../ui/onTop';
+import { useStartAtTop } from '../../ui/Scroller';
 import { SPACE, useWide } from '../../ui/theme';
 import { FoldedNotice } from '../../widgets/FoldedNotice';
 import { Blocker } from '../../widgets/here/Blocker';
@@ -33,7 +34,8 @@ const [afterRuns, ahead] = [later(<AfterRuns />), later(<Ahead />)];
 
 const TodaysShortages = () => <Shortages question={useEntries().question} />;
 
-const folded = <FoldedNotice />;
+/** So many rows fill a phone. */
+const FULL_SCREEN = 5;
 
 let shownBefore = false;
 
@@ -46,6 +48,8 @@ function Air() {
   useEffect(() => {
     shownBefore = true;
   }, []);
+  // The air's age and any question about it are up here.
+  useStartAtTop();
   return <HereAndNow autoFocus={wants} />;
 }
 
@@ -58,10 +62,11 @@ const here = (
 export function TodayScreen() {
   const { t } = useTranslation();
   const wide = useWide();
-  const isEmpty = useStore(({ paddock }) => paddock.entrants.length === 0);
+  const rows = useStore(({ paddock }) => paddock.entrants.length);
+  const crowded = !wide && rows >= FULL_SCREEN;
   const page = { title: t('tabs.today'), help: 'today', testID: 'board' } as const;
 
-  if (isEmpty)
+  if (rows === 0)
     return (
       <TabPage {...page}>
         <Suspense>
@@ -73,7 +78,7 @@ export function TodayScreen() {
     <EntriesProvider>
       <TabPage
         {...page}
-        status={folded}
+        status={<FoldedNotice crowded={crowded} />}
         aside={
           wide && (
             <>
@@ -87,7 +92,7 @@ export function TodayScreen() {
             <WhileInSight>
               <Blocker />
             </WhileInSight>
-            <Footer />
+            <Footer crowded={crowded} />
           </>
         }
       >

@@ -6,7 +6,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
 import { useToday } from '../../state/here/today';
 import { useStore } from '../../state/store';
-import { useLastSeen } from '../../ui/onTop';
+import { InSight, useLastSeen } from '../../ui/onTop';
 import { engineName } from '../../widgets/tune/names';
 
 export type NamedEntry = Entry & { id: string; name: string };
@@ -22,7 +22,11 @@ const Entries = createContext<Board>({ question: null, jets: new Map(), getEntri
 export const useEntries = () => use(Entries);
 
 /** A change of air reaches every plate at once, and whatever is drawn from these in the next drawing. */
-export const useEntriesSoon = () => useDeferredValue(useEntries()).getEntries();
+export function useEntriesSoon(): NamedEntry[] {
+  const board = useEntries();
+  const [behind, wasInSight] = [useDeferredValue(board), useDeferredValue(use(InSight))];
+  return (wasInSight ? behind : board).getEntries();
+}
 
 const idOf = ({ kart }: EngineFacts) => kart?.id ?? 'reference';
 

@@ -1,5 +1,6 @@
 import type { Answer, PartChange } from '../../core/answer/answer';
 import { alarmOf } from '../../core/answer/judge';
+import { verdictGiven } from '../../core/here/entry';
 import type { NamedEntry } from './entries';
 
 const TRIMS = ['clip', 'airScrewTurns'] as const;
@@ -18,7 +19,8 @@ function noteOf({ restsOnSample, toRun, standing, basis }: Answer, isKart: boole
 }
 
 /** All that a row shows beside its plate. It is small and plain, so that a row whose gist is the same is not drawn again. */
-export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn, lacks, doubted }: NamedEntry) {
+export function gistOf(entry: NamedEntry, now: string) {
+  const { id, name, facts, answer, fitted, toFit, ranOn, lacks, doubted } = entry;
   return {
     id,
     name,
@@ -34,6 +36,7 @@ export function gistOf({ id, name, facts, answer, fitted, toFit, ranOn, lacks, d
     warningIfLeft: answer?.toRun && !toFit ? null : alarmOf(answer?.ifLeft),
     note: answer && noteOf(answer, facts.kart !== null),
     doubted,
+    verdict: verdictGiven(entry, now),
     canFit: toFit !== null,
     canJudge: ranOn !== null,
     /** The carburetor that Fitted has to name. */

@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
+import type { RunBrief } from '../../core/facts/runBrief';
 import type { Reading } from '../../core/records/reading';
 import type { Verdict } from '../../core/records/run';
 import type { Jetting } from '../../core/records/tune';
 import { recordFitted } from '../../state/fittings/fittings';
 import { runConditions } from '../../state/here/runConditions';
-import { judgeRun, logOuting } from '../../state/runs/runs';
+import { judgeLoggedRun, judgeRun, logOuting } from '../../state/runs/runs';
 import type { NamedEntry } from './entries';
 
-// Each of these takes entries as they were drawn, so what is recorded is what was on screen.
+// Each of these takes the entries whose plates were drawn, so what is recorded is what was on screen.
 
 function except(done: string, leftOut: readonly NamedEntry[], t: TFunction): string {
   return leftOut.length === 0
@@ -40,11 +41,26 @@ const noticeOf = (done: string, weather: Reading | null, t: TFunction) => ({
   text: weather ? done : t('today.withoutAir', { done }),
 });
 
+function verdictOn(jet: number, name: string, verdict: Verdict, t: TFunction) {
+  const details = { ...runConditions(verdict), verdict };
+  const done = t('today.logged', { name, verdict: t(`terms.verdict.${verdict}`), jet });
+  return { details, notice: noticeOf(done, details.weather, t) };
+}
+
 export async function logVerdict({ facts, name, ranOn }: NamedEntry, verdict: Verdict, t: TFunction) {
   if (!ranOn) return false;
-  const details = { ...runConditions(verdict), verdict };
-  const done = t('today.logged', { name, verdict: t(`terms.verdict.${verdict}`), jet: ranOn.mainJet });
-  return judgeRun({ facts, name, parts: ranOn, details }, noticeOf(done, details.weather, t));
+  const { details, notice } = verdictOn(ranOn.mainJet, name, verdict, t);
+  return judgeRun({ facts, name, parts: ranOn, details }, notice);
+}
+
+export function logVerdictOn(
+  { id, mainJet }: RunBrief,
+  { name }: NamedEntry,
+  verdict: Verdict,
+  t: TFunction,
+) {
+  const { details, notice } = verdictOn(mainJet, name, verdict, t);
+  return judgeLoggedRun(id, details, notice);
 }
 
 export function logForAll(entries: readonly NamedEntry[], t: TFunction) {

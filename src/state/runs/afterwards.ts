@@ -59,7 +59,7 @@ async function kartAt(sql: Sql, { kartId, at }: Occasion, lastRun: StoredRun | u
 export async function pastRun(sql: Sql, occasion: Occasion): Promise<PastRun> {
   const { kartId, trackId, at, utcOffsetMin } = occasion;
   const { paddock, model } = useStore.getState();
-  const earlier = await runsUpTo(sql, kartId, at);
+  const earlier = (await runsUpTo(sql, kartId, at)).map(({ fact }) => fact);
   const { engineId, fuelId } = await kartAt(sql, occasion, earlier[0]);
   const facts = [...paddock.karts, ...paddock.spares].find(({ engine }) => engine?.id === engineId);
   if (!facts) throw new MissingRecordError(`No ${engineId} in engines`);

@@ -4,12 +4,18 @@ import { movedTo } from '../../core/weekend/logging';
 import { resolveRun, runDraftOf } from '../../core/weekend/runDraft';
 import { selectRecords } from '../../db/records';
 import { act } from '../actions/act';
+import { write } from '../actions/write';
 import { fillTank } from '../fuels/chooseFuel';
-import { services } from '../services';
+import { withAir } from '../here/air';
+import { hereAt } from '../here/here';
+import { runConditions } from '../here/runConditions';
+import { showHere } from '../here/save';
+import { services, timestamp } from '../services';
 import { useStore } from '../store';
 import { lastNotice, undo } from '../testing/device';
-import { answersIn, startPhone, storedFacts } from '../testing/phones';
-import { AIR, drive, entrant, fit, logRuns, provenKart, SAID, TUNE } from '../testing/season';
+import { answersIn, startPhone, storedFacts, twoPhones } from '../testing/phones';
+import { AIR, accept, drive, entrant, fit, logRuns, provenKart, SAID, TUNE } from '../testing/season';
+import { addTrack } from '../tracks/tracks';
 import { pastRun } from './afterwards';
 import { saveCorrection } from './form';
 import { judgeRun, logOuting, runOf, updateRun } from './runs';
@@ -51,7 +57,7 @@ describe('an outing', () => {
   test('does not take a verdict on another jet, or one given much later', async () => {
     await outing();
     await judgeRun(ran('Red', { verdict: 'right' }, 127), SAID);
-    at('09:45');
+    at('10:15');
     await judgeRun(ran('Blue', { verdict: 'right' }), SAID);
     expect([await verdictsOf('Red'), await verdictsOf('Blue')]).toEqual([
       [null, 'right'],
@@ -65,15 +71,15 @@ describe('an outing', () => {
     expect(await runsOf('Red')).toMatchObject([{ verdict: 'rich', wet: true, weather: AIR }]);
   });
 
-  test('follows a corrected reading, but not a new one', async () => {
-    await outing({ weather: { ...AIR, temperatureC: 2 } });
+  test('follows a corrected reading, but not a new and denser one', async () => {
+    await outing({ weather: { ...AIR, temperatureC: 32 } });
     await judgeRun(ran('Red', { verdict: 'right' }), SAID);
     await judgeRun(
       ran('Blue', { verdict: 'right', weather: { ...AIR, observedAt: instant('09:00') } }),
       SAID,
     );
     const runs = [...(await runsOf('Red')), ...(await runsOf('Blue'))];
-    expect(runs.map(({ weather }) => weather.temperatureC)).toEqual([20, 2]);
+    expect(runs.map(({ weather }) => weather.temperatureC)).toEqual([20, 32]);
   });
 
   test('does not double a kart whose verdict came first, and the next one has every kart', async () => {
@@ -97,9 +103,51 @@ describe('an outing', () => {
     expect([(await runsOf('Red')).length, (await runsOf('Blue')).length]).toEqual([2, 2]);
   });
 
+  test('is not doubled by a second tap a minute later', async () => {
+    await outing();
+    at('09:01');
+    await outing();
+    expect([await verdictsOf('Red'), await verdictsOf('Blue')]).toEqual([[null], [null]]);
+  });
+
+  test('has a slip corrected by the next verdict, until the kart can have been out again', async () => {
+    await outing();
+    for (const [time, verdict, verdicts] of [
+      ['09:20', 'right', ['right']],
+      ['09:21', 'lean', ['lean']],
+      ['09:40', 'lean', ['lean', 'lean']],
+    ]) {
+      at(time);
+      await judgeRun(ran('Red', { verdict }), SAID);
+      expect(await verdictsOf('Red')).toEqual(verdicts);
+    }
+  });
+
+  test('whose figures look lean is questioned before its verdict, and after one that comes hours late', async () => {
+    const peaks = () =>
+      [...standingOf(entrant('Red').facts, useStore.getState().model).doubts.values()].map(
+        ({ peakC }) => peakC,
+      );
+    for (const [hour, jet, exhaustTempC, doubted] of [
+      [10, 128, 610, []],
+      [13, 126, 640, []],
+      [16, 124, 705, [705]],
+    ]) {
+      at(`${hour}:00`);
+      await logOuting([ran('Red', { exhaustTempC, utcOffsetMin: 0 }, jet)], SAID);
+      expect(peaks()).toEqual(doubted);
+      at(`${hour + 2}:00`);
+      await judgeRun(ran('Red', { verdict: 'right', utcOffsetMin: 0 }, jet), SAID);
+      expect(peaks()).toEqual(doubted);
+    }
+    await accept('Red');
+    expect(answersIn()[0]).toMatch(/Fit 12[678]/);
+  });
+
   test('carries gearing over, and tyres from the last run in like weather', async () => {
     await drive('Red', 125, null, { gearing: '12/78', tyres: 'Slicks' });
     await updateRun(await drive('Red', 125, null, { wet: true }), { gearing: '12/82' }, SAID);
+    at('10:00');
     await outing();
     expect((await runsOf('Red')).map(({ gearing, tyres }) => `${gearing} ${tyres}`)).toEqual([
       '12/78 Slicks',
@@ -108,6 +156,72 @@ describe('an outing', () => {
     ]);
     expect(await runsOf('Blue')).toMatchObject([{ gearing: '', tyres: '' }]);
   });
+});
+
+describe('a run that is tapped before the air is entered', () => {
+  const SEA = { track: null, altitudeM: 0 };
+  const type = (temperatureC, place = SEA) =>
+    showHere(withAir(hereAt(place, timestamp()), { ...AIR, temperatureC, observedAt: timestamp() }), null);
+  const tap = (verdict) => judgeRun(ran('Red', { ...runConditions(verdict), verdict }), SAID);
+  async function temperatures() {
+    await write(async () => {});
+    return (await runsOf('Red')).map(({ weather }) => weather?.temperatureC);
+  }
+
+  test('keeps a jet that ran lean barred once the temperature is corrected, and can still be undone', async () => {
+    await type(2);
+    await tap('lean');
+    await type(20);
+    expect([await temperatures(), answersIn()[0]]).toEqual([[20], 'Fit 126']);
+    await undo();
+    expect(await temperatures()).toEqual([]);
+  });
+
+  test('never gets denser air, and gives back what was only being tried', async () => {
+    await type(20);
+    await tap('right');
+    await type(35);
+    await type(5);
+    expect(await temperatures()).toEqual([20]);
+  });
+
+  test('keeps its air after half an hour, at another place, and once corrected by hand', async () => {
+    await type(20);
+    await tap('lean');
+    await type(30, { track: null, altitudeM: 900 });
+    at('09:31');
+    await type(30);
+    expect(await temperatures()).toEqual([20]);
+    at('11:00');
+    await tap('lean');
+    await updateRun((await runsOf('Red'))[1].id, { weather: { ...AIR, temperatureC: 25 } }, SAID);
+    await type(40);
+    expect(await temperatures()).toEqual([20, 25]);
+  });
+
+  test('gets the track and the air of the day, if it had neither', async () => {
+    await addTrack({ name: 'Genk', altitudeM: 0 });
+    const [track] = useStore.getState().tracks;
+    await tap('lean');
+    await type(20, { track, altitudeM: 0 });
+    expect([await temperatures(), answersIn()[0]]).toEqual([[20], 'Fit 126']);
+    expect(await runsOf('Red')).toMatchObject([{ trackId: track.id }]);
+  });
+});
+
+test('one mechanic’s Right does not clear another’s Lean for the same heat, but the next heat’s does', async () => {
+  const phones = await twoPhones(() => provenKart('Red'));
+  await judgeRun(ran('Red', { verdict: 'lean' }), SAID);
+  for (const [minutes, expected] of [
+    [12, 'Fit 126'],
+    [60, 'Leave 125'],
+  ]) {
+    phones.clock.ms += minutes * 60_000;
+    phones.b.take();
+    await judgeRun(ran('Red', { verdict: 'right' }), SAID);
+    await phones.exchange();
+    expect(await phones.onBoth(() => answersIn()[0])).toEqual([expected, expected]);
+  }
 });
 
 describe('a run added afterwards', () => {

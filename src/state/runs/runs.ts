@@ -3,23 +3,24 @@ import { jettingOf, typeOf } from '../../core/records/pick';
 import { localTime, NO_RUN_DETAILS, type Run, type StoredRun } from '../../core/records/run';
 import type { Jetting } from '../../core/records/tune';
 import {
-  awaitsVerdict,
   carriedOver,
   correctionOf,
   isSameOuting,
-  madeSinceOuting,
+  mayBeOfThisOuting,
+  takesVerdict,
   verdictFor,
 } from '../../core/weekend/logging';
 import { remove } from '../../db/edit/remove';
-import { findRecord, findStamped, requireRecord, selectRecords } from '../../db/records';
+import { findRecord, requireRecord, selectRecords } from '../../db/records';
 import { runsUpTo } from '../../db/weekend/runs';
 import { act } from '../actions/act';
-import { type NoticeMessage, postNotice } from '../actions/notices';
+import type { NoticeMessage } from '../actions/notices';
 import type { Edit } from '../actions/write';
 import { useDatabaseQuery } from '../database/queryClient';
 import { addFitting } from '../fittings/fittings';
 import { type Entrant, kartOf } from '../karts/newKart';
 import { useStore } from '../store';
+import { actOnRuns } from './justLogged';
 
 export const runOf = (stored: StoredRun): Run => withFuel(stored, useStore.getState().fuels);
 
@@ -55,7 +56,10 @@ export async function runEndingNow(edit: Edit, { parts, details, ...entrant }: N
   const earlier = await runsUpTo(edit.sql, kartId, details.at ?? edit.at);
   const run: StoredRun = {
     ...NO_RUN_DETAILS,
-    ...carriedOver(earlier, details.wet ?? false),
+    ...carriedOver(
+      earlier.map(({ fact }) => fact),
+      details.wet ?? false,
+    ),
     ...localTime(edit.at),
     ...type,
     ...jettingOf(parts),
@@ -65,32 +69,31 @@ export async function runEndingNow(edit: Edit, { parts, details, ...entrant }: N
   return { run, last: earlier[0] };
 }
 
-/** A run for each kart, but for one whose verdict or logger file has just logged its own. */
-export async function logOuting(runs: readonly NewRun[], message: NoticeMessage): Promise<boolean> {
-  let added: StoredRun[] = [];
-  const saved = await act(message, async (edit) => {
+/** A run for each kart, but for one that has just had its run logged. */
+export const logOuting = (runs: readonly NewRun[], message: NoticeMessage) =>
+  actOnRuns(message, async (edit) => {
     const turns = [];
     for (const each of runs) turns.push(await runEndingNow(edit, each));
-    const lasts = await findStamped(
-      edit.sql,
+    const logged = mayBeOfThisOuting(turns.flatMap(({ last }) => last ?? []));
+    await edit.add(
       'runs',
-      turns.flatMap(({ last }) => last?.id ?? []),
+      turns.map(({ run }) => run).filter((run) => !logged.some((last) => isSameOuting(last, run))),
     );
-    const logged = madeSinceOuting([...lasts.values()]);
-    added = turns.map(({ run }) => run).filter((run) => !logged.some((last) => isSameOuting(last, run)));
-    await edit.add('runs', added);
   });
-  if (saved && added.length === 0) postNotice(message);
-  return saved;
-}
 
-/** A verdict on the run that has just ended: the one that an outing or a logger has left waiting, or else a new one. */
+/** A verdict on the run that has just ended: one that is waiting for it or was judged a moment ago, or else a new one. */
 export const judgeRun = (judged: NewRun, message: NoticeMessage) =>
-  act(message, async (edit) => {
+  actOnRuns(message, async (edit) => {
     const { run, last } = await runEndingNow(edit, judged);
-    if (!last || !awaitsVerdict(last, run)) return edit.add('runs', [run]);
-    await edit.change('runs', last.id, verdictFor(last, run));
+    if (!last || !takesVerdict(last, run)) return edit.add('runs', [run]);
+    await edit.change('runs', last.fact.id, verdictFor(last.fact, run));
   });
+
+/** The same, where the user has said which run it is. */
+export const judgeLoggedRun = (id: string, said: Parameters<typeof verdictFor>[1], message: NoticeMessage) =>
+  actOnRuns(message, async (edit) =>
+    edit.change('runs', id, verdictFor(await requireRecord(edit.sql, 'runs', id), said)),
+  );
 
 /** A step of an action. */
 export const correctRun = async (edit: Edit, id: string, values: Partial<StoredRun>) =>

@@ -22,15 +22,20 @@ export function useDoubted(): Doubted[] {
   return useMemo(() => doubtedRuns([...karts, ...spares], model), [karts, spares, model]);
 }
 
-function Question({ runId, facts, doubt: { cause, againstC }, waiting }: Doubted & { waiting: number }) {
+function Question({
+  runId,
+  facts,
+  doubt: { cause, againstC, peakC },
+  waiting,
+}: Doubted & { waiting: number }) {
   const { t } = useTranslation();
   const format = useFormat();
   const clock = useTrackClock();
   const run = useRun(runId);
-  if (!run?.exhaustTempC) return null;
+  if (!run) return null;
   const words = { name: kartTitle(facts, t), jet: run.mainJet };
   const why = t(`run.doubt.${cause}`, {
-    peak: format.quantity('exhaustTempC', run.exhaustTempC),
+    peak: format.quantity('exhaustTempC', peakC),
     against: format.quantity('exhaustTempC', againstC),
     by: degreesText(THRESHOLD_C[cause], format),
   });

@@ -45,7 +45,7 @@ export const run: Topic = {
     },
     {
       heading: 'War es mager?',
-      text: 'Bei Passt oder Fett wird nachgefragt, wenn das Abgas über der Grenze des Motors lag, weit über seiner üblichen Spitze oder deutlich unter der einer fetteren Düse am selben Tag. Die Schwellen sind Ermessen. Bis du antwortest, macht der Lauf keinen Rat magerer und hebt keine Magermarke auf. Sieh dir erst Kerze und Kolben an.',
+      text: 'Es wird nachgefragt, wenn das Abgas über der Grenze des Motors lag, weit über seiner üblichen Spitze oder deutlich unter der einer fetteren Düse am selben Tag. Die Schwellen sind Ermessen. Bis du antwortest, macht der Lauf keinen Rat magerer und hebt keine Magermarke auf. Sieh dir erst Kerze und Kolben an.',
     },
     {
       heading: 'Bei Nässe',

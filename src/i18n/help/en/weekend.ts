@@ -45,7 +45,7 @@ export const run: Topic = {
     },
     {
       heading: 'Was it lean?',
-      text: 'A Right or Rich run is questioned if its exhaust went over the engine’s limit, far above its usual peak, or well below that of a richer jet the same day. The thresholds are judgement. Until you answer, the run makes no advice leaner and clears no lean mark. Look at the plug and piston first.',
+      text: 'A run is questioned if its exhaust went over the engine’s limit, far above its usual peak, or well below that of a richer jet the same day. The thresholds are judgement. Until you answer, the run makes no advice leaner and clears no lean mark. Look at the plug and piston first.',
     },
     {
       heading: 'In the wet',

@@ -45,7 +45,7 @@ export const run: Topic = {
     },
     {
       heading: '¿Fue pobre?',
-      text: 'Se pregunta por una tanda Bien o Rica si su escape superó el límite del motor, quedó muy por encima de su pico habitual, o bastante por debajo del de un chiclé más rico ese día. Los umbrales son un criterio. Hasta que respondas, la tanda no empobrece ningún consejo ni borra una marca de pobre. Mira antes la bujía y el pistón.',
+      text: 'Se pregunta por una tanda si su escape superó el límite del motor, quedó muy por encima de su pico habitual, o bastante por debajo del de un chiclé más rico ese día. Los umbrales son un criterio. Hasta que respondas, la tanda no empobrece ningún consejo ni borra una marca de pobre. Mira antes la bujía y el pistón.',
     },
     {
       heading: 'En mojado',

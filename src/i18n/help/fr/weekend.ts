@@ -45,7 +45,7 @@ export const run: Topic = {
     },
     {
       heading: 'Était-ce pauvre\u00a0?',
-      text: 'Un roulage Bon ou Riche est mis en doute si l’échappement a dépassé la limite du moteur, de loin son pic habituel, ou est resté bien sous celui d’un gicleur plus riche le même jour. Les seuils sont une appréciation. Sans réponse, le roulage n’appauvrit aucun conseil et ne lève aucune marque pauvre. Regardez d’abord la bougie et le piston.',
+      text: 'Un roulage est mis en doute si l’échappement a dépassé la limite du moteur, de loin son pic habituel, ou est resté bien sous celui d’un gicleur plus riche le même jour. Les seuils sont une appréciation. Sans réponse, le roulage n’appauvrit aucun conseil et ne lève aucune marque pauvre. Regardez d’abord la bougie et le piston.',
     },
     {
       heading: 'Sous la pluie',

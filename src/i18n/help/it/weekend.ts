@@ -45,7 +45,7 @@ export const run: Topic = {
     },
     {
       heading: 'Era magra?',
-      text: 'Un turno Giusta o Grassa è messo in dubbio se lo scarico ha superato il limite del motore, è salito molto oltre il solito picco, o è rimasto ben sotto quello di un getto più grasso lo stesso giorno. Le soglie sono stime. Finché non rispondi, il turno non smagrisce alcun consiglio e non toglie alcun segno di magro. Guarda prima candela e pistone.',
+      text: 'Un turno è messo in dubbio se lo scarico ha superato il limite del motore, è salito molto oltre il solito picco, o è rimasto ben sotto quello di un getto più grasso lo stesso giorno. Le soglie sono stime. Finché non rispondi, il turno non smagrisce alcun consiglio e non toglie alcun segno di magro. Guarda prima candela e pistone.',
     },
     {
       heading: 'Sul bagnato',

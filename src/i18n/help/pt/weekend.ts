@@ -45,7 +45,7 @@ export const run: Topic = {
     },
     {
       heading: 'Estava pobre?',
-      text: 'Uma saída Certa ou Rica é questionada se o escape passou do limite do motor, ficou muito acima do pico habitual, ou bem abaixo do de um giclê mais rico no mesmo dia. Os limiares são um critério. Até você responder, a saída não empobrece nenhum conselho nem apaga uma marca de pobre. Olhe antes a vela e o pistão.',
+      text: 'Uma saída é questionada se o escape passou do limite do motor, ficou muito acima do pico habitual, ou bem abaixo do de um giclê mais rico no mesmo dia. Os limiares são um critério. Até você responder, a saída não empobrece nenhum conselho nem apaga uma marca de pobre. Olhe antes a vela e o pistão.',
     },
     {
       heading: 'No molhado',

@@ -34,6 +34,11 @@ export const today = {
   howWet: 'Wie war der Regenlauf mit der {{jet}}?',
   logged: '{{name}}: Lauf mit der {{jet}} als „{{verdict}}“ notiert',
   withoutAir: '{{done}}. Ohne Luft gespeichert: Es gibt keinen frischen Messwert.',
+  whichJet: {
+    title: '„{{verdict}}“ mit welcher Düse?',
+    before: '{{jet}}, wie zuletzt eingetragen',
+    now: '{{jet}}, die jetzt eingebaut ist',
+  },
   logOuting: 'Turn notieren',
   outingLogged: 'Turn notiert',
   airMoved: 'Luftdichte {{moved}} seit dem Einbau dieser Düse',

@@ -34,6 +34,11 @@ export const today = {
   howWet: 'How was the wet run on {{jet}}?',
   logged: '{{name}}: run logged as “{{verdict}}” on {{jet}}',
   withoutAir: '{{done}}. Saved without air: there is no fresh reading.',
+  whichJet: {
+    title: '“{{verdict}}” on which jet?',
+    before: '{{jet}}, as logged for the outing',
+    now: '{{jet}}, which is in now',
+  },
   logOuting: 'Log outing',
   outingLogged: 'Outing logged',
   airMoved: 'Air density {{moved}} since that jet went in',

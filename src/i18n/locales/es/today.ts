@@ -34,6 +34,11 @@ export const today = {
   howWet: '¿Cómo fue la tanda en mojado con el {{jet}}?',
   logged: '{{name}}: tanda anotada como «{{verdict}}» con el {{jet}}',
   withoutAir: '{{done}}. Guardado sin aire: no hay lectura reciente.',
+  whichJet: {
+    title: '¿«{{verdict}}» con qué chiclé?',
+    before: '{{jet}}, el de la última tanda',
+    now: '{{jet}}, el que lleva ahora',
+  },
   logOuting: 'Anotar salida',
   outingLogged: 'Salida anotada',
   airMoved: 'Densidad del aire {{moved}} desde que se montó',

@@ -34,6 +34,11 @@ export const today = {
   howWet: 'Comment était le roulage sur le mouillé en {{jet}} ?',
   logged: '{{name}} : roulage en {{jet}} noté « {{verdict}} »',
   withoutAir: '{{done}}. Enregistré sans air : aucun relevé récent.',
+  whichJet: {
+    title: '« {{verdict}} » avec quel gicleur ?',
+    before: '{{jet}}, celui de la dernière sortie',
+    now: '{{jet}}, celui qui est monté',
+  },
   logOuting: 'Noter la sortie',
   outingLogged: 'Sortie notée',
   airMoved: 'Densité de l’air {{moved}} depuis le montage de ce gicleur',

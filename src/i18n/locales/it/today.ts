@@ -34,6 +34,11 @@ export const today = {
   howWet: 'Com’è andato il turno sul bagnato con il {{jet}}?',
   logged: '{{name}}: turno registrato come «{{verdict}}» con il {{jet}}',
   withoutAir: '{{done}}. Salvato senza aria: manca una lettura recente.',
+  whichJet: {
+    title: '«{{verdict}}» con quale getto?',
+    before: '{{jet}}, quello dell’ultima uscita',
+    now: '{{jet}}, quello montato ora',
+  },
   logOuting: 'Registra uscita',
   outingLogged: 'Uscita registrata',
   airMoved: 'Densità dell’aria {{moved}} da quando è montato quel getto',

@@ -34,6 +34,11 @@ export const today = {
   howWet: 'Como foi a saída no molhado com o {{jet}}?',
   logged: '{{name}}: saída anotada como “{{verdict}}” com o {{jet}}',
   withoutAir: '{{done}}. Guardado sem ar: não há leitura recente.',
+  whichJet: {
+    title: '“{{verdict}}” com qual giclê?',
+    before: '{{jet}}, o da última saída',
+    now: '{{jet}}, o que está montado',
+  },
   logOuting: 'Anotar sessão',
   outingLogged: 'Sessão anotada',
   airMoved: 'Densidade do ar {{moved}} desde que esse giclê foi montado',
