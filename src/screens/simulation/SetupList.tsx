@@ -1,14 +1,12 @@
 import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
 import type { Setup } from '../../core/records/setup';
 import { useTranslation } from '../../i18n/useTranslation';
 import { clearFilter } from '../../state/setups/filter';
 import { type SetupFilter, useSetupList } from '../../state/setups/queries';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
+import { List } from '../../ui/List';
 import { Message } from '../../ui/Message';
-import { useContentStyle } from '../../ui/Screen';
-import { SPACE } from '../../ui/theme';
 import type { Curve } from '../../widgets/mixture/MixtureGraph';
 import { SetupRow } from './SetupRow';
 
@@ -36,36 +34,22 @@ function NextPage({ filter }: Pick<Props, 'filter'>) {
 
 export function SetupList({ rows, filter, curves, header, onMenu }: Props) {
   const { t } = useTranslation();
-  const contentStyle = useContentStyle();
   // A new filter's first screenful is drawn before the rest, so many matches take no longer than a few.
   const drawn = useDeferredValue(filter) === filter ? rows : rows.slice(0, SCREENFUL);
 
   const [endedAt, setEndedAt] = useState<string | null | undefined>(null);
 
   return (
-    <FlatList
+    <List
       data={drawn}
       extraData={curves}
       renderItem={({ item }) => {
         const curve = curves.find(({ key }) => key === item.id);
-        return (
-          <View style={styles.spaced}>
-            <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={onMenu} />
-          </View>
-        );
+        return <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={onMenu} />;
       }}
       onEndReached={() => setEndedAt(drawn.at(-1)?.id)}
-      onEndReachedThreshold={1}
       initialNumToRender={SCREENFUL}
-      maxToRenderPerBatch={3}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[contentStyle, styles.content]}
-      ListHeaderComponent={
-        <Stack gap="s" style={styles.spaced}>
-          {header}
-        </Stack>
-      }
+      ListHeaderComponent={<Stack gap="s">{header}</Stack>}
       ListFooterComponent={endedAt === rows.at(-1)?.id ? <NextPage filter={filter} /> : null}
       ListEmptyComponent={
         <Message icon="search" title={t('home.noMatch')} testID="no-match">
@@ -75,9 +59,3 @@ export function SetupList({ rows, filter, curves, header, onMenu }: Props) {
     />
   );
 }
-
-// A list that is scrolled to a gap between its rows cannot tell which are in view.
-const styles = StyleSheet.create({
-  content: { gap: 0, paddingBottom: 0 },
-  spaced: { paddingBottom: SPACE.s },
-});
