@@ -3,13 +3,15 @@ import type { RunBrief } from '../facts/runBrief';
 import { fingerprint } from '../fingerprint';
 import type { Reading } from '../records/reading';
 import type { PlacedReading } from '../records/track';
-import { STORE_EVERY_MS, SUDDEN_RISE } from '../sensors/liveAir';
+import { hear, NO_LIVE_AIR, STORE_EVERY_MS } from '../sensors/liveAir';
 import { meterReading } from '../sensors/meterReading';
 import { isPossibleAt, isUsualAt } from '../sensors/place';
 import type { MeterReading } from './readMeterLog';
 
 /** A run takes the nearest reading, if there is one this close. */
 const NEAR_RUN_MS = 30 * 60_000;
+/** A meter can log every second, and a rise shows as well in far fewer readings. */
+const HEAR_EVERY_MS = 30_000;
 
 /** One day of a log, oldest first. */
 export type MeterDay = { first: MeterReading; last: MeterReading; readings: MeterReading[] };
@@ -36,9 +38,9 @@ const timeOf = ({ at }: MeterReading) => Date.parse(at);
 /** The same on every device and at every import, so that nothing is added twice. */
 export const idOf = ({ at }: MeterReading) => `meter-${fingerprint(at)}`;
 
-/** The first of every ten minutes, which a longer export of the same log leaves the same. */
-export function thinned(readings: readonly MeterReading[]): MeterReading[] {
-  const slots = readings.map((reading) => Math.floor(timeOf(reading) / STORE_EVERY_MS));
+/** The first of every interval, which a longer export of the same log leaves the same. */
+export function thinned(readings: readonly MeterReading[], everyMs = STORE_EVERY_MS): MeterReading[] {
+  const slots = readings.map((reading) => Math.floor(timeOf(reading) / everyMs));
   return readings.filter((_, index) => slots[index] !== slots[index - 1]);
 }
 
@@ -47,13 +49,11 @@ export const runsDuring = ({ first, last }: MeterDay, runs: readonly RunBrief[])
   return runs.filter(({ atMs }) => atMs >= fromMs && atMs <= toMs);
 };
 
-/** A meter that is picked up, or put down in the sun, ends its log hot. */
+/** A meter that is picked up, or put down in the sun, ends its log hot: a live sensor would be on hold by then. */
 export const endsInRise = ({ readings, last }: MeterDay) =>
-  readings.some(
-    (reading) =>
-      last.temperatureC - reading.temperatureC > SUDDEN_RISE.overC &&
-      timeOf(last) - timeOf(reading) <= SUDDEN_RISE.withinMs,
-  );
+  [...thinned(readings, HEAR_EVERY_MS), last]
+    .map((reading) => ({ temperatureC: reading.temperatureC, atMs: timeOf(reading) }))
+    .reduce(hear, NO_LIVE_AIR).held !== null;
 
 export type DayAtPlace = {
   readings: PlacedReading[];

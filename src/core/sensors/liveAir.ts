@@ -3,8 +3,14 @@ import { RANGES } from '../records/ranges';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import type { SensorAir } from './sensorType';
 
-/** A sensor in the sun or in a van reads hot, and hot air asks for a leaner jet. Real air does not warm this fast. */
-export const SUDDEN_RISE = { overC: 5, withinMs: 10 * MINUTE_MS };
+/**
+ * A sensor in the sun or in a van reads hot, and hot air asks for a leaner jet. Real air seldom warms this fast.
+ * The limits are judgement, not measurement.
+ */
+const SUDDEN_RISES = [
+  { overC: 5, withinMs: 10 * MINUTE_MS },
+  { overC: 8, withinMs: HOUR_MS },
+];
 /** What the day itself may add while nobody listens. */
 const WARMING_C_PER_HOUR = 2;
 /** Well under the rise itself, so that a sensor hovering there is not believed every other second. */
@@ -66,10 +72,12 @@ function beforeRise(recent: Warmth[], { value, atMs }: Timed): Warmth | null {
   const last = recent.at(-1);
   if (!last) return null;
   const ageMs = (it: Warmth) => atMs - it.temperatureC.atMs;
-  const coolest = recent.filter((it) => it === last || ageMs(it) <= SUDDEN_RISE.withinMs).reduce(cooler);
-  const unheardHours = Math.max(0, ageMs(coolest) - SUDDEN_RISE.withinMs) / HOUR_MS;
-  const allowedC = SUDDEN_RISE.overC + unheardHours * WARMING_C_PER_HOUR;
-  return value > coolest.temperatureC.value + allowedC ? coolest : null;
+  const starts = SUDDEN_RISES.flatMap(({ overC, withinMs }) => {
+    const coolest = recent.filter((it) => it === last || ageMs(it) <= withinMs).reduce(cooler);
+    const unheardHours = Math.max(0, ageMs(coolest) - withinMs) / HOUR_MS;
+    return value > coolest.temperatureC.value + overC + unheardHours * WARMING_C_PER_HOUR ? coolest : [];
+  });
+  return starts.length > 0 ? starts.reduce(cooler) : null;
 }
 
 function hearWarmth(live: LiveAir, warmth: Warmth): LiveAir {
