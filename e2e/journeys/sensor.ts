@@ -20,6 +20,14 @@ journey('a sensor answers with no number, fails safe, and gives way to typing', 
   await app.sees('sensor', 'temperatureC-mark');
   await app.sees('just now', 'air-age');
 
+  await app.setSensors([NEIGHBOUR, ours({ pressureHpa: 700 })]);
+  await app.sees(/fallen to 700\shPa.*stay at 999\shPa/, 'sensor-fall');
+  await answers(app, ['Leave 125']);
+  await app.tap('confirm-fall');
+  await answers(app, ['Fit 114']);
+  await app.setSensors([NEIGHBOUR, ours()]);
+  await answers(app, ['Leave 125']);
+
   await app.setClock(localClock(1, 10));
   await app.setSensors([NEIGHBOUR, ours({ temperatureC: 34 })]);
   await app.sees(/jumped to 34\s°C.*stay at 20\s°C/, 'sensor-rise');
@@ -69,6 +77,13 @@ journey(
     await reconnect(app, 'board-answer');
     await answers(app, ['Leave 125']);
     await app.sees(/Still at Lonato/, 'same-place');
+    await app.tap('same-place');
+    await app.sees('Lonato', 'place');
+
+    await app.setSensors([ours({ pressureHpa: 877 })]);
+    await app.count('sensor-misfit', 1);
+    await app.setSensors([ours()]);
+    await app.count('sensor-misfit', 0);
     await app.tap('same-place');
     await app.sees('Lonato', 'place');
 

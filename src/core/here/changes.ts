@@ -2,7 +2,7 @@ import type { AirPlace } from '../airDraft/draft';
 import { type Here, NOWHERE } from '../records/here';
 import { givenAltitude, type Reading } from '../records/reading';
 import type { Track } from '../records/track';
-import { isAirOf, type Place, todayOf } from './today';
+import { isAirOf, isOfToday, type Place, todayOf } from './today';
 
 export const NO_PLACE: Place = { track: null, altitudeM: null };
 
@@ -17,12 +17,16 @@ export const isSamePlace = (a: Place, b: Place) => a.track?.id === b.track?.id &
 export function arrived(here: Here, place: Place, tracks: readonly Track[], now: string): Here {
   const today = todayOf(here, tracks, now);
   const stayed = isSamePlace(today.place, place);
+  const { barometer, fallenHpa } = isOfToday(here.confirmedAt, now) ? here : NOWHERE;
+  // Only an altitude can bear out a fall in pressure.
+  const unexplained = fallenHpa !== undefined && place.altitudeM === null;
   return {
     ...NOWHERE,
     ...(place.track ? { trackId: place.track.id } : { altitudeM: place.altitudeM }),
     confirmedAt: now,
     ...(stayed && today.weather && { weather: here.weather, readingId: here.readingId }),
-    ...(stayed && !today.toConfirm && here.barometer && { barometer: here.barometer }),
+    ...((stayed || unexplained) && barometer && { barometer }),
+    ...(stayed && unexplained && { fallenHpa }),
     ...(stayed && here.inDoubt && { inDoubt: here.inDoubt }),
     wetSince: stayed && today.wet ? now : null,
   };

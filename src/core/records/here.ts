@@ -13,8 +13,10 @@ export const HereSchema = v.object({
   /** The record that keeps `weather` for the logbook. */
   readingId: v.nullish(IdSchema, null),
   wetSince: v.nullable(InstantSchema),
-  /** What the sensor first read at this place today. */
+  /** The sensor's pressure that its later ones today are judged against. */
   barometer: v.optional(v.object({ pressureHpa: ranged('pressureHpa'), at: InstantSchema })),
+  /** What it has suddenly fallen to, with no place to judge it by. The barometer's stands until that is confirmed. */
+  fallenHpa: v.optional(ranged('pressureHpa')),
   /** The place before, while a sensor's air has none. `misfitHpa` is a pressure that did not fit it. */
   inDoubt: v.optional(
     v.object({

@@ -1,6 +1,6 @@
 import { STANDARD_PRESSURE_HPA, seaLevelPressureOf } from '../air/pressure';
 import { isPlausible } from '../airDraft/pressureCheck';
-import { isKnown, type Place, type Today } from '../here/today';
+import { isKnown, isOfToday, type Place, type Today } from '../here/today';
 import { type Here, NOWHERE } from '../records/here';
 import type { Track } from '../records/track';
 import { HOUR_MS } from '../time';
@@ -28,10 +28,38 @@ export const mayStandBy = ({ altitudeM }: Place, pressureHpa: number) =>
   isPossibleAt(altitudeM, pressureHpa) ||
   seaLevelPressureOf(local(pressureHpa, altitudeM)) < STANDARD_PRESSURE_HPA;
 
-function fits({ barometer }: Here, { place, toConfirm }: Today, pressureHpa: number, now: string): boolean {
-  if (!barometer || toConfirm) return isUsualAt(place.altitudeM, pressureHpa);
-  const hours = Math.abs(Date.parse(now) - Date.parse(barometer.at)) / HOUR_MS;
-  return Math.abs(pressureHpa - barometer.pressureHpa) <= DRIFT_HPA.atOnce + hours * DRIFT_HPA.perHour;
+type Barometer = NonNullable<Here['barometer']>;
+
+const weatherBetween = (a: Barometer, b: Barometer) =>
+  (Math.abs(Date.parse(b.at) - Date.parse(a.at)) / HOUR_MS) * DRIFT_HPA.perHour;
+
+/** At a place, the barometer is the day's first pressure that fitted it. */
+function judgedAt({ altitudeM }: Place, barometer: Barometer | undefined, heard: Barometer) {
+  const usual = isUsualAt(altitudeM, heard.pressureHpa);
+  // An impossible pressure that the user overruled says nothing against a sensor that has recovered.
+  const first = barometer && (!usual || isPossibleAt(altitudeM, barometer.pressureHpa)) ? barometer : null;
+  const fits = first
+    ? Math.abs(heard.pressureHpa - first.pressureHpa) <= DRIFT_HPA.atOnce + weatherBetween(first, heard)
+    : usual;
+  return fits ? { barometer: first ?? heard, misfitHpa: null } : { barometer, misfitHpa: heard.pressureHpa };
+}
+
+/** With no place, the barometer follows any rise, which is richer, but falls no faster than the weather can. */
+function judgedAlone(barometer: Barometer, heard: Barometer, held: boolean) {
+  // Time alone ends no hold.
+  const fallHpa = barometer.pressureHpa - heard.pressureHpa - (held ? 0 : weatherBetween(barometer, heard));
+  if (fallHpa > DRIFT_HPA.atOnce) return { barometer, fallenHpa: heard.pressureHpa };
+  return { barometer: fallHpa > 0 ? barometer : heard };
+}
+
+/** The pressure that the user is being asked about. */
+export const doubtedHpa = ({ fallenHpa, inDoubt }: Here) => fallenHpa ?? inDoubt?.misfitHpa ?? null;
+
+/** The user says that they have moved, or that the pressure is real. Later falls count from it. */
+export function believed(here: Here, now: string): Here {
+  const pressureHpa = doubtedHpa(here);
+  const barometer = pressureHpa === null ? here.barometer : { pressureHpa, at: now };
+  return { ...here, barometer, fallenHpa: undefined, inDoubt: undefined };
 }
 
 /** The place that the user is being asked about. Null once its track is deleted. */
@@ -54,14 +82,17 @@ export function placed(
   now: string,
 ): Here {
   const nowhere = { ...NOWHERE, confirmedAt: now, wetSince: today.wet ? here.wetSince : null };
-  if (!isKnown(today.place)) {
-    const { inDoubt } = here;
-    const usual = isUsualAt(placeInDoubt(here, tracks)?.altitudeM ?? null, pressureHpa);
-    return { ...nowhere, inDoubt: inDoubt && !usual ? { ...inDoubt, misfitHpa: pressureHpa } : inDoubt };
+  const known = isKnown(today.place);
+  const { barometer, fallenHpa } = isOfToday(here.confirmedAt, now) ? here : NOWHERE;
+  if (pressureHpa === null) {
+    if (!known) return { ...nowhere, barometer, fallenHpa, inDoubt: here.inDoubt };
+    return today.toConfirm ? nowhere : here;
   }
-  if (pressureHpa === null) return today.toConfirm ? nowhere : here;
-  const misfitHpa = fits(here, today, pressureHpa, now) ? null : pressureHpa;
-  if (today.toConfirm || misfitHpa !== null)
-    return { ...nowhere, inDoubt: { trackId: here.trackId, altitudeM: here.altitudeM, misfitHpa } };
-  return { ...here, barometer: here.barometer ?? { pressureHpa, at: now } };
+  const heard = { pressureHpa, at: now };
+  const place = known ? today.place : placeInDoubt(here, tracks);
+  if (!place) return { ...nowhere, ...judgedAlone(barometer ?? heard, heard, fallenHpa !== undefined) };
+  const { misfitHpa, ...judged } = judgedAt(place, barometer, heard);
+  if (known && !today.toConfirm && misfitHpa === null) return { ...here, ...judged };
+  const { trackId, altitudeM } = known ? here : (here.inDoubt ?? here);
+  return { ...nowhere, ...judged, inDoubt: { trackId, altitudeM, misfitHpa } };
 }

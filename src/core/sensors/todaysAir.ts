@@ -6,7 +6,7 @@ import type { MeasuredReading, Reading } from '../records/reading';
 import type { Track } from '../records/track';
 import { type LiveAir, usableAir } from './liveAir';
 import { meterReading } from './meterReading';
-import { isPossibleAt, placed } from './place';
+import { doubtedHpa, isPossibleAt, placed } from './place';
 import type { SensorAir } from './sensorType';
 
 const QUANTITIES = ['temperatureC', 'humidityPct', 'pressureHpa'] as const;
@@ -43,15 +43,19 @@ export function withSensor(
   const stayed = before.weather && isSamePlace(before.place, place);
   const kept = keptToday(stayed ? last.weather : null, here.trackId, now);
   const stands = (figure?: { origin: string } | null) => !overTyped && figure?.origin === 'typed';
+  const pressureHpa = here.fallenHpa && here.barometer ? here.barometer.pressureHpa : air.pressureHpa;
   const figures = {
     temperatureC: air.temperatureC,
     humidityPct: stands(kept?.moisture) ? null : air.humidityPct,
-    pressureHpa:
-      stands(kept?.pressure) || !isPossibleAt(place.altitudeM, air.pressureHpa) ? null : air.pressureHpa,
+    pressureHpa: stands(kept?.pressure) || !isPossibleAt(place.altitudeM, pressureHpa) ? null : pressureHpa,
   };
   const weather = meterReading(figures, air.at, airPlaceOf(place), kept);
   return weather && { ...here, weather };
 }
+
+/** Whether a question about the pressure has come, gone or changed its figure, which it can in the same air. */
+export const asksAnew = (shown: Here, next: Here) =>
+  Math.abs((doubtedHpa(shown) ?? 0) - (doubtedHpa(next) ?? 0)) >= NOTICEABLE.pressureHpa;
 
 /** A sensor speaks every second, and an answer that followed it could flicker between two jets. */
 export function isWorthShowing(shown: Reading | null, next: Reading): boolean {

@@ -10,7 +10,7 @@ import {
   usableAir,
 } from '../../core/sensors/liveAir';
 import type { SensorAir } from '../../core/sensors/sensorType';
-import { isFromMeter, isWorthShowing, overrideIn, withSensor } from '../../core/sensors/todaysAir';
+import { asksAnew, isFromMeter, isWorthShowing, overrideIn, withSensor } from '../../core/sensors/todaysAir';
 import { isStale } from '../../core/weather/age';
 import { isTyping, withAir } from '../here/air';
 import { currentForm, currentToday } from '../here/current';
@@ -107,7 +107,9 @@ export class Feed {
     const keptAt =
       stayed && isAt(lastKept, next) && isFromMeter(lastKept.weather) && lastKept.weather.observedAt;
     const due = handedBack || isReadingDue(live, keptAt ? Date.parse(keptAt) : null);
-    if (!due && stayed && !isWorthShowing(currentToday(now).weather, next.weather)) return;
+    const changed =
+      !stayed || asksAnew(last, next) || isWorthShowing(currentToday(now).weather, next.weather);
+    if (!due && !changed) return;
     showUnsaved(withAir(next, next.weather));
     if (due) this.keep();
   }

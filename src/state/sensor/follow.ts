@@ -72,6 +72,7 @@ function begin(sensor: Sensor, sensors: Sensors, live: LiveAir, handsAreBusy: ()
   if (AppState.currentState !== 'background') listen();
 
   return {
+    show: () => feed.show(),
     handBack: () => feed.handBack(),
     retry: () => radio?.listening.retry(),
     confirmRise() {

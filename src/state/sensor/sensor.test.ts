@@ -5,21 +5,22 @@ import { resolveAir } from '../../core/airDraft/resolve';
 import { tune } from '../../core/fixtures/tunes';
 import { airPlaceOf, NO_PLACE, placeAt } from '../../core/here/changes';
 import { givenAltitude } from '../../core/records/reading';
-import { mayStandBy, placeInDoubt } from '../../core/sensors/place';
+import { doubtedHpa, mayStandBy, placeInDoubt } from '../../core/sensors/place';
 import { selectRecords } from '../../db/records';
 import { write } from '../actions/write';
 import { recordFitted } from '../fittings/fittings';
 import { currentFields, endNumber, enterAir } from '../here/air';
 import { currentToday } from '../here/current';
-import { choosePlace } from '../here/here';
+import { choosePlace, setWet } from '../here/here';
 import { todaysQuestion } from '../here/question';
 import { runConditions } from '../here/runConditions';
+import { shownHere } from '../here/shown';
 import { createKart } from '../karts/karts';
 import { services, setServices, timestamp } from '../services';
 import { useStore } from '../store';
 import { startDevice } from '../testing/device';
 import { addTrack, trackNamed } from '../tracks/tracks';
-import { confirmSensorRise, followSensor, handBackToSensor, standByPlace } from './sensor';
+import { believePressure, confirmSensorRise, followSensor, handBackToSensor, standByPlace } from './sensor';
 import { useSensorStatus } from './status';
 
 const MINUTE = 60_000;
@@ -40,6 +41,7 @@ const listen = () => followSensor({ ...SENSOR }, () => busy);
 const weather = () => currentToday().weather;
 const readings = () => selectRecords(services().db, 'readings', 'ORDER BY at');
 const inDoubt = () => placeInDoubt(useStore.getState().here, useStore.getState().tracks);
+const usedAndAsked = () => [weather().pressureHpa, doubtedHpa(shownHere().here)];
 
 async function say(air = {}, afterMs = MINUTE) {
   clock += afterMs;
@@ -175,6 +177,34 @@ describe('the place', () => {
     expect(weather()).toMatchObject({ altitudeM: 120, origins: { pressureHpa: 'assumed' } });
   });
 
+  test.each([877, 980])('is no longer said not to fit once %d hPa is over', async (pressureHpa) => {
+    await goTo('Lonato');
+    await say();
+    await say({ pressureHpa });
+    await say({ pressureHpa });
+    expect(usedAndAsked()).toEqual([pressureHpa, pressureHpa]);
+    await say();
+    expect(usedAndAsked()).toEqual([999, null]);
+    await standByPlace(inDoubt(), null);
+    await say();
+    expect(currentToday().place.track.name).toBe('Lonato');
+  });
+
+  test('stays when a sensor that was overruled recovers', async () => {
+    await goTo('Lonato');
+    await say({ pressureHpa: 877 });
+    await standByPlace(inDoubt(), 877);
+    await say();
+    expect([currentToday().place.track.name, ...usedAndAsked()]).toEqual(['Lonato', 999, null]);
+  });
+
+  test('has a jump in pressure asked about while it is in doubt, also with no altitude', async () => {
+    await goTo('Genk');
+    await say({}, 24 * 60 * MINUTE);
+    await say({ pressureHpa: 700 });
+    expect(shownHere().here.inDoubt.misfitHpa).toBe(700);
+  });
+
   test('gets no air that was heard somewhere else', async () => {
     await say();
     clock += 5 * MINUTE;
@@ -207,6 +237,55 @@ test('a sudden rise is held, also over a restart hours later, until it is confir
   confirmSensorRise();
   expect(weather().temperatureC).toBe(28);
   await settle();
+});
+
+describe('a fall in pressure with no place', () => {
+  test.each([
+    ['a jump', [700], MINUTE, [999, 700]],
+    ['a jump within a second', [700], 1000, [999, 700]],
+    ['a jump that is over', [700, 998.8], 1000, [998.8, null]],
+    ['small steps', [996, 993, 990], MINUTE, [999, 990]],
+    ['a jump back from a rise', [1020, 999], MINUTE, [1020, 999]],
+    ['the weather', [997, 995, 993, 991], 60 * MINUTE, [991, null]],
+    ['hours of the same', [990, 990, 990, 990], 60 * MINUTE, [999, 990]],
+    ['another day', [877], 24 * 60 * MINUTE, [877, null]],
+  ])('what is used and what is asked about: %s', async (_, pressures, everyMs, expected) => {
+    await say();
+    for (const pressureHpa of pressures) await say({ pressureHpa }, everyMs);
+    expect(usedAndAsked()).toEqual(expected);
+  });
+
+  test('is held until it is confirmed, and later falls count from there', async () => {
+    await say();
+    await say({ pressureHpa: 877 });
+    await setWet(true);
+    await listen();
+    await say({ pressureHpa: 877 });
+    expect(usedAndAsked()).toEqual([999, 877]);
+    await believePressure();
+    expect(usedAndAsked()).toEqual([877, null]);
+    await say({ pressureHpa: 700 });
+    expect(usedAndAsked()).toEqual([877, 700]);
+  });
+
+  test('is not asked about again once the user has said that they are elsewhere', async () => {
+    await goTo('Lonato');
+    await say();
+    await say({ pressureHpa: 877 });
+    await believePressure();
+    await say({ pressureHpa: 877 });
+    expect(usedAndAsked()).toEqual([877, null]);
+  });
+
+  test.each([
+    ['Genk', 835],
+    ['Denver', null],
+  ])('is borne out only by an altitude: %s', async (name, asked) => {
+    await say();
+    await say({ pressureHpa: 835 });
+    await goTo(name);
+    expect(doubtedHpa(shownHere().here)).toBe(asked);
+  });
 });
 
 describe('typing', () => {

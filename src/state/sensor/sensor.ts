@@ -1,5 +1,6 @@
 import type { Place } from '../../core/here/today';
 import type { Sensor } from '../../core/ports/sensor';
+import { believed } from '../../core/sensors/place';
 import { writeSetting, writeSettings } from '../../db/settings';
 import { write } from '../actions/write';
 import { currentForm } from '../here/current';
@@ -51,6 +52,10 @@ export function standByPlace(place: Place, pressureHpa: number | null) {
   );
 }
 
-/** The user is somewhere else, and need not say where. */
-export const dismissPlace = () =>
-  showHere({ ...shownHere().here, inDoubt: undefined }, currentForm(timestamp()));
+/** The user is wherever the sensor's pressure says, and need not name the place. */
+export function believePressure() {
+  const now = timestamp();
+  const saved = showHere(believed(shownHere().here, now), currentForm(now));
+  following?.show();
+  return saved;
+}

@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { Flag } from '../../ui/Flag';
 import { Columns } from '../../ui/Layout';
 import { useFormat } from '../useFormat';
+import { PressureFall } from './PressureFall';
 import { Trouble } from './Trouble';
 
 /** Whatever keeps the chosen sensor's air from being used as it is. With `hasOtherAir`, its silence is no trouble. */
@@ -45,6 +46,7 @@ export function SensorNotes({ hasOtherAir }: { hasOtherAir?: boolean }) {
           />
         </Banner>
       )}
+      {override !== 'reading' && <PressureFall />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { mayStandBy, placeInDoubt } from '../../core/sensors/place';
 import { useTranslation } from '../../i18n/useTranslation';
 import { shownHere, useShown } from '../../state/here/shown';
-import { dismissPlace, standByPlace } from '../../state/sensor/sensor';
+import { believePressure, standByPlace } from '../../state/sensor/sensor';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -22,7 +22,7 @@ export function WhereAreYou({ onElsewhere }: { onElsewhere: () => void }) {
   const words = { place: placeText(place, format) };
 
   function leave() {
-    dismissPlace();
+    believePressure();
     onElsewhere();
   }
 

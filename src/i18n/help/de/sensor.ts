@@ -13,7 +13,7 @@ export const sensor: Topic = {
     },
     {
       heading: 'Der Ort',
-      text: 'Ein Sensor, der den Druck misst, braucht keine Höhe. An einem neuen Tag, oder wenn der Druck nicht zur Strecke passt, fragt die App, wo du bist. Die Antworten warten nicht, aber Läufe haben bis dahin keine Strecke.',
+      text: 'Ein Sensor, der den Druck misst, braucht keine Höhe. An einem neuen Tag, oder wenn der Druck nicht zur Strecke passt, fragt die App, wo du bist. Die Antworten warten nicht, aber Läufe haben bis dahin keine Strecke. Ohne Ort zählt ein plötzlicher Druckabfall erst, wenn du ihn bestätigst.',
     },
     {
       heading: 'Überschreiben',

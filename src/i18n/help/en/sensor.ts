@@ -13,7 +13,7 @@ export const sensor: Topic = {
     },
     {
       heading: 'The place',
-      text: 'A sensor that measures pressure needs no altitude. On a new day, or if the pressure does not fit your track, the app asks where you are. The answers do not wait, but runs have no track until you say.',
+      text: 'A sensor that measures pressure needs no altitude. On a new day, or if the pressure does not fit your track, the app asks where you are. The answers do not wait, but runs have no track until you say. With no place, a sudden fall in pressure counts only once you confirm it.',
     },
     {
       heading: 'Typing over it',

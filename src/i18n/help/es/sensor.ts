@@ -13,7 +13,7 @@ export const sensor: Topic = {
     },
     {
       heading: 'El lugar',
-      text: 'Un sensor que mide la presión no necesita altitud. En un día nuevo, o si la presión no cuadra con tu circuito, la app pregunta dónde estás. Las respuestas no esperan, pero las tandas quedan sin circuito hasta que lo digas.',
+      text: 'Un sensor que mide la presión no necesita altitud. En un día nuevo, o si la presión no cuadra con tu circuito, la app pregunta dónde estás. Las respuestas no esperan, pero las tandas quedan sin circuito hasta que lo digas. Sin lugar, una caída brusca de presión solo cuenta cuando la confirmas.',
     },
     {
       heading: 'Escribir encima',

@@ -13,7 +13,7 @@ export const sensor: Topic = {
     },
     {
       heading: 'Le lieu',
-      text: 'Un capteur qui mesure la pression se passe d’altitude. Un nouveau jour, ou si la pression ne correspond pas au circuit, l’app demande où vous êtes. Les réponses n’attendent pas, mais les roulages restent sans circuit d’ici là.',
+      text: 'Un capteur qui mesure la pression se passe d’altitude. Un nouveau jour, ou si la pression ne correspond pas au circuit, l’app demande où vous êtes. Les réponses n’attendent pas, mais les roulages restent sans circuit d’ici là. Sans lieu, une chute brutale de pression ne compte qu’une fois confirmée.',
     },
     {
       heading: 'Saisir à sa place',

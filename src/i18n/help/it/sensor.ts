@@ -13,7 +13,7 @@ export const sensor: Topic = {
     },
     {
       heading: 'Il luogo',
-      text: 'Un sensore che misura la pressione non ha bisogno dell’altitudine. In un nuovo giorno, o se la pressione non torna con la pista, l’app chiede dove sei. Le risposte non aspettano, ma i turni restano senza pista finché non lo dici.',
+      text: 'Un sensore che misura la pressione non ha bisogno dell’altitudine. In un nuovo giorno, o se la pressione non torna con la pista, l’app chiede dove sei. Le risposte non aspettano, ma i turni restano senza pista finché non lo dici. Senza un luogo, un calo brusco di pressione conta solo quando lo confermi.',
     },
     {
       heading: 'Scriverci sopra',

@@ -13,7 +13,7 @@ export const sensor: Topic = {
     },
     {
       heading: 'O lugar',
-      text: 'Um sensor que mede a pressão não precisa de altitude. Em um novo dia, ou se a pressão não combina com a pista, o app pergunta onde você está. As respostas não esperam, mas as saídas ficam sem pista até você dizer.',
+      text: 'Um sensor que mede a pressão não precisa de altitude. Em um novo dia, ou se a pressão não combina com a pista, o app pergunta onde você está. As respostas não esperam, mas as saídas ficam sem pista até você dizer. Sem lugar, uma queda brusca de pressão só vale depois que você confirma.',
     },
     {
       heading: 'Digitar por cima',

@@ -62,6 +62,11 @@ export const sensor = {
     text: 'Er ist auf {{to}} gesprungen, das ergäbe eine magerere Düse. Die Antworten bleiben bei {{from}}.',
     confirm: 'Es sind wirklich {{to}}',
   },
+  fall: {
+    title: 'Bist du jetzt an einem höheren Ort?',
+    text: 'Der Druck ist auf {{to}} gefallen, das ergäbe eine magerere Düse. Die Antworten bleiben bei {{from}}.',
+    confirm: 'Es sind wirklich {{to}}',
+  },
   where: 'Wo bist du?',
   misfit: 'Die {{pressure}} des Sensors passen nicht zu {{place}}. Die Antworten folgen dem Sensor.',
 } as const;

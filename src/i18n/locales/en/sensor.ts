@@ -62,6 +62,11 @@ export const sensor = {
     text: 'It has jumped to {{to}}, which would give a leaner jet. The answers stay at {{from}}.',
     confirm: 'It really is {{to}}',
   },
+  fall: {
+    title: 'Have you moved to higher ground?',
+    text: 'The pressure has fallen to {{to}}, which would give a leaner jet. The answers stay at {{from}}.',
+    confirm: 'It really is {{to}}',
+  },
   where: 'Where are you?',
   misfit: 'The sensor’s {{pressure}} does not fit {{place}}. The answers follow the sensor.',
 } as const;

@@ -63,6 +63,11 @@ export const sensor = {
     text: 'Ha saltado a {{to}}, lo que daría un chiclé más pobre. Las respuestas siguen con {{from}}.',
     confirm: 'De verdad hace {{to}}',
   },
+  fall: {
+    title: '¿Has subido a un lugar más alto?',
+    text: 'La presión ha caído a {{to}}, lo que daría un chiclé más pobre. Las respuestas siguen con {{from}}.',
+    confirm: 'De verdad hay {{to}}',
+  },
   where: '¿Dónde estás?',
   misfit: 'Los {{pressure}} del sensor no cuadran con {{place}}. Las respuestas siguen al sensor.',
 } as const;

@@ -63,6 +63,11 @@ export const sensor = {
     text: 'Il a bondi à {{to}}, ce qui donnerait un gicleur plus pauvre. Les réponses restent à {{from}}.',
     confirm: 'Il fait vraiment {{to}}',
   },
+  fall: {
+    title: 'Avez-vous pris de l’altitude ?',
+    text: 'La pression a chuté à {{to}}, ce qui donnerait un gicleur plus pauvre. Les réponses restent à {{from}}.',
+    confirm: 'Il y a vraiment {{to}}',
+  },
   where: 'Où êtes-vous ?',
   misfit: 'Les {{pressure}} du capteur ne correspondent pas à {{place}}. Les réponses suivent le capteur.',
 } as const;

@@ -62,6 +62,11 @@ export const sensor = {
     text: 'È balzato a {{to}}, il che darebbe un getto più magro. Le risposte restano a {{from}}.',
     confirm: 'Ci sono davvero {{to}}',
   },
+  fall: {
+    title: 'Ora sei più in quota?',
+    text: 'La pressione è scesa a {{to}}, il che darebbe un getto più magro. Le risposte restano a {{from}}.',
+    confirm: 'Ci sono davvero {{to}}',
+  },
   where: 'Dove sei?',
   misfit: 'I {{pressure}} del sensore non tornano con {{place}}. Le risposte seguono il sensore.',
 } as const;

@@ -63,6 +63,11 @@ export const sensor = {
     text: 'Ele saltou para {{to}}, o que daria um giclê mais pobre. As respostas ficam em {{from}}.',
     confirm: 'Faz mesmo {{to}}',
   },
+  fall: {
+    title: 'Você foi para um lugar mais alto?',
+    text: 'A pressão caiu para {{to}}, o que daria um giclê mais pobre. As respostas ficam em {{from}}.',
+    confirm: 'São mesmo {{to}}',
+  },
   where: 'Onde você está?',
   misfit: 'Os {{pressure}} do sensor não combinam com {{place}}. As respostas seguem o sensor.',
 } as const;
