@@ -13,7 +13,10 @@ export const airPlaceOf = ({ track, altitudeM }: Place): AirPlace =>
 
 export const isSamePlace = (a: Place, b: Place) => a.track?.id === b.track?.id && a.altitudeM === b.altitudeM;
 
-/** The user says that they are at this place now. Air and rain stay only if they were already there today. */
+/**
+ * The user says that they are at this place now. Air stays only if they were already there today. Rain stays unless
+ * they leave a track, since without one they may only be naming where they are.
+ */
 export function arrived(here: Here, place: Place, tracks: readonly Track[], now: string): Here {
   const today = todayOf(here, tracks, now);
   const stayed = isSamePlace(today.place, place);
@@ -28,7 +31,7 @@ export function arrived(here: Here, place: Place, tracks: readonly Track[], now:
     ...((stayed || unexplained) && barometer && { barometer }),
     ...(stayed && unexplained && { fallenHpa }),
     ...(stayed && here.inDoubt && { inDoubt: here.inDoubt }),
-    wetSince: stayed && today.wet ? now : null,
+    wetSince: today.wet && (stayed || !today.place.track) ? now : null,
   };
 }
 

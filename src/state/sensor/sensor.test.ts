@@ -9,7 +9,7 @@ import { doubtedHpa, mayStandBy, placeInDoubt } from '../../core/sensors/place';
 import { selectRecords } from '../../db/records';
 import { write } from '../actions/write';
 import { recordFitted } from '../fittings/fittings';
-import { currentFields, endNumber, enterAir } from '../here/air';
+import { currentFields, endNumber, enterAir, enterAltitude } from '../here/air';
 import { currentToday } from '../here/current';
 import { choosePlace, setWet } from '../here/here';
 import { todaysQuestion } from '../here/question';
@@ -203,6 +203,21 @@ describe('the place', () => {
     await say({}, 24 * 60 * MINUTE);
     await say({ pressureHpa: 700 });
     expect(shownHere().here.inDoubt.misfitHpa).toBe(700);
+  });
+
+  test('keeps the rain when it is confirmed or its altitude is typed, but not when a track is left', async () => {
+    await goTo('Lonato');
+    await say({}, 24 * 60 * MINUTE);
+    await setWet(true);
+    await standByPlace(inDoubt(), null);
+    await settle();
+    expect(runConditions()).toMatchObject({ trackId: trackNamed('Lonato').id, wet: true });
+
+    await choosePlace(NO_PLACE);
+    expect(runConditions().wet).toBe(false);
+    await setWet(true);
+    for (const altitudeM of [1, 12, 120]) await enterAltitude(altitudeM);
+    expect(runConditions().wet).toBe(true);
   });
 
   test('gets no air that was heard somewhere else', async () => {
