@@ -133,6 +133,28 @@ journey(
   },
 );
 
+journey('a probe with no pressure asks for the altitude alone', async (app) => {
+  await app.setSensors([environmentalSensor('Pit probe', { temperatureC: 20 })]);
+  await raceDay(app);
+  await addSensor(app, 'Pit probe');
+  await app.sees('Enter the altitude.', 'air-blocker');
+  await typeFields(app, { altitudeM: '120' });
+  await answers(app, ['Leave 125']);
+});
+
+journey('a pressure typed over the sensor’s asks for the altitude, and then counts', async (app) => {
+  await app.setSensors([ours()]);
+  await raceDay(app);
+  await addSensor(app);
+  await answers(app, ['Leave 125']);
+  await typeFields(app, { pressureHpa: '1001' });
+  await app.sees('A typed pressure needs the altitude', 'sensor-override');
+  await typeFields(app, { altitudeM: '120' });
+  await answers(app, ['Leave 125']);
+  await app.sees('A typed figure overrides', 'sensor-override');
+  await app.hasValue('pressureHpa', '1001');
+});
+
 journey('a Kestrel log gives air to a run and to Today, and a second time nothing', async (app) => {
   await raceDay(app, 10);
   await arriveAtNewTrack(app, 'Lonato', '120');

@@ -1,3 +1,4 @@
+import { type AirDraft, isDensityField } from '../airDraft/draft';
 import { keptToday } from '../airDraft/kept';
 import { airPlaceOf, isSamePlace } from '../here/changes';
 import { isOfToday, isOld, todayOf } from '../here/today';
@@ -18,8 +19,19 @@ const REDRAW_EVERY_MS = 30_000;
 export const isFromMeter = (weather: Reading | null): weather is MeasuredReading =>
   weather?.kind === 'measured' && weather.origins.temperatureC === 'meter';
 
-/** What the user has given in the sensor's place: the whole `reading`, or one `figure` beside its temperature. */
-export type Override = 'reading' | 'figure' | null;
+/**
+ * What the user has given in the sensor's place: the whole `reading`, one `figure` beside its temperature, or a
+ * pressure that `needsAltitude`, without which a slip or the wrong kind of pressure would pass.
+ */
+export type Override = 'reading' | 'figure' | 'needsAltitude' | null;
+
+/** Of fields that make no reading yet. */
+export function overrideBegun({ mode, entries }: AirDraft, altitudeM: number | null): Override {
+  const { temperatureC, pressureHpa } = entries;
+  if (isDensityField(mode) || (temperatureC.at !== null && temperatureC.origin !== 'meter')) return 'reading';
+  const typedPressure = pressureHpa.value !== null && pressureHpa.origin === 'typed';
+  return typedPressure && altitudeM === null ? 'needsAltitude' : 'figure';
+}
 
 export function overrideIn(weather: Reading | null, air: SensorAir): Override {
   if (!weather || isOld(weather)) return null;

@@ -10,7 +10,14 @@ import {
   usableAir,
 } from '../../core/sensors/liveAir';
 import type { SensorAir } from '../../core/sensors/sensorType';
-import { asksAnew, isFromMeter, isWorthShowing, overrideIn, withSensor } from '../../core/sensors/todaysAir';
+import {
+  asksAnew,
+  isFromMeter,
+  isWorthShowing,
+  overrideBegun,
+  overrideIn,
+  withSensor,
+} from '../../core/sensors/todaysAir';
 import { isStale } from '../../core/weather/age';
 import { isTyping, withAir } from '../here/air';
 import { currentForm, currentToday } from '../here/current';
@@ -26,6 +33,12 @@ const FRESH_MS = 20_000;
 const NO_FIGURES: SensorAir = { temperatureC: null, humidityPct: null, pressureHpa: null };
 
 const isAt = (a: Here, b: Here) => a.trackId === b.trackId && a.altitudeM === b.altitudeM;
+
+/** Fields that were typed in and make no reading yet. The sensor waits for them. */
+function unfinishedForm(now: string) {
+  const form = currentForm(now);
+  return form?.blocked && !isStale(form.at, now) ? form : null;
+}
 
 /** Turns one sensor's samples into today's air. */
 export class Feed {
@@ -70,7 +83,8 @@ export class Feed {
   show(): void {
     const now = timestamp();
     const { air, override } = this.status(now);
-    if (air && (this.handedBack || (override !== 'reading' && !isTyping(now)))) this.showAir(now);
+    const waits = override === 'reading' || isTyping(now) || unfinishedForm(now) !== null;
+    if (air && (this.handedBack || !waits)) this.showAir(now);
     this.showStatus();
   }
 
@@ -91,9 +105,10 @@ export class Feed {
     if (trouble || Math.abs(Date.parse(now) - this.heardAtMs) > FRESH_MS) return { ...SILENT, trouble };
     const { temperatureC, humidityPct, pressureHpa } = usableAir(live) ?? NO_FIGURES;
     const air = { temperatureC, humidityPct, pressureHpa };
-    const form = currentForm(now);
-    const unfinished = form?.blocked && !isStale(form.at, now);
-    const override = unfinished ? 'reading' : overrideIn(currentToday(now).weather, air);
+    const form = unfinishedForm(now);
+    const override = form
+      ? overrideBegun(form.draft, form.altitudeM)
+      : overrideIn(currentToday(now).weather, air);
     return { trouble, air, heldC: live.held?.temperatureC.value ?? null, trend: trendOf(live), override };
   }
 

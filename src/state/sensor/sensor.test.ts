@@ -316,6 +316,18 @@ describe('typing', () => {
     expect(weather().temperatureC).toBe(20);
   });
 
+  test.each([
+    ['temperatureC', null, 'reading'],
+    ['humidityPct', 800, 'figure'],
+    ['pressureHpa', 899, 'needsAltitude'],
+  ])('a %s of %s that makes no reading stays, and is told as what it is', async (field, value, override) => {
+    await say();
+    await type(field, value);
+    await say();
+    expect(currentFields().draft.entries[field].value).toBe(value);
+    expect([weather(), useSensorStatus.getState().override]).toEqual([null, override]);
+  });
+
   test('a humidity replaces only that, and does not age the reading', async () => {
     await say();
     await type('humidityPct', 80);

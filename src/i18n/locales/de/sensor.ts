@@ -55,6 +55,7 @@ export const sensor = {
   override: {
     reading: 'Deine Eingabe gilt statt {{temperature}} vom Sensor',
     figure: 'Ein getippter Wert gilt statt des Sensors',
+    needsAltitude: 'Ein getippter Druck braucht die Höhe',
   },
   handBack: 'Sensor nutzen',
   rise: {

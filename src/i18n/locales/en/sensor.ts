@@ -55,6 +55,7 @@ export const sensor = {
   override: {
     reading: 'Your air overrides the sensor’s {{temperature}}',
     figure: 'A typed figure overrides the sensor’s',
+    needsAltitude: 'A typed pressure needs the altitude',
   },
   handBack: 'Use the sensor',
   rise: {

@@ -56,6 +56,7 @@ export const sensor = {
   override: {
     reading: 'Tu aire sustituye a los {{temperature}} del sensor',
     figure: 'Un valor escrito sustituye al del sensor',
+    needsAltitude: 'Una presión escrita necesita la altitud',
   },
   handBack: 'Usar el sensor',
   rise: {

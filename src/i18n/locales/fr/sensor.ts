@@ -56,6 +56,7 @@ export const sensor = {
   override: {
     reading: 'Votre air remplace les {{temperature}} du capteur',
     figure: 'Une valeur saisie remplace celle du capteur',
+    needsAltitude: 'Une pression saisie demande l’altitude',
   },
   handBack: 'Utiliser le capteur',
   rise: {

@@ -55,6 +55,7 @@ export const sensor = {
   override: {
     reading: 'La tua aria sostituisce i {{temperature}} del sensore',
     figure: 'Un valore inserito sostituisce quello del sensore',
+    needsAltitude: 'Una pressione inserita richiede l’altitudine',
   },
   handBack: 'Usa il sensore',
   rise: {

@@ -56,6 +56,7 @@ export const sensor = {
   override: {
     reading: 'Seu ar substitui os {{temperature}} do sensor',
     figure: 'Um valor digitado substitui o do sensor',
+    needsAltitude: 'Uma pressão digitada precisa da altitude',
   },
   handBack: 'Usar o sensor',
   rise: {
