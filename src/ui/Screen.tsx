@@ -23,7 +23,7 @@ export type ScreenProps = {
   footer?: ReactNode;
   /** Just above the footer. */
   notice?: ReactNode;
-  /** False when the content is a `List`, which scrolls itself. */
+  /** False when the content is a list that scrolls itself; it then takes `useContentStyle()`. */
   scroll?: boolean;
   /** Changing it returns the content to its top. */
   scrollKey?: string;

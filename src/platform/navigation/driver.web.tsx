@@ -2,6 +2,7 @@ import { memo, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
 import { PRESENTATION } from '../../core/routes';
+import { setIdleDeadline } from '../idleDeadline.web';
 import { followHistory } from './history.web';
 import {
   type Entry,
@@ -78,6 +79,7 @@ function Layers({ Frame }: Pick<Views, 'Frame'>) {
 
 export const driver: NavigationDriver = {
   async start({ Providers, Frame }, ready, openingTab) {
+    setIdleDeadline();
     // The safe area is measured while the database opens.
     const root = createRoot(document.getElementById('root') ?? document.body);
     root.render(<Providers>{null}</Providers>);

@@ -1,12 +1,14 @@
 import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import type { Setup } from '../../core/records/setup';
 import { useTranslation } from '../../i18n/useTranslation';
 import { clearFilter } from '../../state/setups/filter';
 import { type SetupFilter, useSetupList } from '../../state/setups/queries';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
-import { List } from '../../ui/List';
 import { Message } from '../../ui/Message';
+import { useContentStyle } from '../../ui/Screen';
+import { SPACE } from '../../ui/theme';
 import type { Curve } from '../../widgets/mixture/MixtureGraph';
 import { SetupRow } from './SetupRow';
 
@@ -34,13 +36,14 @@ function NextPage({ filter }: Pick<Props, 'filter'>) {
 
 export function SetupList({ rows, filter, curves, header, onMenu }: Props) {
   const { t } = useTranslation();
+  const contentStyle = useContentStyle();
   // A new filter's first screenful is drawn before the rest, so many matches take no longer than a few.
   const drawn = useDeferredValue(filter) === filter ? rows : rows.slice(0, SCREENFUL);
 
   const [endedAt, setEndedAt] = useState<string | null | undefined>(null);
 
   return (
-    <List
+    <FlatList
       data={drawn}
       extraData={curves}
       renderItem={({ item }) => {
@@ -48,7 +51,12 @@ export function SetupList({ rows, filter, curves, header, onMenu }: Props) {
         return <SetupRow setup={item} pen={curve?.pen} tag={curve?.tag} onMenu={onMenu} />;
       }}
       onEndReached={() => setEndedAt(drawn.at(-1)?.id)}
+      onEndReachedThreshold={1}
       initialNumToRender={SCREENFUL}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[contentStyle, styles.rows]}
       ListHeaderComponent={<Stack gap="s">{header}</Stack>}
       ListFooterComponent={endedAt === rows.at(-1)?.id ? <NextPage filter={filter} /> : null}
       ListEmptyComponent={
@@ -59,3 +67,5 @@ export function SetupList({ rows, filter, curves, header, onMenu }: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({ rows: { gap: SPACE.s } });
