@@ -1,7 +1,16 @@
 import { journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
-import { addProvenKart, backToToday, beginKart, finishKart, KARTS, kartRow, openKart } from '../steps/karts';
-import { MILD_AIR, reviewFromWeatherStep } from '../steps/setups';
+import {
+  addProvenKart,
+  backToToday,
+  beginKart,
+  correctFitted,
+  finishKart,
+  KARTS,
+  kartRow,
+  openKart,
+} from '../steps/karts';
+import { createSetup, MILD_AIR, reviewFromWeatherStep } from '../steps/setups';
 import { answers, enterAir, logRun } from '../steps/today';
 
 const senior = (name, mainJet) => ({ ...KARTS[2], name, mainJet });
@@ -41,6 +50,50 @@ journey('a jet of the older carburetor’s size asks which carburetor it is', as
   await finishKart(app, 'non-Evo');
   await enterAir(app, MILD_AIR);
   await answers(app, ['Fit 171']);
+});
+
+journey(
+  'a mistyped jet is questioned before it becomes a proof, and can be corrected with it',
+  async (app) => {
+    await beginKart(app, 'Red');
+    await app.type('mainJet', '118');
+    await app.tap('ran-right');
+    await typeFields(app, MILD_AIR);
+    await app.count('flag-danger', 1);
+    await app.doubleTap('confirm');
+    await app.sees('11 sizes lean', 'lean-danger');
+    await app.tap('sure-it-ran-well');
+    await app.count('name', 0);
+    await openKart(app);
+    await app.tap('correct-fitted');
+    await app.type('mainJet', '128');
+    await app.tap('confirm');
+    await app.sees('118 → 128', 'gets-richer');
+    await app.tap('proof-follows');
+    await app.count('proof-follows', 0);
+    await app.sees('128 · Ran well', 'proof');
+    await app.count('other-proofs', 0);
+    await app.back();
+    await enterAir(app, MILD_AIR);
+    await answers(app, ['Leave 128']);
+  },
+);
+
+journey('a kart’s page asks before a lean jet or setup is taken as having run well', async (app) => {
+  await createSetup(app, 'Slip', { mainJet: '118' });
+  await addProvenKart(app, senior('Red', '128'));
+  await correctFitted(app, { mainJet: '120' });
+  await openKart(app);
+  await app.tap({ id: 'known-good', having: 'Slip' });
+  await app.sees('10 sizes lean', 'lean-danger');
+  await app.tap('not-sure-it-ran-well');
+  await app.sees('128 · Ran well', 'proof');
+  await app.tap('ran-well');
+  await typeFields(app, MILD_AIR);
+  await app.tap('confirm');
+  await app.sees('8 sizes lean', 'lean-danger');
+  await app.tap('sure-it-ran-well');
+  await app.sees('120 · Ran well', 'proof');
 });
 
 journey('a team swaps an engine in two taps, and retires one without losing its runs', async (app) => {

@@ -1,5 +1,5 @@
 import { expect, journey } from '../driver/journey';
-import { addProvenKart, KARTS, openKart } from '../steps/karts';
+import { addProvenKart, KARTS, openKart, saveFitted } from '../steps/karts';
 import {
   answers,
   arriveAtNewTrack,
@@ -27,8 +27,7 @@ async function fitOnToday(app, jet) {
   await openCard(app, 'Senior');
   await app.tap(inCard('correct-fitted'));
   await app.type('mainJet', jet);
-  await app.tap('confirm');
-  await app.count('confirm', 0);
+  await saveFitted(app);
 }
 
 journey('a jet test that ends too hot is questioned, and never leads below 126', async (app) => {

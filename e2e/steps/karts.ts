@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { typeFields } from './air';
 import { createSetup, MILD_AIR } from './setups';
 import { answers, enterAir } from './today';
@@ -10,6 +11,22 @@ export const KARTS = [
 
 export const kartRow = (name = '') => ({ id: 'open-kart', having: name, within: 'garage' });
 
+/** Waits for the form that holds `field` to close, and gives `reply` if it asks for that first. */
+async function answerIfAsked(app, reply, field) {
+  await app.eventually(async () =>
+    assert(!(await app.exists(field)) || (await app.exists(reply)), 'The form stays open'),
+  );
+  if (await app.exists(reply)) await app.tap(reply);
+  await app.count(reply, 0);
+  await app.count(field, 0);
+}
+
+/** Saves "What is fitted now", and leaves any proof as it is. */
+export async function saveFitted(app) {
+  await app.tap('confirm');
+  await answerIfAsked(app, 'proof-stays', 'airScrewTurns');
+}
+
 export async function beginKart(app, name, engine = ['engineId-rotax-senior']) {
   await app.tap('open-garage');
   await app.tap({ id: 'add-kart', within: 'garage' });
@@ -17,9 +34,10 @@ export async function beginKart(app, name, engine = ['engineId-rotax-senior']) {
   for (const choice of engine) await app.tap(choice);
 }
 
+/** It stands by a jet that the app finds lean. */
 export async function finishKart(app, name) {
   await app.tap('confirm');
-  await app.count('confirm', 0);
+  await answerIfAsked(app, 'sure-it-ran-well', 'name');
   await app.count(kartRow(name), 1);
 }
 
@@ -65,8 +83,7 @@ export async function correctFitted(app, fields, name = '') {
   await openKart(app, name);
   await app.tap('correct-fitted');
   await typeFields(app, fields);
-  await app.tap('confirm');
-  await app.count('airScrewTurns', 0);
+  await saveFitted(app);
   await backToToday(app);
 }
 

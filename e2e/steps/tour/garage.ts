@@ -17,10 +17,21 @@ export const kart: Tour = async (app, visit) => {
   await app.tap('ran-right');
   await visit('add-kart-air', 'blocker');
   await typeFields(app, { temperatureC: '20', altitudeM: '0' });
+  await app.type('mainJet', '118');
+  await visit('add-kart-lean', 'flag-danger');
+  await app.tap('confirm');
+  await visit('add-kart-really', 'really-ran-well');
+  await app.type('mainJet', '125');
   await finishKart(app, 'Senior 21');
   await visit('garage-one', 'open-kart');
   await openKart(app);
   await visit('kart-new', 'proof');
+  await app.tap('correct-fitted');
+  await app.type('mainJet', '128');
+  await app.tap('confirm');
+  await visit('kart-mistyped', 'proof-follows');
+  await app.tap('proof-stays');
+  await app.count('proof-stays', 0);
   await app.tap('close-screen');
   await enterAir(app, MILD_AIR);
   for (const [mainJet, verdict] of [

@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { isWarnedOf, judge } from '../../core/answer/judge';
 import { standingOf } from '../../core/answer/standing';
 import { fuelOf, isSameJetting, isSameType } from '../../core/records/pick';
 import type { Proof } from '../../core/records/proof';
+import type { Setup } from '../../core/records/setup';
 import type { EngineType } from '../../core/records/tune';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useModel } from '../../state/answers/model';
@@ -14,6 +16,8 @@ import { airSummary } from '../../widgets/air/airText';
 import type { OwnEngine } from '../../widgets/engines/peers';
 import { KnownGoodChoice } from '../../widgets/KnownGoodChoice';
 import { inOneLine, typeText } from '../../widgets/karts/names';
+import { ClaimWarnings, ReallyRanWell } from '../../widgets/karts/ProveButton';
+import { Dialog } from '../../widgets/Page';
 import { useFormat } from '../../widgets/useFormat';
 import { useNameKnownGood } from '../../widgets/useNameKnownGood';
 import { RanWellDialog } from './RanWellDialog';
@@ -61,10 +65,12 @@ function ProofLine({ proof, type, name, counts }: LineProps) {
 /** The proof that counts, the others that it covers, and the ways to a new one. */
 export function Proofs({ facts, name }: { facts: OwnEngine; name: string }) {
   const { t } = useTranslation();
-  const { proof, basis, fitted, followsRuns, changedSinceProof } = standingOf(facts, useModel());
+  const model = useModel();
+  const { proof, basis, fitted, followsRuns, changedSinceProof } = standingOf(facts, model);
   const nameKnownGood = useNameKnownGood();
   const [withOthers, setWithOthers] = useState(false);
   const [proving, setProving] = useState(false);
+  const [doubted, setDoubted] = useState<Setup | null>(null);
   const { type, kart } = facts;
   const others = facts.proofs.filter(({ id }) => id !== proof?.id);
   const isProven =
@@ -95,8 +101,27 @@ export function Proofs({ facts, name }: { facts: OwnEngine; name: string }) {
           engine={type}
           kartId={kart.id}
           value={setupId}
-          onChange={({ id }) => id !== setupId && nameKnownGood(kart, id)}
+          onChange={(setup) => {
+            if (setup.id === setupId) return;
+            if (isWarnedOf(judge(setup, facts, model))) setDoubted(setup);
+            else nameKnownGood(kart, setup.id);
+          }}
         />
+      )}
+      {kart && doubted && (
+        <Dialog
+          title={t('garage.proof.knownGood')}
+          onClose={() => setDoubted(null)}
+          footer={
+            <ReallyRanWell
+              jet={doubted.mainJet}
+              onSure={async () => (await nameKnownGood(kart, doubted.id)) && setDoubted(null)}
+              onCancel={() => setDoubted(null)}
+            />
+          }
+        >
+          <ClaimWarnings tune={doubted} facts={facts} />
+        </Dialog>
       )}
       {fitted && (proving || !isProven) && (
         <>
@@ -109,6 +134,7 @@ export function Proofs({ facts, name }: { facts: OwnEngine; name: string }) {
           />
           {proving && (
             <RanWellDialog
+              facts={facts}
               name={name}
               fitted={fitted}
               usualFuel={facts.fuel ?? fuelOf(basis.tune)}

@@ -1,36 +1,20 @@
 import { useTranslation } from '../../i18n/useTranslation';
-import { Panel } from '../../ui/Panel';
-import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { CarburetorQuestion } from '../../widgets/advice/CarburetorQuestion';
 import { useAdvice } from '../../widgets/advice/useAdvice';
-import { Moves } from '../../widgets/answer/Moves';
+import { MistypedOrTrying } from '../../widgets/MistypedOrTrying';
 import { Dialog } from '../../widgets/Page';
 import type { DraftForm } from '../../widgets/setup/useSetupDraft';
 import type { ProofQuestion } from './useWizardSave';
 
-export function ProofDialog({ moves, onAnswer, onClose }: ProofQuestion) {
+export function ProofDialog(question: ProofQuestion) {
   const { t } = useTranslation();
   return (
-    <Dialog title={t('wizard.proof.title')} onClose={onClose} testID="proof-question">
-      <Panel rows>
-        <Row
-          label={t('wizard.proof.trying')}
-          detail={t('wizard.proof.tryingDetail')}
-          onPress={() => onAnswer(false)}
-          testID="proof-stays"
-        />
-      </Panel>
-      <Panel rows>
-        <Row
-          label={t('wizard.proof.mistyped')}
-          detail={t('wizard.proof.mistypedDetail')}
-          onPress={() => onAnswer(true)}
-          testID="proof-follows"
-        />
-        {moves.length > 0 && <Moves moves={moves} />}
-      </Panel>
-    </Dialog>
+    <MistypedOrTrying
+      {...question}
+      title={t('wizard.proof.title')}
+      tryingDetail={t('wizard.proof.tryingDetail')}
+    />
   );
 }
 

@@ -1,10 +1,13 @@
 import { standingOf } from '../../core/answer/standing';
 import { air } from '../../core/fixtures/tunes';
 import { clashesAmong } from '../../core/garage/clashes';
+import { proofIfMistyped } from '../../core/garage/untriedProof';
 import { NO_ENGINE_DETAILS } from '../../core/records/engine';
 import { typeOf } from '../../core/records/pick';
 import { restoreBackup } from '../backup/restore';
 import { createEngine, deleteEngine, swapEngine, updateEngine } from '../engines/engines';
+import { correctMistyped } from '../fittings/fittings';
+import { changeFuel } from '../fuels/fuels';
 import { joinRecords, previewJoin } from '../joins/joins';
 import { dropProof, proveJetting } from '../proofs/proofs';
 import { createSetup } from '../setups/setups';
@@ -48,6 +51,45 @@ describe('a new kart', () => {
   test('that ran lean in forgotten air keeps a mark on that jet', async () => {
     await addFound('lean', null);
     expect(standing('A').leanWithoutAir.level).toBe(133);
+  });
+});
+
+describe('a 118 typed for the 128 that ran well', () => {
+  const MEANT = { ...TUNE, mainJet: 128 };
+  const TYPED = { ...TUNE, mainJet: 118 };
+  const E10 = { ...TUNE, ethanolPercent: 10 };
+  const ifMistyped = (parts, fuel = TUNE) =>
+    proofIfMistyped(entrant('A').facts, parts, fuel, useStore.getState().model);
+  const correct = (parts, fuel) =>
+    correctMistyped({ ...entrant('A'), parts, fuel, weather: AIR }, ifMistyped(parts, fuel), SAID);
+
+  beforeEach(async () => {
+    await startDevice();
+    await createKart('A', TUNE, null, {
+      fuel: TUNE,
+      found: { parts: TYPED, verdict: 'right', weather: AIR },
+    });
+  });
+
+  test('is corrected with its proof and its fuel, which one undo takes back', async () => {
+    const before = await storedFacts();
+    await correct(MEANT, E10);
+    expect(answersIn()).toEqual(['Leave 128']);
+    expect(entrant('A').facts.proofs).toMatchObject([{ mainJet: 128, ethanolPercent: 10 }]);
+    await undo();
+    expect(await storedFacts()).toEqual(before);
+  });
+
+  test('keeps the proof on its own fuel where the tank has had another since', async () => {
+    await changeFuel(kart('A').id, E10, SAID);
+    await correct(MEANT, E10);
+    expect(answersIn()).toEqual(['Fit 131']);
+  });
+
+  test('is not asked about when nothing changes, or after a run', async () => {
+    expect(ifMistyped(TYPED)).toBeNull();
+    await drive('A', 118, 'right');
+    expect(ifMistyped(MEANT)).toBeNull();
   });
 });
 

@@ -1,11 +1,12 @@
 import { nameOf } from '../../core/facts/paddock';
 import { NO_ENGINE_DETAILS } from '../../core/records/engine';
 import { withFuel } from '../../core/records/fuel';
+import { jettingOf } from '../../core/records/pick';
 import type { Backup } from '../../db/backup/format';
 import { write } from '../actions/write';
 import { restoreBackup } from '../backup/restore';
 import { createEngine, deleteEngine, swapEngine, updateEngine } from '../engines/engines';
-import { recordFitted } from '../fittings/fittings';
+import { correctMistyped, recordFitted } from '../fittings/fittings';
 import { changeFuel, correctFuel, createFuel, deleteFuel } from '../fuels/fuels';
 import { makeTodaysAir } from '../here/here';
 import { joinRecords } from '../joins/joins';
@@ -165,6 +166,20 @@ export const ACTIONS = {
       at.entrants.map((entrant) => ({ ...entrant, parts: at.tune, weather: AIR })),
       SAID,
     ),
+  'correct a mistyped jet that ran well': async (at) => {
+    const corrections = at.entrants.flatMap((entrant) =>
+      entrant.facts.proofs
+        .slice(0, 1)
+        .map((proof) =>
+          correctMistyped(
+            { ...entrant, parts: at.tune, weather: AIR },
+            { ...proof, ...jettingOf(at.tune) },
+            SAID,
+          ),
+        ),
+    );
+    return (await Promise.all(corrections)).every(Boolean);
+  },
   'log a run': async (at) => (await Promise.all(runsOf(at).map((run) => judgeRun(run, SAID)))).every(Boolean),
   'log an outing': (at) => logOuting(runsOf({ ...at, verdict: null }), SAID),
   'correct a run': (at) =>

@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import { PRESETS } from '../../catalog/presets';
-import { judge } from '../../core/answer/judge';
 import { bareFacts } from '../../core/facts/paddock';
 import { freeName, isNameTaken } from '../../core/garage/names';
 import { TEXT_LIMITS } from '../../core/records/ranges';
-import type { Tune } from '../../core/records/tune';
 import { useTranslation } from '../../i18n/useTranslation';
-import { useModel } from '../../state/answers/model';
 import { createKart, createKartAround } from '../../state/karts/karts';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
@@ -17,7 +14,6 @@ import { Columns } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';
 import { airBlocker } from '../air/airText';
 import { Folded } from '../Folded';
-import { LeanWarnings } from '../mixture/LeanWarnings';
 import { Dialog } from '../Page';
 import { EngineFields } from '../tune/EngineFields';
 import { FuelFields } from '../tune/FuelFields';
@@ -26,14 +22,10 @@ import { useBusy } from '../useBusy';
 import { useFormat } from '../useFormat';
 import { FoundFields } from './FoundFields';
 import { engineTitle, vehicleOf } from './names';
+import { ProveButton } from './ProveButton';
 import { type KartDraft, useKartDraft } from './useKartDraft';
 
 const NEW = 'new';
-
-/** Once it is a proof nothing questions it, so a mistyped jet has to show here. */
-function AgainstBaseline({ tune }: { tune: Tune }) {
-  return <LeanWarnings judgement={judge(tune, bareFacts(tune, null), useModel())} mainJet={tune.mainJet} />;
-}
 
 /** Answers for the Evo would be 40% lean in the older carburetor, so Add asks this first. */
 function WhichCarburetor({ shown: { type, parts }, update }: KartDraft) {
@@ -65,6 +57,7 @@ export function AddKart({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const karts = useStore((store) => store.karts);
+  const reference = useStore((store) => store.paddock.reference);
   const spares = useStore((store) => store.paddock.spares).filter(({ engine }) => !engine?.retired);
   const [typedName, setName] = useState('');
   const draft = useKartDraft();
@@ -86,6 +79,10 @@ export function AddKart({ onClose }: { onClose: () => void }) {
     unanswered ??
     (draft.resolvedAir && airBlocker(draft.resolvedAir, t, format));
   const found = told?.found;
+  const ranWell =
+    told && found?.weather && found.verdict === 'right'
+      ? { ...type, ...told.fuel, ...found.parts, weather: found.weather }
+      : setup;
 
   async function add() {
     if (draft.asksCarburetor) return setQuestionedJet(shown.parts.mainJet);
@@ -107,12 +104,11 @@ export function AddKart({ onClose }: { onClose: () => void }) {
         ) : (
           <>
             {blocker ? <Flag centred tone="caution" text={blocker} testID="blocker" /> : null}
-            <Button
-              kind="primary"
+            <ProveButton
+              claim={ranWell && { tune: ranWell, facts: bareFacts(type, reference) }}
               label={t('common.add')}
               disabled={busy || !told || Boolean(blocker)}
               onPress={() => run(add)}
-              testID="confirm"
             />
           </>
         )
@@ -158,9 +154,6 @@ export function AddKart({ onClose }: { onClose: () => void }) {
       >
         <FuelFields fuel={fuel} onChange={draft.updateFuel} />
       </Folded>
-      {told && found?.weather && found.verdict === 'right' && (
-        <AgainstBaseline tune={{ ...type, ...told.fuel, ...found.parts, weather: found.weather }} />
-      )}
     </Dialog>
   );
 }

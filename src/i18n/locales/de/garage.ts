@@ -39,6 +39,8 @@ export const garage = {
   fitted: {
     title: 'Aktuell eingebaut',
     unknown: 'Unbekannt. Zum Eintragen tippen.',
+    why: 'Diese Bedüsung lief gut. Warum die Änderung?',
+    tryingDetail: 'Nur das Eingebaute ändert sich. Antworten gehen weiter von dem aus, was richtig lief.',
     noted: 'Als eingebaut notiert',
   },
   proof: {
@@ -54,6 +56,7 @@ export const garage = {
     drop: 'Nachweis mit {{jet}} verwerfen',
     dropped: 'Nachweis verworfen',
     prove: 'Lief gut mit {{jet}}',
+    really: 'Lief es wirklich gut mit {{jet}}?',
     proven: 'Antworten gehen jetzt von dieser Bedüsung aus',
   },
   learning: {

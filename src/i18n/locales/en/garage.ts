@@ -37,7 +37,13 @@ export const garage = {
       'That day’s temperature and altitude are enough. If you are unsure, guess warmer: that errs rich.',
     airOptional: 'Temperature and altitude are enough. Without them the run is kept, but teaches nothing.',
   },
-  fitted: { title: 'What is fitted now', unknown: 'Not known. Tap to say.', noted: 'Noted as fitted' },
+  fitted: {
+    title: 'What is fitted now',
+    unknown: 'Not known. Tap to say.',
+    why: 'This jetting ran well. Why the change?',
+    tryingDetail: 'Only what is fitted changes. Answers still start from what ran right.',
+    noted: 'Noted as fitted',
+  },
   proof: {
     title: 'Answers start from',
     knownGood: 'Known-good setup',
@@ -51,6 +57,7 @@ export const garage = {
     drop: 'Drop the proof on {{jet}}',
     dropped: 'Proof dropped',
     prove: 'It ran well on {{jet}}',
+    really: 'Did it really run well on {{jet}}?',
     proven: 'Answers now start from this jetting',
   },
   learning: {

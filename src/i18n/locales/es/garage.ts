@@ -40,6 +40,8 @@ export const garage = {
   fitted: {
     title: 'Qué lleva montado',
     unknown: 'No se sabe. Toca para indicarlo.',
+    why: 'Esta carburación iba bien. ¿Por qué el cambio?',
+    tryingDetail: 'Solo cambia lo montado. Las respuestas siguen partiendo de lo que fue bien.',
     noted: 'Anotado como montado',
   },
   proof: {
@@ -55,6 +57,7 @@ export const garage = {
     drop: 'Descartar la prueba con {{jet}}',
     dropped: 'Prueba descartada',
     prove: 'Iba bien con {{jet}}',
+    really: '¿De verdad iba bien con {{jet}}?',
     proven: 'Las respuestas parten ahora de esta carburación',
   },
   learning: {

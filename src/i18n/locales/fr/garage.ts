@@ -41,6 +41,8 @@ export const garage = {
   fitted: {
     title: 'Ce qui est monté',
     unknown: 'Inconnu. Touchez pour l’indiquer.',
+    why: 'Cette carburation allait bien. Pourquoi la changer\u00a0?',
+    tryingDetail: 'Seul ce qui est monté change. Les réponses partent toujours de ce qui allait bien.',
     noted: 'Noté comme monté',
   },
   proof: {
@@ -56,6 +58,7 @@ export const garage = {
     drop: 'Retirer la preuve au {{jet}}',
     dropped: 'Preuve retirée',
     prove: 'Il tournait bien au {{jet}}',
+    really: 'Tournait-il vraiment bien au {{jet}}\u00a0?',
     proven: 'Les réponses partent maintenant de cette carburation',
   },
   learning: {

@@ -40,6 +40,8 @@ export const garage = {
   fitted: {
     title: 'Cosa è montato ora',
     unknown: 'Non si sa. Tocca per indicarlo.',
+    why: 'Questa carburazione andava bene. Perché la modifica?',
+    tryingDetail: 'Cambia solo ciò che è montato. Le risposte partono ancora da ciò che andava bene.',
     noted: 'Segnato come montato',
   },
   proof: {
@@ -55,6 +57,7 @@ export const garage = {
     drop: 'Scarta la prova con il {{jet}}',
     dropped: 'Prova scartata',
     prove: 'Andava bene con il {{jet}}',
+    really: 'Andava davvero bene con il {{jet}}?',
     proven: 'Ora le risposte partono da questa carburazione',
   },
   learning: {

@@ -40,6 +40,8 @@ export const garage = {
   fitted: {
     title: 'O que está montado',
     unknown: 'Não se sabe. Toque para indicar.',
+    why: 'Esta carburação andava bem. Por que a mudança?',
+    tryingDetail: 'Só muda o que está montado. As respostas continuam a partir do que andou bem.',
     noted: 'Anotado como montado',
   },
   proof: {
@@ -55,6 +57,7 @@ export const garage = {
     drop: 'Descartar a prova com {{jet}}',
     dropped: 'Prova descartada',
     prove: 'Andava bem com {{jet}}',
+    really: 'Andava mesmo bem com {{jet}}?',
     proven: 'As respostas agora partem desta carburação',
   },
   learning: {
