@@ -53,6 +53,38 @@ journey('a plan for another track leaves today alone, and is kept for a week', a
   await app.sees('a guess', 'forecast-doubt');
 });
 
+journey('a plan opens on the track arrived at since, and keeps the one for another track', async (app) => {
+  await app.setClock(localClock(1, 9));
+  await addProvenKart(app, KARTS[2]);
+  await app.tap('open-board');
+  await arriveAtNewTrack(app, 'Denver', '1600');
+  await openPlan(app);
+  await typeFields(app, { coldest: '15', hottest: '28' });
+  await app.sees('120 is safe all day', 'plan-safe');
+
+  await app.setClock(localClock(7, 9));
+  await app.restart('today');
+  await arriveAtNewTrack(app, 'Genk', '0');
+  await typeFields(app, { temperatureC: '8' });
+  await answers(app, ['Fit 126']);
+  await openPlan(app);
+  await app.sees('Genk', 'plan-track');
+  await app.sees('a guess', 'forecast-doubt');
+  await typeFields(app, { coldest: '8' });
+  await app.sees('126 is safe all day', 'plan-safe');
+
+  await app.restart('plan');
+  await app.tap({ id: 'other-plan', having: 'Denver' });
+  await app.hasValue('coldest', '15');
+  await app.sees('120 is safe all day', 'plan-safe');
+  await app.back();
+  await app.tap('open-board');
+  await typeFields(app, { temperatureC: '9' });
+  await openPlan(app);
+  await app.sees('Genk', 'plan-track');
+  await app.hasValue('coldest', '8');
+});
+
 journey('a rider plans a climb without a track', async (app) => {
   await addBike(app);
   await openPlan(app);

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
-import type { Today } from '../here/today';
+import { isSamePlace } from '../here/changes';
+import { isKnown, type Today } from '../here/today';
+import type { Here } from '../records/here';
 import type { UnitSystem } from '../records/preferences';
 import { IdSchema, InstantSchema, ranged } from '../records/ranges';
 import type { Track } from '../records/track';
@@ -67,6 +69,30 @@ export function firstForecast(
 export function placeOf({ trackId, altitudeM }: Forecast, tracks: readonly Track[]) {
   const track = tracks.find(({ id }) => id === trackId) ?? null;
   return { track, altitudeM: trackId === null ? altitudeM : (track?.altitudeM ?? null) };
+}
+
+/** The forecast on show, and one for another place that is a tap away. */
+export type Forecasts = { shown: Forecast; aside: Forecast | null };
+
+/**
+ * A day's plan opens on where the user is, once they have said so since it was last edited: another track's jet may be
+ * lean there. The plan for that track is put aside. `fresh` is the first forecast for today.
+ */
+export function forecastsOnOpening(
+  kept: Forecasts | null,
+  fresh: Forecast,
+  { place, toConfirm, confirmedAt }: Pick<Today, 'place' | 'toConfirm'> & Pick<Here, 'confirmedAt'>,
+  tracks: readonly Track[],
+): Forecasts {
+  if (!kept) return { shown: fresh, aside: null };
+  const { shown, aside } = kept;
+  const isForHere = (forecast: Forecast) => isSamePlace(placeOf(forecast, tracks), place);
+  const saidSince = isKnown(place) && !toConfirm && (confirmedAt ?? '') > shown.editedAt;
+  if (!saidSince || isForHere(shown)) return kept;
+  // A ride has no place, so only the day that it can be switched to moves.
+  if (shown.kind === 'ride')
+    return { shown: { ...shown, trackId: fresh.trackId, altitudeM: fresh.altitudeM }, aside };
+  return { shown: aside && isForHere(aside) ? aside : { ...fresh, kind: 'day' }, aside: shown };
 }
 
 /** The outlook, or what is still needed for one. */

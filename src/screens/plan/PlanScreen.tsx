@@ -1,5 +1,5 @@
 import { useTranslation } from '../../i18n/useTranslation';
-import { useKeptForecast } from '../../state/plan/forecast';
+import { useKeptForecasts } from '../../state/plan/forecast';
 import { useStore } from '../../state/store';
 import { Message } from '../../ui/Message';
 import { AddKartButton } from '../../widgets/karts/AddKartButton';
@@ -9,7 +9,7 @@ import { Planner } from './Planner';
 export function PlanScreen() {
   const { t } = useTranslation();
   const entrants = useStore(({ paddock }) => paddock.entrants);
-  const kept = useKeptForecast();
+  const kept = useKeptForecasts();
   if (entrants.length > 0 && kept !== undefined) return <Planner entrants={entrants} kept={kept} />;
   return (
     <Page title={t('plan.title')} help="plan" testID="plan-screen">

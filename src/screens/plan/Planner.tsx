@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 import type { EngineFacts } from '../../core/facts/paddock';
-import type { Forecast } from '../../core/plan/forecast';
+import type { Forecasts } from '../../core/plan/forecast';
 import { useTranslation } from '../../i18n/useTranslation';
 import { timestamp } from '../../state/services';
+import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { useWide } from '../../ui/theme';
+import { placeText } from '../../widgets/here/placeText';
 import { Page } from '../../widgets/Page';
 import { PackLists } from '../../widgets/plan/PackLists';
 import { SharePitCard } from '../../widgets/plan/SharePitCard';
@@ -16,11 +18,11 @@ import { teamPitCard } from './pitCard';
 import { usePlan } from './usePlan';
 import { planWords } from './wording';
 
-export function Planner({ entrants, kept }: { entrants: readonly EngineFacts[]; kept: Forecast | null }) {
+export function Planner({ entrants, kept }: { entrants: readonly EngineFacts[]; kept: Forecasts | null }) {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWide();
-  const { forecast, offers, update, planned, needs } = usePlan(entrants, kept);
+  const { forecast, offers, update, other, planned, needs } = usePlan(entrants, kept);
   const words = useMemo(() => planned && planWords(planned, format, t), [planned, format, t]);
 
   const pack = planned && words && (
@@ -38,6 +40,16 @@ export function Planner({ entrants, kept }: { entrants: readonly EngineFacts[]; 
       aside={
         <>
           <ForecastForm forecast={forecast} offers={offers} onChange={update} />
+          {other && (
+            <Button
+              compact
+              kind="quiet"
+              icon="plan"
+              label={t('plan.other', { place: other.place.track?.name ?? placeText(other.place, format) })}
+              onPress={other.open}
+              testID="other-plan"
+            />
+          )}
           {packFirst && pack}
         </>
       }

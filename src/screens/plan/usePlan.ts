@@ -1,10 +1,20 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { EngineFacts } from '../../core/facts/paddock';
-import { type Forecast, firstForecast, outlookOf, placeOf } from '../../core/plan/forecast';
+import { isSamePlace } from '../../core/here/changes';
+import { isKnown } from '../../core/here/today';
+import {
+  type Forecast,
+  type Forecasts,
+  firstForecast,
+  forecastsOnOpening,
+  outlookOf,
+  placeOf,
+} from '../../core/plan/forecast';
 import { planFor } from '../../core/plan/plan';
 import { useModel } from '../../state/answers/model';
 import { currentToday } from '../../state/here/current';
-import { keepForecast } from '../../state/plan/forecast';
+import { shownHere } from '../../state/here/shown';
+import { keepForecasts } from '../../state/plan/forecast';
 import { timestamp } from '../../state/services';
 import { useStore } from '../../state/store';
 import { fleetOf, vehicleOf } from '../../widgets/karts/names';
@@ -12,25 +22,38 @@ import { useFormat } from '../../widgets/useFormat';
 import type { Planned } from './wording';
 
 /** The forecast as it is typed, and its plan or what that still needs. Only bikes go on a ride. */
-export function usePlan(entrants: readonly EngineFacts[], kept: Forecast | null) {
+export function usePlan(entrants: readonly EngineFacts[], kept: Forecasts | null) {
   const { units } = useFormat();
   const model = useModel();
   const tracks = useStore((store) => store.tracks);
   const fleet = fleetOf(entrants);
-  const [typed, setTyped] = useState(
-    () => kept ?? firstForecast(fleet === 'bike' ? 'ride' : 'day', currentToday(), units, timestamp()),
-  );
   const offers = { ride: fleet !== 'kart', wet: model.wetJets > 0 };
+  const [{ shown: typed, aside }, setForecasts] = useState(() => {
+    const today = currentToday();
+    return forecastsOnOpening(
+      kept && !offers.ride ? { ...kept, shown: { ...kept.shown, kind: 'day' } } : kept,
+      firstForecast(fleet === 'bike' ? 'ride' : 'day', today, units, timestamp()),
+      { ...today, confirmedAt: shownHere().here.confirmedAt },
+      tracks,
+    );
+  });
   const forecast = useMemo(
     (): Forecast => ({ ...typed, kind: offers.ride ? typed.kind : 'day', wet: offers.wet && typed.wet }),
     [typed, offers.ride, offers.wet],
   );
 
-  function update(values: Partial<Forecast>) {
-    const next = { ...typed, ...values, editedAt: timestamp() };
-    setTyped(next);
-    keepForecast(next);
+  function keep(shown: Forecast, other: Forecast | null) {
+    const next = { shown: { ...shown, editedAt: timestamp() }, aside: other };
+    setForecasts(next);
+    keepForecasts(next);
   }
+
+  const update = (values: Partial<Forecast>) => keep({ ...typed, ...values }, aside);
+  const place = aside && placeOf(aside, tracks);
+  const other =
+    aside && place && isKnown(place) && !isSamePlace(place, placeOf(typed, tracks))
+      ? { place, open: () => keep(aside, typed) }
+      : null;
 
   const settled = useDeferredValue(forecast);
   const result = useMemo(() => {
@@ -43,5 +66,5 @@ export function usePlan(entrants: readonly EngineFacts[], kept: Forecast | null)
     return { needs: null, planned };
   }, [settled, tracks, entrants, units, model]);
 
-  return { forecast, offers, update, ...result };
+  return { forecast, offers, update, other, ...result };
 }

@@ -1,16 +1,22 @@
-import { type Forecast, ForecastSchema, isCurrent } from '../../core/plan/forecast';
+import { ForecastSchema, type Forecasts, isCurrent } from '../../core/plan/forecast';
 import { readSetting, writeSetting } from '../../db/settings';
 import { write } from '../actions/write';
 import { useDatabaseQuery } from '../database/queryClient';
 import { timestamp } from '../services';
 
-const FORECAST = { key: 'forecast', schema: ForecastSchema };
+const SHOWN = { key: 'forecast', schema: ForecastSchema };
+const ASIDE = { key: 'forecastAside', schema: ForecastSchema };
 
-/** Undefined while loading, and null when there is none or it is too old. */
-export const useKeptForecast = () =>
-  useDatabaseQuery(['forecast'], async (sql) => {
-    const kept = await readSetting(sql, FORECAST);
-    return kept && isCurrent(kept, timestamp()) ? kept : null;
+/** Undefined while loading, and null when there are none or they are too old. */
+export const useKeptForecasts = () =>
+  useDatabaseQuery(['forecast'], async (sql): Promise<Forecasts | null> => {
+    const kept = [await readSetting(sql, SHOWN), await readSetting(sql, ASIDE)];
+    const [shown, aside = null] = kept.filter((forecast) => forecast && isCurrent(forecast, timestamp()));
+    return shown ? { shown, aside } : null;
   }).data;
 
-export const keepForecast = (forecast: Forecast) => write(({ sql }) => writeSetting(sql, FORECAST, forecast));
+export const keepForecasts = ({ shown, aside }: Forecasts) =>
+  write(async ({ sql }) => {
+    await writeSetting(sql, SHOWN, shown);
+    await writeSetting(sql, ASIDE, aside);
+  });

@@ -12,6 +12,7 @@ export const plan = {
     least: 'Von',
     most: 'Bis',
   },
+  other: 'Plan für {{place}} öffnen',
   guessed: 'Diese Temperaturen sind geraten. Gib die Vorhersage ein.',
   typedOn: 'Gilt deine Vorhersage vom {{date}} noch?',
   needs: {

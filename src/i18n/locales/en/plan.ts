@@ -12,6 +12,7 @@ export const plan = {
     least: 'From',
     most: 'To',
   },
+  other: 'Open the plan for {{place}}',
   guessed: 'These temperatures are a guess. Type the forecast.',
   typedOn: 'You typed this forecast on {{date}}. Does it still hold?',
   needs: {

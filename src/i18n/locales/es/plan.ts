@@ -12,6 +12,7 @@ export const plan = {
     least: 'Desde',
     most: 'Hasta',
   },
+  other: 'Abrir el plan para {{place}}',
   guessed: 'Estas temperaturas son una suposición. Escribe la previsión.',
   typedOn: 'Escribiste esta previsión el {{date}}. ¿Sigue valiendo?',
   needs: {

@@ -12,6 +12,7 @@ export const plan = {
     least: 'De',
     most: 'À',
   },
+  other: 'Ouvrir le plan pour {{place}}',
   guessed: 'Ces températures sont supposées. Saisissez la prévision.',
   typedOn: 'La prévision saisie le {{date}} vaut-elle encore ?',
   needs: {

@@ -12,6 +12,7 @@ export const plan = {
     least: 'Da',
     most: 'A',
   },
+  other: 'Apri il piano per {{place}}',
   guessed: 'Queste temperature sono un’ipotesi. Scrivi le previsioni.',
   typedOn: 'Previsioni scritte il {{date}}. Valgono ancora?',
   needs: {

@@ -12,6 +12,7 @@ export const plan = {
     least: 'De',
     most: 'Até',
   },
+  other: 'Abrir o plano para {{place}}',
   guessed: 'Estas temperaturas são um palpite. Digite a previsão.',
   typedOn: 'A previsão digitada em {{date}} ainda vale?',
   needs: {
