@@ -1,4 +1,4 @@
-import { journey } from '../driver/journey';
+import { expect, journey } from '../driver/journey';
 import { typeFields } from '../steps/air';
 import {
   addProvenKart,
@@ -10,6 +10,7 @@ import {
   kartRow,
   openKart,
 } from '../steps/karts';
+import { openPlan, pitCard } from '../steps/plan';
 import { createSetup, MILD_AIR, reviewFromWeatherStep } from '../steps/setups';
 import { answers, enterAir, logRun } from '../steps/today';
 
@@ -147,6 +148,11 @@ journey('the team goes onto the event’s E10, and is one 133 short', async (app
   await enterAir(app, MILD_AIR);
   await answers(app, ['Fit 133', 'Fit 135.*No 133 is free']);
   await app.sees('2 need a 133, and you have 1 Blue: the next richer one that is free is 135', 'shortage');
+  await openPlan(app);
+  await typeFields(app, { coldest: '20', hottest: '22' });
+  await app.sees(/135.*Blue.*No 133 is free/, { id: 'plan-kart', nth: 1 });
+  expect(await pitCard(app)).toContain('Blue: the next richer one that is free is 135');
+  await app.back();
   await app.tap('fitted-all');
   await answers(app, ['Leave 133', 'Leave 135']);
   await app.tap('open-garage');

@@ -3,7 +3,7 @@ import { type JetOption, offIdealPct } from '../answer/mainJet';
 import { standingOf } from '../answer/standing';
 import type { EngineFacts } from '../facts/paddock';
 import type { Model } from '../model';
-import { FAMILIES, type Family } from '../records/tune';
+import { FAMILIES, type Family, type Jetting } from '../records/tune';
 import { availableMainJets } from './choices';
 
 /** A size that more karts need than there is. */
@@ -61,14 +61,23 @@ function shortagesIn(
   return stranded.length > 0 ? shortagesIn(family, claims, model, [...keeping, ...stranded]) : shortages;
 }
 
-/** The sizes that run out when all of these karts go out in the same air. A size that nobody has counted never does. */
-export function shortagesOf(entrants: readonly EngineFacts[], question: Question, model: Model): Shortage[] {
+/**
+ * The sizes that run out when all of these karts go out in the same air. A size that nobody has counted never does.
+ * `planned` are the parts to take as fitted, for a plan that looks past a change.
+ */
+export function shortagesOf(
+  entrants: readonly EngineFacts[],
+  question: Question,
+  model: Model,
+  planned?: ReadonlyMap<EngineFacts, Jetting>,
+): Shortage[] {
   return FAMILIES.filter((family) => model.jetCounts[family].size > 0).flatMap((family) => {
     const claims = entrants
       .filter(({ type }) => model.presets[type.presetId].family === family)
       .flatMap((facts) => {
-        const { jet, need } = answerJet(facts, question, model);
-        const fittedJet = standingOf(facts, model).fitted?.mainJet ?? null;
+        const fitted = planned?.get(facts);
+        const { jet, need } = answerJet(facts, { ...question, fitted }, model);
+        const fittedJet = (fitted ?? standingOf(facts, model).fitted)?.mainJet ?? null;
         return jet === null ? [] : { facts, jet, ideal: need.ideal, fittedJet };
       });
     return shortagesIn(family, claims, model);
@@ -76,9 +85,12 @@ export function shortagesOf(entrants: readonly EngineFacts[], question: Question
 }
 
 /** For each kart that goes without: the size that it lacks, and the question's `jetInstead`. */
-export const goingWithout = (entrants: readonly EngineFacts[], question: Question | null, model: Model) =>
+export const whoLacks = (shortages: readonly Shortage[]) =>
   new Map(
-    (question ? shortagesOf(entrants, question, model) : []).flatMap(({ jet, without }) =>
+    shortages.flatMap(({ jet, without }) =>
       without.map(({ facts, instead }) => [facts, { lacks: jet, jetInstead: instead?.jet ?? null }] as const),
     ),
   );
+
+export const goingWithout = (entrants: readonly EngineFacts[], question: Question | null, model: Model) =>
+  whoLacks(question ? shortagesOf(entrants, question, model) : []);

@@ -42,10 +42,17 @@ function callsOf(facts: EngineFacts, questions: readonly Question[], model: Mode
 
 const lackOf = ({ needed, have }: Shortage) => needed - have;
 
-function listFor(family: Family, entrants: EngineFacts[], questions: readonly Question[], model: Model) {
+function listFor(
+  family: Family,
+  entrants: EngineFacts[],
+  questions: readonly Question[],
+  model: Model,
+  planned: readonly Shortage[],
+) {
   const calls = new Map(entrants.map((facts) => [facts, callsOf(facts, questions, model)]));
   const worst = new Map<number, Shortage>();
-  for (const shortage of questions.flatMap((question) => shortagesOf(entrants, question, model))) {
+  const asFitted = questions.flatMap((question) => shortagesOf(entrants, question, model));
+  for (const shortage of [...planned.filter((each) => each.family === family), ...asFitted]) {
     const known = worst.get(shortage.jet);
     if (!known || lackOf(shortage) > lackOf(known)) worst.set(shortage.jet, shortage);
     for (const { facts, instead } of shortage.without) if (instead) calls.get(facts)?.sizes.add(instead.jet);
@@ -61,14 +68,18 @@ function listFor(family: Family, entrants: EngineFacts[], questions: readonly Qu
   };
 }
 
-/** Every main jet that these questions could call for. Each brand has its own box, and so its own list. */
+/**
+ * Every main jet that these questions could call for. Each brand has its own box, and so its own list. A plan's own
+ * shortages come first, so that its list names the karts that go without in the plan.
+ */
 export function packLists(
   entrants: readonly EngineFacts[],
   questions: readonly Question[],
   model: Model,
+  planned: readonly Shortage[] = [],
 ): PackList[] {
   return FAMILIES.flatMap((family) => {
     const own = entrants.filter(({ type }) => model.presets[type.presetId].family === family);
-    return own.length > 0 ? listFor(family, own, questions, model) : [];
+    return own.length > 0 ? listFor(family, own, questions, model, planned) : [];
   });
 }

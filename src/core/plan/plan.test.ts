@@ -56,6 +56,56 @@ describe('a day at a track', () => {
   });
 });
 
+describe('a team that is short of jets', () => {
+  const counted = (counts) =>
+    buildModel({
+      law: 'venturi',
+      parts: Object.entries(counts).map(([value, count]) => ({
+        family: 'rotax',
+        kind: 'mainJet',
+        value,
+        available: true,
+        count,
+      })),
+    });
+
+  test('starts one kart on the only 127, and the other on a 128', () => {
+    const team = [kart({}, { fitted: {} }), kart({}, { fitted: {} })];
+    const { karts } = plan(team, span(2, 12), span(0), counted({ 127: 1 }));
+    expect(karts.map(({ safe, lacks }) => [safe.jet, lacks])).toEqual([
+      [127, null],
+      [128, 127],
+    ]);
+  });
+
+  test('never has more of a size in use than there is, and packs each jet of its plan', () => {
+    const jet = fc.integer({ min: 123, max: 129 });
+    const counts = fc.dictionary(jet.map(String), fc.integer({ min: 1, max: 2 }));
+    const teams = fc.array(fc.tuple(jet, jet), { minLength: 2, maxLength: 4 });
+    fc.assert(
+      fc.property(teams, counts, (jets, have) => {
+        const team = jets.map(([mainJet, fitted]) => kart({ mainJet }, { fitted: { mainJet: fitted } }));
+        const { karts, packLists } = plan(team, span(0, 30), span(0), counted(have));
+        for (let degrees = 0; degrees <= 30; degrees += 1) {
+          const running = karts.map(
+            ({ start, changes }) =>
+              changes.findLast(({ weather }) => weather.temperatureC <= degrees)?.advice ?? start.toRun,
+          );
+          expect(running.some(isWarnedOf)).toBe(false);
+          const sizes = running.map(({ jetting }) => jetting.mainJet);
+          for (const size of sizes) {
+            const packed = packLists[0].pack.find(({ jet }) => jet === size)?.count ?? 0;
+            expect(sizes.filter((each) => each === size).length).toBeLessThanOrEqual(
+              Math.min(packed, have[size] ?? Infinity),
+            );
+          }
+        }
+      }),
+      { ...SEEDED, numRuns: 150 },
+    );
+  });
+});
+
 describe('a ride', () => {
   const RS = { presetId: 'aprilia-rs125', evo: false };
   const bike = kart({ ...RS, mainJet: 165 }, { engine: RS });

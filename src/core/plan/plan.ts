@@ -1,8 +1,9 @@
-import { type Advice, type Answer, answer, answerJet } from '../answer/answer';
+import { type Advice, type Answer, answer, answerJet, type Question } from '../answer/answer';
 import { isWarnedOf } from '../answer/judge';
 import { offIdealPct } from '../answer/mainJet';
 import type { EngineFacts } from '../facts/paddock';
 import type { Model } from '../model';
+import { shortagesOf, whoLacks } from '../parts/shortage';
 import type { UnitSystem } from '../records/preferences';
 import type { MeasuredReading } from '../records/reading';
 import { type PackList, packLists } from './packList';
@@ -17,6 +18,8 @@ export type KartPlan = {
   facts: EngineFacts;
   /** The answer in the densest air. */
   start: Answer;
+  /** The size that it would start on, where other karts have all of those. */
+  lacks: number | null;
   /**
    * The starting jet, which only gets richer as the air thins, and how rich it ends, in %. Null where there is no
    * starting jet, or it carries a warning.
@@ -27,23 +30,45 @@ export type KartPlan = {
 
 export type Plan = { karts: KartPlan[]; packLists: PackList[] };
 
-/** What Today would say at each moment in turn, to someone who always did as it said. */
-function follow(facts: EngineFacts, first: Moment, rest: readonly Moment[], model: Model): KartPlan {
-  const start = answer(facts, first, model);
-  const changes: Change[] = [];
-  let fitted = start.toRun?.jetting;
-  let { ideal } = start.mainJet;
-  for (const moment of rest) {
-    const question = { ...moment, fitted };
-    const { jet, leave, need } = answerJet(facts, question, model);
-    ideal = need.ideal;
-    const advice = jet === null || (fitted && leave) ? null : answer(facts, question, model).toRun;
-    if (!advice) continue;
-    changes.push({ weather: moment.weather, advice });
-    fitted = advice.jetting;
-  }
+function startOf(facts: EngineFacts, question: Question, last: Moment, model: Model) {
+  const start = answer(facts, question, model);
   const jet = start.toRun && !isWarnedOf(start.toRun) ? start.toRun.jetting.mainJet : null;
-  return { facts, start, changes, safe: jet === null ? null : { jet, richestPct: offIdealPct(jet, ideal) } };
+  const { ideal } = answerJet(facts, last, model).need;
+  return { start, safe: jet === null ? null : { jet, richestPct: offIdealPct(jet, ideal) } };
+}
+
+/** What Today would say at each moment in turn, to a team that shares one box and always did as it said. */
+function follow(entrants: readonly EngineFacts[], [first, ...rest]: readonly Moment[], model: Model) {
+  if (!first) return { karts: [], shortages: [] };
+  const shortages = shortagesOf(entrants, first, model);
+  const atStart = whoLacks(shortages);
+  const karts = entrants.map((facts): KartPlan => {
+    const { lacks = null, jetInstead } = atStart.get(facts) ?? {};
+    return {
+      facts,
+      lacks,
+      changes: [],
+      ...startOf(facts, { ...first, jetInstead }, rest.at(-1) ?? first, model),
+    };
+  });
+  const planned = new Map(
+    karts.flatMap(({ facts, start: { toRun } }) => (toRun ? [[facts, toRun.jetting] as const] : [])),
+  );
+  for (const moment of rest) {
+    const short = shortagesOf(entrants, moment, model, planned);
+    const lacking = whoLacks(short);
+    shortages.push(...short);
+    for (const { facts, changes } of karts) {
+      const fitted = planned.get(facts);
+      const question = { ...moment, fitted, jetInstead: lacking.get(facts)?.jetInstead };
+      const { jet, leave } = answerJet(facts, question, model);
+      const advice = jet === null || (fitted && leave) ? null : answer(facts, question, model).toRun;
+      if (!advice) continue;
+      changes.push({ weather: moment.weather, advice });
+      planned.set(facts, advice.jetting);
+    }
+  }
+  return { karts, shortages };
 }
 
 /** A climb passes through a dozen sizes. A rider carries only the plan's own, and lacks only those for its two ends. */
@@ -69,9 +94,8 @@ export function planFor(
   model: Model,
 ): Plan {
   const moments = airOfOutlook(outlook, units).map((weather) => ({ weather, wet }));
-  const [first, ...rest] = moments;
-  const karts = first ? entrants.map((facts) => follow(facts, first, rest, model)) : [];
+  const { karts, shortages } = follow(entrants, moments, model);
   const climbs = outlook.altitudeM.high > outlook.altitudeM.low;
-  const lists = packLists(entrants, moments, model);
+  const lists = packLists(entrants, moments, model, shortages);
   return { karts, packLists: climbs ? lists.map((list) => forAPocket(list, karts)) : lists };
 }

@@ -53,7 +53,7 @@ export function Chart({ subject }: { subject: Subject }) {
         ...warnings.map((text) => ({ text, kind: 'warns' as const })),
         printedChart(table),
         { text: key.filter(Boolean).join(' ') },
-        ...(packing?.packed ? packBlocks(packing.packed.lists, packing.packed.span, t) : []),
+        ...(packing?.packed ? packBlocks(packing.packed.lists, packing.packed.span, format, t) : []),
         { text: notes.join(' ') },
       ],
     };

@@ -51,6 +51,7 @@ export const KartPlanRow = memo(function KartPlanRow({ kart, words }: Props) {
   const name = words.name(kart.facts);
   const safe = words.safe(kart);
   const toGet = words.toGet(kart);
+  const lacks = words.lacks(kart);
   const others = toRun && (standing.fitted ? words.others(toRun) : otherPartsText(toRun.jetting, format, t));
   return (
     <Stack gap="s" role="group" aria-label={name} testID="plan-kart" style={useStyles().row}>
@@ -74,6 +75,7 @@ export const KartPlanRow = memo(function KartPlanRow({ kart, words }: Props) {
             </Text>
           )}
           <LeanFlag judgement={toRun} />
+          {lacks && <Flag tone="caution" text={lacks} testID="flag-lacks" />}
           {toGet && <Flag tone="lean" text={toGet} testID="jet-to-get" />}
         </Stack>
       </Beside>

@@ -32,7 +32,12 @@ export function teamPitCard(planned: Planned, now: string, format: Format, t: TF
       { text: words.name(kart.facts) },
       {
         figure: String(toRun?.jetting.mainJet ?? '—'),
-        text: lines(toRun && otherPartsText(toRun.jetting, format, t), warningOf(toRun), words.toGet(kart)),
+        text: lines(
+          toRun && otherPartsText(toRun.jetting, format, t),
+          warningOf(toRun),
+          words.toGet(kart),
+          words.lacks(kart),
+        ),
         marks: [!kart.safe && 'warns'],
       },
       { text: lines(...changes) || '—' },
@@ -63,7 +68,7 @@ export function teamPitCard(planned: Planned, now: string, format: Format, t: TF
         widths: [3, 5, 8, 5],
         rows: karts.map(rowOf),
       },
-      ...packBlocks(packLists, words.span, t),
+      ...packBlocks(packLists, words.span, format, t),
       { text: words.notes },
     ],
   };

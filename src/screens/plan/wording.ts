@@ -51,6 +51,8 @@ export function planWords({ kind, wet, outlook }: Planned, format: Format, t: TF
         }),
       },
 
+    lacks: ({ lacks }: KartPlan) => lacks !== null && t('today.lacks', { jet: lacks }),
+
     toGet: ({ start: { leave, mainJet } }: KartPlan) =>
       !leave && mainJet.jetToGet !== null && t('advice.get', { jet: mainJet.jetToGet }),
   };

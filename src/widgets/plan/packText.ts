@@ -3,6 +3,7 @@ import type { PackList } from '../../core/plan/packList';
 import type { Span } from '../../core/plan/sweep';
 import type { Quantity } from '../../core/units/quantities';
 import type { Format } from '../../i18n/format';
+import { shortageText } from '../karts/shortageText';
 import type { Block } from '../print/page';
 
 /** "8 to 24 °C" */
@@ -25,11 +26,13 @@ export function packTexts(lists: readonly PackList[], span: string, t: TFunction
   });
 }
 
-export const packBlocks = (lists: readonly PackList[], span: string, t: TFunction): Block[] =>
+export const packBlocks = (lists: readonly PackList[], span: string, format: Format, t: TFunction): Block[] =>
   packTexts(lists, span, t).flatMap(({ pack, missing, shortages }) => [
     { text: pack, kind: 'strong' as const },
     ...[
       ...(missing ? [missing] : []),
-      ...shortages.map(({ jet, have, needed }) => t('garage.shortage.title', { jet, have, needed })),
+      ...shortages
+        .map((shortage) => shortageText(shortage, format, t))
+        .map(({ title, lines }) => `${title}. ${lines.join(' ')}`),
     ].map((text) => ({ text, kind: 'warns' as const })),
   ]);
