@@ -193,13 +193,16 @@ journey('a rider has a bike, with its rebuild, and a caution for another exhaust
   await typeFields(app, { exhaust: 'Standard', rebuiltAt: '3/4/2024' });
   await app.sees('year first', 'rebuiltAt-error');
   await app.type('rebuiltAt', '2024-04-03');
+  await app.disabled('confirm');
+  await app.tap('exhaust-was-on-true');
   await save(app);
   await app.sees(/0 h 0 min since the rebuild of .*2024/, 'edit-engine');
   await app.count('changed-equipment', 0);
   await app.tap('edit-engine');
-  await app.type('exhaust', 'Race');
+  await typeFields(app, { exhaust: 'Race', airbox: 'Open' });
+  await app.tap('airbox-was-on-false');
   await save(app);
-  await app.sees('exhaust', 'changed-equipment');
+  await app.sees(/exhaust.*airbox/, 'changed-equipment');
   await app.doesNotSee(/kart/i, 'kart');
 });
 

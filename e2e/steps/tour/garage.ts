@@ -54,7 +54,9 @@ export const kart: Tour = async (app, visit) => {
   await app.tap('close-sheet');
   await app.tap('edit-engine');
   await app.tap('rebuilt-today');
-  await visit('kart-engine', 'exhaust');
+  await app.type('exhaust', 'Evo');
+  await visit('kart-engine', 'exhaust-was-on-true');
+  await app.tap('exhaust-was-on-true');
   await app.tap('confirm');
   await app.count('confirm', 0);
   await app.tap('dismiss-notice');

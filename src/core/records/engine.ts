@@ -15,6 +15,9 @@ export type Equipment = v.InferOutput<typeof EquipmentSchema>;
 export const EQUIPMENT = v.keyof(EquipmentSchema).options;
 export const NO_EQUIPMENT: Equipment = { slide: '', exhaust: '', airbox: '', plug: '' };
 
+/** A piece that was replaced before it was ever recorded. */
+export const UNNAMED_PIECE = '?';
+
 /** Recording a piece for the first time changes nothing on the engine. */
 export const isAnotherPiece = (was: string, is: string) =>
   nameKey(was) !== '' && nameKey(was) !== nameKey(is);

@@ -84,7 +84,7 @@ export function EnginePage({ facts, rows, tools, children, ...page }: Props) {
       </Later>
       {children}
       {open === 'fitted' && <FittedDialog facts={facts} name={page.title} onClose={() => setOpen(null)} />}
-      {open === 'engine' && <EngineDialog engine={engine} onClose={() => setOpen(null)} />}
+      {open === 'engine' && <EngineDialog facts={facts} onClose={() => setOpen(null)} />}
     </Page>
   );
 }

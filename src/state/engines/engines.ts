@@ -1,5 +1,11 @@
 import { freeName } from '../../core/garage/names';
-import { type Engine, EQUIPMENT, type Equipment, isAnotherPiece } from '../../core/records/engine';
+import {
+  type Engine,
+  EQUIPMENT,
+  type Equipment,
+  isAnotherPiece,
+  UNNAMED_PIECE,
+} from '../../core/records/engine';
 import type { Kart } from '../../core/records/kart';
 import { remove } from '../../db/edit/remove';
 import { requireRecord, selectRecords } from '../../db/records';
@@ -50,9 +56,16 @@ async function noteFormerEquipment(edit: Edit, engine: Engine, values: Partial<E
   }
 }
 
-export const updateEngine = (id: string, values: Partial<EngineValues>, message: NoticeMessage) =>
+/** `newPieces` are recorded for the first time, and went on after the jetting was proven. */
+export const updateEngine = (
+  id: string,
+  values: Partial<EngineValues>,
+  message: NoticeMessage,
+  newPieces: readonly (keyof Equipment)[] = [],
+) =>
   act(message, async (edit) => {
-    const engine = await requireRecord(edit.sql, 'engines', id);
+    const engine = { ...(await requireRecord(edit.sql, 'engines', id)) };
+    for (const piece of newPieces) engine[piece] ||= UNNAMED_PIECE;
     await noteFormerEquipment(edit, engine, values);
     const replaced = { ...engine.replaced };
     for (const piece of EQUIPMENT)

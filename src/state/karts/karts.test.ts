@@ -217,3 +217,18 @@ test('another exhaust gives a caution on an engine that rests on the reference, 
   await createSetup(TUNE, { asReference: true });
   expect(standing('A').changedSinceProof).toEqual([]);
 });
+
+test.each([
+  ['its own proof', () => provenKart('A')],
+  [
+    'the reference',
+    async () => (await createSetup(TUNE, { asReference: true })) && createKart('A', TUNE, null),
+  ],
+])('a first exhaust that went on after %s gives a caution, which undo takes back', async (_, begin) => {
+  await startDevice();
+  await begin();
+  await updateEngine(kart('A').engineId, { exhaust: 'Race', plug: 'IW27' }, SAID, ['exhaust']);
+  expect(standing('A').changedSinceProof).toEqual(['exhaust']);
+  await undo();
+  expect(standing('A').changedSinceProof).toEqual([]);
+});

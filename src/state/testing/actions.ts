@@ -151,6 +151,7 @@ export const ACTIONS = {
   'swap engines': (at) => swapEngine(at.otherKart, at.engine, SAID),
   'add a spare engine': (at) => createEngine({ ...NO_ENGINE_DETAILS, ...at.tune, name: at.name }, null, SAID),
   'change a carburetor': (at) => updateEngine(at.engine, { evo: at.oneOf([false, true], false) }, SAID),
+  'record a new exhaust': (at) => updateEngine(at.engine, { exhaust: at.name }, SAID, ['exhaust']),
   'delete a spare engine': () =>
     deleteEngine(useStore.getState().paddock.spares[0]?.engine?.id ?? 'gone', SAID),
   'change a kart’s fuel': (at) => changeFuel(at.kart, { ...at.tune, ethanolPercent: 10 }, SAID),

@@ -1,7 +1,8 @@
 import { useState } from 'react';
+import { firstRecorded } from '../../core/garage/firstRecorded';
 import { freeName, isNameTaken } from '../../core/garage/names';
 import { dayText, readPastDay } from '../../core/garage/rebuildDay';
-import { type Engine, EQUIPMENT, NO_ENGINE_DETAILS } from '../../core/records/engine';
+import { EQUIPMENT, type Equipment, NO_ENGINE_DETAILS } from '../../core/records/engine';
 import { isSameType, typeOf } from '../../core/records/pick';
 import { TEXT_LIMITS } from '../../core/records/ranges';
 import type { EngineType } from '../../core/records/tune';
@@ -14,6 +15,8 @@ import { timestamp } from '../../state/services';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/Choice';
+import { Flag } from '../../ui/Flag';
 import { Columns, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -23,6 +26,7 @@ import { typeText } from '../karts/names';
 import { QuantityField } from '../QuantityField';
 import { EngineFields } from '../tune/EngineFields';
 import { engineName } from '../tune/names';
+import type { OwnEngine } from './peers';
 
 /** The engines as they were when a form opened, so that saving one does not make its own name look taken. */
 const useOtherEngines = (ownId?: string) =>
@@ -78,7 +82,8 @@ export function NewEngineDialog({
   );
 }
 
-export function EngineDialog({ engine, onClose }: { engine: Engine; onClose: () => void }) {
+export function EngineDialog({ facts, onClose }: { facts: OwnEngine; onClose: () => void }) {
+  const { engine } = facts;
   const { t } = useTranslation();
   const model = useModel();
   const others = useOtherEngines(engine.id);
@@ -91,7 +96,12 @@ export function EngineDialog({ engine, onClose }: { engine: Engine; onClose: () 
   const taken = changes.name !== undefined && isNameTaken(name, others);
   const badDay = day.trim() !== '' && draft.rebuiltAt === null;
   const { exhaustLimitC } = draft;
+  const [wasOn, setWasOn] = useState<Partial<Record<keyof Equipment, boolean>>>({});
+  const asked = firstRecorded(facts, draft, model);
+  const unanswered = asked.some((piece) => wasOn[piece] === undefined);
+  const newPieces = asked.filter((piece) => !wasOn[piece]);
   const valid =
+    !unanswered &&
     !taken &&
     !badDay &&
     isEngineComplete(draft, model) &&
@@ -107,8 +117,17 @@ export function EngineDialog({ engine, onClose }: { engine: Engine; onClose: () 
       title={t('terms.field.presetId')}
       onSave={
         valid
-          ? () => updateEngine(engine.id, { ...changes, name }, { text: t('garage.engine.saved'), name })
+          ? () =>
+              updateEngine(
+                engine.id,
+                { ...changes, name },
+                { text: t('garage.engine.saved'), name },
+                newPieces,
+              )
           : null
+      }
+      beside={
+        unanswered && <Flag centred tone="caution" text={t('garage.engine.sayWasOn')} testID="blocker" />
       }
       unsaved={Object.keys(changes).length > 0}
       onClose={onClose}
@@ -157,6 +176,21 @@ export function EngineDialog({ engine, onClose }: { engine: Engine; onClose: () 
             />
           ))}
         </Columns>
+        {asked.map((piece) => (
+          <Choice
+            key={piece}
+            compact
+            label={t('garage.engine.wasOn', { piece: t(`garage.engine.${piece}`) })}
+            options={[
+              { value: true, label: t('garage.found.right') },
+              { value: false, label: t('garage.engine.wasNotOn') },
+            ]}
+            value={wasOn[piece] ?? null}
+            onChange={(reply) => setWasOn((current) => ({ ...current, [piece]: reply }))}
+            perLine={2}
+            testID={`${piece}-was-on`}
+          />
+        ))}
         <Text variant="small" tone="quiet">
           {t('garage.engine.equipmentHint')}
         </Text>

@@ -100,6 +100,9 @@ export const garage = {
     plug: 'Zündkerze',
     equipmentHint:
       'Diese vier gehen in keine Formel ein. Ändert sich eines nach dem Erproben der Bedüsung, gibt es einen Hinweis.',
+    wasOn: '{{piece}}: unverändert, seit es gut lief?',
+    wasNotOn: 'Nein oder unklar',
+    sayWasOn: 'Gib an, ob es mit diesen Teilen gut lief.',
     limit: 'Grenze der Abgastemperatur',
     limitHint: 'Optional, dein eigener Wert. Liegt ein Lauf darüber, fragt die App, ob er mager war.',
     otherType:

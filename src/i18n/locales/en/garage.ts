@@ -100,6 +100,9 @@ export const garage = {
     airbox: 'Airbox',
     plug: 'Plug',
     equipmentHint: 'These four enter no formula. Changing one after the jetting was proven gives a caution.',
+    wasOn: '{{piece}}: the same as when it ran well?',
+    wasNotOn: 'No, or not sure',
+    sayWasOn: 'Say whether it ran well with these parts.',
     limit: 'Exhaust temperature limit',
     limitHint: 'Optional, and your own. Of a run that peaks above it, the app asks whether it was lean.',
     otherType:

@@ -101,6 +101,9 @@ export const garage = {
     plug: 'Bujía',
     equipmentHint:
       'Estos cuatro no entran en ningún cálculo. Cambiar uno tras comprobar la carburación da un aviso.',
+    wasOn: '{{piece}}: ¿igual que cuando iba bien?',
+    wasNotOn: 'No, o no lo sé',
+    sayWasOn: 'Indica si iba bien con estas piezas.',
     limit: 'Límite de temperatura de escape',
     limitHint: 'Opcional y a tu criterio. Si una tanda lo supera, la app pregunta si fue pobre.',
     otherType:

@@ -103,6 +103,9 @@ export const garage = {
     plug: 'Bougie',
     equipmentHint:
       'Ces quatre éléments n’entrent dans aucun calcul. En changer un après avoir éprouvé la carburation donne un avertissement.',
+    wasOn: '{{piece}}\u00a0: comme quand il tournait bien\u00a0?',
+    wasNotOn: 'Non, ou pas sûr',
+    sayWasOn: 'Indiquez s’il tournait bien avec ces pièces.',
     limit: 'Limite de température d’échappement',
     limitHint: 'Facultative, à votre choix. Si un roulage la dépasse, l’appli demande s’il était pauvre.',
     otherType:

@@ -101,6 +101,9 @@ export const garage = {
     plug: 'Candela',
     equipmentHint:
       'Questi quattro non entrano nei calcoli. Cambiarne uno dopo il collaudo della carburazione dà un avviso.',
+    wasOn: '{{piece}}: come quando andava bene?',
+    wasNotOn: 'No, o non so',
+    sayWasOn: 'Indica se andava bene con questi pezzi.',
     limit: 'Limite della temperatura di scarico',
     limitHint: 'Facoltativo, a tua scelta. Se un turno lo supera, l’app chiede se era magro.',
     otherType:

@@ -101,6 +101,9 @@ export const garage = {
     plug: 'Vela',
     equipmentHint:
       'Estes quatro não entram em nenhum cálculo. Trocar um depois de comprovar a carburação dá um aviso.',
+    wasOn: '{{piece}}: igual a quando andava bem?',
+    wasNotOn: 'Não, ou não sei',
+    sayWasOn: 'Diga se andava bem com estas peças.',
     limit: 'Limite de temperatura do escape',
     limitHint: 'Opcional e a seu critério. Se uma saída o ultrapassar, o app pergunta se foi pobre.',
     otherType:
