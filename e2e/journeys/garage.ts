@@ -143,6 +143,7 @@ journey('the team goes onto the event’s E10, and is one 133 short', async (app
   await app.tap('ethanolPercent-10');
   await app.tap('for-team');
   await save(app);
+  await app.sees('Fuel changed for Red, Blue', 'notice');
   await app.sees('Red, Blue', { id: 'fuel', having: 'Event' });
   await app.back();
   await enterAir(app, MILD_AIR);

@@ -13,6 +13,7 @@ import { TextField } from '../../ui/TextField';
 import { FormDialog } from '../../widgets/FormDialog';
 import { Correction } from '../../widgets/fuels/Correction';
 import { FuelFigureFields } from '../../widgets/tune/FuelFields';
+import { useTeamFuel } from './useTeamFuel';
 
 const BLANK = { fuelDensity: null, oilPercent: null, ethanolPercent: null };
 
@@ -35,13 +36,15 @@ function DeleteUnused({ fuel: { id, name } }: { fuel: Fuel }) {
 /** Edits the fuel or, with none, adds one that starts from the team's present figures. */
 export function FuelDialog({ fuel, onClose }: { fuel?: Fuel; onClose: () => void }) {
   const { t } = useTranslation();
-  const [{ fuels, karts, paddock }] = useState(useStore.getState);
+  const [{ fuels, paddock }] = useState(useStore.getState);
+  const team = useTeamFuel();
+  const present = paddock.karts.find(({ kart }) => kart?.id === team.moving[0]?.id)?.fuel;
   const [changes, setChanges] = useState<Partial<FuelDraft & { name: string }>>({});
   const [forTeam, setForTeam] = useState(false);
   const [correction, setCorrection] = useState<FuelValues | null>(null);
   const update = (change: typeof changes) => setChanges((current) => ({ ...current, ...change }));
   const draft = {
-    ...(fuel ?? paddock.karts[0]?.fuel ?? fuels[0] ?? BLANK),
+    ...(fuel ?? present ?? fuels[0] ?? BLANK),
     name: fuel?.name ?? '',
     fuelId: null,
     ...changes,
@@ -57,7 +60,7 @@ export function FuelDialog({ fuel, onClose }: { fuel?: Fuel; onClose: () => void
   async function save(values: FuelValues): Promise<boolean> {
     if (!fuel)
       return createFuel(values, forTeam, {
-        text: t(forTeam ? 'garage.fuel.changed' : 'garage.fuel.added'),
+        text: forTeam ? team.done : t('garage.fuel.added'),
         name,
       });
     if (isSameFuel(fuel, values)) return correctFuel(fuel.id, values, { text: t('garage.fuel.saved'), name });
@@ -84,10 +87,11 @@ export function FuelDialog({ fuel, onClose }: { fuel?: Fuel; onClose: () => void
       />
       <FuelFigureFields fuel={draft} onChange={update} />
       {fuel && <DeleteUnused fuel={fuel} />}
-      {!fuel && karts.length > 0 && (
+      {!fuel && team.moving.length > 0 && (
         <CheckRow
           flush
-          label={t(karts.length > 1 ? 'garage.fuel.forAll' : 'garage.fuel.fromNow')}
+          label={team.label}
+          detail={team.detail}
           value={forTeam}
           onChange={setForTeam}
           testID="for-team"

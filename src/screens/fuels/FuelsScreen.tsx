@@ -14,6 +14,7 @@ import { Page } from '../../widgets/Page';
 import { fuelText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
 import { FuelDialog } from './FuelDialog';
+import { useTeamFuel } from './useTeamFuel';
 
 const namedFirst = (a: Fuel, b: Fuel) =>
   Number(a.name === '') - Number(b.name === '') || a.name.localeCompare(b.name);
@@ -22,6 +23,7 @@ function FuelCard({ fuel }: { fuel: Fuel }) {
   const { t } = useTranslation();
   const format = useFormat();
   const karts = useStore((store) => store.karts);
+  const team = useTeamFuel(fuel.id);
   const twin = useStore(({ fuels }) =>
     fuels.find((other) => other.id !== fuel.id && isSameFuel(other, fuel) && (fuel.name || !other.name)),
   );
@@ -49,12 +51,12 @@ function FuelCard({ fuel }: { fuel: Fuel }) {
           testID="edit-fuel"
         />
       </Inline>
-      {names.length < karts.length && (
+      {team.moving.length > 0 && (
         <Button
           compact
           icon="fuel"
-          label={t(karts.length > 1 ? 'garage.fuel.forAll' : 'garage.fuel.fromNow')}
-          onPress={() => putTeamOnFuel(fuel.id, { text: t('garage.fuel.changed'), name })}
+          label={team.label}
+          onPress={() => putTeamOnFuel(fuel.id, { text: team.done, name })}
           testID="fuel-for-team"
         />
       )}

@@ -1,3 +1,4 @@
+import { createKart, deleteKart } from '../karts/karts';
 import { useStore } from '../store';
 import { lastNotice, startDevice, undo } from '../testing/device';
 import { answersIn, storedFacts } from '../testing/phones';
@@ -54,4 +55,17 @@ test('only a fuel that nothing ran on can be deleted', async () => {
   await putTeamOnFuel(old, SAID);
   await deleteFuel(added, SAID);
   expect(useStore.getState().fuels.map(({ id }) => id)).toEqual([old]);
+});
+
+test('a bike keeps its own fuel beside karts, and bikes alone are the team', async () => {
+  const fuel = { ...E10, oilPercent: 0, fuelId: null };
+  await createKart('RS', { presetId: 'aprilia-rs125', evo: false, restrictor: null }, null, { fuel });
+  const own = fuelIdOf('RS');
+  await createFuel(E10, true, SAID);
+  const event = fuelIdOf('A');
+  await putTeamOnFuel(event, SAID);
+  expect(['B', 'RS'].map(fuelIdOf)).toEqual([event, own]);
+  for (const name of ['A', 'B']) await deleteKart(entrant(name).facts.kart.id, SAID);
+  await putTeamOnFuel(event, SAID);
+  expect(fuelIdOf('RS')).toBe(event);
 });

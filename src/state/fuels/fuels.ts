@@ -1,3 +1,4 @@
+import { sharingFuel } from '../../core/garage/sharingFuel';
 import type { Fuel } from '../../core/records/fuel';
 import type { FuelMix } from '../../core/records/tune';
 import { remove } from '../../db/edit/remove';
@@ -18,11 +19,13 @@ export const useFuelUses = (id: string) =>
 export const changeFuel = (kartId: string, fuel: FuelMix, message: NoticeMessage) =>
   act(message, (edit) => fillTank(edit, kartId, fuel));
 
-const fillAllTanks = (edit: Edit, fuelId: string) =>
-  edit.changeAll(
+function fillAllTanks(edit: Edit, fuelId: string) {
+  const { paddock, model } = useStore.getState();
+  return edit.changeAll(
     'karts',
-    useStore.getState().karts.map(({ id }) => ({ id, fuelId })),
+    sharingFuel(paddock.karts, model).map(({ id }) => ({ id, fuelId })),
   );
+}
 
 export const putTeamOnFuel = (fuelId: string, message: NoticeMessage) =>
   act(message, (edit) => fillAllTanks(edit, fuelId));

@@ -152,6 +152,8 @@ export const garage = {
     inNoTank: 'In keinem Tank',
     forAll: 'Für das ganze Team verwenden',
     changed: 'Kraftstoff gewechselt',
+    forKarts: 'Für die Karts verwenden',
+    changedFor: 'Kraftstoff gewechselt für {{names}}',
     fromNow: 'Ab jetzt damit fahren',
     always: 'Es war schon immer dieser',
     corrects:

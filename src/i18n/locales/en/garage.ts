@@ -151,6 +151,8 @@ export const garage = {
     inNoTank: 'In no tank',
     forAll: 'Put the whole team on it',
     changed: 'Fuel changed',
+    forKarts: 'Put the karts on it',
+    changedFor: 'Fuel changed for {{names}}',
     fromNow: 'Run on this from now on',
     always: 'It has always been this',
     corrects:

@@ -153,6 +153,8 @@ export const garage = {
     inNoTank: 'En ningún depósito',
     forAll: 'Usarlo en todo el equipo',
     changed: 'Combustible cambiado',
+    forKarts: 'Usarlo en los karts',
+    changedFor: 'Combustible cambiado para {{names}}',
     fromNow: 'Usar este a partir de ahora',
     always: 'Siempre ha sido este',
     corrects:

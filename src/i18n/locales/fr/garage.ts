@@ -156,6 +156,8 @@ export const garage = {
     inNoTank: 'Dans aucun réservoir',
     forAll: 'L’utiliser pour toute l’équipe',
     changed: 'Carburant changé',
+    forKarts: 'L’utiliser pour les karts',
+    changedFor: 'Carburant changé pour {{names}}',
     fromNow: 'Rouler avec désormais',
     always: 'Il a toujours été ainsi',
     corrects:

@@ -153,6 +153,8 @@ export const garage = {
     inNoTank: 'In nessun serbatoio',
     forAll: 'Usalo per tutto il team',
     changed: 'Carburante cambiato',
+    forKarts: 'Usalo per i kart',
+    changedFor: 'Carburante cambiato per {{names}}',
     fromNow: 'Usa questo da ora in poi',
     always: 'È sempre stato questo',
     corrects:

@@ -153,6 +153,8 @@ export const garage = {
     inNoTank: 'Em nenhum tanque',
     forAll: 'Usar em toda a equipe',
     changed: 'Combustível trocado',
+    forKarts: 'Usar nos karts',
+    changedFor: 'Combustível trocado para {{names}}',
     fromNow: 'Usar este a partir de agora',
     always: 'Sempre foi este',
     corrects:
