@@ -10,7 +10,7 @@ import {
   kartRow,
   openKart,
 } from '../steps/karts';
-import { openPlan, pitCard } from '../steps/plan';
+import { addBike, openPlan, pitCard } from '../steps/plan';
 import { createSetup, MILD_AIR, reviewFromWeatherStep } from '../steps/setups';
 import { answers, enterAir, logRun } from '../steps/today';
 
@@ -159,6 +159,21 @@ journey('the team goes onto the event’s E10, and is one 133 short', async (app
   await app.tap('open-garage');
   await app.sees('135', kartRow('Blue'));
 });
+
+journey(
+  'a bike keeps its oil-free petrol when the karts change fuel, and no kart is offered it',
+  async (app) => {
+    await addBike(app);
+    await addProvenKart(app, senior('Red', '130'));
+    await app.tap('open-fuels');
+    await app.tap('add-fuel');
+    await app.tap('ethanolPercent-10');
+    await app.tap({ id: 'for-team', having: 'Put the karts on it' });
+    await save(app);
+    await app.sees(/2% oil · E10 In the tank of: Red$/, { id: 'fuel', having: 'E10' });
+    await app.sees(/0% oil In the tank of: RS$/, { id: 'fuel', having: 'RS' });
+  },
+);
 
 journey('a fuel that was always E10 is corrected after a question, and moves no jet', async (app) => {
   await addProvenKart(app, senior('Red', '130'));

@@ -10,6 +10,7 @@ import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { fuelTitle } from '../../widgets/fuels/fuelTitle';
 import { JoinDialog } from '../../widgets/karts/JoinDialog';
+import { fleetOf } from '../../widgets/karts/names';
 import { Page } from '../../widgets/Page';
 import { fuelText } from '../../widgets/tune/names';
 import { useFormat } from '../../widgets/useFormat';
@@ -24,6 +25,8 @@ function FuelCard({ fuel }: { fuel: Fuel }) {
   const format = useFormat();
   const karts = useStore((store) => store.karts);
   const team = useTeamFuel(fuel.id);
+  // Only a bike can inject its oil.
+  const lacksOil = useStore(({ paddock }) => fuel.oilPercent === 0 && fleetOf(paddock.karts) !== 'bike');
   const twin = useStore(({ fuels }) =>
     fuels.find((other) => other.id !== fuel.id && isSameFuel(other, fuel) && (fuel.name || !other.name)),
   );
@@ -51,7 +54,7 @@ function FuelCard({ fuel }: { fuel: Fuel }) {
           testID="edit-fuel"
         />
       </Inline>
-      {team.moving.length > 0 && (
+      {team.moving.length > 0 && !lacksOil && (
         <Button
           compact
           icon="fuel"
