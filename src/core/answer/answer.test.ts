@@ -238,6 +238,54 @@ describe('the clip', () => {
   });
 });
 
+describe('richness that is added to the jet', () => {
+  const at = (altitudeM) => air({ altitudeM, pressureKind: 'seaLevel' });
+  const leanOn = (mainJet, weather) => [{ mainJet, weather, verdict: 'lean' }];
+  const toRun = (given, question, model = MODEL) => answer(kartFacts(given), question, model).toRun.jetting;
+  const on130 = { proofs: [{ mainJet: 130 }], fitted: { mainJet: 130 } };
+  const weather = at(1200);
+
+  test('by a lean mark, the wet or a missing size leaves the fitted clip where it is', () => {
+    expect([
+      toRun(on130, { weather }),
+      toRun({ ...on130, runs: leanOn(130, weather) }, { weather }),
+      toRun(on130, { weather, wet: true }, { ...MODEL, wetJets: 3 }),
+      toRun(on130, { weather }, withJets([120, 129])),
+      toRun(on130, { weather, jetInstead: 128 }),
+    ]).toMatchObject([125, 131, 128, 129, 128].map((mainJet) => ({ mainJet, clip: 3 })));
+  });
+
+  test('lets no clip or air screw stay that is too lean without it', () => {
+    const given = {
+      proofs: [{ clip: 5 }],
+      fitted: { clip: 1, airScrewTurns: 3.25 },
+      runs: leanOn(130, air()),
+    };
+    expect(toRun(given, { weather: air() })).toMatchObject({ mainJet: 131, clip: 5, airScrewTurns: 2 });
+  });
+
+  test('pays for no lean step of the best clip', () => {
+    const from = { weather: density(1.2), mainJet: 126, atomizer: 'DP258', ...APRILIA };
+    const thin = density(1.08);
+    const runs = [{ ...from, mainJet: 121, weather: thin, verdict: 'lean' }];
+    expect(
+      toRun({ engine: APRILIA, proofs: [from], runs }, { weather: thin }, withJets([121, 125])),
+    ).toMatchObject({ mainJet: 125, clip: 2 });
+  });
+
+  test.each([
+    ['with no lean mark', []],
+    ['under a lean mark', leanOn(123, weather)],
+  ])('by rounding never sends the clip back and forth up a hill, %s', (_, runs) => {
+    const given = { proofs: [{ mainJet: 128 }], fitted: { mainJet: 123 }, runs };
+    for (let altitudeM = 0; altitudeM <= 2600; altitudeM += 50)
+      expect([altitudeM, toRun(given, { weather: at(altitudeM) }).clip]).toEqual([
+        altitudeM,
+        altitudeM <= 2000 ? 3 : 1,
+      ]);
+  });
+});
+
 test.each([
   [2, 1.19, 2],
   [2, 1.17, 2.25],

@@ -20,9 +20,12 @@ import { type Remaining, remainingDifferences } from './remedies';
 import { type Replacement, replacementsBetween } from './replace';
 import { type Split, splitChange } from './split';
 import { type Standing, standingOf } from './standing';
+import { withRicherTrim } from './trim';
 
 /** How lean rounding may leave a jet. Assumed air can itself be 1.5% out. */
 const MAX_LEAN_PCT = { measured: 3, assumed: 1.5 };
+/** The nearest whole size is at most 1% lean, which is this share of the ideal jet. */
+const ROUNDED_DOWN = Math.sqrt(0.99);
 
 export type Question = {
   weather: Reading;
@@ -102,6 +105,17 @@ function prepare(facts: EngineFacts, question: Question, model: Model) {
   return { standing, fitted, basis, occasion, wetJets, needFrom, box, anchor, need, mainJet, leave, jet };
 }
 
+/**
+ * The clip and air screw must not take back what a lean mark, the wet offset, a missing size or rounding up adds to
+ * the jet. So they are also judged with the jets that leave those out, and the richest result counts.
+ */
+function plainJets(need: JetNeed, wetJets: number, box: readonly number[], fittedJet?: number): number[] {
+  const plain = { ...need, ideal: need.ideal - wetJets, barredUpTo: 0 };
+  const jet =
+    fittedJet && jetCanStay(fittedJet, plain, box) ? fittedJet : chooseMainJet(plain, box).chosen?.jet;
+  return [plain.ideal * ROUNDED_DOWN, jet ?? plain.ideal];
+}
+
 /** The engine's own proof settles which carburetor it has. Short of that, the jet that is in it tells, and then the reference. */
 function isCarburetorInDoubt({ type }: EngineFacts, { proof, fitted }: Standing, model: Model): boolean {
   if (proof?.engineId || model.presets[type.presetId].evo === null) return false;
@@ -116,11 +130,8 @@ export function answerJet(facts: EngineFacts, question: Question, model: Model) 
 
 /** The one answer that every screen, chart and card shows. */
 export function answer(facts: EngineFacts, question: Question, model: Model): Answer {
-  const { standing, fitted, basis, occasion, wetJets, needFrom, box, anchor, mainJet, leave, jet } = prepare(
-    facts,
-    question,
-    model,
-  );
+  const { standing, fitted, basis, occasion, wetJets, needFrom, box, anchor, need, mainJet, leave, jet } =
+    prepare(facts, question, model);
   const { entered, from } = question;
   const { proof } = standing;
   const left = entered ? { ...entered, weather: null } : (from ?? fitted);
@@ -128,8 +139,9 @@ export function answer(facts: EngineFacts, question: Question, model: Model): An
     basis,
     occasion,
     (tune) => {
-      const { chosen, ideal } = tune === anchor ? mainJet : chooseMainJet(needFrom(tune), box);
-      return chosen?.jet ?? ideal;
+      const own = tune === anchor ? need : needFrom(tune);
+      const best = (tune === anchor ? mainJet : chooseMainJet(own, box)).chosen?.jet ?? own.ideal;
+      return { mainJet: best, leanest: Math.min(best, ...plainJets(own, wetJets, box)) };
     },
     model,
   );
@@ -165,9 +177,13 @@ export function answer(facts: EngineFacts, question: Question, model: Model): An
   }
 
   const advice = mainJet.chosen && adviceOf(given);
-  function toRunOn(mainJet: number): Advice | null {
+  function partsOn(mainJet: number): Tune {
     const jetted = mainJet === given.mainJet ? given : { ...given, mainJet };
-    const tune = fitted ? withTrimLeft(jetted, fitted, basis, model) : jetted;
+    return fitted ? withTrimLeft(jetted, fitted, basis, model) : jetted;
+  }
+  function toRunOn(mainJet: number): Advice | null {
+    const jets = new Set([mainJet, ...plainJets(need, wetJets, box, fitted?.mainJet)]);
+    const tune = [...jets].map(partsOn).reduce(withRicherTrim);
     return tune === advice?.tune ? advice : adviceOf(tune);
   }
 

@@ -9,6 +9,9 @@ import { chooseAirScrew, chooseClip } from './trim';
 /** The air and fuel that parts are wanted for. */
 export type Occasion = FuelMix & Pick<Tune, 'weather'>;
 
+/** The main jet to fit, and the leanest of those that the clip is judged with. */
+type Jets = { mainJet: number; leanest: number };
+
 /** The tune that a part is carried on from: where the user last edited it, or else the basis. */
 export function anchorOf(part: JettingField, { edits, tune }: Basis): Tune {
   return edits.find(({ parts }) => parts.includes(part))?.tune ?? tune;
@@ -18,17 +21,13 @@ export function anchorOf(part: JettingField, { edits, tune }: Basis): Tune {
  * The basis's parts (`wanted`), and what they become on this occasion (`given`). Each part is what its own
  * anchor gives, so an edit to one part never moves another.
  */
-export function carryParts(
-  basis: Basis,
-  occasion: Occasion,
-  mainJetFrom: (anchor: Tune) => number,
-  model: Model,
-) {
+export function carryParts(basis: Basis, occasion: Occasion, jetsFrom: (anchor: Tune) => Jets, model: Model) {
   function carry(from: Tune): Tune {
-    const today = { ...withUsableParts(from, model), ...occasion, mainJet: mainJetFrom(from) };
+    const { mainJet, leanest } = jetsFrom(from);
+    const today = { ...withUsableParts(from, model), ...occasion, mainJet };
     return {
       ...today,
-      clip: chooseClip(from, today, model),
+      clip: chooseClip(from, { ...today, mainJet: leanest }, model),
       airScrewTurns: chooseAirScrew(from, today, model),
     };
   }

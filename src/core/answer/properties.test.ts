@@ -118,6 +118,32 @@ test('a lean mark holds for the real jet in any air', () => {
   });
 });
 
+test('neither a lean mark nor the wet leans the clip or the air screw', () => {
+  const sizes = fc.integer({ min: -8, max: 8 });
+  holds(anyTune, anyTune, anyAir, sizes, anyModel, (drawn, other, weather, size, model) => {
+    const from = { ...drawn, ...kartFacts().fuel };
+    const fitted = {
+      ...from,
+      mainJet: from.mainJet + size,
+      clip: Math.min(other.clip, groovesOf(from.needle, model)),
+      airScrewTurns: other.airScrewTurns,
+    };
+    const answerWith = (runs, wet) =>
+      answer(
+        kartFacts({ engine: typeOf(from), proofs: [from], fitted, runs }),
+        { weather, wet },
+        { ...model, wetJets: 3 },
+      );
+    const plain = answerWith([], false);
+    for (const richer of [answerWith([{ ...fitted, weather, verdict: 'lean' }], false), answerWith([], true)])
+      for (const which of ['advice', 'toRun']) {
+        if (!plain[which] || !richer[which]) continue;
+        expect(richer[which].jetting.clip).toBeGreaterThanOrEqual(plain[which].jetting.clip);
+        expect(richer[which].jetting.airScrewTurns).toBeLessThanOrEqual(plain[which].jetting.airScrewTurns);
+      }
+  });
+});
+
 test('the shares sum to the whole change of jet', () => {
   holds(anyTune, anyAir, anyFuel, anyModel, (from, weather, fuel, model) => {
     const { split, mainJet } = onFuel(from, weather, fuel, model);

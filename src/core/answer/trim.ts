@@ -32,3 +32,10 @@ export function chooseAirScrew(basis: Tune, today: Tune, model: Model): number {
   }
   return today.airScrewTurns;
 }
+
+/** The tune with the richer clip and the richer air screw of the two. */
+export function withRicherTrim(tune: Tune, other: Tune): Tune {
+  const clip = Math.max(tune.clip, other.clip);
+  const airScrewTurns = Math.min(tune.airScrewTurns, other.airScrewTurns);
+  return clip === tune.clip && airScrewTurns === tune.airScrewTurns ? tune : { ...tune, clip, airScrewTurns };
+}
