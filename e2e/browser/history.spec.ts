@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import { PRESENTATION, REQUIRED_PARAMS } from '../../src/core/routes';
 import { test } from '../driver/browserTest';
+import { addProvenKart, KARTS } from '../steps/karts';
+import { MILD_AIR } from '../steps/setups';
+import { enterAir, logRun, openCard } from '../steps/today';
 
 const EMPTY_HOME = 'No setups yet';
 
@@ -102,3 +105,94 @@ test('no link with missing or junk parameters breaks a screen', async ({ app, pa
     }
   }
 });
+
+for (const isOpeningTab of [false, true]) {
+  test.describe(`with a dialog on Today as ${isOpeningTab ? 'the opening' : 'another'} tab`, () => {
+    /** The app undoes a Back that leaves a dialog open, sooner than a hand could press again. */
+    const settledOn = (page, screen) =>
+      expect.poll(() => page.evaluate(() => history.state?.stack.slice(1).at(-1)?.route.name)).toBe(screen);
+
+    async function oneBackLeavesToday({ app, page }) {
+      await expect(page).toHaveURL(isOpeningTab ? /#\/$/ : /#\/today$/);
+      await app.selected('open-board');
+      await app.back();
+      if (isOpeningTab) await expect(page).toHaveURL('about:blank');
+      else await app.selected('open-simulation');
+    }
+
+    test.beforeEach(async ({ app }) => {
+      await addProvenKart(app, KARTS[2]);
+      if (isOpeningTab) await app.restart();
+      await enterAir(app, MILD_AIR);
+    });
+
+    test('Back closes it, and the next Back leaves', async ({ app, page }) => {
+      await openCard(app);
+      await app.back();
+      await app.count('opened-card', 0);
+      await oneBackLeavesToday({ app, page });
+    });
+
+    test('Back asks before typed figures are lost, however often it is pressed', async ({ app, page }) => {
+      await logRun(app, 'right');
+      await app.tap('open-figures');
+      await app.type('lapTimeS', '58.1');
+      for (const questions of [1, 0, 1]) {
+        await app.back();
+        await app.count('discard', questions);
+        await settledOn(page, 'today');
+      }
+      expect(await app.value('lapTimeS')).toContain('58.1');
+      await app.tap('discard');
+      await app.count('figures', 0);
+      await oneBackLeavesToday({ app, page });
+    });
+
+    test('Back returns to the dialog that it took the place of', async ({ app, page }) => {
+      await app.tap('pick-track');
+      await app.tap('add-track');
+      await app.count('track-form', 1);
+      await app.back();
+      await app.count('track-form', 0);
+      await app.count('track-picker', 1);
+      await settledOn(page, 'today');
+      await app.back();
+      await app.count('track-picker', 0);
+      await oneBackLeavesToday({ app, page });
+    });
+
+    test('a tap that closes it and opens a screen adds one step', async ({ app, page }) => {
+      await openCard(app);
+      await app.tap('open-jet-chart');
+      await app.count('chart-today', 1);
+      await app.back();
+      await app.count('board-answer', 1);
+      await page.goForward();
+      await app.tap('close-screen');
+      await oneBackLeavesToday({ app, page });
+    });
+
+    test('Back first closes a linked screen over it, or a dialog inside it', async ({ app, page }) => {
+      async function backCloses(top, screen) {
+        await app.count(top, 1);
+        await settledOn(page, screen);
+        await app.back();
+        await app.count(top, 0);
+      }
+      await openCard(app);
+      await app.tap('correct-fitted');
+      await app.openLink('helpTopic?topic=metar');
+      await backCloses('help-topic', 'helpTopic');
+      await app.tap('drawing-clip');
+      await backCloses('drawing', 'today');
+      await backCloses('airScrewTurns', 'today');
+      await oneBackLeavesToday({ app, page });
+    });
+
+    test('reload closes it, and adds no step', async ({ app, page }) => {
+      await openCard(app);
+      await page.reload();
+      await oneBackLeavesToday({ app, page });
+    });
+  });
+}

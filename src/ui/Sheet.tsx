@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDialogBack } from '../platform/navigation/dialogBack';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { OnTop } from './onTop';
@@ -82,9 +83,11 @@ export function Sheet(props: SheetProps) {
     coverOuter(true);
     return () => coverOuter(false);
   }, [coverOuter]);
+  const shown = use(OnTop);
+  useDialogBack({ shown, covered, onClose: props.onClose });
   return (
     <Modal
-      visible={use(OnTop)}
+      visible={shown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
