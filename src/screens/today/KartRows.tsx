@@ -3,11 +3,12 @@ import { lazy, memo, Suspense, startTransition, use, useRef, useState } from 're
 import useLatestCallback from 'use-latest-callback';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useNow } from '../../state/here/clock';
+import { useLastOfAll } from '../../ui/Later';
 import { InSight } from '../../ui/onTop';
 import { Panel } from '../../ui/Panel';
 import { useNarrow, useTextScale } from '../../ui/textScale';
 import { useWide } from '../../ui/theme';
-import { type NamedEntry, useEntries, useEntriesSoon } from './entries';
+import { type NamedEntry, ROWS_IN_VIEW, useEntries, useEntriesSoon } from './entries';
 import { type Gist, gistOf } from './gist';
 import { KartRow, type RowLayout } from './KartRow';
 import type { OnRowAction } from './RowKeys';
@@ -33,9 +34,13 @@ const Rows = memo(function Rows({ entries, onAction }: { entries: NamedEntry[]; 
     gists.current,
     entries.map((entry) => gistOf(entry, now)),
   );
+  const behind = useLastOfAll(gists.current);
+  const drawn = gists.current.map((gist, row) =>
+    row >= ROWS_IN_VIEW && behind[row]?.id === gist.id ? behind[row] : gist,
+  );
   return (
     <Panel rows>
-      {gists.current.map((gist) => (
+      {drawn.map((gist) => (
         <KartRow key={gist.id} gist={gist} layout={layout} onAction={onAction} />
       ))}
     </Panel>

@@ -12,7 +12,7 @@ import { engineName } from '../../widgets/tune/names';
 export type NamedEntry = Entry & { id: string; name: string };
 
 /** Rows further down are drawn a moment after these. */
-const ROWS_IN_VIEW = 6;
+export const ROWS_IN_VIEW = 6;
 
 /** `jets` is by an entry's id. The rest of each answer is worked out only once `getEntries` is called. */
 type Board = { question: Question | null; jets: ReadonlyMap<string, Jet>; getEntries: () => NamedEntry[] };

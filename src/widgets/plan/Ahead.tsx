@@ -1,8 +1,9 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useToday } from '../../state/here/today';
 import { services } from '../../state/services';
 import { useStore } from '../../state/store';
+import { useLastOfAll } from '../../ui/Later';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
 import { fleetOf } from '../karts/names';
@@ -26,7 +27,7 @@ const OpenPlan = memo(function OpenPlan() {
 /** For under Today's answers: the way to the plan, and the last day at this track. */
 export function Ahead() {
   // The answers above follow a keystroke first.
-  const { place, toConfirm, wet, question } = useDeferredValue(useToday());
+  const { place, toConfirm, wet, question } = useLastOfAll(useToday());
   return (
     <>
       <OpenPlan />
