@@ -1,6 +1,22 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import type { Steps } from './steps';
 
+const PIECE_LENGTH = 500_000;
+
+/** Joins a text's parts into pieces that each take a moment to encode. */
+export function inPieces(parts: readonly string[]): string[] {
+  const pieces: string[] = [];
+  let piece = '';
+  for (const part of parts) {
+    if (piece.length > PIECE_LENGTH) {
+      pieces.push(piece);
+      piece = '';
+    }
+    piece += part;
+  }
+  return [...pieces, piece];
+}
+
 /** A long text's bytes, a piece at a time. */
 export function* utf8InSteps(pieces: readonly string[]): Steps<Uint8Array> {
   const encoded: Uint8Array[] = [];

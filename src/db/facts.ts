@@ -81,7 +81,8 @@ function runsAfter(runs: Facts['runs'], revisions: readonly Revision[]): Facts['
     if (before) othersOf(before.fact.engineId);
     if (after) othersOf(after.fact.engineId).push(briefOf(after.fact));
   }
-  for (const briefs of touched.values()) briefs.sort(inRunOrder);
+  for (const engineId of new Set(revised.flatMap(({ after }) => after?.fact.engineId ?? [])))
+    othersOf(engineId).sort(inRunOrder);
   return new Map([...runs, ...touched]);
 }
 

@@ -37,8 +37,10 @@ function doubtAbout(
   if (usualC !== null && run.exhaustTempC > usualC + EXHAUST_OVER_USUAL_C)
     return { cause: 'overUsual', againstC: usualC };
   // Detonation puts the heat into the piston, so the exhaust cools as the jet gets smaller. So does rain.
-  const onRicherJets = sameDay.filter((other) => other.mainJet > run.mainJet && (other.wet || !run.wet));
-  const hottestC = onRicherJets.reduce((most, other) => Math.max(most, other.exhaustTempC), 0);
+  let hottestC = 0;
+  for (const other of sameDay)
+    if (other.mainJet > run.mainJet && (other.wet || !run.wet))
+      hottestC = Math.max(hottestC, other.exhaustTempC);
   return run.exhaustTempC < hottestC - EXHAUST_FALL_C
     ? { cause: 'fellWhenLeaned', againstC: hottestC }
     : null;
@@ -70,8 +72,8 @@ function probedAmong(runs: readonly RunBrief[]): Probed[] {
 /** The runs of one engine to ask "Was it lean?" about, by id. `runs` is oldest first. */
 export function doubtsAbout(runs: readonly RunBrief[], limitC: number | null): Map<string, Doubt> {
   const probed = probedAmong(runs);
-  const days = new Map<number, Probed[]>(probed.map(({ day }) => [day, []]));
-  for (const run of probed) days.get(run.day)?.push(run);
+  const days = new Map<number, Probed[]>();
+  for (const run of probed) if (!days.get(run.day)?.push(run)) days.set(run.day, [run]);
   const doubts = new Map<string, Doubt>();
   const whenRight: number[] = [];
   for (const run of probed) {

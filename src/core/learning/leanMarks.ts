@@ -21,15 +21,23 @@ const follows = (run: RunBrief, earlier: RunBrief) =>
   (run.atMs > earlier.atMs || run.entered > earlier.entered) &&
   !mayBeOneRun(run, earlier);
 
-/** The richest of the `lean` runs that no `good` run at or below its level has followed. */
-export function gravestMark<Good extends Pick<Mark, 'run'>>(
+/** The richest of the `lean` runs that no `good` run at or below its level has followed. Both are oldest first. */
+export function gravestMark(
   lean: readonly Mark[],
-  good: readonly Good[],
-  levelOf: (good: Good) => number,
+  good: readonly RunBrief[],
+  levelOf: (good: RunBrief) => number,
 ): Mark | null {
-  const latestFirst = [...good].reverse();
-  const stands = (mark: Mark) =>
-    !latestFirst.some((each) => levelOf(each) <= mark.level * (1 + ROUNDING) && follows(each.run, mark.run));
+  const levels = new Float64Array(good.length);
+  function stands(mark: Mark): boolean {
+    for (let place = good.length - 1; place >= 0; place--) {
+      const run = good[place];
+      if (!run || run.atMs < mark.run.atMs) break;
+      const level = levels[place] || levelOf(run);
+      levels[place] = level;
+      if (level <= mark.level * (1 + ROUNDING) && follows(run, mark.run)) return false;
+    }
+    return true;
+  }
   return lean.reduceRight<Mark | null>(
     (gravest, mark) => (mark.level > (gravest?.level ?? 0) && stands(mark) ? mark : gravest),
     null,

@@ -105,7 +105,9 @@ describe('exhaust temperatures', () => {
   const SLOWER_AND_HOTTER = [hot(128, 610), hot(126, 640), hot(124, 705)];
 
   test('question a run that is over 50 °C above the usual, which then leads no lower', () => {
-    expect(doubtsIn(SLOWER_AND_HOTTER)).toEqual({ 'run-2': { cause: 'overUsual', againstC: 625 } });
+    expect(doubtsIn(SLOWER_AND_HOTTER)).toEqual({
+      'run-2': { cause: 'overUsual', againstC: 625, peakC: 705 },
+    });
     expect(
       acceptedJet(kartFacts({ proofs: [{ mainJet: 128 }], runs: SLOWER_AND_HOTTER })),
     ).toBeGreaterThanOrEqual(126);
@@ -114,13 +116,13 @@ describe('exhaust temperatures', () => {
 
   test('question a run over the engine’s own limit', () => {
     expect(doubtsIn([hot(128, 650), hot(128, 651)], { exhaustLimitC: 650 })).toEqual({
-      'run-1': { cause: 'overLimit', againstC: 650 },
+      'run-1': { cause: 'overLimit', againstC: 650, peakC: 651 },
     });
   });
 
   test('question a fall of over 30 °C on a leaner jet that day', () => {
     expect(doubtsIn([hot(128, 640), hot(124, 609)])).toEqual({
-      'run-1': { cause: 'fellWhenLeaned', againstC: 640 },
+      'run-1': { cause: 'fellWhenLeaned', againstC: 640, peakC: 609 },
     });
     expect(doubtsIn([hot(128, 640), hot(124, 610)])).toEqual({});
     expect(doubtsIn([hot(128, 640), hot(124, 600, { at: '2026-05-03T09:00:00.000Z' })])).toEqual({});

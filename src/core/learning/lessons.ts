@@ -3,10 +3,9 @@ import type { RunBrief } from '../facts/runBrief';
 import { mixtureIn } from '../mixture/richness';
 import { fuelNamed } from '../records/fuel';
 import { isSameType } from '../records/pick';
-import type { Verdict } from '../records/run';
 import type { Law } from '../records/tune';
 import { type Doubt, doubtsAbout } from './doubts';
-import { type Estimate, estimateMixture } from './estimate';
+import { type Estimate, estimateMixture, RUNS_COUNTED } from './estimate';
 import { gravestMark, type Mark } from './leanMarks';
 
 /** What an engine's runs have shown. */
@@ -22,41 +21,46 @@ export type Lessons = {
   doubts: ReadonlyMap<string, Doubt>;
 };
 
-type Lesson = { run: RunBrief; verdict: Verdict; mixture: number };
-
 const richer = <Item extends { mixture: number }>(a: Item | null = null, b: Item | null = null) =>
   a && b && b.mixture > a.mixture ? b : a;
 
 function learnFrom({ type, engine, fuels, runs: all }: EngineFacts, law: Law): Lessons {
   const runs = all.filter((run) => isSameType(run, type));
   const doubts = doubtsAbout(runs, engine?.exhaustLimitC ?? null);
-  const lessons: Lesson[] = [];
-  const lean: Mark[] = [];
-  for (const run of runs) {
-    const { verdict } = run;
-    const airDensity = run.airDensity ?? run.oldAirDensity;
-    if (!verdict || !airDensity) continue;
+  function mixtureOf(run: RunBrief): number {
     const { fuelDensity, oilPercent, ethanolPercent } = fuelNamed(run.fuelId, fuels);
-    const mixture = mixtureIn({ airDensity, fuelDensity, oilPercent, ethanolPercent }, run.mainJet, law);
-    // Old air is too rough to learn from, but a mark can only err rich.
-    if (verdict === 'lean') lean.push({ run, level: mixture });
-    if (run.airDensity !== null) lessons.push({ run, verdict, mixture });
+    const airDensity = run.airDensity ?? run.oldAirDensity ?? Number.NaN;
+    return mixtureIn({ airDensity, fuelDensity, oilPercent, ethanolPercent }, run.mainJet, law);
   }
+  const lessonsIn = (some: RunBrief[]) =>
+    some
+      .slice(-RUNS_COUNTED)
+      .flatMap((run) => (run.verdict ? { run, verdict: run.verdict, mixture: mixtureOf(run) } : []));
+
   // Rain changes what feels right, so a wet run can show only that a mixture is lean.
-  const dry = lessons.filter(({ run }) => !run.wet);
-  const sure = dry.filter(({ run }) => !doubts.has(run.id));
+  const dry = runs.filter(({ verdict, airDensity, wet }) => verdict && airDensity && !wet);
+  const sure = doubts.size > 0 ? dry.filter(({ id }) => !doubts.has(id)) : dry;
   const good = sure.filter(({ verdict }) => verdict !== 'lean');
-  const byJet = (run: RunBrief): Mark => ({ run, level: run.mainJet });
-  const doubted = sure.length < dry.length ? dry : [];
+  const lean = runs.filter(({ verdict }) => verdict === 'lean');
+  const markAmong = (marked: RunBrief[], levelOf: (run: RunBrief) => number) =>
+    gravestMark(
+      marked.map((run) => ({ run, level: levelOf(run) })),
+      good,
+      levelOf,
+    );
+  const [lessons, withDoubted] = [lessonsIn(sure), lessonsIn(sure.length < dry.length ? dry : [])];
   return {
     // A run in doubt counts only where that is the richer guess.
-    estimate: richer(estimateMixture(sure), estimateMixture(doubted)),
-    lastDryRun: richer(sure.at(-1), doubted.at(-1)),
-    leanMark: gravestMark(lean, good, ({ mixture }) => mixture),
-    leanWithoutAir: gravestMark(
-      runs.filter(({ verdict, airDensity }) => verdict === 'lean' && airDensity === null).map(byJet),
-      good,
-      ({ run }) => run.mainJet,
+    estimate: richer(estimateMixture(lessons), estimateMixture(withDoubted)),
+    lastDryRun: richer(lessons.at(-1), withDoubted.at(-1)),
+    // Old air is too rough to learn from, but a mark can only err rich.
+    leanMark: markAmong(
+      lean.filter((run) => run.airDensity ?? run.oldAirDensity),
+      mixtureOf,
+    ),
+    leanWithoutAir: markAmong(
+      lean.filter(({ airDensity }) => airDensity === null),
+      ({ mainJet }) => mainJet,
     ),
     doubts,
   };

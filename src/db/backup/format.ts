@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { KINDS, type Kind, type Records } from '../../core/facts/kinds';
+import { inPieces } from '../../core/longText';
 import { InstantSchema } from '../../core/records/ranges';
 import { SettingsSchema } from '../../core/records/settings';
 
@@ -29,7 +30,7 @@ export function backupPieces(
   linesOf: (kind: Kind) => string[],
 ): string[] {
   const head = Object.entries({ app: APP, format: FORMAT, exportedAt, settings });
-  return [
+  return inPieces([
     `{${head.map(([key, value]) => `\n"${key}": ${JSON.stringify(value)}`)}`,
     ...KINDS.flatMap((kind) => [
       `,\n"${kind}": [`,
@@ -37,7 +38,7 @@ export function backupPieces(
       '\n]',
     ]),
     '\n}\n',
-  ];
+  ]);
 }
 
 export const backupText = (backup: Backup): string =>

@@ -15,8 +15,8 @@ export const stage =
   (fraction) =>
     pace(from + (to - from) * fraction);
 
-/** Work goes on for this long before the screen gets a turn. */
-const SLICE_MS = 12;
+/** Work goes on for this long before the screen gets a turn, which itself costs a timer's 4 ms. */
+const SLICE_MS = 40;
 
 export function startJob(onProgress: (fraction: number) => void): { pace: Pace; cancel: () => void } {
   let cancelled = false;
