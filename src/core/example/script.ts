@@ -132,7 +132,7 @@ export const SESSIONS: readonly Session[] = [
   RAIN,
   MORNING,
   {
-    when: { minutesAgo: 120 },
+    when: { minutesAgo: 135 },
     air: [15, 66, 1007],
     outing: 'heat',
     results: [
@@ -142,7 +142,8 @@ export const SESSIONS: readonly Session[] = [
     ],
   },
   {
-    when: { minutesAgo: 55 },
+    // Too long ago to take a verdict, which has to make a run of the user's own.
+    when: { minutesAgo: 75 },
     air: [21, 52, 1004],
     outing: 'heat',
     results: [
