@@ -75,6 +75,13 @@ body {
   contain-intrinsic-size: auto 96px;
 }
 
+/* A browser counts two more screens as in view. While the air above is typed in, no row after the seventh is. */
+@media (max-height: 1000px) {
+  :focus-within ~ #kart-rows[aria-busy="true"] [id^="kart-row-"]:nth-child(n + 15) {
+    content-visibility: hidden;
+  }
+}
+
 /* A new jet then lays out its plate, and not its row. */
 [id^="kart-plate-"] > div {
   position: absolute;

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { buildModel } from '../catalog/model';
 import { buildRules } from '../catalog/rules';
 import type { Revision } from '../core/facts/kinds';
-import { type Facts, type Paddock, paddockOf, setupOf } from '../core/facts/paddock';
+import { type EngineFacts, type Facts, type Paddock, paddockOf, setupOf } from '../core/facts/paddock';
 import type { Model } from '../core/model';
 import type { Sql } from '../core/ports/sql';
 import { type Settings, SettingsSchema } from '../core/records/settings';
@@ -21,9 +21,27 @@ function withPaddock(facts: Facts) {
   return { ...facts, paddock, reference: stored ? setupOf(stored, facts.fuels, paddock.reference) : null };
 }
 
+/** Comparing lists of runs that are known to differ would copy them, and each copy would be learned from anew. */
+function withoutChangedRuns(last: Store, { runs }: Facts) {
+  if (runs === last.runs) return last;
+  const strip = (engines: EngineFacts[]) =>
+    engines.map((each) => {
+      const id = each.engine?.id ?? '';
+      return runs.get(id) === last.runs.get(id) ? each : { ...each, runs: null };
+    });
+  const { karts, spares, entrants } = last.paddock;
+  return {
+    ...last,
+    paddock: { ...last.paddock, karts: strip(karts), spares: strip(spares), entrants: strip(entrants) },
+  };
+}
+
 /** What has not changed since `last` keeps its identity, so only what shows a change is worked out and drawn again. */
 function storeOf(settings: Settings, facts: Facts, last?: Store): Store {
-  const next = replaceEqualDeep(last, { ...(facts === last ? last : withPaddock(facts)), ...settings });
+  const next = replaceEqualDeep(last && withoutChangedRuns(last, facts), {
+    ...(facts === last ? last : withPaddock(facts)),
+    ...settings,
+  });
   const {
     team: { law, wetJets },
     parts,

@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { lazy, memo, Suspense, startTransition, use, useRef, useState } from 'react';
+import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useNow } from '../../state/here/clock';
@@ -49,6 +50,7 @@ const Rows = memo(function Rows({ entries, onAction }: { entries: NamedEntry[]; 
 
 export function KartRows() {
   const { getEntries, question } = useEntries();
+  const catchingUp = useLastOfAll(question) !== question;
   const { t } = useTranslation();
   const verdicts = useVerdicts();
   const [open, setOpen] = useState<{ id: string; notSure: boolean } | null>(null);
@@ -67,7 +69,9 @@ export function KartRows() {
 
   return (
     <>
-      <Rows entries={useEntriesSoon()} onAction={onAction} />
+      <View id="kart-rows" aria-busy={catchingUp}>
+        <Rows entries={useEntriesSoon()} onAction={onAction} />
+      </View>
       <Suspense>
         {opened && (
           <KartCard
