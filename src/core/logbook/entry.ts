@@ -26,10 +26,6 @@ export const setupEntry = (setup: StoredSetup, notes: Note[], fuels: readonly Fu
   note: notes.map(({ text }) => tidyText(text)).join(BETWEEN_NOTES),
 });
 
-/** Its time in ms, as the clock at the track showed it. */
-export const localMsOf = ({ at, utcOffsetMin }: Pick<Entry, 'at' | 'utcOffsetMin'>) =>
-  Date.parse(at) + utcOffsetMin * 60_000;
-
 /** `day` counts from 1970 and `seconds` from midnight, on the track's clock. Each is null where a row gives none. */
 export type When = { day: number | null; seconds: number | null; atMs: number; utcOffsetMin: number };
 

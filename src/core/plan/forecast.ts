@@ -5,6 +5,7 @@ import type { Here } from '../records/here';
 import type { UnitSystem } from '../records/preferences';
 import { IdSchema, InstantSchema, ranged } from '../records/ranges';
 import type { Track } from '../records/track';
+import { DAY_MS } from '../time';
 import { inRange, type Quantity } from '../units/quantities';
 import { dayAround, type Outlook, type Span } from './sweep';
 
@@ -35,7 +36,7 @@ export const ForecastSchema = v.object({
 });
 export type Forecast = v.InferOutput<typeof ForecastSchema>;
 
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** A forecast that was left a week ago was for a day that has passed. */
 export function isCurrent({ editedAt }: Forecast, now: string): boolean {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Observation } from '../ports/stations';
+import { DAY_MS } from '../time';
 import { OBSERVATION_LIMITS, type Refused, refuse } from './fileLimits';
 import { noaaRecords } from './noaaCsv';
 import { newestPerStation, ObservationSchema } from './observation';
@@ -17,7 +18,7 @@ type ObservationFile = {
 };
 
 /** Since the newest report wins, one that is dated ahead would shut out every true one after it. */
-const CLOCK_SLACK_MS = 24 * 3_600_000;
+const CLOCK_SLACK_MS = DAY_MS;
 
 function jsonRecords(text: string): { ok: true; records: unknown[] } | Refused {
   try {

@@ -2,7 +2,7 @@ import type { Stamped } from '../facts/kinds';
 import { stampOfField, timeOf } from '../facts/stamps';
 import { fuelOf, isSameJetting, isSameType, jettingOf, typeOf } from '../records/pick';
 import type { StoredRun } from '../records/run';
-import { MINUTE_MS } from '../time';
+import { HOUR_MS, MINUTE_MS } from '../time';
 import { airOnceKnown } from './lateAir';
 import type { RunValues } from './runDraft';
 
@@ -96,5 +96,5 @@ export function nearestInTime<Item extends { at: string }>(
   hours: number,
 ) {
   const gapMs = (item: Item) => Math.abs(Date.parse(item.at) - Date.parse(at));
-  return items.filter((item) => gapMs(item) <= hours * 60 * MINUTE_MS).sort((a, b) => gapMs(a) - gapMs(b))[0];
+  return items.filter((item) => gapMs(item) <= hours * HOUR_MS).sort((a, b) => gapMs(a) - gapMs(b))[0];
 }

@@ -1,4 +1,5 @@
 import type { StoredRun } from '../records/run';
+import { HOUR_MS } from '../time';
 import { localDayOf, type When } from './localTime';
 
 type Timed = Pick<StoredRun, 'at' | 'utcOffsetMin' | 'kartId' | 'engineId' | 'outing'>;
@@ -7,7 +8,7 @@ type Timed = Pick<StoredRun, 'at' | 'utcOffsetMin' | 'kartId' | 'engineId' | 'ou
 export type Outing<Run extends Timed> = When & { day: number; label: StoredRun['outing']; runs: Run[] };
 
 /** Classes take turns on the track, so one round of the timetable lasts about this long. */
-const ROUND_MS = 60 * 60_000;
+const ROUND_MS = HOUR_MS;
 
 const kartOf = (run: Timed) => run.kartId ?? run.engineId;
 

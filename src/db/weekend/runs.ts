@@ -1,4 +1,5 @@
 import type { Sql } from '../../core/ports/sql';
+import { HOUR_MS } from '../../core/time';
 import { selectRecords, selectStamped } from '../records';
 
 /** Enough to reach back past a wet day to the last dry tyres. */
@@ -18,7 +19,7 @@ export async function fittingAt(sql: Sql, engineId: string, at: string) {
   return (await selectRecords(sql, 'fittings', clauses, [engineId, at]))[0];
 }
 
-const shifted = (at: string, hours: number) => new Date(Date.parse(at) + hours * 3_600_000).toISOString();
+const shifted = (at: string, hours: number) => new Date(Date.parse(at) + hours * HOUR_MS).toISOString();
 
 /** The readings or runs at a track, or at none, from some hours before `from` to as many after `to`. */
 export const atTrackAround = <Each extends 'readings' | 'runs'>(

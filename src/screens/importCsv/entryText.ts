@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
-import { type Entry, localMsOf } from '../../core/logbook/entry';
+import type { Entry } from '../../core/logbook/entry';
 import type { Aspect } from '../../core/logbook/facts/differences';
 import type { Owners } from '../../core/logbook/facts/owners';
 import { instantOf } from '../../core/text/dates';
 import { DAY_MS } from '../../core/time';
+import { localMsOf } from '../../core/weekend/localTime';
 import type { Format } from '../../i18n/format';
 import { airSummary } from '../../widgets/air/airText';
 import { engineName, fuelText } from '../../widgets/tune/names';
